@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../theme/metrics";
+import { AppText } from "./AppText";
+import { IconTile } from "./IconTile";
+
+/** An icon tile, a title with an optional description, and `children` as the trailing element. */
+export const ListRow = ({ icon, tone, title, titleColor, description, children }) => (
+	<View style={styles.row}>
+		{icon && <IconTile icon={icon} tone={tone} />}
+		<View style={styles.texts}>
+			<AppText variant="bodyStrong" color={titleColor}>
+				{title}
+			</AppText>
+			{description ? <AppText variant="secondary">{description}</AppText> : null}
+		</View>
+		{children}
+	</View>
+);
+
+const styles = StyleSheet.create({
+	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 12 },
+	texts: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,34 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ES_MODULE_PACKAGES = ["immer", "react-redux", "@reduxjs/toolkit", "three"];
+
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+	pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+);
+
+const createNativeProject = (platform, testMatch) => ({
+	displayName: platform,
+	preset: `jest-expo/${platform}`,
+	resolver: "react-native-worklets/jest/resolver.js",
+	moduleNameMapper: { "^@react-three/fiber$": "@react-three/fiber/native" },
+	setupFiles: ["react-native-gesture-handler/jestSetup"],
+	transformIgnorePatterns,
+	testMatch,
+});
+
+module.exports = {
+	testTimeout: 60_000,
+	projects: [
+		{
+			displayName: "unit",
+			testEnvironment: "node",
+			// A global lookup passes through the sandbox's interceptor, which dominates numeric code.
+			sandboxInjectedGlobals: ["Math"],
+			transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+			transformIgnorePatterns,
+			testMatch: ["<rootDir>/test/unit/**/*.test.js"],
+		},
+		createNativeProject("ios", ["<rootDir>/test/{screens,services}/**/*.test.js"]),
+		createNativeProject("android", ["<rootDir>/test/services/productionEntry.test.js"]),
+	],
+};

@@ -1,0 +1,62 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+import { useSelector } from "react-redux";
+import { usePalette } from "../context/PaletteContext";
+import { DisclaimerScreen } from "../screens/DisclaimerScreen";
+import { selectProfile } from "../store/selectors";
+
+const Stack = createNativeStackNavigator();
+
+// A screen's module is evaluated on first use, so Home waits for neither three nor the car catalog.
+const SCREEN_LOADERS = {
+	Home: () => require("../screens/HomeScreen").HomeScreen,
+	ManeuverDetail: () => require("../screens/ManeuverDetailScreen").ManeuverDetailScreen,
+	ScenarioSetup: () => require("../screens/ScenarioSetupScreen").ScenarioSetupScreen,
+	Simulator: () => require("../screens/SimulatorScreen").SimulatorScreen,
+	Demo: () => require("../screens/DemoScreen").DemoScreen,
+	ToyCar: () => require("../screens/ToyCarScreen").ToyCarScreen,
+	Review: () => require("../screens/ReviewScreen").ReviewScreen,
+	MyCar: () => require("../screens/MyCarScreen").MyCarScreen,
+	MySeat: () => require("../screens/MySeatScreen").MySeatScreen,
+	InCarSetup: () => require("../screens/InCarSetupScreen").InCarSetupScreen,
+	InCar: () => require("../screens/InCarScreen").InCarScreen,
+	CueCapture: () => require("../screens/CueCaptureScreen").CueCaptureScreen,
+	MyCues: () => require("../screens/MyCuesScreen").MyCuesScreen,
+	Progress: () => require("../screens/ProgressScreen").ProgressScreen,
+	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
+	Credits: () => require("../screens/CreditsScreen").CreditsScreen,
+};
+
+// A drag on these screens steers or looks around, so it must not start the back gesture.
+const DRAG_SCREEN_NAMES = ["Simulator", "Demo", "ToyCar"];
+
+export const AppNavigator = ({ initialState }) => {
+	const palette = usePalette();
+	const disclaimerAccepted = useSelector((state) => selectProfile(state).disclaimerAccepted);
+	const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+
+	return (
+		<NavigationContainer
+			initialState={initialState}
+			documentTitle={{ enabled: false }}
+			theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.pageBackground } }}
+		>
+			<StatusBar style={palette.isDark ? "light" : "dark"} />
+			<Stack.Navigator screenOptions={{ headerShown: false }}>
+				{disclaimerAccepted ? (
+					Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+						<Stack.Screen
+							key={name}
+							name={name}
+							getComponent={loadScreen}
+							options={{ gestureEnabled: !DRAG_SCREEN_NAMES.includes(name) }}
+						/>
+					))
+				) : (
+					<Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+				)}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+};

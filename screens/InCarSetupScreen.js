@@ -1,0 +1,3 @@
+import { ScreenLayout } from "../components/ScreenLayout";
+
+export const InCarSetupScreen = () => <ScreenLayout title="ParkMentor" />;

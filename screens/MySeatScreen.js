@@ -1,0 +1,3 @@
+import { ScreenLayout } from "../components/ScreenLayout";
+
+export const MySeatScreen = () => <ScreenLayout title="ParkMentor" />;

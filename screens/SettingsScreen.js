@@ -1,0 +1,3 @@
+import { ScreenLayout } from "../components/ScreenLayout";
+
+export const SettingsScreen = () => <ScreenLayout title="ParkMentor" />;

@@ -1,0 +1,2 @@
+export const selectProfile = (state) => state.profile;
+export const selectLanguage = (state) => state.profile.language;

@@ -1,0 +1,9 @@
+import { createFakeDrivingServices } from "./drivingServices";
+import { createFakeInCarServices } from "./inCarServices";
+import { createFakeStorageServices } from "./storageServices";
+
+export const createFakeServices = () => ({
+	...createFakeStorageServices(),
+	...createFakeDrivingServices(),
+	...createFakeInCarServices(),
+});
