@@ -1,1 +1,3 @@
-export const createBrowserInCarServices = () => ({});
+import { createSpeech } from "../services/speech";
+
+export const createBrowserInCarServices = () => ({ speech: createSpeech() });

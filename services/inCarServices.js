@@ -1,1 +1,3 @@
-export const createInCarServices = () => ({});
+import { createSpeech } from "./speech";
+
+export const createInCarServices = () => ({ speech: createSpeech() });

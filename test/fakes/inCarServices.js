@@ -1,1 +1,3 @@
-export const createFakeInCarServices = () => ({});
+import { createFakeSpeech } from "./speech";
+
+export const createFakeInCarServices = () => ({ speech: createFakeSpeech() });
