@@ -1,0 +1,2 @@
+export { MeshBuilder } from "./MeshBuilder";
+export { createSurface, LAMPS, mixColors, scaleColor } from "./surface";

@@ -1,0 +1,57 @@
+import { GLSL3, RawShaderMaterial, Vector4 } from "three";
+import { LAMPS } from "../geometry";
+import { createAtmosphereDefines, VERTEX_PRELUDE } from "./shaderChunks";
+import { SOLID_SHADER } from "./solidShader";
+
+const SIGNAL_PERIOD_S = 0.8;
+const TAIL_LAMP_LEVEL = 0.45;
+
+/**
+ * Returns the materials of one lesson. They are raw shaders that write display-space colors, so one
+ * program gives the same picture on the screen and in a render target.
+ */
+export const createSceneMaterials = (layout) => {
+	const atmosphereDefines = createAtmosphereDefines(layout);
+	const headLampLevel = layout.scenario.night || layout.scenario.rain ? 1 : 0;
+	const streetLampRows = new Vector4();
+	const lampLevels = new Float32Array(atmosphereDefines.LAMP_COUNT);
+	lampLevels[LAMPS.always] = 1;
+	lampLevels[LAMPS.night] = layout.scenario.night ? 1 : 0;
+	lampLevels[LAMPS.head] = headLampLevel;
+	const materials = [];
+
+	const createMaterial = ({ vertexShader, defines, uniforms, partMatrices, ...parameters }) => {
+		const material = new RawShaderMaterial({
+			glslVersion: GLSL3,
+			vertexShader: VERTEX_PRELUDE + vertexShader,
+			defines: { ...atmosphereDefines, ...defines, PART_COUNT: partMatrices?.length ?? false },
+			uniforms: {
+				lampLevels: { value: lampLevels },
+				streetLampRows: { value: streetLampRows },
+				partMatrices: { value: partMatrices },
+				...uniforms,
+			},
+			...parameters,
+		});
+		materials.push(material);
+		return material;
+	};
+
+	const createSolidMaterial = ({ isInterior = false, partMatrices } = {}) =>
+		createMaterial({ ...SOLID_SHADER, defines: { IS_INTERIOR: isInterior }, partMatrices });
+
+	return {
+		exterior: createSolidMaterial(),
+		streetLampRows,
+		createMaterial,
+		createSolidMaterial,
+		updateLamps: ({ timeS, gear, isBraking, signal }) => {
+			const signalLevel = timeS % SIGNAL_PERIOD_S < SIGNAL_PERIOD_S / 2 ? 1 : 0;
+			lampLevels[LAMPS.tail] = isBraking ? 1 : headLampLevel * TAIL_LAMP_LEVEL;
+			lampLevels[LAMPS.reverse] = gear === "reverse" ? 1 : 0;
+			lampLevels[LAMPS.signalLeft] = signal === "left" ? signalLevel : 0;
+			lampLevels[LAMPS.signalRight] = signal === "right" ? signalLevel : 0;
+		},
+		dispose: () => materials.forEach((material) => material.dispose()),
+	};
+};

@@ -1,0 +1,40 @@
+import { OPAQUE_FRAGMENT_SHADER } from "./shaderChunks";
+
+const vertexShader = /* glsl */ `
+// 1.5 steps of a 16-bit depth buffer, in normalized device coordinates.
+const float DECAL_DEPTH_BIAS = 3.0 / 65536.0;
+out vec3 shadedColor;
+
+void main() {
+	mat4 worldMatrix = getWorldMatrix();
+	vec3 worldPoint = (worldMatrix * vec4(position, 1.0)).xyz;
+	// The offset keeps the normal of a degenerate face finite.
+	vec3 worldNormal = normalize(mat3(worldMatrix) * normal + vec3(0.0, 0.0, 1e-12));
+	vec3 toCamera = normalize(cameraPosition - worldPoint);
+	float facing = dot(worldNormal, toCamera);
+	vec3 reflection = 2.0 * facing * worldNormal - toCamera;
+	float gloss = finish.x / 255.0;
+	float lampLevel = lampLevels[int(finish.y)];
+
+#ifdef IS_INTERIOR
+	vec3 litColor = color.rgb * (0.7 + 0.26 * worldNormal.z + 0.2 * abs(facing));
+	litColor = (litColor + gloss * 0.2 * smoothstep(0.0, 0.9, reflection.z)) * CABIN_LIGHT;
+#else
+	vec3 light = getOutdoorLight(worldPoint, worldNormal);
+	vec3 environment = mix(0.25 * light, getSkyColor(0.3 * reflection.z), smoothstep(-0.2, 0.15, reflection.z));
+	float grazing = 1.0 - abs(facing);
+	float highlight = smoothstep(0.7, 1.0, dot(reflection, SUN_DIRECTION));
+	vec3 litColor = mix(color.rgb * light, environment, gloss * (0.14 + 0.4 * grazing * grazing));
+	litColor += gloss * 0.5 * highlight * SUN_LIGHT;
+#endif
+	shadedColor = mix(litColor, color.rgb * 1.25 + 0.06, lampLevel);
+#ifndef IS_INTERIOR
+	shadedColor = mix(shadedColor, getSkyColor(-toCamera.z), getHazeRatio(worldPoint));
+#endif
+
+	gl_Position = projectPoint(worldPoint);
+	gl_Position.z -= finish.z * DECAL_DEPTH_BIAS * gl_Position.w;
+}
+`;
+
+export const SOLID_SHADER = { vertexShader, fragmentShader: OPAQUE_FRAGMENT_SHADER };
