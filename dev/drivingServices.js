@@ -1,1 +1,32 @@
-export const createBrowserDrivingServices = () => ({});
+import { createDrivingServices } from "../services/drivingServices";
+import { createBrowserKeyboard } from "./browserKeyboard";
+import { createSteppedClock } from "./steppedClock";
+import { getParameter } from "./urlParameters";
+
+/** Chromium reports an error for sound or vibration before the first tap on the page. */
+const requireUserActivation =
+	(action) =>
+	(...args) => {
+		if (navigator.userActivation.hasBeenActive) action(...args);
+	};
+
+/** expo-audio drops the promise of HTMLMediaElement.play(), which rejects on an early pause(). */
+const ignoreInterruptedPlayback = (event) => {
+	if (event.reason?.name !== "AbortError" || !event.reason.message.includes("play()")) return;
+	event.preventDefault();
+	event.stopImmediatePropagation();
+};
+
+export const createBrowserDrivingServices = () => {
+	const { clock, haptics, beeper } = createDrivingServices();
+	const frameStepMs = Number(getParameter("frameStepMs"));
+	if (frameStepMs > 0) window.steppedClock = createSteppedClock(frameStepMs);
+	window.addEventListener("unhandledrejection", ignoreInterruptedPlayback, { capture: true });
+
+	return {
+		clock: window.steppedClock ?? clock,
+		haptics: { playEffect: requireUserActivation(haptics.playEffect) },
+		beeper: { ...beeper, start: requireUserActivation(beeper.start) },
+		keyboard: createBrowserKeyboard(),
+	};
+};
