@@ -1,0 +1,72 @@
+import { toRadians } from "./geometry/angles";
+
+export const MAX_STEER_RAD = toRadians(35);
+/** The steering wheel angle that gives MAX_STEER_RAD. */
+export const MAX_WHEEL_RAD = toRadians(540);
+/** With sharp corners, a very tight spot would need 7 to 8 gear changes. */
+export const CORNER_RADIUS_M = 0.28;
+export const DEFAULT_WHEELBASE_RATIO = 0.6;
+export const REAR_OVERHANG_SHARE = 0.48;
+
+const inferBodyStyle = (lengthM, widthM) => {
+	if (lengthM > 5.4) return "van";
+	if (lengthM > 4.4) return widthM > 1.88 ? "suv" : "sedan";
+	return "hatchback";
+};
+
+/** Returns the dimensions in meters that the simulation uses for the CarModel `car`. */
+export const createVehicle = (car) => {
+	const { lengthMm, widthMm } = car;
+	const wheelbaseMm = car.wheelbaseMm ?? DEFAULT_WHEELBASE_RATIO * lengthMm;
+	if (!(wheelbaseMm > 0 && wheelbaseMm < lengthMm)) {
+		throw new RangeError(
+			`wheelbaseMm (${wheelbaseMm}) must be positive and less than lengthMm (${lengthMm})`,
+		);
+	}
+	const lengthM = lengthMm / 1000;
+	const widthM = widthMm / 1000;
+	const wheelbaseM = wheelbaseMm / 1000;
+	const overhangM = lengthM - wheelbaseM;
+
+	return {
+		lengthM,
+		widthM,
+		wheelbaseM,
+		rearOverhangM: overhangM * REAR_OVERHANG_SHARE,
+		frontOverhangM: overhangM * (1 - REAR_OVERHANG_SHARE),
+		cornerRadiusM: CORNER_RADIUS_M,
+		turningRadiusM: wheelbaseM / Math.tan(MAX_STEER_RAD),
+		bodyStyle: car.bodyStyle ?? inferBodyStyle(lengthM, widthM),
+	};
+};
+
+/** Returns the distance from the rear axle to the center of the outline. */
+export const getCenterOffsetM = (vehicle) => vehicle.lengthM / 2 - vehicle.rearOverhangM;
+
+/** Returns the outline of `vehicle` at `pose` as a box. */
+export const getVehicleBox = (vehicle, pose, outputBox = {}) => {
+	const offsetM = getCenterOffsetM(vehicle);
+	outputBox.x = pose.x + offsetM * Math.cos(pose.headingRad);
+	outputBox.y = pose.y + offsetM * Math.sin(pose.headingRad);
+	outputBox.headingRad = pose.headingRad;
+	outputBox.lengthM = vehicle.lengthM;
+	outputBox.widthM = vehicle.widthM;
+	outputBox.cornerRadiusM = vehicle.cornerRadiusM;
+	return outputBox;
+};
+
+/** Returns the outer contact point of each tire, in the car frame. */
+export const getTirePoints = ({ wheelbaseM, widthM }) =>
+	[0, wheelbaseM].flatMap((x) => [1, -1].map((sign) => ({ x, y: (sign * widthM) / 2 })));
+
+/** Returns the center of each rounded corner of the outline, in the car frame. */
+export const getCornerCenters = ({ lengthM, widthM, rearOverhangM, cornerRadiusM }) =>
+	[cornerRadiusM - rearOverhangM, lengthM - rearOverhangM - cornerRadiusM].flatMap((x) =>
+		[1, -1].map((sign) => ({ x, y: sign * (widthM / 2 - cornerRadiusM) })),
+	);
+
+/** Returns the car-frame circles that `curb` stops: the body's corners if high, else the tires. */
+export const getCurbProbe = (vehicle, curb) =>
+	curb.isHigh
+		? { points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM }
+		: { points: getTirePoints(vehicle), radiusM: 0 };
