@@ -1,0 +1,45 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { createProjection } from "./projection";
+import { ProjectionContext } from "./ProjectionContext";
+import { Site } from "./Site";
+import { WorldSvg } from "./WorldSvg";
+
+/**
+ * A top-down drawing of `layout`, fitted to `region`. `children` are SVG elements in world meters,
+ * and `overlay` holds views above them; both can call useProjection. Until `layout` is known, it
+ * shows bare road.
+ */
+export const LayoutDiagram = ({ layout, region, isUpright, label, overlay, style, children }) => {
+	const colors = useDiagramColors();
+	const [size, setSize] = useState(null);
+	const projection = useMemo(
+		() => (size && region ? createProjection(region, size, isUpright) : null),
+		[region, size, isUpright],
+	);
+
+	const handleLayout = ({ nativeEvent }) => {
+		const { width, height } = nativeEvent.layout;
+		// A covered screen measures 0 × 0 in a browser.
+		if (width > 0 && height > 0) setSize({ width, height });
+	};
+
+	return (
+		<View onLayout={handleLayout} style={[styles.frame, { backgroundColor: colors.road }, style]}>
+			{layout && projection && (
+				<ProjectionContext value={projection}>
+					<WorldSvg label={label}>
+						<Site layout={layout} />
+						{children}
+					</WorldSvg>
+					{overlay}
+				</ProjectionContext>
+			)}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	frame: { borderRadius: 14, overflow: "hidden" },
+});

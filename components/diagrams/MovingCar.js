@@ -1,0 +1,87 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Svg } from "react-native-svg";
+import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { getCenterOffsetM } from "../../simulation/vehicle";
+import { CAR_SHAPE_MARGIN_M, CarShape } from "./CarShape";
+import { projectPoint } from "./projection";
+import { useProjection } from "./ProjectionContext";
+import { formatSvg } from "./svgPaths";
+import { getWheels, WHEEL_OUTLINE } from "./wheels";
+
+const MovingWheel = ({ pose, isFront, style }) => {
+	const steeringStyle = useAnimatedStyle(() => {
+		const steerRad = isFront ? (pose.get().steerRad ?? 0) : 0;
+		return { transform: [{ rotate: `${(-steerRad).toFixed(4)}rad` }] };
+	});
+
+	return <Animated.View style={[styles.part, style, steeringStyle]} />;
+};
+
+/**
+ * The user's car as an `overlay` of LayoutDiagram. `pose` is a shared value of a pose with an
+ * optional `steerRad`. Only view transforms change, so neither React nor the SVG redraws.
+ */
+export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false }) => {
+	const colors = useDiagramColors();
+	const projection = useProjection();
+	const { scale } = projection;
+	const centerOffsetM = getCenterOffsetM(vehicle);
+	const width = (vehicle.lengthM + 2 * CAR_SHAPE_MARGIN_M) * scale;
+	const height = (vehicle.widthM + 2 * CAR_SHAPE_MARGIN_M) * scale;
+
+	const poseStyle = useAnimatedStyle(() => {
+		const currentPose = pose.get();
+		const rearAxle = projectPoint(projection, currentPose);
+		return {
+			transform: [
+				{ translateX: rearAxle.x - width / 2 },
+				{ translateY: rearAxle.y - height / 2 },
+				{ rotate: `${(-currentPose.headingRad - projection.rotationRad).toFixed(4)}rad` },
+				{ translateX: centerOffsetM * scale },
+			],
+		};
+	});
+
+	const getWheelStyle = ({ x, y, isFront }) => ({
+		left: width / 2 + (x - centerOffsetM - WHEEL_OUTLINE.lengthM / 2) * scale,
+		top: height / 2 - (y + WHEEL_OUTLINE.widthM / 2) * scale,
+		width: WHEEL_OUTLINE.lengthM * scale,
+		height: WHEEL_OUTLINE.widthM * scale,
+		borderRadius: WHEEL_OUTLINE.cornerRadiusM * scale,
+		backgroundColor: colors.tire,
+		...(areWheelsOnTop && {
+			zIndex: 1,
+			borderWidth: 1.5,
+			borderColor: colors.tire,
+			backgroundColor: isFront ? colors.frontTrack : colors.rearTrack,
+		}),
+	});
+
+	return (
+		<Animated.View aria-hidden style={[styles.part, styles.car, { width, height }, poseStyle]}>
+			{getWheels(vehicle).map((wheel) => (
+				<MovingWheel
+					key={wheel.id}
+					pose={pose}
+					isFront={wheel.isFront}
+					style={getWheelStyle(wheel)}
+				/>
+			))}
+			<View>
+				<Svg width={width} height={height}>
+					<CarShape
+						body={vehicle}
+						paintColor={colors.ownCar}
+						transform={formatSvg`translate(${width / 2} ${height / 2}) scale(${scale})`}
+					/>
+				</Svg>
+			</View>
+		</Animated.View>
+	);
+};
+
+const styles = StyleSheet.create({
+	part: { position: "absolute" },
+	car: { left: 0, top: 0, pointerEvents: "none" },
+});
