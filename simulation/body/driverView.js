@@ -1,0 +1,81 @@
+import { getCarBody } from "./carBody";
+import { getInterior } from "./interior";
+import { createMirrors } from "./mirrors";
+import { getParts, getWindowMiddle } from "./parts";
+import { addScaled, clamp, createDirection, createPoint, SIDES } from "./vectors";
+import { getOccluders } from "./visibility";
+
+const DEGREE_RAD = Math.PI / 180;
+
+/** The head yaw at which the lean of a shoulder check starts and at which it is complete. */
+const LEAN_START_RAD = 80 * DEGREE_RAD;
+const LEAN_END_RAD = 105 * DEGREE_RAD;
+
+/** Looking across the cabin, the driver leans between the seats; else forward, past the pillar. */
+const getFullLean = (eye, yawRad) =>
+	Math.sign(yawRad) === Math.sign(eye.y)
+		? createPoint(0.06, -0.1 * eye.y, 0.01)
+		: createPoint(0.02, -0.55 * eye.y, 0.02);
+
+const createBackupCamera = (body) => {
+	const pitchRad = -34 * DEGREE_RAD;
+	return {
+		position: createPoint(body.rearX + 0.06, 0, body.bumperZ + 0.2),
+		direction: createDirection(Math.PI, pitchRad),
+		pitchRad,
+		horizontalFovRad: 120 * DEGREE_RAD,
+		verticalFovRad: 98 * DEGREE_RAD,
+	};
+};
+
+const getGazeTargets = (body, eye, mirrors) => {
+	const ahead = createPoint(eye.x + 10, eye.y, eye.z - 1);
+	const targets = { windshield: ahead, camera: ahead, interior: mirrors.interior.center };
+	const z = body.beltZ + 0.18;
+	for (const { side } of SIDES) {
+		targets[`sideWindow${side}`] = getWindowMiddle(body.windows[`frontDoor${side}`], z);
+		targets[`shoulder${side}`] = getWindowMiddle(body.windows[`rearDoor${side}`], z);
+		targets[`mirror${side}`] = mirrors[`mirror${side}`].center;
+	}
+	// Across the cabin, a shoulder check takes in the quarter window and the rear window too.
+	targets[eye.y > 0 ? "shoulderR" : "shoulderL"].x = body.rearDoorX;
+	return targets;
+};
+
+/**
+ * Returns what the driver of `vehicle` can see from `seat`, in the car frame. `curbSide` ("left" or
+ * "right") selects the mirror that `seat.isCurbMirrorTilted` tilts down.
+ */
+export const getDriverView = (vehicle, seat, curbSide) => {
+	const body = getCarBody(vehicle);
+	const interior = getInterior(body, seat);
+	const { eye } = interior;
+	const mirrors = createMirrors(body, eye, seat.isCurbMirrorTilted ? curbSide : null);
+
+	const getEyeAtYaw = (yawRad) => {
+		const fraction = (Math.abs(yawRad) - LEAN_START_RAD) / (LEAN_END_RAD - LEAN_START_RAD);
+		const clamped = clamp(fraction, 0, 1);
+		return addScaled(eye, getFullLean(eye, yawRad), clamped * clamped * (3 - 2 * clamped));
+	};
+	const leanedEyes = { shoulderL: getEyeAtYaw(Math.PI), shoulderR: getEyeAtYaw(-Math.PI) };
+
+	const view = {
+		body,
+		seat,
+		interior,
+		eye,
+		getEye: (gaze) => leanedEyes[gaze] ?? eye,
+		getEyeAtYaw,
+		gazeTargets: getGazeTargets(body, eye, mirrors),
+		mirrors,
+		backupCamera: createBackupCamera(body),
+		occluders: getOccluders(body, interior),
+	};
+	return Object.assign(view, { parts: getParts(view) });
+};
+
+/** Returns the center of projection of the picture that `gaze` shows. */
+export const getViewpoint = (view, gaze) =>
+	gaze === "camera"
+		? view.backupCamera.position
+		: (view.mirrors[gaze]?.virtualEye ?? view.getEye(gaze));

@@ -1,0 +1,134 @@
+import { clamp } from "./vectors";
+
+export const CORNER_RADIUS_M = 0.28;
+const REAR_OVERHANG_SHARE = 0.48;
+const DEFAULT_WHEELBASE_RATIO = 0.6;
+
+/** How far the top edge of the lower body lies inside the plan outline. */
+export const TOP_INSETS_M = { front: 0.2, side: 0.09, rear: 0.14 };
+
+/** The shortest distance from the base of the windshield to the base of the rear window. */
+const MIN_CABIN_LENGTH_M = 2.3;
+
+/**
+ * A pair is the value at a length of 3 m and of 6 m. A rake is the horizontal run of a pane per
+ * meter of height. `deckLengthM` is the trunk lid or the load bed.
+ */
+const STYLE_PROPORTIONS = {
+	hatchback: {
+		heightM: [1.49, 1.49],
+		beltZ: [0.91, 0.93],
+		wheelRadiusM: [0.28, 0.35],
+		sillZ: [0.18, 0.2],
+		hoodLengthM: [0.55, 1.85],
+		deckLengthM: [0, 0],
+		noseDropM: 0.11,
+		windshieldRake: 1.3,
+		rearRake: 0.75,
+		rearPillarWidthM: 0.1,
+	},
+	sedan: {
+		heightM: [1.46, 1.48],
+		beltZ: [0.9, 0.93],
+		wheelRadiusM: [0.28, 0.35],
+		sillZ: [0.18, 0.2],
+		hoodLengthM: [0.6, 1.85],
+		deckLengthM: [0.1, 0.95],
+		noseDropM: 0.11,
+		windshieldRake: 1.35,
+		rearRake: 1.2,
+		rearPillarWidthM: 0.04,
+	},
+	suv: {
+		heightM: [1.6, 1.84],
+		beltZ: [0.99, 1.15],
+		wheelRadiusM: [0.32, 0.41],
+		sillZ: [0.24, 0.31],
+		hoodLengthM: [0.6, 1.8],
+		deckLengthM: [0, 0],
+		noseDropM: 0.08,
+		windshieldRake: 1.15,
+		rearRake: 0.5,
+		rearPillarWidthM: 0.1,
+	},
+	van: {
+		heightM: [1.62, 2.25],
+		beltZ: [0.95, 1.2],
+		wheelRadiusM: [0.29, 0.37],
+		sillZ: [0.2, 0.27],
+		hoodLengthM: [0.45, 1.1],
+		deckLengthM: [0, 0],
+		noseDropM: 0.16,
+		windshieldRake: 0.95,
+		rearRake: 0.1,
+		rearPillarWidthM: 0.06,
+	},
+	pickup: {
+		heightM: [1.64, 1.93],
+		beltZ: [1.02, 1.24],
+		wheelRadiusM: [0.32, 0.42],
+		sillZ: [0.26, 0.35],
+		hoodLengthM: [0.55, 1.55],
+		deckLengthM: [0.2, 1.85],
+		noseDropM: 0.06,
+		windshieldRake: 0.95,
+		rearRake: 0.12,
+		rearPillarWidthM: 0.04,
+	},
+};
+
+export const BODY_STYLES = Object.keys(STYLE_PROPORTIONS);
+
+/** Returns the main stations (`…X`), heights (`…Z`) and sizes of a body in the car frame. */
+export const getProportions = ({
+	lengthM,
+	widthM,
+	bodyStyle = "hatchback",
+	wheelbaseM = lengthM * DEFAULT_WHEELBASE_RATIO,
+}) => {
+	const style = STYLE_PROPORTIONS[bodyStyle];
+	if (!style) {
+		throw new RangeError(`bodyStyle (${bodyStyle}) must be one of ${BODY_STYLES.join(", ")}`);
+	}
+	const scaleByLength = ([short, long]) => short + ((long - short) * (lengthM - 3)) / 3;
+
+	const rearOverhangM = (lengthM - wheelbaseM) * REAR_OVERHANG_SHARE;
+	const frontX = lengthM - rearOverhangM;
+	const hoodLengthM = clamp(scaleByLength(style.hoodLengthM), 0.38, 1.65);
+	const deckLengthM = clamp(
+		scaleByLength(style.deckLengthM),
+		TOP_INSETS_M.rear,
+		lengthM - hoodLengthM - MIN_CABIN_LENGTH_M,
+	);
+	const beltZ = scaleByLength(style.beltZ);
+	const sillZ = scaleByLength(style.sillZ);
+	const heightM = scaleByLength(style.heightM);
+	const cowlX = frontX - hoodLengthM;
+	const driverX = cowlX - 0.6 - 0.37 * style.windshieldRake;
+
+	return {
+		bodyStyle,
+		lengthM,
+		widthM,
+		heightM,
+		wheelbaseM,
+		rearOverhangM,
+		halfWidthM: widthM / 2,
+		cabinHalfWidthM: widthM / 2 - TOP_INSETS_M.side,
+		wheelRadiusM: scaleByLength(style.wheelRadiusM),
+		frontX,
+		cowlX,
+		driverX,
+		bPillarX: driverX - 0.2,
+		deckX: deckLengthM - rearOverhangM,
+		rearX: -rearOverhangM,
+		sillZ,
+		bumperZ: sillZ + 0.34,
+		noseZ: beltZ - style.noseDropM * Math.min(1, hoodLengthM / 0.8),
+		beltZ,
+		roofEdgeZ: heightM - 0.055,
+		windshieldRake: style.windshieldRake,
+		rearRake: Math.min(style.rearRake, Math.max(0.1, (lengthM - 2.6) * 0.55)),
+		rearPillarWidthM: lengthM < 3.5 ? 0.04 : style.rearPillarWidthM,
+	};
+};

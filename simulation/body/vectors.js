@@ -1,0 +1,32 @@
+export const createPoint = (x, y, z) => ({ x, y, z });
+
+export const subtractPoints = (a, b) => createPoint(a.x - b.x, a.y - b.y, a.z - b.z);
+
+export const addScaled = (point, vector, scale) =>
+	createPoint(point.x + vector.x * scale, point.y + vector.y * scale, point.z + vector.z * scale);
+
+export const getDotProduct = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
+
+export const getLength = (vector) => Math.sqrt(getDotProduct(vector, vector));
+
+export const normalizeVector = (vector) => {
+	const length = getLength(vector);
+	return createPoint(vector.x / length, vector.y / length, vector.z / length);
+};
+
+/** Returns the unit vector at `yawRad` (positive is left) and `pitchRad` (positive is up). */
+export const createDirection = (yawRad, pitchRad) =>
+	createPoint(
+		Math.cos(yawRad) * Math.cos(pitchRad),
+		Math.sin(yawRad) * Math.cos(pitchRad),
+		Math.sin(pitchRad),
+	);
+
+export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
+
+export const interpolate = (start, end, fraction) => start + (end - start) * fraction;
+
+export const SIDES = [
+	{ side: "L", sideName: "left", ySign: 1 },
+	{ side: "R", sideName: "right", ySign: -1 },
+];

@@ -1,0 +1,196 @@
+import {
+	getPanelOffset,
+	getWindowEdge,
+	TRIM_MARGIN_M,
+	WALL_THICKNESS_M,
+	WINDOW_CORNER_M,
+} from "./greenhouse";
+import { getHoodZ } from "./lowerBody";
+import { projectToMirror } from "./mirrors";
+import { CORNER_RADIUS_M, TOP_INSETS_M } from "./proportions";
+import { addScaled, createPoint, getDotProduct, subtractPoints } from "./vectors";
+
+/* A sight line is the segment from `origin` to `origin + ray`. */
+
+/** The width of a mirror housing's rim around the glass. */
+export const MIRROR_RIM_M = 0.009;
+
+const HOOD_SAMPLE_COUNT = 5;
+
+const GAZE_WINDOW_IDS = {
+	windshield: ["windshield"],
+	sideWindowL: ["frontDoorL"],
+	sideWindowR: ["frontDoorR"],
+	shoulderL: ["rearDoorL", "quarterL", "cargoL", "rearWindow"],
+	shoulderR: ["rearDoorR", "quarterR", "cargoR", "rearWindow"],
+};
+
+/** Returns the fraction of `ray` at which it leaves through the plane `depthM` inside `panel`. */
+export const getPanelFraction = (panel, origin, ray, depthM) =>
+	(getPanelOffset(panel, origin.z, depthM) - origin[panel.axis]) /
+	(ray[panel.axis] + panel.outwardSign * panel.rake * ray.z);
+
+const crossesOpening = (opening, origin, ray, depthM, marginM) => {
+	const fraction = getPanelFraction(opening.panel, origin, ray, depthM);
+	if (!(fraction > 0)) return false;
+	const z = origin.z + ray.z * fraction;
+	const verticalGapM = Math.min(z - opening.bottom.z, opening.top.z - z) + marginM;
+	if (!(verticalGapM >= 0)) return false;
+	const u = opening.panel.axis === "x" ? origin.y + ray.y * fraction : origin.x + ray.x * fraction;
+	const horizontalGapM =
+		Math.min(u - getWindowEdge(opening, "min", z), getWindowEdge(opening, "max", z) - u) + marginM;
+	return horizontalGapM >= 0 && horizontalGapM + verticalGapM >= WINDOW_CORNER_M / 2;
+};
+
+const crossesWindow = (opening, origin, ray) =>
+	crossesOpening(opening, origin, ray, 0, 0) &&
+	crossesOpening(opening, origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M);
+
+/** The slab test, unrolled because the reference-point search calls it without a JIT. */
+const intersectsBox = ({ min, max }, origin, ray) => {
+	let entry = 0;
+	let exit = 1;
+	let first = (min.x - origin.x) / ray.x;
+	let second = (max.x - origin.x) / ray.x;
+	entry = Math.max(entry, first < second ? first : second);
+	exit = Math.min(exit, first < second ? second : first);
+	if (entry > exit) return false;
+	first = (min.y - origin.y) / ray.y;
+	second = (max.y - origin.y) / ray.y;
+	entry = Math.max(entry, first < second ? first : second);
+	exit = Math.min(exit, first < second ? second : first);
+	if (entry > exit) return false;
+	first = (min.z - origin.z) / ray.z;
+	second = (max.z - origin.z) / ray.z;
+	return Math.max(entry, Math.min(first, second)) <= Math.min(exit, Math.max(first, second));
+};
+
+const intersectsAnyBox = (boxes, origin, ray) =>
+	boxes.some((box) => intersectsBox(box, origin, ray));
+
+const intersectsMirror = (mirror, origin, ray) => {
+	const start = subtractPoints(origin, mirror.center);
+	const fraction = -getDotProduct(start, mirror.normal) / getDotProduct(ray, mirror.normal);
+	if (!(fraction > 0 && fraction < 1)) return false;
+	const offset = addScaled(start, ray, fraction);
+	return (
+		Math.abs(getDotProduct(offset, mirror.up)) < mirror.heightM / 2 + MIRROR_RIM_M &&
+		Math.abs(getDotProduct(offset, mirror.right)) < mirror.widthM / 2 + MIRROR_RIM_M
+	);
+};
+
+const intersectsHood = (body, origin, ray) => {
+	const entry = (body.cowlX - origin.x) / ray.x;
+	const exit = Math.min(
+		1,
+		(body.frontX - TOP_INSETS_M.front - origin.x) / ray.x,
+		(body.cabinHalfWidthM - Math.sign(ray.y) * origin.y) / Math.abs(ray.y),
+	);
+	if (exit <= entry || origin.z + ray.z * exit > body.windows.windshield.bottom.z) return false;
+	for (let index = HOOD_SAMPLE_COUNT; index > 0; index--) {
+		const point = addScaled(origin, ray, entry + ((exit - entry) * index) / HOOD_SAMPLE_COUNT);
+		if (point.z < getHoodZ(body, point.x, point.y)) return true;
+	}
+	return false;
+};
+
+/** Returns the boxes that can block a sight line, grouped by the direction of the gaze. */
+export const getOccluders = (body, { driverSeat, passengerSeat, rearBench, instrumentHood }) => {
+	const createBodyBox = (rearInsetM, sideInsetM, maxZ) => ({
+		min: createPoint(body.rearX + rearInsetM, sideInsetM - body.halfWidthM, body.sillZ),
+		max: createPoint(body.cowlX, body.halfWidthM - sideInsetM, maxZ),
+	});
+	const deck = createBodyBox(TOP_INSETS_M.rear, TOP_INSETS_M.side, body.beltZ);
+	const passenger = [passengerSeat.headrest, passengerSeat.backrest];
+	return {
+		front: [instrumentHood],
+		side: passenger,
+		rear: [...passenger, driverSeat.headrest, deck, ...(rearBench?.headrests ?? [])],
+		flank: [createBodyBox(CORNER_RADIUS_M * 0.8, 0, body.beltZ - 0.07), deck],
+	};
+};
+
+const isVisibleThroughWindow = (view, gaze, point) => {
+	const { body, mirrors, occluders } = view;
+	const eye = view.getEye(gaze);
+	const ray = subtractPoints(point, eye);
+	const isInWindow = GAZE_WINDOW_IDS[gaze].some(
+		(windowId) => windowId in body.windows && crossesWindow(body.windows[windowId], eye, ray),
+	);
+	if (!isInWindow) return false;
+
+	switch (gaze) {
+		case "windshield":
+			return !(
+				intersectsHood(body, eye, ray) ||
+				intersectsMirror(mirrors.interior, eye, ray) ||
+				intersectsAnyBox(occluders.front, eye, ray)
+			);
+		case "sideWindowL":
+		case "sideWindowR":
+			return !(
+				intersectsMirror(gaze === "sideWindowL" ? mirrors.mirrorL : mirrors.mirrorR, eye, ray) ||
+				intersectsMirror(mirrors.interior, eye, ray) ||
+				intersectsAnyBox(occluders.side, eye, ray)
+			);
+		default:
+			return !intersectsAnyBox(occluders.rear, eye, ray);
+	}
+};
+
+/** Tests a rearward sight line from a door mirror where it passes the rear pillar. */
+const intersectsGreenhouse = (body, origin, ray) => {
+	const point = addScaled(
+		origin,
+		ray,
+		Math.min(1, getPanelFraction(body.panels.rear, origin, ray, 0.1)),
+	);
+	return (
+		point.z > body.beltZ &&
+		point.z < body.heightM &&
+		Math.abs(point.y) < getPanelOffset(body.panels.left, point.z)
+	);
+};
+
+const isVisibleInMirror = ({ body, mirrors, occluders }, gaze, point) => {
+	const projection = projectToMirror(mirrors[gaze], point);
+	if (!projection) return false;
+	const { acrossFraction, upFraction, glassPoint } = projection;
+	if (acrossFraction < 0 || acrossFraction > 1 || upFraction < 0 || upFraction > 1) return false;
+
+	const ray = subtractPoints(point, glassPoint);
+	if (gaze === "interior") {
+		return (
+			crossesWindow(body.windows.rearWindow, glassPoint, ray) &&
+			!intersectsAnyBox(occluders.rear, glassPoint, ray)
+		);
+	}
+	return !(
+		intersectsAnyBox(occluders.flank, glassPoint, ray) ||
+		intersectsGreenhouse(body, glassPoint, ray)
+	);
+};
+
+const isVisibleToCamera = ({ body, backupCamera }, point) => {
+	const { position, direction, horizontalFovRad, verticalFovRad } = backupCamera;
+	const ray = subtractPoints(point, position);
+	const depthM = getDotProduct(ray, direction);
+	const upM = ray.x * direction.z - ray.z * direction.x;
+	return (
+		point.x < body.rearX &&
+		Math.abs(ray.y) <= depthM * Math.tan(horizontalFovRad / 2) &&
+		Math.abs(upM) <= depthM * Math.tan(verticalFovRad / 2) &&
+		position.z + (ray.z * (body.rearX - position.x)) / ray.x > body.bumperZ
+	);
+};
+
+/**
+ * Returns whether `point` (car frame, outside the car) is seen with `gaze`: inside that window,
+ * mirror or camera picture and not hidden by the own car.
+ */
+export const isPointVisible = (view, gaze, point) => {
+	if (gaze === "camera") return isVisibleToCamera(view, point);
+	return gaze in view.mirrors
+		? isVisibleInMirror(view, gaze, point)
+		: isVisibleThroughWindow(view, gaze, point);
+};
