@@ -1,10 +1,30 @@
-import { configureStore } from "@reduxjs/toolkit";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import { Provider } from "react-redux";
-import { profileSlice } from "../store/profileSlice";
+import { flushStore, openStore } from "../store/openStore";
+import { deviceLocaleRead } from "../store/sessionSlice";
+import { useServices } from "./ServicesContext";
 
+/** Renders `children` once the stored state is loaded; the splash screen covers the wait. */
 export const StoreProvider = ({ children }) => {
-	const [store] = useState(() => configureStore({ reducer: { profile: profileSlice.reducer } }));
+	const services = useServices();
+	const [store, setStore] = useState(null);
 
-	return <Provider store={store}>{children}</Provider>;
+	useEffect(() => {
+		openStore(services).then(setStore);
+	}, [services]);
+
+	useEffect(() => {
+		if (!store) return undefined;
+		services.splashScreen.hide();
+		// Android suspends timers in the background, and redux-persist writes from a timer.
+		const subscription = AppState.addEventListener("change", (appState) =>
+			store.dispatch(
+				appState === "active" ? deviceLocaleRead(services.deviceLocale.getLocale()) : flushStore(),
+			),
+		);
+		return () => subscription.remove();
+	}, [services, store]);
+
+	return store && <Provider store={store}>{children}</Provider>;
 };

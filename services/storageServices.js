@@ -1,1 +1,23 @@
-export const createStorageServices = () => ({});
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { createDeviceLocale } from "./deviceLocale";
+import { createFileStore } from "./fileStore";
+import { createRatingPrompt } from "./ratingPrompt";
+
+/** Keeps the splash screen visible until `hide()`. */
+const createSplashScreen = () => {
+	preventAutoHideAsync();
+	return { hide };
+};
+
+export const createStorageServices = () => ({
+	keyValueStorage: AsyncStorage,
+	fileStore: createFileStore(),
+	ids: { createId: randomUUID },
+	deviceLocale: createDeviceLocale(),
+	ratingPrompt: createRatingPrompt(),
+	splashScreen: createSplashScreen(),
+	appInfo: { version: Constants.expoConfig?.version },
+});

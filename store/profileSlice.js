@@ -1,11 +1,84 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { DEFAULT_CAR } from "../utils/cars";
+import { attemptFinished, dataErased } from "./events";
+
+const initialState = {
+	activeCarId: DEFAULT_CAR.id,
+	cars: [],
+	// Only the settings that the user changed; see selectSeat.
+	seat: {},
+	// null follows the device.
+	language: null,
+	units: null,
+	appearance: "system",
+	voiceOn: true,
+	voiceCommandsOn: false,
+	disclaimerAccepted: false,
+	controlsHelpSeen: false,
+	successfulParks: 0,
+	ratingAsked: false,
+	lastLesson: null,
+	scenarioChoices: {},
+	customSpots: [],
+};
+
+const upsertById = (items, item) => {
+	const index = items.findIndex(({ id }) => id === item.id);
+	items[index < 0 ? items.length : index] = item;
+};
+
+const activateCar = (profile, carId) => {
+	profile.activeCarId = carId;
+	// The aid follows the new car's camera until the user chooses one again.
+	delete profile.scenarioChoices.aid;
+};
 
 export const profileSlice = createSlice({
 	name: "profile",
-	initialState: { disclaimerAccepted: false, appearance: "system", language: "en" },
+	initialState,
 	reducers: {
-		profileChanged: (profile, action) => ({ ...profile, ...action.payload }),
+		profileChanged: (profile, { payload }) => ({ ...profile, ...payload }),
+		seatChanged: (profile, { payload }) => {
+			Object.assign(profile.seat, payload);
+		},
+		carSaved: (profile, { payload: car }) => {
+			upsertById(profile.cars, car);
+			activateCar(profile, car.id);
+		},
+		carActivated: (profile, { payload: carId }) => activateCar(profile, carId),
+		carDeleted: (profile, { payload: carId }) => {
+			profile.cars = profile.cars.filter(({ id }) => id !== carId);
+			if (profile.activeCarId === carId) activateCar(profile, (profile.cars[0] ?? DEFAULT_CAR).id);
+		},
+		lessonOpened: (profile, { payload: { scenario, level } }) => {
+			profile.lastLesson = { scenario, level };
+		},
+		scenarioChosen: (profile, { payload: { customSpot, ...choices } }) => {
+			Object.assign(profile.scenarioChoices, choices);
+		},
+		customSpotSaved: (profile, { payload: spot }) => upsertById(profile.customSpots, spot),
+		customSpotDeleted: (profile, { payload: spotId }) => {
+			profile.customSpots = profile.customSpots.filter(({ id }) => id !== spotId);
+			const scenario = profile.lastLesson?.scenario;
+			if (scenario?.customSpot?.id === spotId) delete scenario.customSpot;
+		},
 	},
+	extraReducers: (builder) =>
+		builder
+			.addCase(attemptFinished, (profile, { payload: summary }) => {
+				if (summary.passed) profile.successfulParks += 1;
+			})
+			.addCase(dataErased, () => initialState),
 });
 
-export const { profileChanged } = profileSlice.actions;
+export const {
+	profileChanged,
+	seatChanged,
+	carSaved,
+	carActivated,
+	carDeleted,
+	lessonOpened,
+	scenarioChosen,
+	customSpotSaved,
+	customSpotDeleted,
+} = profileSlice.actions;

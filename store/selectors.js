@@ -1,2 +1,63 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { DEFAULT_SCENARIO, DEFAULT_SEAT, LEVELS } from "../simulation/scenario";
+import { DEFAULT_CAR } from "../utils/cars";
+import { getDefaultLanguage, getDefaultUnits, getDefaultWheelSide } from "../utils/localeDefaults";
+
+/** Constant arrays, so that selectUnlockedLevels returns a stable reference. */
+const LEVEL_PREFIXES = LEVELS.map((_, index) => LEVELS.slice(0, index + 1));
+
 export const selectProfile = (state) => state.profile;
-export const selectLanguage = (state) => state.profile.language;
+
+export const selectDeviceLanguage = (state) => getDefaultLanguage(state.session.deviceLocale);
+
+export const selectLanguage = (state) => state.profile.language ?? selectDeviceLanguage(state);
+
+export const selectUnits = (state) =>
+	state.profile.units ?? getDefaultUnits(state.session.deviceLocale);
+
+export const selectSavedCars = (state) => state.profile.cars;
+
+export const selectActiveCar = ({ profile }) =>
+	profile.cars.find(({ id }) => id === profile.activeCarId) ?? DEFAULT_CAR;
+
+export const selectSeat = createSelector(
+	[(state) => state.profile.seat, (state) => getDefaultWheelSide(state.session.deviceLocale)],
+	(seat, wheelSide) => ({ ...DEFAULT_SEAT, wheelSide, ...seat }),
+);
+
+export const selectLastLesson = (state) => state.profile.lastLesson;
+
+export const selectScenarioDefaults = createSelector(
+	[(state) => state.profile.scenarioChoices, (state) => selectActiveCar(state).hasCamera],
+	(choices, hasCamera) => ({
+		...DEFAULT_SCENARIO,
+		aid: hasCamera ? "guidelines" : "none",
+		...choices,
+	}),
+);
+
+export const selectCustomSpots = (state) => state.profile.customSpots;
+
+export const selectLevelProgress = (state) => state.attempts.levelProgress;
+
+export const selectUnlockedLevels = (state, maneuverId) => {
+	const progress = selectLevelProgress(state)[maneuverId];
+	return LEVEL_PREFIXES.at(LEVELS.findIndex((level) => !progress?.[level]?.passedAt));
+};
+
+export const selectAttemptTotals = (state) => state.attempts.totals;
+
+/** Returns the loaded part of the history, newest first; loadOlderAttempts extends it. */
+export const selectAttemptSummaries = createSelector(
+	[(state) => state.attempts.recentSummaries, (state) => state.session.olderAttempts],
+	(recentSummaries, olderAttempts) => [...recentSummaries, ...(olderAttempts?.summaries ?? [])],
+);
+
+export const selectFirstLoadedSequence = ({ attempts, session }) =>
+	session.olderAttempts?.firstSequence ?? attempts.recentSummaries.at(-1)?.sequence ?? 0;
+
+export const selectHasOlderAttempts = (state) => selectFirstLoadedSequence(state) > 0;
+
+export const selectCuePhotos = (state) => state.cuePhotos.photos;
+
+export const selectStorageFault = (state) => state.session.storageFault;

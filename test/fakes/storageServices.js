@@ -1,1 +1,53 @@
-export const createFakeStorageServices = () => ({});
+import { randomUUID } from "node:crypto";
+
+const createFakeKeyValueStorage = () => {
+	const values = new Map();
+	return {
+		values,
+		getItem: async (key) => values.get(key) ?? null,
+		setItem: async (key, value) => void values.set(key, value),
+		removeItem: async (key) => void values.delete(key),
+	};
+};
+
+/** `files` maps a path to its text; the text of an imported file is its source URI. */
+const createFakeFileStore = () => {
+	const files = new Map();
+	const listDescendants = (directory) =>
+		[...files.keys()].filter((path) => path.startsWith(`${directory}/`));
+
+	return {
+		files,
+		readText: async (path) => files.get(path) ?? null,
+		writeText: async (path, text) => void files.set(path, text),
+		importFile: async (sourceUri, path) => void files.set(path, sourceUri),
+		moveFile: async (sourcePath, path) => {
+			files.set(path, files.get(sourcePath));
+			files.delete(sourcePath);
+		},
+		listDirectory: async (directory) => {
+			const getEntryName = (path) => path.slice(directory.length + 1).split("/")[0];
+			return [...new Set(listDescendants(directory).map(getEntryName))];
+		},
+		deleteFile: async (path) => void files.delete(path),
+		deleteDirectory: async (directory) =>
+			listDescendants(directory).forEach((path) => files.delete(path)),
+		resolveUri: async (path) => `file:///documents/${path}`,
+	};
+};
+
+export const createFakeStorageServices = () => ({
+	keyValueStorage: createFakeKeyValueStorage(),
+	fileStore: createFakeFileStore(),
+	ids: { createId: () => randomUUID() },
+	deviceLocale: {
+		getLocale: jest.fn(() => ({
+			languageCodes: ["en"],
+			regionCode: "CA",
+			measurementSystem: "metric",
+		})),
+	},
+	ratingPrompt: { request: jest.fn(async () => {}) },
+	splashScreen: { hide: jest.fn() },
+	appInfo: { version: "1.2.3" },
+});

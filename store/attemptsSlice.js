@@ -1,0 +1,58 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
+import { attemptFinished, dataErased } from "./events";
+import { PAGE_SIZE } from "./storage/attemptFiles";
+
+const RECENT_PASS_COUNT = 5;
+
+/** The size of this state is bounded: older summaries are read from files, a page at a time. */
+const initialState = {
+	nextSequence: 0,
+	totals: { attemptCount: 0, passedCount: 0 },
+	recentSummaries: [],
+	levelProgress: {},
+};
+
+const updateLevelProgress = (levelProgress, summary) => {
+	const { level } = summary;
+	const { maneuverId } = summary.scenario;
+	levelProgress[maneuverId] ??= {};
+	const previous = levelProgress[maneuverId][level];
+	const bestSummary =
+		previous && !isBetterAttempt(summary, previous.bestSummary) ? previous.bestSummary : summary;
+
+	levelProgress[maneuverId][level] = {
+		maneuverId,
+		level,
+		passedAt: previous?.passedAt ?? (summary.passed ? summary.startedAt : null),
+		bestAttemptId: bestSummary.id,
+		bestSummary,
+		attemptCount: (previous?.attemptCount ?? 0) + 1,
+		recentPasses: [summary.passed, ...(previous?.recentPasses ?? [])].slice(0, RECENT_PASS_COUNT),
+	};
+};
+
+const indexAttempt = (attempts, summary) => {
+	attempts.nextSequence = summary.sequence + 1;
+	attempts.totals.attemptCount += 1;
+	if (summary.passed) attempts.totals.passedCount += 1;
+	attempts.recentSummaries = [summary, ...attempts.recentSummaries].slice(0, PAGE_SIZE);
+	if (isRankedAttempt(summary)) updateLevelProgress(attempts.levelProgress, summary);
+};
+
+export const attemptsSlice = createSlice({
+	name: "attempts",
+	initialState,
+	reducers: {
+		/** The payload is the summaries of files that the index lacks, oldest first. */
+		attemptsRecovered: (attempts, { payload: summaries }) => {
+			for (const summary of summaries) indexAttempt(attempts, summary);
+		},
+	},
+	extraReducers: (builder) =>
+		builder
+			.addCase(attemptFinished, (attempts, { payload }) => indexAttempt(attempts, payload))
+			.addCase(dataErased, () => initialState),
+});
+
+export const { attemptsRecovered } = attemptsSlice.actions;

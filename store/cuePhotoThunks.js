@@ -1,0 +1,85 @@
+import { createStorageThunk } from "./createStorageThunk";
+import {
+	cuePhotoAdded,
+	cuePhotoChanged,
+	cuePhotoDeleted,
+	cuePhotosReconciled,
+} from "./cuePhotosSlice";
+import { selectCuePhotos } from "./selectors";
+import { DIRECTORIES } from "./storage/directories";
+
+/** A file name holds every field of its record but the label: time, maneuver, step and id. */
+const FILE_NAME_PATTERN = /^(\d+)_([^_]+)_(\d+)_([^_]+)\.jpg$/;
+
+const parseFileName = (fileName) => {
+	const [, timeMs, maneuverId, stepIndex, id] = FILE_NAME_PATTERN.exec(fileName);
+	return {
+		id,
+		maneuverId,
+		stepIndex: Number(stepIndex),
+		fileUri: `${DIRECTORIES.cuePhotos}/${fileName}`,
+		createdAt: new Date(Number(timeMs)).toISOString(),
+	};
+};
+
+const createPhotoFields = ({ id, maneuverId, stepIndex }, timeMs) =>
+	parseFileName(`${timeMs}_${maneuverId}_${stepIndex}_${id}.jpg`);
+
+const findPhoto = (state, photoId) => selectCuePhotos(state).find(({ id }) => id === photoId);
+
+export const saveCuePhoto = createStorageThunk(
+	"writeFailed",
+	async ({ maneuverId, stepIndex, sourceUri, label = "" }, { dispatch, services }) => {
+		const id = services.ids.createId();
+		const fields = createPhotoFields({ id, maneuverId, stepIndex }, Date.now());
+		await services.fileStore.importFile(sourceUri, fields.fileUri);
+		dispatch(cuePhotoAdded({ ...fields, label }));
+	},
+);
+
+/** The new file has a new name, so the old photo survives a failure and no image cache is stale. */
+export const retakeCuePhoto = createStorageThunk(
+	"writeFailed",
+	async ({ photoId, sourceUri }, { dispatch, getState, services: { fileStore } }) => {
+		const photo = findPhoto(getState(), photoId);
+		// The new file must sort after the old one even if the clock was set back.
+		const fields = createPhotoFields(photo, Math.max(Date.now(), Date.parse(photo.createdAt) + 1));
+		await fileStore.importFile(sourceUri, fields.fileUri);
+		dispatch(cuePhotoChanged(fields));
+		// reconcileCuePhotos deletes the superseded file if this fails.
+		await fileStore.deleteFile(photo.fileUri).catch(() => {});
+	},
+);
+
+export const renameCuePhoto = ({ photoId, label }) => cuePhotoChanged({ id: photoId, label });
+
+export const deleteCuePhoto = createStorageThunk(
+	"deleteFailed",
+	async (photoId, { dispatch, getState, services }) => {
+		const photo = findPhoto(getState(), photoId);
+		if (!photo) return;
+		await services.fileStore.deleteFile(photo.fileUri);
+		dispatch(cuePhotoDeleted(photoId));
+	},
+);
+
+/**
+ * Makes the records match the files: an orphaned file gets a record, a record without a file is
+ * dropped, and of two files that an interrupted retake left, the older is deleted.
+ */
+export const reconcileCuePhotos = createStorageThunk(
+	"readFailed",
+	async (_, { dispatch, getState, services: { fileStore } }) => {
+		const fileNames = await fileStore.listDirectory(DIRECTORIES.cuePhotos);
+		const labelsById = new Map(selectCuePhotos(getState()).map(({ id, label }) => [id, label]));
+		const photosById = new Map();
+
+		for (const fileName of fileNames.filter((name) => FILE_NAME_PATTERN.test(name)).sort()) {
+			const fields = parseFileName(fileName);
+			const supersededPhoto = photosById.get(fields.id);
+			if (supersededPhoto) await fileStore.deleteFile(supersededPhoto.fileUri);
+			photosById.set(fields.id, { ...fields, label: labelsById.get(fields.id) ?? "" });
+		}
+		dispatch(cuePhotosReconciled([...photosById.values()]));
+	},
+);

@@ -1,0 +1,36 @@
+import { act, render, waitFor } from "@testing-library/react-native";
+import { App } from "../../App";
+import { flushStore, openStore } from "../../store/openStore";
+import { profileChanged } from "../../store/profileSlice";
+import { createFakeServices } from "./createFakeServices";
+
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+
+/**
+ * Renders App on `screen`, with the disclaimer accepted. `profile` and `prepareStore(store)` set
+ * the stored state that it starts from; `services` replaces individual fakes.
+ */
+export const renderApp = async ({ screen, params, profile, prepareStore, ...options } = {}) => {
+	const services = { ...createFakeServices(), ...options.services };
+	const store = await openStore(services);
+	store.dispatch(profileChanged({ disclaimerAccepted: true, ...profile }));
+	await prepareStore?.(store);
+	await store.dispatch(flushStore());
+
+	const navigationState = screen && { routes: [{ name: "Home" }, { name: screen, params }] };
+	const view = render(<App services={services} initialNavigationState={navigationState} />);
+	await waitFor(() => expect(view.queryAllByText(/./).length).toBeGreaterThan(0), {
+		timeout: 50_000,
+	});
+	return { ...view, services };
+};
+
+/** Resolves to the state that a restart would load; poll it with `waitFor` after a change. */
+export const readStoredState = async (services) => {
+	const keyValueStorage = { ...services.keyValueStorage, setItem: async () => {} };
+	const store = await act(() => openStore({ ...services, keyValueStorage }));
+	return store.getState();
+};
