@@ -1,6 +1,8 @@
 import { useFonts } from "expo-font";
+import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "./components/ErrorBoundary";
 import { SnackbarHost } from "./components/SnackbarHost";
 import { LanguageProvider } from "./context/LanguageProvider";
 import { PaletteProvider } from "./context/PaletteContext";
@@ -11,6 +13,7 @@ import { FONT_ASSETS } from "./theme/typography";
 
 export const App = ({ services, initialNavigationState }) => {
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+	const [navigationState, setNavigationState] = useState(initialNavigationState);
 
 	return (
 		<GestureHandlerRootView>
@@ -21,7 +24,9 @@ export const App = ({ services, initialNavigationState }) => {
 							<PaletteProvider>
 								{(areFontsLoaded || fontError) && (
 									<SnackbarHost>
-										<AppNavigator initialState={initialNavigationState} />
+										<ErrorBoundary onReset={() => setNavigationState(undefined)}>
+											<AppNavigator initialState={navigationState} />
+										</ErrorBoundary>
 									</SnackbarHost>
 								)}
 							</PaletteProvider>

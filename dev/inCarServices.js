@@ -1,3 +1,40 @@
+import { createCamera } from "../services/camera";
+import { createMotion } from "../services/motion";
+import { createNetwork } from "../services/network";
 import { createSpeech } from "../services/speech";
+import { createVoiceInput } from "../services/voiceInput";
+import { createSimulatedMotionSensors } from "./motionSensors";
+import { getParameter } from "./urlParameters";
 
-export const createBrowserInCarServices = () => ({ speech: createSpeech() });
+/** Calls `callback` in a later task, as a device would, and returns the function that cancels it. */
+const deferCallback = (callback) => {
+	const timeoutId = setTimeout(callback);
+	return () => clearTimeout(timeoutId);
+};
+
+const createBrowserCamera = (permission) => ({
+	...createCamera(),
+	...(permission && {
+		getPermission: async () => permission,
+		requestPermission: async () => permission,
+	}),
+});
+
+const DENIED_VOICE_INPUT = {
+	requestPermission: async () => {},
+	listen: ({ onError }) => deferCallback(() => onError("refused")),
+};
+
+const OFFLINE_NETWORK = { watch: (onChange) => deferCallback(() => onChange(false)) };
+
+export const createBrowserInCarServices = () => ({
+	// React already logs a caught error to the console.
+	crashReporter: { report: () => {} },
+	speech: createSpeech(),
+	voiceInput: getParameter("microphone") === "denied" ? DENIED_VOICE_INPUT : createVoiceInput(),
+	motion: createMotion(createSimulatedMotionSensors(getParameter("speed") ?? "0")),
+	camera: createBrowserCamera(getParameter("camera")),
+	systemSettings: { open: async () => false },
+	keepAwake: { acquire: () => () => {} },
+	network: getParameter("network") === "offline" ? OFFLINE_NETWORK : createNetwork(),
+});

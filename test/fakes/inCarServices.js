@@ -1,3 +1,80 @@
+import { useEffect, useImperativeHandle } from "react";
 import { createFakeSpeech } from "./speech";
 
-export const createFakeInCarServices = () => ({ speech: createFakeSpeech() });
+/** Holds one subscriber in `current`; `subscribe` returns the function that clears it. */
+const createSubscription = () => {
+	const subscription = {
+		current: null,
+		subscribe: (subscriber) => {
+			subscription.current = subscriber;
+			return () => {
+				subscription.current = null;
+			};
+		},
+	};
+	return subscription;
+};
+
+/** A service with `watch(listener)`; `emit(value)` calls the listener. */
+const createFakeWatcher = () => {
+	const subscription = createSubscription();
+	return {
+		watch: subscription.subscribe,
+		isWatching: () => subscription.current !== null,
+		emit: (value) => subscription.current?.(value),
+	};
+};
+
+const createFakeVoiceInput = () => {
+	const subscription = createSubscription();
+	return {
+		requestPermission: jest.fn(async () => {}),
+		listen: subscription.subscribe,
+		isListening: () => subscription.current !== null,
+		emitCommand: (command) => subscription.current?.onCommand(command),
+		emitError: (reason) => subscription.current?.onError(reason),
+	};
+};
+
+/** Set `permission` to choose the user's answer. */
+const createFakeCamera = () => {
+	const FakePreview = ({ ref, onReady }) => {
+		useImperativeHandle(ref, () => ({ takePhoto: camera.takePhoto }));
+		useEffect(() => {
+			onReady();
+		}, [onReady]);
+		return null;
+	};
+	const camera = {
+		permission: "granted",
+		Preview: FakePreview,
+		takePhoto: jest.fn(async () => "file:///cache/photo.jpg"),
+		getPermission: async () => camera.permission,
+		requestPermission: async () => camera.permission,
+	};
+	return camera;
+};
+
+const createFakeKeepAwake = () => {
+	const subscription = createSubscription();
+	return {
+		acquire: () => subscription.subscribe(true),
+		isHeld: () => subscription.current !== null,
+	};
+};
+
+const createFakeCrashReporter = () => {
+	const errors = [];
+	return { errors, report: (error) => errors.push(error) };
+};
+
+export const createFakeInCarServices = () => ({
+	crashReporter: createFakeCrashReporter(),
+	speech: createFakeSpeech(),
+	voiceInput: createFakeVoiceInput(),
+	motion: { ...createFakeWatcher(), requestPermission: jest.fn(async () => {}) },
+	camera: createFakeCamera(),
+	systemSettings: { open: jest.fn(async () => true) },
+	keepAwake: createFakeKeepAwake(),
+	network: createFakeWatcher(),
+});
