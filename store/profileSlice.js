@@ -56,7 +56,11 @@ export const profileSlice = createSlice({
 		scenarioChosen: (profile, { payload: { customSpot, ...choices } }) => {
 			Object.assign(profile.scenarioChoices, choices);
 		},
-		customSpotSaved: (profile, { payload: spot }) => upsertById(profile.customSpots, spot),
+		customSpotSaved: (profile, { payload: spot }) => {
+			upsertById(profile.customSpots, spot);
+			const scenario = profile.lastLesson?.scenario;
+			if (scenario?.customSpot?.id === spot.id) scenario.customSpot = spot;
+		},
 		customSpotDeleted: (profile, { payload: spotId }) => {
 			profile.customSpots = profile.customSpots.filter(({ id }) => id !== spotId);
 			const scenario = profile.lastLesson?.scenario;

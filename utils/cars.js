@@ -1,4 +1,4 @@
-export const BODY_STYLES = ["hatchback", "sedan", "suv", "van", "pickup"];
+import { DEFAULT_WHEELBASE_RATIO } from "../simulation/vehicle";
 
 /** The active car until the user chooses one. */
 export const DEFAULT_CAR = {
@@ -12,4 +12,33 @@ export const DEFAULT_CAR = {
 	hasCamera: true,
 	isCustom: false,
 	bodyStyle: "hatchback",
+};
+
+export const MAX_CAR_NAME_LENGTH = 40;
+
+/** A backup camera is standard in the US and Canada from this model year. */
+export const CAMERA_MODEL_YEAR = 2019;
+
+const CUSTOM_CAR_LIMITS = {
+	lengthMm: { min: 3000, max: 6000 },
+	widthMm: { min: 1500, max: 2200 },
+};
+
+/** Returns the custom range of `dimension`, widened to include the value of `catalogCar`. */
+export const getDimensionLimits = (dimension, catalogCar) => {
+	const { min, max } = CUSTOM_CAR_LIMITS[dimension];
+	const catalogMm = catalogCar?.[dimension] ?? min;
+	return { min: Math.min(min, catalogMm), max: Math.max(max, catalogMm) };
+};
+
+/** A length within this share of the catalog's is the same chassis with other overhangs. */
+const SAME_CHASSIS_TOLERANCE = 0.05;
+
+/** Returns the wheelbase of a car of `lengthMm`, which corrects `catalogCar` or is custom. */
+export const getWheelbaseMm = (lengthMm, catalogCar) => {
+	if (!catalogCar) return Math.round(DEFAULT_WHEELBASE_RATIO * lengthMm);
+
+	const scale = lengthMm / catalogCar.lengthMm;
+	const isSameChassis = Math.abs(scale - 1) <= SAME_CHASSIS_TOLERANCE;
+	return Math.round(catalogCar.wheelbaseMm * (isSameChassis ? 1 : scale));
 };

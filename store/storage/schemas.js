@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { LANGUAGES } from "../../locales";
+import { BODY_STYLES } from "../../simulation/body";
 import {
 	AIDS,
 	LEVELS,
@@ -8,7 +9,6 @@ import {
 	SITUATIONS,
 	SPOT_SIZES,
 } from "../../simulation/scenario";
-import { BODY_STYLES } from "../../utils/cars";
 import { UNIT_SYSTEMS } from "../../utils/units";
 
 const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -21,7 +21,7 @@ const Car = v.object({
 	make: v.string(),
 	model: v.string(),
 	yearFrom: v.nullable(Count),
-	yearTo: v.optional(Count),
+	yearTo: v.nullish(Count),
 	lengthMm: LengthMm,
 	widthMm: LengthMm,
 	wheelbaseMm: LengthMm,
