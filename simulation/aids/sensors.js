@@ -1,0 +1,113 @@
+import { areBoxesNear } from "../attempt/colliders";
+import { normalizeAngle, toRadians } from "../geometry/angles";
+import { getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
+import { toLocalPoint, toWorldPoint } from "../geometry/frames";
+import { clamp } from "../geometry/scalars";
+import { hasAid } from "../scenario";
+import { getVehicleBox } from "../vehicle";
+
+export const SENSOR_RANGE_M = 1.5;
+export const CONTINUOUS_TONE_M = 0.3;
+
+/** From left to right: the lateral position as a share of the half width, and the outward yaw. */
+const SECTORS = [
+	{ share: 1, yawRad: toRadians(25) },
+	{ share: 1 / 3, yawRad: 0 },
+	{ share: -1 / 3, yawRad: 0 },
+	{ share: -1, yawRad: toRadians(-25) },
+];
+const BEAM_HALF_ANGLE_RAD = toRadians(45);
+
+export const SENSOR_SECTOR_COUNT = SECTORS.length;
+
+/** Returns the time between beeps: null for silence and 0 for a continuous tone. */
+export const getBeepIntervalS = (distanceM) =>
+	distanceM > SENSOR_RANGE_M
+		? null
+		: Math.max(0, (distanceM - CONTINUOUS_TONE_M) / (SENSOR_RANGE_M - CONTINUOUS_TONE_M));
+
+/**
+ * Returns the parking sensors of `layout.vehicle`; `update(state)` rewrites `readings`. They detect
+ * obstacles, high curbs and the active ones of `movingBodies`, but not a normal curb.
+ */
+export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBodies) => {
+	const readings = {
+		front: SECTORS.map(() => Infinity),
+		rear: SECTORS.map(() => Infinity),
+		nearestM: Infinity,
+	};
+	// A sensor sits one corner radius inside the outline, so its range less that radius is the gap.
+	const createBumperSensors = (gear, endSign, distancesM) =>
+		SECTORS.map(({ share, yawRad }, sectorIndex) => ({
+			x: endSign * getInnerHalfLengthM(vehicle),
+			y: share * getInnerHalfWidthM(vehicle),
+			axisRad: endSign > 0 ? yawRad : Math.PI - yawRad,
+			gear,
+			distancesM,
+			sectorIndex,
+		}));
+	const sensors = [
+		...createBumperSensors("drive", 1, readings.front),
+		...createBumperSensors("reverse", -1, readings.rear),
+	];
+	const isFitted = hasAid(scenario, "beeps");
+	const boxes = [...obstacles, ...movingBodies];
+	const highCurbs = curbs.filter(({ isHigh }) => isHigh);
+	const nearBoxes = [];
+	const carBox = {};
+	const origin = { x: 0, y: 0, z: 0 };
+	const localOrigin = { x: 0, y: 0, z: 0 };
+
+	const getEchoM = (axisRad, bearingRad, rangeM) => {
+		const gapM = Math.max(0, rangeM - vehicle.cornerRadiusM);
+		const isInBeam =
+			gapM <= SENSOR_RANGE_M &&
+			Math.abs(normalizeAngle(bearingRad - axisRad)) <= BEAM_HALF_ANGLE_RAD;
+		return isInBeam ? gapM : Infinity;
+	};
+
+	const getBoxEchoM = (axisRad, box) => {
+		const { x, y } = toLocalPoint(box, origin, localOrigin);
+		const halfLengthM = getInnerHalfLengthM(box);
+		const halfWidthM = getInnerHalfWidthM(box);
+		const deltaX = clamp(x, -halfLengthM, halfLengthM) - x;
+		const deltaY = clamp(y, -halfWidthM, halfWidthM) - y;
+		const bearingRad = box.headingRad + Math.atan2(deltaY, deltaX);
+		return getEchoM(axisRad, bearingRad, Math.hypot(deltaX, deltaY) - box.cornerRadiusM);
+	};
+
+	const measureDistanceM = (sensor) => {
+		const axisRad = carBox.headingRad + sensor.axisRad;
+		toWorldPoint(carBox, sensor, origin);
+		let distanceM = Infinity;
+		for (let index = 0; index < nearBoxes.length; index++) {
+			distanceM = Math.min(distanceM, getBoxEchoM(axisRad, nearBoxes[index]));
+		}
+		for (let index = 0; index < highCurbs.length; index++) {
+			const { y, roadSign } = highCurbs[index];
+			const echoM = getEchoM(axisRad, (-roadSign * Math.PI) / 2, roadSign * (origin.y - y));
+			distanceM = Math.min(distanceM, echoM);
+		}
+		return distanceM;
+	};
+
+	const collectIfNear = (box) => {
+		if (box.isActive !== false && areBoxesNear(carBox, box, SENSOR_RANGE_M)) nearBoxes.push(box);
+	};
+
+	const update = ({ pose, gear }) => {
+		if (!isFitted) return;
+		getVehicleBox(vehicle, pose, carBox);
+		nearBoxes.length = 0;
+		boxes.forEach(collectIfNear);
+		readings.nearestM = Infinity;
+		for (let index = 0; index < sensors.length; index++) {
+			const sensor = sensors[index];
+			const distanceM = measureDistanceM(sensor);
+			sensor.distancesM[sensor.sectorIndex] = distanceM;
+			if (sensor.gear === gear) readings.nearestM = Math.min(readings.nearestM, distanceM);
+		}
+	};
+
+	return { readings, update };
+};

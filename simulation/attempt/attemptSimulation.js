@@ -1,0 +1,119 @@
+import { createCueCoach } from "../coach/cueCoach";
+import { createGuidedCoach } from "../coach/guidedCoach";
+import { scoreAttempt } from "../scoring/scoreAttempt";
+import { getAttemptStart } from "./attemptStart";
+import { createEngine } from "./engine";
+import { createSnapshotStore } from "./snapshotStore";
+import { createTrace, extendTrace } from "./trace";
+
+const COACH_FACTORIES = { guided: createGuidedCoach, cues: createCueCoach };
+/** A contact lasts, and is recorded once, until the car has moved this far from it. */
+const CONTACT_RELEASE_M = 0.08;
+
+/** Returns one attempt at `lesson`. docs/attempts.md describes the interface. */
+export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) => {
+	const start = getAttemptStart(lesson, resumePoint);
+	const input = { wheelRad: start.wheelRad, gear: start.gear, isThrottlePressed: false };
+	const engine = createEngine(lesson, start.pose, input);
+	const { state } = engine;
+	const draft = {
+		status: "driving",
+		hasMoved: false,
+		gear: state.gear,
+		plan: lesson.plan,
+		step: null,
+		stepNumber: 0,
+		stepCount: 0,
+		contact: null,
+		recovery: null,
+		instruction: null,
+		needsGear: null,
+		needsWheel: null,
+		hazard: null,
+	};
+	const { publish, queueEvent, subscribe, getSnapshot } = createSnapshotStore(draft);
+	const coach = COACH_FACTORIES[level]?.({
+		layout: lesson.layout,
+		firstStep: lesson.plan.steps[start.stepIndex],
+		engine,
+		input,
+		draft,
+		queueEvent,
+	});
+	const trace = createTrace(state);
+	const contacts = [];
+	let contactTravelledM = 0;
+	let result = null;
+
+	const isEnded = () => draft.status === "ended";
+
+	const endAttempt = () => {
+		engine.stop();
+		draft.status = "ended";
+	};
+
+	const recordContact = (contact) => {
+		draft.contact = { ...contact, pathIndex: trace.length - 1 };
+		contacts.push(draft.contact);
+		contactTravelledM = state.travelledM;
+		queueEvent({ eventType: "contact", contact: draft.contact });
+		if (level === "test" && contact.isCollision) {
+			endAttempt();
+			queueEvent({ eventType: "ended" });
+		}
+	};
+
+	const controller = {
+		beforeMove: (limits) => {
+			if (isEnded()) limits.speedMps = 0;
+			coach?.beforeMove?.(limits);
+		},
+		afterMove: (distanceM, contact) => {
+			if (distanceM !== 0) {
+				draft.hasMoved = true;
+				extendTrace(trace, state, distanceM);
+			}
+			if (Math.abs(state.travelledM - contactTravelledM) > CONTACT_RELEASE_M) draft.contact = null;
+			const isNewContact = contact && contact.colliderIndex !== draft.contact?.colliderIndex;
+			if (isNewContact) recordContact(contact);
+			coach?.afterMove(distanceM, contact);
+		},
+	};
+
+	const publishState = () => {
+		if (isEnded()) state.sensors.nearestM = Infinity;
+		draft.gear = state.gear;
+		draft.plan = state.plan;
+		draft.step = state.step;
+		draft.stepCount = state.plan.steps.length;
+		draft.stepNumber = state.step ? state.step.index + 1 : draft.stepCount;
+		publish();
+	};
+
+	const advance = (deltaS) => {
+		if (isEnded()) return;
+		engine.advance(deltaS, controller);
+		publishState();
+	};
+
+	const finish = () => {
+		result ??= scoreAttempt({ lesson, level, start, trace, contacts, isPractice: !!resumePoint });
+		endAttempt();
+		publishState();
+		return result;
+	};
+
+	publishState();
+	return {
+		lesson,
+		level,
+		input,
+		state,
+		advance,
+		isIdle: () => isEnded() || engine.isIdle(),
+		stop: engine.stop,
+		subscribe,
+		getSnapshot,
+		finish,
+	};
+};

@@ -1,0 +1,183 @@
+import { createSensors } from "../aids/sensors";
+import { toRadians } from "../geometry/angles";
+import { clamp } from "../geometry/scalars";
+import { advancePose } from "../kinematics";
+import { createTraffic } from "../traffic";
+import { MAX_WHEEL_RAD } from "../vehicle";
+import { createBoxCollider, createContact, createSiteColliders, getClearanceM } from "./colliders";
+import { GEAR_DIRECTIONS, getNextSpeedMps, getThrottleSpeedMps, toSteerRad } from "./controls";
+import { blendPoses, copyPose } from "./poses";
+import { stepToward, TIME_STEP_S } from "./timeStep";
+
+const MAX_CATCH_UP_S = 0.25;
+/** Absorbs the rounding of summed frame times, so that every frame rate runs the same steps. */
+const TIME_TOLERANCE_S = 1e-9;
+const WHEEL_RATE_RAD_PER_S = toRadians(1080);
+const CONTACT_TOLERANCE_M = 0.0005;
+const EASE_DECELERATION_MPS2 = 1;
+
+/**
+ * Returns the fixed-step physics that an attempt and the demo share. In each step,
+ * `controller.beforeMove(limits)` may lower `limits.stopDistanceM` (the car eases to a stop exactly
+ * there) and `limits.speedMps`; then `controller.afterMove(distanceM, contact)` gets the outcome.
+ */
+export const createEngine = ({ layout, plan }, startPose, input) => {
+	const { vehicle } = layout;
+	const traffic = createTraffic(layout, startPose);
+	const sensors = createSensors(layout, traffic.bodies);
+	const siteColliders = createSiteColliders(layout);
+	const colliders = [
+		...siteColliders,
+		...traffic.bodies.map((body) => createBoxCollider(body.target, body)),
+	];
+	const state = {
+		timeS: 0,
+		pose: copyPose(startPose),
+		renderPose: copyPose(startPose),
+		wheelRad: input.wheelRad,
+		steerRad: toSteerRad(input.wheelRad),
+		speedMps: 0,
+		travelledM: 0,
+		gear: input.gear,
+		isBraking: true,
+		signal: null,
+		actors: traffic.actors,
+		sensors: sensors.readings,
+		plan,
+		step: null,
+		remainingM: Infinity,
+		targetWheelRad: null,
+		cueIntensity: 0,
+	};
+	const previousPose = copyPose(startPose);
+	const trialPose = copyPose(startPose);
+	const appliedInput = { ...input };
+	const limits = { stopDistanceM: Infinity, speedMps: Infinity };
+	let accumulatorS = 0;
+	let holdDurationS = 0;
+	let isSettled = true;
+
+	const moveTrialPose = (distanceM) =>
+		advancePose(state.pose, state.steerRad, distanceM, vehicle.wheelbaseM, trialPose);
+
+	const isClearAfter = (distanceM) =>
+		getClearanceM(colliders, vehicle, moveTrialPose(distanceM)) >= 0;
+
+	const halt = () => {
+		state.speedMps = 0;
+		state.isBraking = true;
+		holdDurationS = 0;
+	};
+
+	/** Returns true while the wheel is short of its input. */
+	const turnWheel = () => {
+		const targetWheelRad = clamp(input.wheelRad, -MAX_WHEEL_RAD, MAX_WHEEL_RAD);
+		state.wheelRad = stepToward(state.wheelRad, targetWheelRad, WHEEL_RATE_RAD_PER_S);
+		state.steerRad = toSteerRad(state.wheelRad);
+		return state.wheelRad !== targetWheelRad;
+	};
+
+	const updateSpeed = () => {
+		const maxSpeedMps = Math.min(
+			input.isThrottlePressed ? getThrottleSpeedMps(state.gear, holdDurationS) : 0,
+			limits.speedMps,
+			Math.sqrt(2 * EASE_DECELERATION_MPS2 * limits.stopDistanceM),
+		);
+		const direction = GEAR_DIRECTIONS[state.gear];
+		state.isBraking = maxSpeedMps === 0 || direction * state.speedMps < 0;
+		holdDurationS = state.isBraking ? 0 : holdDurationS + TIME_STEP_S;
+		state.speedMps = getNextSpeedMps(state.speedMps, state.isBraking ? 0 : direction * maxSpeedMps);
+	};
+
+	// No point of the car moves more than 7 cm in a step, which is less than its corner radius, so
+	// an overlap test at the end of each step cannot miss an obstacle.
+	const findObstruction = (distanceM) => {
+		const bodyIndex = traffic.findBodyInPath(Math.sign(distanceM));
+		if (bodyIndex >= 0) return { clearM: 0, colliderIndex: siteColliders.length + bodyIndex };
+		if (isClearAfter(distanceM)) return null;
+
+		let clearM = 0;
+		let blockedM = distanceM;
+		while (Math.abs(blockedM - clearM) > CONTACT_TOLERANCE_M) {
+			const middleM = (clearM + blockedM) / 2;
+			if (isClearAfter(middleM)) clearM = middleM;
+			else blockedM = middleM;
+		}
+		moveTrialPose(blockedM);
+		const isOverlapping = (collider) => getClearanceM([collider], vehicle, trialPose) < 0;
+		return { clearM, colliderIndex: colliders.findIndex(isOverlapping) };
+	};
+
+	const runStep = (controller) => {
+		const previousWheelRad = state.wheelRad;
+		copyPose(state.pose, previousPose);
+		state.timeS += TIME_STEP_S;
+		state.gear = input.gear;
+		traffic.update(state);
+
+		limits.stopDistanceM = Infinity;
+		limits.speedMps = Infinity;
+		controller.beforeMove(limits);
+		if (turnWheel() && state.speedMps === 0) limits.speedMps = 0;
+		updateSpeed();
+
+		const { stopDistanceM } = limits;
+		const freeDistanceM = clamp(state.speedMps * TIME_STEP_S, -stopDistanceM, stopDistanceM);
+		const obstruction = freeDistanceM === 0 ? null : findObstruction(freeDistanceM);
+		const distanceM = obstruction ? obstruction.clearM : freeDistanceM;
+		if (distanceM !== 0) copyPose(moveTrialPose(distanceM), state.pose);
+		state.travelledM += distanceM;
+		if (obstruction || Math.abs(distanceM) === stopDistanceM) halt();
+
+		isSettled = distanceM === 0 && state.wheelRad === previousWheelRad;
+		Object.assign(appliedInput, input);
+		controller.afterMove(
+			distanceM,
+			obstruction && createContact(colliders, obstruction.colliderIndex, vehicle, state.pose),
+		);
+	};
+
+	const updateOutputs = () => {
+		const fraction = clamp(accumulatorS / TIME_STEP_S, 0, 1);
+		blendPoses(previousPose, state.pose, fraction, state.renderPose);
+		traffic.blendActors(fraction);
+		sensors.update(state);
+	};
+
+	const advance = (deltaS, controller) => {
+		if (deltaS > 0) accumulatorS += Math.min(deltaS, MAX_CATCH_UP_S);
+		while (accumulatorS >= TIME_STEP_S - TIME_TOLERANCE_S) {
+			accumulatorS -= TIME_STEP_S;
+			runStep(controller);
+		}
+		state.gear = input.gear;
+		updateOutputs();
+	};
+
+	const isIdle = () =>
+		isSettled &&
+		traffic.bodies.length === 0 &&
+		input.wheelRad === appliedInput.wheelRad &&
+		input.gear === appliedInput.gear &&
+		input.isThrottlePressed === appliedInput.isThrottlePressed;
+
+	const stop = () => {
+		input.isThrottlePressed = false;
+		halt();
+	};
+
+	/** Moves the standing car to `pose`, with the wheel and the gear of `input`. */
+	const resetPose = (pose) => {
+		stop();
+		copyPose(pose, state.pose);
+		copyPose(pose, previousPose);
+		state.wheelRad = input.wheelRad;
+		state.steerRad = toSteerRad(input.wheelRad);
+		state.gear = input.gear;
+		traffic.reset(pose);
+		updateOutputs();
+	};
+
+	updateOutputs();
+	return { state, traffic, siteColliders, advance, isIdle, halt, stop, resetPose };
+};

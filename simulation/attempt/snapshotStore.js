@@ -1,0 +1,40 @@
+const SNAPSHOT_CHANGED = { eventType: "snapshotChanged" };
+
+/**
+ * Publishes immutable copies of the mutable object `draft`. Listeners run only in `publish`, so
+ * they never see a half-finished step.
+ */
+export const createSnapshotStore = (draft) => {
+	const keys = Object.keys(draft);
+	const listeners = new Set();
+	const pendingEvents = [];
+	let snapshot = { ...draft };
+
+	const isKeyChanged = (key) => draft[key] !== snapshot[key];
+
+	const publish = () => {
+		if (draft.gear !== snapshot.gear) pendingEvents.push({ eventType: "gearChanged" });
+		if (keys.some(isKeyChanged)) {
+			snapshot = { ...draft };
+			if (pendingEvents.length === 0) pendingEvents.push(SNAPSHOT_CHANGED);
+		}
+		while (pendingEvents.length > 0) {
+			const event = pendingEvents.shift();
+			listeners.forEach((listener) => listener(event));
+		}
+	};
+
+	const subscribe = (listener) => {
+		listeners.add(listener);
+		return () => {
+			listeners.delete(listener);
+		};
+	};
+
+	return {
+		publish,
+		subscribe,
+		queueEvent: (event) => pendingEvents.push(event),
+		getSnapshot: () => snapshot,
+	};
+};

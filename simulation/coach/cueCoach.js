@@ -1,0 +1,66 @@
+import { GEAR_DIRECTIONS } from "../attempt/controls";
+import { findMinimum } from "../geometry/scalars";
+import { MAX_STEER_RAD } from "../vehicle";
+import { measureStepProgress, trackStep } from "./stepProgress";
+
+// The cost of a match between the car and a step is in meters.
+const HEADING_COST_PER_RAD = 3;
+const FULL_LOCK_MISMATCH_COST = 0.8;
+const OUT_OF_ORDER_COST = 0.5;
+const MAX_MATCH_COST = 3;
+const MATCH_SPACING_M = 0.05;
+const REACHED_TOLERANCE_M = 0.02;
+/** The pulse ends this far beyond a reference point. */
+const PULSE_OVERRUN_M = 0.3;
+
+/**
+ * Returns the coach of the Cues level. It never brakes or plans again: it finds the step that best
+ * matches what the learner is doing, even after a restart, and pulses before its reference point.
+ */
+export const createCueCoach = ({ layout, firstStep, engine: { state }, queueEvent }) => {
+	const { wheelbaseM } = layout.vehicle;
+	const progress = {};
+	let matchTravelledM = Infinity;
+	let isMatched = true;
+	let isApproaching = true;
+
+	const getMatchCost = (step) => {
+		if (GEAR_DIRECTIONS[step.gear] * state.speedMps <= 0) return Infinity;
+		measureStepProgress(step, state.pose, wheelbaseM, progress);
+		const { remainingM, deviationM, headingErrorRad, steerRad } = progress;
+		const indexOffset = step.index - state.step.index;
+		const cost =
+			deviationM +
+			Math.max(0, -remainingM, remainingM - Math.abs(step.distanceM)) +
+			HEADING_COST_PER_RAD * Math.abs(headingErrorRad) +
+			(FULL_LOCK_MISMATCH_COST * Math.abs(steerRad - state.steerRad)) / MAX_STEER_RAD +
+			(indexOffset === 0 || indexOffset === 1 ? 0 : OUT_OF_ORDER_COST);
+		return cost > MAX_MATCH_COST ? Infinity : cost;
+	};
+
+	const matchStep = () => {
+		const step = findMinimum(state.plan.steps, getMatchCost);
+		matchTravelledM = state.travelledM;
+		isMatched = step !== null;
+		if (step !== state.step) isApproaching = false;
+		return step ?? state.step;
+	};
+
+	const afterMove = (distanceM) => {
+		if (distanceM === 0) return;
+		const isMatchDue = Math.abs(state.travelledM - matchTravelledM) > MATCH_SPACING_M;
+		trackStep(state, isMatchDue ? matchStep() : state.step, wheelbaseM, progress);
+
+		if (!isMatched || progress.remainingM < -PULSE_OVERRUN_M) {
+			state.cueIntensity = 0;
+		} else if (progress.remainingM > MATCH_SPACING_M) {
+			isApproaching = true;
+		} else if (isApproaching && progress.remainingM <= REACHED_TOLERANCE_M) {
+			isApproaching = false;
+			queueEvent({ eventType: "stepReached", step: state.step });
+		}
+	};
+
+	trackStep(state, firstStep, wheelbaseM, progress);
+	return { afterMove };
+};

@@ -1,0 +1,80 @@
+import { measureStepProgress } from "../coach/stepProgress";
+import { MAX_STEER_RAD } from "../vehicle";
+import { roundToDigits } from "./rounding";
+
+export const ON_TIME_LIMIT_M = 0.3;
+
+/** The wheel counts as turned beyond this share of full lock. */
+const TURNED_LOCK_SHARE = 0.4;
+/** A wheel change further than this from a reference point does not belong to it. */
+const MAX_MATCH_DISTANCE_M = 2.5;
+const MIN_RUN_LENGTH_M = 0.15;
+
+/** Returns "missed", "early", "onTime" or "late" for a turn's `deltaM`. */
+export const getTimingVerdict = (deltaM) => {
+	if (deltaM === null) return "missed";
+	if (Math.abs(deltaM) <= ON_TIME_LIMIT_M) return "onTime";
+	return deltaM < 0 ? "early" : "late";
+};
+
+const getSteerSign = (steerRad) =>
+	Math.abs(steerRad) > TURNED_LOCK_SHARE * MAX_STEER_RAD ? Math.sign(steerRad) : 0;
+
+/** Splits `trace` wherever the direction changes, or the wheel between left, straight and right. */
+const splitIntoRuns = (trace) => {
+	const runs = [];
+	for (let index = 1; index < trace.length; index++) {
+		const { distanceM, steerRad } = trace[index];
+		const direction = Math.sign(distanceM);
+		const steerSign = getSteerSign(steerRad);
+		if (runs.at(-1)?.direction !== direction || runs.at(-1).steerSign !== steerSign) {
+			runs.push({ direction, steerSign, startIndex: index - 1, lengthM: 0 });
+		}
+		runs.at(-1).endIndex = index;
+		runs.at(-1).lengthM += Math.abs(distanceM);
+	}
+	return runs;
+};
+
+/**
+ * Finds the learner's first try at each timed turn from `firstStepIndex` on. Returns
+ * `{ step, nextStep, run, deltaM, isWrongWay }` for each, where `run` is the stretch of `trace`
+ * that follows the wheel change; `run` and `deltaM` are null for a turn that was never made.
+ */
+export const matchTurns = ({ layout, plan }, trace, firstStepIndex) => {
+	const turns = plan.steps
+		.slice(firstStepIndex, -1)
+		.filter(({ isTurn }) => isTurn)
+		.map((step) => ({ step, nextStep: plan.steps[step.index + 1] }));
+	let runs = splitIntoRuns(trace);
+
+	const measureRunStart = (step, run) =>
+		measureStepProgress(step, trace[run.startIndex], layout.vehicle.wheelbaseM);
+
+	const isMatch = ({ step, nextStep }, run, steerSign = getSteerSign(nextStep.steerRad)) => {
+		if (run.direction !== Math.sign(nextStep.distanceM) || run.steerSign !== steerSign)
+			return false;
+		const isLastRun = run.endIndex === trace.length - 1;
+		const minLengthM = Math.min(MIN_RUN_LENGTH_M, Math.abs(nextStep.distanceM) / 2);
+		if (run.lengthM < minLengthM && !isLastRun) return false;
+		const { remainingM, deviationM } = measureRunStart(step, run);
+		return Math.max(Math.abs(remainingM), deviationM) <= MAX_MATCH_DISTANCE_M;
+	};
+
+	return turns.map((turn, turnIndex) => {
+		const run = runs.find((candidate) => isMatch(turn, candidate));
+		const earlierRuns = run ? runs.slice(0, runs.indexOf(run)) : runs;
+		const nextTurn = turns[turnIndex + 1];
+		const isSkipped =
+			turnIndex > 0 && nextTurn && earlierRuns.some((candidate) => isMatch(nextTurn, candidate));
+		if (!run || isSkipped) {
+			const oppositeSign = -getSteerSign(turn.nextStep.steerRad);
+			const isWrongWay =
+				oppositeSign !== 0 && runs.some((candidate) => isMatch(turn, candidate, oppositeSign));
+			return { ...turn, run: null, deltaM: null, isWrongWay };
+		}
+		runs = runs.slice(earlierRuns.length + 1);
+		const deltaM = roundToDigits(-measureRunStart(turn.step, run).remainingM, 2);
+		return { ...turn, run, deltaM, isWrongWay: false };
+	});
+};

@@ -1,0 +1,96 @@
+import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
+import { getPointClearanceM } from "../geometry/boxes";
+import { clamp } from "../geometry/scalars";
+import { BLOCKED_TIMEOUT_S, createBody, getHeadwayM, getLeadM, tryMoveBody } from "./bodies";
+import { isEnteringPathZone } from "./pathZone";
+
+const RIDING_SPEED_MPS = 4.2;
+const ACCELERATION_MPS2 = 3;
+const MAX_SWERVE_SLOPE = 0.3;
+const TURN_RATE_RAD_PER_S = 2.5;
+const MAX_SLIP_RAD = 0.7;
+const ENTRY_DISTANCE_M = 32;
+const EXIT_DISTANCE_M = 40;
+const SWERVE_DISTANCE_M = 18;
+const STOP_HEADWAY_M = 4;
+/** From the car to the cyclist's center line, which lies inside the path zone. */
+const PASSING_OFFSET_M = 0.85;
+const CURB_OFFSET_M = 0.45;
+
+/** Returns a cyclist who overtakes the learner, or turns back where the car leaves no room. */
+export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
+	const body = createBody("cyclist");
+	const laneOffsetM = Math.abs(lane.minY + lane.maxY) / 2;
+	const maxOffsetM = roadWidthM - CURB_OFFSET_M;
+	let direction = 1;
+	let blockedDurationS = 0;
+
+	const getTargetY = (learner) => {
+		const isPassing =
+			getHeadwayM(body, direction, learner) < SWERVE_DISTANCE_M &&
+			getLeadM(body, direction, learner) < 0;
+		const offsetM = isPassing ? learner.outerOffsetM + PASSING_OFFSET_M : 0;
+		return roadSign * clamp(offsetM, laneOffsetM, maxOffsetM);
+	};
+
+	const isRoadClosed = (learner) => {
+		const headwayM = getHeadwayM(body, direction, learner);
+		const hasRoom = learner.outerOffsetM + PASSING_OFFSET_M <= maxOffsetM;
+		return !hasRoom && headwayM > 0 && headwayM < STOP_HEADWAY_M;
+	};
+
+	const turnToward = (headingRad) => {
+		body.headingRad = stepToward(body.headingRad, headingRad, TURN_RATE_RAD_PER_S);
+	};
+
+	const ride = (learner) => {
+		const travelHeadingRad = direction > 0 ? 0 : Math.PI;
+		const isFacingBackward = Math.abs(body.headingRad - travelHeadingRad) > MAX_SLIP_RAD;
+		// Beside the car there is no room to turn, so the bicycle is first pushed backward.
+		if (isFacingBackward && getPointClearanceM(learner.box, body) > body.lengthM) {
+			body.speedMps = 0;
+			turnToward(travelHeadingRad);
+			return true;
+		}
+		const targetSpeedMps = isRoadClosed(learner) ? 0 : RIDING_SPEED_MPS;
+		body.speedMps = stepToward(body.speedMps, targetSpeedMps, ACCELERATION_MPS2);
+		const distanceM = body.speedMps * TIME_STEP_S;
+		if (distanceM === 0) return false;
+
+		const x = body.x + direction * distanceM;
+		const slope = clamp((getTargetY(learner) - body.y) / 2, -MAX_SWERVE_SLOPE, MAX_SWERVE_SLOPE);
+		const hasMoved =
+			tryMoveBody(body, x, body.y + slope * distanceM, learner) ||
+			tryMoveBody(body, x, body.y, learner);
+		if (!hasMoved) body.speedMps = 0;
+		else if (!isFacingBackward) turnToward(travelHeadingRad + direction * Math.atan(slope));
+		return hasMoved;
+	};
+
+	return {
+		body,
+		reset: () => {
+			body.isActive = false;
+		},
+		start: (learner) => {
+			direction = 1;
+			body.x = learner.minX - ENTRY_DISTANCE_M;
+			body.y = roadSign * laneOffsetM;
+			body.headingRad = 0;
+			body.speedMps = RIDING_SPEED_MPS;
+			body.isActive = true;
+		},
+		update: (learner) => {
+			blockedDurationS = ride(learner) ? 0 : blockedDurationS + TIME_STEP_S;
+			if (blockedDurationS > BLOCKED_TIMEOUT_S) {
+				direction = -direction;
+				blockedDurationS = 0;
+			}
+			body.isActive = getLeadM(body, direction, learner) < EXIT_DISTANCE_M;
+		},
+		canStart: () => !body.isActive,
+		hasPassed: (learner) => getLeadM(body, direction, learner) > STOP_HEADWAY_M,
+		isHazard: (learner, learnerDirection) =>
+			isEnteringPathZone(body, learner, learnerDirection, curbs),
+	};
+};

@@ -1,0 +1,122 @@
+import { GEAR_DIRECTIONS } from "../attempt/controls";
+import { blendPoses, copyPose } from "../attempt/poses";
+import { TIME_STEP_S } from "../attempt/timeStep";
+import { getBoxBounds } from "../geometry/boxes";
+import { getVehicleBox } from "../vehicle";
+import { createCyclist } from "./cyclist";
+import { createPassingCar } from "./passingCar";
+import { isInPathZone } from "./pathZone";
+import { createPedestrian } from "./pedestrian";
+
+/** Road users take turns, so they never meet. Each starts `delayS` after the last one has passed. */
+const SCHEDULES = {
+	street: [
+		{ createRoadUser: createPedestrian, delayS: 3 },
+		{ createRoadUser: createPassingCar, delayS: 0 },
+		{ createRoadUser: createCyclist, delayS: 0 },
+	],
+	lot: [
+		{ createRoadUser: createPedestrian, delayS: 3 },
+		{ createRoadUser: createCyclist, delayS: 4 },
+	],
+};
+
+/** A warning outlasts its cause by this long, so that it does not flicker. */
+const HAZARD_HOLD_S = 0.4;
+
+/**
+ * Returns the road users of `layout`, which has none outside the traffic situation. `bodies` are
+ * their boxes at the latest time step, and `actors` their interpolated poses for drawing.
+ */
+export const createTraffic = (layout, startPose) => {
+	const schedule = layout.scenario.obstacle === "traffic" ? SCHEDULES[layout.siteType] : [];
+	const roadUsers = schedule.map(({ createRoadUser }) => createRoadUser(layout));
+	const bodies = roadUsers.map(({ body }) => body);
+	const previousPoses = bodies.map((body) => copyPose(body));
+	const actors = bodies.map(({ actorType }) => ({ actorType }));
+	const learner = { box: {}, minX: 0, maxX: 0, outerOffsetM: 0, direction: 0, speedMps: 0 };
+	let turnIndex = 0;
+	let isTurnStarted = false;
+	let waitDurationS = 0;
+	let hazard = null;
+	let hazardAgeS = 0;
+
+	const locateLearner = (pose) => {
+		const { minX, maxX, minY, maxY } = getBoxBounds(
+			getVehicleBox(layout.vehicle, pose, learner.box),
+		);
+		learner.minX = minX;
+		learner.maxX = maxX;
+		learner.outerOffsetM = layout.roadSign > 0 ? maxY : -minY;
+	};
+
+	const beginWaitFor = (index) => {
+		turnIndex = index;
+		isTurnStarted = false;
+		waitDurationS = 0;
+	};
+
+	const reset = (pose) => {
+		locateLearner(pose);
+		beginWaitFor(0);
+		hazard = null;
+		roadUsers.forEach((roadUser, index) => {
+			roadUser.reset(learner);
+			copyPose(roadUser.body, previousPoses[index]);
+		});
+	};
+
+	const updateSchedule = () => {
+		const roadUser = roadUsers[turnIndex];
+		waitDurationS += TIME_STEP_S;
+		if (isTurnStarted) {
+			if (roadUser.hasPassed(learner)) beginWaitFor((turnIndex + 1) % roadUsers.length);
+		} else if (waitDurationS >= schedule[turnIndex].delayS && roadUser.canStart()) {
+			roadUser.start(learner);
+			isTurnStarted = true;
+		}
+	};
+
+	const update = ({ pose, gear, speedMps }) => {
+		if (roadUsers.length === 0) return;
+		locateLearner(pose);
+		learner.direction = Math.sign(speedMps) || GEAR_DIRECTIONS[gear];
+		learner.speedMps = speedMps;
+		hazardAgeS += TIME_STEP_S;
+		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
+		updateSchedule();
+
+		for (let index = 0; index < roadUsers.length; index++) {
+			const roadUser = roadUsers[index];
+			if (!roadUser.body.isActive) continue;
+			copyPose(roadUser.body, previousPoses[index]);
+			roadUser.update(learner);
+			if (roadUser.isHazard(learner, learner.direction)) {
+				hazard = roadUser.body.actorType;
+				hazardAgeS = 0;
+			}
+		}
+	};
+
+	/** Returns the index of a pedestrian or a cyclist in the path zone for `direction`, or -1. */
+	const findBodyInPath = (direction) => {
+		for (let index = 0; index < bodies.length; index++) {
+			const body = bodies[index];
+			if (body.actorType !== "car" && isInPathZone(body, learner, direction, layout.curbs)) {
+				return index;
+			}
+		}
+		return -1;
+	};
+
+	const blendActors = (fraction) => {
+		for (let index = 0; index < bodies.length; index++) {
+			blendPoses(previousPoses[index], bodies[index], fraction, actors[index]);
+			actors[index].travelledM = bodies[index].travelledM;
+			actors[index].isActive = bodies[index].isActive;
+		}
+	};
+
+	reset(startPose);
+	return { bodies, actors, reset, update, findBodyInPath, blendActors, getHazard: () => hazard };
+};

@@ -1,0 +1,124 @@
+import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
+import { getLocalBounds } from "../geometry/boxes";
+import { toLocalPoint } from "../geometry/frames";
+import { createRange, findMinimum } from "../geometry/scalars";
+import { BLOCKED_TIMEOUT_S, createBody, tryMoveBody } from "./bodies";
+import { isEnteringPathZone } from "./pathZone";
+
+const WALKING_SPEED_MPS = 1.4;
+const SIDEWALK_OFFSET_M = 1.3;
+/** With the walk to the curb, the pedestrian faces the road for 3 s before stepping onto it. */
+const LOOK_DURATION_S = 2.2;
+const BUMPER_DISTANCE_M = 1.4;
+const MIN_BUMPER_DISTANCE_M = 0.75;
+const CORRIDOR_HALF_WIDTH_M = 0.35;
+const CROSSING_SPACING_M = 0.2;
+
+/** Returns each x at y = 0 from which a line along `axisRad` passes between the obstacles. */
+const findCrossings = ({ obstacles, bounds }, axisRad) => {
+	const frame = { x: 0, y: 0, headingRad: axisRad };
+	const obstacleBounds = obstacles.map((obstacle) => getLocalBounds(frame, obstacle));
+
+	return createRange(bounds.minX, bounds.maxX, CROSSING_SPACING_M).filter((x) => {
+		const { y } = toLocalPoint(frame, { x, y: 0 });
+		return obstacleBounds.every(
+			({ minY, maxY }) => y < minY - CORRIDOR_HALF_WIDTH_M || y > maxY + CORRIDOR_HALF_WIDTH_M,
+		);
+	});
+};
+
+/** Returns a pedestrian who stays in sight on a sidewalk and crosses in the learner's path. */
+export const createPedestrian = (layout) => {
+	const { curbs, roadSign, siteType, spot } = layout;
+	const body = createBody("pedestrian");
+	const axisRad = siteType === "lot" ? spot.headingRad : Math.PI / 2;
+	const crossings = findCrossings(layout, axisRad);
+	const sidewalkYs = curbs.map((curb) => curb.y - curb.roadSign * SIDEWALK_OFFSET_M);
+	let phase = "standing";
+	let phaseDurationS = 0;
+	let crossingX = 0;
+	let destinationIndex = 0;
+
+	const enterPhase = (nextPhase) => {
+		phase = nextPhase;
+		phaseDurationS = 0;
+		body.speedMps = phase === "walking" || phase === "crossing" ? WALKING_SPEED_MPS : 0;
+	};
+
+	// The route follows the bays' axis between the parked cars and crosses the aisle squarely.
+	const getRouteX = (y) => crossingX + (roadSign * y < 0 ? y / Math.tan(axisRad) : 0);
+
+	const isBlockedAt = (x, { minX, maxX }) =>
+		x > minX - MIN_BUMPER_DISTANCE_M && x < maxX + MIN_BUMPER_DISTANCE_M;
+
+	const chooseCrossing = (learner) => {
+		const isLeadingAtMaxX = (learner.direction || -1) * Math.cos(learner.box.headingRad) > 0;
+		const targetX = isLeadingAtMaxX
+			? learner.maxX + BUMPER_DISTANCE_M
+			: learner.minX - BUMPER_DISTANCE_M;
+		crossingX = findMinimum(crossings, (x) =>
+			isBlockedAt(x, learner) ? Infinity : Math.abs(x - targetX),
+		);
+	};
+
+	const faceOtherSidewalk = () => {
+		destinationIndex = 1 - destinationIndex;
+		body.headingRad = (-curbs[destinationIndex].roadSign * Math.PI) / 2;
+	};
+
+	const walkAlongSidewalk = (learner) => {
+		const routeX = getRouteX(body.y);
+		if (body.x !== routeX) {
+			body.headingRad = routeX > body.x ? 0 : Math.PI;
+			const x = stepToward(body.x, routeX, WALKING_SPEED_MPS);
+			if (!tryMoveBody(body, x, body.y, learner)) enterPhase("standing");
+		} else if (isBlockedAt(crossingX, learner)) {
+			chooseCrossing(learner);
+		} else {
+			faceOtherSidewalk();
+			enterPhase("looking");
+		}
+	};
+
+	const crossRoad = (learner) => {
+		const y = stepToward(body.y, sidewalkYs[destinationIndex], WALKING_SPEED_MPS);
+		if (y === body.y) {
+			enterPhase("standing");
+			return;
+		}
+		const x = getRouteX(y);
+		body.headingRad = Math.atan2(y - body.y, x - body.x);
+		if (tryMoveBody(body, x, y, learner)) {
+			phaseDurationS = 0;
+		} else if (phaseDurationS > BLOCKED_TIMEOUT_S) {
+			faceOtherSidewalk();
+			phaseDurationS = 0;
+		}
+	};
+
+	return {
+		body,
+		reset: (learner) => {
+			chooseCrossing(learner);
+			destinationIndex = 0;
+			body.y = sidewalkYs[0];
+			body.x = getRouteX(body.y) - WALKING_SPEED_MPS;
+			body.headingRad = 0;
+			body.isActive = true;
+			enterPhase("standing");
+		},
+		start: (learner) => {
+			chooseCrossing(learner);
+			enterPhase("walking");
+		},
+		update: (learner) => {
+			phaseDurationS += TIME_STEP_S;
+			if (phase === "walking") walkAlongSidewalk(learner);
+			else if (phase === "crossing") crossRoad(learner);
+			else if (phase === "looking" && phaseDurationS > LOOK_DURATION_S) enterPhase("crossing");
+		},
+		canStart: () => phase === "standing",
+		hasPassed: () => phase === "standing",
+		isHazard: (learner, direction) => isEnteringPathZone(body, learner, direction, curbs),
+	};
+};
