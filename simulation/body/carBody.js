@@ -12,7 +12,7 @@ const getLeftFeatures = (body) => {
 		getCornerPoint(body, end, angleRad, getEndLevel(body, end, z));
 	const lampDepthM = (LAMP_DEPTHS_M.top + LAMP_DEPTHS_M.bottom) / 2;
 	const cornerDepthM = LAMP_DEPTHS_M.bottom + 0.01;
-	const getHandlePoint = (x) => createPoint(x, halfWidthM + 0.012, beltZ - 0.085);
+	const getHandlePoint = (x) => createPoint(x, halfWidthM + 0.012, beltZ - 0.075);
 	const pillarZ = beltZ + 0.25;
 	const getPillarPoint = (x) => getPanelPoint(panels.left, x, pillarZ);
 
@@ -21,12 +21,12 @@ const getLeftFeatures = (body) => {
 		rearCorner: getEndPoint("rear", Math.PI / 4, beltZ - cornerDepthM),
 		headlight: getEndPoint("front", LAMP_CENTER_RAD, body.noseZ - lampDepthM),
 		tailLight: getEndPoint("rear", LAMP_CENTER_RAD, beltZ - lampDepthM),
-		frontWheel: createPoint(body.wheelbaseM, halfWidthM, wheelRadiusM),
-		rearWheel: createPoint(0, halfWidthM, wheelRadiusM),
+		frontWheel: createPoint(body.wheelbaseM, body.wheelY, wheelRadiusM),
+		rearWheel: createPoint(0, body.wheelY, wheelRadiusM),
 		doorMirror: createPoint(
 			body.cowlX - 0.14 - 0.19 * body.windshieldRake,
 			halfWidthM + 0.09,
-			beltZ + 0.075,
+			beltZ + 0.072,
 		),
 		frontHandle: getHandlePoint(body.bPillarX + 0.16),
 		rearHandle: getHandlePoint(body.rearDoorX + 0.11),

@@ -1,15 +1,15 @@
+import { toRadians } from "../geometry/angles";
+import { clamp } from "../geometry/scalars";
 import { getCarBody } from "./carBody";
 import { getInterior } from "./interior";
 import { createMirrors } from "./mirrors";
 import { getParts, getWindowMiddle } from "./parts";
-import { addScaled, clamp, createDirection, createPoint, SIDES } from "./vectors";
+import { addScaled, createDirection, createPoint, SIDES } from "./vectors";
 import { getOccluders } from "./visibility";
 
-const DEGREE_RAD = Math.PI / 180;
-
 /** The head yaw at which the lean of a shoulder check starts and at which it is complete. */
-const LEAN_START_RAD = 80 * DEGREE_RAD;
-const LEAN_END_RAD = 105 * DEGREE_RAD;
+const LEAN_START_RAD = toRadians(80);
+const LEAN_END_RAD = toRadians(105);
 
 /** Looking across the cabin, the driver leans between the seats; else forward, past the pillar. */
 const getFullLean = (eye, yawRad) =>
@@ -18,13 +18,13 @@ const getFullLean = (eye, yawRad) =>
 		: createPoint(0.02, -0.55 * eye.y, 0.02);
 
 const createBackupCamera = (body) => {
-	const pitchRad = -34 * DEGREE_RAD;
+	const pitchRad = toRadians(-34);
 	return {
 		position: createPoint(body.rearX + 0.06, 0, body.bumperZ + 0.2),
 		direction: createDirection(Math.PI, pitchRad),
 		pitchRad,
-		horizontalFovRad: 120 * DEGREE_RAD,
-		verticalFovRad: 98 * DEGREE_RAD,
+		horizontalFovRad: toRadians(120),
+		verticalFovRad: toRadians(98),
 	};
 };
 

@@ -1,5 +1,8 @@
-import { CORNER_RADIUS_M, TOP_INSETS_M } from "./proportions";
-import { clamp, createPoint, interpolate, SIDES } from "./vectors";
+import { clamp, interpolate } from "../geometry/scalars";
+import { CORNER_RADIUS_M } from "../vehicle";
+import { COWL_CROWN_M } from "./lowerBody";
+import { TOP_INSETS_M } from "./proportions";
+import { createPoint, SIDES } from "./vectors";
 
 /*
  * The greenhouse is four flat panels. A point on a panel is (u, z), where u is x on a side panel
@@ -87,7 +90,12 @@ export const getGreenhouse = (body) => {
 	const hasCargoWindow = cargoFrontX - getRearLimitX(topZ) > MIN_CARGO_WINDOW_LENGTH_M;
 
 	const windows = {
-		windshield: createWindow(panels.front, beltZ + 0.05, topZ + 0.01, getRangeAcross(0.055)),
+		windshield: createWindow(
+			panels.front,
+			beltZ + COWL_CROWN_M,
+			topZ + 0.01,
+			getRangeAcross(0.055),
+		),
 		rearWindow: createWindow(
 			panels.rear,
 			beltZ + 0.05,

@@ -50,7 +50,7 @@ export const getInterior = (body, seat) => {
 		eye,
 		dashboardX,
 		steeringWheel: {
-			center: createPoint(body.driverX + 0.5, driverY, body.beltZ - 0.055),
+			center: createPoint(body.driverX + 0.5, driverY, body.beltZ - 0.03),
 			radiusM: 0.17,
 			tiltRad: 0.35,
 		},
@@ -59,8 +59,8 @@ export const getInterior = (body, seat) => {
 			dashboardX + 0.1,
 			driverY,
 			0.32,
-			body.beltZ - 0.09,
-			body.beltZ + 0.055,
+			body.beltZ - 0.06,
+			body.beltZ + 0.085,
 		),
 		driverSeat: createFrontSeat(body, eye.x - 0.22, driverY),
 		// Seen from the driver's eye, this headrest is in line with the B pillar and hides little more.

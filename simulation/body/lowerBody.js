@@ -1,13 +1,16 @@
-import { CORNER_RADIUS_M, TOP_INSETS_M } from "./proportions";
-import { clamp, createPoint, interpolate } from "./vectors";
+import { clamp, interpolate } from "../geometry/scalars";
+import { CORNER_RADIUS_M } from "../vehicle";
+import { TOP_INSETS_M } from "./proportions";
+import { createPoint } from "./vectors";
 
-const HOOD_CROWN_M = 0.05;
+/** The height of the middle of the hood above its edges, at the base of the windshield. */
+export const COWL_CROWN_M = 0.03;
 
 /** The distances of the lamps' edges below the top edge of the lower body. */
 export const LAMP_DEPTHS_M = { top: 0.055, bottom: 0.185 };
 
 const getHoodFraction = (body, x) =>
-	clamp((x - body.cowlX) / (body.frontX - TOP_INSETS_M.front - body.cowlX), 0, 1);
+	clamp((x - body.cowlX) / (body.frontX - CORNER_RADIUS_M - body.cowlX), 0, 1);
 
 /** Returns the height of the top edge of the lower body: the beltline, falling along the hood. */
 export const getTopEdgeZ = (body, x) => {
@@ -16,7 +19,8 @@ export const getTopEdgeZ = (body, x) => {
 };
 
 export const getHoodZ = (body, x, y) => {
-	const crownM = HOOD_CROWN_M * (1 - getHoodFraction(body, x) ** 4);
+	const fraction = getHoodFraction(body, x);
+	const crownM = COWL_CROWN_M * (1 + 1.5 * fraction) * (1 - fraction ** 5);
 	return getTopEdgeZ(body, x) + crownM * (1 - (y / body.cabinHalfWidthM) ** 2);
 };
 
@@ -31,7 +35,7 @@ export const getWallProfile = (body, topZ) => [
 	{ z: topZ, ...TOP_INSETS_M },
 ];
 
-const getWallLevel = (profile, z) => {
+export const getWallLevel = (profile, z) => {
 	let index = 1;
 	while (index < profile.length - 1 && profile[index].z < z) index++;
 	const lower = profile[index - 1];

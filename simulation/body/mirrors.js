@@ -1,5 +1,5 @@
+import { CORNER_RADIUS_M } from "../vehicle";
 import { getPanelOffset } from "./greenhouse";
-import { CORNER_RADIUS_M } from "./proportions";
 import {
 	addScaled,
 	createDirection,
@@ -21,7 +21,7 @@ export const CONVEX_RADIUS_M = 1;
 export const FLANK_FRACTION = 0.2;
 
 /** The height of the horizon in the glass, as a fraction from the bottom. */
-const HORIZON_FRACTIONS = { flat: 0.85, convex: 0.75, interior: 0.8 };
+const HORIZON_FRACTIONS = { flat: 0.88, convex: 0.75, interior: 0.8 };
 
 /** The height in a tilted mirror of the rear tire's contact with the road. */
 const TILTED_TIRE_FRACTION = 0.12;

@@ -1,7 +1,7 @@
+import { CORNER_RADIUS_M } from "../vehicle";
 import { getPanelPoint, getWindowEdge, TRIM_MARGIN_M, WALL_THICKNESS_M } from "./greenhouse";
 import { getHoodZ } from "./lowerBody";
 import { FLANK_FRACTION, getMirrorRay } from "./mirrors";
-import { CORNER_RADIUS_M } from "./proportions";
 import { addScaled, createPoint, SIDES, subtractPoints } from "./vectors";
 import { getPanelFraction, isPointVisible } from "./visibility";
 
@@ -47,7 +47,7 @@ const createPart = (name, side, gaze, point) => ({
 
 const getHoodPoint = (body, y) => {
 	const x = body.frontX - CORNER_RADIUS_M;
-	return createPoint(x, y, getHoodZ(body, x, y) + 0.035);
+	return createPoint(x, y, getHoodZ(body, x, y) + 0.06);
 };
 
 /** Returns the parts that are objects in plain sight rather than points of an opening. */

@@ -1,8 +1,5 @@
-import { clamp } from "./vectors";
-
-export const CORNER_RADIUS_M = 0.28;
-const REAR_OVERHANG_SHARE = 0.48;
-const DEFAULT_WHEELBASE_RATIO = 0.6;
+import { clamp } from "../geometry/scalars";
+import { CORNER_RADIUS_M, DEFAULT_WHEELBASE_RATIO, REAR_OVERHANG_SHARE } from "../vehicle";
 
 /** How far the top edge of the lower body lies inside the plan outline. */
 export const TOP_INSETS_M = { front: 0.2, side: 0.09, rear: 0.14 };
@@ -40,8 +37,8 @@ const STYLE_PROPORTIONS = {
 		rearPillarWidthM: 0.04,
 	},
 	suv: {
-		heightM: [1.6, 1.84],
-		beltZ: [0.99, 1.15],
+		heightM: [1.59, 1.8],
+		beltZ: [0.98, 1.12],
 		wheelRadiusM: [0.32, 0.41],
 		sillZ: [0.24, 0.31],
 		hoodLengthM: [0.6, 1.8],
@@ -53,7 +50,7 @@ const STYLE_PROPORTIONS = {
 	},
 	van: {
 		heightM: [1.62, 2.25],
-		beltZ: [0.95, 1.2],
+		beltZ: [0.95, 1.15],
 		wheelRadiusM: [0.29, 0.37],
 		sillZ: [0.2, 0.27],
 		hoodLengthM: [0.45, 1.1],
@@ -64,8 +61,8 @@ const STYLE_PROPORTIONS = {
 		rearPillarWidthM: 0.06,
 	},
 	pickup: {
-		heightM: [1.64, 1.93],
-		beltZ: [1.02, 1.24],
+		heightM: [1.64, 1.87],
+		beltZ: [1.02, 1.17],
 		wheelRadiusM: [0.32, 0.42],
 		sillZ: [0.26, 0.35],
 		hoodLengthM: [0.55, 1.55],
@@ -95,14 +92,17 @@ export const getProportions = ({
 	const rearOverhangM = (lengthM - wheelbaseM) * REAR_OVERHANG_SHARE;
 	const frontX = lengthM - rearOverhangM;
 	const hoodLengthM = clamp(scaleByLength(style.hoodLengthM), 0.38, 1.65);
-	const deckLengthM = clamp(
-		scaleByLength(style.deckLengthM),
+	const deckLengthM = Math.max(
 		TOP_INSETS_M.rear,
-		lengthM - hoodLengthM - MIN_CABIN_LENGTH_M,
+		Math.min(scaleByLength(style.deckLengthM), lengthM - hoodLengthM - MIN_CABIN_LENGTH_M),
 	);
 	const beltZ = scaleByLength(style.beltZ);
 	const sillZ = scaleByLength(style.sillZ);
 	const heightM = scaleByLength(style.heightM);
+	const wheelRadiusM = clamp(rearOverhangM - 0.08, 0.24, scaleByLength(style.wheelRadiusM));
+	// With a short overhang, a wheel moves inward to stay inside the rounded corner.
+	const cornerOverlapM = clamp(CORNER_RADIUS_M + wheelRadiusM - rearOverhangM, 0, 0.22);
+	const wheelInsetM = CORNER_RADIUS_M - Math.sqrt(CORNER_RADIUS_M ** 2 - cornerOverlapM ** 2);
 	const cowlX = frontX - hoodLengthM;
 	const driverX = cowlX - 0.6 - 0.37 * style.windshieldRake;
 
@@ -115,7 +115,8 @@ export const getProportions = ({
 		rearOverhangM,
 		halfWidthM: widthM / 2,
 		cabinHalfWidthM: widthM / 2 - TOP_INSETS_M.side,
-		wheelRadiusM: scaleByLength(style.wheelRadiusM),
+		wheelRadiusM,
+		wheelY: widthM / 2 - wheelInsetM,
 		frontX,
 		cowlX,
 		driverX,

@@ -22,10 +22,6 @@ export const createDirection = (yawRad, pitchRad) =>
 		Math.sin(pitchRad),
 	);
 
-export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
-
-export const interpolate = (start, end, fraction) => start + (end - start) * fraction;
-
 export const SIDES = [
 	{ side: "L", sideName: "left", ySign: 1 },
 	{ side: "R", sideName: "right", ySign: -1 },

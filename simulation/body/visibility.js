@@ -1,3 +1,4 @@
+import { CORNER_RADIUS_M } from "../vehicle";
 import {
 	getPanelOffset,
 	getWindowEdge,
@@ -7,7 +8,7 @@ import {
 } from "./greenhouse";
 import { getHoodZ } from "./lowerBody";
 import { projectToMirror } from "./mirrors";
-import { CORNER_RADIUS_M, TOP_INSETS_M } from "./proportions";
+import { TOP_INSETS_M } from "./proportions";
 import { addScaled, createPoint, getDotProduct, subtractPoints } from "./vectors";
 
 /* A sight line is the segment from `origin` to `origin + ray`. */

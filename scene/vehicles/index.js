@@ -1,0 +1,2 @@
+export { addCar } from "./addCar";
+export { CAR_PAINT_COLORS } from "./surfaces";

@@ -1,0 +1,55 @@
+import { getArchOutline, isOnFlank } from "./lowerBodyMesh";
+import { createCircle, getPolarPoint } from "./shapes";
+import { TRIM_SURFACES } from "./surfaces";
+
+export const TIRE_WIDTH_M = 0.2;
+const SPOKE_COUNT = 5;
+const RIM_RATIO = 0.7;
+
+/** Adds a left wheel centered on the origin, with its axle along y. */
+export const addWheel = (builder, radiusM, detail) => {
+	const faceY = TIRE_WIDTH_M / 2;
+	const toFace = (outline, y = faceY) => outline.map((point) => [-point[0], y, point[1]]);
+	const isNear = detail === "near";
+	const sideCount = isNear ? 16 : 8;
+	const tire = createCircle(radiusM, sideCount);
+	const rimRadiusM = radiusM * RIM_RATIO;
+
+	// At the far level only the lower half of the tread shows below the body.
+	const getTread = (_, column) => (isNear || column >= sideCount / 2 ? TRIM_SURFACES.tire : null);
+	builder.addLoft([toFace(tire, -faceY), toFace(tire)], getTread, { isClosed: true });
+	if (!isNear) {
+		builder.addPolygon(toFace(tire), TRIM_SURFACES.rimRecess);
+		builder.addPolygon(toFace(createCircle(rimRadiusM * 0.85, 6)), TRIM_SURFACES.alloy);
+		return;
+	}
+	builder.addPolygon(toFace(createCircle(radiusM, 8), -faceY).reverse(), TRIM_SURFACES.tire);
+	builder.addPolygon(toFace(tire), TRIM_SURFACES.sidewall);
+	builder.addPolygon(toFace(createCircle(rimRadiusM, 15)), TRIM_SURFACES.alloy);
+	for (let index = 0; index < SPOKE_COUNT; index++) {
+		const angleRad = (2 * Math.PI * index) / SPOKE_COUNT;
+		const gap = [-0.44, 0, 0.44].map((offsetRad) =>
+			getPolarPoint(rimRadiusM * 0.88, angleRad + offsetRad),
+		);
+		gap.push(getPolarPoint(rimRadiusM * 0.27, angleRad));
+		builder.addPolygon(toFace(gap), TRIM_SURFACES.spokeGap);
+	}
+};
+
+/** Adds the dark housing behind the left wheel at `axleX` and the lip around its arch. */
+export const addWheelArch = (builder, body, axleX, lipWidthM) => {
+	const outline = getArchOutline(body, axleX);
+	const placeAt = (points, y) => points.map((point) => [point[0], y, point[1]]);
+	const innerEdge = placeAt(outline, body.wheelY - TIRE_WIDTH_M - 0.04);
+	builder.addLoft([innerEdge, placeAt(outline, body.wheelY)], TRIM_SURFACES.wheelWell);
+	builder.addPolygon(innerEdge.reverse(), TRIM_SURFACES.wheelWell);
+
+	const lip = getArchOutline(body, axleX, lipWidthM);
+	builder.addLoft(
+		[placeAt(outline, body.halfWidthM), placeAt(lip, body.halfWidthM)],
+		(_, column) =>
+			isOnFlank(body, lip[column][0]) && isOnFlank(body, lip[column + 1][0])
+				? TRIM_SURFACES.plasticDecal
+				: null,
+	);
+};
