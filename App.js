@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary";
 import { SnackbarHost } from "./components/SnackbarHost";
+import { StorageFaultNotifier } from "./components/StorageFaultNotifier";
 import { LanguageProvider } from "./context/LanguageProvider";
 import { PaletteProvider } from "./context/PaletteContext";
 import { ServicesContext } from "./context/ServicesContext";
@@ -24,6 +25,7 @@ export const App = ({ services, initialNavigationState }) => {
 							<PaletteProvider>
 								{(areFontsLoaded || fontError) && (
 									<SnackbarHost>
+										<StorageFaultNotifier />
 										<ErrorBoundary onReset={() => setNavigationState(undefined)}>
 											<AppNavigator initialState={navigationState} />
 										</ErrorBoundary>

@@ -22,6 +22,7 @@ const SCREEN_LOADERS = {
 	InCarSetup: () => require("../screens/InCarSetupScreen").InCarSetupScreen,
 	InCar: () => require("../screens/InCarScreen").InCarScreen,
 	CueCapture: () => require("../screens/CueCaptureScreen").CueCaptureScreen,
+	CuePhoto: () => require("../screens/CuePhotoScreen").CuePhotoScreen,
 	MyCues: () => require("../screens/MyCuesScreen").MyCuesScreen,
 	Progress: () => require("../screens/ProgressScreen").ProgressScreen,
 	Settings: () => require("../screens/SettingsScreen").SettingsScreen,

@@ -7,11 +7,9 @@ import { buildStreet } from "./street";
 
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
-/** Returns the geometry of `scenario` for the CarModel `car`, as JSON-serializable data. */
-export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) => {
+export const buildScenarioLayoutForVehicle = (scenario, vehicle, seat) => {
 	const { id, family, side, moves, entry } = getManeuver(scenario.maneuverId);
 	const maneuver = { id, family, side, moves, entry };
-	const vehicle = createVehicle(car);
 	const siteType = getSiteType(maneuver);
 	const rightSideLayout = {
 		scenario,
@@ -24,3 +22,7 @@ export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) => {
 	};
 	return side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
 };
+
+/** Returns the geometry of `scenario` for the CarModel `car`, as JSON-serializable data. */
+export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) =>
+	buildScenarioLayoutForVehicle(scenario, createVehicle(car), seat);

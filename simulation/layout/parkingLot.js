@@ -141,7 +141,7 @@ export const buildParkingLot = (scenario, maneuver, vehicle) => {
 		bounds: { minX: -20, maxX: 20 },
 		lane: { minY: 0, maxY: aisleM },
 		startPose: {
-			x: maneuver.entry === "reverse" ? -2 : -vehicle.turningRadiusM - 4,
+			x: maneuver.entry === "reverse" ? -3 : -vehicle.turningRadiusM - 4,
 			y: aisleM / 2,
 			headingRad: 0,
 		},

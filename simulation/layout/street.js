@@ -44,7 +44,7 @@ const createPost = (maneuver) => ({
 	role: "post",
 	// Where the nose swings over the curb on a forward entry, and the tail otherwise.
 	x: maneuver.family === "forwardParallel" ? 5.8 : 0.9,
-	y: -0.16,
+	y: -0.24,
 	headingRad: 0,
 	lengthM: 2 * POST_RADIUS_M,
 	widthM: 2 * POST_RADIUS_M,

@@ -1,0 +1,211 @@
+// Reverse parallel parking. The entry ends on a left-lock circle, and everything after it depends
+// only on that circle's center, which is found by planning backwards from the parked pose.
+import { toRadians } from "../geometry/angles";
+import { getInnerCorners } from "../geometry/boxes";
+import { clamp, createRange } from "../geometry/scalars";
+import { getTurnCenter } from "../kinematics";
+import { countCorrections } from "../moves";
+import { measurePose } from "../passLimits";
+import { createApproach, createStageRange, getLaneEdgeY, getObstacle } from "./approach";
+import { appendAlignment, appendCentering, getTargetCurbDistanceM } from "./parallelFinish";
+import {
+	appendLegToLimit,
+	createArcLeg,
+	findFirstResult,
+	FULL_LEFT,
+	FULL_RIGHT,
+	getLastLegLengthM,
+	MIN_LEG_M,
+	startRoute,
+} from "./routes";
+import { CLEARANCES_M, MIN_CLEARANCE_M, sweepSegment } from "./space";
+import { getFitClearanceM, getSweepRadiusM, verifyTemplate } from "./templates";
+
+const REQUIRED_CORRECTION_COUNTS = { roomy: 0, medium: 0, tight: 1, veryTight: 1 };
+const MAX_CORRECTION_COUNT = 6;
+const SIDE_GAPS_M = {
+	three: { preferredM: 1, values: createRange(0.7, 1.3, 0.1) },
+	two: { preferredM: 0.7, values: createRange(0.45, 1, 0.05) },
+};
+const ENTRY_ANGLES_RAD = createRange(45, 25, -1).map(toRadians);
+const NOMINAL_STRAIGHT_M = 0.6;
+const MIN_STRAIGHT_M = 0.3;
+const CURB_SLACK_M = 0.06;
+const MAX_CURB_DISTANCE_M = 0.28;
+
+/** Drives out of the spot in `legCount` full-lock arcs; returns the center of the arc after them. */
+const findEntryCenter = (space, legCount, clearanceM) => {
+	const { targetPose, spot } = space.layout;
+	const firstDirection = legCount % 2 === 0 ? 1 : -1;
+	const freeLengthM = (spot.lengthM - space.vehicle.lengthM) / 2;
+	if (freeLengthM < clearanceM) return null;
+	const straight = { steerRad: 0, distanceM: -firstDirection * (freeLengthM - MIN_CLEARANCE_M) };
+	let route = appendLegToLimit(space, startRoute(targetPose), straight, clearanceM);
+
+	for (let index = legCount; index > 0; index--) {
+		const arc = createArcLeg(space, null, index % 2 === 0 ? FULL_LEFT : FULL_RIGHT, toRadians(20));
+		route = appendLegToLimit(space, route, arc, clearanceM);
+		if (getLastLegLengthM(route) < MIN_LEG_M) return null;
+	}
+	const exitArc = createArcLeg(space, null, FULL_LEFT, toRadians(30));
+	if (sweepSegment(space, route.pose, exitArc, clearanceM).limit) return null;
+	return getTurnCenter(route.pose, space.vehicle.turningRadiusM);
+};
+
+/** Returns the rectangle in which the fit may move the entry circle's center. */
+const getCenterBounds = (space, center, clearanceM, correctionCount) => {
+	const fitClearanceM = getFitClearanceM(clearanceM);
+	const frontCar = getObstacle(space, "frontCar");
+	const corner = getInnerCorners(frontCar)[1];
+	const reachM = getSweepRadiusM(space.vehicle, "front") + frontCar.cornerRadiusM + fitClearanceM;
+	const maxX = corner.x - Math.sqrt(Math.max(0, reachM ** 2 - (center.y - corner.y) ** 2));
+	return {
+		minX: center.x - 0.02 - (clearanceM - fitClearanceM) * (2 + 2 * correctionCount),
+		maxX: clamp(maxX, center.x, center.x + 0.6),
+		minY: center.y - CURB_SLACK_M,
+		maxY: center.y + CURB_SLACK_M,
+	};
+};
+
+const createTwoMoveStages = (radiusM, center, bounds) => {
+	const getAngleRad = (pose, centerY) => Math.acos((centerY - pose.y + radiusM) / (2 * radiusM));
+	const getRunM = (pose, centerY) => 2 * radiusM * Math.sin(getAngleRad(pose, centerY));
+	const getAngleAtXRad = (pose, x) => Math.asin(Math.min(1, (pose.x - x) / (2 * radiusM)));
+
+	return [
+		{
+			textKey: "reverseToTurn",
+			steerRad: 0,
+			getRange: (pose) =>
+				createStageRange(
+					bounds.minX + getRunM(pose, bounds.maxY),
+					bounds.maxX + getRunM(pose, bounds.minY),
+					center.x + getRunM(pose, center.y),
+				),
+		},
+		{
+			textKey: "swingIn",
+			steerRad: FULL_RIGHT,
+			getRange: (pose) => {
+				const minRad = Math.max(getAngleRad(pose, bounds.maxY), getAngleAtXRad(pose, bounds.maxX));
+				const maxRad = Math.min(getAngleRad(pose, bounds.minY), getAngleAtXRad(pose, bounds.minX));
+				if (minRad > maxRad) return null;
+				const nominalRad = clamp(getAngleRad(pose, center.y), minRad, maxRad);
+				return createStageRange(-radiusM * minRad, -radiusM * maxRad, -radiusM * nominalRad);
+			},
+		},
+	];
+};
+
+const createThreeMoveStages = (radiusM, center, bounds) => {
+	const getStraightM = (pose, angleRad) =>
+		(pose.y - center.y + radiusM * (2 * Math.cos(angleRad) - 1)) / Math.sin(angleRad);
+	const getRunM = (pose, angleRad) =>
+		2 * radiusM * Math.sin(angleRad) + getStraightM(pose, angleRad) * Math.cos(angleRad);
+	// A long car has no straight at 45°, so it turns to the largest angle that leaves one.
+	const getNominalRad = (pose) =>
+		ENTRY_ANGLES_RAD.find((angleRad) => getStraightM(pose, angleRad) >= NOMINAL_STRAIGHT_M) ??
+		ENTRY_ANGLES_RAD.at(-1);
+	const getAngleLimitsRad = (pose) => {
+		const nominalRad = getNominalRad(pose);
+		return [nominalRad - toRadians(7), nominalRad + toRadians(4)];
+	};
+	const getTangentRad = (pose, x, y) => {
+		const deltaX = pose.x - x;
+		const deltaY = y - pose.y + radiusM;
+		const straightM = Math.sqrt(Math.max(0, deltaX ** 2 + deltaY ** 2 - 4 * radiusM ** 2));
+		return Math.atan2(deltaX, deltaY) - Math.atan2(straightM, 2 * radiusM);
+	};
+
+	return [
+		{
+			textKey: "reverseToTurn",
+			steerRad: 0,
+			getRange: (pose) => {
+				const [minRad, maxRad] = getAngleLimitsRad(pose);
+				return createStageRange(
+					bounds.minX + getRunM(pose, maxRad),
+					bounds.maxX + getRunM(pose, minRad),
+					center.x + getRunM(pose, getNominalRad(pose)),
+				);
+			},
+		},
+		{
+			textKey: "swingIn",
+			steerRad: FULL_RIGHT,
+			getRange: (pose) => {
+				const [minRad, maxRad] = getAngleLimitsRad(pose);
+				const getDistanceM = (x, y) => -radiusM * clamp(getTangentRad(pose, x, y), minRad, maxRad);
+				return createStageRange(
+					getDistanceM(bounds.minX, bounds.maxY),
+					getDistanceM(bounds.maxX, bounds.minY),
+					getDistanceM(center.x, center.y),
+				);
+			},
+		},
+		{
+			textKey: "reverseDiagonally",
+			steerRad: 0,
+			getRange: (pose) => {
+				const { x, y } = getTurnCenter(pose, radiusM);
+				const cos = Math.cos(pose.headingRad);
+				const sin = Math.sin(pose.headingRad);
+				const minM = Math.max((bounds.minX - x) / cos, (bounds.minY - y) / sin);
+				const maxM = Math.min((bounds.maxX - x) / cos, (bounds.maxY - y) / sin, -MIN_STRAIGHT_M);
+				if (minM > maxM) return null;
+				return { minM, maxM, nominalM: clamp((center.y - y) / sin, minM, maxM) };
+			},
+		},
+	];
+};
+
+const STAGE_FACTORIES = { two: createTwoMoveStages, three: createThreeMoveStages };
+
+const finishEntry = (space, route, correctionCount, clearanceM) => {
+	const aligned = appendAlignment(space, route, {
+		clearanceM,
+		minCorrectionCount: correctionCount,
+		maxCorrectionCount: correctionCount,
+	});
+	if (!aligned) return null;
+	const { curbDistanceM } = measurePose(space.layout, aligned.pose);
+	if (Math.abs(curbDistanceM - getTargetCurbDistanceM(space)) > CURB_SLACK_M) return null;
+	if (curbDistanceM > MAX_CURB_DISTANCE_M) return null;
+	const centered = appendCentering(space, aligned, MIN_CLEARANCE_M);
+	if (!centered) return null;
+	return countCorrections(space.layout.maneuver, centered.legs) === correctionCount
+		? centered
+		: null;
+};
+
+const createTemplate = (space, correctionCount, clearanceM, legCount) => {
+	const center = findEntryCenter(space, legCount, clearanceM);
+	if (!center) return null;
+	const { moves } = space.layout.maneuver;
+	const { preferredM, values } = SIDE_GAPS_M[moves];
+	const edgeY = getLaneEdgeY(space, "frontCar");
+	const bounds = getCenterBounds(space, center, clearanceM, correctionCount);
+	const gapsM = [...new Set([clearanceM, getFitClearanceM(clearanceM)])];
+
+	return verifyTemplate(space, {
+		clearanceM,
+		entryCenter: center,
+		starts: values.map((sideGapM) => createApproach(space, edgeY, sideGapM, preferredM)),
+		stages: STAGE_FACTORIES[moves](space.vehicle.turningRadiusM, center, bounds),
+		finish: (route) =>
+			findFirstResult(gapsM, (gapM) => finishEntry(space, route, correctionCount, gapM)),
+	});
+};
+
+export const planParallel = (space) => {
+	const { customSpot, spotSize } = space.layout.scenario;
+	const minCount = customSpot ? 0 : REQUIRED_CORRECTION_COUNTS[spotSize];
+
+	return findFirstResult(createRange(minCount, MAX_CORRECTION_COUNT, 1), (count) =>
+		findFirstResult(CLEARANCES_M, (clearanceM) =>
+			findFirstResult([2 * count, 2 * count + 1], (legCount) =>
+				createTemplate(space, count, clearanceM, legCount),
+			),
+		),
+	);
+};

@@ -1,0 +1,59 @@
+import { countCorrections } from "../moves";
+import { measurePose } from "../passLimits";
+import {
+	appendClearLegs,
+	appendLegToLimit,
+	createArcLeg,
+	FULL_LEFT,
+	FULL_RIGHT,
+	getLastLegLengthM,
+	MIN_LEG_M,
+} from "./routes";
+
+/** The last arc may come this close, where that saves a change of gear. */
+const FINAL_ARC_CLEARANCE_M = 0.2;
+const MIN_CENTERING_M = 0.2;
+const MAX_CENTERING_M = 1.5;
+
+export const getTargetCurbDistanceM = ({ layout }) =>
+	measurePose(layout, layout.targetPose).curbDistanceM;
+
+/** Appends the straight toward the middle of the spot, unless it would count as another move. */
+export const appendCentering = (space, route, clearanceM) => {
+	const offsetM = space.layout.targetPose.x - route.pose.x;
+	const { isInsideSpot } = measurePose(space.layout, route.pose);
+	if (isInsideSpot && offsetM < MIN_CENTERING_M) return route;
+	const distanceM = isInsideSpot ? Math.min(offsetM, MAX_CENTERING_M) : offsetM;
+	return appendClearLegs(space, route, [{ textKey: "center", steerRad: 0, distanceM }], clearanceM);
+};
+
+/**
+ * Alternates full-lock arcs, each up to `clearanceM` from what is in its way, until the car is
+ * parallel to the curb. `direction` is that of the first arc.
+ */
+export const appendAlignment = (space, route, options) => {
+	const { direction = -1, clearanceM, minCorrectionCount = 0, maxCorrectionCount } = options;
+	const { maneuver } = space.layout;
+	let current = route;
+
+	for (let index = 0; index < 2 * maxCorrectionCount + 2; index++) {
+		const { headingRad } = current.pose;
+		const legDirection = index % 2 === 0 ? direction : -direction;
+		const steerRad = legDirection * headingRad < 0 ? FULL_LEFT : FULL_RIGHT;
+		const isEntry = index === 0 && direction < 0 && steerRad === FULL_LEFT;
+		const arc = createArcLeg(space, isEntry ? "counterSteer" : "correct", steerRad, -headingRad);
+
+		const limited = appendLegToLimit(space, current, arc, clearanceM);
+		const finalArc = { ...arc, textKey: isEntry ? arc.textKey : "straighten", isAligned: true };
+		const legs = [...current.legs, finalArc];
+		const hasEnoughCorrections = countCorrections(maneuver, legs) >= minCorrectionCount;
+		if (!limited.legs.at(-1).limit) return hasEnoughCorrections ? { ...limited, legs } : null;
+		if (hasEnoughCorrections && clearanceM > FINAL_ARC_CLEARANCE_M) {
+			const aligned = appendClearLegs(space, current, [finalArc], FINAL_ARC_CLEARANCE_M);
+			if (aligned) return aligned;
+		}
+		if (getLastLegLengthM(limited) < MIN_LEG_M) return null;
+		current = limited;
+	}
+	return null;
+};

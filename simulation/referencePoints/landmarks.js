@@ -1,0 +1,161 @@
+// A landmark pairs a part of the learner's car with a feature of the world. They line up when the
+// feature lies in the vertical plane through the viewpoint and the part.
+// Poses and steering are in the planner's frame (spot on the right); features are in the real one.
+import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
+import { getDriverView, getViewpoint, isPointVisible } from "../body";
+import { toRadians } from "../geometry/angles";
+import { mirrorPose, toLocalPoint, toWorldPoint } from "../geometry/frames";
+import { advancePose } from "../kinematics";
+import { mirrorName } from "../maneuvers";
+import { collectFeatures, isFeatureExposed } from "./features";
+
+const { abs, atan2, max, sqrt, tan } = Math;
+
+/** The cost of each position down a ranked list in landmarks.json. */
+const RANK_COST = 0.15;
+/** A line-up that changes more slowly than this per meter driven is harder to time, and costs more. */
+const GOOD_BEARING_RATE = toRadians(10);
+const MIN_BEARING_RATE = toRadians(2);
+/** A feature stands this far above the window sill or hood, so that more than its tip shows. */
+const SILL_MARGIN_M = 0.03;
+
+const createSightLine = (view, part) => {
+	const origin = getViewpoint(view, part.gaze);
+	const lengthM = Math.hypot(part.point.x - origin.x, part.point.y - origin.y);
+	return {
+		part,
+		origin,
+		directionX: (part.point.x - origin.x) / lengthM,
+		directionY: (part.point.y - origin.y) / lengthM,
+	};
+};
+
+/** Returns what the driver of `layout` can line up. `baseSight` shares its view of the same car. */
+export const createSight = (layout, baseSight) => {
+	const view = baseSight?.view ?? getDriverView(layout.vehicle, layout.seat, layout.maneuver.side);
+	const isMirrored = layout.roadSign < 0;
+	return {
+		layout,
+		view,
+		...collectFeatures(layout),
+		sightLines:
+			baseSight?.sightLines ??
+			new Map(view.parts.map((part) => [part.id, createSightLine(view, part)])),
+		orientName: isMirrored ? mirrorName : (name) => name,
+		orientPose: isMirrored ? mirrorPose : (pose) => pose,
+	};
+};
+
+const rankExisting = (ids, itemsById, baseCost) =>
+	ids
+		.map((id, index) => ({ item: itemsById.get(id), cost: baseCost + index * RANK_COST }))
+		.filter(({ item }) => item);
+
+/** Returns the ranked features of the step `textKey`, each with its ranked sight lines. */
+export const getCandidates = (sight, textKey) =>
+	LANDMARK_GROUPS[textKey].flatMap(({ cost, parts, owners, features }) => {
+		const sightLines = rankExisting(parts.map(sight.orientName), sight.sightLines, 0);
+		return owners.flatMap((owner, ownerIndex) => {
+			const ids = features.map((name) => `${owner}.${sight.orientName(name)}`);
+			return rankExisting(ids, sight.featuresById, cost + ownerIndex * RANK_COST).map((ranked) => ({
+				feature: ranked.item,
+				cost: ranked.cost,
+				sightLines,
+			}));
+		});
+	});
+
+/** Returns the candidate in `sight` that has the same part and feature as `landmark`. */
+export const getMatchingCandidate = (sight, { feature, sightLine }) => ({
+	feature: sight.featuresById.get(`${feature.owner}.${feature.name}`),
+	cost: 0,
+	sightLines: [{ item: sightLine, cost: 0 }],
+});
+
+/** Returns the distance of straight driving after which the car-frame `point` is on the line. */
+const solveStraight = ({ origin, directionX, directionY }, point, result) => {
+	const rangeM = (point.y - origin.y) / directionY;
+	result.distanceM = rangeM > 0 ? point.x - origin.x - rangeM * directionX : NaN;
+	result.bearingRate = abs(directionY) / rangeM;
+};
+
+/** The same for an arc, on which `point` orbits (0, `radiusM`). The first line-up is the one. */
+const solveArc = ({ origin, directionX, directionY }, point, radiusM, direction, result) => {
+	const pointY = point.y - radiusM;
+	const originY = origin.y - radiusM;
+	const nearestM = -(origin.x * directionX + originY * directionY);
+	const squaredHalfChord =
+		nearestM * nearestM +
+		point.x * point.x +
+		pointY * pointY -
+		origin.x * origin.x -
+		originY * originY;
+	result.distanceM = direction * Infinity;
+	if (squaredHalfChord <= 0) return;
+	const halfChordM = sqrt(squaredHalfChord);
+	for (let sign = -1; sign <= 1; sign += 2) {
+		const rangeM = nearestM + sign * halfChordM;
+		if (rangeM <= 0) continue;
+		const x = origin.x + rangeM * directionX;
+		const y = originY + rangeM * directionY;
+		const distanceM = radiusM * atan2(x * pointY - y * point.x, x * point.x + y * pointY);
+		if (distanceM * direction > 0 && abs(distanceM) < abs(result.distanceM)) {
+			result.distanceM = distanceM;
+			result.bearingRate = halfChordM / abs(rangeM * radiusM);
+		}
+	}
+};
+
+/** Returns the landmarks that line up within `range` of driving from `pose`, visible or not. */
+export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) => {
+	const { vehicle, roadSign } = sight.layout;
+	const actualPose = sight.orientPose(pose);
+	const radiusM = (roadSign * vehicle.wheelbaseM) / tan(steerRad);
+	const direction = Math.sign(maxM);
+	const solution = { distanceM: NaN, bearingRate: NaN };
+	const landmarks = [];
+
+	for (const { feature, cost, sightLines } of candidates) {
+		const point = toLocalPoint(actualPose, feature.point);
+		for (let index = 0; index < sightLines.length; index++) {
+			const sightLine = sightLines[index].item;
+			if (steerRad === 0) solveStraight(sightLine, point, solution);
+			else solveArc(sightLine, point, radiusM, direction, solution);
+			const { distanceM, bearingRate } = solution;
+			if (distanceM >= minM && distanceM <= maxM && bearingRate >= MIN_BEARING_RATE) {
+				const rateCost = max(0, GOOD_BEARING_RATE / bearingRate - 1);
+				landmarks.push({
+					feature,
+					sightLine,
+					distanceM,
+					cost: cost + sightLines[index].cost + rateCost,
+				});
+			}
+		}
+	}
+	return landmarks;
+};
+
+/** Tells whether the driver sees `landmark` when it lines up, after driving from `startPose`. */
+export const isLandmarkVisible = (sight, landmark, startPose, steerRad) => {
+	const { feature, sightLine, distanceM } = landmark;
+	const { wheelbaseM } = sight.layout.vehicle;
+	const pose = sight.orientPose(advancePose(startPose, steerRad, distanceM, wheelbaseM));
+	const point = toLocalPoint(pose, feature.point);
+	const { gaze } = sightLine.part;
+	return (
+		isPointVisible(sight.view, gaze, { x: point.x, y: point.y, z: point.z - SILL_MARGIN_M }) &&
+		isFeatureExposed(
+			sight.occluders,
+			feature,
+			toWorldPoint(pose, sight.view.mirrors[gaze]?.center ?? sightLine.origin),
+		) &&
+		isPointVisible(sight.view, gaze, point)
+	);
+};
+
+/** Returns the best-ranked visible landmark within `range`, or undefined. */
+export const findBestLandmark = (sight, candidates, pose, steerRad, range) =>
+	findLineUps(sight, candidates, pose, steerRad, range)
+		.sort((first, second) => first.cost - second.cost)
+		.find((landmark) => isLandmarkVisible(sight, landmark, pose, steerRad));
