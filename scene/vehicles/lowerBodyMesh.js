@@ -106,9 +106,6 @@ export const createWallGrid = (body, detail) => {
 const addWall = (builder, { rings, levels, endColumnCount }, surfaces, detail) => {
 	const lastColumn = rings[0].length - 2;
 	const isLampColumn = (column) => column > 0 && column < endColumnCount - 1;
-	// At the near level these cells are the housings, and the lenses are decals on them.
-	const headSurface = detail === "near" ? TRIM_SURFACES.plastic : surfaces.headlight;
-	const tailSurface = detail === "near" ? surfaces.tailHousing : surfaces.tailLight;
 
 	builder.addLoft(rings, (row, column) => {
 		const lower = rings[row];
@@ -117,9 +114,14 @@ const addWall = (builder, { rings, levels, endColumnCount }, surfaces, detail) =
 			lower[column][2] === upper[column][2] && lower[column + 1][2] === upper[column + 1][2];
 		if (isInsideArch) return null;
 		if (levels[row] === SILL_LEVEL) return TRIM_SURFACES.plastic;
-		if (levels[row] === LAMP_LEVEL && isLampColumn(column)) return headSurface;
-		if (levels[row] === LAMP_LEVEL && isLampColumn(lastColumn - column)) return tailSurface;
-		return surfaces.paint;
+		// The far level has no decals for the lamps and the grille, so it colors cells of the wall.
+		if (detail === "far" && levels[row] === LAMP_LEVEL) {
+			if (column === 0) return TRIM_SURFACES.plastic;
+			if (isLampColumn(column)) return surfaces.headlight;
+			if (isLampColumn(lastColumn - column)) return surfaces.tailLight;
+		}
+		if (levels[row] === BUMPER_LEVEL) return surfaces.lowerPaint;
+		return levels[row] < LAMP_LEVEL ? surfaces.paint : surfaces.shoulderPaint;
 	});
 };
 

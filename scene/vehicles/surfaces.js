@@ -1,4 +1,4 @@
-import { createSurface, LAMPS, scaleColor } from "../geometry";
+import { createSurface, LAMPS, mixColors, scaleColor } from "../geometry";
 
 /** None is the own car's blue, the cue's amber or a red that would hide the tail lights. */
 export const CAR_PAINT_COLORS = [
@@ -11,7 +11,7 @@ export const TRIM_SURFACES = {
 	wheelWell: createSurface(0x0d0e11),
 	tire: createSurface(0x1e2024),
 	sidewall: createSurface(0x2c2f35),
-	rimRecess: createSurface(0x17191d, { decalLayer: 1 }),
+	hubcap: createSurface(0x9a9fa6, { decalLayer: 2 }),
 	alloy: createSurface(0xdfe3e8, { gloss: 0.4, decalLayer: 2 }),
 	spokeGap: createSurface(0x22252b, { decalLayer: 3 }),
 	chrome: createSurface(0xf4f6f8, { gloss: 0.5, decalLayer: 2 }),
@@ -21,6 +21,7 @@ export const TRIM_SURFACES = {
 	glassBottom: createSurface(0x1c2c3e, { gloss: 0.8, decalLayer: 2 }),
 	glassTop: createSurface(0x54789a, { gloss: 1, decalLayer: 2 }),
 	mirrorGlass: createSurface(0xa9c4da, { gloss: 1, decalLayer: 1 }),
+	reflector: createSurface(0x9c1c22, { decalLayer: 2 }),
 	loadBed: createSurface(0x3a3e46),
 };
 
@@ -39,10 +40,12 @@ export const createCarSurfaces = (options, ySign) => {
 	const channels = getLampChannels(options, ySign);
 	return {
 		paint: createSurface(paintColor, { gloss: 0.6 }),
+		lowerPaint: createSurface(scaleColor(paintColor, 0.9), { gloss: 0.5 }),
+		shoulderPaint: createSurface(mixColors(paintColor, 0xffffff, 0.07), { gloss: 0.7 }),
 		seam: createSurface(scaleColor(paintColor, 0.5), { decalLayer: 1 }),
 		pressing: createSurface(scaleColor(paintColor, 0.86), { gloss: 0.6, decalLayer: 1 }),
 		headlight: createSurface(0xfffbea, { lamp: channels.head, decalLayer: 2 }),
-		tailHousing: createSurface(0x7d1118, { lamp: channels.tail }),
+		tailHousing: createSurface(0x7d1118, { lamp: channels.tail, decalLayer: 1 }),
 		tailLight: createSurface(0xf0262c, { lamp: channels.tail, decalLayer: 2 }),
 		reversingLight: createSurface(0xe4e6ea, { lamp: channels.reverse, decalLayer: 2 }),
 		turnSignal: createSurface(0xe8832a, { lamp: channels.signal, decalLayer: 2 }),

@@ -9,6 +9,8 @@ import { getLowerEdgeZ, LAMP_REACH_M } from "./lowerBodyMesh";
 import { createRectangle, toCoordinates } from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
 
+/** The height of a lamp at its inner tip and at each point of the corner arc. */
+const LAMP_HEIGHT_RATIOS = [0.62, 1, 1, 1, 0.85, 0.4];
 const SEAM_WIDTH_M = 0.012;
 const PLATE_SIZE_M = { width: 0.46, height: 0.11 };
 const PLATE_CHARACTER_OFFSETS_M = [-0.13, -0.07, 0.03, 0.09, 0.15];
@@ -53,37 +55,49 @@ export const addEndTrim = (builder, body) => {
 	const grilleY = faceY - LAMP_REACH_M;
 	const [bottomZ, topZ] = [noseZ - LAMP_DEPTHS_M.bottom, noseZ - LAMP_DEPTHS_M.top - 0.02];
 	const addFrontDecal = (outline, surface) => addEndDecal(builder, body, "front", outline, surface);
+	const addRearDecal = (outline, surface) => addEndDecal(builder, body, "rear", outline, surface);
 
-	addFrontDecal(createTrapezoid(bottomZ, topZ, grilleY - 0.07, grilleY - 0.02), plasticDecal);
+	addFrontDecal(createTrapezoid(bottomZ, topZ, grilleY - 0.08, grilleY + 0.02), plasticDecal);
 	addFrontDecal(createRectangle(0, topZ - 0.05, 2 * grilleY - 0.16, 0.014), chrome);
 	addFrontDecal(createTrapezoid(sillZ + 0.1, bumperZ - 0.12, faceY, faceY - 0.1), plasticDecal);
-	addEndDecal(builder, body, "rear", createRectangle(0, body.beltZ - 0.1, 0.3, 0.02), chrome);
+	addRearDecal(createRectangle(0, body.beltZ - 0.08, 2 * grilleY + 0.04, 0.022), plasticDecal);
+	addRearDecal(createTrapezoid(sillZ + 0.1, sillZ + 0.2, faceY, faceY - 0.06), plasticDecal);
+	for (const sign of [1, -1]) {
+		const reflector = createRectangle(sign * (faceY - 0.17), sillZ + 0.16, 0.14, 0.022);
+		addRearDecal(reflector, TRIM_SURFACES.reflector);
+	}
 	addPlate(builder, body, "front");
 	addPlate(builder, body, "rear");
 };
 
 /** Adds a strip around the left corner; `cellSurfaces` run from the end face to the flank. */
-const addLens = (builder, body, end, depthsM, cellSurfaces) => {
-	const topZ = end === "front" ? body.noseZ : body.beltZ;
-	const rings = depthsM.map((depthM) => {
-		const level = getEndLevel(body, end, topZ - depthM);
-		// The wall's corner quads are not planar, so a lens needs a real offset besides its layer.
-		const raised = { ...level, [end]: level[end] - 0.004, side: level.side - 0.004 };
-		const arc = [0, 1, 2, 3, 3.85].map((step) =>
-			toCoordinates(getCornerPoint(body, end, (step * Math.PI) / 8, raised)),
-		);
-		return [[arc[0][0], arc[0][1] - LAMP_REACH_M + 0.02, level.z], ...arc];
-	});
+const addLens = (builder, body, end, heightFractions, cellSurfaces, marginM = 0.015) => {
+	const topZ = (end === "front" ? body.noseZ : body.beltZ) - LAMP_DEPTHS_M.top;
+	const rings = heightFractions.map((fraction) =>
+		LAMP_HEIGHT_RATIOS.map((ratio, index) => {
+			const depthM = (1 - fraction) * ratio * (LAMP_DEPTHS_M.bottom - LAMP_DEPTHS_M.top);
+			const level = getEndLevel(body, end, topZ - depthM);
+			// The wall's corner quads are not planar, so a lens needs a real offset besides its layer.
+			level[end] -= 0.003 + marginM / 5;
+			level.side -= 0.003 + marginM / 5;
+			const point = getCornerPoint(body, end, (Math.max(0, index - 1) * Math.PI) / 8, level);
+			if (index === 0) point.y -= LAMP_REACH_M - marginM - 0.05 * (1 - fraction);
+			return toCoordinates(point);
+		}),
+	);
 	builder.addLoft(end === "front" ? rings : rings.reverse(), (_, column) => cellSurfaces[column]);
 };
 
-const addLenses = (builder, body, { headlight, tailLight, reversingLight, turnSignal }) => {
-	const { top, bottom } = LAMP_DEPTHS_M;
+const addLenses = (builder, body, surfaces) => {
+	const { headlight, tailHousing, tailLight, reversingLight, turnSignal } = surfaces;
+	const fillCells = (surface) => LAMP_HEIGHT_RATIOS.map(() => surface);
 	const frontCells = [headlight, headlight, headlight, headlight, turnSignal];
-	const lowerRearCells = [reversingLight, null, turnSignal, turnSignal, null];
-	addLens(builder, body, "front", [bottom - 0.022, top + 0.018], frontCells);
-	addLens(builder, body, "rear", [bottom - 0.045, top + 0.012], Array(5).fill(tailLight));
-	addLens(builder, body, "rear", [bottom - 0.01, bottom - 0.036], lowerRearCells);
+	const lowerRearCells = [reversingLight, reversingLight, turnSignal, turnSignal, null];
+	addLens(builder, body, "front", [0, 1], fillCells(TRIM_SURFACES.plasticDecal), 0);
+	addLens(builder, body, "front", [0.17, 0.87], frontCells);
+	addLens(builder, body, "rear", [0, 1], fillCells(tailHousing), 0);
+	addLens(builder, body, "rear", [0.34, 0.92], fillCells(tailLight));
+	addLens(builder, body, "rear", [0.08, 0.27], lowerRearCells);
 };
 
 const addDoorSeam = (builder, body, x, surface) => {

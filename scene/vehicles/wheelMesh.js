@@ -1,3 +1,4 @@
+import { getOutlineY } from "../../simulation/body/proportions";
 import { getArchOutline, isOnFlank } from "./lowerBodyMesh";
 import { createCircle, getPolarPoint } from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
@@ -19,8 +20,8 @@ export const addWheel = (builder, radiusM, detail) => {
 	const getTread = (_, column) => (isNear || column >= sideCount / 2 ? TRIM_SURFACES.tire : null);
 	builder.addLoft([toFace(tire, -faceY), toFace(tire)], getTread, { isClosed: true });
 	if (!isNear) {
-		builder.addPolygon(toFace(tire), TRIM_SURFACES.rimRecess);
-		builder.addPolygon(toFace(createCircle(rimRadiusM * 0.85, 6)), TRIM_SURFACES.alloy);
+		builder.addPolygon(toFace(tire), TRIM_SURFACES.plasticDecal);
+		builder.addPolygon(toFace(createCircle(rimRadiusM * 0.85, sideCount)), TRIM_SURFACES.hubcap);
 		return;
 	}
 	builder.addPolygon(toFace(createCircle(radiusM, 8), -faceY).reverse(), TRIM_SURFACES.tire);
@@ -41,7 +42,8 @@ export const addWheelArch = (builder, body, axleX, lipWidthM) => {
 	const outline = getArchOutline(body, axleX);
 	const placeAt = (points, y) => points.map((point) => [point[0], y, point[1]]);
 	const innerEdge = placeAt(outline, body.wheelY - TIRE_WIDTH_M - 0.04);
-	builder.addLoft([innerEdge, placeAt(outline, body.wheelY)], TRIM_SURFACES.wheelWell);
+	const outerEdge = outline.map(([x, z]) => [x, getOutlineY(body, x) - 0.02, z]);
+	builder.addLoft([placeAt(outline, 0), outerEdge], TRIM_SURFACES.wheelWell);
 	builder.addPolygon(innerEdge.reverse(), TRIM_SURFACES.wheelWell);
 
 	const lip = getArchOutline(body, axleX, lipWidthM);

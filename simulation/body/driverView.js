@@ -14,7 +14,7 @@ const LEAN_END_RAD = toRadians(105);
 /** Looking across the cabin, the driver leans between the seats; else forward, past the pillar. */
 const getFullLean = (eye, yawRad) =>
 	Math.sign(yawRad) === Math.sign(eye.y)
-		? createPoint(0.06, -0.1 * eye.y, 0.01)
+		? createPoint(0.1, -0.05 * eye.y, 0.02)
 		: createPoint(0.02, -0.55 * eye.y, 0.02);
 
 const createBackupCamera = (body) => {

@@ -10,7 +10,7 @@ import { createPoint, SIDES } from "./vectors";
  * slightly larger one cut into the trim that lies WALL_THICKNESS_M inside it.
  */
 
-export const WALL_THICKNESS_M = 0.035;
+export const WALL_THICKNESS_M = 0.026;
 export const TRIM_MARGIN_M = 0.012;
 export const WINDOW_CORNER_M = 0.05;
 
@@ -21,8 +21,8 @@ export const REAR_PILLAR_RADII_M = {
 };
 
 const B_PILLAR_WIDTH_M = 0.09;
-const DIVIDER_WIDTH_M = 0.045;
-const MAX_QUARTER_LENGTH_M = 0.55;
+const DIVIDER_WIDTH_M = 0.04;
+const MAX_QUARTER_LENGTH_M = 0.7;
 const MIN_CARGO_WINDOW_LENGTH_M = 0.55;
 
 /** Returns the coordinate of `panel` along its `axis` at height `z`, `depthM` inside the skin. */
@@ -75,14 +75,13 @@ export const getGreenhouse = (body) => {
 	const topZ = Math.min(body.roofEdgeZ - 0.035, beltZ + 0.66);
 
 	const getFrontLimitX = (z) => getPanelOffset(panels.front, z) - 0.085;
-	const getRearLimitX = (z) =>
-		getPanelOffset(panels.rear, z) + REAR_PILLAR_RADII_M.x + body.rearPillarWidthM;
+	const getRearLimitX = (z) => getPanelOffset(panels.rear, z) + REAR_PILLAR_RADII_M.x + 0.025;
 	const getRangeAcross = (marginM) => (z) => {
 		const halfWidthM = getPanelOffset(panels.left, z) - marginM;
 		return [-halfWidthM, halfWidthM];
 	};
 
-	const rearDoorLengthM = Math.min(1.05, 0.64 * (bPillarX - getRearLimitX(bottomZ)));
+	const rearDoorLengthM = Math.min(0.95, 0.53 * (bPillarX - getRearLimitX(bottomZ)));
 	const rearDoorX = clamp(bPillarX - rearDoorLengthM, getRearLimitX(topZ) + 0.1, bPillarX);
 	const quarterFrontX = rearDoorX - DIVIDER_WIDTH_M;
 	const quarterRearX = quarterFrontX - MAX_QUARTER_LENGTH_M;

@@ -6,7 +6,7 @@ const POSITION_STEP_M = 0.035;
 const EYE_ABOVE_BELT_M = 0.31;
 const MIN_REAR_LEGROOM_M = 0.5;
 
-const createBox = (minX, maxX, centerY, widthM, minZ, maxZ) => ({
+export const createBox = (minX, maxX, centerY, widthM, minZ, maxZ) => ({
 	min: createPoint(minX, centerY - widthM / 2, minZ),
 	max: createPoint(maxX, centerY + widthM / 2, maxZ),
 });

@@ -12,7 +12,7 @@ import {
 } from "./vectors";
 
 export const DOOR_GLASS = { widthM: 0.22, heightM: 0.15 };
-const INTERIOR_GLASS = { widthM: 0.26, heightM: 0.08 };
+const INTERIOR_GLASS = { widthM: 0.245, heightM: 0.074 };
 
 /** FMVSS 111 allows a radius of 0.889 to 1.651 m. */
 export const CONVEX_RADIUS_M = 1;
@@ -106,8 +106,8 @@ const createDoorMirror = (body, eye, { side, ySign }, isTilted) => {
 
 const createInteriorMirror = (body, eye) => {
 	const glass = INTERIOR_GLASS;
-	const z = body.windows.windshield.top.z - 0.07;
-	const center = createPoint(getPanelOffset(body.panels.front, z) - 0.09, 0, z);
+	const z = body.windows.windshield.top.z - 0.075;
+	const center = createPoint(getPanelOffset(body.panels.front, z) - 0.07, 0, z);
 	const imageDistanceM = getImageDistance(eye, center, false);
 	const pitchRad = getHorizonPitch(glass, HORIZON_FRACTIONS.interior, imageDistanceM);
 	const aim = createDirection(Math.PI, pitchRad);

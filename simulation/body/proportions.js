@@ -13,7 +13,7 @@ const MIN_CABIN_LENGTH_M = 2.3;
  */
 const STYLE_PROPORTIONS = {
 	hatchback: {
-		heightM: [1.49, 1.49],
+		heightM: [1.52, 1.52],
 		beltZ: [0.91, 0.93],
 		wheelRadiusM: [0.28, 0.35],
 		sillZ: [0.18, 0.2],
@@ -22,10 +22,9 @@ const STYLE_PROPORTIONS = {
 		noseDropM: 0.11,
 		windshieldRake: 1.3,
 		rearRake: 0.75,
-		rearPillarWidthM: 0.1,
 	},
 	sedan: {
-		heightM: [1.46, 1.48],
+		heightM: [1.49, 1.51],
 		beltZ: [0.9, 0.93],
 		wheelRadiusM: [0.28, 0.35],
 		sillZ: [0.18, 0.2],
@@ -34,10 +33,9 @@ const STYLE_PROPORTIONS = {
 		noseDropM: 0.11,
 		windshieldRake: 1.35,
 		rearRake: 1.2,
-		rearPillarWidthM: 0.04,
 	},
 	suv: {
-		heightM: [1.59, 1.8],
+		heightM: [1.62, 1.83],
 		beltZ: [0.98, 1.12],
 		wheelRadiusM: [0.32, 0.41],
 		sillZ: [0.24, 0.31],
@@ -46,10 +44,9 @@ const STYLE_PROPORTIONS = {
 		noseDropM: 0.08,
 		windshieldRake: 1.15,
 		rearRake: 0.5,
-		rearPillarWidthM: 0.1,
 	},
 	van: {
-		heightM: [1.62, 2.25],
+		heightM: [1.65, 2.28],
 		beltZ: [0.95, 1.15],
 		wheelRadiusM: [0.29, 0.37],
 		sillZ: [0.2, 0.27],
@@ -58,10 +55,9 @@ const STYLE_PROPORTIONS = {
 		noseDropM: 0.16,
 		windshieldRake: 0.95,
 		rearRake: 0.1,
-		rearPillarWidthM: 0.06,
 	},
 	pickup: {
-		heightM: [1.64, 1.87],
+		heightM: [1.67, 1.9],
 		beltZ: [1.02, 1.17],
 		wheelRadiusM: [0.32, 0.42],
 		sillZ: [0.26, 0.35],
@@ -70,11 +66,17 @@ const STYLE_PROPORTIONS = {
 		noseDropM: 0.06,
 		windshieldRake: 0.95,
 		rearRake: 0.12,
-		rearPillarWidthM: 0.04,
 	},
 };
 
 export const BODY_STYLES = Object.keys(STYLE_PROPORTIONS);
+
+/** Returns the half-width of the plan outline at `x`. */
+export const getOutlineY = ({ frontX, rearX, halfWidthM }, x) => {
+	const radiusM = CORNER_RADIUS_M;
+	const overlapM = clamp(radiusM - Math.min(x - rearX, frontX - x), 0, radiusM);
+	return halfWidthM - radiusM + Math.sqrt(radiusM ** 2 - overlapM ** 2);
+};
 
 /** Returns the main stations (`…X`), heights (`…Z`) and sizes of a body in the car frame. */
 export const getProportions = ({
@@ -100,9 +102,7 @@ export const getProportions = ({
 	const sillZ = scaleByLength(style.sillZ);
 	const heightM = scaleByLength(style.heightM);
 	const wheelRadiusM = clamp(rearOverhangM - 0.08, 0.24, scaleByLength(style.wheelRadiusM));
-	// With a short overhang, a wheel moves inward to stay inside the rounded corner.
-	const cornerOverlapM = clamp(CORNER_RADIUS_M + wheelRadiusM - rearOverhangM, 0, 0.22);
-	const wheelInsetM = CORNER_RADIUS_M - Math.sqrt(CORNER_RADIUS_M ** 2 - cornerOverlapM ** 2);
+	const outline = { frontX, rearX: -rearOverhangM, halfWidthM: widthM / 2 };
 	const cowlX = frontX - hoodLengthM;
 	const driverX = cowlX - 0.6 - 0.37 * style.windshieldRake;
 
@@ -113,23 +113,21 @@ export const getProportions = ({
 		heightM,
 		wheelbaseM,
 		rearOverhangM,
-		halfWidthM: widthM / 2,
+		...outline,
 		cabinHalfWidthM: widthM / 2 - TOP_INSETS_M.side,
 		wheelRadiusM,
-		wheelY: widthM / 2 - wheelInsetM,
-		frontX,
+		// With a short overhang, a wheel moves inward to stay inside the rounded corner.
+		wheelY: getOutlineY(outline, -wheelRadiusM),
 		cowlX,
 		driverX,
 		bPillarX: driverX - 0.2,
 		deckX: deckLengthM - rearOverhangM,
-		rearX: -rearOverhangM,
 		sillZ,
 		bumperZ: sillZ + 0.34,
 		noseZ: beltZ - style.noseDropM * Math.min(1, hoodLengthM / 0.8),
 		beltZ,
-		roofEdgeZ: heightM - 0.055,
+		roofEdgeZ: heightM - 0.085,
 		windshieldRake: style.windshieldRake,
 		rearRake: Math.min(style.rearRake, Math.max(0.1, (lengthM - 2.6) * 0.55)),
-		rearPillarWidthM: lengthM < 3.5 ? 0.04 : style.rearPillarWidthM,
 	};
 };

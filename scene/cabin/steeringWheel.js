@@ -1,0 +1,87 @@
+import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../../simulation/vehicle";
+import { createCircle, roundCorners } from "../vehicles/shapes";
+import { addFaceRectangle, addFaceStroke, faceDriver } from "./cabinShapes";
+import { CABIN_SURFACES } from "./cabinSurfaces";
+
+const { aluminum, ambientLight, lowerTrim, marking, pianoBlack, slat, softTouch, wheelLeather } =
+	CABIN_SURFACES;
+
+const RIM_SEGMENT_COUNT = 32;
+const GRIP_RADIUS_M = 0.015;
+const TOP_MARK_RAD = 0.04;
+
+// prettier-ignore
+const HUB_CORNERS = [[-0.04, -0.066], [0.04, -0.066], [0.072, 0.034], [-0.072, 0.034]];
+
+const addRim = (builder, radiusM) => {
+	const section = createCircle(GRIP_RADIUS_M, 6);
+	const rings = Array.from({ length: RIM_SEGMENT_COUNT + 1 }, (_, index) => {
+		const angleRad = TOP_MARK_RAD + (index * 2 * (Math.PI - TOP_MARK_RAD)) / RIM_SEGMENT_COUNT;
+		return section.map((point) => [
+			point[1],
+			(radiusM + point[0]) * Math.sin(angleRad),
+			(radiusM + point[0]) * Math.cos(angleRad),
+		]);
+	});
+	builder.addLoft(
+		[...rings, rings[0]],
+		(row) => (row === RIM_SEGMENT_COUNT ? ambientLight : wheelLeather),
+		{ isClosed: true },
+	);
+};
+
+const addSpokes = (builder, radiusM) => {
+	// prettier-ignore
+	const sideSpoke = [[0.03, -0.05], [radiusM, -0.022], [radiusM, 0.016], [0.03, 0.022]];
+	builder.addPolygon(faceDriver(sideSpoke), pianoBlack);
+	for (const u of [0.09, 0.118]) {
+		for (const v of [0.004, -0.014]) addFaceRectangle(builder, u, v, 0.02, 0.011, slat);
+	}
+	addFaceRectangle(builder, 0.01, -radiusM * 0.65, 0.02, radiusM * 0.7, pianoBlack);
+	// prettier-ignore
+	const trim = [[radiusM - 0.01, -0.026], [0.085, -0.04], [0.05, -0.062], [0.026, -0.1], [0.02, 0.01 - radiusM]];
+	addFaceStroke(builder, trim, 0.009, marking);
+};
+
+const addHub = (builder) => {
+	const outline = roundCorners(HUB_CORNERS, 0.036, 3);
+	const createRing = (scale, depthM) =>
+		faceDriver(
+			outline.map(([u, v]) => [u * scale, (v + 0.012) * scale - 0.012]),
+			depthM,
+		);
+	const rings = [
+		createRing(1, 0.02),
+		createRing(1, -0.012),
+		createRing(0.82, -0.024),
+		createRing(0.01, -0.027),
+	];
+	builder.addLoft(rings, softTouch, { isClosed: true });
+	builder.withTransform({ x: -0.028, z: -0.01 }, () => {
+		builder.addPolygon(faceDriver(createCircle(0.016, 14)), aluminum);
+		builder.addPolygon(faceDriver(createCircle(0.012, 14), -0.001), ambientLight);
+	});
+};
+
+export const addSteeringWheel = (builder, { interior }, parts) => {
+	const { center, radiusM, tiltRad } = interior.steeringWheel;
+	const frame = { ...center, pitchRad: tiltRad };
+	builder.withTransform(frame, () => {
+		builder.addCylinder([0.02, 0, -0.015], [0.22, 0, -0.015], 0.042, lowerTrim);
+		builder.withSymmetry(() =>
+			builder.addCylinder([0.06, 0.03, 0], [0.05, 0.15, 0.025], 0.006, wheelLeather, {
+				endRadiusM: 0.01,
+				sideCount: 5,
+			}),
+		);
+	});
+	parts.addRotating(
+		frame,
+		(state) => (-state.steerRad * MAX_WHEEL_RAD) / MAX_STEER_RAD,
+		() => {
+			addRim(builder, radiusM);
+			builder.withSymmetry(() => addSpokes(builder, radiusM));
+			addHub(builder);
+		},
+	);
+};
