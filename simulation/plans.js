@@ -47,7 +47,7 @@ const getFittedSite = (layout) => {
 /** Returns the plan for `layout` with its reference points, or null when the spot is impossible. */
 export const planManeuver = (layout) => {
 	const site = getFittedSite(layout);
-	return site && createPlan(site.sight, site.path);
+	return site && createPlan(site.sight, { ...site.path, startSteerRad: 0 });
 };
 
 /** Returns a plan from `pose` to a passing pose, without steps if `pose` is one, or null. */

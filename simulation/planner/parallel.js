@@ -25,7 +25,7 @@ const REQUIRED_CORRECTION_COUNTS = { roomy: 0, medium: 0, tight: 1, veryTight: 1
 const MAX_CORRECTION_COUNT = 6;
 const SIDE_GAPS_M = {
 	three: { preferredM: 1, values: createRange(0.7, 1.3, 0.1) },
-	two: { preferredM: 0.7, values: createRange(0.45, 1, 0.05) },
+	two: { preferredM: 0.7, values: createRange(0.4, 1.1, 0.05) },
 };
 const ENTRY_ANGLES_RAD = createRange(45, 25, -1).map(toRadians);
 const NOMINAL_STRAIGHT_M = 0.6;
@@ -60,7 +60,7 @@ const getCenterBounds = (space, center, clearanceM, correctionCount) => {
 	const reachM = getSweepRadiusM(space.vehicle, "front") + frontCar.cornerRadiusM + fitClearanceM;
 	const maxX = corner.x - Math.sqrt(Math.max(0, reachM ** 2 - (center.y - corner.y) ** 2));
 	return {
-		minX: center.x - 0.02 - (clearanceM - fitClearanceM) * (2 + 2 * correctionCount),
+		minX: center.x - 0.04 - (clearanceM - fitClearanceM) * (2 + 2 * correctionCount),
 		maxX: clamp(maxX, center.x, center.x + 0.6),
 		minY: center.y - CURB_SLACK_M,
 		maxY: center.y + CURB_SLACK_M,

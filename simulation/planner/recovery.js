@@ -2,10 +2,12 @@
 // set of routes; the next round extends those routes by one move. The work per round is bounded.
 import { normalizeAngle, toRadians } from "../geometry/angles";
 import { getBoxBounds } from "../geometry/boxes";
+import { toLocalPoint } from "../geometry/frames";
 import { getEndPose } from "../kinematics";
+import { isParked } from "../scoring/passChecks";
 import { getVehicleBox } from "../vehicle";
 import { appendSpotExit } from "./pullOut";
-import { getRecoveryGoals, isFinishedPose } from "./recoveryGoals";
+import { getRecoveryGoals } from "./recoveryGoals";
 import {
 	appendClearLegs,
 	appendLeg,
@@ -28,10 +30,11 @@ const MAX_ROUTES_PER_ROUND = 20;
 const SHORT_MOVES_M = [0.5, 1.5];
 const LONG_MOVE_M = 3;
 /** A leg below this length is left out; the goal's `finish` absorbs the difference. */
-const NEGLIGIBLE_LEG_M = 0.02;
+const NEGLIGIBLE_LEG_M = 0.05;
 const MAX_ARC_RAD = toRadians(110);
 const MAX_STRAIGHT_M = 25;
 const COST_PER_METER = 0.15;
+const COST_PER_OFFSET_METER = 6;
 const GEAR_CHANGE_COST = 1.5;
 
 const getLegsCost = (legs) => {
@@ -112,8 +115,9 @@ const improveFinish = (lessonSite, startPose, routes, clearanceM, best) => {
 		if (result && minCost >= Math.min(result.cost, result.minCost + GEAR_CHANGE_COST * 2)) break;
 		const connected = appendClearLegs(space, route, legs, clearanceM);
 		const finished = connected && goal.finish(connected, clearanceM);
-		if (!finished || !isFinishedPose(space, finished.pose)) continue;
-		const cost = getLegsCost(finished.legs);
+		if (!finished || !isParked(space.layout, finished.pose)) continue;
+		const offsetM = Math.abs(toLocalPoint(space.layout.targetPose, finished.pose).y);
+		const cost = getLegsCost(finished.legs) + COST_PER_OFFSET_METER * offsetM;
 		if (cost < (result?.cost ?? Infinity) && isInsideBounds(space, startPose, finished.legs)) {
 			result = { legs: finished.legs, isRestart: Boolean(goal.isRestart), cost, minCost };
 		}
@@ -151,7 +155,7 @@ const mergeLegs = (legs) =>
 
 /** Returns { startPose, legs, isRestart } from `pose` to a passing pose, or null. */
 export const planRecoveryPath = (lessonSite, pose) => {
-	if (isFinishedPose(lessonSite.space, pose))
+	if (isParked(lessonSite.space.layout, pose))
 		return { startPose: pose, legs: [], isRestart: false };
 	const normalizedPose = { ...pose, headingRad: normalizeAngle(pose.headingRad) };
 	const finish = findFirstResult(RECOVERY_CLEARANCES_M, (clearanceM) =>

@@ -2,35 +2,14 @@
 // whose clearance is not yet checked, and `finish(route, clearanceM)`, which appends the rest.
 import { toRadians } from "../geometry/angles";
 import { getEndPose, getTurnCenter } from "../kinematics";
-import { measurePose, PASS_LIMITS } from "../passLimits";
 import { appendBayEntry } from "./bay";
 import { connectToLeftCircle, connectToLine } from "./connections";
 import { createUnwindLegs, getUnwindStyles } from "./forwardParallel";
 import { appendAlignment, appendCentering } from "./parallelFinish";
 import { appendClearLegs, createArcLeg, FULL_LEFT, FULL_RIGHT, getLegSegments } from "./routes";
 
-/** A recovery ends this far inside each pass limit. */
-const ANGLE_MARGIN_DEG = 0.5;
-const POSITION_MARGIN_CM = 1.5;
 const MAX_ALIGNMENT_CORRECTION_COUNT = 3;
 const RESTART_COST = 7;
-
-export const isFinishedPose = ({ layout }, pose) => {
-	const { angleDeg, curbDistanceM, centerOffsetM, isInsideSpot, isInsideLane } = measurePose(
-		layout,
-		pose,
-	);
-	const isAligned = (limitDeg) => Math.abs(angleDeg) <= limitDeg - ANGLE_MARGIN_DEG;
-	if (layout.maneuver.family === "pullOut")
-		return isInsideLane && isAligned(PASS_LIMITS.laneAngleDeg);
-	if (!isInsideSpot) return false;
-	return layout.siteType === "lot"
-		? isAligned(PASS_LIMITS.bayAngleDeg) &&
-				100 * Math.abs(centerOffsetM) <= PASS_LIMITS.maxCenterOffsetCm - POSITION_MARGIN_CM
-		: isAligned(PASS_LIMITS.curbAngleDeg) &&
-				100 * curbDistanceM >= PASS_LIMITS.minCurbDistanceCm + POSITION_MARGIN_CM &&
-				100 * curbDistanceM <= PASS_LIMITS.maxCurbDistanceCm - POSITION_MARGIN_CM;
-};
 
 const markAligned = (legs, textKey) => [
 	...legs.slice(0, -1),

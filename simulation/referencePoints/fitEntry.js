@@ -12,8 +12,11 @@ import {
 	isLandmarkVisible,
 } from "./landmarks";
 
-/** The search runs again with the next width only when a turn is left without a landmark. */
-const BEAM_WIDTHS = [10, 40];
+/** A later pass runs only when a turn is left without a landmark. */
+const SEARCH_PASSES = [
+	{ beamWidth: 10, includesReserve: false },
+	{ beamWidth: 30, includesReserve: true },
+];
 const UNMARKED_BEAM_WIDTH = 4;
 /** The cost of a turn that has no landmark, above that of any landmarks together. */
 const UNMARKED_COST = 30;
@@ -32,10 +35,10 @@ const roundUnmarkedDistanceM = ({ vehicle }, pose, steerRad, distanceM) => {
 	return radiusM * (headingRad - pose.headingRad);
 };
 
-const searchEntries = ({ space, sight, template }, beamWidth) =>
+const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve }) =>
 	template.stages
 		.reduce((entries, stage, stageIndex) => {
-			const candidates = getCandidates(sight, stage.textKey);
+			const candidates = getCandidates(sight, stage.textKey, includesReserve);
 			const nextStage = template.stages[stageIndex + 1];
 			const markedOptions = [];
 			const unmarkedOptions = [];
@@ -86,9 +89,9 @@ export const fitRoute = (site) => {
 	const { space, template } = site;
 	const clearanceM = getFitClearanceM(template.clearanceM);
 	let route = null;
-	for (const beamWidth of BEAM_WIDTHS) {
+	for (const pass of SEARCH_PASSES) {
 		route =
-			findFirstResult(searchEntries(site, beamWidth), (entry) =>
+			findFirstResult(searchEntries(site, pass), (entry) =>
 				completeEntry(space, template, entry, clearanceM),
 			) ?? route;
 		if (route && hasAllLandmarks(route)) break;
@@ -103,8 +106,8 @@ export const fitSharedRoutes = (shorterSite, longerSite) => {
 	const complete = ({ space, template }, entry) =>
 		completeEntry(space, template, entry, clearanceM);
 
-	return findFirstResult(BEAM_WIDTHS, (beamWidth) =>
-		findFirstResult(searchEntries(shorterSite, beamWidth).filter(hasAllLandmarks), (entry) => {
+	return findFirstResult(SEARCH_PASSES, (pass) =>
+		findFirstResult(searchEntries(shorterSite, pass).filter(hasAllLandmarks), (entry) => {
 			const replayed = replayEntry(longerSite, entry, offsetX);
 			const shorterRoute = replayed && complete(shorterSite, entry);
 			const longerRoute = shorterRoute && complete(longerSite, replayed);

@@ -1,7 +1,7 @@
 // The stops before and after the entry. Their position hardly matters, so each takes the best
 // landmark near it without planning again.
 import { getEndPose } from "../kinematics";
-import { getLegSegments } from "../planner/routes";
+import { findFirstResult, getLegSegments } from "../planner/routes";
 import { findBestLandmark, getCandidates } from "./landmarks";
 
 const FORWARD_APPROACH_M = 4;
@@ -10,7 +10,9 @@ const SETUP_RANGE_M = { minM: 0.4, maxM: 1.9, nominalM: 1 };
 const BAY_DEPTH_SLACK_M = 0.18;
 
 const fitStraight = (sight, textKey, pose, range) => {
-	const landmark = findBestLandmark(sight, getCandidates(sight, textKey), pose, 0, range);
+	const landmark = findFirstResult([false, true], (includesReserve) =>
+		findBestLandmark(sight, getCandidates(sight, textKey, includesReserve), pose, 0, range),
+	);
 	return { textKey, steerRad: 0, distanceM: landmark?.distanceM ?? range.nominalM, landmark };
 };
 

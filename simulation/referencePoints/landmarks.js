@@ -51,9 +51,19 @@ const rankExisting = (ids, itemsById, baseCost) =>
 		.map((id, index) => ({ item: itemsById.get(id), cost: baseCost + index * RANK_COST }))
 		.filter(({ item }) => item);
 
-/** Returns the ranked features of the step `textKey`, each with its ranked sight lines. */
-export const getCandidates = (sight, textKey) =>
-	LANDMARK_GROUPS[textKey].flatMap(({ cost, parts, owners, features }) => {
+const getGroups = (textKey, includesReserve) => {
+	const groups = LANDMARK_GROUPS.steps[textKey];
+	if (!includesReserve) return groups;
+	const owners = [...new Set(groups.flatMap((group) => group.owners))];
+	return [...groups, { ...LANDMARK_GROUPS.reserve, owners }];
+};
+
+/**
+ * Returns the ranked features of the step `textKey`, each with its ranked sight lines. The reserve
+ * adds the pairs that instructors do not use, for cars where no usual pair fits.
+ */
+export const getCandidates = (sight, textKey, includesReserve) =>
+	getGroups(textKey, includesReserve).flatMap(({ cost, parts, owners, features }) => {
 		const sightLines = rankExisting(parts.map(sight.orientName), sight.sightLines, 0);
 		return owners.flatMap((owner, ownerIndex) => {
 			const ids = features.map((name) => `${owner}.${sight.orientName(name)}`);

@@ -44,6 +44,8 @@ export const createPlan = (sight, path) => {
 			wheelTarget: getWheel(path.legs[index + 1], roadSign),
 			isTurn: Boolean(leg.isTurn) && index < path.legs.length - 1,
 			isCorrection: CORRECTION_TEXT_KEYS.includes(textKey),
+			changesGear: gear !== previousStep?.gear,
+			changesWheel: segments[0].steerRad !== (previousStep?.steerRad ?? path.startSteerRad),
 			isLast: index === path.legs.length - 1,
 			sideGapM: leg.sideGapM ?? null,
 			observation: maneuverStep?.observation ?? (startsReversing ? "behind" : null),
