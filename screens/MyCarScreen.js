@@ -1,3 +1,121 @@
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, FlatList, Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDispatch, useSelector } from "react-redux";
+import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
+import { useColumnStyle } from "../components/ContentColumn";
+import { EmptyState } from "../components/EmptyState";
+import { CarForm } from "../components/myCar/CarForm";
+import { CarListItem } from "../components/myCar/CarListItem";
+import { CarSearchField } from "../components/myCar/CarSearchField";
+import { SavedCars } from "../components/myCar/SavedCars";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { useServices } from "../context/ServicesContext";
+import { carDeleted, carSaved } from "../store/profileSlice";
+import { selectSavedCars } from "../store/selectors";
+import { GUTTER, ITEM_GAP } from "../theme/metrics";
+import { createCustomCarDraft } from "../utils/cars";
+import { searchCarModels } from "../utils/carSearch";
 
-export const MyCarScreen = () => <ScreenLayout title="ParkMentor" />;
+export const MyCarScreen = () => {
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const insets = useSafeAreaInsets();
+	const columnStyle = useColumnStyle();
+	const { ids } = useServices();
+	const savedCars = useSelector(selectSavedCars);
+	const listRef = useRef(null);
+	const [query, setQuery] = useState("");
+	const [editedCar, setEditedCar] = useState(null);
+	const deferredQuery = useDeferredValue(query.trim());
+	const results = useMemo(() => searchCarModels(deferredQuery), [deferredQuery]);
+	// A search result that the user has saved opens with their corrections.
+	const savedCar = savedCars.find(({ id }) => id === editedCar?.id);
+
+	const openForm = useCallback((car) => {
+		Keyboard.dismiss();
+		setEditedCar(car);
+	}, []);
+
+	const handleAddCustomCar = () => openForm(createCustomCarDraft(ids.createId()));
+
+	const handleSave = (car) => {
+		dispatch(carSaved(car));
+		setEditedCar(null);
+		setQuery("");
+		listRef.current.scrollToOffset({ offset: 0, animated: false });
+		AccessibilityInfo.announceForAccessibility(t("myCar.saved"));
+	};
+
+	const handleDelete = () => {
+		dispatch(carDeleted(editedCar.id));
+		setEditedCar(null);
+	};
+
+	const header = (
+		<View style={styles.header}>
+			<CarSearchField query={query} onChange={setQuery} />
+			{deferredQuery === "" && (
+				<SavedCars onSelectCar={openForm} onAddCustomCar={handleAddCustomCar} />
+			)}
+			{deferredQuery !== "" && results.length === 0 && (
+				<EmptyState
+					icon="search-outline"
+					title={t("myCar.noMatchTitle")}
+					message={t("myCar.noMatchMessage")}
+					actionLabel={t("myCar.addCustom")}
+					onAction={handleAddCustomCar}
+				/>
+			)}
+			{results.length > 0 && (
+				<AppText variant="label" aria-live="polite">
+					{t("myCar.resultCount", { count: results.length })}
+				</AppText>
+			)}
+		</View>
+	);
+
+	return (
+		<ScreenLayout title={t("home.myCar")} subtitle={t("myCar.subtitle")} isScrollable={false}>
+			<FlatList
+				ref={listRef}
+				data={results}
+				renderItem={({ item }) => <CarListItem car={item} onSelect={openForm} />}
+				ListHeaderComponent={header}
+				ListFooterComponent={
+					results.length > 0 && (
+						<ActionButton
+							variant="secondary"
+							label={t("myCar.addCustom")}
+							onPress={handleAddCustomCar}
+						/>
+					)
+				}
+				initialNumToRender={8}
+				windowSize={5}
+				onScrollBeginDrag={Keyboard.dismiss}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={[
+					columnStyle,
+					styles.list,
+					{ paddingBottom: insets.bottom + GUTTER },
+				]}
+			/>
+			{editedCar && (
+				<CarForm
+					car={savedCar ?? editedCar}
+					onSave={handleSave}
+					onDelete={savedCar && handleDelete}
+					onClose={() => setEditedCar(null)}
+				/>
+			)}
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	list: { gap: ITEM_GAP, paddingTop: GUTTER },
+	header: { gap: GUTTER },
+});

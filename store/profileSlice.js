@@ -45,7 +45,6 @@ export const profileSlice = createSlice({
 			upsertById(profile.cars, car);
 			activateCar(profile, car.id);
 		},
-		carActivated: (profile, { payload: carId }) => activateCar(profile, carId),
 		carDeleted: (profile, { payload: carId }) => {
 			profile.cars = profile.cars.filter(({ id }) => id !== carId);
 			if (profile.activeCarId === carId) activateCar(profile, (profile.cars[0] ?? DEFAULT_CAR).id);
@@ -79,7 +78,6 @@ export const {
 	profileChanged,
 	seatChanged,
 	carSaved,
-	carActivated,
 	carDeleted,
 	lessonOpened,
 	scenarioChosen,

@@ -8,9 +8,8 @@ const LEVEL_PREFIXES = LEVELS.map((_, index) => LEVELS.slice(0, index + 1));
 
 export const selectProfile = (state) => state.profile;
 
-export const selectDeviceLanguage = (state) => getDefaultLanguage(state.session.deviceLocale);
-
-export const selectLanguage = (state) => state.profile.language ?? selectDeviceLanguage(state);
+export const selectLanguage = (state) =>
+	state.profile.language ?? getDefaultLanguage(state.session.deviceLocale);
 
 export const selectUnits = (state) =>
 	state.profile.units ?? getDefaultUnits(state.session.deviceLocale);

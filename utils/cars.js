@@ -14,6 +14,16 @@ export const DEFAULT_CAR = {
 	bodyStyle: "hatchback",
 };
 
+/** Returns a custom car whose dimensions the form has yet to supply. */
+export const createCustomCarDraft = (id) => ({
+	id,
+	make: "",
+	model: "",
+	yearFrom: null,
+	hasCamera: false,
+	isCustom: true,
+});
+
 export const MAX_CAR_NAME_LENGTH = 40;
 
 /** A backup camera is standard in the US and Canada from this model year. */

@@ -27,6 +27,7 @@ const Car = v.object({
 	wheelbaseMm: LengthMm,
 	hasCamera: v.boolean(),
 	isCustom: v.boolean(),
+	bodyType: v.optional(v.string()),
 	bodyStyle: v.optional(v.picklist(BODY_STYLES)),
 });
 

@@ -1,0 +1,15 @@
+import { Icon } from "./Icon";
+import { ListRow } from "./ListRow";
+import { SpringPressable } from "./SpringPressable";
+
+/** A ListRow that opens something. */
+export const LinkRow = ({ onPress, ...rowProps }) => (
+	<SpringPressable
+		aria-label={[rowProps.title, rowProps.description].filter(Boolean).join(", ")}
+		onPress={onPress}
+	>
+		<ListRow {...rowProps}>
+			<Icon name="chevron-forward" size={18} color="secondaryText" />
+		</ListRow>
+	</SpringPressable>
+);

@@ -1,0 +1,113 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCarDescription } from "../../hooks/useCarDescription";
+import { useCarName } from "../../hooks/useCarName";
+import { useLengthField } from "../../hooks/useLengthField";
+import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { findCarModel } from "../../utils/carCatalog";
+import {
+	DEFAULT_CAR,
+	getDimensionLimits,
+	getWheelbaseMm,
+	MAX_CAR_NAME_LENGTH,
+} from "../../utils/cars";
+import { ActionButton } from "../ActionButton";
+import { AppText } from "../AppText";
+import { ButtonRow } from "../ButtonRow";
+import { ConfirmDialog } from "../ConfirmDialog";
+import { FormSheet } from "../FormSheet";
+import { SwitchRow } from "../SwitchRow";
+import { TextField } from "../TextField";
+
+/** Edits a catalog car or a custom one. Only a saved car has `onDelete`. */
+export const CarForm = ({ car, onSave, onDelete, onClose }) => {
+	const { t } = useTranslation();
+	const { formatLength } = useUnitFormat();
+	const carName = useCarName(car);
+	const { generation } = useCarDescription(car);
+	const [catalogCar] = useState(() => findCarModel(car.id));
+	const [model, setModel] = useState(car.model);
+	const [hasCamera, setHasCamera] = useState(car.hasCamera);
+	const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+	const widthInputRef = useRef(null);
+
+	const getFieldOptions = (dimension) => ({
+		limits: getDimensionLimits(dimension, catalogCar),
+		initialMm: car[dimension],
+	});
+	const lengthField = useLengthField(getFieldOptions("lengthMm"));
+	const widthField = useLengthField(getFieldOptions("widthMm"));
+	const isDirty = lengthField.isDirty || widthField.isDirty || model !== car.model;
+
+	const getPlaceholder = (dimension) =>
+		t("myCar.example", { example: formatLength(DEFAULT_CAR[dimension] / 1000) });
+
+	const handleSave = () => {
+		if ([lengthField.validate(), widthField.validate()].includes(false)) return;
+		onSave({
+			...car,
+			model: model.trim(),
+			lengthMm: lengthField.lengthMm,
+			widthMm: widthField.lengthMm,
+			wheelbaseMm: getWheelbaseMm(lengthField.lengthMm, catalogCar),
+			hasCamera,
+		});
+	};
+
+	return (
+		<FormSheet title={carName} isDirty={isDirty} onClose={onClose}>
+			<AppText color="secondaryText">
+				{car.isCustom ? t("myCar.customIntro") : t("myCar.catalogIntro", { generation })}
+			</AppText>
+			<TextField
+				{...lengthField.inputProps}
+				label={t("myCar.length")}
+				placeholder={getPlaceholder("lengthMm")}
+				enterKeyHint="next"
+				onSubmitEditing={() => widthInputRef.current.focus()}
+			/>
+			<TextField
+				{...widthField.inputProps}
+				ref={widthInputRef}
+				label={t("myCar.widthField")}
+				placeholder={getPlaceholder("widthMm")}
+				enterKeyHint="done"
+			/>
+			{car.isCustom && (
+				<TextField
+					label={t("myCar.nameField")}
+					value={model}
+					maxLength={MAX_CAR_NAME_LENGTH}
+					enterKeyHint="done"
+					onChangeText={setModel}
+				/>
+			)}
+			<SwitchRow
+				icon="videocam-outline"
+				title={t("myCar.camera")}
+				description={t("myCar.cameraQuestion")}
+				value={hasCamera}
+				onChange={setHasCamera}
+			/>
+			<ButtonRow>
+				{onDelete && (
+					<ActionButton
+						variant="destructive"
+						label={t("common.delete")}
+						onPress={() => setIsConfirmingDelete(true)}
+					/>
+				)}
+				<ActionButton label={t("myCar.save")} onPress={handleSave} />
+			</ButtonRow>
+			{isConfirmingDelete && (
+				<ConfirmDialog
+					title={t("myCar.deleteTitle", { name: carName })}
+					message={t("myCar.deleteMessage")}
+					confirmLabel={t("common.delete")}
+					onConfirm={onDelete}
+					onCancel={() => setIsConfirmingDelete(false)}
+				/>
+			)}
+		</FormSheet>
+	);
+};

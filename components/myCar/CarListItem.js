@@ -1,0 +1,29 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { useCarDescription } from "../../hooks/useCarDescription";
+import { useCarName } from "../../hooks/useCarName";
+import { Icon } from "../Icon";
+import { ListRow } from "../ListRow";
+import { Panel } from "../Panel";
+
+export const CarListItem = memo(function CarListItem({ car, onSelect }) {
+	const carName = useCarName(car);
+	const { generation, size } = useCarDescription(car);
+	const descriptionLines = [generation, size].filter(Boolean);
+
+	return (
+		<Panel
+			aria-label={[carName, ...descriptionLines].join(", ")}
+			onPress={() => onSelect(car)}
+			style={styles.item}
+		>
+			<ListRow icon="car-outline" title={carName} description={descriptionLines.join("\n")}>
+				<Icon name="chevron-forward" size={18} color="secondaryText" />
+			</ListRow>
+		</Panel>
+	);
+});
+
+const styles = StyleSheet.create({
+	item: { paddingHorizontal: 14, paddingVertical: 10 },
+});
