@@ -1,3 +1,84 @@
-import { ScreenLayout } from "../components/ScreenLayout";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { ActionButton } from "../components/ActionButton";
+import { ButtonRow } from "../components/ButtonRow";
+import { Section } from "../components/Section";
+import { LessonPreview } from "../components/setup/LessonPreview";
+import { LevelPicker } from "../components/setup/LevelPicker";
+import { PreviewLayout } from "../components/setup/PreviewLayout";
+import { SpotSizePicker } from "../components/setup/SpotSizePicker";
+import { VariantPicker } from "../components/setup/VariantPicker";
+import { useBasicScenario } from "../hooks/useBasicScenario";
+import { useDeferredLesson } from "../hooks/useDeferredLesson";
+import { useLessonNames } from "../hooks/useLessonNames";
+import { useWindowClass } from "../hooks/useWindowClass";
+import { scenarioChosen } from "../store/profileSlice";
+import { selectScenarioDefaults, selectUnlockedLevels } from "../store/selectors";
+import { getMethod, getVariants } from "../utils/variants";
 
-export const ManeuverDetailScreen = () => <ScreenLayout title="ParkMentor" />;
+export const ManeuverDetailScreen = ({ navigation, route }) => {
+	const { family } = route.params;
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const { getFamilyTitle } = useLessonNames();
+	const { isWide, isLandscapePhone } = useWindowClass();
+	const { maneuverId: lastManeuverId, spotSize } = useSelector(selectScenarioDefaults);
+	const variants = getVariants(family);
+	const defaultVariant = variants.find(({ id }) => id === lastManeuverId) ?? variants[0];
+	const [maneuverId, setManeuverId] = useState(route.params.maneuverId ?? defaultVariant.id);
+	const [chosenLevel, setChosenLevel] = useState(null);
+	const unlockedLevels = useSelector((state) => selectUnlockedLevels(state, maneuverId));
+	const scenario = useBasicScenario({ maneuverId, spotSize });
+	const lesson = useDeferredLesson(scenario);
+
+	const level = unlockedLevels.includes(chosenLevel) ? chosenLevel : unlockedLevels.at(-1);
+	const isFooterOneRow = isWide || isLandscapePhone;
+
+	const handleVariantChange = (variantId) => {
+		setManeuverId(variantId);
+		dispatch(scenarioChosen({ maneuverId: variantId }));
+	};
+
+	const driveButton = (
+		<ActionButton
+			label={t("names.takeTheWheel")}
+			onPress={() => navigation.navigate("ScenarioSetup", { maneuverId, spotSize, level })}
+		/>
+	);
+
+	return (
+		<PreviewLayout
+			title={getFamilyTitle(family)}
+			subtitle={t(`names.familyDescription.${family}`)}
+			preview={<LessonPreview lesson={lesson} />}
+			footer={
+				<>
+					<ButtonRow>
+						<ActionButton
+							variant="secondary"
+							label={t("names.demo")}
+							onPress={() => navigation.navigate("Demo", { scenario, level })}
+						/>
+						<ActionButton
+							variant="secondary"
+							label={t("names.toyCar")}
+							onPress={() => navigation.navigate("ToyCar", { maneuverId, spotSize })}
+						/>
+						{isFooterOneRow && driveButton}
+					</ButtonRow>
+					{!isFooterOneRow && driveButton}
+				</>
+			}
+		>
+			<Section title={t(getMethod(defaultVariant) ? "setup.sideAndMethod" : "setup.side")}>
+				<VariantPicker maneuverId={maneuverId} onChange={handleVariantChange} />
+			</Section>
+			<SpotSizePicker
+				value={spotSize}
+				onChange={(size) => dispatch(scenarioChosen({ spotSize: size }))}
+			/>
+			<LevelPicker maneuverId={maneuverId} value={level} onChange={setChosenLevel} />
+		</PreviewLayout>
+	);
+};

@@ -1,3 +1,94 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ChoiceChips } from "../components/ChoiceChips";
+import { useColumnStyle } from "../components/ContentColumn";
+import { EmptyState } from "../components/EmptyState";
+import { AttemptCard } from "../components/progress/AttemptCard";
+import { BestResults } from "../components/progress/BestResults";
+import { StatisticsBanner } from "../components/progress/StatisticsBanner";
+import { TrendPanel } from "../components/progress/TrendPanel";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { Section } from "../components/Section";
+import { useAttemptHistory } from "../hooks/useAttemptHistory";
+import { GUTTER, ITEM_GAP } from "../theme/metrics";
 
-export const ProgressScreen = () => <ScreenLayout title="ParkMentor" />;
+const FILTERS = {
+	all: { labelKey: "progress.all", isMatch: () => true },
+	passed: { labelKey: "progress.passed", isMatch: ({ passed }) => passed },
+	failed: { labelKey: "progress.failed", isMatch: ({ passed }) => !passed },
+	mySpot: { labelKey: "names.mySpot", isMatch: ({ scenario }) => Boolean(scenario.customSpot) },
+};
+
+export const ProgressScreen = ({ navigation }) => {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	const columnStyle = useColumnStyle();
+	const [filterName, setFilterName] = useState("all");
+	const { summaries, matches, isLoading, loadMore } = useAttemptHistory(
+		FILTERS[filterName].isMatch,
+	);
+
+	const openReview = useCallback(
+		(attemptId) => navigation.navigate("Review", { attemptId }),
+		[navigation],
+	);
+
+	const headerProps = { title: t("home.progress"), subtitle: t("progress.subtitle") };
+
+	if (summaries.length === 0) {
+		return (
+			<ScreenLayout {...headerProps}>
+				<EmptyState
+					icon="stats-chart-outline"
+					title={t("progress.emptyTitle")}
+					message={t("progress.emptyMessage")}
+					actionLabel={t("progress.emptyAction")}
+					onAction={() => navigation.popTo("Home")}
+				/>
+			</ScreenLayout>
+		);
+	}
+
+	return (
+		<ScreenLayout isScrollable={false} {...headerProps}>
+			<FlatList
+				data={matches}
+				renderItem={({ item }) => <AttemptCard summary={item} onOpen={openReview} />}
+				initialNumToRender={4}
+				windowSize={7}
+				onEndReached={loadMore}
+				contentContainerStyle={[columnStyle, { paddingBottom: insets.bottom + GUTTER }]}
+				ListHeaderComponent={
+					<View style={styles.overview}>
+						<StatisticsBanner />
+						<TrendPanel summaries={summaries} />
+						<BestResults summaries={summaries} onOpen={openReview} />
+						<Section title={t("progress.history")}>
+							<ChoiceChips
+								label={t("progress.filter")}
+								options={Object.entries(FILTERS).map(([value, { labelKey }]) => ({
+									value,
+									label: t(labelKey),
+								}))}
+								value={filterName}
+								onChange={setFilterName}
+							/>
+						</Section>
+					</View>
+				}
+				ListEmptyComponent={
+					isLoading ? null : <EmptyState icon="funnel-outline" title={t("progress.noMatches")} />
+				}
+				ListFooterComponent={
+					isLoading ? <ActivityIndicator aria-label={t("progress.loading")} /> : null
+				}
+			/>
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	overview: { gap: GUTTER, paddingTop: GUTTER, paddingBottom: ITEM_GAP },
+});

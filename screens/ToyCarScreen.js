@@ -1,3 +1,92 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import { getEntryPoses } from "../components/diagrams/planPoses";
+import { getPathRegion } from "../components/diagrams/regions";
+import { IconButton } from "../components/IconButton";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { ToyCarBoard } from "../components/toyCar/ToyCarBoard";
+import { ToyCarControls } from "../components/toyCar/ToyCarControls";
+import { ToyCarHint } from "../components/toyCar/ToyCarHint";
+import { ToyCarLegend } from "../components/toyCar/ToyCarLegend";
+import { usePalette } from "../context/PaletteContext";
+import { useBasicScenario } from "../hooks/useBasicScenario";
+import { createLesson } from "../simulation";
+import { createToyCar } from "../simulation/toyCar";
+import { selectActiveCar, selectSeat } from "../store/selectors";
+import { GUTTER, ITEM_GAP } from "../theme/metrics";
 
-export const ToyCarScreen = () => <ScreenLayout title="ParkMentor" />;
+/** The room to play around the planned path. */
+const REGION_MARGIN_M = 1.6;
+const SIDE_PANEL_WIDTH = 310;
+
+/** The toy starts where the lesson's first turn begins, and its goal is where the lesson ends. */
+const createBoard = ({ layout, plan }) => {
+	const poses = getEntryPoses(plan, layout.vehicle);
+	const region = getPathRegion(layout, poses, REGION_MARGIN_M);
+	const site = { layout, region, goalPose: poses.at(-1) };
+
+	return { ...site, toyCar: createToyCar({ ...site, startPose: poses[0] }) };
+};
+
+export const ToyCarScreen = ({ route }) => {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const insets = useSafeAreaInsets();
+	const { width, height } = useWindowDimensions();
+	const car = useSelector(selectActiveCar);
+	const seat = useSelector(selectSeat);
+	const scenario = useBasicScenario(route.params);
+	const board = useMemo(
+		() => createBoard(createLesson(scenario, car, seat)),
+		[scenario, car, seat],
+	);
+
+	const { toyCar } = board;
+	const isPortrait = height >= width;
+
+	return (
+		<ScreenLayout
+			isScrollable={false}
+			title={t("names.toyCar")}
+			subtitle={t("toyCar.subtitle")}
+			action={<IconButton icon="refresh" label={t("toyCar.reset")} onPress={toyCar.reset} />}
+		>
+			<View style={[styles.fill, !isPortrait && styles.row]}>
+				<ToyCarBoard {...board} isUpright={isPortrait} />
+				<ScrollView
+					alwaysBounceVertical={false}
+					style={[
+						styles.panel,
+						isPortrait ? styles.bottomPanel : { width: SIDE_PANEL_WIDTH + insets.right },
+						{ backgroundColor: palette.panelBackground },
+					]}
+					contentContainerStyle={[
+						styles.panelContent,
+						{ paddingRight: GUTTER + insets.right, paddingBottom: ITEM_GAP + insets.bottom },
+					]}
+				>
+					<ToyCarHint toyCar={toyCar} />
+					<ToyCarLegend />
+					<ToyCarControls toyCar={toyCar} />
+				</ScrollView>
+			</View>
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	row: { flexDirection: "row" },
+	panel: { flexGrow: 0, flexShrink: 0 },
+	bottomPanel: { maxHeight: "50%" },
+	panelContent: {
+		flexGrow: 1,
+		justifyContent: "center",
+		gap: ITEM_GAP,
+		paddingTop: 12,
+		paddingLeft: GUTTER,
+	},
+});

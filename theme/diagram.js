@@ -1,4 +1,6 @@
-const CAR_COLORS = {
+const COMMON_COLORS = {
+	night: "#050A1E",
+	lamp: "#FFD98A",
 	ownCar: "#1A6BFF",
 	highlight: "#FFFFFF",
 	shadow: "#000000",
@@ -7,7 +9,7 @@ const CAR_COLORS = {
 };
 
 export const LIGHT_DIAGRAM_COLORS = {
-	...CAR_COLORS,
+	...COMMON_COLORS,
 	road: "#DFDDD9",
 	marking: "#FFFFFF",
 	sidewalk: "#F1EADD",
@@ -32,10 +34,11 @@ export const LIGHT_DIAGRAM_COLORS = {
 	rain: "#5B7FA8",
 	frontTrack: "#E8590C",
 	rearTrack: "#0CA678",
+	pivot: "#B5179E",
 };
 
 export const DARK_DIAGRAM_COLORS = {
-	...CAR_COLORS,
+	...COMMON_COLORS,
 	road: "#1C2638",
 	marking: "#7C8BA6",
 	sidewalk: "#2D3A52",
@@ -60,4 +63,5 @@ export const DARK_DIAGRAM_COLORS = {
 	rain: "#A9C2E6",
 	frontTrack: "#FF9A52",
 	rearTrack: "#34D399",
+	pivot: "#F472D0",
 };

@@ -21,8 +21,9 @@ const MovingWheel = ({ pose, isFront, style }) => {
 /**
  * The user's car as an `overlay` of LayoutDiagram. `pose` is a shared value of a pose with an
  * optional `steerRad`. Only view transforms change, so neither React nor the SVG redraws.
+ * `children` are views that move with the car.
  */
-export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false }) => {
+export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false, children }) => {
 	const colors = useDiagramColors();
 	const projection = useProjection();
 	const { scale } = projection;
@@ -77,6 +78,7 @@ export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false }) => {
 					/>
 				</Svg>
 			</View>
+			{children}
 		</Animated.View>
 	);
 };

@@ -1,0 +1,66 @@
+import { format } from "date-fns/format";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../../context/PaletteContext";
+import { useLessonNames } from "../../hooks/useLessonNames";
+import { useResultText } from "../../hooks/useResultText";
+import { LANGUAGES } from "../../locales";
+import { LEVEL_ICONS, MY_SPOT_ICON } from "../../theme/lessonIcons";
+import { ITEM_GAP } from "../../theme/metrics";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { ListRow } from "../ListRow";
+import { Panel } from "../Panel";
+import { StatusBadge } from "../StatusBadge";
+
+export const AttemptCard = memo(({ summary, onOpen }) => {
+	const { id, scenario, level, passed, isPractice } = summary;
+	const { t, i18n } = useTranslation();
+	const palette = usePalette();
+	const { getVariantName, getLessonSummary } = useLessonNames();
+	const { outcome, measures } = useResultText(summary);
+
+	const title = getVariantName(scenario.maneuverId);
+	const lessonSummary = getLessonSummary(scenario, level);
+	const date = format(summary.startedAt, "PPp", { locale: LANGUAGES[i18n.language].dateLocale });
+	const badges = [
+		passed
+			? { label: outcome, tone: "success", icon: "checkmark-circle" }
+			: { label: outcome, tone: "error", icon: "close-circle" },
+		isPractice && { label: t("names.practice"), tone: "warning", icon: "repeat" },
+		scenario.customSpot && { label: t("names.mySpot"), icon: MY_SPOT_ICON },
+	].filter(Boolean);
+	const badgeLabels = badges.map(({ label }) => label);
+
+	return (
+		<Panel
+			aria-label={[title, lessonSummary, ...badgeLabels, measures, date].join(", ")}
+			onPress={() => onOpen(id)}
+			style={styles.card}
+		>
+			<ListRow icon={LEVEL_ICONS[level]} title={title} description={`${lessonSummary}\n${date}`}>
+				<Icon name="chevron-forward" size={18} color="secondaryText" />
+			</ListRow>
+			<View style={[styles.footer, { borderColor: palette.borderColor }]}>
+				{badges.map((badge) => (
+					<StatusBadge key={badge.label} {...badge} />
+				))}
+				<AppText variant="secondary">{measures}</AppText>
+			</View>
+		</Panel>
+	);
+});
+AttemptCard.displayName = "AttemptCard";
+
+const styles = StyleSheet.create({
+	card: { gap: 8, marginBottom: ITEM_GAP, padding: 12, paddingBottom: 9 },
+	footer: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: 8,
+		paddingTop: 8,
+		borderTopWidth: 1,
+	},
+});

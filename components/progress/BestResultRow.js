@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLessonNames } from "../../hooks/useLessonNames";
+import { useResultText } from "../../hooks/useResultText";
+import { MIN_TOUCH_SIZE } from "../../theme/metrics";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { SpringPressable } from "../SpringPressable";
+
+/** The best attempt of one variant and level, and how many of its last five attempts passed. */
+export const BestResultRow = ({ progress: { level, bestSummary, recentPasses }, onOpen }) => {
+	const { t } = useTranslation();
+	const title = useLessonNames().getLessonSummary(bestSummary.scenario, level);
+	const { outcome, measures } = useResultText(bestSummary);
+	const recentText = t("progress.recentPasses", {
+		count: recentPasses.length,
+		passedCount: recentPasses.filter(Boolean).length,
+	});
+	const color = bestSummary.passed ? "successColor" : "errorColor";
+
+	return (
+		<SpringPressable
+			aria-label={[title, outcome, measures, recentText].join(", ")}
+			onPress={() => onOpen(bestSummary.id)}
+			style={styles.row}
+		>
+			<Icon
+				name={bestSummary.passed ? "checkmark-circle" : "close-circle"}
+				size={24}
+				color={color}
+			/>
+			<View style={styles.texts}>
+				<AppText variant="secondaryStrong">
+					{title} ·{" "}
+					<AppText variant="secondaryStrong" color={color}>
+						{outcome}
+					</AppText>
+				</AppText>
+				<AppText variant="secondary">{measures}</AppText>
+				<AppText variant="secondary">{recentText}</AppText>
+			</View>
+			<Icon name="chevron-forward" size={18} color="secondaryText" />
+		</SpringPressable>
+	);
+};
+
+export const UntriedLevelRow = ({ level }) => {
+	const { t } = useTranslation();
+	const { getLevelName } = useLessonNames();
+
+	return (
+		<View style={[styles.row, styles.untriedRow]}>
+			<Icon name="ellipse-outline" size={24} color="controlBorder" />
+			<AppText variant="secondary" style={styles.texts}>
+				{getLevelName(level)} · {t("progress.notTried")}
+			</AppText>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
+	untriedRow: { minHeight: 0 },
+	texts: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { usePalette } from "../../context/PaletteContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { AIDS, getManeuver, getSiteType, SETTINGS, SITUATIONS } from "../../simulation";
+import { AID_ICONS, SETTING_ICONS, SITUATION_ICONS } from "../../theme/lessonIcons";
+import { ChoiceCard } from "../ChoiceCard";
+import { ChoiceChips } from "../ChoiceChips";
+import { MenuTile } from "../MenuTile";
+import { Panel } from "../Panel";
+import { Section } from "../Section";
+import { SwitchRow } from "../SwitchRow";
+import { RadioSection } from "./RadioSection";
+
+const MIN_SETTING_ROW_WIDTH = 300;
+
+/** The situation, setting, time, weather and aid of `scenario`. `onChange` gets the changed field. */
+export const ConditionPickers = ({ scenario, onChange }) => {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { scaledWidth, isWide, isLandscapePhone } = useWindowClass();
+	const columnCount = isWide && !isLandscapePhone ? 2 : 1;
+	const siteType = getSiteType(getManeuver(scenario.maneuverId));
+	const selectedTileStyle = {
+		borderColor: palette.actionBackground,
+		backgroundColor: palette.actionTint,
+	};
+
+	return (
+		<>
+			<RadioSection title={t("setup.situation")} columnCount={columnCount}>
+				{SITUATIONS.map((obstacle) => (
+					<ChoiceCard
+						key={obstacle}
+						icon={SITUATION_ICONS[obstacle]}
+						title={t(`names.situation.${obstacle}`)}
+						description={t(`setup.situationDescription.${siteType}.${obstacle}`)}
+						isSelected={obstacle === scenario.obstacle}
+						onPress={() => onChange({ obstacle })}
+					/>
+				))}
+			</RadioSection>
+			<RadioSection
+				title={t("setup.setting")}
+				columnCount={scaledWidth < MIN_SETTING_ROW_WIDTH ? 1 : SETTINGS.length}
+			>
+				{SETTINGS.map((setting) => (
+					<MenuTile
+						key={setting}
+						role="radio"
+						aria-checked={setting === scenario.setting}
+						icon={SETTING_ICONS[setting]}
+						label={t(`names.setting.${setting}`)}
+						style={setting === scenario.setting && selectedTileStyle}
+						onPress={() => onChange({ setting })}
+					/>
+				))}
+			</RadioSection>
+			<Section title={t("setup.timeAndWeather")}>
+				<ChoiceChips
+					label={t("setup.time")}
+					options={[
+						{ value: false, label: t("setup.day") },
+						{ value: true, label: t("setup.night") },
+					]}
+					value={scenario.night}
+					onChange={(night) => onChange({ night })}
+				/>
+				<Panel style={styles.rainPanel}>
+					<SwitchRow
+						icon="rainy-outline"
+						title={t("setup.rain")}
+						description={t("setup.rainDescription")}
+						value={scenario.rain}
+						onChange={(rain) => onChange({ rain })}
+					/>
+				</Panel>
+			</Section>
+			<RadioSection title={t("setup.aid")} columnCount={columnCount}>
+				{AIDS.map((aid) => (
+					<ChoiceCard
+						key={aid}
+						icon={AID_ICONS[aid]}
+						title={t(`names.aid.${aid}`)}
+						description={t(`setup.aidDescription.${aid}`)}
+						isSelected={aid === scenario.aid}
+						onPress={() => onChange({ aid })}
+					/>
+				))}
+			</RadioSection>
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	rainPanel: { paddingHorizontal: 12, paddingVertical: 10 },
+});

@@ -1,0 +1,70 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { AppText } from "../AppText";
+import { PlanDiagram } from "../diagrams/PlanDiagram";
+import { Panel } from "../Panel";
+import { StatusBadge } from "../StatusBadge";
+import { AidOverlay } from "./AidOverlay";
+import { TrafficOverlay } from "./TrafficOverlay";
+import { WeatherOverlay } from "./WeatherOverlay";
+
+/** Enough ground behind the spot to recognize the setting. */
+const SCENERY_DEPTH_M = 1.7;
+
+/** The plan of `lesson` with its size and moves. `hasConditions` adds traffic, weather and aids. */
+export const LessonPreview = memo(({ lesson, hasConditions = false }) => {
+	const { t } = useTranslation();
+	const { formatLength } = useUnitFormat();
+	const { isWide, isShort } = useWindowClass();
+
+	const formatMeasure = ({ siteType, spot, roadWidthM }) =>
+		siteType === "lot"
+			? t("setup.bayMeasure", { width: formatLength(spot.widthM), aisle: formatLength(roadWidthM) })
+			: t("setup.gapMeasure", { length: formatLength(spot.lengthM) });
+
+	return (
+		<Panel style={styles.panel}>
+			<PlanDiagram
+				isAnimated
+				lesson={lesson}
+				label={t("setup.preview")}
+				sceneryDepthM={SCENERY_DEPTH_M}
+				style={isWide && !isShort ? styles.largeDiagram : styles.diagram}
+			>
+				{lesson && hasConditions && (
+					<>
+						<TrafficOverlay layout={lesson.layout} />
+						<WeatherOverlay layout={lesson.layout} />
+						<AidOverlay lesson={lesson} />
+					</>
+				)}
+			</PlanDiagram>
+			<View style={styles.caption}>
+				{lesson && (
+					<>
+						<AppText variant="secondaryStrong" style={styles.measure}>
+							{formatMeasure(lesson.layout)}
+						</AppText>
+						{lesson.plan ? (
+							<StatusBadge label={t("names.moveCount", { count: lesson.plan.moveCount })} />
+						) : (
+							<StatusBadge tone="error" icon="close-circle" label={t("mySpot.tooSmall")} />
+						)}
+					</>
+				)}
+			</View>
+		</Panel>
+	);
+});
+LessonPreview.displayName = "LessonPreview";
+
+const styles = StyleSheet.create({
+	panel: { gap: 6, padding: 6 },
+	diagram: { height: 164 },
+	largeDiagram: { height: 230 },
+	caption: { minHeight: 26, flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 8 },
+	measure: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { usePalette } from "../../context/PaletteContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { GUTTER, ITEM_GAP } from "../../theme/metrics";
+import { useColumnStyle } from "../ContentColumn";
+import { ScreenLayout } from "../ScreenLayout";
+
+/**
+ * A screen whose `preview` stays in view while its choices scroll: above them, or beside them on a
+ * phone in landscape. In a short portrait window it scrolls with them.
+ */
+export const PreviewLayout = ({ preview, children, ...screenProps }) => {
+	const palette = usePalette();
+	const columnStyle = useColumnStyle();
+	const { isLandscapePhone, isShort } = useWindowClass();
+	const isPinned = isLandscapePhone || !isShort;
+
+	return (
+		<ScreenLayout isScrollable={false} {...screenProps}>
+			<View style={[styles.fill, isLandscapePhone && [columnStyle, styles.row]]}>
+				{isLandscapePhone && (
+					<ScrollView
+						tabIndex={0}
+						style={styles.sidePreview}
+						contentContainerStyle={styles.content}
+					>
+						{preview}
+					</ScrollView>
+				)}
+				{isPinned && !isLandscapePhone && (
+					<View style={[styles.topPreview, { borderColor: palette.borderColor }]}>
+						<View style={columnStyle}>{preview}</View>
+					</View>
+				)}
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					style={styles.fill}
+					contentContainerStyle={[!isLandscapePhone && columnStyle, styles.content]}
+				>
+					{!isPinned && preview}
+					{children}
+				</ScrollView>
+			</View>
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	row: { flexDirection: "row", gap: GUTTER },
+	topPreview: { paddingVertical: ITEM_GAP, borderBottomWidth: 1 },
+	sidePreview: { flex: 0.8 },
+	content: { gap: GUTTER, paddingVertical: 12 },
+});

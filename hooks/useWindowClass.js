@@ -1,0 +1,17 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_TABLET_SIZE = 600;
+const MIN_TALL_HEIGHT = 700;
+
+/** Classifies the window for menu layouts. `scaledWidth` shrinks as the user's text size grows. */
+export const useWindowClass = () => {
+	const { width, height, fontScale } = useWindowDimensions();
+	const textScale = Math.max(1, fontScale);
+
+	return {
+		scaledWidth: width / textScale,
+		isWide: width / textScale >= MIN_TABLET_SIZE,
+		isShort: height / textScale < MIN_TALL_HEIGHT,
+		isLandscapePhone: width > height && height < MIN_TABLET_SIZE,
+	};
+};

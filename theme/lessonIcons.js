@@ -1,0 +1,31 @@
+export const LEVEL_ICONS = {
+	guided: "navigate-outline",
+	cues: "radio-outline",
+	test: "ribbon-outline",
+};
+
+export const SITUATION_ICONS = {
+	none: "car-outline",
+	angledCar: "car-sport-outline",
+	post: "pin-outline",
+	van: "bus-outline",
+	highCurb: "layers-outline",
+	markedSpot: "scan-outline",
+	traffic: "walk-outline",
+};
+
+export const SETTING_ICONS = {
+	downtown: "business-outline",
+	residential: "home-outline",
+	seaside: "boat-outline",
+};
+
+export const AID_ICONS = {
+	none: "eye-outline",
+	beeps: "volume-high-outline",
+	camera: "videocam-outline",
+	guidelines: "git-merge-outline",
+	view360: "sync-outline",
+};
+
+export const MY_SPOT_ICON = "location-outline";

@@ -1,0 +1,43 @@
+import { LEVELS } from "../simulation/scenario";
+
+export const RECENT_ATTEMPT_COUNT = 5;
+const TREND_ATTEMPT_COUNT = 20;
+
+export const countPassedVariants = (levelProgress, variants, level) =>
+	variants.filter(({ id }) => levelProgress[id]?.[level]?.passedAt).length;
+
+/** Returns how many levels `variants` have together, and how many of those are passed. */
+export const countLevels = (levelProgress, variants) => ({
+	levelCount: variants.length * LEVELS.length,
+	passedCount: LEVELS.reduce(
+		(count, level) => count + countPassedVariants(levelProgress, variants, level),
+		0,
+	),
+});
+
+/** Counts the passes among the RECENT_ATTEMPT_COUNT `summaries` (newest first) from `startIndex`. */
+export const countRecentPasses = (summaries, startIndex = 0) => {
+	const recentSummaries = summaries.slice(startIndex, startIndex + RECENT_ATTEMPT_COUNT);
+	return {
+		attemptCount: recentSummaries.length,
+		passedCount: recentSummaries.filter(({ passed }) => passed).length,
+	};
+};
+
+/** Returns the newest attempts, oldest first, each with the moving `passRate` that ends at it. */
+export const getPassTrend = (summaries) =>
+	summaries
+		.slice(0, TREND_ATTEMPT_COUNT)
+		.map(({ passed }, index) => {
+			const { attemptCount, passedCount } = countRecentPasses(summaries, index);
+			return { passed, passRate: passedCount / attemptCount };
+		})
+		.reverse();
+
+/** Returns the ids of the variants that have a best result, the most recently driven first. */
+export const getAttemptedVariantIds = (levelProgress, summaries) => {
+	const recentIds = summaries.map(({ scenario }) => scenario.maneuverId);
+	return [...new Set([...recentIds, ...Object.keys(levelProgress)])].filter(
+		(id) => id in levelProgress,
+	);
+};
