@@ -90,30 +90,21 @@ export class VertexWriter {
 		this.indexCount = offset + 3;
 	}
 
-	/** Copies everything in the builder `source` into the current frame. */
-	addCopy(source) {
-		const { positions, normals, colorWords, finishWords, indices } = source;
-		const baseIndex = this.vertexCount;
-		const surface = { colorWord: 0, finishWord: 0 };
-		for (let index = 0, offset = 0; index < source.vertexCount; index++, offset += 3) {
-			surface.colorWord = colorWords[index];
-			surface.finishWord = finishWords[index];
-			this.addVertex(
-				positions[offset],
-				positions[offset + 1],
-				positions[offset + 2],
-				normals[offset],
-				normals[offset + 1],
-				normals[offset + 2],
-				surface,
-			);
-		}
-		for (let offset = 0; offset < source.indexCount; offset += 3) {
-			this.addFace(
-				baseIndex + indices[offset],
-				baseIndex + indices[offset + 1],
-				baseIndex + indices[offset + 2],
-			);
+	/** Appends the contents of the writer `source` unchanged; the current transform does not apply. */
+	append(source) {
+		const { vertexCount: baseIndex, indexCount: baseOffset } = this;
+		const { vertexCount, indexCount, indices: sourceIndices } = source;
+		this.vertexCount += vertexCount;
+		this.indexCount += indexCount;
+		while (this.colorWords.length < this.vertexCount) this.growVertexArrays();
+		while (this.indices.length < this.indexCount) this.indices = doubleCapacity(this.indices);
+		this.positions.set(source.positions.subarray(0, vertexCount * 3), baseIndex * 3);
+		this.normals.set(source.normals.subarray(0, vertexCount * 3), baseIndex * 3);
+		this.colorWords.set(source.colorWords.subarray(0, vertexCount), baseIndex);
+		this.finishWords.set(source.finishWords.subarray(0, vertexCount), baseIndex);
+		const { indices } = this;
+		for (let offset = 0; offset < indexCount; offset++) {
+			indices[baseOffset + offset] = baseIndex + sourceIndices[offset];
 		}
 	}
 

@@ -1,11 +1,8 @@
-/** Horizontal distance at which haze hides everything. A camera's far plane must not be nearer. */
-export const VIEW_DISTANCE_M = 100;
-
 /** Unit vector toward the sun for `roadSign` +1: behind the driver, so that it lights the curb face. */
 export const SUN_DIRECTION = [-0.45, 0.42, 0.788];
 
 export const STREET_LAMP_SPACING_M = 16;
-export const STREET_LAMP_HEIGHT_M = 5;
+export const STREET_LAMP_HEIGHT_M = 4.2;
 
 /** Colors are 0xRRGGBB; lights are RGB factors. Both are in display space. */
 const ATMOSPHERES = {
@@ -17,7 +14,8 @@ const ATMOSPHERES = {
 		bounceLight: [0.6, 0.56, 0.54],
 		sunLight: [0.42, 0.35, 0.2],
 		cabinLight: [1, 1, 1],
-		hazeStartM: 22,
+		hazeStartM: 18,
+		hazeEndM: 170,
 	},
 	dayRain: {
 		zenithColor: 0x6f7d8e,
@@ -28,6 +26,7 @@ const ATMOSPHERES = {
 		sunLight: [0.1, 0.1, 0.09],
 		cabinLight: [0.86, 0.88, 0.92],
 		hazeStartM: 6,
+		hazeEndM: 115,
 	},
 	night: {
 		zenithColor: 0x070d26,
@@ -37,7 +36,8 @@ const ATMOSPHERES = {
 		bounceLight: [0.24, 0.23, 0.3],
 		sunLight: [0.05, 0.07, 0.1],
 		cabinLight: [0.56, 0.58, 0.7],
-		hazeStartM: 20,
+		hazeStartM: 18,
+		hazeEndM: 150,
 	},
 	nightRain: {
 		zenithColor: 0x10151f,
@@ -48,6 +48,7 @@ const ATMOSPHERES = {
 		sunLight: [0.02, 0.03, 0.04],
 		cabinLight: [0.54, 0.57, 0.67],
 		hazeStartM: 6,
+		hazeEndM: 115,
 	},
 };
 

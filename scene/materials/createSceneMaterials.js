@@ -14,6 +14,7 @@ export const createSceneMaterials = (layout) => {
 	const atmosphereDefines = createAtmosphereDefines(layout);
 	const headLampLevel = layout.scenario.night || layout.scenario.rain ? 1 : 0;
 	const streetLampRows = new Vector4();
+	const ownCarAxis = new Vector4(0, 0, 1, 0);
 	const lampLevels = new Float32Array(atmosphereDefines.LAMP_COUNT);
 	lampLevels[LAMPS.always] = 1;
 	lampLevels[LAMPS.night] = layout.scenario.night ? 1 : 0;
@@ -28,6 +29,7 @@ export const createSceneMaterials = (layout) => {
 			uniforms: {
 				lampLevels: { value: lampLevels },
 				streetLampRows: { value: streetLampRows },
+				ownCarAxis: { value: ownCarAxis },
 				partMatrices: { value: partMatrices },
 				...uniforms,
 			},
@@ -43,6 +45,7 @@ export const createSceneMaterials = (layout) => {
 	return {
 		exterior: createSolidMaterial(),
 		streetLampRows,
+		ownCarAxis,
 		createMaterial,
 		createSolidMaterial,
 		updateLamps: ({ timeS, gear, isBraking, signal }) => {

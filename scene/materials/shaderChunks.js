@@ -4,7 +4,6 @@ import {
 	STREET_LAMP_HEIGHT_M,
 	STREET_LAMP_SPACING_M,
 	SUN_DIRECTION,
-	VIEW_DISTANCE_M,
 } from "./atmosphere";
 
 const formatFloat = (value) => value.toFixed(4);
@@ -26,9 +25,11 @@ export const createAtmosphereDefines = ({ scenario, roadSign }) => {
 		CABIN_LIGHT: formatVector(atmosphere.cabinLight),
 		SUN_DIRECTION: formatVector([SUN_DIRECTION[0], SUN_DIRECTION[1] * roadSign, SUN_DIRECTION[2]]),
 		HAZE_START_M: formatFloat(atmosphere.hazeStartM),
-		VIEW_DISTANCE_M: formatFloat(VIEW_DISTANCE_M),
+		HAZE_END_M: formatFloat(atmosphere.hazeEndM),
 		STREET_LAMP_SPACING_M: formatFloat(STREET_LAMP_SPACING_M),
 		STREET_LAMP_HEIGHT_M: formatFloat(STREET_LAMP_HEIGHT_M),
+		TAIL_LAMP: LAMPS.tail,
+		REVERSE_LAMP: LAMPS.reverse,
 		LAMP_COUNT: Object.keys(LAMPS).length,
 	};
 };
@@ -36,6 +37,7 @@ export const createAtmosphereDefines = ({ scenario, roadSign }) => {
 /** Declarations and functions that precede every vertex shader. */
 export const VERTEX_PRELUDE = /* glsl */ `
 precision highp float;
+const vec3 STREET_LAMP_LIGHT = vec3(0.78, 0.56, 0.16);
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform mat4 modelMatrix;
@@ -43,6 +45,8 @@ uniform vec3 cameraPosition;
 uniform float lampLevels[LAMP_COUNT];
 // The x and y of one lamp in each of the two rows of street lamps.
 uniform vec4 streetLampRows;
+// The center (xy) of the own car, and the vector (zw) from there to its front bumper.
+uniform vec4 ownCarAxis;
 #ifdef PART_COUNT
 uniform mat4 partMatrices[PART_COUNT];
 #endif
@@ -64,10 +68,17 @@ vec4 projectPoint(vec3 worldPoint) {
 	return projectionMatrix * (viewMatrix * vec4(worldPoint, 1.0));
 }
 
+// Returns the distances forward and left from the center of the own car.
+vec2 toOwnCarFrame(vec3 worldPoint) {
+	vec2 offset = worldPoint.xy - ownCarAxis.xy;
+	vec2 forward = normalize(ownCarAxis.zw);
+	return vec2(dot(offset, forward), offset.y * forward.x - offset.x * forward.y);
+}
+
 // The distance is horizontal, so that a camera high above the car sees no haze.
 float getHazeRatio(vec3 worldPoint) {
 	float distanceM = distance(worldPoint.xy, cameraPosition.xy);
-	return clamp((distanceM - HAZE_START_M) / (VIEW_DISTANCE_M - HAZE_START_M), 0.0, 1.0);
+	return clamp((distanceM - HAZE_START_M) / (HAZE_END_M - HAZE_START_M), 0.0, 1.0);
 }
 
 vec3 getSkyColor(float elevationSine) {
@@ -75,22 +86,9 @@ vec3 getSkyColor(float elevationSine) {
 	return mix(ZENITH_COLOR, HAZE_COLOR, hazeRatio * hazeRatio * hazeRatio);
 }
 
-float getLampRowLight(vec2 row, vec3 worldPoint, vec3 worldNormal) {
-	float offsetX = (fract((row.x - worldPoint.x) / STREET_LAMP_SPACING_M + 0.5) - 0.5) * STREET_LAMP_SPACING_M;
-	vec3 toLamp = vec3(offsetX, row.y - worldPoint.y, STREET_LAMP_HEIGHT_M - worldPoint.z);
-	float falloff = max(0.0, 1.0 - dot(toLamp * toLamp, vec3(0.0145, 0.011, 0.006)));
-	return falloff * falloff * (0.6 + 0.6 * dot(worldNormal, normalize(toLamp)));
-}
-
-vec3 getOutdoorLight(vec3 worldPoint, vec3 worldNormal) {
-	vec3 light = mix(BOUNCE_LIGHT, SKY_LIGHT, 0.6 + 0.4 * worldNormal.z);
-	light += SUN_LIGHT * clamp(dot(worldNormal, SUN_DIRECTION) * 1.4, 0.0, 0.8);
-#ifdef IS_NIGHT
-	light += vec3(0.95, 0.7, 0.28) * (
-		getLampRowLight(streetLampRows.xy, worldPoint, worldNormal) +
-		getLampRowLight(streetLampRows.zw, worldPoint, worldNormal));
-#endif
-	return light;
+vec3 getDaylight(vec3 worldNormal) {
+	float sunRatio = clamp(dot(worldNormal, SUN_DIRECTION) * 1.6, 0.0, 0.8);
+	return mix(BOUNCE_LIGHT, SKY_LIGHT, 0.6 + 0.4 * worldNormal.z) + SUN_LIGHT * sunRatio;
 }
 `;
 

@@ -1,0 +1,60 @@
+const vertexShader = /* glsl */ `
+// Repeats per meter of the asphalt, paving, soil and curb patterns.
+const vec4 PATTERN_FREQUENCIES = vec4(0.45, 0.38, 0.2, 0.25);
+out vec3 shadedColor;
+out vec2 patternPoint;
+out vec4 patternWeights;
+#ifdef IS_NIGHT
+out vec3 lampLitColor;
+out vec4 lampOffsets;
+#endif
+
+void main() {
+	float hazeRatio = getHazeRatio(position);
+	vec3 albedo = color.rgb;
+#ifdef IS_RAINING
+	// Gloss is how much water the surface holds: it darkens, and mirrors the sky at a low angle.
+	float wetness = finish.x / 255.0;
+	albedo *= 1.0 - 0.36 * wetness;
+	float distanceM = distance(position.xy, cameraPosition.xy);
+	hazeRatio = mix(hazeRatio, 1.0, 0.45 * wetness * smoothstep(2.0, 26.0, distanceM / cameraPosition.z));
+#endif
+	shadedColor = mix(albedo * getDaylight(normalize(normal)), HAZE_COLOR, hazeRatio);
+	patternWeights = vec4(equal(vec4(finish.z), vec4(1.0, 2.0, 3.0, 4.0)));
+	patternPoint = position.xy * dot(patternWeights, PATTERN_FREQUENCIES);
+	patternWeights *= 2.0 * (1.0 - hazeRatio);
+#ifdef IS_NIGHT
+	lampLitColor = albedo * STREET_LAMP_LIGHT * (1.0 - hazeRatio);
+	lampOffsets = (streetLampRows.xzyw - position.xxyy) / STREET_LAMP_SPACING_M;
+#endif
+	gl_Position = projectPoint(position);
+}
+`;
+
+const fragmentShader = /* glsl */ `
+precision highp float;
+uniform sampler2D patternTexture;
+in vec3 shadedColor;
+in vec2 patternPoint;
+in vec4 patternWeights;
+#ifdef IS_NIGHT
+in vec3 lampLitColor;
+in vec4 lampOffsets;
+#endif
+out vec4 outputColor;
+
+void main() {
+	vec3 litColor = shadedColor;
+#ifdef IS_NIGHT
+	vec2 along = fract(lampOffsets.xy + 0.5) - 0.5;
+	vec2 falloff = max(1.0 - 4.0 * along * along - 3.0 * lampOffsets.zw * lampOffsets.zw, 0.0);
+	litColor += lampLitColor * dot(falloff, falloff);
+#endif
+	// The negative bias keeps joints visible at a low angle without anisotropic filtering.
+	vec4 patterns = texture(patternTexture, patternPoint, -0.9);
+	outputColor = vec4(litColor * (1.0 + dot(patterns - 0.5, patternWeights)), 1.0);
+}
+`;
+
+/** The ground writes no depth: its faces cover each other in index order, so they cannot z-fight. */
+export const GROUND_SHADER = { vertexShader, fragmentShader, depthWrite: false };

@@ -1,0 +1,117 @@
+import { createSurface, getEllipseOutline, getRectangleOutline } from "../geometry";
+import { GROUND_PATTERNS } from "../materials";
+import { getRowPositions } from "./site";
+
+export const CURB_WIDTH_M = 0.18;
+
+/** Haze is computed per vertex, so strips are divided; shared divisions leave no T-junctions. */
+const STRIP_DIVISIONS_X = [-110, -64, -40, -24, -12, -4, 4, 12, 24, 40, 64, 110];
+
+export const createAsphalt = (color) =>
+	createSurface(color, { pattern: GROUND_PATTERNS.asphalt, gloss: 1 });
+export const createPaving = (color) =>
+	createSurface(color, { pattern: GROUND_PATTERNS.paving, gloss: 0.7 });
+export const createSoil = (color) =>
+	createSurface(color, { pattern: GROUND_PATTERNS.soil, gloss: 0.2 });
+const createCurbStone = (color) => createSurface(color, { pattern: GROUND_PATTERNS.curb });
+
+export const ASPHALT = createAsphalt(0x5d5f66);
+export const GRASS = createSoil(0x74a648);
+const WORN_ASPHALT = createAsphalt(0x686a70);
+const GUTTER_ASPHALT = createAsphalt(0x45474d);
+const REPAIRED_ASPHALT = createAsphalt(0x585a61);
+const ROAD_PAINT = createSurface(0xeeece4, { pattern: GROUND_PATTERNS.asphalt });
+const IRON_FRAME = createAsphalt(0x3a3a3e);
+const IRON_COVER = createAsphalt(0x57524f);
+const CURB_STYLES = {
+	plain: { face: createCurbStone(0xb4b2ae), top: createCurbStone(0xdcdad6) },
+	warning: { face: createCurbStone(0xc9c6bf), top: createCurbStone(0xe6c94c) },
+};
+
+export const addGroundPatch = (site, outline, surface) =>
+	site.ground.addPolygon(
+		outline.map((point) => [point[0], point[1], 0]),
+		surface,
+	);
+
+export const addGroundRectangle = (site, minX, minY, maxX, maxY, surface) =>
+	addGroundPatch(site, getRectangleOutline(minX, minY, maxX, maxY), surface);
+
+/** Extrudes the line from `start` to `end` (each { y, z, surface }) along the whole street. */
+const addExtrusion = ({ ground }, start, end) => {
+	const addVertex = (x, { y, z, surface }) =>
+		ground.addVertex(x, y, z, 0, start.z - end.z, end.y - start.y, surface);
+	STRIP_DIVISIONS_X.forEach((x, index) => {
+		const startIndex = addVertex(x, start);
+		const endIndex = addVertex(x, end);
+		if (index === 0) return;
+		ground.addFace(startIndex - 2, startIndex, endIndex);
+		ground.addFace(startIndex - 2, endIndex, endIndex - 2);
+	});
+};
+
+/** Adds adjoining `strips` ({ endY, surface, endSurface? }) along the whole street. */
+export const addGroundStrips = (site, startY, strips) =>
+	strips.forEach(({ endY, surface, endSurface = surface }, index) =>
+		addExtrusion(
+			site,
+			{ y: index === 0 ? startY : strips[index - 1].endY, z: 0, surface },
+			{ y: endY, z: 0, surface: endSurface },
+		),
+	);
+
+/** Adds a curb whose face is at y = 0 and whose top is at z = 0. */
+export const addCurb = (site, heightM, styleName = "plain") => {
+	const { face, top } = CURB_STYLES[styleName];
+	addExtrusion(site, { y: 0, z: -heightM, surface: face }, { y: 0, z: 0, surface: face });
+	addGroundStrips(site, 0, [{ endY: CURB_WIDTH_M, surface: top }]);
+};
+
+export const addMarking = (site, { x1, y1, x2, y2, widthM }) => {
+	const scale = widthM / 2 / Math.hypot(x2 - x1, y2 - y1);
+	const leftX = (y1 - y2) * scale;
+	const leftY = (x2 - x1) * scale;
+	const outline = [
+		[x1 - leftX, y1 - leftY],
+		[x2 - leftX, y2 - leftY],
+		[x2 + leftX, y2 + leftY],
+		[x1 + leftX, y1 + leftY],
+	];
+	addGroundPatch(site, outline, ROAD_PAINT);
+};
+
+/** Adds the asphalt between two curbs at `minY` and `maxY`. */
+export const addRoadway = (site, minY, maxY) =>
+	addGroundStrips(site, minY - 0.05, [
+		{ endY: minY + 0.4, surface: GUTTER_ASPHALT, endSurface: ASPHALT },
+		{ endY: (minY + maxY) / 2, surface: ASPHALT, endSurface: WORN_ASPHALT },
+		{ endY: maxY - 0.4, surface: WORN_ASPHALT, endSurface: ASPHALT },
+		{ endY: maxY + 0.05, surface: ASPHALT, endSurface: GUTTER_ASPHALT },
+	]);
+
+/** Adds manholes and repairs, which show the car's movement on otherwise even asphalt. */
+export const addRoadWear = (site, { bounds, lane, roadSign }) => {
+	const laneY = (lane.minY + lane.maxY) / 2;
+	for (const x of getRowPositions(bounds, 21, 14)) {
+		const y = laneY + 0.7 * roadSign;
+		addGroundRectangle(site, x + 4, y - 0.7, x + 6.6, y + 0.5, REPAIRED_ASPHALT);
+		addGroundPatch(site, getEllipseOutline(x, y, 0.38, 0.38, 12), IRON_FRAME);
+		addGroundPatch(site, getEllipseOutline(x, y, 0.31, 0.31, 12), IRON_COVER);
+	}
+};
+
+/** Adds the center line over `range`, and a crosswalk beyond each end of the drivable area. */
+export const addStreetMarkings = (site, { bounds, lane, roadSign, roadWidthM }, range) => {
+	const centerY = roadSign > 0 ? lane.maxY : lane.minY;
+	const crosswalkXs = [bounds.minX - 3, bounds.maxX + 3];
+	for (const x of getRowPositions(range, 6)) {
+		if (crosswalkXs.some((crosswalkX) => Math.abs(x - crosswalkX) < 4)) continue;
+		addMarking(site, { x1: x - 1.4, y1: centerY, x2: x + 1.4, y2: centerY, widthM: 0.12 });
+	}
+	for (const x of crosswalkXs) {
+		for (let offsetM = 0.75; offsetM < roadWidthM - 0.5; offsetM += 1) {
+			const y = roadSign * offsetM;
+			addMarking(site, { x1: x - 1.7, y1: y, x2: x + 1.7, y2: y, widthM: 0.5 });
+		}
+	}
+};

@@ -1,0 +1,139 @@
+import { createSurface, getBoxOutline, getEllipseOutline, LAMPS } from "../geometry";
+
+const createFalloff = (color, alpha, lamp = LAMPS.always) => ({
+	innerSurface: createSurface(color, { alpha, lamp }),
+	outerSurface: createSurface(0x000000, { alpha: 0, lamp }),
+});
+
+const CONTACT_SHADOW = createFalloff(0x000004, 0.55);
+const SUN_SHADOW = createFalloff(0x00081c, 0.32);
+const OVERCAST_SHADOW = createFalloff(0x000004, 0.14);
+const HEADLIGHT_BEAM = createFalloff(0xffe690, 0, LAMPS.head);
+const TAIL_LIGHT_POOL = createFalloff(0xff1000, 0.12, LAMPS.tail);
+const REVERSE_LIGHT_POOL = createFalloff(0x787868, 0, LAMPS.reverse);
+const PUDDLE = createFalloff(0x485260, 0);
+
+const isSunny = ({ night, rain }) => !night && !rain;
+
+/** Fills `innerOutline` and fades to nothing at `outerOutline`, which has as many points. */
+const addSoftPatch = (builder, innerOutline, outerOutline, { innerSurface, outerSurface }) => {
+	const baseIndex = builder.vertexCount;
+	const pointCount = innerOutline.length;
+	for (let index = 0; index < pointCount; index++) {
+		const inner = builder.addVertex(...innerOutline[index], 0, 0, 0, 1, innerSurface);
+		const outer = builder.addVertex(...outerOutline[index], 0, 0, 0, 1, outerSurface);
+		const nextInner = baseIndex + 2 * ((index + 1) % pointCount);
+		builder.addFace(inner, outer, nextInner + 1);
+		builder.addFace(inner, nextInner + 1, nextInner);
+		if (index > 0 && index < pointCount - 1) builder.addFace(baseIndex, inner, nextInner);
+	}
+};
+
+const addSoftBox = (builder, box, blurM, falloff) => {
+	const getOutline = (marginM) =>
+		getBoxOutline(
+			{
+				...box,
+				lengthM: box.lengthM + 2 * marginM,
+				widthM: box.widthM + 2 * marginM,
+				cornerRadiusM: Math.max(0, box.cornerRadiusM + 0.6 * marginM),
+			},
+			2,
+		);
+	addSoftPatch(builder, getOutline(-Math.min(blurM, box.widthM / 3)), getOutline(blurM), falloff);
+};
+
+export const addContactShadow = (site, box) =>
+	addSoftBox(site.groundLight, box, Math.min(0.2, box.widthM / 2), CONTACT_SHADOW);
+
+/** Returns the offset from a vehicle to its sun shadow. */
+export const getVehicleShadowOffset = ({ shadowSlope }) => ({
+	x: 0.7 * shadowSlope.x,
+	y: 0.6 * shadowSlope.y,
+});
+
+export const addVehicleSunShadow = (site, box, offset = getVehicleShadowOffset(site)) => {
+	if (!isSunny(site.scenario)) return;
+	addSoftBox(
+		site.groundLight,
+		{ ...box, x: box.x + offset.x, y: box.y + offset.y },
+		0.14,
+		SUN_SHADOW,
+	);
+};
+
+/** Adds the shadow of a tree crown or a parasol whose center is `heightM` above (x, y). */
+export const addCanopyShadow = (site, x, y, heightM, radiusM) => {
+	const hasSun = isSunny(site.scenario);
+	const centerX = x + (hasSun ? site.shadowSlope.x * heightM : 0);
+	const centerY = y + (hasSun ? site.shadowSlope.y * heightM : 0);
+	const getOutline = (scale) =>
+		getEllipseOutline(centerX, centerY, radiusM * scale, radiusM * scale, 8);
+	const falloff = hasSun ? SUN_SHADOW : OVERCAST_SHADOW;
+	addSoftPatch(site.groundLight, getOutline(hasSun ? 0.7 : 0.2), getOutline(1.2), falloff);
+};
+
+/** Adds the sun shadow of a vertical wall between the [x, y] points `start` and `end`. */
+const addWallShadow = (site, start, end, heightM) => {
+	if (!isSunny(site.scenario)) return;
+	const { x, y } = site.shadowSlope;
+	// A wall that faces the sun casts its shadow into its own building.
+	if (x * (end[1] - start[1]) - y * (end[0] - start[0]) <= 0) return;
+	const projectPoint = (point, z) => [point[0] + x * z, point[1] + y * z, 0];
+	site.groundLight.addPolygon(
+		[
+			projectPoint(start, 0),
+			projectPoint(start, heightM),
+			projectPoint(end, heightM),
+			projectPoint(end, 0),
+		],
+		SUN_SHADOW.innerSurface,
+	);
+};
+
+/** Adds the sun shadow of a prism with the counterclockwise `outline`. */
+export const addPrismShadow = (site, outline, heightM) =>
+	outline.forEach((point, index) =>
+		addWallShadow(site, point, outline[(index + 1) % outline.length], heightM),
+	);
+
+export const addPoleShadow = (site, x, y, radiusM, heightM) =>
+	addPrismShadow(site, getEllipseOutline(x, y, radiusM, radiusM, 3), heightM);
+
+const addBeam = (site, originX, y, reachM, halfWidthM, falloff) => {
+	const lengthM = Math.abs(reachM);
+	addSoftPatch(
+		site.groundLight,
+		getEllipseOutline(originX + 0.34 * reachM, y, 0.2 * lengthM, 0.3 * halfWidthM, 12),
+		getEllipseOutline(originX + 0.48 * reachM, y, 0.52 * lengthM, halfWidthM, 12),
+		falloff,
+	);
+};
+
+/** Adds the headlight beams of a car whose front bumper is at `frontX`. */
+export const addHeadlightBeams = (site, frontX) => {
+	if (!site.scenario.night) return;
+	for (const y of [-0.65, 0.65]) addBeam(site, frontX, y, 14, 2.4, HEADLIGHT_BEAM);
+};
+
+/** Adds the light of the own car's tail and reversing lamps behind its bumper at `rearX`. */
+export const addRearLight = (site, rearX) => {
+	if (!site.scenario.night) return;
+	addBeam(site, rearX + 0.3, 0, -2.8, 1.7, TAIL_LIGHT_POOL);
+	addBeam(site, rearX + 0.3, 0, -6, 2.4, REVERSE_LIGHT_POOL);
+};
+
+/** Adds puddles to the lane, away from the curb and the lines that the learner has to read. */
+export const addPuddles = (site, { bounds, lane }) => {
+	const { random } = site;
+	for (let x = bounds.minX; x < bounds.maxX + 12; x += random.getNumber(3.5, 6.5)) {
+		const y = random.getNumber(lane.minY + 0.8, lane.maxY - 0.8);
+		const shore = getEllipseOutline(0, 0, random.getNumber(0.8, 1.6), 0.5, 9).map((point) => {
+			const scale = random.getNumber(0.75, 1.15);
+			return [point[0] * scale, point[1] * scale];
+		});
+		const getOutline = (scale) =>
+			shore.map((point) => [x + point[0] * scale, y + point[1] * scale]);
+		addSoftPatch(site.groundLight, getOutline(0.65), getOutline(1.1), PUDDLE);
+	}
+};

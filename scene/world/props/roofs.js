@@ -1,0 +1,68 @@
+import { createSurface, getRectangleOutline, scaleColor } from "../../geometry";
+import { TRIM_COLOR } from "./buildingParts";
+
+const TRIM = createSurface(TRIM_COLOR);
+const COURSE_RATIOS = [0, 0.25, 0.5, 0.75, 1];
+
+/** Adds a gabled roof on `block`. Its ridge runs along the street unless `isGableInFront`. */
+export const addGabledRoof = (builder, block, options) => {
+	const { riseM, roofColor, wallColor, isGableInFront, eaveM = 0.45 } = options;
+	const halfSizesM = [(block.maxX - block.minX) / 2, (block.maxY - block.minY) / 2];
+	const [halfLengthM, halfSpanM] = isGableInFront ? halfSizesM.reverse() : halfSizesM;
+	const frame = {
+		x: (block.minX + block.maxX) / 2,
+		y: (block.minY + block.maxY) / 2,
+		z: block.heightM,
+	};
+	const endX = halfLengthM + eaveM;
+	const eaveY = -halfSpanM - eaveM;
+	const eaveZ = (-riseM * eaveM) / halfSpanM;
+	const thicknessM = eaveM / 2;
+	const tiles = [createSurface(roofColor), createSurface(scaleColor(roofColor, 0.93))];
+	const courses = COURSE_RATIOS.map((ratio) =>
+		[-endX, endX].map((x) => [
+			x,
+			eaveY * (1 - ratio),
+			eaveZ + (riseM - eaveZ) * ratio + thicknessM,
+		]),
+	);
+	const getEdge = (liftM) => [
+		[-endX, 0, riseM + liftM],
+		[-endX, eaveY, eaveZ + liftM],
+		[endX, eaveY, eaveZ + liftM],
+		[endX, 0, riseM + liftM],
+	];
+	const gable = [
+		[halfLengthM, -halfSpanM, 0],
+		[halfLengthM, halfSpanM, 0],
+		[halfLengthM, 0, riseM],
+	];
+	for (const turnRad of [0, Math.PI]) {
+		builder.withTransform(
+			{ ...frame, headingRad: turnRad + (isGableInFront ? Math.PI / 2 : 0) },
+			() => {
+				builder.addLoft(courses, (row) => tiles[row % 2], { isSmooth: false });
+				builder.addLoft([getEdge(0), getEdge(thicknessM)], TRIM, { isSmooth: false });
+				builder.addPolygon(getEdge(0).reverse(), TRIM);
+				builder.addPolygon(gable, createSurface(wallColor));
+			},
+		);
+	}
+};
+
+export const addHippedRoof = (builder, { minX, maxX, minY, maxY, heightM }, riseM, color) => {
+	const getRing = (insetM, z) =>
+		getRectangleOutline(minX + insetM, minY + insetM, maxX - insetM, maxY - insetM).map((point) => [
+			point[0],
+			point[1],
+			z,
+		]);
+	const ridgeInsetM = Math.min(maxX - minX, maxY - minY) / 2;
+	const rings = [
+		getRing(-0.5, heightM),
+		getRing(-0.5, heightM + 0.15),
+		getRing(ridgeInsetM, heightM + riseM),
+	];
+	builder.addLoft(rings, createSurface(color), { isClosed: true, isSmooth: false });
+	builder.addPolygon(rings[0].reverse(), TRIM);
+};

@@ -1,0 +1,79 @@
+import { Matrix4 } from "three";
+import { toLocalPoint } from "../../simulation/geometry/frames";
+import { createRandom, MeshBuilder } from "../geometry";
+import { SUN_DIRECTION } from "../materials";
+
+/** Scenery outside this stretch of the street, measured from the spot, gets no small parts. */
+export const DETAIL_RANGE = { minX: -34, maxX: 34 };
+
+export const isInDetailRange = (x) => x > DETAIL_RANGE.minX && x < DETAIL_RANGE.maxX;
+
+/**
+ * Returns the builders of the static world and the state that the scenery functions share.
+ * `structures` is drawn in every pass, `details` only from the seat, and `proxies` in the others.
+ */
+export const createSite = ({ scenario, roadSign }) => {
+	const builders = {
+		ground: new MeshBuilder(),
+		groundLight: new MeshBuilder(),
+		structures: new MeshBuilder(),
+		details: new MeshBuilder(),
+		proxies: new MeshBuilder(),
+	};
+	const site = {
+		...builders,
+		scenario,
+		random: createRandom(2027),
+		/** Light sources that get a halo or a reflection at night, in world coordinates. */
+		glows: [],
+		/** The displacement of a shadow per meter of height, in the current frame. */
+		shadowSlope: {
+			x: -SUN_DIRECTION[0] / SUN_DIRECTION[2],
+			y: (-roadSign * SUN_DIRECTION[1]) / SUN_DIRECTION[2],
+		},
+		/** The part matrices of `groundLight`; the first is that of everything static. */
+		lightMatrices: [new Matrix4()],
+		/** Makes the shadows and the light that `addShapes` adds follow `matrix`. */
+		withMovingLight: (matrix, addShapes) =>
+			site.groundLight.withPart(site.lightMatrices.push(matrix) - 1, addShapes),
+		/** Runs `addShapes` with every builder in `frame` ({ x, y, z, headingRad }). */
+		withFrame: (frame, addShapes) => {
+			const parentSlope = site.shadowSlope;
+			site.shadowSlope = toLocalPoint(
+				{ x: 0, y: 0, headingRad: frame.headingRad ?? 0 },
+				parentSlope,
+			);
+			Object.values(builders).reduce(
+				(addInner, builder) => () => builder.withTransform(frame, addInner),
+				addShapes,
+			)();
+			site.shadowSlope = parentSlope;
+		},
+	};
+	return site;
+};
+
+/** Returns each x = `phaseM` + n × `spacingM` within `range` ({ minX, maxX }). */
+export const getRowPositions = ({ minX, maxX }, spacingM, phaseM = 0) => {
+	const positions = [];
+	const firstX = phaseM + Math.ceil((minX - phaseM) / spacingM) * spacingM;
+	for (let x = firstX; x <= maxX; x += spacingM) positions.push(x);
+	return positions;
+};
+
+/** Divides `range` into equal plots ({ minX, maxX, centerX, isNear }) of about `widthM`. */
+export const getPlots = ({ minX, maxX, isDistant }, widthM) => {
+	const plotCount = Math.max(1, Math.round((maxX - minX) / widthM));
+	const halfWidthM = (maxX - minX) / plotCount / 2;
+	return Array.from({ length: plotCount }, (_, index) => {
+		const centerX = minX + (2 * index + 1) * halfWidthM;
+		const isNear = !isDistant && isInDetailRange(centerX);
+		return { minX: centerX - halfWidthM, maxX: centerX + halfWidthM, centerX, isNear };
+	});
+};
+
+/** Returns a function that cycles through `items` from a random start, so that neighbors differ. */
+export const createCycle = (random, items) => {
+	let index = Math.floor(random.getNumber(0, items.length));
+	return () => items[index++ % items.length];
+};
