@@ -15,6 +15,16 @@ const deleteIfPresent = (entry) => {
 	if (entry.exists) entry.delete();
 };
 
+/** Runs `operation(file)` and deletes the temporary `file` if that fails. */
+const withTemporaryFile = async (file, operation) => {
+	try {
+		await operation(file);
+	} catch (error) {
+		deleteIfPresent(file);
+		throw error;
+	}
+};
+
 /** Files in the documents directory. Every `path` is relative to it. */
 export const createFileStore = () => ({
 	/** Resolves to null when the file does not exist. */
@@ -24,19 +34,15 @@ export const createFileStore = () => ({
 	},
 
 	/** `File.write` is not atomic, so `path` receives a complete temporary file or nothing. */
-	writeText: async (path, text) => {
-		const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
-		try {
-			temporaryFile.write(text);
-			await moveToPath(temporaryFile, path);
-		} catch (error) {
-			deleteIfPresent(temporaryFile);
-			throw error;
-		}
-	},
+	writeText: async (path, text) =>
+		withTemporaryFile(new File(Paths.cache, `${randomUUID()}.tmp`), (file) => {
+			file.write(text);
+			return moveToPath(file, path);
+		}),
 
-	/** Moves the file at the absolute `sourceUri` to `path`. */
-	importFile: async (sourceUri, path) => moveToPath(new File(sourceUri), path),
+	/** Moves the temporary file at the absolute `sourceUri` to `path`. */
+	importFile: async (sourceUri, path) =>
+		withTemporaryFile(new File(sourceUri), (file) => moveToPath(file, path)),
 
 	moveFile: async (sourcePath, path) => moveToPath(getFile(sourcePath), path),
 

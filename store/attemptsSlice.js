@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, current } from "@reduxjs/toolkit";
 import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
 import { attemptFinished, dataErased } from "./events";
 import { PAGE_SIZE } from "./storage/attemptFiles";
@@ -32,12 +32,18 @@ const updateLevelProgress = (levelProgress, summary) => {
 	};
 };
 
-const indexAttempt = (attempts, summary) => {
-	attempts.nextSequence = summary.sequence + 1;
+const countAttempt = (attempts, summary) => {
+	attempts.nextSequence = Math.max(attempts.nextSequence, summary.sequence + 1);
 	attempts.totals.attemptCount += 1;
 	if (summary.passed) attempts.totals.passedCount += 1;
-	attempts.recentSummaries = [summary, ...attempts.recentSummaries].slice(0, PAGE_SIZE);
 	if (isRankedAttempt(summary)) updateLevelProgress(attempts.levelProgress, summary);
+};
+
+const indexAttempts = (attempts, summaries) => {
+	for (const summary of summaries) countAttempt(attempts, summary);
+	attempts.recentSummaries = [...summaries, ...current(attempts.recentSummaries)]
+		.sort((first, second) => second.sequence - first.sequence)
+		.slice(0, PAGE_SIZE);
 };
 
 export const attemptsSlice = createSlice({
@@ -45,13 +51,11 @@ export const attemptsSlice = createSlice({
 	initialState,
 	reducers: {
 		/** The payload is the summaries of files that the index lacks, oldest first. */
-		attemptsRecovered: (attempts, { payload: summaries }) => {
-			for (const summary of summaries) indexAttempt(attempts, summary);
-		},
+		attemptsRecovered: (attempts, { payload }) => indexAttempts(attempts, payload),
 	},
 	extraReducers: (builder) =>
 		builder
-			.addCase(attemptFinished, (attempts, { payload }) => indexAttempt(attempts, payload))
+			.addCase(attemptFinished, (attempts, { payload }) => indexAttempts(attempts, [payload]))
 			.addCase(dataErased, () => initialState),
 });
 

@@ -17,7 +17,9 @@ export const flushStore =
 
 /** Resolves to the Redux store once its state is loaded and agrees with the files. */
 export const openStore = async (services) => {
-	const reportFault = (faultType) => store.dispatch(storageFaultOccurred(faultType));
+	const reportFault = (faultType) => {
+		store.dispatch(storageFaultOccurred(faultType));
+	};
 	const storage = createGuardedStorage(services, reportFault);
 
 	const persistSlice = ({ name, reducer }) =>
@@ -58,7 +60,12 @@ export const openStore = async (services) => {
 		middleware: (getDefaultMiddleware) =>
 			getDefaultMiddleware({
 				thunk: { extraArgument },
-				serializableCheck: { ignoredActions: [FLUSH, PERSIST, PURGE] },
+				// Immer freezes the state, and every attempt summary has passed its schema.
+				immutableCheck: false,
+				serializableCheck: {
+					ignoredActions: [FLUSH, PERSIST, PURGE],
+					ignoredPaths: ["attempts", "session.olderAttempts"],
+				},
 			}),
 	});
 

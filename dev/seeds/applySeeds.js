@@ -3,8 +3,12 @@ import { carSaved, profileChanged, profileSlice } from "../../store/profileSlice
 import { DEFAULT_CAR } from "../../utils/cars";
 import { getJsonParameter, getParameter } from "../urlParameters";
 
-const SEEDS = {
-	accepted: () => {},
+// A seed's module is evaluated on use, so an unseeded start loads what a phone would.
+const SEED_LOADERS = {
+	accepted: () => () => {},
+	unlocked: () => require("./attemptSeeds").seedUnlockedLevels,
+	history: () => require("./attemptSeeds").seedHistory,
+	photos: () => require("./photoSeed").seedPhotos,
 };
 
 /** Writes the state that the URL parameters describe through the app's own store. */
@@ -18,7 +22,11 @@ export const applySeeds = async (services) => {
 	const store = await openStore(services);
 	for (const seedName of seedNames) {
 		store.dispatch(profileChanged({ disclaimerAccepted: true, controlsHelpSeen: true }));
-		await SEEDS[seedName]?.(store, Number(getParameter("count")) || undefined);
+		if (!(seedName in SEED_LOADERS)) {
+			throw new RangeError(`seed (${seedName}) must be one of ${Object.keys(SEED_LOADERS)}`);
+		}
+		const applySeed = SEED_LOADERS[seedName]();
+		await applySeed(store, Number(getParameter("count")) || undefined);
 	}
 	if (car) store.dispatch(carSaved({ ...DEFAULT_CAR, id: "seed", isCustom: true, ...car }));
 	if (profile) store.dispatch(profileChanged(profile));

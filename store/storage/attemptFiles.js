@@ -34,7 +34,10 @@ export const createAttemptFiles = (fileStore, reportFault) => {
 		const attempts = await Promise.all(
 			fileNames
 				.filter((fileName) => !skippedNames.includes(fileName))
-				.map((fileName) => readAttemptFile(pageIndex, fileName)),
+				// One unreadable file must not hide the rest of the page.
+				.map((fileName) =>
+					readAttemptFile(pageIndex, fileName).catch(() => reportFault("readFailed")),
+				),
 		);
 		return attempts
 			.filter(Boolean)
@@ -80,7 +83,7 @@ export const createAttemptFiles = (fileStore, reportFault) => {
 			if (isValid) return fields.summaries;
 
 			const summaries = (await scanPage(pageIndex)).reverse();
-			await writePageIndex(pageIndex, summaries);
+			if (summaries.length === PAGE_SIZE) await writePageIndex(pageIndex, summaries);
 			return summaries;
 		},
 	};

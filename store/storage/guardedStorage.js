@@ -29,8 +29,10 @@ export const createGuardedStorage = ({ keyValueStorage, fileStore }, reportFault
 				return null;
 			}),
 		setItem: async (key, { _persist, ...fields }) => {
-			if (writeProtectedKeys.has(key)) reportFault("readFailed");
-			else await keyValueStorage.setItem(key, serializeRecord(fields));
+			if (!writeProtectedKeys.has(key))
+				return keyValueStorage.setItem(key, serializeRecord(fields));
+			// A flush calls setItem from inside the reducer, where reportFault must not dispatch.
+			return Promise.resolve("readFailed").then(reportFault);
 		},
 		removeItem: async (key) => {
 			await keyValueStorage.removeItem(key);

@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { readStoredState, renderApp } from "../fakes/renderApp";
+
+const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+test("Settings shows the version and the speech disclosure, and stores the switches", async () => {
+	const { services } = await renderApp({ screen: "Settings" });
+	expect(services.splashScreen.hide).toHaveBeenCalled();
+	expect(screen.getByText("ParkMentor 1.2.3")).toBeOnTheScreen();
+	expect(screen.getByText(/speech service may process the audio/)).toBeOnTheScreen();
+
+	fireEvent.press(screen.getByText("Coach voice"));
+	fireEvent.press(screen.getByText("Voice commands"));
+
+	await waitFor(async () => {
+		const { profile } = await readStoredState(services);
+		expect(profile).toMatchObject({ voiceOn: false, voiceCommandsOn: true });
+	});
+});
+
+test("the language and the units follow the device when the app returns to the foreground", async () => {
+	const { services } = await renderApp({ screen: "Settings" });
+	services.deviceLocale.getLocale.mockReturnValue({
+		languageCodes: ["es"],
+		regionCode: "US",
+		measurementSystem: "us",
+	});
+
+	await act(async () => {
+		for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+	});
+
+	expect(screen.getByText("Imperiales (ft, in)")).toBeOnTheScreen();
+});
+
+test("a failed erase is shown, and Settings stays open", async () => {
+	const { services } = await renderApp({ screen: "Settings" });
+	jest.spyOn(services.fileStore, "deleteDirectory").mockRejectedValue(new Error("I/O error"));
+
+	pressButton(/^Erase all data/);
+	pressButton("Erase");
+
+	expect(await screen.findByText("Could not delete. Please try again.")).toBeOnTheScreen();
+	expect(screen.getByText("Coach voice")).toBeOnTheScreen();
+});
+
+test("Credits carries the required notices and does not name the Dutch register", async () => {
+	await renderApp({ screen: "Settings" });
+	pressButton(/^Credits/);
+
+	expect(
+		await screen.findByText(
+			"Contains information licensed under the Open Government Licence – Canada.",
+		),
+	).toBeOnTheScreen();
+	expect(screen.getByText("Copyright (c) 2026 SenseiIssei")).toBeOnTheScreen();
+	expect(screen.queryByText(/RDW/)).toBeNull();
+});

@@ -1,0 +1,82 @@
+import {
+	buildScenarioLayout,
+	DEFAULT_SCENARIO,
+	MANEUVERS,
+	planManeuver,
+	SPOT_SIZES,
+} from "../../simulation";
+import { BODY_STYLES } from "../../simulation/body";
+import { CAR_MODELS } from "../../utils/carCatalog";
+import { getDimensionLimits, getWheelbaseMm } from "../../utils/cars";
+
+const SIZE_MEASURES = [
+	({ lengthMm }) => lengthMm,
+	({ widthMm }) => widthMm,
+	({ wheelbaseMm }) => wheelbaseMm,
+	({ lengthMm, wheelbaseMm }) => lengthMm - wheelbaseMm,
+	({ lengthMm, wheelbaseMm }) => wheelbaseMm / lengthMm,
+	({ lengthMm, widthMm }) => widthMm / lengthMm,
+];
+
+const findExtremes = (cars, measure) => {
+	const sortedCars = [...cars].sort((first, second) => measure(first) - measure(second));
+	return [sortedCars[0], sortedCars.at(-1)];
+};
+
+/** The extremes of every measure, and the shortest and longest car of every body style. */
+const EXTREME_CARS = new Set([
+	...SIZE_MEASURES.flatMap((measure) => findExtremes(CAR_MODELS, measure)),
+	...BODY_STYLES.flatMap((bodyStyle) =>
+		findExtremes(
+			CAR_MODELS.filter((car) => car.bodyStyle === bodyStyle),
+			SIZE_MEASURES[0],
+		),
+	),
+]);
+
+test("the catalog has at least 2,000 distinct generations, not counting Vauxhall's", () => {
+	expect(CAR_MODELS.filter(({ make }) => make !== "Vauxhall").length).toBeGreaterThanOrEqual(2000);
+	expect(new Set(CAR_MODELS.map(({ id }) => id)).size).toBe(CAR_MODELS.length);
+});
+
+test.each([
+	["has a known body style", ({ bodyStyle }) => BODY_STYLES.includes(bodyStyle)],
+	[
+		"has ordered years",
+		({ yearFrom, yearTo }) => yearFrom > 1950 && (yearTo ?? yearFrom) >= yearFrom,
+	],
+	["has a plausible length", ({ lengthMm }) => lengthMm >= 2500 && lengthMm <= 7500],
+	["has a width without mirrors", ({ widthMm }) => widthMm >= 1450 && widthMm <= 2200],
+	[
+		"has no trim code in its name",
+		({ model }) => !/\b(\dDR|[AFR4]WD|P\/U|Klasse|\der)\b/.test(model),
+	],
+])("every catalog car %s", (_, isValid) => {
+	expect(CAR_MODELS.filter((car) => !isValid(car))).toEqual([]);
+});
+
+// A left-side plan is the mirror image of the right-side one.
+test.each([...EXTREME_CARS])("$id has a plan for every maneuver and spot size", (car) => {
+	const scenarios = MANEUVERS.filter(({ side }) => side === "right").flatMap(({ id }) =>
+		SPOT_SIZES.map((spotSize) => ({ ...DEFAULT_SCENARIO, maneuverId: id, spotSize })),
+	);
+	const impossibleNames = scenarios
+		.filter((scenario) => !planManeuver(buildScenarioLayout(scenario, car)))
+		.map(({ maneuverId, spotSize }) => `${maneuverId} ${spotSize}`);
+
+	expect(impossibleNames).toEqual([]);
+});
+
+test("a catalog value widens the custom range", () => {
+	expect(getDimensionLimits("lengthMm")).toEqual({ min: 3000, max: 6000 });
+	expect(getDimensionLimits("lengthMm", { lengthMm: 6350 })).toEqual({ min: 3000, max: 6350 });
+	expect(getDimensionLimits("widthMm", { widthMm: 1480 })).toEqual({ min: 1480, max: 2200 });
+});
+
+test("a small correction keeps the catalog's wheelbase, and a large one scales it", () => {
+	const catalogCar = { lengthMm: 6000, wheelbaseMm: 4000 };
+
+	expect(getWheelbaseMm(5900, catalogCar)).toBe(4000);
+	expect(getWheelbaseMm(3000, catalogCar)).toBe(2000);
+	expect(getWheelbaseMm(4200)).toBe(2520);
+});

@@ -1,0 +1,97 @@
+import {
+	deleteCuePhoto,
+	renameCuePhoto,
+	retakeCuePhoto,
+	saveCuePhoto,
+} from "../../store/cuePhotoThunks";
+import { selectCuePhotos, selectStorageFault } from "../../store/selectors";
+import { injectFailure, openTestStore } from "./support/store";
+
+const STEP = { maneuverId: "parallel-right-three", stepIndex: 2 };
+const FIRST_URI = "file:///cache/first.jpg";
+const SECOND_URI = "file:///cache/second.jpg";
+
+let app;
+let photo;
+
+const listFileSources = () => [...app.fileStore.files.values()];
+const retakePhoto = () =>
+	app.dispatch(retakeCuePhoto({ photoId: photo.id, sourceUri: SECOND_URI }));
+
+beforeEach(async () => {
+	app = await openTestStore();
+	await app.dispatch(saveCuePhoto({ ...STEP, sourceUri: FIRST_URI, label: "Mirror" }));
+	[photo] = app.select(selectCuePhotos);
+});
+
+test("a photo has a relative fileUri, and its label survives a restart", async () => {
+	app.dispatch(renameCuePhoto({ photoId: photo.id, label: "後輪 🚗" }));
+	await app.restart();
+
+	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, ...STEP, label: "後輪 🚗" }]);
+	expect(photo.fileUri).toMatch(/^cues\/[^/]+\.jpg$/);
+	expect(app.fileStore.files.get(photo.fileUri)).toBe(FIRST_URI);
+});
+
+test("a retake replaces the file and keeps the id and the label", async () => {
+	expect(await retakePhoto()).toBe(true);
+
+	const [retakenPhoto] = app.select(selectCuePhotos);
+	expect(retakenPhoto).toMatchObject({ id: photo.id, label: "Mirror" });
+	expect([...app.fileStore.files]).toEqual([[retakenPhoto.fileUri, SECOND_URI]]);
+});
+
+test.each([
+	[
+		"save",
+		"importFile",
+		"writeFailed",
+		() => app.dispatch(saveCuePhoto({ ...STEP, sourceUri: SECOND_URI })),
+	],
+	["retake", "importFile", "writeFailed", retakePhoto],
+	["delete", "deleteFile", "deleteFailed", () => app.dispatch(deleteCuePhoto(photo.id))],
+])(
+	"a failed %s is reported and changes nothing",
+	async (_, methodName, expectedFault, operation) => {
+		injectFailure(app.fileStore, methodName);
+
+		expect(await operation()).toBe(false);
+		expect(app.select(selectStorageFault)).toBe(expectedFault);
+		expect(app.select(selectCuePhotos)).toEqual([photo]);
+		expect(listFileSources()).toEqual([FIRST_URI]);
+	},
+);
+
+test("a delete removes the record and the file", async () => {
+	await app.dispatch(deleteCuePhoto(photo.id));
+
+	expect(app.select(selectCuePhotos)).toEqual([]);
+	expect(listFileSources()).toEqual([]);
+});
+
+test("start-up gives an orphaned file its record back, without the label", async () => {
+	await app.restart(() => app.keyValueStorage.values.clear());
+
+	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, label: "" }]);
+});
+
+test("start-up drops a record whose file is gone", async () => {
+	await app.restart(() => app.fileStore.files.clear());
+
+	expect(app.select(selectCuePhotos)).toEqual([]);
+});
+
+test("start-up keeps the records when the directory cannot be listed", async () => {
+	await app.restart(() => injectFailure(app.fileStore, "listDirectory"));
+
+	expect(app.select(selectCuePhotos)).toEqual([photo]);
+});
+
+test("start-up deletes the old file of an interrupted retake", async () => {
+	const failure = injectFailure(app.fileStore, "deleteFile");
+	await retakePhoto();
+	await app.restart(() => failure.mockRestore());
+
+	expect(app.select(selectCuePhotos)).toMatchObject([{ id: photo.id, label: "Mirror" }]);
+	expect(listFileSources()).toEqual([SECOND_URI]);
+});
