@@ -37,7 +37,7 @@ export const createAtmosphereDefines = ({ scenario, roadSign }) => {
 /** Declarations and functions that precede every vertex shader. */
 export const VERTEX_PRELUDE = /* glsl */ `
 precision highp float;
-const vec3 STREET_LAMP_LIGHT = vec3(0.78, 0.56, 0.16);
+const vec3 STREET_LAMP_LIGHT = vec3(0.64, 0.48, 0.14);
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform mat4 modelMatrix;
@@ -87,7 +87,7 @@ vec3 getSkyColor(float elevationSine) {
 }
 
 vec3 getDaylight(vec3 worldNormal) {
-	float sunRatio = clamp(dot(worldNormal, SUN_DIRECTION) * 1.6, 0.0, 0.8);
+	float sunRatio = clamp(dot(worldNormal, SUN_DIRECTION) * 1.9, 0.0, 0.8);
 	return mix(BOUNCE_LIGHT, SKY_LIGHT, 0.6 + 0.4 * worldNormal.z) + SUN_LIGHT * sunRatio;
 }
 `;

@@ -10,7 +10,7 @@ float getLampRowLight(vec2 row, vec3 worldPoint, vec3 worldNormal) {
 	float along = fract((row.x - worldPoint.x) / STREET_LAMP_SPACING_M + 0.5) - 0.5;
 	vec3 toLamp = vec3(along * STREET_LAMP_SPACING_M, row.y - worldPoint.y, STREET_LAMP_HEIGHT_M - worldPoint.z);
 	float falloff = max(0.0, 1.0 - dot(toLamp * toLamp, vec3(0.0145, 0.011, 0.006)));
-	return falloff * falloff * (0.75 + 0.55 * dot(worldNormal, normalize(toLamp)));
+	return falloff * (0.62 + 0.55 * dot(worldNormal, normalize(toLamp)));
 }
 
 vec3 getNightLight(vec3 worldPoint, vec3 worldNormal) {
@@ -21,7 +21,7 @@ vec3 getNightLight(vec3 worldPoint, vec3 worldNormal) {
 		clamp(1.6 + 0.3 * gapM - abs(carPoint.y), 0.0, 1.0) * clamp(1.9 - worldPoint.z, 0.0, 1.0) *
 		clamp(0.3 - dot(worldNormal.xy, offset) / (length(offset) + 0.01), 0.0, 1.0);
 	vec3 frontLight = vec3(0.6, 0.57, 0.45) * max(0.0, 1.0 - gapM / 22.0);
-	vec3 rearLight = (vec3(0.4, 0.02, 0.0) * lampLevels[TAIL_LAMP] + 0.35 * lampLevels[REVERSE_LAMP]) *
+	vec3 rearLight = (vec3(0.25, 0.0, 0.0) * lampLevels[TAIL_LAMP] + 0.35 * lampLevels[REVERSE_LAMP]) *
 		max(0.0, 1.0 - gapM / 7.0);
 	return beamRatio * (carPoint.x > 0.0 ? frontLight : rearLight) + STREET_LAMP_LIGHT * (
 		getLampRowLight(streetLampRows.xy, worldPoint, worldNormal) +

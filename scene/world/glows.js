@@ -1,7 +1,7 @@
 import { Vector3 } from "three";
 import { createSurface, getEllipseOutline, MeshBuilder } from "../geometry";
 
-const UNIT_CIRCLE = getEllipseOutline(0, 0, 1, 1, 10);
+const UNIT_CIRCLE = getEllipseOutline(0, 0, 1, 1, 8);
 const CORE_RADIUS_RATIO = 0.35;
 
 /** Records a light source ({ color, radiusM, hasHalo }) at `point` of the current frame. */

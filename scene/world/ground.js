@@ -2,7 +2,9 @@ import { createSurface, getEllipseOutline, getRectangleOutline } from "../geomet
 import { GROUND_PATTERNS } from "../materials";
 import { getRowPositions } from "./site";
 
-export const CURB_WIDTH_M = 0.18;
+/** Includes the dark joint that separates the curb stones from the paving in a small mirror. */
+export const CURB_WIDTH_M = 0.21;
+const CURB_STONE_WIDTH_M = 0.18;
 
 /** Haze is computed per vertex, so strips are divided; shared divisions leave no T-junctions. */
 const STRIP_DIVISIONS_X = [-110, -64, -40, -24, -12, -4, 4, 12, 24, 40, 64, 110];
@@ -15,16 +17,16 @@ export const createSoil = (color) =>
 	createSurface(color, { pattern: GROUND_PATTERNS.soil, gloss: 0.2 });
 const createCurbStone = (color) => createSurface(color, { pattern: GROUND_PATTERNS.curb });
 
-export const ASPHALT = createAsphalt(0x5d5f66);
+export const ASPHALT = createAsphalt(0x5b5e68);
 export const GRASS = createSoil(0x74a648);
-const WORN_ASPHALT = createAsphalt(0x686a70);
+const WORN_ASPHALT = createAsphalt(0x666972);
 const GUTTER_ASPHALT = createAsphalt(0x45474d);
-const REPAIRED_ASPHALT = createAsphalt(0x585a61);
 const ROAD_PAINT = createSurface(0xeeece4, { pattern: GROUND_PATTERNS.asphalt });
 const IRON_FRAME = createAsphalt(0x3a3a3e);
 const IRON_COVER = createAsphalt(0x57524f);
+const CURB_JOINT = createSurface(0x77716a);
 const CURB_STYLES = {
-	plain: { face: createCurbStone(0xb4b2ae), top: createCurbStone(0xdcdad6) },
+	plain: { face: createCurbStone(0xa9a8a6), top: createCurbStone(0xdedede) },
 	warning: { face: createCurbStone(0xc9c6bf), top: createCurbStone(0xe6c94c) },
 };
 
@@ -64,7 +66,10 @@ export const addGroundStrips = (site, startY, strips) =>
 export const addCurb = (site, heightM, styleName = "plain") => {
 	const { face, top } = CURB_STYLES[styleName];
 	addExtrusion(site, { y: 0, z: -heightM, surface: face }, { y: 0, z: 0, surface: face });
-	addGroundStrips(site, 0, [{ endY: CURB_WIDTH_M, surface: top }]);
+	addGroundStrips(site, 0, [
+		{ endY: CURB_STONE_WIDTH_M, surface: top },
+		{ endY: CURB_WIDTH_M, surface: CURB_JOINT },
+	]);
 };
 
 export const addMarking = (site, { x1, y1, x2, y2, widthM }) => {
@@ -89,12 +94,11 @@ export const addRoadway = (site, minY, maxY) =>
 		{ endY: maxY + 0.05, surface: ASPHALT, endSurface: GUTTER_ASPHALT },
 	]);
 
-/** Adds manholes and repairs, which show the car's movement on otherwise even asphalt. */
-export const addRoadWear = (site, { bounds, lane, roadSign }) => {
+/** Adds manhole covers, which show the car's movement on otherwise even asphalt. */
+export const addManholes = (site, { bounds, lane, roadSign }) => {
 	const laneY = (lane.minY + lane.maxY) / 2;
 	for (const x of getRowPositions(bounds, 21, 14)) {
 		const y = laneY + 0.7 * roadSign;
-		addGroundRectangle(site, x + 4, y - 0.7, x + 6.6, y + 0.5, REPAIRED_ASPHALT);
 		addGroundPatch(site, getEllipseOutline(x, y, 0.38, 0.38, 12), IRON_FRAME);
 		addGroundPatch(site, getEllipseOutline(x, y, 0.31, 0.31, 12), IRON_COVER);
 	}

@@ -8,9 +8,9 @@ const createFalloff = (color, alpha, lamp = LAMPS.always) => ({
 const CONTACT_SHADOW = createFalloff(0x000004, 0.55);
 const SUN_SHADOW = createFalloff(0x00081c, 0.32);
 const OVERCAST_SHADOW = createFalloff(0x000004, 0.14);
-const HEADLIGHT_BEAM = createFalloff(0xffe690, 0, LAMPS.head);
-const TAIL_LIGHT_POOL = createFalloff(0xff1000, 0.12, LAMPS.tail);
-const REVERSE_LIGHT_POOL = createFalloff(0x787868, 0, LAMPS.reverse);
+const HEADLIGHT_BEAM = createFalloff(0xd8d0a0, 0, LAMPS.head);
+const TAIL_LIGHT_POOL = createFalloff(0x700400, 0.06, LAMPS.tail);
+const REVERSE_LIGHT_POOL = createFalloff(0x405468, 0, LAMPS.reverse);
 const PUDDLE = createFalloff(0x485260, 0);
 
 const isSunny = ({ night, rain }) => !night && !rain;

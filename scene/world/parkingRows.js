@@ -11,7 +11,7 @@ const PLANTER_END_Y = 3.5;
 const BAY_WIDTH_M = 2.6;
 const BAY_DEPTH_M = 5;
 const BODY_STYLES = ["hatchback", "sedan", "suv"];
-const OCCUPIED_BAYS = [-9, -6, -5, -3, -1, 0, 2, 4, 5, 8, 11];
+const OCCUPIED_BAYS = [-8, -5, -3, -1, 0, 2, 4, 5, 8];
 const ISLAND_WIDTH_M = 3;
 const ISLAND_CURB = createSurface(0xd2d0cc);
 const ISLAND_GRASS = createSurface(0x74a648, { decalLayer: 1 });
@@ -53,8 +53,8 @@ export const addOuterRow = (site, frontage) => {
 	const planterY = (FOOTPATH_END_Y + PLANTER_END_Y) / 2;
 	for (const x of getRowPositions(DETAIL_RANGE, 16, 4)) {
 		frontage.addTree(site, x, planterY, true);
-		for (const offsetM of [-1.6, 1.6, 7.4, 8.6]) {
-			addShrub(site, x + offsetM, planterY, 0.45, random.getItem([FOLIAGE.green, FOLIAGE.magenta]));
+		for (const offsetM of [-1.8, 2, 8]) {
+			addShrub(site, x + offsetM, planterY, 0.55, random.getItem([FOLIAGE.green, FOLIAGE.magenta]));
 		}
 	}
 };

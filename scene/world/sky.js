@@ -49,7 +49,7 @@ const addRing = (builder, bottomDeg, topDeg, bottomSurface, topSurface = bottomS
 
 const addStarsAndMoon = ({ builder, random }) => {
 	for (let index = 0; index < 170; index++) {
-		const radiusDeg = random.getNumber(0.1, 0.19);
+		const radiusDeg = random.getNumber(0.13, 0.24);
 		const elevationDeg = 5 + 50 * random.getFraction() ** 1.5;
 		addShape(
 			builder,

@@ -8,7 +8,7 @@ import {
 	addGroundStrips,
 	addMarking,
 	addRoadway,
-	addRoadWear,
+	addManholes,
 	addStreetMarkings,
 	CURB_WIDTH_M,
 } from "./ground";
@@ -107,7 +107,7 @@ const addEnd = (site, layout, direction) => {
 export const addSurroundings = (site, layout) => {
 	const curbYs = layout.curbs.map((curb) => curb.y);
 	addRoadway(site, Math.min(...curbYs), Math.max(...curbYs));
-	addRoadWear(site, layout);
+	addManholes(site, layout);
 	layout.markings.forEach((marking) => addMarking(site, marking));
 	if (layout.siteType === "street") {
 		addStreetMarkings(site, layout, { minX: -HALF_LENGTH_M, maxX: HALF_LENGTH_M });

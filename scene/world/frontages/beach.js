@@ -21,7 +21,7 @@ const DEEP_WATER = createSurface(0x0a72bb);
 const addBeachHut = (site, x, color) => {
 	const block = { minX: x - 0.95, maxX: x + 0.95, minY: 5, maxY: 7, heightM: 2.35 };
 	addWalls(site, block, color);
-	addGabledRoof(site.structures, block, {
+	addGabledRoof(site, block, {
 		riseM: 0.7,
 		roofColor: TRIM_COLOR,
 		wallColor: color,

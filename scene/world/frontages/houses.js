@@ -77,7 +77,7 @@ const addHouse = (site, minX, y, style, isNear) => {
 	const centerX = minX + HOUSE_WIDTH_M / 2;
 	const riseM = floorCount === 1 ? 3.3 : 2.6;
 	addWalls(site, block, wallColor);
-	addGabledRoof(site.structures, block, { ...style, riseM });
+	addGabledRoof(site, block, { ...style, riseM });
 	site.structures.addBox(
 		[centerX + 1.2, y + 2.6, block.heightM],
 		[centerX + 1.9, y + 3.3, block.heightM + riseM + 0.7],
@@ -107,14 +107,14 @@ const addHouse = (site, minX, y, style, isNear) => {
 		maxY: y,
 		heightM: 2.5,
 	};
-	addGabledRoof(site.details, porch, { ...style, riseM: 0.6, isGableInFront: true, eaveM: 0.2 });
+	addGabledRoof(site, porch, { ...style, riseM: 0.6, isGableInFront: true, eaveM: 0.2 });
 };
 
 const addGarage = (site, minX, y, style) => {
 	const block = { minX, maxX: minX + 3.5, minY: y, maxY: y + 5, heightM: 2.6 };
 	addWalls(site, block, style.wallColor);
-	addGabledRoof(site.structures, block, { ...style, riseM: 1, isGableInFront: true, eaveM: 0.25 });
-	addDoor(site, minX + 1.75, y, 0xd9d6cf, 2.6);
+	addGabledRoof(site, block, { ...style, riseM: 1, isGableInFront: true, eaveM: 0.25 });
+	addDoor(site, minX + 1.75, y, style.accentColor, 2.6);
 };
 
 const addProperty = (site, { minX, maxX, isNear }, style, treeShades) => {
@@ -171,7 +171,7 @@ const addProperties = (site, range) => {
 export const HOUSE_FRONTAGE = {
 	lampColor: 0x2f4a40,
 	strips: [
-		{ endY: GARDEN_Y, surface: createPaving(0xb5ab9b) },
+		{ endY: GARDEN_Y, surface: createPaving(0xaa9f8e) },
 		{ endY: 16, surface: GRASS },
 		{ endY: 50, surface: GRASS },
 	],
@@ -187,7 +187,7 @@ export const MARKET_FRONTAGE = {
 		const block = { minX: -11, maxX: 11, minY: GARDEN_Y, maxY: 14, heightM: 4.6 };
 		const colors = { wallColor: 0xf1e4c8, roofColor: 0xb9553c };
 		addWalls(site, block, colors.wallColor);
-		addGabledRoof(site.structures, block, { ...colors, riseM: 3.4 });
+		addGabledRoof(site, block, { ...colors, riseM: 3.4 });
 		addShopFront(site, { ...block, centerX: 0, isNear: true }, GARDEN_Y, {
 			name: "MARKET",
 			color: 0x2f6b4c,

@@ -14,7 +14,7 @@ import { createCycle, DETAIL_RANGE, getPlots, getRowPositions, isInDetailRange }
 const FACADE_Y = 4.6;
 const FLOOR_HEIGHT_M = 3;
 const TREE_Y = 2;
-const SIDEWALK = createPaving(0xb3a99c);
+const SIDEWALK = createPaving(0xa69c90);
 const TREE_PIT = createSoil(0x5f4c3c);
 const WALL_COLORS = [
 	0xc9694c, 0xf0dcb8, 0x8fa9b8, 0xe5b263, 0xa8584a, 0xe9e2d6, 0x9db597, 0xdf9c80,

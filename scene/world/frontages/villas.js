@@ -17,7 +17,7 @@ const FACADE_Y = 5.4;
 const PALM_Y = 2.5;
 const FLOOR_HEIGHT_M = 2.9;
 const WHITEWASH = createSurface(TRIM_COLOR);
-export const PROMENADE_PAVING = createPaving(0xcfa888);
+export const PROMENADE_PAVING = createPaving(0xc39b7c);
 export const SAND = createSoil(0xe6d2a2);
 
 const VILLA_STYLES = [
@@ -54,7 +54,7 @@ const addVilla = (site, plot, { wallColor, accentColor, upperFloorCount, shop })
 	const frontWindow = { ...sideWindow, shutterDecal: createDecal(1, accentColor) };
 	const floorZs = [groundFloorM, groundFloorM + FLOOR_HEIGHT_M].slice(0, upperFloorCount);
 	addWalls(site, block, wallColor);
-	addHippedRoof(site.structures, block, 2.2, 0xd0724a);
+	addHippedRoof(site, block, 2.2, 0xd0724a);
 	for (const z of floorZs) {
 		for (const offsetM of [-2.9, 0, 2.9])
 			addWindow(site, centerX + offsetM, y, z + 0.7, frontWindow);
@@ -72,7 +72,7 @@ const addVilla = (site, plot, { wallColor, accentColor, upperFloorCount, shop })
 		WHITEWASH,
 		{ hasBottom: false },
 	);
-	if (isNear) addShrub(site, plot.minX, FACADE_Y + 1.6, 1.3, FOLIAGE.magenta);
+	if (isNear) addShrub(site, plot.minX, FACADE_Y + 2, 1, FOLIAGE.magenta);
 	if (shop) {
 		addShopFront(site, { ...plot, ...block }, y, shop);
 		return;

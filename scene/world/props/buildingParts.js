@@ -32,9 +32,10 @@ const LIT_PANES = [
 	createDecal(2, 0xc08a3c, { topColor: 0xc0ac70, lamp: LAMPS.always }),
 	createDecal(2, 0xa86a30, { topColor: 0xc0944c, lamp: LAMPS.always }),
 ];
-const SHOP_PANE = createDecal(2, 0x39485a, { topColor: 0x93b7cc });
+const SHOP_PANE = createDecal(2, 0x4a6074, { topColor: 0xb4d6e6 });
+const LIT_SHOP_PANE = createDecal(2, 0x7c502a, { topColor: 0xc0a868, lamp: LAMPS.always });
 const SIGN_LETTERS = createSurface(0xfff3d6, { decalLayer: 3, lamp: LAMPS.night });
-const GOODS = [0xe0654f, 0xf0c05a, 0xf1e6d2, 0x62a98c].map((color) => createDecal(3, color));
+const POSTERS = [0xe0654f, 0xf0c05a, 0xf1e6d2, 0x62a98c].map((color) => createDecal(3, color));
 
 export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, decal) => {
 	const y = facadeY - decal.offsetM;
@@ -89,7 +90,7 @@ export const addWindow = (site, x, y, z, { widthM, heightM, isNear, shutterDecal
 	const topZ = z + heightM;
 	const isLit = random.getFraction() < 0.5 && site.scenario.night;
 	addFacadeRectangle(
-		structures,
+		isNear ? structures : details,
 		minX,
 		maxX,
 		z,
@@ -127,10 +128,11 @@ export const addAwning = ({ structures, details }, { minX, maxX, isNear }, y, z,
 			[endX, ...point],
 		]);
 	const canvas = createSurface(color);
-	structures.addLoft(getRings(minX, maxX), canvas, { isSmooth: false });
-	structures.addLoft(getRings(maxX, minX), canvas, { isSmooth: false });
+	const builder = isNear ? structures : details;
+	builder.addLoft(getRings(minX, maxX), canvas, { isSmooth: false });
+	builder.addLoft(getRings(maxX, minX), canvas, { isSmooth: false });
 	for (const x of [minX, maxX]) {
-		structures.addTwoSidedPolygon(
+		builder.addTwoSidedPolygon(
 			[...profile, [y, z - 0.75]].map((point) => [x, ...point]),
 			canvas,
 		);
@@ -151,7 +153,8 @@ export const SHOP_HEIGHT_M = 4.1;
 export const addShopFront = (site, plot, y, { name, color, awningColor }) => {
 	const { structures, details, random } = site;
 	const { minX, maxX, centerX, isNear } = plot;
-	const pane = site.scenario.night ? LIT_PANES[0] : SHOP_PANE;
+	const pane = site.scenario.night ? LIT_SHOP_PANE : SHOP_PANE;
+	const glazingBar = createDecal(3, color);
 	addFacadeRectangle(
 		structures,
 		minX + 0.35,
@@ -176,17 +179,15 @@ export const addShopFront = (site, plot, y, { name, color, awningColor }) => {
 			y,
 			pane,
 		);
-		if (isDoor || !isNear) continue;
-		for (let x = startX + 0.3; x < startX + paneWidthM - 0.5; x += 0.55) {
-			addFacadeRectangle(
-				details,
-				x,
-				x + 0.32,
-				0.65,
-				random.getNumber(0.85, 1.35),
-				y,
-				random.getItem(GOODS),
-			);
+		if (!isNear) continue;
+		const middleX = startX + paneWidthM / 2;
+		addFacadeRectangle(details, startX, startX + paneWidthM, 2.15, 2.22, y, glazingBar);
+		if (isDoor) {
+			addFacadeRectangle(details, startX, startX + paneWidthM, 0.95, 1.1, y, glazingBar);
+		} else {
+			addFacadeRectangle(details, middleX - 0.03, middleX + 0.03, 0.65, 2.85, y, glazingBar);
+			const posterX = middleX + random.getItem([-0.7, 0.25]);
+			addFacadeRectangle(details, posterX, posterX + 0.45, 1.15, 1.8, y, random.getItem(POSTERS));
 		}
 	}
 	if (awningColor)

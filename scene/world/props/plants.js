@@ -68,9 +68,9 @@ export const addTree = (site, x, y, { radiusM, shades, isNear }) => {
 	addCanopyShadow(site, x, y, crownZ, 1.1 * radiusM);
 };
 
-export const addConifer = ({ structures }, x, y, heightM) => {
+export const addConifer = ({ details }, x, y, heightM) => {
 	for (let tier = 0; tier < 3; tier++) {
-		structures.addCylinder(
+		details.addCylinder(
 			[x, y, heightM * 0.27 * tier],
 			[x, y, heightM * (0.6 + 0.2 * tier)],
 			heightM * (0.26 - 0.055 * tier),
@@ -80,8 +80,16 @@ export const addConifer = ({ structures }, x, y, heightM) => {
 	}
 };
 
-export const addShrub = ({ details, random }, x, y, radiusM, shades) =>
-	addFoliage(details, random, [x, y, 0.6 * radiusM], radiusM, shades);
+export const addShrub = ({ details, random }, x, y, radiusM, shades) => {
+	addFoliage(details, random, [x - 0.3 * radiusM, y, 0.6 * radiusM], 0.85 * radiusM, shades);
+	addFoliage(
+		details,
+		random,
+		[x + 0.6 * radiusM, y - 0.2 * radiusM, 0.35 * radiusM],
+		0.65 * radiusM,
+		FOLIAGE.green,
+	);
+};
 
 export const addHedge = (site, minX, maxX, y, heightM) => {
 	const depthM = 0.8;
@@ -95,8 +103,9 @@ export const addHedge = (site, minX, maxX, y, heightM) => {
 		getRing(0, heightM - 0.14),
 		getRing(0.14, heightM),
 	];
-	site.structures.addLoft(rings, (row) => FOLIAGE.green[row], { isClosed: true, isSmooth: false });
-	site.structures.addPolygon(rings[3], FOLIAGE.green[3]);
+	site.details.addLoft(rings, (row) => FOLIAGE.green[row], { isClosed: true, isSmooth: false });
+	site.details.addPolygon(rings[3], FOLIAGE.green[3]);
+	site.proxies.addPrism(rings[0], 0, heightM, FOLIAGE.green[1], FOLIAGE.green[3]);
 	addPrismShadow(site, rings[0], heightM);
 };
 
@@ -119,12 +128,20 @@ const addFrond = (builder, origin, angleRad, lengthM, riseRatio, halfWidthsM) =>
 	builder.addLoft(rings.reverse(), FOLIAGE.green[1]);
 };
 
+const addPalmCrownProxy = (builder, x, y, z) => {
+	for (const tip of getEllipseOutline(0, 0, 2, 2, 6)) {
+		const getPoint = (ratio, liftM) => [x + ratio * tip[0], y + ratio * tip[1], z + liftM];
+		const shoulder = [x + 0.5 * tip[0] - 0.25 * tip[1], y + 0.5 * tip[1] + 0.25 * tip[0], z + 0.6];
+		builder.addTwoSidedPolygon([getPoint(0, 0), getPoint(1, -0.6), shoulder], FOLIAGE.green[2]);
+	}
+};
+
 /** The crown reaches 2.1 m from the trunk across the street. */
 export const addPalm = (site, x, y, isNear) => {
 	const { structures, details, random } = site;
 	const heightM = random.getNumber(4.6, 6.2);
 	const leanM = random.getNumber(-0.8, 0.8);
-	const ratios = isNear ? [0, 0.2, 0.4, 0.6, 0.8, 1] : [0, 0.5, 1];
+	const ratios = isNear ? [0, 0.3, 0.55, 0.8, 1] : [0, 0.5, 1];
 	const rings = ratios.map((ratio) => {
 		const radiusM = 0.2 - 0.09 * Math.sqrt(ratio);
 		return getEllipseOutline(x + leanM * ratio * ratio, y, radiusM, radiusM, isNear ? 5 : 3).map(
@@ -136,7 +153,7 @@ export const addPalm = (site, x, y, isNear) => {
 	for (let index = 0; index < frondCount; index++) {
 		const isUpper = index % 2 === 1;
 		addFrond(
-			isUpper ? details : structures,
+			details,
 			[x + leanM, y, heightM],
 			(2 * Math.PI * index) / frondCount + x,
 			isUpper ? 1.8 : 2.1,
@@ -144,6 +161,7 @@ export const addPalm = (site, x, y, isNear) => {
 			isNear ? [0.04, 0.33, 0.3, 0.01] : [0.04, 0.4, 0.01],
 		);
 	}
+	addPalmCrownProxy(site.proxies, x + leanM, y, heightM);
 	if (!isNear) return;
 	addPoleShadow(site, x, y, 0.17, heightM - 1);
 	addCanopyShadow(site, x, y, heightM, 1.5);

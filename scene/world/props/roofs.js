@@ -5,7 +5,7 @@ const TRIM = createSurface(TRIM_COLOR);
 const COURSE_RATIOS = [0, 0.25, 0.5, 0.75, 1];
 
 /** Adds a gabled roof on `block`. Its ridge runs along the street unless `isGableInFront`. */
-export const addGabledRoof = (builder, block, options) => {
+export const addGabledRoof = ({ structures, details, proxies }, block, options) => {
 	const { riseM, roofColor, wallColor, isGableInFront, eaveM = 0.45 } = options;
 	const halfSizesM = [(block.maxX - block.minX) / 2, (block.maxY - block.minY) / 2];
 	const [halfLengthM, halfSpanM] = isGableInFront ? halfSizesM.reverse() : halfSizesM;
@@ -37,20 +37,27 @@ export const addGabledRoof = (builder, block, options) => {
 		[halfLengthM, halfSpanM, 0],
 		[halfLengthM, 0, riseM],
 	];
-	for (const turnRad of [0, Math.PI]) {
-		builder.withTransform(
-			{ ...frame, headingRad: turnRad + (isGableInFront ? Math.PI / 2 : 0) },
-			() => {
-				builder.addLoft(courses, (row) => tiles[row % 2], { isSmooth: false });
-				builder.addLoft([getEdge(0), getEdge(thicknessM)], TRIM, { isSmooth: false });
-				builder.addPolygon(getEdge(0).reverse(), TRIM);
-				builder.addPolygon(gable, createSurface(wallColor));
-			},
-		);
-	}
+	const addHalves = (builder, addHalf) => {
+		for (const turnRad of [0, Math.PI]) {
+			const headingRad = turnRad + (isGableInFront ? Math.PI / 2 : 0);
+			builder.withTransform({ ...frame, headingRad }, addHalf);
+		}
+	};
+	addHalves(structures, () => structures.addPolygon(gable, createSurface(wallColor)));
+	addHalves(proxies, () => proxies.addLoft([courses[0], courses[courses.length - 1]], tiles[0]));
+	addHalves(details, () => {
+		details.addLoft(courses, (row) => tiles[row % 2], { isSmooth: false });
+		details.addLoft([getEdge(0), getEdge(thicknessM)], TRIM, { isSmooth: false });
+		details.addPolygon(getEdge(0).reverse(), TRIM);
+	});
 };
 
-export const addHippedRoof = (builder, { minX, maxX, minY, maxY, heightM }, riseM, color) => {
+export const addHippedRoof = (
+	{ structures },
+	{ minX, maxX, minY, maxY, heightM },
+	riseM,
+	color,
+) => {
 	const getRing = (insetM, z) =>
 		getRectangleOutline(minX + insetM, minY + insetM, maxX - insetM, maxY - insetM).map((point) => [
 			point[0],
@@ -63,6 +70,6 @@ export const addHippedRoof = (builder, { minX, maxX, minY, maxY, heightM }, rise
 		getRing(-0.5, heightM + 0.15),
 		getRing(ridgeInsetM, heightM + riseM),
 	];
-	builder.addLoft(rings, createSurface(color), { isClosed: true, isSmooth: false });
-	builder.addPolygon(rings[0].reverse(), TRIM);
+	structures.addLoft(rings, createSurface(color), { isClosed: true, isSmooth: false });
+	structures.addPolygon(rings[0].reverse(), TRIM);
 };

@@ -1,0 +1,52 @@
+import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
+import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
+import { createWorld } from "../../../scene/world";
+import { buildScenarioLayout } from "../../../simulation";
+import { COMPACT_CAR, createScenario } from "./cases";
+
+export const SEAT_MASK = getLayerMask("world", "overhead", "seatDetail", "windowGlass");
+export const MIRROR_MASK = getLayerMask("world", "overhead");
+
+export const createSampleWorld = (scenarioOverrides, car = COMPACT_CAR) => {
+	const layout = buildScenarioLayout(createScenario(scenarioOverrides), car);
+	const world = createWorld(layout);
+	return { layout, world, getMesh: (name) => world.group.getObjectByName(name) };
+};
+
+export const createEyeCamera = (layerMask, { x, y }, yawRad) => {
+	const camera = new PerspectiveCamera(55, 2, 0.3, WORLD_FAR_M);
+	camera.layers.mask = layerMask;
+	camera.up.set(0, 0, 1);
+	camera.position.set(x, y, 1.2);
+	camera.lookAt(x + Math.cos(yawRad), y + Math.sin(yawRad), 1.1);
+	camera.updateMatrixWorld();
+	return camera;
+};
+
+export const createTopDownCamera = (layerMask, minX = -200, maxX = 200) => {
+	const camera = new OrthographicCamera(minX, maxX, 100, -100, 0, 50);
+	camera.layers.mask = layerMask;
+	camera.position.z = 40;
+	camera.updateMatrixWorld();
+	return camera;
+};
+
+/** Returns the vertex indices that `mesh` submits when it is drawn with `camera`. */
+export const getDrawnIndices = (mesh, camera) => {
+	mesh.onBeforeRender(null, null, camera);
+	const { start, count } = mesh.geometry.drawRange;
+	return mesh.geometry.index.array.subarray(start, start + count);
+};
+
+export const getTriangles = (geometry, indices = geometry.index.array) =>
+	Array.from({ length: indices.length / 3 }, (_, index) =>
+		new Triangle().setFromAttributeAndIndices(
+			geometry.attributes.position,
+			indices[3 * index],
+			indices[3 * index + 1],
+			indices[3 * index + 2],
+		),
+	);
+
+export const getDrawnTriangles = (mesh, camera) =>
+	getTriangles(mesh.geometry, getDrawnIndices(mesh, camera));
