@@ -72,7 +72,7 @@ const addTrimPanel = (builder, body, corners, openings) => {
 /** Its normals are level, because the windows light it from the side and it would be dark otherwise. */
 const addHeadliner = (builder, outline) => {
 	const indices = outline.map(([x, y, z]) =>
-		builder.addVertex(x, y, z, 0, -1, -0.2, y ? CABIN_SURFACES.pillar : CABIN_SURFACES.pillarBase),
+		builder.addVertex(x, y, z, 0, -1, -0.2, CABIN_SURFACES.pillar),
 	);
 	for (let index = 2; index < indices.length; index++) {
 		builder.addFace(indices[0], indices[index], indices[index - 1]);

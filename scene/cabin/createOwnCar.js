@@ -8,7 +8,7 @@ import { addDashboard } from "./dashboard";
 import { addDoors } from "./doors";
 import { addInstruments } from "./instruments";
 import { createMovingParts } from "./movingParts";
-import { addDoorMirrorHousings, addInteriorMirrorHousing, createGlassGeometry } from "./ownMirrors";
+import { addDoorMirrorHousings, addInteriorMirrorHousing } from "./ownMirrors";
 import { addSeats } from "./seats";
 import { addSteeringWheel } from "./steeringWheel";
 import { addWipers } from "./wipers";
@@ -33,7 +33,7 @@ const addFrontWheels = (builder, body, parts) => {
 /**
  * Returns the learner's car in the car frame, as four meshes that the render passes pick from:
  * `exterior`, `frontWheels`, `interior` (what the interior mirror can show) and `controls` (what is
- * in front of the driver, with the `mirrorGlass` meshes as children). `view` is from
+ * in front of the driver). The mirror glass is drawn by the passes. `view` is from
  * `getDriverView`. The owner of `materials` disposes of them.
  */
 export const createOwnCar = ({ view, scenario, materials }) => {
@@ -71,11 +71,6 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 		addWipers(builder, view, parts, scenario.rain);
 	});
 
-	const mirrorGlass = {};
-	for (const [gaze, mirror] of Object.entries(view.mirrors)) {
-		mirrorGlass[gaze] = new Mesh(createGlassGeometry(mirror));
-		controls.add(mirrorGlass[gaze]);
-	}
 	const group = new Group().add(exterior, frontWheels, interior, controls);
 
 	return {
@@ -84,7 +79,6 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 		frontWheels,
 		interior,
 		controls,
-		mirrorGlass,
 		update: (state) => {
 			for (let index = 0; index < partSets.length; index++) partSets[index].update(state);
 		},

@@ -2,8 +2,8 @@ import { getPanelPoint } from "../../simulation/body/greenhouse";
 import { addFaceStroke } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
-const WIPE_PERIOD_S = 4;
-const WIPE_DURATION_S = 1.3;
+export const WIPE_PERIOD_S = 4;
+export const WIPE_DURATION_S = 1.3;
 const SWEEP_RAD = 1.45;
 
 /** Returns how far the wipers are from their rest position, from 0 to 1. */

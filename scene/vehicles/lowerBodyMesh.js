@@ -152,7 +152,7 @@ const addLoadBed = (builder, body, edge, surfaces) => {
 	builder.addPolygon(floor, TRIM_SURFACES.plastic);
 };
 
-const addDeck = (builder, body, { rings, endColumnCount }, surfaces) => {
+const addDeck = (builder, { body, detail }, { rings, endColumnCount }, surfaces) => {
 	const frontX = body.deckX + REAR_PILLAR_RADII_M.x;
 	const edge = [
 		[frontX, 0, body.beltZ],
@@ -160,13 +160,13 @@ const addDeck = (builder, body, { rings, endColumnCount }, surfaces) => {
 		...rings[rings.length - 1].slice(-endColumnCount),
 	];
 	const hasLoadBed = body.bodyStyle === "pickup" && body.deckX - body.rearX > 0.5;
-	if (hasLoadBed) addLoadBed(builder, body, edge, surfaces);
-	else builder.addPolygon(edge, surfaces.paint);
+	if (hasLoadBed && detail === "near") addLoadBed(builder, body, edge, surfaces);
+	else builder.addPolygon(edge, hasLoadBed ? TRIM_SURFACES.loadBed : surfaces.paint);
 };
 
 /** Adds the left half of the body below the windows. */
 export const addLowerBody = (builder, { body, detail }, wallGrid, surfaces) => {
 	addWall(builder, wallGrid, surfaces, detail);
 	addHood(builder, body, wallGrid, surfaces);
-	addDeck(builder, body, wallGrid, surfaces);
+	addDeck(builder, { body, detail }, wallGrid, surfaces);
 };

@@ -3,7 +3,7 @@ import { MIRROR_RIM_M } from "../../simulation/body/visibility";
 import { createRectangle, roundCorners, toCoordinates } from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
 
-const GLASS_CORNER_M = 0.028;
+export const GLASS_CORNER_M = 0.028;
 
 /** The shell's rings from its back to its rim: distance behind the glass, and scale. */
 const SHELL_RINGS = [
@@ -13,7 +13,7 @@ const SHELL_RINGS = [
 ];
 
 /** Returns the counterclockwise 2D outline of the glass of `mirror`, grown by `marginM`. */
-export const getGlassOutline = ({ widthM, heightM }, marginM, segmentCount) =>
+const getGlassOutline = ({ widthM, heightM }, marginM, segmentCount) =>
 	roundCorners(
 		createRectangle(0, 0, widthM + 2 * marginM, heightM + 2 * marginM),
 		GLASS_CORNER_M + marginM,
@@ -21,7 +21,7 @@ export const getGlassOutline = ({ widthM, heightM }, marginM, segmentCount) =>
 	);
 
 /** Returns `outline` in the car frame, `depthM` behind the glass of `mirror`. */
-export const placeOnMirror = (mirror, outline, depthM = 0, scale = 1) => {
+const placeOnMirror = (mirror, outline, depthM = 0, scale = 1) => {
 	const origin = addScaled(mirror.center, mirror.normal, -depthM);
 	return outline.map(([u, v]) =>
 		toCoordinates(addScaled(addScaled(origin, mirror.right, u * scale), mirror.up, v * scale)),

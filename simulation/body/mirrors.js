@@ -11,7 +11,7 @@ import {
 	subtractPoints,
 } from "./vectors";
 
-export const DOOR_GLASS = { widthM: 0.22, heightM: 0.15 };
+const DOOR_GLASS = { widthM: 0.22, heightM: 0.15 };
 const INTERIOR_GLASS = { widthM: 0.245, heightM: 0.074 };
 
 /** FMVSS 111 allows a radius of 0.889 to 1.651 m. */
@@ -26,7 +26,10 @@ const HORIZON_FRACTIONS = { flat: 0.88, convex: 0.75, interior: 0.8 };
 /** The height in a tilted mirror of the rear tire's contact with the road. */
 const TILTED_TIRE_FRACTION = 0.12;
 
-/** Returns the distance of the eye's image behind the glass, by the mirror equation. */
+/**
+ * Returns the distance of the eye's image behind the glass, by the mirror equation. For convex glass
+ * one center of projection is an approximation: exact in the middle, about 3° off in a corner.
+ */
 const getImageDistance = (eye, center, isConvex) => {
 	const eyeDistanceM = getLength(subtractPoints(eye, center));
 	return isConvex ? 1 / (1 / eyeDistanceM + 2 / CONVEX_RADIUS_M) : eyeDistanceM;

@@ -24,6 +24,7 @@ const GAZE_WINDOW_IDS = {
 	sideWindowR: ["frontDoorR"],
 	shoulderL: ["rearDoorL", "quarterL", "cargoL", "rearWindow"],
 	shoulderR: ["rearDoorR", "quarterR", "cargoR", "rearWindow"],
+	interior: ["rearWindow", "cargoL", "cargoR", "quarterL", "quarterR"],
 };
 
 /** Returns the fraction of `ray` at which it leaves through the plane `depthM` inside `panel`. */
@@ -43,9 +44,13 @@ const crossesOpening = (opening, origin, ray, depthM, marginM) => {
 	return horizontalGapM >= 0 && horizontalGapM + verticalGapM >= WINDOW_CORNER_M / 2;
 };
 
-const crossesWindow = (opening, origin, ray) =>
-	crossesOpening(opening, origin, ray, 0, 0) &&
-	crossesOpening(opening, origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M);
+const crossesGazeWindow = ({ windows }, gaze, origin, ray) =>
+	GAZE_WINDOW_IDS[gaze].some(
+		(windowId) =>
+			windowId in windows &&
+			crossesOpening(windows[windowId], origin, ray, 0, 0) &&
+			crossesOpening(windows[windowId], origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M),
+	);
 
 /** The slab test, unrolled because the reference-point search calls it without a JIT. */
 const intersectsBox = ({ min, max }, origin, ray) => {
@@ -115,10 +120,7 @@ const isVisibleThroughWindow = (view, gaze, point) => {
 	const { body, mirrors, occluders } = view;
 	const eye = view.getEye(gaze);
 	const ray = subtractPoints(point, eye);
-	const isInWindow = GAZE_WINDOW_IDS[gaze].some(
-		(windowId) => windowId in body.windows && crossesWindow(body.windows[windowId], eye, ray),
-	);
-	if (!isInWindow) return false;
+	if (!crossesGazeWindow(body, gaze, eye, ray)) return false;
 
 	switch (gaze) {
 		case "windshield":
@@ -162,7 +164,7 @@ const isVisibleInMirror = ({ body, mirrors, occluders }, gaze, point) => {
 	const ray = subtractPoints(point, glassPoint);
 	if (gaze === "interior") {
 		return (
-			crossesWindow(body.windows.rearWindow, glassPoint, ray) &&
+			crossesGazeWindow(body, gaze, glassPoint, ray) &&
 			!intersectsAnyBox(occluders.rear, glassPoint, ray)
 		);
 	}
