@@ -1,0 +1,93 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Canvas } from "@react-three/fiber";
+import { useReducer, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { EmptyState } from "../components/EmptyState";
+import { usePalette } from "../context/PaletteContext";
+import { useServices } from "../context/ServicesContext";
+import { useIsScreenActive } from "../hooks/useIsScreenActive";
+import { GUTTER } from "../theme/metrics";
+import { createGlRenderer, getCanvasProps } from "./canvasOptions";
+import { FrameLoop } from "./FrameLoop";
+
+/**
+ * A GL surface that exists while its screen is focused and draws on demand.
+ *
+ * - `createSceneRenderer(renderer)` runs once for each GL context and returns an object with
+ *   `dispose()`.
+ * - `drawFrame(sceneRenderer, size, deltaS)` draws, and returns true to get another frame.
+ * - `subscribe(requestFrame)` reports other reasons to draw, and returns the unsubscribe function.
+ */
+export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { clock } = useServices();
+	const isFocused = useIsFocused();
+	const isActive = useIsScreenActive();
+	const [size, setSize] = useState(null);
+	const [isUnavailable, setIsUnavailable] = useState(false);
+	const [lostContextCount, handleContextLost] = useReducer((count) => count + 1, 0);
+
+	const handleLayout = ({ nativeEvent: { layout } }) => {
+		const { width, height } = layout;
+		setSize(width >= 1 && height >= 1 ? { width, height } : null);
+	};
+
+	const createRenderer = (parameters) => {
+		try {
+			return createGlRenderer(parameters);
+		} catch (error) {
+			// This unmounts the Canvas before it can rethrow `error` to the app's error boundary.
+			setIsUnavailable(true);
+			onError?.();
+			throw error;
+		}
+	};
+
+	// expo-gl never updates the size of its drawing buffer, so a rotation needs a new context.
+	const contextKey = `${size?.width}x${size?.height}-${lostContextCount}`;
+
+	return (
+		<View
+			collapsable={false}
+			onLayout={handleLayout}
+			style={[styles.container, !isUnavailable && styles.untouchable, style]}
+		>
+			{isUnavailable && (
+				<ScrollView
+					style={{ backgroundColor: palette.pageBackground }}
+					contentContainerStyle={styles.message}
+				>
+					<View role="alert">
+						<EmptyState
+							icon="cube-outline"
+							tone="error"
+							title={t("scene.unavailableTitle")}
+							message={t("scene.unavailableMessage")}
+							actionLabel={t("common.retry")}
+							onAction={() => setIsUnavailable(false)}
+						/>
+					</View>
+				</ScrollView>
+			)}
+			{!isUnavailable && isFocused && size && (
+				<Canvas key={contextKey} gl={createRenderer} {...getCanvasProps(size)}>
+					<FrameLoop
+						size={size}
+						clock={clock}
+						isActive={isActive}
+						onContextLost={handleContextLost}
+						{...frameLoopProps}
+					/>
+				</Canvas>
+			)}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	container: { overflow: "hidden" },
+	untouchable: { pointerEvents: "none" },
+	message: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
+});

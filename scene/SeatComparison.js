@@ -1,0 +1,29 @@
+import { useCallback } from "react";
+import { usePalette } from "../context/PaletteContext";
+import { createComparisonRenderer } from "./createComparisonRenderer";
+import { SceneCanvas } from "./SceneCanvas";
+
+/**
+ * Draws the cue of `step` twice: as seen from `actualPose` in the rectangle `viewports.actual`, and
+ * from the step's trigger pose in `viewports.expected`.
+ */
+export const SeatComparison = ({ layout, step, actualPose, viewports, style }) => {
+	const backgroundColor = usePalette().panelBackground;
+
+	const createSceneRenderer = useCallback(
+		(renderer) => createComparisonRenderer(renderer, layout),
+		[layout],
+	);
+
+	const drawFrame = useCallback(
+		(sceneRenderer, size) => {
+			sceneRenderer.drawFrame({ step, actualPose, viewports, backgroundColor }, size);
+			return false;
+		},
+		[step, actualPose, viewports, backgroundColor],
+	);
+
+	return (
+		<SceneCanvas createSceneRenderer={createSceneRenderer} drawFrame={drawFrame} style={style} />
+	);
+};

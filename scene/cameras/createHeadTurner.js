@@ -1,0 +1,73 @@
+import { toRadians } from "../../simulation/geometry/angles";
+import { clamp, interpolate } from "../../simulation/geometry/scalars";
+import { createHeadPose, moveEye } from "./createHeadAimer";
+import { getFocalLengthPt } from "./perspectiveCameras";
+
+/** Above 1, so that one swipe across a phone reaches a shoulder. */
+const DRAG_GAIN = 1.7;
+const MAX_YAW_RAD = toRadians(175);
+const MIN_PITCH_RAD = toRadians(-45);
+const MAX_PITCH_RAD = toRadians(25);
+
+const TURN_RATE_PER_S = 11;
+const EASE_IN_S = 0.25;
+/** A turn ends when every field of the head pose is this close to its target. */
+const SETTLED_ERROR = 0.0005;
+/** The view narrows onto a mirror only over the last part of the turn. */
+const MAGNIFICATION_RANGE_RAD = 0.5;
+
+const POSE_FIELDS = Object.keys(createHeadPose());
+
+/** Moves `head` by `fraction` of the way to `target`, and returns the largest remaining error. */
+const approachTarget = (head, target, fraction) => {
+	const turnRad = Math.abs(target.yawRad - head.yawRad);
+	const fieldScale = Math.min(1, target.fieldScale + turnRad / MAGNIFICATION_RANGE_RAD);
+	let maxError = 0;
+	for (let index = 0; index < POSE_FIELDS.length; index++) {
+		const field = POSE_FIELDS[index];
+		const targetValue = field === "fieldScale" ? fieldScale : target[field];
+		head[field] = interpolate(head[field], targetValue, fraction);
+		maxError = Math.max(maxError, Math.abs(target[field] - head[field]));
+	}
+	return maxError;
+};
+
+/**
+ * Returns `turnHead(viewState, pose, picture, deltaS)`, which advances `viewState.head` and returns
+ * true while it is still turning. With `isMotionReduced`, the head cuts to its target.
+ */
+export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
+	const target = createHeadPose();
+	let isTargetFree = false;
+	let turnTimeS = 0;
+
+	const applyDrag = ({ head, dragXPt, dragYPt }, picture) => {
+		if (isTargetFree && dragXPt === 0 && dragYPt === 0) return;
+		const radiansPerPoint = (DRAG_GAIN * head.fieldScale) / getFocalLengthPt(picture);
+		head.yawRad = clamp(head.yawRad + dragXPt * radiansPerPoint, -MAX_YAW_RAD, MAX_YAW_RAD);
+		head.pitchRad = clamp(head.pitchRad + dragYPt * radiansPerPoint, MIN_PITCH_RAD, MAX_PITCH_RAD);
+		Object.assign(target, head);
+		target.fieldScale = 1;
+		moveEye(target, driverView.getEyeAtYaw(head.yawRad));
+	};
+
+	return (viewState, pose, picture, deltaS) => {
+		const { headTarget, step, gaze } = viewState;
+		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, picture);
+		else if (headTarget === "gaze" || !viewState.head) headAimer.aimAtGaze(target, gaze, picture);
+		else applyDrag(viewState, picture);
+		isTargetFree = headTarget === "free";
+		viewState.dragXPt = 0;
+		viewState.dragYPt = 0;
+		viewState.head ??= { ...target };
+
+		turnTimeS += deltaS;
+		const ratePerS = TURN_RATE_PER_S * Math.min(1, turnTimeS / EASE_IN_S);
+		const error = approachTarget(viewState.head, target, 1 - Math.exp(-ratePerS * deltaS));
+		if (error > SETTLED_ERROR && !isMotionReduced) return true;
+
+		Object.assign(viewState.head, target);
+		turnTimeS = 0;
+		return false;
+	};
+};

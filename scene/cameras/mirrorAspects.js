@@ -1,0 +1,28 @@
+import { getDriverView } from "../../simulation/body";
+import { getDotProduct, normalizeVector, subtractPoints } from "../../simulation/body/vectors";
+
+export const MIRROR_GAZES = ["mirrorL", "mirrorR", "interior"];
+
+export const getLayoutDriverView = ({ vehicle, seat, maneuver }) =>
+	getDriverView(vehicle, seat, maneuver.side);
+
+/** Returns the size in meters of the glass of `mirror`, foreshortened as `eye` sees it. */
+export const getApparentGlassSize = (mirror, eye) => {
+	const direction = normalizeVector(subtractPoints(mirror.center, eye));
+	const getForeshortening = (axis) => Math.sqrt(1 - getDotProduct(axis, direction) ** 2);
+	return {
+		widthM: mirror.widthM * getForeshortening(mirror.right),
+		heightM: mirror.heightM * getForeshortening(mirror.up),
+	};
+};
+
+/** Returns the ratio of width to height at which each mirror's picture is undistorted, by gaze. */
+export const getMirrorAspects = (layout) => {
+	const { mirrors, eye } = getLayoutDriverView(layout);
+	return Object.fromEntries(
+		MIRROR_GAZES.map((gaze) => {
+			const { widthM, heightM } = getApparentGlassSize(mirrors[gaze], eye);
+			return [gaze, widthM / heightM];
+		}),
+	);
+};

@@ -1,0 +1,52 @@
+import { PerspectiveCamera } from "three";
+import { toDegrees, toRadians } from "../../simulation/geometry/angles";
+import { WORLD_FAR_M } from "../renderLayers";
+
+/** On a phone, this is about 75° across in portrait and 100° across in landscape. */
+const SEAT_DIAGONAL_FOV_RAD = toRadians(105);
+const BACKUP_CAMERA_NEAR_M = 0.06;
+
+/** Points `camera` at `yawRad` (0 ahead, positive left) and `pitchRad` (positive up), with z up. */
+const orientCamera = (camera, yawRad, pitchRad) =>
+	camera.rotation.set(Math.PI / 2 + pitchRad, 0, yawRad - Math.PI / 2, "ZXY");
+
+/** Returns the focal length of the seat view in a `picture` of `width` by `height` points. */
+export const getFocalLengthPt = ({ width, height }) =>
+	Math.sqrt(width * width + height * height) / (2 * Math.tan(SEAT_DIAGONAL_FOV_RAD / 2));
+
+/** Puts `camera` at `head`, with its axis through the center of `picture.focus`. */
+export const aimSeatCamera = (camera, head, picture) => {
+	const { width, height, focus } = picture;
+	const axisXPt = focus.x + focus.width / 2;
+	const axisYPt = focus.y + focus.height / 2;
+	const metersPerPoint = (camera.near * head.fieldScale) / getFocalLengthPt(picture);
+
+	camera.position.copy(head);
+	orientCamera(camera, head.yawRad, head.pitchRad);
+	camera.projectionMatrix.makePerspective(
+		-axisXPt * metersPerPoint,
+		(width - axisXPt) * metersPerPoint,
+		axisYPt * metersPerPoint,
+		(axisYPt - height) * metersPerPoint,
+		camera.near,
+		camera.far,
+	);
+};
+
+export const createBackupCamera = ({ position, pitchRad, verticalFovRad }) => {
+	const camera = new PerspectiveCamera(
+		toDegrees(verticalFovRad),
+		1,
+		BACKUP_CAMERA_NEAR_M,
+		WORLD_FAR_M,
+	);
+	camera.position.copy(position);
+	orientCamera(camera, Math.PI, pitchRad);
+	return camera;
+};
+
+/** Keeps the vertical field of view, so that the bumper is in a `picture` of any aspect. */
+export const aimBackupCamera = (camera, picture) => {
+	camera.aspect = picture.width / picture.height;
+	camera.updateProjectionMatrix();
+};

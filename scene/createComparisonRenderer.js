@@ -1,0 +1,59 @@
+import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../simulation/vehicle";
+import { createHeadAimer, createHeadPose } from "./cameras/createHeadAimer";
+import { MIRROR_GAZES } from "./cameras/mirrorAspects";
+import { createRenderPipeline } from "./passes/createRenderPipeline";
+import { createPicture, getPixelsPerPoint } from "./passes/pictures";
+
+/** The pictures are small, so they show less of the cabin than the driving view does. */
+const FRAMING = { glassFraction: 0.9, cueFieldScale: 0.65 };
+
+const createStillState = (pose, { steerRad, gear }) => ({
+	timeS: 0,
+	pose,
+	renderPose: pose,
+	steerRad,
+	wheelRad: (steerRad * MAX_WHEEL_RAD) / MAX_STEER_RAD,
+	speedMps: 0,
+	travelledM: 0,
+	gear,
+	isBraking: false,
+	signal: null,
+	actors: [],
+	cueIntensity: 0,
+});
+
+/** Returns the renderer of two still views of `step`: from `actualPose` and from its trigger pose. */
+export const createComparisonRenderer = (renderer, layout) => {
+	const { sceneGraph, passes, mirrors, insets, dispose } = createRenderPipeline(renderer, layout);
+	const headAimer = createHeadAimer(sceneGraph.driverView, FRAMING);
+
+	const drawFrame = ({ step, actualPose, viewports, backgroundColor }, canvasSize) => {
+		const { gaze } = step;
+		const pixelsPerPoint = getPixelsPerPoint(renderer, canvasSize);
+		const [picture] = insets.arrangePictures(
+			[viewports.actual, viewports.expected].map((inset) =>
+				createPicture(gaze === "camera" ? "camera" : "seat", inset, { inset, pixelsPerPoint }),
+			),
+			canvasSize,
+		);
+		const glassWidthsPt = MIRROR_GAZES.includes(gaze)
+			? { [gaze]: headAimer.getGlassWidthPt(gaze, picture) }
+			: {};
+		mirrors.arrangePictures({ insets: {}, glassWidthsPt, pixelsPerPoint, canvasSize });
+
+		// With one head pose, the cabin is the same in both pictures and only the street differs.
+		const viewState = { head: createHeadPose(), step, isPathVisible: false };
+		headAimer.aimAtStep(viewState.head, step, actualPose, picture);
+
+		[actualPose, step.triggerPose].forEach((pose, index) => {
+			const state = createStillState(pose, step);
+			sceneGraph.update(state, viewState);
+			mirrors.drawPictures(state, viewState);
+			insets.drawPicture(index, state, viewState);
+		});
+		passes.clearTarget(null, backgroundColor);
+		passes.drawInsets();
+	};
+
+	return { drawFrame, dispose };
+};

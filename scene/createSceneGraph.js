@@ -1,0 +1,56 @@
+import { Group, Scene } from "three";
+import { createOwnCar } from "./cabin";
+import { getLayoutDriverView } from "./cameras/mirrorAspects";
+import { createCueOverlay } from "./overlays/createCueOverlay";
+import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
+import { disposeMesh } from "./overlays/createOverlayMesh";
+import { createPathOverlay } from "./overlays/createPathOverlay";
+import { getLayerMask } from "./renderLayers";
+import { createWorld } from "./world";
+
+const OWN_CAR_LAYERS = {
+	exterior: ["ownExterior", "cabin"],
+	frontWheels: ["ownWheels"],
+	interior: ["cabin", "rearCabin"],
+	controls: ["cabin"],
+};
+
+/** Returns everything that is drawn for `layout`. Children of `carFrame` move with the own car. */
+export const createSceneGraph = (layout) => {
+	const driverView = getLayoutDriverView(layout);
+	const world = createWorld(layout);
+	const { scenario } = layout;
+	const ownCar = createOwnCar({ view: driverView, scenario, materials: world.materials });
+	for (const [meshName, layerNames] of Object.entries(OWN_CAR_LAYERS)) {
+		ownCar[meshName].layers.mask = getLayerMask(...layerNames);
+	}
+	const path = createPathOverlay(layout);
+	const guidelines = createGuidelineOverlay(layout);
+	const cue = createCueOverlay(driverView);
+
+	const carFrame = new Group().add(ownCar.group, guidelines.mesh, cue.mesh);
+	const scene = new Scene().add(world.group, path.mesh, carFrame);
+	// Matrices are updated once for each frame, not once for each pass.
+	scene.matrixWorldAutoUpdate = false;
+	scene.matrixAutoUpdate = false;
+
+	const update = (state, { step, isPathVisible }) => {
+		const { x, y, headingRad } = state.renderPose;
+		carFrame.position.set(x, y, 0);
+		carFrame.rotation.z = headingRad;
+		world.update(state);
+		ownCar.update(state);
+		path.update(state, isPathVisible);
+		guidelines.update(state);
+		cue.update(state, step);
+		scene.updateMatrixWorld();
+	};
+
+	const dispose = () => {
+		[path.mesh, guidelines.mesh, cue.mesh].forEach(disposeMesh);
+		ownCar.dispose();
+		world.dispose();
+	};
+
+	return { layout, driverView, scene, carFrame, cue, update, dispose };
+};

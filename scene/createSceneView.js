@@ -1,0 +1,60 @@
+/**
+ * Returns the mutable state of the driver's head and of the display, with the actions that change
+ * it. It lives outside React and outlasts the GL context; every action requests a frame.
+ */
+export const createSceneView = () => {
+	const listeners = new Set();
+	const state = {
+		/** Where the head turns to: "gaze", the cue of "step", or "free" after a drag. */
+		headTarget: "gaze",
+		gaze: "windshield",
+		step: null,
+		/** The drag that the next frame turns into a head rotation. */
+		dragXPt: 0,
+		dragYPt: 0,
+		/** The current head pose, which the seat camera writes; null before the first frame. */
+		head: null,
+		mainView: "seat",
+		isPathVisible: false,
+		isPaused: false,
+	};
+
+	const notifyListener = (listener) => listener();
+	const requestFrame = () => listeners.forEach(notifyListener);
+
+	const changeState = (changes) => {
+		Object.assign(state, changes);
+		requestFrame();
+	};
+
+	const lookAtGaze = (gaze) => changeState({ headTarget: "gaze", gaze });
+
+	return {
+		state,
+		requestFrame,
+		subscribe: (listener) => {
+			listeners.add(listener);
+			return () => listeners.delete(listener);
+		},
+		isLookingAhead: () =>
+			state.headTarget === "step"
+				? state.step.gaze === "windshield"
+				: state.headTarget === "gaze" && state.gaze === "windshield",
+		lookBy: (deltaXPt, deltaYPt) => {
+			state.headTarget = "free";
+			state.dragXPt += deltaXPt;
+			state.dragYPt += deltaYPt;
+			requestFrame();
+		},
+		lookAtGaze,
+		lookAhead: () => lookAtGaze("windshield"),
+		/** Turns the head to the cue of `step` and highlights it; null only removes the highlight. */
+		showStep: (step) => {
+			if (step) changeState({ step, headTarget: "step" });
+			else changeState({ step, headTarget: state.headTarget === "gaze" ? "gaze" : "free" });
+		},
+		setMainView: (mainView) => changeState({ mainView }),
+		setPathVisible: (isPathVisible) => changeState({ isPathVisible }),
+		setPaused: (isPaused) => changeState({ isPaused }),
+	};
+};

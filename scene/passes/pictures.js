@@ -1,0 +1,25 @@
+import { Vector2 } from "three";
+
+/** A render target cannot be multisampled on expo-gl, so coarse screens get supersampled insets. */
+const MIN_PIXELS_PER_POINT = 2;
+
+/**
+ * Returns the description of one view to draw, sized in points. `name` selects the pass, and `focus`
+ * is the rectangle that the subject is centered in.
+ */
+export const createPicture = (name, { width, height }, options) => ({
+	name,
+	width,
+	height,
+	focus: { x: 0, y: 0, width, height },
+	// Like a mirror, a backup camera shows what is behind on the left at the left.
+	isFlipped: name === "camera",
+	...options,
+});
+
+/** Returns the resolution of the pictures in a render target for a canvas of `canvasSize` points. */
+export const getPixelsPerPoint = (renderer, canvasSize) =>
+	Math.max(
+		MIN_PIXELS_PER_POINT,
+		renderer.getDrawingBufferSize(new Vector2()).width / canvasSize.width,
+	);
