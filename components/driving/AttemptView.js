@@ -1,0 +1,79 @@
+import { useEffect, useState, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { useAttemptPause } from "../../hooks/useAttemptPause";
+import { useDrivingKeys } from "../../hooks/useDrivingKeys";
+import { useDrivingLayout } from "../../hooks/useDrivingLayout";
+import { useFinishAttempt } from "../../hooks/useFinishAttempt";
+import { useGuidance } from "../../hooks/useGuidance";
+import { useNarration } from "../../hooks/useNarration";
+import { useSensorBeeps } from "../../hooks/useSensorBeeps";
+import { createAttemptSimulation } from "../../simulation/attempt";
+import { CoachCaption } from "./CoachCaption";
+import { ContactWarning } from "./ContactWarning";
+import { createDrivingControls } from "./createDrivingControls";
+import { createDrivingSession } from "./createDrivingSession";
+import { CuePulse } from "./CuePulse";
+import { DriverControls } from "./DriverControls";
+import { DrivingView } from "./DrivingView";
+import { getFrameStyle } from "./layout/rectangles";
+import { OverlayButton } from "./OverlayButton";
+import { PauseDialog } from "./PauseDialog";
+
+/** One attempt, from its first frame to its review. A restart mounts a new one. */
+export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
+	const { t } = useTranslation();
+	const [session] = useState(() =>
+		createDrivingSession(createAttemptSimulation({ lesson, level, resumePoint })),
+	);
+	const [controls] = useState(() => createDrivingControls(session));
+	const { simulation, view } = session;
+	const snapshot = useSyncExternalStore(simulation.subscribe, simulation.getSnapshot);
+	const screenLayout = useDrivingLayout(lesson, level);
+	const { frames } = screenLayout;
+
+	const { isFinishing, finish } = useFinishAttempt(simulation, snapshot.status === "ended");
+	const hasProgress = snapshot.hasMoved && !isFinishing;
+	const { dialog, pause, resume, showPage } = useAttemptPause({ view, controls, hasProgress });
+	const isRunning = !dialog && !isFinishing;
+	const { message, shownStep } = useGuidance(simulation, snapshot);
+
+	useEffect(() => session.subscribeToFrames(controls.updateHeldInputs), [session, controls]);
+	useDrivingKeys({ session, controls, isEnabled: isRunning, onPause: pause });
+	useSensorBeeps(session, isRunning);
+	useNarration(isRunning && message ? message.spokenText : null);
+
+	return (
+		<DrivingView
+			session={session}
+			screenLayout={screenLayout}
+			modeName={t(resumePoint ? "names.practice" : `names.level.${level}`)}
+			menuButton={{ icon: "pause", label: t("driving.pause.open"), onPress: pause }}
+			gear={snapshot.gear}
+			step={shownStep}
+			dialog={
+				dialog &&
+				!isFinishing && (
+					<PauseDialog
+						dialog={dialog}
+						hasProgress={hasProgress}
+						onShowPage={showPage}
+						onResume={resume}
+						onRestart={onRestart}
+					/>
+				)
+			}
+		>
+			{level === "cues" && <CuePulse session={session} frame={frames.main} />}
+			{message && <CoachCaption message={message} screenLayout={screenLayout} />}
+			<ContactWarning simulation={simulation} snapshot={snapshot} frame={frames.main} />
+			<DriverControls session={session} controls={controls} snapshot={snapshot} frames={frames} />
+			<OverlayButton
+				text={t("driving.finish")}
+				isPrimary={snapshot.instruction === "finish"}
+				isHighlighted={snapshot.instruction === "finish"}
+				onPress={finish}
+				style={getFrameStyle(frames.finishButton)}
+			/>
+		</DrivingView>
+	);
+};

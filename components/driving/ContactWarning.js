@@ -1,0 +1,46 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useServices } from "../../context/ServicesContext";
+import { useSimulationEvent } from "../../hooks/useSimulationEvent";
+import { describeContact } from "../../utils/contactText";
+import { Notice } from "../Notice";
+
+const MIN_WIDTH = 250;
+
+/** Names what the car has touched and where, until it has backed off. */
+export const ContactWarning = ({ simulation, snapshot: { contact, status }, frame }) => {
+	const { t } = useTranslation();
+	const { haptics } = useServices();
+	const advice = t(status === "ended" ? "driving.contact.testEnded" : "driving.contact.backOff");
+	const message = contact && `${describeContact(t, contact)} ${advice}`;
+
+	useSimulationEvent(simulation, "contact", (event) =>
+		haptics.playEffect(event.contact.isCollision ? "error" : "heavyImpact"),
+	);
+
+	useEffect(() => {
+		if (message) AccessibilityInfo.announceForAccessibility(message);
+	}, [message]);
+
+	if (!message) return null;
+	return (
+		<View style={[styles.overlay, { left: frame.x, top: frame.y, width: frame.width }]}>
+			<Notice
+				tone={contact.isCollision ? "error" : "warning"}
+				message={message}
+				style={styles.notice}
+			/>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	overlay: {
+		position: "absolute",
+		minWidth: MIN_WIDTH,
+		alignItems: "center",
+		pointerEvents: "none",
+	},
+	notice: { width: "100%", maxWidth: 420, paddingVertical: 8 },
+});

@@ -1,0 +1,52 @@
+import { useSyncExternalStore } from "react";
+import { useServices } from "../../context/ServicesContext";
+import { GearSelector } from "./GearSelector";
+import { SteeringWheel } from "./SteeringWheel";
+import { Throttle } from "./Throttle";
+import { WheelButtons } from "./WheelButtons";
+
+/** The wheel, the gears and the throttle. In Guided, the control to use next is highlighted. */
+export const DriverControls = ({ session, controls, snapshot, frames }) => {
+	const { haptics } = useServices();
+	const isThrottlePressed = useSyncExternalStore(
+		session.subscribeToFrames,
+		() => session.simulation.input.isThrottlePressed,
+	);
+	const { gear, step, instruction, needsGear, needsWheel } = snapshot;
+
+	const addHaptic = (action) => (value) => {
+		haptics.playEffect("selection");
+		action(value);
+	};
+
+	return (
+		<>
+			<SteeringWheel
+				session={session}
+				controls={controls}
+				frame={frames.wheel}
+				hasTarget={Boolean(instruction && (step || needsWheel))}
+			/>
+			<WheelButtons
+				frame={frames.wheelButtons}
+				highlightedWheel={needsWheel && step?.wheel}
+				onSelect={addHaptic(controls.setWheel)}
+			/>
+			<GearSelector
+				frame={frames.gearSelector}
+				gear={gear}
+				highlightedGears={
+					isThrottlePressed && gear === "neutral" && !needsGear ? ["drive", "reverse"] : [needsGear]
+				}
+				onSelect={addHaptic(controls.selectGear)}
+			/>
+			<Throttle
+				controls={controls}
+				frame={frames.throttle}
+				gear={gear}
+				isPressed={isThrottlePressed}
+				isHighlighted={instruction === "drive"}
+			/>
+		</>
+	);
+};

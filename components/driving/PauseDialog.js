@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "../ActionButton";
+import { AppText } from "../AppText";
+import { ButtonRow } from "../ButtonRow";
+import { ModalPanel } from "../ModalPanel";
+import { ControlsHelp } from "./ControlsHelp";
+
+/**
+ * The pause menu, the controls help and the two confirmations. They are pages of one modal, because
+ * iOS cannot present a modal while another is being dismissed.
+ */
+export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onRestart }) => {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+
+	const renderButton = (name, icon, onPress, variant = "secondary") => (
+		<ActionButton
+			variant={variant}
+			icon={icon}
+			label={t(`driving.pause.${name}`)}
+			onPress={() => onPress()}
+		/>
+	);
+
+	const renderConfirmation = (name, onConfirm) => (
+		<>
+			<AppText color="secondaryText">{t("driving.pause.discardMessage")}</AppText>
+			<ButtonRow>
+				{renderButton("keepDriving", null, onResume)}
+				{renderButton(name, null, onConfirm, "destructive")}
+			</ButtonRow>
+		</>
+	);
+
+	const pages = {
+		menu: (
+			<>
+				{renderButton("resume", "play", onResume, "primary")}
+				{renderButton("restart", "refresh", hasProgress ? () => onShowPage("restart") : onRestart)}
+				{renderButton("help", "help-circle-outline", () => onShowPage("help"))}
+				{renderButton("leave", "exit-outline", navigation.goBack, "destructive")}
+			</>
+		),
+		help: (
+			<>
+				<ControlsHelp />
+				{renderButton("closeHelp", null, onResume, "primary")}
+			</>
+		),
+		restart: renderConfirmation("restart", onRestart),
+		leave: renderConfirmation("leave", () => navigation.dispatch(dialog.action)),
+	};
+
+	return (
+		<ModalPanel title={t(`driving.pause.title.${dialog.page}`)} onClose={onResume}>
+			{pages[dialog.page]}
+		</ModalPanel>
+	);
+};

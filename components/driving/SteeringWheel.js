@@ -1,0 +1,82 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { useFrameValue } from "../../hooks/useFrameValue";
+import { useWheelPosition } from "../../hooks/useWheelPosition";
+import { getFrameStyle } from "./layout/rectangles";
+import {
+	applyCenterDetent,
+	MAX_QUARTER_TURNS,
+	moveWheelDrag,
+	QUARTER_TURN_RAD,
+	startWheelDrag,
+} from "./wheelAngles";
+import { WheelDial } from "./WheelDial";
+
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+const QUARTER_TURN_DEG = 90;
+
+const selectTargetWheelRad = (state) => state.targetWheelRad ?? 0;
+
+export const SteeringWheel = ({ session, controls, frame, hasTarget }) => {
+	const { t } = useTranslation();
+	const { wheelRad, quarterTurnCount, shortText, text } = useWheelPosition(session);
+	const targetWheelRad = useFrameValue(session, selectTargetWheelRad);
+	const drag = useSharedValue(null);
+	// Under a finger, the picture follows on the UI thread and does not wait for the simulation.
+	const displayedWheelRad = useDerivedValue(() =>
+		drag.get() ? applyCenterDetent(drag.get().wheelRad) : wheelRad.get(),
+	);
+	const { setWheel, turnWheelBy } = controls;
+	const size = frame.width;
+
+	const pan = useMemo(
+		() =>
+			Gesture.Pan()
+				.minDistance(0)
+				.maxPointers(1)
+				.onBegin(({ x, y }) => {
+					drag.set(startWheelDrag(wheelRad.get(), x / size - 0.5, y / size - 0.5));
+				})
+				.onUpdate(({ x, y }) => {
+					drag.set(moveWheelDrag(drag.get(), x / size - 0.5, y / size - 0.5));
+					scheduleOnRN(setWheel, applyCenterDetent(drag.get().wheelRad));
+				})
+				.onFinalize(() => {
+					drag.set(null);
+				}),
+		[drag, wheelRad, size, setWheel],
+	);
+
+	const handleAccessibilityAction = ({ nativeEvent }) =>
+		turnWheelBy(nativeEvent.actionName === "increment" ? -QUARTER_TURN_RAD : QUARTER_TURN_RAD);
+
+	return (
+		<GestureDetector gesture={pan}>
+			<View
+				accessible
+				// iOS derives no adjustable trait from role="slider".
+				accessibilityRole="adjustable"
+				aria-label={t("driving.wheel.label")}
+				aria-valuemin={-MAX_QUARTER_TURNS * QUARTER_TURN_DEG}
+				aria-valuemax={MAX_QUARTER_TURNS * QUARTER_TURN_DEG}
+				aria-valuenow={-quarterTurnCount * QUARTER_TURN_DEG}
+				aria-valuetext={text}
+				tabIndex={0}
+				accessibilityActions={ACCESSIBILITY_ACTIONS}
+				onAccessibilityAction={handleAccessibilityAction}
+				style={getFrameStyle(frame)}
+			>
+				<WheelDial
+					size={size}
+					wheelRad={displayedWheelRad}
+					targetWheelRad={hasTarget ? targetWheelRad : undefined}
+					positionText={shortText}
+				/>
+			</View>
+		</GestureDetector>
+	);
+};

@@ -1,0 +1,142 @@
+import { MIN_TOUCH_SIZE } from "../../../theme/metrics";
+import {
+	createRectangle,
+	createRectangleFromEdges,
+	getBottom,
+	getRight,
+	limitWidth,
+} from "./rectangles";
+import {
+	BUTTON_GAP,
+	BUTTON_GROUP_LENGTH,
+	getBarButtonFrames,
+	getDoorMirrorFrames,
+	getInsetFrames,
+	getInteriorMirrorFrame,
+	INSET_ASPECTS,
+	MAX_CAPTION_WIDTH,
+	MIN_MAIN_HEIGHT,
+} from "./sharedFrames";
+
+const MIN_CAPTION_HEIGHT = 72;
+
+const getDeckWheelFrame = (area, size) =>
+	createRectangle(area.x, getBottom(area) - size, size, size);
+
+const getDemoDeckFrames = ({ area, gap, isCompact }) => {
+	const deck = limitWidth(area, MAX_CAPTION_WIDTH);
+	const wheel = getDeckWheelFrame(deck, isCompact ? 96 : 116);
+	const gearSelector = { ...wheel, x: getRight(wheel) + gap, width: isCompact ? 26 : 34 };
+	const playbackLeft = getRight(gearSelector) + gap;
+	return {
+		wheel,
+		gearSelector,
+		playback: createRectangleFromEdges(playbackLeft, wheel.y, getRight(deck), getBottom(deck)),
+	};
+};
+
+/** One row: the wheel, its buttons above the gears, and the throttle. */
+const getCompactDeckFrames = ({ area, gap }) => {
+	const freeWidth = area.width - BUTTON_GROUP_LENGTH - 2 * gap;
+	const wheel = getDeckWheelFrame(area, Math.min(132, 0.64 * freeWidth, 0.2 * area.height));
+	const throttleWidth = Math.min(110, freeWidth - wheel.width);
+	const throttle = { ...wheel, x: getRight(area) - throttleWidth, width: throttleWidth };
+	const rowHeight = (wheel.height - gap) / 2;
+	const wheelButtons = createRectangleFromEdges(
+		getRight(wheel) + gap,
+		wheel.y,
+		throttle.x - gap,
+		wheel.y + rowHeight,
+	);
+	const gearSelector = { ...wheelButtons, y: getBottom(area) - rowHeight };
+	return { wheel, wheelButtons, gearSelector, throttle };
+};
+
+const getRegularDeckFrames = ({ area, gap }) => {
+	const size = Math.max(152, Math.min(220, 0.4 * area.width, 0.19 * area.height));
+	const wheelButtons = createRectangle(
+		area.x + gap,
+		getBottom(area) - MIN_TOUCH_SIZE,
+		size,
+		MIN_TOUCH_SIZE,
+	);
+	const wheel = createRectangle(wheelButtons.x, wheelButtons.y - BUTTON_GAP - size, size, size);
+	const throttleLeft =
+		getRight(area) - Math.min(130, area.width - size - 56 - 3 * gap, 0.3 * area.width);
+	const throttle = createRectangleFromEdges(
+		throttleLeft,
+		wheel.y + 2 * gap,
+		getRight(area),
+		getBottom(area),
+	);
+	const gearSelector = { ...throttle, x: throttle.x - gap - 56, width: 56 };
+	return { wheel, wheelButtons, gearSelector, throttle };
+};
+
+const getDeckFrames = (options) => {
+	if (options.isDemo) return getDemoDeckFrames(options);
+	return options.isCompact ? getCompactDeckFrames(options) : getRegularDeckFrames(options);
+};
+
+/** From the top: the button bar, the mirrors, the street, the insets, the caption, the controls. */
+export const getPortraitLayout = (options) => {
+	const { area, gap, mirrorAspects, insetNames, hasCaption, captionHeight } = options;
+	const bar = { ...area, height: MIN_TOUCH_SIZE };
+	const buttons = getBarButtonFrames(bar, options);
+	const status = createRectangleFromEdges(
+		getRight(buttons.lookButton) + gap,
+		bar.y,
+		buttons.finishButton ? buttons.finishButton.x - gap : getRight(bar),
+		getBottom(bar),
+	);
+
+	const mirrorRow = { ...area, y: getBottom(bar) + gap, height: 0.14 * area.height };
+	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.315 * area.width, mirrorAspects);
+	const interior = getInteriorMirrorFrame(mirrorRow, mirrorL.width + gap, mirrorAspects.interior);
+	const mainTop = Math.max(getBottom(mirrorL), getBottom(mirrorR)) + gap;
+
+	const deck = getDeckFrames(options);
+	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);
+	const insetRowHeight = insetNames.length > 0 ? insetHeight + gap : 0;
+	const captionBottom = deck.wheel.y - gap;
+	const maxCaptionHeight = captionBottom - mainTop - MIN_MAIN_HEIGHT - insetRowHeight - 2 * gap;
+	const captionTop =
+		captionBottom - Math.max(MIN_CAPTION_HEIGHT, Math.min(maxCaptionHeight, captionHeight));
+	const caption = createRectangleFromEdges(area.x, captionTop, getRight(area), captionBottom);
+	const deckTop = hasCaption ? captionTop - gap : captionBottom;
+
+	const insetTop = deckTop - gap - insetHeight;
+	const aidFrames = getInsetFrames(
+		insetNames.filter((insetName) => insetName !== "topDown"),
+		{ right: getRight(area), top: insetTop, height: insetHeight, gap },
+	);
+	const topDown = createRectangle(
+		area.x,
+		insetTop,
+		insetHeight * INSET_ASPECTS.topDown,
+		insetHeight,
+	);
+
+	return {
+		// A taller caption covers the scene instead of resizing it, which would replace its GL context.
+		sceneHeight: hasCaption ? captionBottom - MIN_CAPTION_HEIGHT - gap : captionBottom,
+		deckTop,
+		frames: {
+			...buttons,
+			status,
+			mirrorL,
+			interior,
+			mirrorR,
+			main: createRectangleFromEdges(
+				area.x,
+				mainTop,
+				getRight(area),
+				deckTop - gap - insetRowHeight,
+			),
+			...(insetNames.includes("topDown") && { topDown }),
+			...aidFrames,
+			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),
+			...deck,
+		},
+	};
+};

@@ -1,0 +1,48 @@
+import { MIN_TOUCH_SIZE } from "../../../theme/metrics";
+import { createRectangle, getRight, limitWidth } from "./rectangles";
+
+export const BUTTON_GAP = 4;
+/** The length of three touch targets in a row or a column. */
+export const BUTTON_GROUP_LENGTH = 3 * MIN_TOUCH_SIZE + 2 * BUTTON_GAP;
+/** A caption scrolls rather than reduce the uncovered picture below this height. */
+export const MIN_MAIN_HEIGHT = 80;
+export const MAX_CAPTION_WIDTH = 680;
+export const INSET_ASPECTS = { topDown: 1.3, sensors: 0.7, camera: 1.5 };
+
+const FINISH_BUTTON_WIDTH = 88;
+
+/** Returns the buttons at the two ends of `bar`. */
+export const getBarButtonFrames = (bar, { gap, isDemo }) => ({
+	menuButton: { ...bar, width: MIN_TOUCH_SIZE },
+	lookButton: { ...bar, x: bar.x + MIN_TOUCH_SIZE + gap, width: MIN_TOUCH_SIZE },
+	...(!isDemo && {
+		finishButton: { ...bar, x: getRight(bar) - FINISH_BUTTON_WIDTH, width: FINISH_BUTTON_WIDTH },
+	}),
+});
+
+/** Returns the largest door mirrors of equal width that fit in the top corners of `row`. */
+export const getDoorMirrorFrames = (row, maxWidth, { mirrorL, mirrorR }) => {
+	const width = Math.min(maxWidth, row.height * Math.min(mirrorL, mirrorR));
+	return {
+		mirrorL: createRectangle(row.x, row.y, width, width / mirrorL),
+		mirrorR: createRectangle(getRight(row) - width, row.y, width, width / mirrorR),
+	};
+};
+
+/** Returns the interior mirror at the top center of `row`, `margin` or more from both ends. */
+export const getInteriorMirrorFrame = (row, margin, aspect) => {
+	const frame = limitWidth(row, Math.min(row.width - 2 * margin, 0.55 * row.height * aspect));
+	return { ...frame, height: frame.width / aspect };
+};
+
+/** Returns a row of the insets in `insetNames` that runs leftward from `right`. */
+export const getInsetFrames = (insetNames, { right, top, height, gap }) => {
+	const frames = {};
+	let edge = right;
+	for (const insetName of insetNames) {
+		const width = height * INSET_ASPECTS[insetName];
+		frames[insetName] = createRectangle(edge - width, top, width, height);
+		edge -= width + gap;
+	}
+	return frames;
+};
