@@ -1,3 +1,127 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
+import { ActionButton } from "../components/ActionButton";
+import { ButtonRow } from "../components/ButtonRow";
+import { EmptyState } from "../components/EmptyState";
+import { Icon } from "../components/Icon";
+import { AttemptReview } from "../components/review/AttemptReview";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { usePalette } from "../context/PaletteContext";
+import { useLessonNames } from "../hooks/useLessonNames";
+import { useStoredAttempt } from "../hooks/useStoredAttempt";
+import { useWindowClass } from "../hooks/useWindowClass";
+import { LEVELS } from "../simulation/scenario";
+import { requestRatingIfDue } from "../store/attemptThunks";
 
-export const ReviewScreen = () => <ScreenLayout title="ParkMentor" />;
+const getUnlockedLevel = ({ passed, isPractice, scenario, level }) =>
+	passed && !isPractice && !scenario.customSpot ? LEVELS[LEVELS.indexOf(level) + 1] : undefined;
+
+const LoadedReview = ({ attempt, navigation }) => {
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const { isLandscapePhone } = useWindowClass();
+	const { getVariantName, getLevelName, getLessonSummary } = useLessonNames();
+	const { scenario, level, car, seat, resumePoint, passed } = attempt;
+	const unlockedLevel = getUnlockedLevel(attempt);
+
+	useEffect(() => {
+		if (passed) dispatch(requestRatingIfDue());
+	}, [passed, dispatch]);
+
+	const openSimulator = (params) => navigation.replace("Simulator", { scenario, level, ...params });
+
+	const retryButton = (
+		<ActionButton icon="refresh" label={t("common.retry")} onPress={() => openSimulator()} />
+	);
+	const resultIcon = (
+		<Icon
+			name={passed ? "checkmark-circle" : "close-circle"}
+			size={32}
+			color={passed ? "successColor" : "errorColor"}
+		/>
+	);
+	const footer = (
+		<ButtonRow>
+			<ActionButton variant="secondary" label={t("common.back")} onPress={navigation.goBack} />
+			{retryButton}
+		</ButtonRow>
+	);
+
+	return (
+		<ScreenLayout
+			title={t(passed ? "progress.passed" : "review.failed")}
+			subtitle={`${getVariantName(scenario.maneuverId)} · ${getLessonSummary(scenario, level)}`}
+			// A phone in landscape has no height to spare for a footer.
+			action={
+				isLandscapePhone ? (
+					<>
+						{resultIcon}
+						{retryButton}
+					</>
+				) : (
+					resultIcon
+				)
+			}
+			footer={!isLandscapePhone && footer}
+		>
+			<AttemptReview
+				attempt={attempt}
+				coachingActions={
+					<>
+						{resumePoint && (
+							<ActionButton
+								variant="secondary"
+								icon="play-skip-back"
+								label={t("review.retryFromHere")}
+								onPress={() => openSimulator({ practice: { car, seat, resumePoint } })}
+							/>
+						)}
+						{unlockedLevel && (
+							<ActionButton
+								variant="secondary"
+								icon="lock-open"
+								label={t("review.nextLevel", { level: getLevelName(unlockedLevel) })}
+								onPress={() => openSimulator({ level: unlockedLevel })}
+							/>
+						)}
+					</>
+				}
+			/>
+		</ScreenLayout>
+	);
+};
+
+export const ReviewScreen = ({ route, navigation }) => {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { isLoading, attempt } = useStoredAttempt(route.params.attemptId);
+	if (attempt) return <LoadedReview attempt={attempt} navigation={navigation} />;
+
+	return (
+		<ScreenLayout title={t("review.title")}>
+			{isLoading ? (
+				<ActivityIndicator
+					aria-label={t("review.loading")}
+					size="large"
+					color={palette.actionText}
+					style={styles.indicator}
+				/>
+			) : (
+				<EmptyState
+					icon="document-outline"
+					tone="warning"
+					title={t("review.missingTitle")}
+					message={t("review.missingMessage")}
+					actionLabel={t("common.back")}
+					onAction={navigation.goBack}
+				/>
+			)}
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	indicator: { marginTop: 48 },
+});

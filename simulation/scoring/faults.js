@@ -1,6 +1,6 @@
 // A fault is one measured difference between the drive and the plan: { cause, stepIndex, amount,
-// severity (1 is the limit of good driving), pathIndex (where it began), startPose, segments }.
-// `startPose` and `segments` are the counterfactual drive: the plan with this fault alone.
+// severity (1 is the limit of good driving), pathIndex (where it began), startPose, segments,
+// laterSteps }. The last three are the counterfactual drive: the plan with this fault alone.
 import { measureStepProgress } from "../coach/stepProgress";
 import { toDegrees } from "../geometry/angles";
 import { toWorldPoint } from "../geometry/frames";
@@ -13,18 +13,18 @@ const START_ANGLE_LIMIT_DEG = 3;
 const LOCK_SHORTFALL_LIMIT = 0.1;
 const FULL_LOCK_SHARE = 0.97;
 
-const getSegmentsAfter = ({ steps }, step) =>
-	steps.slice(step.index + 1).flatMap(({ segments }) => segments);
+const getStepsAfter = ({ steps }, step) => steps.slice(step.index + 1);
 
-const measureStartFaults = ({ layout, plan }, trace, { step, run }) => {
+const measureStartFaults = ({ layout, plan }, step, pose) => {
 	const { triggerPose } = step;
-	const { lateralM, headingErrorRad } = measureStepProgress(
-		step,
-		trace[run.startIndex],
-		layout.vehicle.wheelbaseM,
-	);
+	const { lateralM, headingErrorRad } = measureStepProgress(step, pose, layout.vehicle.wheelbaseM);
 	const angleDeg = Math.abs(toDegrees(headingErrorRad));
-	const shared = { stepIndex: 0, pathIndex: 0, segments: getSegmentsAfter(plan, step) };
+	const shared = {
+		stepIndex: 0,
+		pathIndex: 0,
+		segments: [],
+		laterSteps: getStepsAfter(plan, step),
+	};
 
 	return [
 		{
@@ -66,7 +66,8 @@ const createTimingFault = ({ layout, plan }, step, { action, deltaM, errorM, pat
 		Math.sign(step.distanceM) * errorM,
 		layout.vehicle.wheelbaseM,
 	),
-	segments: getSegmentsAfter(plan, step),
+	segments: [],
+	laterSteps: getStepsAfter(plan, step),
 });
 
 /** Compares the steering over `run` with `step`, leaving out the `errorM` at the step's end. */
@@ -87,13 +88,11 @@ const createSteeringFault = ({ plan }, trace, step, run, errorM) => {
 		severity: (1 - meanLockShare) / LOCK_SHORTFALL_LIMIT,
 		pathIndex: run.startIndex,
 		startPose: step.startPose,
-		segments: [
-			...samples.map(({ distanceM, steerRad }) => ({
-				distanceM: distanceM * lengthScale,
-				steerRad,
-			})),
-			...getSegmentsAfter(plan, step),
-		],
+		segments: samples.map(({ distanceM, steerRad }) => ({
+			distanceM: distanceM * lengthScale,
+			steerRad,
+		})),
+		laterSteps: getStepsAfter(plan, step),
 	};
 };
 
@@ -110,6 +109,7 @@ const createUnwindFault = (trace, step, run) => {
 		pathIndex: run.startIndex,
 		startPose: step.startPose,
 		segments: reversalIndex < 0 ? samples : samples.slice(0, reversalIndex),
+		laterSteps: [],
 	};
 };
 
@@ -138,18 +138,21 @@ const measureStepFaults = (lesson, trace, { nextStep: step, run }, nextTurn) => 
 };
 
 /** Returns the faults of the entry in driving order. `turns` is the result of `matchTurns`. */
-export const measureFaults = (lesson, trace, turns) =>
+export const measureFaults = (lesson, trace, turns, contacts) =>
 	turns.flatMap((turn, index) => {
 		const { step, run, deltaM } = turn;
-		if (!run) return [];
+		const hasApproach = index === 0 && lesson.layout.maneuver.family !== "pullOut";
+		const startPose = trace[run?.startIndex ?? contacts[0]?.pathIndex];
+		const startFaults = hasApproach && startPose ? measureStartFaults(lesson, step, startPose) : [];
+		if (!run) return startFaults;
+
 		const stepFaults = measureStepFaults(lesson, trace, turn, turns[index + 1]);
 		const previousTurn = turns[index - 1];
 		if (previousTurn?.run && previousTurn.nextStep === step) return stepFaults;
 
-		const hasApproach = index === 0 && lesson.layout.maneuver.family !== "pullOut";
 		const pathIndex = deltaM > 0 ? 0 : run.startIndex;
 		return [
-			...(hasApproach ? measureStartFaults(lesson, trace, turn) : []),
+			...startFaults,
 			createTimingFault(lesson, step, { action: "turn", deltaM, errorM: deltaM, pathIndex }),
 			...stepFaults,
 		];

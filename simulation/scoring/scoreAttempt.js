@@ -4,9 +4,8 @@ import { countMoves } from "../moves";
 import { diagnoseAttempt } from "./diagnosis";
 import { checkFinalPose, getMaxMoves } from "./passChecks";
 import { roundToDigits } from "./rounding";
-import { matchTurns, ON_TIME_LIMIT_M } from "./turnTimings";
+import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
 
-const TURN_TIMING_CAUSES = ["turnEarly", "turnLate"];
 /** These go wrong on the approach, which a plain retry repeats. */
 const START_CAUSES = ["startWide", "startClose", "startSkewed"];
 

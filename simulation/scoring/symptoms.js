@@ -1,4 +1,4 @@
-// A symptom is the worst thing about a result: { outcome, pathIndex (when it showed), measure,
+// A symptom is one thing wrong with a result: { outcome, pathIndex (when it showed), measure,
 // observed }. `measure(poses)` gives a number for any drive, and `observed` is the learner's.
 import { createSiteColliders, getClearanceM } from "../attempt/colliders";
 import { toLocalPoint } from "../geometry/frames";
@@ -40,15 +40,18 @@ const createPoseSymptom = (layout, trace, outcome) => {
 	return { outcome, pathIndex: trace.length, observed: measure(trace), measure };
 };
 
-/** Returns the contact that a review talks about: the first collision, else the first curb touch. */
-export const findMainContact = (contacts) =>
-	contacts.find(({ isCollision }) => isCollision) ??
-	contacts.find(({ target }) => target === "curb");
+/**
+ * Returns the symptoms of a drive that met no road user, in the order in which they showed. What
+ * follows a collision says nothing about the result.
+ */
+export const findSymptoms = (layout, trace, verdict) => {
+	const collision = verdict.contacts.find(({ isCollision }) => isCollision);
+	const firstContact = verdict.contacts.find(({ target }) => target !== "bounds");
+	const poseOutcome = !collision && getPoseOutcome(layout, verdict);
 
-/** Returns the symptom of a drive that met no road user, or null when its path has none. */
-export const findSymptom = (layout, trace, verdict) => {
-	const contact = findMainContact(verdict.contacts);
-	if (contact) return createContactSymptom(layout, contact);
-	const outcome = getPoseOutcome(layout, verdict);
-	return outcome && createPoseSymptom(layout, trace, outcome);
+	return [
+		firstContact?.target === "curb" && createContactSymptom(layout, firstContact),
+		collision && createContactSymptom(layout, collision),
+		poseOutcome && createPoseSymptom(layout, trace, poseOutcome),
+	].filter(Boolean);
 };

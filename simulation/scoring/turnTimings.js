@@ -3,6 +3,7 @@ import { MAX_STEER_RAD } from "../vehicle";
 import { roundToDigits } from "./rounding";
 
 export const ON_TIME_LIMIT_M = 0.3;
+export const TURN_TIMING_CAUSES = ["turnEarly", "turnLate"];
 
 /** The wheel counts as turned beyond this share of full lock. */
 const TURNED_LOCK_SHARE = 0.4;
@@ -16,6 +17,10 @@ export const getTimingVerdict = (deltaM) => {
 	if (Math.abs(deltaM) <= ON_TIME_LIMIT_M) return "onTime";
 	return deltaM < 0 ? "early" : "late";
 };
+
+/** Returns the 1-based number of the turn that ends step `stepIndex`, or of the last one before. */
+export const getTurnNumber = ({ steps }, stepIndex) =>
+	steps.filter(({ isTurn, index }) => isTurn && index <= stepIndex).length;
 
 const getSteerSign = (steerRad) =>
 	Math.abs(steerRad) > TURNED_LOCK_SHARE * MAX_STEER_RAD ? Math.sign(steerRad) : 0;

@@ -11,13 +11,13 @@ import { createPedestrian } from "./pedestrian";
 /** Road users take turns, so they never meet. Each starts `delayS` after the last one has passed. */
 const SCHEDULES = {
 	street: [
-		{ createRoadUser: createPedestrian, delayS: 3 },
-		{ createRoadUser: createPassingCar, delayS: 0 },
 		{ createRoadUser: createCyclist, delayS: 0 },
+		{ createRoadUser: createPedestrian, delayS: 0 },
+		{ createRoadUser: createPassingCar, delayS: 0 },
 	],
 	lot: [
-		{ createRoadUser: createPedestrian, delayS: 3 },
-		{ createRoadUser: createCyclist, delayS: 4 },
+		{ createRoadUser: createPedestrian, delayS: 2 },
+		{ createRoadUser: createCyclist, delayS: 3 },
 	],
 };
 

@@ -9,7 +9,8 @@ const WALKING_SPEED_MPS = 1.4;
 const SIDEWALK_OFFSET_M = 1.3;
 /** With the walk to the curb, the pedestrian faces the road for 3 s before stepping onto it. */
 const LOOK_DURATION_S = 2.2;
-const BUMPER_DISTANCE_M = 1.4;
+/** The pedestrian crosses at the spot, or up to this much further away to be in the car's path. */
+const MAX_DETOUR_M = 6;
 const MIN_BUMPER_DISTANCE_M = 0.75;
 const CORRIDOR_HALF_WIDTH_M = 0.35;
 const CROSSING_SPACING_M = 0.2;
@@ -32,6 +33,7 @@ export const createPedestrian = (layout) => {
 	const { curbs, roadSign, siteType, spot } = layout;
 	const body = createBody("pedestrian");
 	const axisRad = siteType === "lot" ? spot.headingRad : Math.PI / 2;
+	const spotEntranceX = siteType === "lot" ? 0 : spot.x;
 	const crossings = findCrossings(layout, axisRad);
 	const sidewalkYs = curbs.map((curb) => curb.y - curb.roadSign * SIDEWALK_OFFSET_M);
 	let phase = "standing";
@@ -52,13 +54,12 @@ export const createPedestrian = (layout) => {
 		x > minX - MIN_BUMPER_DISTANCE_M && x < maxX + MIN_BUMPER_DISTANCE_M;
 
 	const chooseCrossing = (learner) => {
-		const isLeadingAtMaxX = (learner.direction || -1) * Math.cos(learner.box.headingRad) > 0;
-		const targetX = isLeadingAtMaxX
-			? learner.maxX + BUMPER_DISTANCE_M
-			: learner.minX - BUMPER_DISTANCE_M;
-		crossingX = findMinimum(crossings, (x) =>
-			isBlockedAt(x, learner) ? Infinity : Math.abs(x - targetX),
-		);
+		const leadingSign = (learner.direction || -1) * Math.cos(learner.box.headingRad);
+		crossingX = findMinimum(crossings, (x) => {
+			if (isBlockedAt(x, learner)) return Infinity;
+			const isInPath = leadingSign * (x - learner.box.x) > 0;
+			return Math.abs(x - spotEntranceX) + (isInPath ? 0 : MAX_DETOUR_M);
+		});
 	};
 
 	const faceOtherSidewalk = () => {

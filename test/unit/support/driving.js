@@ -10,6 +10,7 @@ const DISTANCE_TOLERANCE_M = 0.0004;
 const MAX_STEP_COUNT = 600 / TIME_STEP_S;
 const YIELD_DISTANCE_M = 3.6;
 const CREEP_SPEED_MPS = 0.3;
+const MOVE_OFF_TIMEOUT_S = 1.2;
 
 const isEnded = (simulation) => simulation.getSnapshot().status === "ended";
 
@@ -122,10 +123,11 @@ const mistimeTurn = (simulation, errorM) => {
 	input.gear = nextStep.gear;
 	input.wheelRad = toWheelRad(nextStep.steerRad);
 	input.isThrottlePressed = true;
+	const moveOffTimeS = state.timeS + MOVE_OFF_TIMEOUT_S;
 	advanceUntil(
 		simulation,
 		() =>
-			simulation.isIdle() ||
+			(state.speedMps === 0 && state.timeS > moveOffTimeS) ||
 			["release", "finish"].includes(simulation.getSnapshot().instruction) ||
 			Math.sign(nextStep.distanceM) * (endM - state.travelledM) <= 0,
 	);

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { findMistimedTurn } from "../../simulation/scoring/scoreAttempt";
+import { GUTTER, ITEM_GAP } from "../../theme/metrics";
+import { CoachingCard } from "./CoachingCard";
+import { MetricTiles } from "./MetricTiles";
+import { ReplayPanel } from "./ReplayPanel";
+import { ResultNotices } from "./ResultNotices";
+import { SeatComparisonPanel } from "./SeatComparisonPanel";
+import { TurnTimings } from "./TurnTimings";
+
+/** The content of the review, in two columns when the window is wide. */
+export const AttemptReview = ({ attempt, coachingActions }) => {
+	const { isWide } = useWindowClass();
+	const mistimedTurn = findMistimedTurn(attempt);
+	const columnStyle = isWide && styles.wideColumn;
+
+	return (
+		<>
+			<View style={[styles.group, isWide && styles.wideRow]}>
+				<View style={[styles.group, columnStyle]}>
+					<ReplayPanel attempt={attempt} />
+					<MetricTiles attempt={attempt} />
+					<ResultNotices attempt={attempt} />
+				</View>
+				<View style={[styles.sections, columnStyle]}>
+					<CoachingCard attempt={attempt}>{coachingActions}</CoachingCard>
+					<TurnTimings attempt={attempt} />
+				</View>
+			</View>
+			{mistimedTurn && <SeatComparisonPanel attempt={attempt} timing={mistimedTurn} />}
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	group: { gap: ITEM_GAP },
+	sections: { gap: GUTTER },
+	wideRow: { flexDirection: "row", gap: GUTTER },
+	wideColumn: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+import { usePlayback } from "../../hooks/usePlayback";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { clamp } from "../../simulation/geometry/scalars";
+import { DiagramCar } from "../diagrams/DiagramCar";
+import { DiagramMarker } from "../diagrams/DiagramMarker";
+import { DiagramPath } from "../diagrams/DiagramPath";
+import { LayoutDiagram } from "../diagrams/LayoutDiagram";
+import { MovingCar } from "../diagrams/MovingCar";
+import { interpolatePose } from "../diagrams/poses";
+import { WorldSvg } from "../diagrams/WorldSvg";
+import { IconButton } from "../IconButton";
+import { Panel } from "../Panel";
+import { Slider } from "../Slider";
+import { getReplayGeometry } from "./replayGeometry";
+import { ReplayLegend } from "./ReplayLegend";
+
+const MIN_ASPECT_RATIO = 1.4;
+const MAX_ASPECT_RATIO = 1.9;
+
+const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }) {
+	const { t } = useTranslation();
+	const { isLandscapePhone } = useWindowClass();
+	const { poses, region } = geometry;
+	const pose = useDerivedValue(() => interpolatePose(poses, fraction.get() * (poses.length - 1)));
+	const aspectRatio = clamp(
+		(region.maxX - region.minX) / (region.maxY - region.minY),
+		isLandscapePhone ? MAX_ASPECT_RATIO : MIN_ASPECT_RATIO,
+		MAX_ASPECT_RATIO,
+	);
+
+	return (
+		<LayoutDiagram
+			layout={layout}
+			region={region}
+			label={t("review.replay.label")}
+			style={{ aspectRatio }}
+			overlay={
+				<>
+					<MovingCar vehicle={layout.vehicle} pose={pose} />
+					<WorldSvg>
+						<DiagramPath points={geometry.drivenPoints} color="markerText" widthPx={5} />
+						<DiagramPath points={geometry.drivenPoints} />
+						<DiagramPath points={geometry.idealPoints} color="idealPath" widthPx={2.5} isDashed />
+						{geometry.turnMarks.map(({ label, point }) => (
+							<DiagramMarker key={label} point={point} label={label} />
+						))}
+						{geometry.contactPoints.map((point, index) => (
+							<DiagramMarker key={index} point={point} color="contact" label="!" />
+						))}
+					</WorldSvg>
+				</>
+			}
+		>
+			<DiagramCar vehicle={layout.vehicle} pose={geometry.idealEndPose} color="idealPath" isGhost />
+		</LayoutDiagram>
+	);
+});
+
+/** The animated top-down replay of `attempt` beside the ideal path, with its controls. */
+export const ReplayPanel = ({ attempt }) => {
+	const { t } = useTranslation();
+	const geometry = useMemo(() => getReplayGeometry(attempt), [attempt]);
+	const playback = usePlayback(geometry.durationMs);
+	const command = playback.isPlaying ? "pause" : "play";
+	const colorKeys = [
+		"path",
+		"idealPath",
+		geometry.turnMarks.length > 0 && "cue",
+		geometry.contactPoints.length > 0 && "contact",
+	].filter(Boolean);
+
+	return (
+		<Panel style={styles.panel}>
+			<ReplayDiagram layout={attempt.layout} geometry={geometry} fraction={playback.fraction} />
+			<View style={styles.controls}>
+				<IconButton
+					icon={command}
+					tone="action"
+					label={t(`review.replay.${command}`)}
+					onPress={playback.togglePlaying}
+				/>
+				<Slider
+					fraction={playback.fraction}
+					onChange={playback.seekTo}
+					onStep={playback.seekByStep}
+					aria-label={t("review.replay.position")}
+					aria-valuemin={0}
+					aria-valuemax={100}
+					aria-valuenow={playback.percent}
+				/>
+			</View>
+			<ReplayLegend colorKeys={colorKeys} />
+		</Panel>
+	);
+};
+
+const styles = StyleSheet.create({
+	panel: { padding: 8 },
+	controls: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: 8, marginRight: 4 },
+});

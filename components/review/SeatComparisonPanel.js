@@ -1,0 +1,83 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStepDescription } from "../../hooks/useStepDescription";
+import { SeatComparison } from "../../scene/SeatComparison";
+import { getTurnNumber } from "../../simulation/scoring/turnTimings";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { Panel } from "../Panel";
+import { Section } from "../Section";
+import { toPose } from "./replayGeometry";
+
+const PICTURE_GAP = 8;
+const LABELS = [
+	{ name: "actual", icon: "alert-circle", color: "warningColor" },
+	{ name: "expected", icon: "checkmark-circle", color: "successColor" },
+];
+
+const getViewports = ({ width, height }) => {
+	const picture = { y: 0, width: (width - PICTURE_GAP) / 2, height };
+	return { actual: { ...picture, x: 0 }, expected: { ...picture, x: picture.width + PICTURE_GAP } };
+};
+
+/** What the learner saw at the turn of `timing`, beside what they should have seen. */
+export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing }) => {
+	const { t } = useTranslation();
+	const [viewports, setViewports] = useState(null);
+	const step = plan.steps[timing.stepIndex];
+	const actualPose = useMemo(() => toPose(path[timing.pathIndex]), [path, timing]);
+	const { gazeLabel } = useStepDescription(step, layout);
+
+	const handleLayout = ({ nativeEvent }) => {
+		// A covered screen measures 0 × 0 in a browser.
+		if (nativeEvent.layout.width > 0) setViewports(getViewports(nativeEvent.layout));
+	};
+
+	return (
+		<Section title={t("review.seat.title", { turnNumber: getTurnNumber(plan, step.index) })}>
+			<Panel collapsable={false} style={styles.panel}>
+				<AppText variant="secondaryStrong" style={styles.gaze}>
+					{gazeLabel}
+				</AppText>
+				<View
+					accessible
+					role="img"
+					aria-label={t("review.seat.label")}
+					collapsable={false}
+					onLayout={handleLayout}
+					style={styles.pictures}
+				>
+					{viewports && (
+						<SeatComparison
+							layout={layout}
+							step={step}
+							actualPose={actualPose}
+							viewports={viewports}
+							style={StyleSheet.absoluteFill}
+						/>
+					)}
+				</View>
+				<View style={styles.labels}>
+					{LABELS.map(({ name, icon, color }) => (
+						<View key={name} style={styles.label}>
+							<Icon name={icon} size={16} color={color} />
+							<AppText variant="secondaryStrong" color={color} style={styles.labelText}>
+								{t(`review.seat.${name}`)}
+							</AppText>
+						</View>
+					))}
+				</View>
+			</Panel>
+		</Section>
+	);
+};
+
+const styles = StyleSheet.create({
+	panel: { gap: 8, padding: 8, paddingVertical: 10 },
+	gaze: { textAlign: "center" },
+	pictures: { aspectRatio: 2.3 },
+	labels: { flexDirection: "row", gap: PICTURE_GAP },
+	label: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4 },
+	labelText: { flexShrink: 1 },
+});

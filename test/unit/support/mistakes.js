@@ -1,0 +1,43 @@
+import { createAttemptSimulation } from "../../../simulation/attempt";
+import { measureStepProgress } from "../../../simulation/coach/stepProgress";
+import { MAX_STEER_RAD } from "../../../simulation/vehicle";
+import { driveDistance, driveSegments } from "./driving";
+
+/** Returns segments that move the car sideways by `offsetM` (positive is left), and no further. */
+const createSidestep = ({ turningRadiusM }, offsetM) => {
+	const angleRad = Math.acos(1 - Math.abs(offsetM) / (2 * turningRadiusM));
+	const steerRad = Math.sign(offsetM) * MAX_STEER_RAD;
+	return [
+		{ distanceM: -2 * turningRadiusM * Math.sin(angleRad), steerRad: 0 },
+		{ distanceM: turningRadiusM * angleRad, steerRad },
+		{ distanceM: turningRadiusM * angleRad, steerRad: -steerRad },
+	];
+};
+
+/**
+ * Returns the result of a Test attempt with injected mistakes: `errorsM` (positive is late) and
+ * `lockShares` by step index, and `startOffsetM` (positive is away from the spot). With `isAiming`
+ * each step runs to its reference point; otherwise it has the planned length, so errors add up.
+ */
+export const driveWithMistakes = (
+	lesson,
+	{ errorsM = {}, lockShares = {}, startOffsetM = 0, isAiming = true },
+) => {
+	const { vehicle, roadSign } = lesson.layout;
+	const simulation = createAttemptSimulation({ lesson, level: "test" });
+	if (startOffsetM) driveSegments(simulation, createSidestep(vehicle, roadSign * startOffsetM));
+
+	for (const step of lesson.plan.steps) {
+		if (step.wheel === "unwind") {
+			driveSegments(simulation, step.segments);
+			continue;
+		}
+		const steerRad = step.steerRad * (lockShares[step.index] ?? 1);
+		const lengthScale = steerRad === 0 ? 1 : Math.tan(step.steerRad) / Math.tan(steerRad);
+		const { remainingM } = measureStepProgress(step, simulation.state.pose, vehicle.wheelbaseM);
+		const lengthM = isAiming ? remainingM * lengthScale : Math.abs(step.distanceM);
+		const drivenM = Math.max(0, lengthM + (errorsM[step.index] ?? 0));
+		driveDistance(simulation, { distanceM: Math.sign(step.distanceM) * drivenM, steerRad });
+	}
+	return simulation.finish();
+};

@@ -1,0 +1,46 @@
+import {
+	getTurnNumber,
+	ON_TIME_LIMIT_M,
+	TURN_TIMING_CAUSES,
+} from "../simulation/scoring/turnTimings";
+
+/** The fix for these causes is the caption of the step that they name. */
+const STEP_CAUSES = [
+	...TURN_TIMING_CAUSES,
+	"turnMissed",
+	"turnWrongWay",
+	"stopEarly",
+	"stopLate",
+	"unfinished",
+];
+
+const describeFix = (t, { diagnosis: { cause }, level, isPractice }, stepDescription) => {
+	if (cause === "none") return t(`review.nextGoal.${isPractice ? "practice" : level}`);
+	if (!STEP_CAUSES.includes(cause)) return t(`review.cause.${cause}.fix`);
+	return [stepDescription.caption, stepDescription.nextAction].filter(Boolean).join(" ");
+};
+
+/** Returns `{ title, message, fix }` for the diagnosis of `attempt`. */
+export const describeDiagnosis = (t, { formatDistance, formatAngle }, attempt, stepDescription) => {
+	const { cause, stepIndex, amount, outcome } = attempt.diagnosis;
+	const step = attempt.plan.steps[stepIndex];
+	const values = {
+		turnNumber: getTurnNumber(attempt.plan, stepIndex),
+		action: step && t(`review.action.${step.wheelTarget}`),
+		distance: formatDistance(amount),
+		angle: formatAngle(amount),
+		percent: Math.round(100 * amount),
+	};
+	const isSmallError = TURN_TIMING_CAUSES.includes(cause) && amount <= ON_TIME_LIMIT_M;
+	const sentences = [
+		t(`review.cause.${cause}.message`, values),
+		outcome && t(`review.outcome.${outcome}`),
+		isSmallError && t("review.smallError"),
+	];
+
+	return {
+		title: t(`review.cause.${cause}.title`, values),
+		message: sentences.filter(Boolean).join(" "),
+		fix: describeFix(t, attempt, stepDescription),
+	};
+};
