@@ -1,21 +1,20 @@
 import { ShapeUtils, Vector2 } from "three";
 import {
-	getPanelOffset,
 	getPanelPoint,
 	TRIM_MARGIN_M,
 	WALL_THICKNESS_M,
 	WINDOW_CORNER_M,
 } from "../../simulation/body/greenhouse";
-import { createBox } from "../../simulation/body/interior";
 import { getGreenhouseRing } from "../vehicles/greenhouseMesh";
 import {
+	createRectangle,
 	getWindowCorners,
 	isWindingOutward,
+	placeOnPanel,
 	roundCorners,
-	toCoordinates,
 } from "../vehicles/shapes";
-import { addCushion } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
+import { addHeadliner } from "./headliner";
 
 const REAR_PILLAR_SEGMENT_COUNT = 3;
 const WINDOW_CORNER_SEGMENT_COUNT = 3;
@@ -23,7 +22,7 @@ const WINDOW_CORNER_SEGMENT_COUNT = 3;
 /** The edge of a window from the trim to the glass: a rounded lip, then the rubber seal. */
 const REVEAL_RINGS = [
 	{ depthM: WALL_THICKNESS_M, marginM: TRIM_MARGIN_M },
-	{ depthM: WALL_THICKNESS_M * 0.55, marginM: TRIM_MARGIN_M * 0.55 },
+	{ depthM: WALL_THICKNESS_M * 0.36, marginM: TRIM_MARGIN_M * 0.36 },
 	{ depthM: 0, marginM: 0 },
 ];
 
@@ -36,9 +35,7 @@ const getTrimSurface = (body, z) =>
 
 const addReveal = (builder, opening) => {
 	const rings = REVEAL_RINGS.map(({ depthM, marginM }) => {
-		const ring = getWindowOutline(opening, marginM).map(([u, z]) =>
-			toCoordinates(getPanelPoint(opening.panel, u, z, depthM)),
-		);
+		const ring = placeOnPanel(opening.panel, getWindowOutline(opening, marginM), depthM);
 		return isWindingOutward(opening.panel) ? ring.reverse() : ring;
 	});
 	builder.addLoft(rings, (row) => (row ? CABIN_SURFACES.seal : CABIN_SURFACES.pillarBase), {
@@ -69,36 +66,16 @@ const addTrimPanel = (builder, body, corners, openings) => {
 	for (const opening of openings) addReveal(builder, opening);
 };
 
-/** Its normals are level, because the windows light it from the side and it would be dark otherwise. */
-const addHeadliner = (builder, outline) => {
-	const indices = outline.map(([x, y, z]) =>
-		builder.addVertex(x, y, z, 0, -1, -0.2, CABIN_SURFACES.pillar),
-	);
-	for (let index = 2; index < indices.length; index++) {
-		builder.addFace(indices[0], indices[index], indices[index - 1]);
-	}
-};
-
-/** Adds the left sun visor and the left seat belt. */
-const addFittings = (builder, body, ceilingZ) => {
-	const headerX = getPanelOffset(body.panels.front, ceilingZ, WALL_THICKNESS_M);
-	const roofHalfWidthM = getPanelOffset(body.panels.left, ceilingZ, WALL_THICKNESS_M);
-	const visor = createBox(
-		headerX - 0.14,
-		headerX + 0.005,
-		roofHalfWidthM * 0.56,
-		roofHalfWidthM * 0.62,
-		ceilingZ - 0.016,
-		ceilingZ + 0.01,
-	);
-	addCushion(builder, visor, 0.014, CABIN_SURFACES.visor);
-
-	const belt = [body.beltZ - 0.02, body.beltZ + 0.33].map((z) =>
-		[-0.016, 0.016].map((offsetM) =>
-			toCoordinates(getPanelPoint(body.panels.left, body.bPillarX + offsetM, z, WALL_THICKNESS_M)),
-		),
-	);
-	builder.addLoft(belt, CABIN_SURFACES.seatBelt);
+const addSeatBelt = (builder, body) => {
+	const addRectangle = (riseM, widthM, heightM, surface) => {
+		const corners = createRectangle(body.bPillarX, body.beltZ + riseM, widthM, heightM);
+		builder.addPolygon(
+			placeOnPanel(body.panels.left, roundCorners(corners, 0.01, 1), WALL_THICKNESS_M),
+			surface,
+		);
+	};
+	addRectangle(0.33, 0.046, 0.03, CABIN_SURFACES.recess);
+	addRectangle(0.15, 0.03, 0.36, CABIN_SURFACES.seatBelt);
 };
 
 /** Adds the inside of the greenhouse: pillars, window surrounds and the headliner. */
@@ -125,7 +102,7 @@ export const addCabinShell = (builder, body) => {
 				facet.map((point) => getTrimSurface(body, point[2])),
 			);
 		}
-		addHeadliner(builder, top);
-		addFittings(builder, body, ceilingZ);
+		addHeadliner(builder, body, top);
+		addSeatBelt(builder, body);
 	});
 };

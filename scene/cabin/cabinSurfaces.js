@@ -7,7 +7,11 @@ const createDisplaySurface = (color, decalLayer) =>
 
 export const CABIN_SURFACES = {
 	pillar: createSurface(0xe9e4db),
-	pillarBase: createSurface(0xaaa7a2),
+	pillarBase: createSurface(0x9b9996),
+	roofRail: createSurface(0xc4bfb7),
+	headliner: createSurface(0xf6f1e8),
+	sunshade: createSurface(0xa3a19e),
+	sunshadePleat: createSurface(0xb8b5b0),
 	visor: createSurface(0xfffaf0),
 	seal: createSurface(0x16181c),
 	softTouch: createSurface(0x33373f, { gloss: 0.25 }),
@@ -15,6 +19,7 @@ export const CABIN_SURFACES = {
 	carpet: createSurface(0x17191d),
 	leather: createSurface(0xa9764f, { gloss: 0.2 }),
 	leatherInsert: createSurface(0x8f6140, { gloss: 0.1 }),
+	leatherSeam: createSurface(0x6d482e),
 	wheelLeather: createSurface(0x1f2227, { gloss: 0.8 }),
 	pianoBlack: createSurface(0x0d0f13, { gloss: 0.3 }),
 	aluminum: createSurface(0xc9ced6, { gloss: 1 }),

@@ -40,7 +40,7 @@ const addVent = (builder, u, widthM) => {
 
 const addVents = (builder, { body, interior }) => {
 	const halfWidthM = body.cabinHalfWidthM - 0.04;
-	builder.withTransform({ x: interior.dashboardX, z: body.beltZ - VENT_DEPTH_M }, () => {
+	builder.withTransform({ x: interior.dashboardX - 0.001, z: body.beltZ - VENT_DEPTH_M }, () => {
 		builder.withSymmetry(() => {
 			addVent(builder, 0.09, 0.12);
 			addVent(builder, halfWidthM * 0.84 - 0.065, 0.12);

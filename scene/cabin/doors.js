@@ -26,7 +26,7 @@ const getCardProfile = ({ beltZ, sillZ }) => [
 /** Runs `addShapes` in a frame in which `faceDriver` shapes lie on the left door card. */
 const withCardFrame = (builder, body, x, z, addShapes) =>
 	builder.withTransform(
-		{ x, y: body.cabinHalfWidthM - CARD_INSET_M, z, headingRad: Math.PI / 2 },
+		{ x, y: body.cabinHalfWidthM - CARD_INSET_M - 0.001, z, headingRad: Math.PI / 2 },
 		addShapes,
 	);
 

@@ -2,7 +2,7 @@ import { Euler, Matrix4 } from "three";
 
 const IDENTITY = new Matrix4();
 
-/** Moves a hidden part inside the road; a zero scale would give its vertices undefined normals. */
+/** Shrinks a hidden part below the road; a zero scale would give its vertices undefined normals. */
 const HIDDEN = new Matrix4().makeScale(1e-4, 1e-4, 1e-4).setPosition(0, 0, -1);
 
 /**

@@ -1,6 +1,6 @@
 import { createBox } from "../../simulation/body/interior";
 import { getRearPillarArc } from "../vehicles/greenhouseMesh";
-import { addCushion } from "./cabinShapes";
+import { addCushion, addFaceRectangle } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const { aluminum, carpet, leather, leatherInsert, lowerTrim } = CABIN_SURFACES;
@@ -35,8 +35,16 @@ const addSeat = (builder, body, backrest, insertYs) => {
 	);
 	addCushion(builder, cushion, 0.06, leather);
 	for (const y of insertYs) {
-		const insert = createBox(max.x - 0.04, max.x + 0.015, y, 0.27, cushionZ, max.z - 0.09);
+		const insert = createBox(max.x - 0.04, max.x + 0.015, y, 0.3, cushionZ, max.z - 0.07);
 		addCushion(builder, insert, 0.025, leatherInsert);
+		builder.withTransform(
+			{ x: insert.max.x + 0.001, y, z: insert.max.z, headingRad: Math.PI },
+			() => {
+				for (const v of [-0.07, -0.13, -0.19, -0.25]) {
+					addFaceRectangle(builder, 0, v, 0.25, 0.005, CABIN_SURFACES.leatherSeam);
+				}
+			},
+		);
 	}
 };
 

@@ -7,12 +7,13 @@ import { addWheel, addWheelArch, TIRE_WIDTH_M } from "./wheelMesh";
 
 const CLADDED_STYLES = ["suv", "pickup"];
 
-const addNearDetails = (builder, { body, isOwnCar }, surfaces) => {
+const addNearDetails = (builder, options, surfaces) => {
+	const { body, isOwnCar } = options;
 	const isCladded = CLADDED_STYLES.includes(body.bodyStyle);
 	for (const axleX of [0, body.wheelbaseM]) {
 		addWheelArch(builder, body, axleX, isCladded ? 0.05 : 0.02);
 	}
-	addSideTrim(builder, body, surfaces);
+	addSideTrim(builder, options, surfaces);
 	addMirrorArm(builder, body);
 	if (!isOwnCar) addFixedMirror(builder, body, surfaces.paint);
 };

@@ -4,7 +4,13 @@ import {
 	REAR_PILLAR_RADII_M,
 } from "../../simulation/body/greenhouse";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
-import { getWindowCorners, isWindingOutward, roundCorners, toCoordinates } from "./shapes";
+import {
+	getWindowCorners,
+	isWindingOutward,
+	placeOnPanel,
+	roundCorners,
+	toCoordinates,
+} from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 const ROOF_ARCH_M = 0.04;
@@ -79,7 +85,7 @@ const addRoof = (builder, body, edge, surface, isNear) => {
 const addPanelDecal = (builder, panel, outline, getSurface) => {
 	const ordered = isWindingOutward(panel) ? outline : outline.slice().reverse();
 	builder.addPolygon(
-		ordered.map((point) => toCoordinates(getPanelPoint(panel, point[0], point[1]))),
+		placeOnPanel(panel, ordered),
 		ordered.map((point) => getSurface(point[1])),
 	);
 };

@@ -1,4 +1,10 @@
+import { getPanelPoint } from "../../simulation/body/greenhouse";
+
 export const toCoordinates = ({ x, y, z }) => [x, y, z];
+
+/** Returns the (u, z) `outline` in the car frame, `depthM` inside `panel`. */
+export const placeOnPanel = (panel, outline, depthM = 0) =>
+	outline.map((point) => toCoordinates(getPanelPoint(panel, point[0], point[1], depthM)));
 
 /** Replaces each corner of the 2D polygon `corners` with a curve that starts `cutM` before it. */
 export const roundCorners = (corners, cutM, segmentCount = 2) =>

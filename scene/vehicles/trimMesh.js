@@ -6,11 +6,20 @@ import {
 } from "../../simulation/body/lowerBody";
 import { CORNER_RADIUS_M } from "../../simulation/vehicle";
 import { getLowerEdgeZ, LAMP_REACH_M } from "./lowerBodyMesh";
-import { createRectangle, toCoordinates } from "./shapes";
+import { createCircle, createRectangle, toCoordinates } from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 /** The height of a lamp at its inner tip and at each point of the corner arc. */
 const LAMP_HEIGHT_RATIOS = [0.62, 1, 1, 1, 0.85, 0.4];
+
+/** A door handle is a bar that bows out of the door; these are its sections from rear to front. */
+const HANDLE_SECTIONS = [
+	{ offsetM: -0.1, insetM: 0.048, scale: 0.8 },
+	{ offsetM: -0.06, insetM: 0.01, scale: 1 },
+	{ offsetM: 0.05, insetM: 0.012, scale: 0.95 },
+	{ offsetM: 0.105, insetM: 0.044, scale: 0.55 },
+];
+
 const SEAM_WIDTH_M = 0.012;
 const PLATE_SIZE_M = { width: 0.46, height: 0.11 };
 const PLATE_CHARACTER_OFFSETS_M = [-0.13, -0.07, 0.03, 0.09, 0.15];
@@ -101,36 +110,38 @@ const addLenses = (builder, body, surfaces) => {
 };
 
 const addDoorSeam = (builder, body, x, surface) => {
-	const bottomZ = getLowerEdgeZ(body, x) + 0.05;
+	const bottomZ = Math.max(getLowerEdgeZ(body, x) + 0.02, body.sillZ + 0.1);
 	const creaseHeights = [LAMP_DEPTHS_M.bottom, LAMP_DEPTHS_M.top, 0].map(
 		(depthM) => body.beltZ - depthM,
 	);
 	const rings = [bottomZ, ...creaseHeights.filter((z) => z > bottomZ)].map((z) => {
 		const { y } = getFlankPoint(body, x, z);
-		return [1, -1].map((sign) => [x + (sign * SEAM_WIDTH_M) / 2, y, z]);
+		return [1, -1].map((sign) => [x + (sign * SEAM_WIDTH_M) / 2, y + 0.001, z]);
 	});
 	builder.addLoft(rings, surface);
 };
 
-const addDoorHandle = (builder, body, { x, y, z }) => {
-	const recess = createRectangle(x, z - 0.012, 0.2, 0.062).reverse();
+const addDoorHandle = (builder, body, { x, y, z }, sideCount) => {
+	const recess = createRectangle(x, z - 0.01, 0.13, 0.058).reverse();
 	builder.addPolygon(
 		recess.map((point) => toCoordinates(getFlankPoint(body, point[0], point[1]))),
 		TRIM_SURFACES.plasticDecal,
 	);
-	const [min, max] = [
-		[x - 0.09, y - 0.04, z - 0.016],
-		[x + 0.09, y + 0.006, z + 0.016],
-	];
-	builder.addBox(min, max, TRIM_SURFACES.chrome, { hasBottom: false });
+	const section = createCircle(0.017, sideCount);
+	const rings = HANDLE_SECTIONS.map(({ offsetM, insetM, scale }) =>
+		section.map((point) => [x + offsetM, y - insetM + point[0] * scale, z + point[1] * scale]),
+	);
+	builder.addLoft(rings, TRIM_SURFACES.chrome, { isClosed: true });
 };
 
 /** Adds the lenses, the door seams and the handles of the left half. */
-export const addSideTrim = (builder, body, surfaces) => {
+export const addSideTrim = (builder, { body, isOwnCar }, surfaces) => {
 	addLenses(builder, body, surfaces);
 	for (const x of [body.cowlX - 0.1, body.bPillarX, body.rearDoorX - 0.02]) {
 		addDoorSeam(builder, body, x, surfaces.seam);
 	}
-	addDoorHandle(builder, body, body.features.frontHandleL);
-	addDoorHandle(builder, body, body.features.rearHandleL);
+	// The door mirrors show the own car's handles from close by.
+	const sideCount = isOwnCar ? 10 : 4;
+	addDoorHandle(builder, body, body.features.frontHandleL, sideCount);
+	addDoorHandle(builder, body, body.features.rearHandleL, sideCount);
 };

@@ -16,8 +16,10 @@ export const addWheel = (builder, radiusM, detail) => {
 	const tire = createCircle(radiusM, sideCount);
 	const rimRadiusM = radiusM * RIM_RATIO;
 
-	// At the far level only the lower half of the tread shows below the body.
-	const getTread = (_, column) => (isNear || column >= sideCount / 2 ? TRIM_SURFACES.tire : null);
+	// The body hides the top of the tread, and at the far level its whole upper half.
+	const hiddenColumnCount = isNear ? sideCount / 4 : sideCount / 2;
+	const getTread = (_, column) =>
+		Math.abs(column + 0.5 - sideCount / 4) < hiddenColumnCount / 2 ? null : TRIM_SURFACES.tire;
 	builder.addLoft([toFace(tire, -faceY), toFace(tire)], getTread, { isClosed: true });
 	if (!isNear) {
 		builder.addPolygon(toFace(tire), TRIM_SURFACES.plasticDecal);

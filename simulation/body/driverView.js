@@ -1,6 +1,7 @@
 import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { getCarBody } from "./carBody";
+import { getPanelPoint } from "./greenhouse";
 import { getInterior } from "./interior";
 import { createMirrors } from "./mirrors";
 import { getParts, getWindowMiddle } from "./parts";
@@ -32,13 +33,13 @@ const getGazeTargets = (body, eye, mirrors) => {
 	const ahead = createPoint(eye.x + 10, eye.y, eye.z - 1);
 	const targets = { windshield: ahead, camera: ahead, interior: mirrors.interior.center };
 	const z = body.beltZ + 0.18;
-	for (const { side } of SIDES) {
+	for (const { side, sideName, ySign } of SIDES) {
 		targets[`sideWindow${side}`] = getWindowMiddle(body.windows[`frontDoor${side}`], z);
-		targets[`shoulder${side}`] = getWindowMiddle(body.windows[`rearDoor${side}`], z);
+		// On the driver's side this is the blind spot; across the cabin it includes the rear window.
+		const shoulderX = ySign === Math.sign(eye.y) ? body.bPillarX - 0.12 : body.rearDoorX;
+		targets[`shoulder${side}`] = getPanelPoint(body.panels[sideName], shoulderX, z);
 		targets[`mirror${side}`] = mirrors[`mirror${side}`].center;
 	}
-	// Across the cabin, a shoulder check takes in the quarter window and the rear window too.
-	targets[eye.y > 0 ? "shoulderR" : "shoulderL"].x = body.rearDoorX;
 	return targets;
 };
 

@@ -15,7 +15,7 @@ const DOOR_GLASS = { widthM: 0.22, heightM: 0.15 };
 const INTERIOR_GLASS = { widthM: 0.245, heightM: 0.074 };
 
 /** FMVSS 111 allows a radius of 0.889 to 1.651 m. */
-export const CONVEX_RADIUS_M = 1;
+export const CONVEX_RADIUS_M = 1.25;
 
 /** The share of a door mirror's width that shows the own flank. */
 export const FLANK_FRACTION = 0.2;
@@ -26,13 +26,18 @@ const HORIZON_FRACTIONS = { flat: 0.88, convex: 0.75, interior: 0.8 };
 /** The height in a tilted mirror of the rear tire's contact with the road. */
 const TILTED_TIRE_FRACTION = 0.12;
 
+/** Returns the horizontal angle of incidence of a ray that leaves the glass straight back. */
+const getIncidenceRad = (eye, center) =>
+	Math.atan2(Math.abs(center.y - eye.y), center.x - eye.x) / 2;
+
 /**
- * Returns the distance of the eye's image behind the glass, by the mirror equation. For convex glass
- * one center of projection is an approximation: exact in the middle, about 3° off in a corner.
+ * Returns the distance of the eye's image behind the glass. Convex glass has no single image; the
+ * horizontal focal length gives it the field of view of a sphere without the sphere's distortion.
  */
 const getImageDistance = (eye, center, isConvex) => {
 	const eyeDistanceM = getLength(subtractPoints(eye, center));
-	return isConvex ? 1 / (1 / eyeDistanceM + 2 / CONVEX_RADIUS_M) : eyeDistanceM;
+	const focalLengthM = (CONVEX_RADIUS_M * Math.cos(getIncidenceRad(eye, center))) / 2;
+	return isConvex ? 1 / (1 / eyeDistanceM + 1 / focalLengthM) : eyeDistanceM;
 };
 
 /** Returns a mirror that reflects the ray from `eye` to `center` into the unit vector `aim`. */
@@ -90,12 +95,11 @@ const createDoorMirror = (body, eye, { side, ySign }, isTilted) => {
 	const center = body.features[`doorMirror${side}`];
 	const isConvex = ySign !== Math.sign(eye.y);
 	const imageDistanceM = getImageDistance(eye, center, isConvex);
-	const incidenceRad = Math.atan2(Math.abs(center.y - eye.y), center.x - eye.x) / 2;
 
 	const outwardRad = getAimAngle(
 		center.x - body.rearX - CORNER_RADIUS_M,
 		body.halfWidthM - Math.abs(center.y),
-		(FLANK_FRACTION - 0.5) * DOOR_GLASS.widthM * Math.cos(incidenceRad),
+		(FLANK_FRACTION - 0.5) * DOOR_GLASS.widthM * Math.cos(getIncidenceRad(eye, center)),
 		imageDistanceM,
 	);
 	const tireOffsetM = (TILTED_TIRE_FRACTION - 0.5) * DOOR_GLASS.heightM;

@@ -3,7 +3,7 @@ import { getPanelPoint, getWindowEdge, TRIM_MARGIN_M, WALL_THICKNESS_M } from ".
 import { getHoodZ } from "./lowerBody";
 import { FLANK_FRACTION, getMirrorRay } from "./mirrors";
 import { addScaled, createPoint, SIDES, subtractPoints } from "./vectors";
-import { getPanelFraction, isPointVisible } from "./visibility";
+import { getHeadrestOccluder, getPanelFraction, isPointVisible } from "./visibility";
 
 /** Parts lie low in their window, where the lamps and handles of nearby cars appear. */
 const HEIGHT_ABOVE_SILL_M = 0.06;
@@ -101,7 +101,7 @@ const getSideParts = (view, { side, ySign }) => {
 		rearWindowMiddle: getWindowMiddle(rearWindow),
 	});
 	if (ySign !== interior.driverSign) {
-		const { min, max } = interior.passengerSeat.headrest;
+		const { min, max } = getHeadrestOccluder(interior.passengerSeat.headrest);
 		addParts(`shoulder${side}`, {
 			headrest: createPoint(min.x - 0.003, ySign > 0 ? min.y : max.y, (min.z + max.z) / 2 + 0.04),
 		});

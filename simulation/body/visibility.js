@@ -17,6 +17,7 @@ import { addScaled, createPoint, getDotProduct, subtractPoints } from "./vectors
 export const MIRROR_RIM_M = 0.009;
 
 const HOOD_SAMPLE_COUNT = 5;
+const HEADREST_ROUNDING_M = createPoint(0.007, 0.008, 0.004);
 
 const GAZE_WINDOW_IDS = {
 	windshield: ["windshield"],
@@ -100,6 +101,12 @@ const intersectsHood = (body, origin, ray) => {
 	return false;
 };
 
+/** Returns a box with the outline that the rounded `headrest` has when it is seen at an angle. */
+export const getHeadrestOccluder = ({ min, max }) => ({
+	min: addScaled(min, HEADREST_ROUNDING_M, 1),
+	max: addScaled(max, HEADREST_ROUNDING_M, -1),
+});
+
 /** Returns the boxes that can block a sight line, grouped by the direction of the gaze. */
 export const getOccluders = (body, { driverSeat, passengerSeat, rearBench, instrumentHood }) => {
 	const createBodyBox = (rearInsetM, sideInsetM, maxZ) => ({
@@ -107,11 +114,16 @@ export const getOccluders = (body, { driverSeat, passengerSeat, rearBench, instr
 		max: createPoint(body.cowlX, body.halfWidthM - sideInsetM, maxZ),
 	});
 	const deck = createBodyBox(TOP_INSETS_M.rear, TOP_INSETS_M.side, body.beltZ);
-	const passenger = [passengerSeat.headrest, passengerSeat.backrest];
+	const passenger = [getHeadrestOccluder(passengerSeat.headrest), passengerSeat.backrest];
 	return {
 		front: [instrumentHood],
 		side: passenger,
-		rear: [...passenger, driverSeat.headrest, deck, ...(rearBench?.headrests ?? [])],
+		rear: [
+			...passenger,
+			getHeadrestOccluder(driverSeat.headrest),
+			deck,
+			...(rearBench?.headrests ?? []),
+		],
 		flank: [createBodyBox(CORNER_RADIUS_M * 0.8, 0, body.beltZ - 0.07), deck],
 	};
 };
