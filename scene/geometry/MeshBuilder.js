@@ -1,4 +1,5 @@
 import { Vector3 } from "three";
+import { getRing } from "./outlines";
 import { VertexWriter } from "./VertexWriter";
 
 const X_AXIS = new Vector3(1, 0, 0);
@@ -37,8 +38,8 @@ export class MeshBuilder extends VertexWriter {
 
 	/** Adds the walls and the top of a counterclockwise, convex `outline` of [x, y] points. */
 	addPrism(outline, minZ, maxZ, surface, topSurface = surface) {
-		const topRing = outline.map((point) => [point[0], point[1], maxZ]);
-		const bottomRing = outline.map((point) => [point[0], point[1], minZ]);
+		const topRing = getRing(outline, maxZ);
+		const bottomRing = getRing(outline, minZ);
 		this.addLoft([bottomRing, topRing], surface, { isClosed: true, isSmooth: false });
 		this.addPolygon(topRing, topSurface);
 	}

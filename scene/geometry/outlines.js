@@ -27,3 +27,6 @@ export const getBoxOutline = (box, arcPointCount) => {
 		return [x + localX * cos - localY * sin, y + localX * sin + localY * cos];
 	});
 };
+
+/** Returns the [x, y, z] points of `outline` at the height `z`. */
+export const getRing = (outline, z) => outline.map((point) => [point[0], point[1], z]);

@@ -3,6 +3,7 @@ import { OPAQUE_FRAGMENT_SHADER } from "./shaderChunks";
 const vertexShader = /* glsl */ `
 // 1.5 steps of a 16-bit depth buffer, in normalized device coordinates.
 const float DECAL_DEPTH_BIAS = 3.0 / 65536.0;
+const float DECAL_OFFSET_M = 0.002;
 out vec3 shadedColor;
 
 #ifdef IS_NIGHT
@@ -59,7 +60,8 @@ void main() {
 	shadedColor = mix(shadedColor, getSkyColor(-toCamera.z), getHazeRatio(worldPoint));
 #endif
 
-	gl_Position = projectPoint(worldPoint);
+	// Near the camera, subpixel rounding of the vertices causes a larger error than the depth steps.
+	gl_Position = projectPoint(worldPoint + toCamera * (finish.z * DECAL_OFFSET_M));
 	gl_Position.z -= finish.z * DECAL_DEPTH_BIAS * gl_Position.w;
 }
 `;

@@ -1,4 +1,4 @@
-import { createSurface, getEllipseOutline } from "../geometry";
+import { createSurface, getEllipseOutline, getRing } from "../geometry";
 import { setJoint } from "./joints";
 
 /** The length of the thigh, and of the shin with its shoe. */
@@ -30,20 +30,21 @@ export const addHead = (builder, x, z, capSurface) => {
 
 /** The height above the hips, the half depth and the half width of each cross section. */
 const TORSO_SECTIONS = [
-	[-0.1, 0.125, 0.2],
-	[0.16, 0.11, 0.165],
+	[-0.1, 0.08, 0.17],
+	[0.05, 0.125, 0.195],
+	[0.2, 0.11, 0.17],
 	[0.42, 0.13, 0.2],
 	[0.53, 0.09, 0.22],
 	[0.59, 0.04, 0.05],
 ];
 
 /** Adds an upright torso whose hips are at the origin. */
-export const addTorso = (builder, surface) =>
+export const addTorso = (builder, hipSurface, chestSurface) =>
 	builder.addLoft(
 		TORSO_SECTIONS.map(([z, radiusX, radiusY]) =>
-			getEllipseOutline(0, 0, radiusX, radiusY, 8).map((point) => [point[0], point[1], z]),
+			getRing(getEllipseOutline(0, 0, radiusX, radiusY, 8), z),
 		),
-		surface,
+		(row) => (row === 0 ? hipSurface : chestSurface),
 		{ isClosed: true },
 	);
 

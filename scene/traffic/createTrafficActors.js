@@ -1,7 +1,7 @@
 import { Matrix4 } from "three";
-import { clamp } from "../../simulation/geometry/scalars";
 import { ACTOR_SIZES } from "../../simulation/traffic/bodies";
 import { createMesh, MeshBuilder } from "../geometry";
+import { getGroundZ } from "../world/ground";
 import { addContactShadow, addHeadlightBeams } from "../world/groundLight";
 import { addCarAtBox } from "../world/obstacles";
 import { addCyclist } from "./cyclist";
@@ -9,8 +9,6 @@ import { createSkeleton } from "./joints";
 import { addPedestrian } from "./pedestrian";
 
 const PASSING_CAR_COLOR = 0xe9e4d8;
-/** The distance over which an actor rises onto a curb. */
-const CURB_STEP_M = 0.3;
 /** An inactive actor is beyond the far plane of every camera. */
 const INACTIVE_MATRIX = new Matrix4().setPosition(0, 0, -1000);
 
@@ -19,7 +17,7 @@ const getActorBox = (actorType) => ({
 	x: 0,
 	y: 0,
 	headingRad: 0,
-	cornerRadiusM: 0.2,
+	cornerRadiusM: 0.1,
 });
 
 const addPassingCar = ({ builder, addPart }, { night, rain }) => {
@@ -34,13 +32,11 @@ const addPassingCar = ({ builder, addPart }, { night, rain }) => {
 /** The pedestrian is always active, so its position in the middle keeps the draw range contiguous. */
 const ACTOR_BUILDERS = { cyclist: addCyclist, pedestrian: addPedestrian, car: addPassingCar };
 
-const getGroundZ = (curbs, y) => {
-	let z = 0;
-	for (let index = 0; index < curbs.length; index++) {
-		const curb = curbs[index];
-		z += curb.heightM * clamp(1 + (curb.roadSign * (curb.y - y)) / CURB_STEP_M, 0, 1);
+const findActiveActor = (actors, actorType) => {
+	for (let index = 0; index < actors.length; index++) {
+		if (actors[index].actorType === actorType && actors[index].isActive) return actors[index];
 	}
-	return z;
+	return null;
 };
 
 /** Returns one mesh of all road users and its `update(state)`, and adds their shadows to `site`. */
@@ -59,13 +55,6 @@ export const createTrafficActors = (site, { scenario, curbs }, materials) => {
 	});
 	const material = materials.createSolidMaterial({ partMatrices: skeleton.matrices });
 	const mesh = createMesh("traffic", builder.createGeometry(), material);
-
-	const findActiveActor = (actors, actorType) => {
-		for (let index = 0; index < actors.length; index++) {
-			if (actors[index].actorType === actorType && actors[index].isActive) return actors[index];
-		}
-		return null;
-	};
 
 	const update = ({ actors, timeS }) => {
 		let startOffset = builder.indexCount;

@@ -57,11 +57,7 @@ const addBicycleFrame = (builder) => {
 };
 
 const addRider = (builder) => {
-	builder.withTransform({ ...HIP, pitchRad: 0.6 }, () => addTorso(builder, JERSEY));
-	builder.addEllipsoid([HIP.x - 0.03, 0, HIP.z - 0.04], [0.14, 0.2, 0.12], SHORTS, {
-		sideCount: 6,
-		bandCount: 3,
-	});
+	builder.withTransform({ ...HIP, pitchRad: 0.6 }, () => addTorso(builder, SHORTS, JERSEY));
 	addHead(builder, 0.1, 1.61, HELMET);
 	builder.withSymmetry(() => {
 		const grip = [GRIP.x, GRIP.y, GRIP.z];

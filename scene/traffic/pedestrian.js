@@ -28,7 +28,7 @@ const addUmbrella = (builder) => {
 export const addPedestrian = (skeleton, { rain }) => {
 	const { builder, addPart } = skeleton;
 	const matrix = addPart(() => {
-		builder.withTransform({ z: HIP_Z }, () => addTorso(builder, JACKET));
+		builder.withTransform({ z: HIP_Z }, () => addTorso(builder, TROUSERS, JACKET));
 		addHead(builder, 0.015, HIP_Z + 0.73, HAIR);
 		if (rain) addUmbrella(builder);
 	});
@@ -51,9 +51,12 @@ export const addPedestrian = (skeleton, { rain }) => {
 		lastTravelledM = travelledM;
 		lastTimeS = timeS;
 		const phaseRad = (2 * Math.PI * travelledM) / STRIDE_M;
+		const strideRad = 0.42 * swingRatio * Math.sin(phaseRad);
+		// The hips sink as the legs part, so that the feet stay on the ground.
+		matrix.elements[14] -= 0.7 * HIP_Z * (1 - Math.cos(strideRad));
 		for (let index = 0; index < sides.length; index++) {
 			const { ySign, poseLeg, armMatrix } = sides[index];
-			const swingRad = 0.42 * swingRatio * ySign * Math.sin(phaseRad);
+			const swingRad = ySign * strideRad;
 			const kneeRad = 0.9 * swingRatio * Math.max(0, ySign * Math.cos(phaseRad + 0.4));
 			poseLeg(matrix, 0, HIP_Z, swingRad + 0.25 * kneeRad, kneeRad);
 			setJoint(

@@ -1,10 +1,13 @@
-import { createSurface, getEllipseOutline, getRectangleOutline } from "../geometry";
+import { clamp } from "../../simulation/geometry/scalars";
+import { createSurface, getEllipseOutline, getRectangleOutline, getRing } from "../geometry";
 import { GROUND_PATTERNS } from "../materials";
-import { getRowPositions } from "./site";
+import { DETAIL_RANGE, getRowPositions } from "./site";
 
 /** Includes the dark joint that separates the curb stones from the paving in a small mirror. */
 export const CURB_WIDTH_M = 0.21;
 const CURB_STONE_WIDTH_M = 0.18;
+/** The distance in front of a curb over which a pedestrian steps up onto it. */
+const CURB_STEP_M = 0.3;
 
 /** Haze is computed per vertex, so strips are divided; shared divisions leave no T-junctions. */
 const STRIP_DIVISIONS_X = [-110, -64, -40, -24, -12, -4, 4, 12, 24, 40, 64, 110];
@@ -25,16 +28,22 @@ const ROAD_PAINT = createSurface(0xeeece4, { pattern: GROUND_PATTERNS.asphalt })
 const IRON_FRAME = createAsphalt(0x3a3a3e);
 const IRON_COVER = createAsphalt(0x57524f);
 const CURB_JOINT = createSurface(0x77716a);
-const CURB_STYLES = {
-	plain: { face: createCurbStone(0xa9a8a6), top: createCurbStone(0xdedede) },
-	warning: { face: createCurbStone(0xc9c6bf), top: createCurbStone(0xe6c94c) },
+const CURB_FACE = createCurbStone(0xa9a8a6);
+const CURB_TOP = createCurbStone(0xd0d0d0);
+const CURB_STRIPE = createSurface(0x33353b);
+
+/** Returns the height of the ground at `y`. */
+export const getGroundZ = (curbs, y) => {
+	let z = 0;
+	for (let index = 0; index < curbs.length; index++) {
+		const curb = curbs[index];
+		z += curb.heightM * clamp(1 + (curb.roadSign * (curb.y - y)) / CURB_STEP_M, 0, 1);
+	}
+	return z;
 };
 
 export const addGroundPatch = (site, outline, surface) =>
-	site.ground.addPolygon(
-		outline.map((point) => [point[0], point[1], 0]),
-		surface,
-	);
+	site.ground.addPolygon(getRing(outline, 0), surface);
 
 export const addGroundRectangle = (site, minX, minY, maxX, maxY, surface) =>
 	addGroundPatch(site, getRectangleOutline(minX, minY, maxX, maxY), surface);
@@ -63,13 +72,27 @@ export const addGroundStrips = (site, startY, strips) =>
 	);
 
 /** Adds a curb whose face is at y = 0 and whose top is at z = 0. */
-export const addCurb = (site, heightM, styleName = "plain") => {
-	const { face, top } = CURB_STYLES[styleName];
-	addExtrusion(site, { y: 0, z: -heightM, surface: face }, { y: 0, z: 0, surface: face });
+export const addCurb = (site, heightM) => {
+	addExtrusion(site, { y: 0, z: -heightM, surface: CURB_FACE }, { y: 0, z: 0, surface: CURB_FACE });
 	addGroundStrips(site, 0, [
-		{ endY: CURB_STONE_WIDTH_M, surface: top },
+		{ endY: CURB_STONE_WIDTH_M, surface: CURB_TOP },
 		{ endY: CURB_WIDTH_M, surface: CURB_JOINT },
 	]);
+};
+
+/** Paints diagonal hazard stripes on the face of a high curb. */
+export const addCurbStripes = ({ ground }, heightM) => {
+	for (const x of getRowPositions(DETAIL_RANGE, 1)) {
+		ground.addPolygon(
+			[
+				[x, 0, -0.85 * heightM],
+				[x + 0.4, 0, -0.85 * heightM],
+				[x + 0.65, 0, 0],
+				[x + 0.25, 0, 0],
+			],
+			CURB_STRIPE,
+		);
+	}
 };
 
 export const addMarking = (site, { x1, y1, x2, y2, widthM }) => {

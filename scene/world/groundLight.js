@@ -8,9 +8,9 @@ const createFalloff = (color, alpha, lamp = LAMPS.always) => ({
 const CONTACT_SHADOW = createFalloff(0x000004, 0.55);
 const SUN_SHADOW = createFalloff(0x00081c, 0.32);
 const OVERCAST_SHADOW = createFalloff(0x000004, 0.14);
-const HEADLIGHT_BEAM = createFalloff(0xd8d0a0, 0, LAMPS.head);
+const HEADLIGHT_BEAM = createFalloff(0xb8a870, 0, LAMPS.head);
 const TAIL_LIGHT_POOL = createFalloff(0x700400, 0.06, LAMPS.tail);
-const REVERSE_LIGHT_POOL = createFalloff(0x405468, 0, LAMPS.reverse);
+const REVERSE_LIGHT_POOL = createFalloff(0x505848, 0, LAMPS.reverse);
 const PUDDLE = createFalloff(0x485260, 0);
 
 const isSunny = ({ night, rain }) => !night && !rain;
@@ -36,7 +36,7 @@ const addSoftBox = (builder, box, blurM, falloff) => {
 				...box,
 				lengthM: box.lengthM + 2 * marginM,
 				widthM: box.widthM + 2 * marginM,
-				cornerRadiusM: Math.max(0, box.cornerRadiusM + 0.6 * marginM),
+				cornerRadiusM: Math.max(0, box.cornerRadiusM + marginM),
 			},
 			2,
 		);
@@ -104,7 +104,7 @@ const addBeam = (site, originX, y, reachM, halfWidthM, falloff) => {
 	const lengthM = Math.abs(reachM);
 	addSoftPatch(
 		site.groundLight,
-		getEllipseOutline(originX + 0.34 * reachM, y, 0.2 * lengthM, 0.3 * halfWidthM, 12),
+		getEllipseOutline(originX + 0.3 * reachM, y, 0.22 * lengthM, 0.3 * halfWidthM, 12),
 		getEllipseOutline(originX + 0.48 * reachM, y, 0.52 * lengthM, halfWidthM, 12),
 		falloff,
 	);

@@ -1,8 +1,10 @@
 import { getCarBody } from "../../simulation/body";
 import { getCenteredPose } from "../../simulation/layout/elements";
-import { createSurface, getBoxOutline, LAMPS } from "../geometry";
+import { createSurface, getBoxOutline, getRing, LAMPS } from "../geometry";
 import { addCar, CAR_PAINT_COLORS } from "../vehicles";
+import { getGroundZ } from "./ground";
 import { addContactShadow, addPrismShadow, addVehicleSunShadow } from "./groundLight";
+import { addParkingSymbol, PARKING_SIGN_COLOR } from "./props/furniture";
 
 /**
  * The cars next to the spot carry the reference points, so they keep all their parts in the mirrors
@@ -16,6 +18,18 @@ const RED_PAINT = createSurface(0xd63a30, { gloss: 0.4 });
 const REFLECTOR = createSurface(0xe4e6e8, { lamp: LAMPS.night });
 const CONCRETE = createSurface(0xd8d4cb);
 const HAZARD_STRIPES = [createSurface(0x2b2c30), createSurface(0xf2cf3d)];
+const SIGN_PAINT = createSurface(PARKING_SIGN_COLOR, { lamp: LAMPS.night });
+const POST_CAP = createSurface(0xd63a30, { lamp: LAMPS.always });
+const POST_BANDS = Array.from({ length: 9 }, (_, band) =>
+	band > 2 && band % 2 ? REFLECTOR : RED_PAINT,
+);
+const PILLAR_BANDS = [
+	...Array.from({ length: 7 }, (_, band) => HAZARD_STRIPES[band % 2]),
+	...Array(3).fill(CONCRETE),
+	...Array(3).fill(SIGN_PAINT),
+];
+/** From above, a post is a few pixels wide and needs a wider shadow to be noticed. */
+const COLUMN_SHADOW_SIZE = { lengthM: 0.34, widthM: 0.34, cornerRadiusM: 0.05 };
 
 /** Adds a car whose outline is `box`; `options` are those of `addCar` without `body`. */
 export const addCarAtBox = (builder, box, options) => {
@@ -48,32 +62,44 @@ const addVehicle = (site, obstacle, obstacleIndex) => {
 
 /** Extrudes the collision outline of `obstacle`, with one of `bandSurfaces` per equal band. */
 const addColumn = (site, obstacle, bandSurfaces, topSurface) => {
-	const isRound = obstacle.obstacleType === "post";
+	const isRound = obstacle.widthM <= 2 * obstacle.cornerRadiusM;
 	const outline = getBoxOutline(obstacle, isRound ? 4 : 3);
 	const rings = Array.from({ length: bandSurfaces.length + 1 }, (_, band) =>
-		outline.map((point) => [point[0], point[1], (obstacle.heightM * band) / bandSurfaces.length]),
+		getRing(outline, (obstacle.heightM * band) / bandSurfaces.length),
 	);
 	site.structures.addLoft(rings, (band) => bandSurfaces[band], {
 		isClosed: true,
 		isSmooth: isRound,
 	});
 	site.structures.addPolygon(rings[bandSurfaces.length], topSurface);
-	addContactShadow(site, obstacle);
-	addPrismShadow(site, outline, obstacle.heightM);
+	site.withFrame({ z: getGroundZ(site.curbs, obstacle.y) }, () => {
+		addContactShadow(site, { ...obstacle, ...COLUMN_SHADOW_SIZE });
+		addPrismShadow(site, outline, obstacle.heightM);
+	});
 };
 
-const POST_BANDS = Array.from({ length: 9 }, (_, band) =>
-	band > 2 && band % 2 ? REFLECTOR : RED_PAINT,
-);
-const PILLAR_BANDS = Array.from({ length: 13 }, (_, band) =>
-	band < 7 ? HAZARD_STRIPES[band % 2] : CONCRETE,
-);
+/** A pillar in an open lot carries a parking sign on each face. */
+const addPillar = (site, obstacle) => {
+	const { structures } = site;
+	addColumn(site, obstacle, PILLAR_BANDS, HAZARD_STRIPES[1]);
+	for (let face = 0; face < 4; face++) {
+		structures.withTransform(
+			{ ...obstacle, headingRad: obstacle.headingRad + (face * Math.PI) / 2 },
+			() =>
+				addParkingSymbol(
+					structures,
+					[0, -obstacle.widthM / 2 - 0.004, obstacle.heightM - 0.3],
+					0.26,
+				),
+		);
+	}
+};
 
 const OBSTACLE_BUILDERS = {
 	car: addVehicle,
 	van: addVehicle,
-	post: (site, obstacle) => addColumn(site, obstacle, POST_BANDS, RED_PAINT),
-	pillar: (site, obstacle) => addColumn(site, obstacle, PILLAR_BANDS, HAZARD_STRIPES[1]),
+	post: (site, obstacle) => addColumn(site, obstacle, POST_BANDS, POST_CAP),
+	pillar: addPillar,
 };
 
 export const addObstacles = (site, obstacles) =>

@@ -12,7 +12,7 @@ export const isInDetailRange = (x) => x > DETAIL_RANGE.minX && x < DETAIL_RANGE.
  * Returns the builders of the static world and the state that the scenery functions share.
  * `structures` is drawn in every pass, `details` only from the seat, and `proxies` in the others.
  */
-export const createSite = ({ scenario, roadSign }) => {
+export const createSite = ({ scenario, curbs, roadSign }) => {
 	const builders = {
 		ground: new MeshBuilder(),
 		groundLight: new MeshBuilder(),
@@ -23,6 +23,7 @@ export const createSite = ({ scenario, roadSign }) => {
 	const site = {
 		...builders,
 		scenario,
+		curbs,
 		random: createRandom(2027),
 		/** Light sources that get a halo or a reflection at night, in world coordinates. */
 		glows: [],

@@ -48,12 +48,12 @@ const addRing = (builder, bottomDeg, topDeg, bottomSurface, topSurface = bottomS
 };
 
 const addStarsAndMoon = ({ builder, random }) => {
-	for (let index = 0; index < 170; index++) {
-		const radiusDeg = random.getNumber(0.13, 0.24);
+	for (let index = 0; index < 150; index++) {
+		const radiusDeg = random.getNumber(0.1, 0.2);
 		const elevationDeg = 5 + 50 * random.getFraction() ** 1.5;
 		addShape(
 			builder,
-			getEllipseOutline(random.getNumber(0, 360), elevationDeg, radiusDeg, radiusDeg, 3),
+			getEllipseOutline(random.getNumber(0, 360), elevationDeg, radiusDeg, radiusDeg, 4),
 			createSurface(0xf2f4ff, { alpha: random.getNumber(0.4, 1) }),
 		);
 	}

@@ -5,6 +5,7 @@ import { SHOP_FRONTAGE } from "./frontages/shops";
 import { VILLA_FRONTAGE } from "./frontages/villas";
 import {
 	addCurb,
+	addCurbStripes,
 	addGroundStrips,
 	addMarking,
 	addRoadway,
@@ -66,7 +67,8 @@ const addSide = (site, layout, curbIndex) => {
 	};
 
 	site.withFrame(frame, () => {
-		addCurb(site, curb.heightM, curbIndex === 0 && curb.isHigh ? "warning" : "plain");
+		addCurb(site, curb.heightM);
+		if (curbIndex === 0 && curb.isHigh) addCurbStripes(site, curb.heightM);
 		if (hasOuterRow) {
 			addOuterRow(site, frontage);
 			site.withFrame({ y: OUTER_ROW_DEPTH_M }, () => addFrontage(0));

@@ -1,4 +1,4 @@
-import { createSurface, getRectangleOutline, LAMPS, scaleColor } from "../../geometry";
+import { createSurface, getRectangleOutline, getRing, LAMPS, scaleColor } from "../../geometry";
 import { addGlow } from "../glows";
 import { addPrismShadow } from "../groundLight";
 import { addLettering } from "./lettering";
@@ -66,10 +66,7 @@ export const addWalls = (site, block, color, roofColor = 0x8d8a88) => {
 			surfaces,
 		);
 	});
-	site.structures.addPolygon(
-		outline.map((point) => [point[0], point[1], block.heightM]),
-		createSurface(roofColor),
-	);
+	site.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
 	addPrismShadow(site, outline, block.heightM);
 };
 

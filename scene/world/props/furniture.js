@@ -1,4 +1,4 @@
-import { createSurface, getEllipseOutline, LAMPS } from "../../geometry";
+import { createSurface, getEllipseOutline, getRing, LAMPS } from "../../geometry";
 import { STREET_LAMP_HEIGHT_M } from "../../materials";
 import { addGlow } from "../glows";
 import { addCanopyShadow, addPoleShadow } from "../groundLight";
@@ -7,6 +7,7 @@ import { addLettering } from "./lettering";
 
 /** The distance from the curb to street furniture: beyond the 1.3 m that a car can overhang. */
 export const FURNITURE_Y = 1.8;
+export const PARKING_SIGN_COLOR = 0x1d55b8;
 
 const IRON = createSurface(0x35414a);
 const STEEL = createSurface(0x98a1a8);
@@ -17,7 +18,7 @@ const METER_HOUSING = createSurface(0x3f6fb0, { gloss: 0.4 });
 const METER_DISPLAY = createDecal(1, 0xbfd8c8, { lamp: LAMPS.night });
 const BIN_PAINT = createSurface(0x3f7058);
 const SIGN_BORDER = createDecal(1, 0xf4f6f8);
-const SIGN_FIELD = createDecal(2, 0x1d55b8, { lamp: LAMPS.night });
+const SIGN_FIELD = createDecal(2, PARKING_SIGN_COLOR, { lamp: LAMPS.night });
 const SIGN_LETTER = createSurface(0xffffff, { decalLayer: 3, lamp: LAMPS.night });
 
 const addPole = (builder, x, y, heightM, radiusM, surface) =>
@@ -57,6 +58,9 @@ export const addParkingMeter = (site, x) => {
 	addPoleShadow(site, x, y, 0.06, 1.4);
 };
 
+export const addParkingSymbol = (builder, center, heightM) =>
+	addLettering(builder, "P", center, heightM, SIGN_LETTER);
+
 /** Adds a blue "P" sign that can be read from both directions of the street. */
 export const addParkingSign = (site, x) => {
 	const { structures } = site;
@@ -65,7 +69,7 @@ export const addParkingSign = (site, x) => {
 		structures.withTransform({ x, y: FURNITURE_Y, headingRad }, () => {
 			addFacadeRectangle(structures, -0.34, 0.34, 2.2, 2.88, 0, SIGN_BORDER);
 			addFacadeRectangle(structures, -0.3, 0.3, 2.24, 2.84, 0, SIGN_FIELD);
-			addLettering(structures, "P", [0.01, -0.045, 2.54], 0.36, SIGN_LETTER);
+			addParkingSymbol(structures, [0.01, -0.045, 2.54], 0.36);
 		});
 	}
 	addPoleShadow(site, x, FURNITURE_Y, 0.05, 2.8);
@@ -97,7 +101,7 @@ export const addMailbox = ({ details }, x, y, color) => {
 export const addParasol = (site, x, y, color) => {
 	const { structures } = site;
 	const surfaces = [createSurface(color), WHITE_PAINT];
-	const rim = getEllipseOutline(x, y, 1.15, 1.15, 8).map((point) => [point[0], point[1], 1.85]);
+	const rim = getRing(getEllipseOutline(x, y, 1.15, 1.15, 8), 1.85);
 	addPole(site.details, x, y, 2.2, 0.035, WHITE_PAINT);
 	rim.forEach((point, index) =>
 		structures.addTwoSidedPolygon(

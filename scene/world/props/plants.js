@@ -1,4 +1,10 @@
-import { createSurface, getEllipseOutline, getRectangleOutline, mixColors } from "../../geometry";
+import {
+	createSurface,
+	getEllipseOutline,
+	getRectangleOutline,
+	getRing,
+	mixColors,
+} from "../../geometry";
 import { addCanopyShadow, addPoleShadow, addPrismShadow } from "../groundLight";
 
 const SHADE_COUNT = 6;
@@ -93,15 +99,13 @@ export const addShrub = ({ details, random }, x, y, radiusM, shades) => {
 
 export const addHedge = (site, minX, maxX, y, heightM) => {
 	const depthM = 0.8;
-	const getRing = (insetM, z) =>
-		getRectangleOutline(minX + insetM, y + insetM, maxX - insetM, y + depthM - insetM).map(
-			(point) => [point[0], point[1], z],
-		);
+	const getInsetRing = (insetM, z) =>
+		getRing(getRectangleOutline(minX + insetM, y + insetM, maxX - insetM, y + depthM - insetM), z);
 	const rings = [
-		getRing(0.06, 0),
-		getRing(0, 0.3 * heightM),
-		getRing(0, heightM - 0.14),
-		getRing(0.14, heightM),
+		getInsetRing(0.06, 0),
+		getInsetRing(0, 0.3 * heightM),
+		getInsetRing(0, heightM - 0.14),
+		getInsetRing(0.14, heightM),
 	];
 	site.details.addLoft(rings, (row) => FOLIAGE.green[row], { isClosed: true, isSmooth: false });
 	site.details.addPolygon(rings[3], FOLIAGE.green[3]);
@@ -144,8 +148,9 @@ export const addPalm = (site, x, y, isNear) => {
 	const ratios = isNear ? [0, 0.3, 0.55, 0.8, 1] : [0, 0.5, 1];
 	const rings = ratios.map((ratio) => {
 		const radiusM = 0.2 - 0.09 * Math.sqrt(ratio);
-		return getEllipseOutline(x + leanM * ratio * ratio, y, radiusM, radiusM, isNear ? 5 : 3).map(
-			(point) => [point[0], point[1], heightM * ratio],
+		return getRing(
+			getEllipseOutline(x + leanM * ratio * ratio, y, radiusM, radiusM, isNear ? 5 : 3),
+			heightM * ratio,
 		);
 	});
 	structures.addLoft(rings, (row) => PALM_BARKS[row % 2], { isClosed: true });

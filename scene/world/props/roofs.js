@@ -1,4 +1,4 @@
-import { createSurface, getRectangleOutline, scaleColor } from "../../geometry";
+import { createSurface, getRectangleOutline, getRing, scaleColor } from "../../geometry";
 import { TRIM_COLOR } from "./buildingParts";
 
 const TRIM = createSurface(TRIM_COLOR);
@@ -58,17 +58,13 @@ export const addHippedRoof = (
 	riseM,
 	color,
 ) => {
-	const getRing = (insetM, z) =>
-		getRectangleOutline(minX + insetM, minY + insetM, maxX - insetM, maxY - insetM).map((point) => [
-			point[0],
-			point[1],
-			z,
-		]);
+	const getInsetRing = (insetM, z) =>
+		getRing(getRectangleOutline(minX + insetM, minY + insetM, maxX - insetM, maxY - insetM), z);
 	const ridgeInsetM = Math.min(maxX - minX, maxY - minY) / 2;
 	const rings = [
-		getRing(-0.5, heightM),
-		getRing(-0.5, heightM + 0.15),
-		getRing(ridgeInsetM, heightM + riseM),
+		getInsetRing(-0.5, heightM),
+		getInsetRing(-0.5, heightM + 0.15),
+		getInsetRing(ridgeInsetM, heightM + riseM),
 	];
 	structures.addLoft(rings, createSurface(color), { isClosed: true, isSmooth: false });
 	structures.addPolygon(rings[0].reverse(), TRIM);
