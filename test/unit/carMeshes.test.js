@@ -183,6 +183,19 @@ describe("createOwnCar", () => {
 		expect(wiperMatrix.equals(restMatrix)).toBe(!rain);
 	});
 
+	test.each([0, 5, 7])("leaves every mirror's glass in plain sight in sample car %i", (index) => {
+		const sampleView = createSampleView(SAMPLE_VEHICLES[index], EXTREME_SEATS[index]);
+		const { group } = createSampleOwnCar(sampleView);
+		const eye = new Vector3().copy(sampleView.eye);
+		for (const mirror of Object.values(sampleView.mirrors)) {
+			for (const corner of Object.values(mirror.corners)) {
+				const ray = new Vector3().lerpVectors(mirror.center, corner, 0.85).sub(eye);
+				const raycaster = new Raycaster(eye, ray.clone().normalize(), 0, ray.length());
+				expect(raycaster.intersectObject(group).length).toBe(0);
+			}
+		}
+	});
+
 	test("shows the bumper along the bottom of the backup camera's picture", () => {
 		const { position, pitchRad, verticalFovRad } = view.backupCamera;
 		const meshes = [createSampleOwnCar(view).exterior];
