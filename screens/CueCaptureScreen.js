@@ -1,3 +1,36 @@
-import { ScreenLayout } from "../components/ScreenLayout";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
+import { CueScreenLayout } from "../components/cues/CueScreenLayout";
+import { Viewfinder } from "../components/cues/Viewfinder";
+import { useSnackbar } from "../context/SnackbarContext";
+import { useCameraPermission } from "../hooks/useCameraPermission";
+import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
-export const CueCaptureScreen = () => <ScreenLayout title="ParkMentor" />;
+/** Retakes the photo `photoId`, or else adds one named `label` while showing the step's `caption`. */
+export const CueCaptureScreen = ({ navigation, route }) => {
+	const { maneuverId, stepIndex, photoId, label, caption } = route.params;
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const showSnackbar = useSnackbar();
+	const permission = useCameraPermission({ shouldRequest: true });
+	const isGranted = permission.status === "granted";
+
+	const handleCapture = async (sourceUri) => {
+		const isSaved = await dispatch(
+			photoId
+				? retakeCuePhoto({ photoId, sourceUri })
+				: saveCuePhoto({ maneuverId, stepIndex, sourceUri, label }),
+		);
+		if (!isSaved) return;
+		showSnackbar(t("cues.saved"));
+		if (navigation.isFocused()) navigation.goBack();
+	};
+
+	return (
+		<CueScreenLayout title={t("cues.captureTitle")} maneuverId={maneuverId} stepIndex={stepIndex}>
+			{isGranted && <Viewfinder caption={caption} onCapture={handleCapture} />}
+			{permission.status && !isGranted && <CameraPermissionPrompt permission={permission} />}
+		</CueScreenLayout>
+	);
+};

@@ -1,3 +1,99 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
+import { ChoiceCard } from "../components/ChoiceCard";
+import { SafetyCheckbox } from "../components/inCar/SafetyCheckbox";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { Section } from "../components/Section";
+import { SpotSizePicker } from "../components/setup/SpotSizePicker";
+import { VariantPicker } from "../components/setup/VariantPicker";
+import { TileGrid } from "../components/TileGrid";
+import { useLessonNames } from "../hooks/useLessonNames";
+import { useWindowClass } from "../hooks/useWindowClass";
+import { FAMILIES, getManeuver } from "../simulation/maneuvers";
+import { selectScenarioDefaults } from "../store/selectors";
+import { GUTTER } from "../theme/metrics";
+import { getMethod, getVariants } from "../utils/variants";
 
-export const InCarSetupScreen = () => <ScreenLayout title="ParkMentor" />;
+const FAMILY_ICONS = {
+	parallel: "return-down-back",
+	pullOut: "trending-up",
+	forwardParallel: "return-down-forward",
+	perpendicular: "arrow-down",
+	angled: "trending-down",
+};
+
+export const InCarSetupScreen = ({ navigation }) => {
+	const { t } = useTranslation();
+	const { getFamilyTitle } = useLessonNames();
+	const { isWide } = useWindowClass();
+	const defaults = useSelector(selectScenarioDefaults);
+	const [maneuverId, setManeuverId] = useState(defaults.maneuverId);
+	const [spotSize, setSpotSize] = useState(defaults.spotSize);
+	const [isSafetyConfirmed, setIsSafetyConfirmed] = useState(false);
+	const maneuver = getManeuver(maneuverId);
+
+	const handleFamilyPress = (family) => {
+		if (family === maneuver.family) return;
+		setManeuverId(getVariants(family).find(({ side }) => side === maneuver.side).id);
+	};
+
+	const handleStart = () => {
+		// Every entry needs its own confirmation, and this screen stays mounted below the cards.
+		setIsSafetyConfirmed(false);
+		navigation.navigate("InCar", { maneuverId, spotSize });
+	};
+
+	return (
+		<ScreenLayout
+			title={t("inCar.title")}
+			subtitle={t("inCar.intro")}
+			footer={
+				<View style={[styles.footer, isWide && styles.wideFooter]}>
+					<SafetyCheckbox
+						isChecked={isSafetyConfirmed}
+						onChange={setIsSafetyConfirmed}
+						style={isWide && styles.footerCell}
+					/>
+					<ActionButton
+						label={t("inCar.start")}
+						disabled={!isSafetyConfirmed}
+						onPress={handleStart}
+						style={isWide && styles.footerCell}
+					/>
+				</View>
+			}
+		>
+			<Section title={t("inCar.maneuver")}>
+				<TileGrid role="radiogroup" aria-label={t("inCar.maneuver")} columnCount={isWide ? 2 : 1}>
+					{FAMILIES.map((family) => (
+						<ChoiceCard
+							key={family}
+							icon={FAMILY_ICONS[family]}
+							title={getFamilyTitle(family)}
+							description={t(`names.familyDescription.${family}`)}
+							isSelected={family === maneuver.family}
+							onPress={() => handleFamilyPress(family)}
+							style={styles.familyCard}
+						/>
+					))}
+				</TileGrid>
+			</Section>
+			<Section title={t(getMethod(maneuver) ? "setup.sideAndMethod" : "setup.side")}>
+				<VariantPicker maneuverId={maneuverId} onChange={setManeuverId} />
+			</Section>
+			<SpotSizePicker value={spotSize} onChange={setSpotSize} />
+			<AppText variant="secondary">{t("inCar.speedCheck")}</AppText>
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	familyCard: { flexGrow: 1, justifyContent: "center" },
+	footer: { gap: 6 },
+	wideFooter: { flexDirection: "row", gap: GUTTER },
+	footerCell: { flex: 1 },
+});

@@ -1,3 +1,89 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import { AppText } from "../components/AppText";
+import { useColumnStyle } from "../components/ContentColumn";
+import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
+import { CuePhotoRow } from "../components/cues/CuePhotoRow";
+import { EmptyState } from "../components/EmptyState";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { useCameraPermission } from "../hooks/useCameraPermission";
+import { useLessonNames } from "../hooks/useLessonNames";
+import { selectCuePhotos } from "../store/selectors";
+import { GUTTER } from "../theme/metrics";
+import { groupCuePhotos } from "../utils/cuePhotos";
 
-export const MyCuesScreen = () => <ScreenLayout title="ParkMentor" />;
+const StepHeading = ({ section: { maneuverId, stepIndex, isFirstOfManeuver } }) => {
+	const { t } = useTranslation();
+	const { getVariantName } = useLessonNames();
+
+	return (
+		<View style={[styles.block, isFirstOfManeuver && styles.maneuverBlock]}>
+			{isFirstOfManeuver && (
+				<AppText variant="section" role="heading" aria-level={2}>
+					{getVariantName(maneuverId)}
+				</AppText>
+			)}
+			<AppText variant="label" role="heading" aria-level={3}>
+				{t("cues.step", { number: stepIndex + 1 })}
+			</AppText>
+		</View>
+	);
+};
+
+const renderSectionHeader = ({ section }) => <StepHeading section={section} />;
+
+const renderPhoto = ({ item }) => <CuePhotoRow photo={item} />;
+
+export const MyCuesScreen = ({ navigation }) => {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	const columnStyle = useColumnStyle();
+	const permission = useCameraPermission();
+	const photos = useSelector(selectCuePhotos);
+	const sections = useMemo(() => groupCuePhotos(photos), [photos]);
+	const isCameraRefused = permission.status === "denied" || permission.status === "blocked";
+
+	return (
+		<ScreenLayout
+			title={t("cues.title")}
+			subtitle={photos.length > 0 ? t("cues.photoCount", { count: photos.length }) : undefined}
+			isScrollable={false}
+		>
+			<SectionList
+				sections={sections}
+				renderSectionHeader={renderSectionHeader}
+				renderItem={renderPhoto}
+				stickySectionHeadersEnabled={false}
+				// Each mounted row holds a decoded photo.
+				windowSize={3}
+				contentContainerStyle={[columnStyle, { paddingBottom: GUTTER + insets.bottom }]}
+				ListHeaderComponent={
+					isCameraRefused ? (
+						<View style={styles.block}>
+							<CameraPermissionPrompt permission={permission} />
+						</View>
+					) : null
+				}
+				ListEmptyComponent={
+					<View style={styles.block}>
+						<EmptyState
+							icon="images-outline"
+							title={t("cues.empty")}
+							message={t("cues.emptyDetail")}
+							actionLabel={t("cues.openInCar")}
+							onAction={() => navigation.navigate("InCarSetup")}
+						/>
+					</View>
+				}
+			/>
+		</ScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	block: { marginTop: GUTTER },
+	maneuverBlock: { gap: 8, marginTop: 22 },
+});

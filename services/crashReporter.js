@@ -22,7 +22,7 @@ const scrubEvent = (event, hint) => {
 	return {
 		event_id: event.event_id,
 		timestamp: event.timestamp,
-		platform: event.platform,
+		platform: "javascript",
 		level: event.level,
 		release: event.release,
 		// Identifies the bundle's source map.

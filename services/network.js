@@ -1,25 +1,27 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 
-// An undefined field means unknown. That counts as online, and the recognizer reports if it is not.
-const isOnline = ({ isConnected, isInternetReachable }) =>
-	isConnected !== false && isInternetReachable !== false;
-
-/** `watch` calls `onChange(isOnline)` with the current state and each later one until it is stopped. */
+/** `watch` calls `onChange(isOnline)` with the current state and each change until it is stopped. */
 export const createNetwork = () => ({
 	watch: (onChange) => {
-		let needsInitialState = true;
-		const subscription = addNetworkStateListener((state) => {
-			needsInitialState = false;
-			onChange(isOnline(state));
-		});
+		let isWatching = true;
+		let wasOnline = null;
+
+		const reportState = ({ isConnected, isInternetReachable }) => {
+			// An undefined field is unknown. That counts as online; the recognizer reports otherwise.
+			const isOnline = isConnected !== false && isInternetReachable !== false;
+			if (isOnline !== wasOnline) onChange(isOnline);
+			wasOnline = isOnline;
+		};
+
+		const subscription = addNetworkStateListener(reportState);
 		getNetworkStateAsync()
 			.catch(() => ({}))
 			.then((state) => {
-				if (needsInitialState) onChange(isOnline(state));
+				if (isWatching && wasOnline === null) reportState(state);
 			});
 
 		return () => {
-			needsInitialState = false;
+			isWatching = false;
 			subscription.remove();
 		};
 	},

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { renameCuePhoto } from "../../store/cuePhotoThunks";
+import { MAX_LABEL_LENGTH, parseCueLabel } from "../../utils/cuePhotos";
+import { ActionButton } from "../ActionButton";
+import { FormSheet } from "../FormSheet";
+import { TextField } from "../TextField";
+
+export const RenameCueForm = ({ photo, onClose }) => {
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const [text, setText] = useState(photo.label);
+	const [wasSubmitted, setWasSubmitted] = useState(false);
+	const label = parseCueLabel(text);
+	const hint = t("cues.nameHint", { max: MAX_LABEL_LENGTH });
+
+	const handleSave = () => {
+		setWasSubmitted(true);
+		if (!label) return;
+		dispatch(renameCuePhoto({ photoId: photo.id, label }));
+		onClose();
+	};
+
+	return (
+		<FormSheet title={t("cues.rename")} isDirty={text !== photo.label} onClose={onClose}>
+			<TextField
+				autoFocus
+				label={t("cues.name")}
+				hint={hint}
+				error={wasSubmitted && !label ? hint : undefined}
+				value={text}
+				returnKeyType="done"
+				onChangeText={setText}
+				onSubmitEditing={handleSave}
+			/>
+			<ActionButton label={t("common.save")} onPress={handleSave} />
+		</FormSheet>
+	);
+};

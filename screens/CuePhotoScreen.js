@@ -1,0 +1,83 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { ActionButton } from "../components/ActionButton";
+import { ButtonRow } from "../components/ButtonRow";
+import { ConfirmDialog } from "../components/ConfirmDialog";
+import { CueImage } from "../components/cues/CueImage";
+import { CueScreenLayout } from "../components/cues/CueScreenLayout";
+import { RenameCueForm } from "../components/cues/RenameCueForm";
+import { IconButton } from "../components/IconButton";
+import { deleteCuePhoto } from "../store/cuePhotoThunks";
+import { selectCuePhotos } from "../store/selectors";
+import { PANEL_RADIUS } from "../theme/metrics";
+import { getCueTitle } from "../utils/cuePhotos";
+
+export const CuePhotoScreen = ({ navigation, route }) => {
+	const { photoId } = route.params;
+	const { t } = useTranslation();
+	const dispatch = useDispatch();
+	const photo = useSelector((state) => selectCuePhotos(state).find(({ id }) => id === photoId));
+	const [dialogName, setDialogName] = useState(null);
+
+	useEffect(() => {
+		if (!photo) navigation.goBack();
+	}, [photo, navigation]);
+
+	if (!photo) return null;
+
+	const { maneuverId, stepIndex } = photo;
+	const closeDialog = () => setDialogName(null);
+
+	const handleDelete = () => {
+		closeDialog();
+		dispatch(deleteCuePhoto(photoId));
+	};
+
+	return (
+		<CueScreenLayout
+			title={getCueTitle(t, photo)}
+			maneuverId={maneuverId}
+			stepIndex={stepIndex}
+			action={
+				<IconButton
+					icon="trash-outline"
+					tone="error"
+					label={t("common.delete")}
+					onPress={() => setDialogName("delete")}
+				/>
+			}
+		>
+			<CueImage photo={photo} resizeMode="contain" style={styles.photo} />
+			<ButtonRow>
+				<ActionButton
+					variant="secondary"
+					icon="pencil"
+					label={t("cues.rename")}
+					onPress={() => setDialogName("rename")}
+				/>
+				<ActionButton
+					variant="secondary"
+					icon="camera"
+					label={t("cues.retake")}
+					onPress={() => navigation.navigate("CueCapture", { maneuverId, stepIndex, photoId })}
+				/>
+			</ButtonRow>
+			{dialogName === "rename" && <RenameCueForm photo={photo} onClose={closeDialog} />}
+			{dialogName === "delete" && (
+				<ConfirmDialog
+					title={t("cues.deleteTitle")}
+					message={t("cues.deleteMessage")}
+					confirmLabel={t("common.delete")}
+					onConfirm={handleDelete}
+					onCancel={closeDialog}
+				/>
+			)}
+		</CueScreenLayout>
+	);
+};
+
+const styles = StyleSheet.create({
+	photo: { flex: 1, borderRadius: PANEL_RADIUS },
+});
