@@ -29,41 +29,44 @@ export const createBoxCollider = (target, box) => ({
 			: Infinity,
 });
 
-const createLineCollider = (target, isCollision, { points, radiusM }, getDistanceM) => ({
-	target,
-	isCollision,
-	getClearanceM: (pose, vehicleBox, outputPoint) => {
+/** The circles at the car-frame `points` stay on the side of `line` that its normal points to. */
+const createLineCollider = (target, { points, radiusM }, line) => {
+	const getDistanceM = ({ x, y }) => (x - line.x) * line.normalX + (y - line.y) * line.normalY;
+
+	const getLineClearanceM = (pose, vehicleBox, outputPoint) => {
 		if (getDistanceM(vehicleBox) > vehicleBox.lengthM) return Infinity;
 		let minDistanceM = Infinity;
 		for (let index = 0; index < points.length; index++) {
 			const distanceM = getDistanceM(toWorldPoint(pose, points[index], scratchPoint));
 			if (distanceM >= minDistanceM) continue;
 			minDistanceM = distanceM;
-			outputPoint.x = scratchPoint.x;
-			outputPoint.y = scratchPoint.y;
+			outputPoint.x = scratchPoint.x - radiusM * line.normalX;
+			outputPoint.y = scratchPoint.y - radiusM * line.normalY;
 		}
 		return minDistanceM - radiusM;
-	},
-});
+	};
+
+	return { target, isCollision: target === "highCurb", getClearanceM: getLineClearanceM };
+};
 
 /** Returns the colliders of everything in `layout` that does not move. */
-export const createSiteColliders = ({ vehicle, obstacles, curbs, bounds }) => [
-	...obstacles.map((obstacle) => createBoxCollider(obstacle.obstacleType, obstacle)),
-	...curbs.map((curb) =>
-		createLineCollider(
-			curb.isHigh ? "highCurb" : "curb",
-			curb.isHigh,
-			getCurbProbe(vehicle, curb),
-			({ y }) => curb.roadSign * (y - curb.y),
+export const createSiteColliders = ({ vehicle, obstacles, curbs, bounds }) => {
+	const bodyProbe = { points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM };
+
+	return [
+		...obstacles.map((obstacle) => createBoxCollider(obstacle.obstacleType, obstacle)),
+		...curbs.map((curb) =>
+			createLineCollider(curb.isHigh ? "highCurb" : "curb", getCurbProbe(vehicle, curb), {
+				x: 0,
+				y: curb.y,
+				normalX: 0,
+				normalY: curb.roadSign,
+			}),
 		),
-	),
-	createLineCollider(
-		"bounds",
-		false,
-		{ points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM },
-		({ x }) => Math.min(x - bounds.minX, bounds.maxX - x),
-	),
-];
+		createLineCollider("bounds", bodyProbe, { x: bounds.minX, y: 0, normalX: 1, normalY: 0 }),
+		createLineCollider("bounds", bodyProbe, { x: bounds.maxX, y: 0, normalX: -1, normalY: 0 }),
+	];
+};
 
 /** Returns the distance from `vehicle` at `pose` to the nearest collider; negative in overlap. */
 export const getClearanceM = (colliders, vehicle, pose) => {

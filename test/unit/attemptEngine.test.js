@@ -1,0 +1,278 @@
+import * as fc from "fast-check";
+import { LEVELS, SITUATIONS } from "../../simulation";
+import { createAttemptSimulation } from "../../simulation/attempt";
+import { getBoxClearanceM } from "../../simulation/geometry/boxes";
+import { toWorldPoint } from "../../simulation/geometry/frames";
+import {
+	getTirePoints,
+	getVehicleBox,
+	MAX_STEER_RAD,
+	MAX_WHEEL_RAD,
+} from "../../simulation/vehicle";
+import {
+	createCompactLesson,
+	getDistanceM,
+	holdThrottleFor,
+	recordEvents,
+	releaseThrottle,
+	startAttempt,
+	startAttemptAt,
+} from "./support/attempts";
+import { MANEUVER_IDS } from "./support/cases";
+import { advanceFor, driveDistance, driveSegments } from "./support/driving";
+
+const getObstacleClearanceM = ({ lesson: { layout }, state }) =>
+	Math.min(
+		...layout.obstacles.map((obstacle) =>
+			getBoxClearanceM(getVehicleBox(layout.vehicle, state.pose), obstacle),
+		),
+	);
+
+const runScript = (simulation, script, frameS, afterCommand = () => {}) => {
+	for (const { durationS, ...input } of script) {
+		Object.assign(simulation.input, input);
+		advanceFor(simulation, durationS, frameS);
+		afterCommand(simulation);
+	}
+	return simulation.finish();
+};
+
+describe("time step", () => {
+	test("the path is the same at 20 and 120 fps", () => {
+		const script = [
+			{ gear: "drive", isThrottlePressed: true, durationS: 3.5 },
+			{ wheelRad: 4, durationS: 1.25 },
+			{ gear: "reverse", wheelRad: -2, durationS: 3 },
+		];
+		const [slowPath, fastPath] = [20, 120].map(
+			(frameRate) => runScript(startAttempt("test"), script, 1 / frameRate).path,
+		);
+
+		expect(slowPath.length).toBeGreaterThan(40);
+		expect(fastPath).toEqual(slowPath);
+	});
+
+	test.each([
+		[10, 0.25],
+		[-1, 0],
+		[NaN, 0],
+	])("advance(%p) simulates %p s", (deltaS, expectedTimeS) => {
+		const simulation = startAttempt("test");
+		simulation.advance(deltaS);
+
+		expect(simulation.state.timeS).toBeCloseTo(expectedTimeS);
+	});
+
+	test("renderPose moves in a frame that is shorter than a time step", () => {
+		const simulation = startAttempt("test");
+		const { pose, renderPose } = simulation.state;
+		holdThrottleFor(simulation, "drive", 2);
+		const expectedX = (renderPose.x + pose.x) / 2;
+		simulation.advance(1 / 120);
+
+		expect(renderPose.x).toBeCloseTo(expectedX, 6);
+		expect(renderPose.x).toBeLessThan(pose.x);
+	});
+
+	test("isIdle is false from an input until the wheel and the car are at rest", () => {
+		const simulation = startAttempt("test");
+		expect(simulation.isIdle()).toBe(true);
+
+		simulation.input.wheelRad = 2 * MAX_WHEEL_RAD;
+		advanceFor(simulation, 0.2);
+		expect(simulation.isIdle()).toBe(false);
+
+		holdThrottleFor(simulation, "drive", 1);
+		expect(simulation.isIdle()).toBe(false);
+
+		releaseThrottle(simulation);
+		expect(simulation.isIdle()).toBe(true);
+		expect(simulation.state.steerRad).toBeCloseTo(MAX_STEER_RAD);
+		expect(simulation.state.renderPose).toEqual(simulation.state.pose);
+	});
+
+	test.each(LEVELS)("%s publishes nothing between discrete events", (level) => {
+		const simulation = startAttempt(level);
+		holdThrottleFor(simulation, "drive", 0.5);
+		const listener = jest.fn();
+		simulation.subscribe(listener);
+		advanceFor(simulation, 2);
+
+		expect(simulation.state.speedMps).toBeGreaterThan(0.5);
+		expect(listener).not.toHaveBeenCalled();
+	});
+});
+
+describe("throttle", () => {
+	test.each([
+		["drive", 8],
+		["reverse", -5],
+		["neutral", 0],
+	])("a sustained hold in %s settles at %p km/h", (gear, expectedKmh) => {
+		const simulation = startAttempt("test");
+		holdThrottleFor(simulation, gear, 8);
+
+		expect(simulation.state.speedMps * 3.6).toBeCloseTo(expectedKmh, 6);
+	});
+
+	test("a press creeps at 1 km/h", () => {
+		const simulation = startAttempt("test");
+		holdThrottleFor(simulation, "drive", 0.45);
+
+		expect(simulation.state.speedMps * 3.6).toBeCloseTo(1);
+	});
+
+	test.each([0.05, 0.15, 0.25])("a tap of %p s moves the car by at most 5 cm", (durationS) => {
+		const simulation = startAttempt("test");
+		holdThrottleFor(simulation, "drive", durationS);
+		releaseThrottle(simulation);
+
+		expect(simulation.state.travelledM).toBeGreaterThan(0);
+		expect(simulation.state.travelledM).toBeLessThanOrEqual(0.05);
+	});
+
+	test("stop releases the throttle and halts the car", () => {
+		const simulation = startAttempt("test");
+		holdThrottleFor(simulation, "drive", 3);
+		const expectedTravelledM = simulation.state.travelledM;
+		simulation.stop();
+		advanceFor(simulation, 1);
+
+		expect(simulation.state.travelledM).toBe(expectedTravelledM);
+	});
+});
+
+describe("contact", () => {
+	const reverseIntoCurb = (obstacle) => {
+		const lesson = createCompactLesson({ obstacle });
+		const simulation = startAttemptAt(lesson, { x: 3.2, y: 2, headingRad: 1 });
+		holdThrottleFor(simulation, "reverse", 6);
+		return simulation;
+	};
+
+	test("a collision ends a Test attempt as failed", () => {
+		const simulation = startAttempt("test", { maneuverId: "pullOut-right", obstacle: "van" });
+		const endEvents = recordEvents(simulation, "ended");
+		holdThrottleFor(simulation, "drive", 5);
+
+		expect(endEvents).toHaveLength(1);
+		expect(simulation.getSnapshot()).toMatchObject({
+			status: "ended",
+			contact: { target: "van", carPart: "front" },
+		});
+		expect(simulation.finish()).toMatchObject({ collided: true, passed: false });
+	});
+
+	test.each(["guided", "cues"])("a collision in %s stops the car and lets it back off", (level) => {
+		const simulation = startAttempt(level, { maneuverId: "pullOut-right", spotSize: "veryTight" });
+		const contactEvents = recordEvents(simulation, "contact");
+		holdThrottleFor(simulation, "drive", 5);
+		expect(contactEvents).toHaveLength(1);
+		expect(getObstacleClearanceM(simulation)).toBeCloseTo(0, 2);
+		expect(simulation.isIdle()).toBe(true);
+
+		releaseThrottle(simulation);
+		holdThrottleFor(simulation, "reverse", 0.8);
+		expect(simulation.getSnapshot()).toMatchObject({ status: "driving", contact: null });
+		expect(simulation.finish().failedChecks).toContain("collision");
+	});
+
+	test("the car cannot tunnel through a post at full speed and 4 fps", () => {
+		const lesson = createCompactLesson({ obstacle: "post" });
+		const { x, y } = lesson.plan.startPose;
+		const post = { ...lesson.layout.obstacles.at(-1), x: x + 14, y: y + 0.85 };
+		const layout = { ...lesson.layout, obstacles: [post] };
+		const simulation = createAttemptSimulation({ lesson: { ...lesson, layout }, level: "test" });
+		const script = [{ gear: "drive", isThrottlePressed: true, durationS: 12 }];
+
+		expect(runScript(simulation, script, 0.25).contacts).toMatchObject([
+			{ target: "post", carPart: "frontLeft" },
+		]);
+	});
+
+	test("a tire against a normal curb stops the car without a collision", () => {
+		const simulation = reverseIntoCurb("none");
+
+		expect(simulation.state.speedMps).toBe(0);
+		expect(simulation.getSnapshot().status).toBe("driving");
+		expect(simulation.finish()).toMatchObject({
+			collided: false,
+			contacts: [{ target: "curb", carPart: "rearRight" }],
+		});
+	});
+
+	test("the body against a high curb is a collision", () => {
+		expect(reverseIntoCurb("highCurb").finish()).toMatchObject({
+			collided: true,
+			contacts: [{ target: "highCurb", carPart: "rearRight" }],
+		});
+	});
+
+	test("the bounds stop the car without a collision", () => {
+		const simulation = startAttempt("test");
+		holdThrottleFor(simulation, "drive", 20);
+
+		expect(simulation.state.pose.x).toBeLessThan(simulation.lesson.layout.bounds.maxX);
+		expect(simulation.finish()).toMatchObject({
+			collided: false,
+			contacts: [{ target: "bounds" }],
+		});
+	});
+});
+
+test("a resumed attempt starts just before the turn, is practice and can pass", () => {
+	const lesson = createCompactLesson({ spotSize: "tight" });
+	const { steps, moveCount } = lesson.plan;
+	const [, step, lastTurnStep] = steps.filter(({ isTurn }) => isTurn);
+	const resumePoint = { stepIndex: step.index };
+	const simulation = createAttemptSimulation({ lesson, level: "cues", resumePoint });
+	const { pose, remainingM, steerRad } = simulation.state;
+	expect(getDistanceM(pose, step.triggerPose)).toBeCloseTo(1.2, 1);
+	expect(simulation.input).toMatchObject({ gear: "reverse", isThrottlePressed: false });
+
+	driveDistance(simulation, { distanceM: -remainingM, steerRad });
+	driveSegments(simulation, steps.slice(step.index + 1));
+	expect(simulation.finish()).toMatchObject({
+		passed: true,
+		isPractice: true,
+		moves: moveCount,
+		turnTimings: [step, lastTurnStep].map(({ index }) => ({ stepIndex: index, deltaM: 0 })),
+	});
+});
+
+test("random input gives no overlap, only finite numbers and the same result twice", () => {
+	const commandArbitrary = fc.record({
+		gear: fc.constantFrom("drive", "reverse", "reverse", "neutral"),
+		wheelRad: fc.integer({ min: -12, max: 12 }),
+		isThrottlePressed: fc.constantFrom(true, true, false),
+		durationS: fc.constantFrom(0.25, 1, 3, 5),
+	});
+	const scenarioArbitrary = fc.record({
+		maneuverId: fc.constantFrom(...MANEUVER_IDS),
+		obstacle: fc.constantFrom(...SITUATIONS),
+		aid: fc.constant("beeps"),
+	});
+	const expectNoOverlap = (simulation) => {
+		const { vehicle, curbs } = simulation.lesson.layout;
+		const tireGapsM = getTirePoints(vehicle).flatMap((tire) =>
+			curbs.map((curb) => curb.roadSign * (toWorldPoint(simulation.state.pose, tire).y - curb.y)),
+		);
+		expect(Math.min(getObstacleClearanceM(simulation), ...tireGapsM)).toBeGreaterThanOrEqual(0);
+	};
+
+	fc.assert(
+		fc.property(
+			scenarioArbitrary,
+			fc.constantFrom(...LEVELS),
+			fc.array(commandArbitrary, { minLength: 8, maxLength: 16 }),
+			(scenario, level, script) => {
+				const result = runScript(startAttempt(level, scenario), script, 0.25, expectNoOverlap);
+				const { layout, plan, ...measured } = result;
+
+				expect(JSON.parse(JSON.stringify(measured))).toEqual(measured);
+				expect(runScript(startAttempt(level, scenario), script, 0.05)).toEqual(result);
+			},
+		),
+		{ numRuns: 60, seed: 11 },
+	);
+});

@@ -1,0 +1,237 @@
+import * as fc from "fast-check";
+import { createLesson, SITUATIONS } from "../../simulation";
+import { createAttemptSimulation, createDemoSimulation } from "../../simulation/attempt";
+import { toRadians } from "../../simulation/geometry/angles";
+import { roundToMultiple } from "../../simulation/geometry/scalars";
+import { isParked } from "../../simulation/scoring/passChecks";
+import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
+import {
+	createCompactLesson,
+	getDistanceM,
+	holdThrottleFor,
+	recordEvents,
+	releaseThrottle,
+	startAttempt,
+	startAttemptAt,
+} from "./support/attempts";
+import { createSizedScenarios, MANEUVER_IDS, sampleCars } from "./support/cases";
+import {
+	advanceFor,
+	advanceUntil,
+	driveDistance,
+	driveSegments,
+	followCoach,
+	obeyInstruction,
+} from "./support/driving";
+
+const followCoachUntil = (simulation, isExpectedStep) => {
+	advanceUntil(simulation, () => {
+		if (isExpectedStep(simulation.state.step)) return true;
+		obeyInstruction(simulation);
+		return false;
+	});
+	releaseThrottle(simulation);
+};
+
+describe("Guided", () => {
+	test("the coach names the gear, stops on the reference point and waits for a new press", () => {
+		const simulation = startAttempt("guided");
+		const [firstStep, secondStep] = simulation.lesson.plan.steps;
+		expect(simulation.getSnapshot()).toMatchObject({ instruction: "prepare", needsGear: "drive" });
+
+		holdThrottleFor(simulation, "drive", 15);
+		expect(getDistanceM(simulation.state.pose, firstStep.triggerPose)).toBeLessThan(0.001);
+		expect(simulation.getSnapshot()).toMatchObject({ instruction: "release", stepNumber: 2 });
+		expect(simulation.isIdle()).toBe(true);
+
+		releaseThrottle(simulation);
+		holdThrottleFor(simulation, "reverse", 15);
+		releaseThrottle(simulation);
+		expect(getDistanceM(simulation.state.pose, secondStep.triggerPose)).toBeLessThan(0.001);
+		expect(simulation.getSnapshot()).toMatchObject({
+			instruction: "prepare",
+			needsGear: null,
+			needsWheel: "right",
+		});
+		expect(simulation.state.targetWheelRad).toBeCloseTo(-MAX_WHEEL_RAD);
+	});
+
+	test.each([
+		["steers the wrong way", MAX_WHEEL_RAD, "reverse"],
+		["does not steer", 0, "reverse"],
+		["selects the wrong gear", -MAX_WHEEL_RAD, "drive"],
+	])("when the learner %s, the coach brakes and talks them in", (_, wheelRad, gear) => {
+		const simulation = startAttempt("guided");
+		followCoachUntil(simulation, ({ wheel }) => wheel === "fullRight");
+		const turnPose = { ...simulation.state.pose };
+		simulation.input.wheelRad = wheelRad;
+		holdThrottleFor(simulation, gear, 5);
+		const { recovery, plan } = simulation.getSnapshot();
+
+		expect(getDistanceM(simulation.state.pose, turnPose)).toBeLessThan(0.6);
+		expect(recovery).not.toBeNull();
+		expect(getDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
+		followCoach(simulation);
+		expect(simulation.finish().passed).toBe(true);
+	});
+
+	test("after a tire touches the curb, the coach leads away from it", () => {
+		const lesson = createCompactLesson();
+		const simulation = startAttemptAt(lesson, { x: 2.4, y: 0.8, headingRad: 0.6 }, "guided");
+		holdThrottleFor(simulation, "reverse", 0.1);
+		driveDistance(simulation, { distanceM: -1, steerRad: 0 });
+		expect(simulation.getSnapshot()).toMatchObject({
+			contact: { target: "curb" },
+			needsGear: "drive",
+		});
+
+		followCoach(simulation);
+		expect(isParked(lesson.layout, simulation.state.pose)).toBe(true);
+		expect(simulation.finish().contacts).toHaveLength(1);
+	});
+
+	test("a learner who drives out of a finished position gets new steps", () => {
+		const simulation = startAttempt("guided", { maneuverId: "angled-right" });
+		followCoach(simulation);
+		driveDistance(simulation, { distanceM: -2, steerRad: 0 });
+
+		expect(simulation.getSnapshot()).toMatchObject({ instruction: "prepare", needsGear: "drive" });
+	});
+
+	test.each(["none", "highCurb", "post"])(
+		"a slow, coarse thumb can follow an unwind (%s)",
+		(obstacle) => {
+			for (const reactionTimeS of [0.3, 0.7, 1.5]) {
+				const simulation = startAttempt("guided", {
+					maneuverId: "forwardParallel-right",
+					obstacle,
+				});
+				const { input, state } = simulation;
+				const replanEvents = recordEvents(simulation, "replanned");
+				followCoachUntil(simulation, ({ wheel }) => wheel === "unwind");
+				input.isThrottlePressed = true;
+				advanceUntil(simulation, () => {
+					input.wheelRad = roundToMultiple(state.targetWheelRad, toRadians(40));
+					advanceFor(simulation, reactionTimeS);
+					return state.step?.wheel !== "unwind";
+				});
+
+				expect(replanEvents).toEqual([]);
+				expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+			}
+		},
+	);
+
+	test("a driver with errors of up to ±0.5 m on each entry turn ends parked in 95% of runs", () => {
+		const scenarios = MANEUVER_IDS.flatMap((maneuverId) => createSizedScenarios({ maneuverId }));
+		const cars = sampleCars(3 * scenarios.length, 5);
+		const errorsCm = fc.sample(fc.noBias(fc.integer({ min: -50, max: 50 })), {
+			numRuns: 3 * cars.length,
+			seed: 6,
+		});
+		const parkedCars = cars.filter((car, index) => {
+			const obstacle =
+				SITUATIONS[(index + Math.floor(index / scenarios.length)) % SITUATIONS.length];
+			const lesson = createLesson({ ...scenarios[index % scenarios.length], obstacle }, car);
+			const simulation = createAttemptSimulation({ lesson, level: "guided" });
+			followCoach(simulation, { getTurnErrorM: () => errorsCm.pop() / 100 });
+			return isParked(lesson.layout, simulation.state.pose);
+		});
+
+		expect(parkedCars.length / cars.length).toBeGreaterThanOrEqual(0.95);
+	});
+});
+
+describe("Cues", () => {
+	test("the pulse builds over the last half meter, and nothing brakes", () => {
+		const simulation = startAttempt("cues");
+		const { state } = simulation;
+		const [step] = simulation.lesson.plan.steps;
+		const intensities = [-0.6, -0.25, 0, 0.6].map((offsetM) => {
+			driveDistance(simulation, {
+				distanceM: step.distanceM + offsetM - state.travelledM,
+				steerRad: 0,
+			});
+			return state.cueIntensity;
+		});
+
+		expect(intensities).toEqual([0, expect.closeTo(0.5), expect.closeTo(1), 0]);
+		expect(simulation.getSnapshot().instruction).toBeNull();
+		expect(state.targetWheelRad).toBeNull();
+	});
+
+	test.each(MANEUVER_IDS)("%s pulses once at each reference point", (maneuverId) => {
+		const simulation = startAttempt("cues", { maneuverId, spotSize: "veryTight" });
+		const { steps, segments } = simulation.lesson.plan;
+		const reachedEvents = recordEvents(simulation, "stepReached");
+		driveSegments(simulation, segments);
+
+		expect(reachedEvents.map(({ step }) => step.index)).toEqual(steps.map(({ index }) => index));
+	});
+
+	test("the pulses come again after the learner pulls out and starts over", () => {
+		const simulation = startAttempt("cues");
+		const [approach, reverse, swing] = simulation.lesson.plan.steps;
+		const retrace = (step) => ({ ...step, distanceM: -step.distanceM });
+		driveSegments(simulation, [approach, reverse, swing, retrace(swing), retrace(reverse)]);
+		const reachedEvents = recordEvents(simulation, "stepReached");
+		driveSegments(simulation, [{ ...reverse, distanceM: reverse.distanceM - 0.4 }, swing]);
+
+		expect(reachedEvents.map(({ step }) => step.index)).toEqual([reverse.index, swing.index]);
+	});
+});
+
+test("Test level shows no step, mark or pulse", () => {
+	const simulation = startAttempt("test");
+	driveDistance(simulation, simulation.lesson.plan.steps[0]);
+
+	expect(simulation.state).toMatchObject({ step: null, targetWheelRad: null, cueIntensity: 0 });
+});
+
+describe("demo", () => {
+	const playToPause = (demo) => advanceUntil(demo, demo.isIdle);
+
+	test.each(MANEUVER_IDS)("%s pauses on every reference point and ends parked", (maneuverId) => {
+		const lesson = createCompactLesson({ maneuverId, spotSize: "tight" });
+		const demo = createDemoSimulation(lesson);
+		for (const step of lesson.plan.steps) {
+			playToPause(demo);
+			expect(demo.getSnapshot().step).toBe(step);
+			expect(getDistanceM(demo.state.pose, step.triggerPose)).toBeLessThan(0.005);
+			demo.goToNextStep();
+		}
+
+		expect(demo.getSnapshot().status).toBe("finished");
+		expect(isParked(lesson.layout, demo.state.pose)).toBe(true);
+	});
+
+	test("it turns the wheel gradually before the car moves", () => {
+		const demo = createDemoSimulation(createCompactLesson({ maneuverId: "angled-right" }));
+		playToPause(demo);
+		demo.goToNextStep();
+		advanceFor(demo, 0.8);
+
+		expect(demo.state.wheelRad).toBeLessThan(0);
+		expect(demo.state.wheelRad).toBeGreaterThan(-MAX_WHEEL_RAD);
+		expect(demo.state.speedMps).toBe(0);
+	});
+
+	test("next, previous, replay and restart move between the steps", () => {
+		const lesson = createCompactLesson();
+		const [firstStep, secondStep] = lesson.plan.steps;
+		const demo = createDemoSimulation(lesson);
+		const expectAfter = (navigate, status, stepNumber, expectedPose) => {
+			navigate();
+			expect(demo.getSnapshot()).toMatchObject({ status, stepNumber });
+			expect(getDistanceM(demo.state.renderPose, expectedPose)).toBeCloseTo(0, 6);
+		};
+
+		expectAfter(demo.goToNextStep, "paused", 1, firstStep.triggerPose);
+		expectAfter(demo.goToNextStep, "playing", 2, secondStep.startPose);
+		expectAfter(demo.goToNextStep, "paused", 2, secondStep.triggerPose);
+		expectAfter(demo.replayStep, "playing", 2, secondStep.startPose);
+		expectAfter(demo.goToPreviousStep, "playing", 1, firstStep.startPose);
+		playToPause(demo);
+		expectAfter(demo.restart, "playing", 1, firstStep.startPose);
+	});
+});

@@ -1,0 +1,220 @@
+import * as fc from "fast-check";
+import { createI18n, LANGUAGES } from "../../locales";
+import { createAttemptSimulation } from "../../simulation/attempt";
+import { MAX_STEER_RAD } from "../../simulation/vehicle";
+import { describeDiagnosis } from "../../utils/diagnosisText";
+import { createUnitFormat } from "../../utils/unitFormat";
+import { createCompactLesson } from "./support/attempts";
+import { MANEUVER_IDS } from "./support/cases";
+import { drivePlan } from "./support/driving";
+import { driveWithMistakes } from "./support/mistakes";
+
+const getTurnSteps = ({ plan }) => plan.steps.filter(({ isTurn }) => isTurn);
+
+const getTimingCause = (errorM) => (errorM < 0 ? "turnEarly" : "turnLate");
+
+/** Drives the plan with the step named `textKey` replaced by `getSegments(step)`. */
+const driveWithStep = (lesson, textKey, getSegments) =>
+	drivePlan(
+		lesson,
+		lesson.plan.steps.flatMap((step) =>
+			step.textKey === textKey ? getSegments(step) : step.segments,
+		),
+	);
+
+describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
+	const lessons = ["roomy", "tight"].map((spotSize) =>
+		createCompactLesson({ maneuverId, spotSize }),
+	);
+
+	const expectDiagnosis = (lesson, mistakes, expectedDiagnosis) => {
+		for (const isAiming of [true, false]) {
+			const { diagnosis } = driveWithMistakes(lesson, { ...mistakes, isAiming });
+			expect(diagnosis).toMatchObject(expectedDiagnosis);
+		}
+	};
+
+	const forEachTurn = (check) =>
+		lessons.forEach((lesson) => getTurnSteps(lesson).forEach((step) => check(lesson, step)));
+
+	test.each([-0.5, 0.5])("the review names each turn that is off by %p m", (errorM) => {
+		forEachTurn((lesson, { index }) =>
+			expectDiagnosis(
+				lesson,
+				{ errorsM: { [index]: errorM } },
+				{ cause: getTimingCause(errorM), stepIndex: index },
+			),
+		);
+	});
+
+	test("the review names each turn that was not at full lock", () => {
+		forEachTurn((lesson, { index, wheelTarget }) => {
+			if (!wheelTarget.startsWith("full")) return;
+			expectDiagnosis(
+				lesson,
+				{ lockShares: { [index + 1]: 0.7 } },
+				{ cause: "partialLock", stepIndex: index, amount: 0.7 },
+			);
+		});
+	});
+});
+
+test.each([
+	["parallel-right-three", 0.5, "startWide"],
+	["parallel-left-two", 0.5, "startWide"],
+	["forwardParallel-left", 0.5, "startWide"],
+	["perpendicular-right-reverse", 0.5, "startWide"],
+	["parallel-left-three", -0.4, "startClose"],
+	["perpendicular-right-forward", -0.4, "startClose"],
+	["angled-left", -0.4, "startClose"],
+])("%s with a start offset of %p m is diagnosed as %s", (maneuverId, startOffsetM, cause) => {
+	const result = driveWithMistakes(createCompactLesson({ maneuverId }), { startOffsetM });
+
+	expect(result).toMatchObject({
+		diagnosis: { cause, amount: Math.abs(startOffsetM) },
+		resumePoint: null,
+	});
+});
+
+test("a failure with every turn within ±0.3 m is traced to one of those turns", () => {
+	const errorsCm = fc.sample(fc.noBias(fc.integer({ min: -29, max: 29 })), {
+		numRuns: 400,
+		seed: 3,
+	});
+	const failures = MANEUVER_IDS.flatMap((maneuverId) => Array(8).fill(maneuverId))
+		.map((maneuverId) => {
+			const lesson = createCompactLesson({ maneuverId, spotSize: "medium" });
+			const errorsM = Object.fromEntries(
+				getTurnSteps(lesson).map(({ index }) => [index, errorsCm.pop() / 100]),
+			);
+			return { errorsM, ...driveWithMistakes(lesson, { errorsM }) };
+		})
+		.filter(({ passed }) => !passed);
+	const tracedFailures = failures.filter(
+		({ diagnosis, errorsM }) => diagnosis.cause === getTimingCause(errorsM[diagnosis.stepIndex]),
+	);
+
+	expect(failures.length).toBeGreaterThan(20);
+	expect(tracedFailures.length / failures.length).toBeGreaterThanOrEqual(0.95);
+});
+
+describe("other causes", () => {
+	const lesson = createCompactLesson();
+	const { steps, segments } = lesson.plan;
+	const [firstTurn, secondTurn, thirdTurn] = getTurnSteps(lesson);
+
+	test("finishing without driving", () => {
+		const result = createAttemptSimulation({ lesson, level: "guided" }).finish();
+
+		expect(result).toMatchObject({ passed: false, diagnosis: { cause: "notDriven" } });
+	});
+
+	test("finishing before a turn", () => {
+		expect(drivePlan(lesson, steps.slice(0, secondTurn.index + 1))).toMatchObject({
+			diagnosis: { cause: "unfinished" },
+			resumePoint: { stepIndex: secondTurn.index },
+		});
+	});
+
+	test.each([
+		["turnWrongWay", (step) => [{ distanceM: -1, steerRad: -step.steerRad }]],
+		["turnMissed", (step) => [{ ...step, steerRad: 0 }]],
+		[
+			"slowSteering",
+			({ distanceM, steerRad }) => [
+				{ distanceM: -1.2, steerRad: steerRad / 2 },
+				{ distanceM: distanceM + 1.2, steerRad },
+			],
+		],
+	])("%s at the first turn", (cause, getSegments) => {
+		const { diagnosis } = driveWithStep(lesson, "swingIn", getSegments);
+
+		expect(diagnosis).toMatchObject({ cause, stepIndex: firstTurn.index });
+	});
+
+	test("a skewed start", () => {
+		const { diagnosis } = driveWithStep(lesson, "pullAlongside", ({ distanceM }) => [
+			{ distanceM: distanceM - 0.4, steerRad: 0 },
+			{ distanceM: 0.4, steerRad: -MAX_STEER_RAD },
+		]);
+
+		expect(diagnosis).toMatchObject({ cause: "startSkewed", amount: expect.closeTo(6.1, 1) });
+	});
+
+	test("stopping before the car is parallel", () => {
+		const lastArc = steps[thirdTurn.index + 1];
+		const shortArc = { ...lastArc, distanceM: lastArc.distanceM + 0.6 };
+		const { diagnosis } = drivePlan(lesson, [...steps.slice(0, lastArc.index), shortArc]);
+
+		expect(diagnosis).toMatchObject({ cause: "stopEarly", stepIndex: lastArc.index, amount: 0.6 });
+	});
+
+	test("stopping short of the end of a bay", () => {
+		const bayLesson = createCompactLesson({ maneuverId: "angled-right" });
+		const { diagnosis } = driveWithStep(bayLesson, "enterBay", (step) => [
+			{ ...step, distanceM: step.distanceM - 1.2 },
+		]);
+
+		expect(diagnosis).toMatchObject({ cause: "stopEarly", amount: 1.2, outcome: "outsideSpot" });
+	});
+
+	test("holding the wheel through an unwind", () => {
+		const forwardLesson = createCompactLesson({ maneuverId: "forwardParallel-right" });
+		const { diagnosis } = driveWithStep(forwardLesson, "unwind", (step) => [
+			{ ...step, distanceM: 2.7 },
+		]);
+
+		expect(diagnosis).toMatchObject({ cause: "unevenUnwind", outcome: "curbFar" });
+	});
+
+	test("a collision after a faultless entry", () => {
+		const { diagnosis } = drivePlan(lesson, [...segments, { distanceM: 2, steerRad: 0 }]);
+
+		expect(diagnosis.cause).toBe("collision");
+	});
+
+	test("a pass names its largest fault, or none", () => {
+		const mistakes = { errorsM: { 0: 0.5 }, isAiming: false };
+		const result = driveWithMistakes(
+			createCompactLesson({ maneuverId: "forwardParallel-right" }),
+			mistakes,
+		);
+
+		expect(result).toMatchObject({
+			passed: true,
+			diagnosis: { cause: "turnLate", outcome: "passed" },
+		});
+		expect(drivePlan(lesson)).toMatchObject({ diagnosis: { cause: "none" }, resumePoint: null });
+	});
+});
+
+describe("describeDiagnosis", () => {
+	const lesson = createCompactLesson();
+	const attempt = drivePlan(lesson);
+	const stepIndex = getTurnSteps(lesson)[1].index;
+	const describeIn = (language, diagnosis) => {
+		const { t } = createI18n(language);
+		const stepDescription = { caption: "Caption.", nextAction: "Action." };
+		return describeDiagnosis(
+			t,
+			createUnitFormat(t, "metric"),
+			{ ...attempt, diagnosis: { stepIndex, amount: 0.4, ...diagnosis } },
+			stepDescription,
+		);
+	};
+
+	test("it states the mistake, its effect and the step's caption as the fix", () => {
+		expect(describeIn("en", { cause: "turnEarly", outcome: "curbFar" })).toEqual({
+			title: "Wait longer for turn 2",
+			message: "You straightened 40 cm early. That left you too far from the curb.",
+			fix: "Caption. Action.",
+		});
+	});
+
+	test.each(Object.keys(LANGUAGES))("every cause has complete text in %s", (language) => {
+		for (const cause of Object.keys(LANGUAGES.en.translation.review.cause)) {
+			const text = Object.values(describeIn(language, { cause, outcome: null })).join(" ");
+			expect(text).not.toMatch(/review\.|\{\{|undefined|NaN/);
+		}
+	});
+});

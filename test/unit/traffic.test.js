@@ -1,0 +1,157 @@
+import { ACTOR_SIZES, createDemoSimulation } from "../../simulation/attempt";
+import { getBoxClearanceM } from "../../simulation/geometry/boxes";
+import { isInPathZone } from "../../simulation/traffic/pathZone";
+import { getVehicleBox } from "../../simulation/vehicle";
+import {
+	createCompactLesson,
+	holdThrottleFor,
+	startAttempt,
+	startAttemptAt,
+} from "./support/attempts";
+import { MANEUVER_IDS } from "./support/cases";
+import { advanceUntil, driveSegments, followCoach } from "./support/driving";
+
+const TRAFFIC = { obstacle: "traffic" };
+const OBSERVATION_DURATION_S = 70;
+const SAMPLE_INTERVAL_S = 0.1;
+
+const waitForPedestrianBehindCar = (simulation) => {
+	const { actors, pose } = simulation.state;
+	const pedestrian = actors.find(({ actorType }) => actorType === "pedestrian");
+	simulation.input.gear = "reverse";
+	advanceUntil(simulation, () => Math.abs(pedestrian.y - pose.y) < 0.5);
+};
+
+/** Watches the traffic around a car that stands at `pose`, and returns the extremes. */
+const observeTraffic = (lesson, pose, gear) => {
+	const { vehicle, obstacles, curbs } = lesson.layout;
+	const simulation = startAttemptAt(lesson, pose, "guided");
+	const { state } = simulation;
+	const learner = { box: getVehicleBox(vehicle, pose) };
+	const hiddenTimesS = state.actors.map(() => 0);
+	const extremes = { minGapM: Infinity, minNoticeS: Infinity, maxWaitS: 0 };
+	let clearTimeS = 0;
+	simulation.input.gear = gear;
+
+	while (state.timeS < OBSERVATION_DURATION_S) {
+		simulation.advance(SAMPLE_INTERVAL_S);
+		const boxes = [learner.box, ...obstacles];
+		state.actors.forEach((actor, index) => {
+			if (!actor.isActive) {
+				hiddenTimesS[index] = state.timeS;
+				return;
+			}
+			const body = { ...actor, ...ACTOR_SIZES[actor.actorType], cornerRadiusM: 0.25, speedMps: 0 };
+			extremes.minGapM = Math.min(
+				extremes.minGapM,
+				...boxes.map((box) => getBoxClearanceM(body, box)),
+			);
+			boxes.push(body);
+			if ([1, -1].some((direction) => isInPathZone(body, learner, direction, curbs))) {
+				extremes.minNoticeS = Math.min(extremes.minNoticeS, state.timeS - hiddenTimesS[index]);
+			}
+		});
+		if (!simulation.getSnapshot().hazard) clearTimeS = state.timeS;
+		extremes.maxWaitS = Math.max(extremes.maxWaitS, state.timeS - clearTimeS);
+	}
+	return extremes;
+};
+
+test.each([
+	["parallel-right-three", "traffic", ["car", "cyclist", "pedestrian"]],
+	["angled-left", "traffic", ["cyclist", "pedestrian"]],
+	["parallel-right-three", "none", []],
+])("%s with %s has these road users on the move: %p", (maneuverId, obstacle, expectedTypes) => {
+	const simulation = startAttempt("test", { maneuverId, obstacle });
+	holdThrottleFor(simulation, "neutral", 40);
+	const movedActors = simulation.state.actors.filter(({ travelledM }) => travelledM > 10);
+
+	expect(movedActors.map(({ actorType }) => actorType).sort()).toEqual(expectedTypes);
+});
+
+test("reversing while the pedestrian crosses ends a Test attempt", () => {
+	const simulation = startAttempt("test", TRAFFIC);
+	waitForPedestrianBehindCar(simulation);
+	expect(simulation.getSnapshot().contact).toBeNull();
+	holdThrottleFor(simulation, "reverse", 0.1);
+
+	expect(simulation.getSnapshot().status).toBe("ended");
+	expect(simulation.finish()).toMatchObject({
+		collided: true,
+		contacts: [{ target: "pedestrian" }],
+		diagnosis: { cause: "traffic" },
+	});
+});
+
+test("the path zone follows the gear: driving away from the pedestrian is allowed", () => {
+	const simulation = startAttempt("test", TRAFFIC);
+	waitForPedestrianBehindCar(simulation);
+	holdThrottleFor(simulation, "drive", 1);
+
+	expect(simulation.state.travelledM).toBeGreaterThan(0.2);
+	expect(simulation.finish().collided).toBe(false);
+});
+
+test("Guided says to wait for the pedestrian and holds the car until they have passed", () => {
+	const simulation = startAttempt("guided", TRAFFIC);
+	waitForPedestrianBehindCar(simulation);
+	holdThrottleFor(simulation, "reverse", 1);
+	expect(simulation.getSnapshot()).toMatchObject({
+		instruction: "wait",
+		hazard: "pedestrian",
+		hasMoved: false,
+	});
+
+	advanceUntil(simulation, () => simulation.getSnapshot().hasMoved);
+	expect(simulation.finish().collided).toBe(false);
+});
+
+test("the demo waits for the cyclist and the pedestrian", () => {
+	const demo = createDemoSimulation(createCompactLesson(TRAFFIC));
+	const awaitedTypes = new Set();
+	advanceUntil(demo, () => {
+		const { status, hazard } = demo.getSnapshot();
+		if (hazard && demo.state.speedMps === 0) awaitedTypes.add(hazard);
+		if (status === "paused") demo.goToNextStep();
+		return status === "finished";
+	});
+
+	expect([...awaitedTypes]).toEqual(expect.arrayContaining(["cyclist", "pedestrian"]));
+});
+
+describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
+	test.each([
+		["test", (simulation) => driveSegments(simulation, simulation.lesson.plan.segments)],
+		["guided", (simulation) => followCoach(simulation)],
+	])("a learner who waits passes at %s level, whenever they set off", (level, drive) => {
+		for (const delayS of [0, 5, 11]) {
+			const simulation = startAttempt(level, { ...TRAFFIC, maneuverId });
+			holdThrottleFor(simulation, "neutral", delayS);
+			drive(simulation);
+
+			expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+		}
+	});
+
+	test("road users give 3 s of notice, touch nothing and never block a standing car for long", () => {
+		const lesson = createCompactLesson({ ...TRAFFIC, maneuverId, spotSize: "veryTight" });
+		for (const { triggerPose, gear } of lesson.plan.steps.filter(
+			({ isCorrection }) => !isCorrection,
+		)) {
+			const { minGapM, minNoticeS, maxWaitS } = observeTraffic(lesson, triggerPose, gear);
+
+			expect(minGapM).toBeGreaterThan(0);
+			expect(minNoticeS).toBeGreaterThanOrEqual(3);
+			expect(maxWaitS).toBeLessThan(12);
+		}
+	});
+});
+
+test("a passing car waits for a learner who stands in its lane", () => {
+	const lesson = createCompactLesson(TRAFFIC);
+	const pose = { x: 5, y: lesson.layout.roadWidthM - 2, headingRad: 0 };
+	const { minGapM, maxWaitS } = observeTraffic(lesson, pose, "reverse");
+
+	expect(minGapM).toBeGreaterThan(0);
+	expect(maxWaitS).toBeLessThan(12);
+});
