@@ -10,6 +10,8 @@ import {
 
 const SPOT_MARGINS_M = { roomy: 1.8, medium: 1.2, tight: 0.9, veryTight: 0.7 };
 const FORWARD_ENTRY_LENGTH_M = 4.5;
+/** A nose that may not overhang the curb needs this many of its leads to pull the tail in. */
+const NOSE_LEAD_FACTOR = 3.85;
 const DIAGONAL_MARGIN_M = 0.2;
 const PARKED_CURB_DISTANCE_M = 0.15;
 const PARKED_SPACING_M = 1.3;
@@ -18,10 +20,22 @@ const MARKED_SPOT_SETBACK_M = 0.25;
 const POST_RADIUS_M = 0.06;
 const DRIVABLE_MARGIN_M = 20;
 
-const getSpotLengthM = (scenario, maneuver, { lengthM, widthM }) => {
+export const isOverhangBlocked = (situation) => situation === "highCurb" || situation === "post";
+
+/** Returns the distance from the rear axle to the centers of the front corners. */
+export const getNoseLeadM = ({ wheelbaseM, frontOverhangM, cornerRadiusM }) =>
+	wheelbaseM + frontOverhangM - cornerRadiusM;
+
+const getSpotLengthM = (scenario, maneuver, vehicle) => {
+	const { lengthM, widthM } = vehicle;
 	if (scenario.customSpot) return scenario.customSpot.lengthMm / 1000;
 	const marginM = SPOT_MARGINS_M[scenario.spotSize];
-	if (maneuver.family === "forwardParallel") return 2 * lengthM + FORWARD_ENTRY_LENGTH_M + marginM;
+	if (maneuver.family === "forwardParallel") {
+		const minLengthM = isOverhangBlocked(scenario.obstacle)
+			? NOSE_LEAD_FACTOR * getNoseLeadM(vehicle)
+			: 0;
+		return Math.max(2 * lengthM + FORWARD_ENTRY_LENGTH_M, minLengthM) + marginM;
+	}
 	// A car cannot turn into a gap that is shorter than its diagonal.
 	return Math.max(lengthM + marginM, Math.hypot(lengthM, widthM) + DIAGONAL_MARGIN_M);
 };

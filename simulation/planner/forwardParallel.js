@@ -3,27 +3,26 @@
 import { toRadians } from "../geometry/angles";
 import { getInnerCorners } from "../geometry/boxes";
 import { getEndPose } from "../kinematics";
+import { getNoseLeadM, isOverhangBlocked } from "../layout/street";
 import { measurePose } from "../passLimits";
 import { createApproach, createStageRange, getLaneEdgeY, getObstacle } from "./approach";
-import { appendClearLegs, findFirstResult, FULL_RIGHT, getLegSegments } from "./routes";
+import { appendClearLegs, findFirstResult, FULL_RIGHT } from "./routes";
 import { CLEARANCES_M } from "./space";
 import { verifyTemplate } from "./templates";
 
 const SIDE_GAPS_M = [0.7, 0.8, 0.9, 1, 1.1, 1.2];
 const PREFERRED_SIDE_GAP_M = 0.9;
-const ENTRY_ANGLES_RAD = [25, 30, 34].map(toRadians);
+const ENTRY_ANGLES_RAD = [25, 30, 34, 20].map(toRadians);
 const ANGLE_SLACK_RAD = toRadians(4);
 const UNWIND_SEGMENT_M = 0.4;
 const MAX_TURN_SLACK_M = 1.2;
 
 /**
- * Returns the legs that straighten the car from `headingRad` (negative) while the point `leadM`
- * ahead of the rear axle runs along the curb. That alone would never end. Either a minimum steering
- * angle finishes it, which moves that point `driftM` away from the curb, or the car stops at
- * `residualRad` and straightens in reverse.
+ * Returns the leg that straightens the car from `headingRad` (negative) while the point `leadM`
+ * ahead of the rear axle runs along the curb. That alone would never end, so a minimum steering
+ * angle finishes it, which moves that point `driftM` away from the curb.
  */
-export const createUnwindLegs = (space, headingRad, { leadM, driftM = 0, residualRad = 0 }) => {
-	const { wheelbaseM, turningRadiusM } = space.vehicle;
+export const createUnwindLeg = ({ wheelbaseM, turningRadiusM }, headingRad, { leadM, driftM }) => {
 	const minAngleRad = (2 * driftM) / leadM;
 	const segments = [];
 	let angleRad = -headingRad;
@@ -35,30 +34,26 @@ export const createUnwindLegs = (space, headingRad, { leadM, driftM = 0, residua
 		const distanceM = angleRad > minAngleRad ? UNWIND_SEGMENT_M : angleRad / curvature;
 		segments.push({ distanceM, steerRad: Math.atan(curvature * wheelbaseM) });
 		angleRad -= curvature * distanceM;
-	} while (angleRad > residualRad + 1e-9);
+	} while (angleRad > 1e-9);
 
-	const unwind = {
+	return {
 		textKey: "unwind",
 		steerRad: segments[0].steerRad,
 		distanceM: segments.reduce((sumM, { distanceM }) => sumM + distanceM, 0),
 		segments,
+		isAligned: true,
 	};
-	return residualRad === 0
-		? [{ ...unwind, isAligned: true }]
-		: [unwind, { ...createArcLeg(space, "straighten", FULL_RIGHT, angleRad), isAligned: true }];
 };
 
 /** Returns the unwinding styles, longest first. Past a high curb or a post, the nose leads. */
 export const getUnwindStyles = ({ layout, vehicle }) => {
 	const { obstacle } = layout.scenario;
-	const noseM = vehicle.wheelbaseM + vehicle.frontOverhangM - vehicle.cornerRadiusM;
-	const leadM = obstacle === "highCurb" || obstacle === "post" ? noseM : vehicle.wheelbaseM;
+	const leadM = isOverhangBlocked(obstacle) ? getNoseLeadM(vehicle) : vehicle.wheelbaseM;
 	const farStyle = { leadM, curbDistanceM: 0.25, slackM: 0.03 };
 	const style = obstacle === "highCurb" ? farStyle : { leadM, curbDistanceM: 0.21, slackM: 0.05 };
 	return [
 		{ ...style, driftM: 0.1 },
 		{ ...farStyle, driftM: 0.17 },
-		{ ...style, residualRad: toRadians(8) },
 	];
 };
 
@@ -69,10 +64,8 @@ const createTemplate = (space, entryRad, style, clearanceM) => {
 	const corner = getInnerCorners(rearCar)[0];
 	const parkedY = style.curbDistanceM + vehicle.widthM / 2;
 	const maxParkedX = layout.spot.lengthM - clearanceM - vehicle.lengthM + vehicle.rearOverhangM;
-	const getUnwoundPose = (pose) => {
-		const segments = createUnwindLegs(space, pose.headingRad, style).flatMap(getLegSegments);
-		return getEndPose(pose, segments, vehicle.wheelbaseM);
-	};
+	const getUnwoundPose = (pose) =>
+		getEndPose(pose, createUnwindLeg(vehicle, pose.headingRad, style).segments, vehicle.wheelbaseM);
 	const unwindOffset = getUnwoundPose({ x: 0, y: 0, headingRad: -entryRad });
 
 	const getTurnRange = (pose) => {
@@ -113,7 +106,7 @@ const createTemplate = (space, entryRad, style, clearanceM) => {
 			{ textKey: "approachCurb", steerRad: 0, getRange: getDiagonalRange },
 		],
 		finish: (route, finishClearanceM) => {
-			const legs = createUnwindLegs(space, route.pose.headingRad, style);
+			const legs = [createUnwindLeg(vehicle, route.pose.headingRad, style)];
 			const finished = appendClearLegs(space, route, legs, finishClearanceM);
 			return finished && measurePose(layout, finished.pose).isInsideSpot ? finished : null;
 		},

@@ -9,9 +9,13 @@ import {
 	getLastLegLengthM,
 	MIN_LEG_M,
 } from "./routes";
+import { sweepSegment } from "./space";
 
 /** The last arc may come this close, where that saves a change of gear. */
 const FINAL_ARC_CLEARANCE_M = 0.2;
+const SPOT_MARGIN_M = 0.06;
+/** A gap is a cue only if it keeps shrinking within this distance, instead of being grazed. */
+const OVERRUN_M = 0.25;
 const MIN_CENTERING_M = 0.2;
 const MAX_CENTERING_M = 1.5;
 
@@ -21,10 +25,17 @@ export const getTargetCurbDistanceM = ({ layout }) =>
 /** Appends the straight toward the middle of the spot, unless it would count as another move. */
 export const appendCentering = (space, route, clearanceM) => {
 	const offsetM = space.layout.targetPose.x - route.pose.x;
-	const { isInsideSpot } = measurePose(space.layout, route.pose);
+	const freeLengthM = (space.layout.spot.lengthM - space.vehicle.lengthM) / 2;
+	const isInsideSpot = Math.abs(offsetM) <= freeLengthM - SPOT_MARGIN_M;
 	if (isInsideSpot && offsetM < MIN_CENTERING_M) return route;
 	const distanceM = isInsideSpot ? Math.min(offsetM, MAX_CENTERING_M) : offsetM;
 	return appendClearLegs(space, route, [{ textKey: "center", steerRad: 0, distanceM }], clearanceM);
+};
+
+const endsGrazing = (space, { pose, legs }) => {
+	const { steerRad, distanceM, limit } = legs.at(-1);
+	const overrun = { steerRad, distanceM: Math.sign(distanceM) * OVERRUN_M };
+	return !sweepSegment(space, pose, overrun, 0.75 * limit.gapM).limit;
 };
 
 /**
@@ -52,7 +63,7 @@ export const appendAlignment = (space, route, options) => {
 			const aligned = appendClearLegs(space, current, [finalArc], FINAL_ARC_CLEARANCE_M);
 			if (aligned) return aligned;
 		}
-		if (getLastLegLengthM(limited) < MIN_LEG_M) return null;
+		if (getLastLegLengthM(limited) < MIN_LEG_M || endsGrazing(space, limited)) return null;
 		current = limited;
 	}
 	return null;

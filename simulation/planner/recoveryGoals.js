@@ -4,9 +4,9 @@ import { toRadians } from "../geometry/angles";
 import { getEndPose, getTurnCenter } from "../kinematics";
 import { appendBayEntry } from "./bay";
 import { connectToLeftCircle, connectToLine } from "./connections";
-import { createUnwindLegs, getUnwindStyles } from "./forwardParallel";
+import { createUnwindLeg, getUnwindStyles } from "./forwardParallel";
 import { appendAlignment, appendCentering } from "./parallelFinish";
-import { appendClearLegs, createArcLeg, FULL_LEFT, FULL_RIGHT, getLegSegments } from "./routes";
+import { appendClearLegs, createArcLeg, FULL_LEFT, FULL_RIGHT } from "./routes";
 
 const MAX_ALIGNMENT_CORRECTION_COUNT = 3;
 const RESTART_COST = 7;
@@ -64,10 +64,10 @@ const getForwardParallelGoals = (space, pose) => {
 	const { vehicle } = space;
 	const isOnDiagonal = pose.headingRad < toRadians(-10) && pose.headingRad > toRadians(-45);
 	const unwindGoals = (isOnDiagonal ? getUnwindStyles(space) : []).flatMap((style) => {
-		const unwindLegs = createUnwindLegs(space, pose.headingRad, style);
-		const endY = getEndPose(pose, unwindLegs.flatMap(getLegSegments), vehicle.wheelbaseM).y;
+		const unwind = createUnwindLeg(vehicle, pose.headingRad, style);
+		const endY = getEndPose(pose, unwind.segments, vehicle.wheelbaseM).y;
 		const distanceM = (style.curbDistanceM + vehicle.widthM / 2 - endY) / Math.sin(pose.headingRad);
-		const finish = (route, clearanceM) => appendClearLegs(space, route, unwindLegs, clearanceM);
+		const finish = (route, clearanceM) => appendClearLegs(space, route, [unwind], clearanceM);
 		return [[], [{ textKey: "reposition", steerRad: 0, distanceM }]].map((legs) => ({
 			legs,
 			extraCost: 1,

@@ -79,7 +79,7 @@ const createMeasuredCue = (layout, leg, pose) => {
 	if (leg.isAligned) {
 		return { cue: { cueType: "parallel" }, points: getAlignmentPoints(layout, pose, direction) };
 	}
-	if (direction > 0 && (leg.textKey === "center" || leg.segments)) {
+	if (direction > 0 && leg.textKey === "center") {
 		return createGapCue(layout, measureFrontGap(layout, pose), pose, direction);
 	}
 	const cue =

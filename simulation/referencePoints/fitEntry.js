@@ -17,7 +17,6 @@ const SEARCH_PASSES = [
 	{ beamWidth: 10, includesReserve: false },
 	{ beamWidth: 30, includesReserve: true },
 ];
-const UNMARKED_BEAM_WIDTH = 4;
 /** The cost of a turn that has no landmark, above that of any landmarks together. */
 const UNMARKED_COST = 30;
 const REPLAY_SLACK_M = 0.5;
@@ -64,10 +63,7 @@ const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve 
 				}
 				return extendedEntries;
 			};
-			return [
-				...takeBest(markedOptions, beamWidth),
-				...takeBest(unmarkedOptions, UNMARKED_BEAM_WIDTH),
-			];
+			return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, beamWidth / 2)];
 		}, template.starts.map(startEntry))
 		.sort(compareCosts);
 

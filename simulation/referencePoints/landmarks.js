@@ -18,6 +18,7 @@ const GOOD_BEARING_RATE = toRadians(10);
 const MIN_BEARING_RATE = toRadians(2);
 /** A feature stands this far above the window sill or hood, so that more than its tip shows. */
 const SILL_MARGIN_M = 0.03;
+const TRAVEL_MARGIN_M = 0.01;
 
 const createSightLine = (view, part) => {
 	const origin = getViewpoint(view, part.gaze);
@@ -146,21 +147,33 @@ export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) =
 	return landmarks;
 };
 
-/** Tells whether the driver sees `landmark` when it lines up, after driving from `startPose`. */
-export const isLandmarkVisible = (sight, landmark, startPose, steerRad) => {
-	const { feature, sightLine, distanceM } = landmark;
-	const { wheelbaseM } = sight.layout.vehicle;
-	const pose = sight.orientPose(advancePose(startPose, steerRad, distanceM, wheelbaseM));
-	const point = toLocalPoint(pose, feature.point);
+/** Tells whether the driver sees `landmark` on both sides of its line-up, driving from `startPose`. */
+export const isLandmarkVisible = (
+	sight,
+	{ feature, sightLine, distanceM },
+	startPose,
+	steerRad,
+) => {
+	const { view, layout, occluders } = sight;
 	const { gaze } = sightLine.part;
+	const getPose = (offsetM) =>
+		sight.orientPose(
+			advancePose(startPose, steerRad, distanceM + offsetM, layout.vehicle.wheelbaseM),
+		);
+	const isInView = (offsetM, dropM) => {
+		const point = toLocalPoint(getPose(offsetM), feature.point);
+		point.z -= dropM;
+		return isPointVisible(view, gaze, point);
+	};
 	return (
-		isPointVisible(sight.view, gaze, { x: point.x, y: point.y, z: point.z - SILL_MARGIN_M }) &&
+		isInView(0, SILL_MARGIN_M) &&
 		isFeatureExposed(
-			sight.occluders,
+			occluders,
 			feature,
-			toWorldPoint(pose, sight.view.mirrors[gaze]?.center ?? sightLine.origin),
+			toWorldPoint(getPose(0), view.mirrors[gaze]?.center ?? sightLine.origin),
 		) &&
-		isPointVisible(sight.view, gaze, point)
+		isInView(-TRAVEL_MARGIN_M, 0) &&
+		isInView(TRAVEL_MARGIN_M, 0)
 	);
 };
 

@@ -1,0 +1,36 @@
+import fc from "fast-check";
+import { DEFAULT_SCENARIO, MANEUVERS, SPOT_SIZES } from "../../../simulation";
+
+export const MANEUVER_IDS = MANEUVERS.map(({ id }) => id);
+
+export const createCar = (lengthMm, widthMm, details) => ({
+	id: `${lengthMm}x${widthMm}`,
+	lengthMm,
+	widthMm,
+	wheelbaseMm: Math.round(0.6 * lengthMm),
+	...details,
+});
+
+export const COMPACT_CAR = createCar(4280, 1790, { wheelbaseMm: 2630 });
+
+/** The corners of the custom car range. */
+export const CORNER_CARS = [3000, 6000].flatMap((lengthMm) =>
+	[1500, 2200].map((widthMm) => createCar(lengthMm, widthMm)),
+);
+
+export const carArbitrary = fc
+	.noBias(fc.tuple(fc.integer({ min: 3000, max: 6000 }), fc.integer({ min: 1500, max: 2200 })))
+	.map(([lengthMm, widthMm]) => createCar(lengthMm, widthMm));
+
+export const sampleCars = (carCount, seed) => fc.sample(carArbitrary, { numRuns: carCount, seed });
+
+export const createScenario = (overrides) => ({ ...DEFAULT_SCENARIO, ...overrides });
+
+/** Returns the scenario at each spot size. */
+export const createSizedScenarios = (overrides) =>
+	SPOT_SIZES.map((spotSize) => createScenario({ ...overrides, spotSize }));
+
+export const getLessonLabel = ({ scenario, car, seat }) =>
+	[scenario.maneuverId, scenario.spotSize, scenario.obstacle, car.id, ...Object.values(seat)].join(
+		" ",
+	);
