@@ -25,10 +25,14 @@ const SIDE_PANEL_WIDTH = 310;
 /** The toy starts where the lesson's first turn begins, and its goal is where the lesson ends. */
 const createBoard = ({ layout, plan }) => {
 	const poses = getEntryPoses(plan, layout.vehicle);
-	const region = getPathRegion(layout, poses, REGION_MARGIN_M);
-	const site = { layout, region, goalPose: poses.at(-1) };
+	const goalPose = poses.at(-1);
 
-	return { ...site, toyCar: createToyCar({ ...site, startPose: poses[0] }) };
+	return {
+		layout,
+		goalPose,
+		region: getPathRegion(layout, poses, REGION_MARGIN_M),
+		toyCar: createToyCar({ layout, startPose: poses[0], goalPose }),
+	};
 };
 
 export const ToyCarScreen = ({ route }) => {
@@ -70,7 +74,7 @@ export const ToyCarScreen = ({ route }) => {
 				>
 					<ToyCarHint toyCar={toyCar} />
 					<ToyCarLegend />
-					<ToyCarControls toyCar={toyCar} />
+					<ToyCarControls toyCar={toyCar} isUpright={isPortrait} />
 				</ScrollView>
 			</View>
 		</ScreenLayout>

@@ -50,9 +50,9 @@ const getPushDistanceM = (vehicle, pose, fromPoint, toPoint) => {
 
 /**
  * Returns a car that is pushed by hand around `layout`. It stops at obstacles and when its center
- * would leave `region`. Its state is immutable; `subscribe` reports each replacement.
+ * would leave the region of `confineTo`. Its state is immutable; `subscribe` reports each change.
  */
-export const createToyCar = ({ layout, region, startPose, goalPose }) => {
+export const createToyCar = ({ layout, startPose, goalPose }) => {
 	const { vehicle } = layout;
 	const colliders = createSiteColliders(layout);
 	const listeners = new Set();
@@ -67,11 +67,14 @@ export const createToyCar = ({ layout, region, startPose, goalPose }) => {
 		inputSteerRad: 0,
 	};
 	let state = initialState;
+	let region = null;
 
 	const updateState = (changes) => {
 		state = { ...state, ...changes };
 		for (const listener of listeners) listener();
 	};
+
+	const isOutOfReach = (pose) => region && !isInsideRegion(getVehicleBox(vehicle, pose), region);
 
 	const findContact = (pose) => {
 		const index = colliders.findIndex((collider) => getClearanceM([collider], vehicle, pose) < 0);
@@ -88,7 +91,7 @@ export const createToyCar = ({ layout, region, startPose, goalPose }) => {
 			const nextPose = advancePose(pose, steerRad, stepM, vehicle.wheelbaseM, { steerRad });
 			const nextContact = findContact(nextPose);
 			contact = nextContact ?? contact;
-			if (nextContact || !isInsideRegion(getVehicleBox(vehicle, nextPose), region)) break;
+			if (nextContact || isOutOfReach(nextPose)) break;
 
 			pose = nextPose;
 			rolledM += Math.abs(stepM);
@@ -119,6 +122,11 @@ export const createToyCar = ({ layout, region, startPose, goalPose }) => {
 		push: (fromPoint, toPoint) => roll(getPushDistanceM(vehicle, state.pose, fromPoint, toPoint)),
 		steerTo,
 		steerBy: (deltaRad) => steerTo(state.inputSteerRad + deltaRad),
+		/** A car outside `newRegion`, as after a rotation of the phone, returns to its start. */
+		confineTo: (newRegion) => {
+			region = newRegion;
+			if (isOutOfReach(state.pose)) updateState(initialState);
+		},
 		reset: () => updateState(initialState),
 	};
 };

@@ -11,19 +11,27 @@ import { extendRegionBehindSpot, getPathRegion } from "./regions";
 /** A still picture shows the car this far along its path, where it has visibly begun to turn. */
 const STILL_PATH_FRACTION = 0.14;
 
+/** Drops a final move against the entry direction, which only straightens or centers the car. */
+const omitCentering = (poses, { entry }) => {
+	const lastIndex = poses.findLastIndex(({ isReversing }) => isReversing === (entry === "reverse"));
+	return poses.slice(0, lastIndex + 1);
+};
+
 const getPlanGeometry = ({ layout, plan }, sceneryDepthM) => {
 	const poses = plan ? getEntryPoses(plan, layout.vehicle) : [layout.startPose, layout.targetPose];
 	return {
 		poses,
 		region: extendRegionBehindSpot(getPathRegion(layout, poses), layout, sceneryDepthM),
-		centerPath: plan ? poses.map((pose) => getVehicleBox(layout.vehicle, pose)) : [],
+		centerPath: plan
+			? omitCentering(poses, layout.maneuver).map((pose) => getVehicleBox(layout.vehicle, pose))
+			: [],
 		stillPose: poses[Math.floor(poses.length * STILL_PATH_FRACTION)],
 	};
 };
 
 /**
  * The plan of `lesson`: the car, its path and its outline at the end, which is red when there is no
- * plan. `lesson` is null while it is being planned.
+ * plan. `lesson` is null while it is being planned. `children` are drawn below the plan.
  */
 export const PlanDiagram = ({ lesson, isAnimated, sceneryDepthM = 0, children, ...props }) => {
 	const isMotionReduced = useReducedMotion();
@@ -44,6 +52,7 @@ export const PlanDiagram = ({ lesson, isAnimated, sceneryDepthM = 0, children, .
 			overlay={isCarMoving && <LoopingCar vehicle={layout.vehicle} poses={poses} />}
 			{...props}
 		>
+			{children}
 			<DiagramCar
 				vehicle={layout.vehicle}
 				pose={poses.at(-1)}
@@ -54,7 +63,6 @@ export const PlanDiagram = ({ lesson, isAnimated, sceneryDepthM = 0, children, .
 			{!isCarMoving && (
 				<DiagramCar vehicle={layout.vehicle} pose={stillPose} steerRad={stillPose.steerRad} />
 			)}
-			{children}
 		</LayoutDiagram>
 	);
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
+import logoImage from "../../assets/icon.png";
 import { AppText } from "../AppText";
-import { IconTile } from "../IconTile";
 import { StatusBadge } from "../StatusBadge";
 
 export const APP_NAME = "ParkMentor";
@@ -13,7 +13,11 @@ export const BrandHeader = ({ isCompact }) => {
 	return (
 		<View style={styles.stack}>
 			<View style={[styles.stack, isCompact && styles.row]}>
-				<IconTile icon="car" size={isCompact ? 48 : 96} />
+				<Image
+					aria-hidden
+					source={logoImage}
+					style={isCompact ? styles.compactLogo : styles.logo}
+				/>
 				<AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
 					{APP_NAME}
 				</AppText>
@@ -25,5 +29,7 @@ export const BrandHeader = ({ isCompact }) => {
 
 const styles = StyleSheet.create({
 	stack: { flexShrink: 1, maxWidth: "100%", alignItems: "center", gap: 12 },
+	logo: { width: 96, height: 96, borderRadius: 26 },
+	compactLogo: { width: 48, height: 48, borderRadius: 13 },
 	row: { flexDirection: "row" },
 });

@@ -1,14 +1,16 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PaletteContext, usePalette } from "../../context/PaletteContext";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { useWindowClass } from "../../hooks/useWindowClass";
+import { DARK_PALETTE } from "../../theme/palettes";
 import { AppText } from "../AppText";
 import { PlanDiagram } from "../diagrams/PlanDiagram";
 import { Panel } from "../Panel";
 import { StatusBadge } from "../StatusBadge";
 import { AidOverlay } from "./AidOverlay";
-import { TrafficOverlay } from "./TrafficOverlay";
+import { SituationOverlay } from "./SituationOverlay";
 import { WeatherOverlay } from "./WeatherOverlay";
 
 /** Enough ground behind the spot to recognize the setting. */
@@ -17,6 +19,7 @@ const SCENERY_DEPTH_M = 1.7;
 /** The plan of `lesson` with its size and moves. `hasConditions` adds traffic, weather and aids. */
 export const LessonPreview = memo(({ lesson, hasConditions = false }) => {
 	const { t } = useTranslation();
+	const palette = usePalette();
 	const { formatLength } = useUnitFormat();
 	const { isWide, isShort } = useWindowClass();
 
@@ -27,21 +30,23 @@ export const LessonPreview = memo(({ lesson, hasConditions = false }) => {
 
 	return (
 		<Panel style={styles.panel}>
-			<PlanDiagram
-				isAnimated
-				lesson={lesson}
-				label={t("setup.preview")}
-				sceneryDepthM={SCENERY_DEPTH_M}
-				style={isWide && !isShort ? styles.largeDiagram : styles.diagram}
-			>
-				{lesson && hasConditions && (
-					<>
-						<TrafficOverlay layout={lesson.layout} />
-						<WeatherOverlay layout={lesson.layout} />
-						<AidOverlay lesson={lesson} />
-					</>
-				)}
-			</PlanDiagram>
+			<PaletteContext value={lesson?.scenario.night ? DARK_PALETTE : palette}>
+				<PlanDiagram
+					isAnimated
+					lesson={lesson}
+					label={t("setup.preview")}
+					sceneryDepthM={hasConditions ? SCENERY_DEPTH_M : 0}
+					style={isWide && !isShort ? styles.largeDiagram : styles.diagram}
+				>
+					{lesson && hasConditions && (
+						<>
+							<WeatherOverlay layout={lesson.layout} />
+							<SituationOverlay layout={lesson.layout} />
+							<AidOverlay lesson={lesson} />
+						</>
+					)}
+				</PlanDiagram>
+			</PaletteContext>
 			<View style={styles.caption}>
 				{lesson && (
 					<>
@@ -63,8 +68,8 @@ LessonPreview.displayName = "LessonPreview";
 
 const styles = StyleSheet.create({
 	panel: { gap: 6, padding: 6 },
-	diagram: { height: 164 },
-	largeDiagram: { height: 230 },
+	diagram: { height: 150 },
+	largeDiagram: { height: 180 },
 	caption: { minHeight: 26, flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 8 },
 	measure: { flex: 1 },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: GUTTER },
 	topPreview: { paddingVertical: ITEM_GAP, borderBottomWidth: 1 },
 	sidePreview: { flex: 0.8 },
-	content: { gap: GUTTER, paddingVertical: 12 },
+	content: { gap: 14, paddingVertical: ITEM_GAP },
 });

@@ -38,7 +38,7 @@ export const WeatherOverlay = ({ layout }) => {
 			<Path
 				d={formatRectangle(region.minX, region.minY, region.maxX, region.maxY)}
 				fill={colors.night}
-				fillOpacity={night ? 0.7 : 0.14}
+				fillOpacity={night ? 0.3 : 0.14}
 			/>
 			{night &&
 				LAMP_POOL_RADII_M.map((radiusM) => (

@@ -24,7 +24,7 @@ const getPositionIndex = ({ steerRad }) =>
 const getSliderFraction = (vehicle, { steerRad }) => (1 - steerRad / MAX_STEER_RAD) / 2;
 
 /** Steering and rolling for a mouse, a keyboard or a screen reader, which have no second finger. */
-export const ToyCarControls = ({ toyCar }) => {
+export const ToyCarControls = ({ toyCar, isUpright }) => {
 	const { t } = useTranslation();
 	const fraction = useToyCarValue(toyCar, "pose", getSliderFraction);
 	const positionIndex = useSyncExternalStore(toyCar.subscribe, () =>
@@ -38,7 +38,7 @@ export const ToyCarControls = ({ toyCar }) => {
 		<View style={styles.row}>
 			<View style={styles.steering}>
 				<AppText variant="label" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.label}>
-					{t("toyCar.steering")} · {positionText}
+					{positionText}
 				</AppText>
 				<Slider
 					fraction={fraction}
@@ -55,13 +55,13 @@ export const ToyCarControls = ({ toyCar }) => {
 				/>
 			</View>
 			<IconButton
-				icon="arrow-down"
+				icon={isUpright ? "arrow-down" : "arrow-back"}
 				tone="action"
 				label={t("toyCar.backward")}
 				onPress={() => toyCar.roll(-ROLL_STEP_M)}
 			/>
 			<IconButton
-				icon="arrow-up"
+				icon={isUpright ? "arrow-up" : "arrow-forward"}
 				tone="action"
 				label={t("toyCar.forward")}
 				onPress={() => toyCar.roll(ROLL_STEP_M)}

@@ -6,7 +6,7 @@ import { describeContact } from "../../utils/contactText";
 import { Notice } from "../Notice";
 
 const MIN_ROLLED_M = 1;
-const MIN_TURNED_M = 3;
+const MIN_TURNED_M = 8;
 /** Room for two lines, so that a new message does not resize the board under a finger. */
 const NOTICE_HEIGHT = 54;
 

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -11,7 +11,7 @@ import { FingerWheel } from "./FingerWheel";
 const FULL_LOCK_TRAVEL_PX = 70;
 
 /** The first finger pushes and the second steers. Each keeps its role until it lifts. */
-const createToyCarGesture = (toyCar, projection, steeringPoint) => {
+const createTouchTracker = (toyCar, steeringPoint) => {
 	let pushTouch = null;
 	let steeringTouch = null;
 
@@ -25,7 +25,7 @@ const createToyCarGesture = (toyCar, projection, steeringPoint) => {
 		else if (!steeringTouch) setSteeringTouch(touch);
 	};
 
-	const moveTouch = (touch) => {
+	const moveTouch = (touch, projection) => {
 		if (touch.id === pushTouch?.id) {
 			toyCar.push(unprojectPoint(projection, pushTouch), unprojectPoint(projection, touch));
 			pushTouch = touch;
@@ -40,25 +40,33 @@ const createToyCarGesture = (toyCar, projection, steeringPoint) => {
 		else if (id === steeringTouch?.id) setSteeringTouch(null);
 	};
 
-	return Gesture.Pan()
-		.runOnJS(true)
-		.minDistance(0)
-		.onTouchesDown(({ changedTouches }) => changedTouches.forEach(addTouch))
-		.onTouchesMove(({ changedTouches }) => changedTouches.forEach(moveTouch))
-		.onTouchesUp(({ changedTouches }) => changedTouches.forEach(removeTouch))
-		.onFinalize(() => {
-			pushTouch = null;
-			setSteeringTouch(null);
-		});
+	const clearTouches = () => {
+		pushTouch = null;
+		setSteeringTouch(null);
+	};
+
+	return { addTouch, moveTouch, removeTouch, clearTouches };
 };
 
 export const ToyCarTouchLayer = ({ toyCar, pose }) => {
 	const projection = useProjection();
 	const steeringPoint = useSharedValue(null);
-	const gesture = useMemo(
-		() => createToyCarGesture(toyCar, projection, steeringPoint),
-		[toyCar, projection, steeringPoint],
+	const { addTouch, moveTouch, removeTouch, clearTouches } = useMemo(
+		() => createTouchTracker(toyCar, steeringPoint),
+		[toyCar, steeringPoint],
 	);
+
+	useEffect(() => toyCar.confineTo(projection.visibleRegion), [toyCar, projection]);
+
+	const gesture = Gesture.Pan()
+		.runOnJS(true)
+		.minDistance(0)
+		.onTouchesDown(({ changedTouches }) => changedTouches.forEach(addTouch))
+		.onTouchesMove(({ changedTouches }) => {
+			for (const touch of changedTouches) moveTouch(touch, projection);
+		})
+		.onTouchesUp(({ changedTouches }) => changedTouches.forEach(removeTouch))
+		.onFinalize(clearTouches);
 
 	return (
 		<GestureDetector gesture={gesture}>

@@ -1,5 +1,6 @@
 import { Circle, Ellipse, G, Path } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { useProjection } from "../diagrams/ProjectionContext";
 import { formatPoseTransform } from "../diagrams/svgPaths";
 
@@ -21,10 +22,13 @@ const Person = ({ pose, clothingColor, hasBicycle }) => {
 	);
 };
 
-/** Draws the pedestrian and the cyclist of the traffic situation beside the spot. */
-export const TrafficOverlay = ({ layout: { scenario, lane, roadSign } }) => {
+/** Draws the people of the traffic situation, and a ring around a post, which is easy to miss. */
+export const SituationOverlay = ({ layout: { scenario, obstacles, lane, roadSign } }) => {
 	const colors = useDiagramColors();
 	const { minX, maxX } = useProjection().visibleRegion;
+	if (scenario.obstacle === "post") {
+		return <DiagramMarker isRing point={obstacles.find(({ bodyStyle }) => !bodyStyle)} />;
+	}
 	if (scenario.obstacle !== "traffic") return null;
 
 	const laneY = (lane.minY + lane.maxY) / 2;

@@ -1,0 +1,32 @@
+import { DRIVING_PARAMETERS, getButton, waitForSimulator } from "./support/driving";
+import { expect, openApp, test } from "./support/fixtures";
+
+test("acceptance check 1: a fresh install shows the disclaimer, and Home once it is accepted", async ({
+	page,
+}) => {
+	const maneuversHeading = page.getByRole("heading", { name: "Maneuvers" });
+	await openApp(page);
+	await expect(page.getByText("does not replace a driving instructor")).toBeVisible();
+	await expect(maneuversHeading).toHaveCount(0);
+
+	await getButton(page, "Accept").tap();
+	await expect(maneuversHeading).toBeVisible();
+	await expect(page.getByRole("button", { name: /, 0 of \d+ levels passed$/ })).toHaveCount(5);
+
+	await page.reload();
+	await expect(maneuversHeading).toBeVisible();
+	await expect(getButton(page, "Accept")).toHaveCount(0);
+});
+
+test("the start card opens a Demo, and Continue reopens the last lesson after a restart", async ({
+	page,
+}) => {
+	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted" });
+	await page.getByRole("button", { name: /^Start here/ }).tap();
+	await expect(page.getByText(/Step 1 of/i)).toBeVisible();
+
+	await page.reload();
+	await getButton(page, "Continue: Parallel, right, three moves, Guided · Roomy spot").tap();
+	await waitForSimulator(page);
+	await expect(page.getByText("Guided · Spot 6.08 m")).toBeVisible();
+});
