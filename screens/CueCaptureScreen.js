@@ -28,7 +28,7 @@ export const CueCaptureScreen = ({ navigation, route }) => {
 	};
 
 	return (
-		<CueScreenLayout title={t("cues.captureTitle")} maneuverId={maneuverId} stepIndex={stepIndex}>
+		<CueScreenLayout maneuverId={maneuverId} stepIndex={stepIndex}>
 			{isGranted && <Viewfinder caption={caption} onCapture={handleCapture} />}
 			{permission.status && !isGranted && <CameraPermissionPrompt permission={permission} />}
 		</CueScreenLayout>

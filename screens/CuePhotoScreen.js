@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
 import { ButtonRow } from "../components/ButtonRow";
 import { ConfirmDialog } from "../components/ConfirmDialog";
 import { CueImage } from "../components/cues/CueImage";
@@ -37,7 +38,6 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 
 	return (
 		<CueScreenLayout
-			title={getCueTitle(t, photo)}
 			maneuverId={maneuverId}
 			stepIndex={stepIndex}
 			action={
@@ -50,6 +50,9 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 			}
 		>
 			<CueImage photo={photo} resizeMode="contain" style={styles.photo} />
+			<AppText variant="section" style={styles.label}>
+				{getCueTitle(t, photo)}
+			</AppText>
 			<ButtonRow>
 				<ActionButton
 					variant="secondary"
@@ -79,5 +82,6 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-	photo: { flex: 1, borderRadius: PANEL_RADIUS },
+	photo: { flexGrow: 1, minHeight: 160, borderRadius: PANEL_RADIUS },
+	label: { textAlign: "center" },
 });

@@ -87,9 +87,9 @@ export const Viewfinder = ({ caption, onCapture }) => {
 };
 
 const styles = StyleSheet.create({
-	container: { flex: 1, gap: GUTTER },
+	container: { flexGrow: 1, gap: GUTTER },
 	row: { flexDirection: "row" },
-	frame: { flex: 1, borderRadius: PANEL_RADIUS, overflow: "hidden" },
+	frame: { flexGrow: 1, minHeight: 180, borderRadius: PANEL_RADIUS, overflow: "hidden" },
 	controls: { alignItems: "center", justifyContent: "center", gap: 6 },
 	sideControls: { width: "40%" },
 	text: { textAlign: "center" },

@@ -1,4 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../theme/metrics";
+import { IconButton } from "../IconButton";
 import { Notice } from "../Notice";
 
 const COMMAND_NOTICE_KEYS = {
@@ -8,15 +12,33 @@ const COMMAND_NOTICE_KEYS = {
 };
 const SPEECH_NOTICE_KEYS = { noVoice: "inCar.notice.noVoice", failed: "inCar.notice.speechFailed" };
 
-/** One notice for each device of `copilot`, the result of useCopilot, that is not working. */
+/** One dismissible notice for each device of `copilot`, the result of useCopilot, that is not working. */
 export const CopilotNotices = ({ copilot }) => {
 	const { t } = useTranslation();
+	const [dismissedKeys, setDismissedKeys] = useState([]);
 
 	return [
 		COMMAND_NOTICE_KEYS[copilot.commandStatus],
 		SPEECH_NOTICE_KEYS[copilot.speechOutcome],
 		copilot.motionCheck.status === "unknown" && "inCar.notice.speedUnknown",
 	]
-		.filter(Boolean)
-		.map((key) => <Notice key={key} message={t(key)} />);
+		.filter((key) => key && !dismissedKeys.includes(key))
+		.map((key) => (
+			<View key={key} style={styles.container}>
+				<Notice message={t(key)} style={styles.notice} />
+				<IconButton
+					icon="close"
+					tone="action"
+					label={t("common.close")}
+					onPress={() => setDismissedKeys([...dismissedKeys, key])}
+					style={styles.closeButton}
+				/>
+			</View>
+		));
 };
+
+const styles = StyleSheet.create({
+	container: { justifyContent: "center" },
+	notice: { minHeight: MIN_TOUCH_SIZE + 8, paddingVertical: 7, paddingRight: MIN_TOUCH_SIZE + 2 },
+	closeButton: { position: "absolute", right: 3 },
+});

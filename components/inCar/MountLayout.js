@@ -1,12 +1,21 @@
+import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 
-const ScrollColumn = ({ children }) => (
-	<ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
-		{children}
-	</ScrollView>
-);
+const ScrollColumn = ({ cardIndex, children }) => {
+	const scrollViewRef = useRef(null);
+
+	useEffect(() => {
+		scrollViewRef.current.scrollTo({ y: 0, animated: false });
+	}, [cardIndex]);
+
+	return (
+		<ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+			{children}
+		</ScrollView>
+	);
+};
 
 /**
  * One column in portrait and two in landscape. The controls never scroll, and the rest returns to
@@ -23,7 +32,7 @@ export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) =>
 	if (width <= height) {
 		return (
 			<View style={[styles.container, padding]}>
-				<ScrollColumn key={cardIndex}>
+				<ScrollColumn cardIndex={cardIndex}>
 					{notices}
 					<View>{card}</View>
 					{pictures}
@@ -36,7 +45,7 @@ export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) =>
 	return (
 		<View style={[styles.container, styles.row, padding]}>
 			<View style={styles.cardColumn}>
-				<ScrollColumn key={cardIndex}>{card}</ScrollColumn>
+				<ScrollColumn cardIndex={cardIndex}>{card}</ScrollColumn>
 			</View>
 			<View style={styles.sideColumn}>
 				<ScrollColumn>

@@ -98,6 +98,10 @@ describe("In-car mode", () => {
 		]) {
 			expect(screen.getByText(text)).toBeOnTheScreen();
 		}
+
+		await pressButton("Close");
+		await pressButton("Next");
+		expect(screen.queryByText(/speed is unknown/)).toBeNull();
 	});
 
 	test("stops the voice above walking speed and resumes it only on a tap", async () => {
