@@ -1,29 +1,41 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog } from "./ConfirmDialog";
+import { AccessibilityInfo } from "react-native";
+import { ConfirmPrompt } from "./ConfirmPrompt";
 import { ModalPanel } from "./ModalPanel";
 
-/** A bottom sheet for a form. While `isDirty`, closing it asks before discarding the input. */
-export const FormSheet = ({ title, isDirty, onClose, children }) => {
+/**
+ * A bottom sheet for a form whose state lives in the caller. While `isDirty`, closing it asks before
+ * discarding the input; `confirmation` (ConfirmDialog's props) asks another question. A question
+ * replaces the form, because iOS can leave a modal open that unmounts together with a nested one.
+ */
+export const FormSheet = ({ title, isDirty, confirmation, onClose, children }) => {
 	const { t } = useTranslation();
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+	const question = isConfirmingDiscard
+		? {
+				title: t("common.discardTitle"),
+				message: t("common.discardMessage"),
+				confirmLabel: t("common.discard"),
+				onConfirm: onClose,
+				onCancel: () => setIsConfirmingDiscard(false),
+			}
+		: confirmation;
+	const questionTitle = question?.title;
+	const handleClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+	useEffect(() => {
+		if (questionTitle) AccessibilityInfo.announceForAccessibility(questionTitle);
+	}, [questionTitle]);
+
 	return (
 		<ModalPanel
-			title={title}
+			title={questionTitle ?? title}
 			placement="bottom"
-			onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+			onClose={question?.onCancel ?? handleClose}
 		>
-			{children}
-			{isConfirmingDiscard && (
-				<ConfirmDialog
-					title={t("common.discardTitle")}
-					message={t("common.discardMessage")}
-					confirmLabel={t("common.discard")}
-					onConfirm={onClose}
-					onCancel={() => setIsConfirmingDiscard(false)}
-				/>
-			)}
+			{question ? <ConfirmPrompt {...question} /> : children}
 		</ModalPanel>
 	);
 };

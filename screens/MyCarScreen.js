@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,7 +26,7 @@ export const MyCarScreen = () => {
 	const columnStyle = useColumnStyle();
 	const { ids } = useServices();
 	const savedCars = useSelector(selectSavedCars);
-	const listRef = useRef(null);
+	const [saveCount, setSaveCount] = useState(0);
 	const [query, setQuery] = useState("");
 	const [editedCar, setEditedCar] = useState(null);
 	const deferredQuery = useDeferredValue(query.trim());
@@ -45,7 +45,7 @@ export const MyCarScreen = () => {
 		dispatch(carSaved(car));
 		setEditedCar(null);
 		setQuery("");
-		listRef.current.scrollToOffset({ offset: 0, animated: false });
+		setSaveCount(saveCount + 1);
 		AccessibilityInfo.announceForAccessibility(t("myCar.saved"));
 	};
 
@@ -80,7 +80,8 @@ export const MyCarScreen = () => {
 	return (
 		<ScreenLayout title={t("home.myCar")} subtitle={t("myCar.subtitle")} isScrollable={false}>
 			<FlatList
-				ref={listRef}
+				// A save remounts the list, which returns it to the active car at the top.
+				key={saveCount}
 				data={results}
 				renderItem={({ item }) => <CarListItem car={item} onSelect={openForm} />}
 				ListHeaderComponent={header}

@@ -32,8 +32,8 @@ export const SettingsScreen = ({ navigation }) => {
 		dispatch(eraseAllData());
 	};
 
-	const renderRow = ({ name, rowType, route, getOptions, ...appearanceProps }) => {
-		const rowProps = { ...appearanceProps, title: t(`settings.${name}.title`) };
+	const renderRow = ({ name, rowType, route, getOptions, icon, tone, titleColor }) => {
+		const rowProps = { icon, tone, titleColor, title: t(`settings.${name}.title`) };
 		const valueProps = {
 			value: values[name],
 			onChange: (value) => dispatch(profileChanged({ [name]: value })),
@@ -60,6 +60,13 @@ export const SettingsScreen = ({ navigation }) => {
 			{Object.entries(SETTINGS_SECTIONS).map(([sectionName, rows]) => (
 				<Section key={sectionName} title={t(`settings.section.${sectionName}`)}>
 					<RowGroup>{rows.map(renderRow)}</RowGroup>
+					{rows
+						.filter(({ hasFootnote }) => hasFootnote)
+						.map(({ name }) => (
+							<AppText key={name} variant="secondary">
+								{t(`settings.${name}.footnote`)}
+							</AppText>
+						))}
 				</Section>
 			))}
 			<View>

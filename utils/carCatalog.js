@@ -9,7 +9,7 @@ const SUBSTITUTE_BODY_STYLES = {
 	minivan: "suv",
 };
 
-/** Every generation as a CarModel, ordered by make, model and descending year. */
+/** Every generation as a CarModel: models in production first, then by name and descending year. */
 export const CAR_MODELS = CATALOG.flatMap(([make, model, generations]) =>
 	generations.map(([yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType, keywords]) => ({
 		id: `${make}/${model}/${yearFrom}/${lengthMm}x${widthMm}x${wheelbaseMm}`,

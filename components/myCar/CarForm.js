@@ -14,7 +14,6 @@ import {
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
 import { ButtonRow } from "../ButtonRow";
-import { ConfirmDialog } from "../ConfirmDialog";
 import { FormSheet } from "../FormSheet";
 import { SwitchRow } from "../SwitchRow";
 import { TextField } from "../TextField";
@@ -28,7 +27,8 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 	const [catalogCar] = useState(() => findCarModel(car.id));
 	const [model, setModel] = useState(car.model);
 	const [hasCamera, setHasCamera] = useState(car.hasCamera);
-	const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+	const [confirmation, setConfirmation] = useState(null);
+	const lengthInputRef = useRef(null);
 	const widthInputRef = useRef(null);
 
 	const getFieldOptions = (dimension) => ({
@@ -43,7 +43,13 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 		t("myCar.example", { example: formatLength(DEFAULT_CAR[dimension] / 1000) });
 
 	const handleSave = () => {
-		if ([lengthField.validate(), widthField.validate()].includes(false)) return;
+		const isLengthValid = lengthField.validate();
+		const isWidthValid = widthField.validate();
+		if (!isLengthValid || !isWidthValid) {
+			// The focus scrolls the field and its message into view.
+			(isLengthValid ? widthInputRef : lengthInputRef).current.focus();
+			return;
+		}
 		onSave({
 			...car,
 			model: model.trim(),
@@ -54,13 +60,23 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 		});
 	};
 
+	const confirmDelete = () =>
+		setConfirmation({
+			title: t("myCar.deleteTitle", { name: carName }),
+			message: t("myCar.deleteMessage"),
+			confirmLabel: t("common.delete"),
+			onConfirm: onDelete,
+			onCancel: () => setConfirmation(null),
+		});
+
 	return (
-		<FormSheet title={carName} isDirty={isDirty} onClose={onClose}>
+		<FormSheet title={carName} isDirty={isDirty} confirmation={confirmation} onClose={onClose}>
 			<AppText color="secondaryText">
 				{car.isCustom ? t("myCar.customIntro") : t("myCar.catalogIntro", { generation })}
 			</AppText>
 			<TextField
 				{...lengthField.inputProps}
+				ref={lengthInputRef}
 				label={t("myCar.length")}
 				placeholder={getPlaceholder("lengthMm")}
 				enterKeyHint="next"
@@ -91,23 +107,10 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 			/>
 			<ButtonRow>
 				{onDelete && (
-					<ActionButton
-						variant="destructive"
-						label={t("common.delete")}
-						onPress={() => setIsConfirmingDelete(true)}
-					/>
+					<ActionButton variant="destructive" label={t("common.delete")} onPress={confirmDelete} />
 				)}
 				<ActionButton label={t("myCar.save")} onPress={handleSave} />
 			</ButtonRow>
-			{isConfirmingDelete && (
-				<ConfirmDialog
-					title={t("myCar.deleteTitle", { name: carName })}
-					message={t("myCar.deleteMessage")}
-					confirmLabel={t("common.delete")}
-					onConfirm={onDelete}
-					onCancel={() => setIsConfirmingDelete(false)}
-				/>
-			)}
 		</FormSheet>
 	);
 };

@@ -39,7 +39,13 @@ export const SETTINGS_SECTIONS = {
 	],
 	voice: [
 		{ name: "voiceOn", rowType: "switch", icon: "volume-high-outline", tone: "success" },
-		{ name: "voiceCommandsOn", rowType: "switch", icon: "mic-outline", tone: "success" },
+		{
+			name: "voiceCommandsOn",
+			rowType: "switch",
+			icon: "mic-outline",
+			tone: "success",
+			hasFootnote: true,
+		},
 	],
 	about: [
 		{ name: "disclaimer", rowType: "link", icon: "shield-checkmark-outline", tone: "warning" },

@@ -18,6 +18,9 @@ const compareGenerations = (first, second) =>
 	second.yearFrom - first.yearFrom ||
 	first.lengthMm - second.lengthMm;
 
+const isCurrent = ({ yearTo }) => (yearTo ?? SOURCE_YEAR) >= SOURCE_YEAR;
+const isInProduction = (generations) => generations.some(isCurrent);
+
 /** utils/carCatalog.js reads these columns. */
 const toColumns = ({ yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType, keywords }) => {
 	const terms = keywords
@@ -45,10 +48,10 @@ const buildCatalog = (sourceDirectory) => {
 	);
 	generations.push(...getVauxhallModels(generations));
 
-	const lines = groupBy(
-		generations.sort(compareGenerations),
-		({ make, model }) => make + model,
-	).map((group) => JSON.stringify([group[0].make, group[0].model, group.map(toColumns)]));
+	// The search breaks ties by this order, so models in production come first.
+	const lines = groupBy(generations.sort(compareGenerations), ({ make, model }) => make + model)
+		.sort((first, second) => isInProduction(second) - isInProduction(first))
+		.map((group) => JSON.stringify([group[0].make, group[0].model, group.map(toColumns)]));
 	fs.writeFileSync(OUTPUT_PATH, `[\n${lines.join(",\n")}\n]\n`);
 	console.log(
 		`Wrote ${generations.length} generations of ${lines.length} models to ${OUTPUT_PATH}`,

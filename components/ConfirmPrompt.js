@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
+import { ButtonRow } from "./ButtonRow";
+
+/** The message and the two buttons that ask before a destructive action. */
+export const ConfirmPrompt = ({ message, confirmLabel, onConfirm, onCancel }) => {
+	const { t } = useTranslation();
+
+	return (
+		<>
+			<AppText color="secondaryText">{message}</AppText>
+			<ButtonRow>
+				<ActionButton variant="secondary" label={t("common.cancel")} onPress={onCancel} />
+				<ActionButton variant="destructive" label={confirmLabel} onPress={onConfirm} />
+			</ButtonRow>
+		</>
+	);
+};
