@@ -5,7 +5,7 @@ import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createPicture, getPixelsPerPoint } from "./passes/pictures";
 
 /** The pictures are small, so they show less of the cabin than the driving view does. */
-const FRAMING = { glassFraction: 0.9, cueFieldScale: 0.65 };
+const GLASS_FRACTION = 0.88;
 
 const createStillState = (pose, { steerRad, gear }) => ({
 	timeS: 0,
@@ -25,7 +25,7 @@ const createStillState = (pose, { steerRad, gear }) => ({
 /** Returns the renderer of two still views of `step`: from `actualPose` and from its trigger pose. */
 export const createComparisonRenderer = (renderer, layout) => {
 	const { sceneGraph, passes, mirrors, insets, dispose } = createRenderPipeline(renderer, layout);
-	const headAimer = createHeadAimer(sceneGraph.driverView, FRAMING);
+	const headAimer = createHeadAimer(sceneGraph.driverView, GLASS_FRACTION);
 
 	const drawFrame = ({ step, actualPose, viewports, backgroundColor }, canvasSize) => {
 		const { gaze } = step;

@@ -6,7 +6,8 @@ import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createResolutionGovernor } from "./passes/createResolutionGovernor";
 import { createPicture, getPixelsPerPoint } from "./passes/pictures";
 
-const FRAMING = { glassFraction: 0.72, cueFieldScale: 0.9 };
+/** The share of the uncovered picture that a mirror or a window fills at a reference point. */
+const GLASS_FRACTION = 0.75;
 
 const getMagnifiedGaze = ({ mainView, headTarget, gaze, step }) => {
 	if (mainView !== "seat" || headTarget === "free") return null;
@@ -17,7 +18,7 @@ const getMagnifiedGaze = ({ mainView, headTarget, gaze, step }) => {
 /** Returns the renderer of the Simulator's and the Demo's frames for `lesson`. */
 export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduced) => {
 	const { sceneGraph, passes, mirrors, insets, dispose } = createRenderPipeline(renderer, layout);
-	const headAimer = createHeadAimer(sceneGraph.driverView, FRAMING);
+	const headAimer = createHeadAimer(sceneGraph.driverView, GLASS_FRACTION);
 	const turnHead = createHeadTurner(sceneGraph.driverView, headAimer, isMotionReduced);
 	const governor = createResolutionGovernor();
 	const planRegion = getPlanRegion(layout, plan);

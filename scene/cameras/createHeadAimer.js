@@ -1,7 +1,8 @@
+import { MathUtils } from "three";
 import { getLength, subtractPoints } from "../../simulation/body/vectors";
-import { normalizeAngle } from "../../simulation/geometry/angles";
+import { normalizeAngle, toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { clamp } from "../../simulation/geometry/scalars";
+import { clamp, interpolate } from "../../simulation/geometry/scalars";
 import { getApparentGlassSize, MIRROR_GAZES } from "./mirrorAspects";
 import { getFocalLengthPt } from "./perspectiveCameras";
 
@@ -9,10 +10,17 @@ import { getFocalLengthPt } from "./perspectiveCameras";
 const CUE_WIDTH_FRACTION = 0.8;
 const CUE_HEIGHT_FRACTION = 0.55;
 
+const SIDE_WINDOW_SIZE = { widthM: 0.85, heightM: 0.42 };
+/** The magnification of a window fades out as the feature and the part separate by these angles. */
+const NEAR_SEPARATION_RAD = toRadians(12);
+const FAR_SEPARATION_RAD = toRadians(55);
+
 const featurePoint = {};
 
-const getPitchRad = (eye, point) =>
-	Math.atan2(point.z - eye.z, Math.sqrt((point.x - eye.x) ** 2 + (point.y - eye.y) ** 2));
+export const getHorizontalDistanceM = (eye, point) =>
+	Math.sqrt((point.x - eye.x) ** 2 + (point.y - eye.y) ** 2);
+
+const getPitchRad = (eye, point) => Math.atan2(point.z - eye.z, getHorizontalDistanceM(eye, point));
 
 /** Returns the yaw toward `point` that is within half a turn of `referenceRad`. */
 const getYawRad = (eye, point, referenceRad) =>
@@ -31,10 +39,9 @@ export const moveEye = (head, { x, y, z }) => {
 
 /**
  * Returns functions that write into `head` the pose that shows a gaze or a step in `picture.focus`.
- * A mirror is magnified until its glass fills `glassFraction` of the focus, and a cue in a window is
- * shown with the field of view narrowed to `cueFieldScale`.
+ * A mirror or a side window is magnified until its glass fills `glassFraction` of the focus.
  */
-export const createHeadAimer = (driverView, { glassFraction, cueFieldScale }) => {
+export const createHeadAimer = (driverView, glassFraction) => {
 	const glassAngles = Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => {
 			const mirror = driverView.mirrors[gaze];
@@ -60,6 +67,19 @@ export const createHeadAimer = (driverView, { glassFraction, cueFieldScale }) =>
 		head.fieldScale = Math.min(1, naturalWidthPt / getGlassWidthPt(gaze, picture));
 	};
 
+	const getWindowFieldScale = (head, gaze, separationRad, picture) => {
+		if (gaze === "windshield") return 1;
+		const distanceM = getHorizontalDistanceM(head, driverView.gazeTargets[gaze]);
+		const { widthM, heightM } = SIDE_WINDOW_SIZE;
+		const metersPerPoint = Math.max(widthM / picture.focus.width, heightM / picture.focus.height);
+		const fieldScale = (metersPerPoint * getFocalLengthPt(picture)) / (glassFraction * distanceM);
+		return interpolate(
+			Math.min(1, fieldScale),
+			1,
+			MathUtils.smoothstep(separationRad, NEAR_SEPARATION_RAD, FAR_SEPARATION_RAD),
+		);
+	};
+
 	/**
 	 * Faces the point where the cue will line up, and turns from there toward the feature only as far
 	 * as it takes to show both from the car's `pose`.
@@ -68,21 +88,22 @@ export const createHeadAimer = (driverView, { glassFraction, cueFieldScale }) =>
 		aimAtGaze(head, gaze, picture);
 		if (glassAngles[gaze] || gaze === "camera") return;
 
-		head.fieldScale = cueFieldScale;
-		const focalLengthPt = getFocalLengthPt(picture) / cueFieldScale;
+		toLocalPoint(triggerPose, cue.featurePoint, featurePoint);
+		const alignedYawRad = getYawRad(head, featurePoint, head.yawRad);
+		const alignedPitchRad = getPitchRad(head, featurePoint);
+		toLocalPoint(pose, cue.featurePoint, featurePoint);
+		const featureYawRad = getYawRad(head, featurePoint, alignedYawRad);
+		const separationRad = Math.abs(featureYawRad - alignedYawRad);
+		head.fieldScale = getWindowFieldScale(head, gaze, separationRad, picture);
+
+		const focalLengthPt = getFocalLengthPt(picture) / head.fieldScale;
 		const { width, height } = picture.focus;
 		const yawRangeRad = Math.atan((CUE_WIDTH_FRACTION * width) / (2 * focalLengthPt));
 		const pitchRangeRad = Math.atan((CUE_HEIGHT_FRACTION * height) / (2 * focalLengthPt));
-
-		toLocalPoint(triggerPose, cue.featurePoint, featurePoint);
-		const alignedYawRad = getYawRad(head, featurePoint, head.yawRad);
 		if (cue.partPoint) {
 			head.pitchRad = clampAround(head.pitchRad, getPitchRad(head, cue.partPoint), pitchRangeRad);
 		}
-		head.pitchRad = clampAround(head.pitchRad, getPitchRad(head, featurePoint), pitchRangeRad);
-
-		toLocalPoint(pose, cue.featurePoint, featurePoint);
-		const featureYawRad = getYawRad(head, featurePoint, alignedYawRad);
+		head.pitchRad = clampAround(head.pitchRad, alignedPitchRad, pitchRangeRad);
 		const trackingYawRad = clampAround(alignedYawRad, featureYawRad, yawRangeRad);
 		head.yawRad = clampAround(trackingYawRad, alignedYawRad, yawRangeRad);
 	};

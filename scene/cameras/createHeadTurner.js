@@ -52,14 +52,18 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 	};
 
 	return (viewState, pose, picture, deltaS) => {
+		if (!viewState.head) {
+			viewState.head = createHeadPose();
+			headAimer.aimAtGaze(viewState.head, "windshield", picture);
+		}
+
 		const { headTarget, step, gaze } = viewState;
 		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, picture);
-		else if (headTarget === "gaze" || !viewState.head) headAimer.aimAtGaze(target, gaze, picture);
+		else if (headTarget === "gaze") headAimer.aimAtGaze(target, gaze, picture);
 		else applyDrag(viewState, picture);
 		isTargetFree = headTarget === "free";
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;
-		viewState.head ??= { ...target };
 
 		turnTimeS += deltaS;
 		const ratePerS = TURN_RATE_PER_S * Math.min(1, turnTimeS / EASE_IN_S);

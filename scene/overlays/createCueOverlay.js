@@ -2,18 +2,16 @@ import { Vector2, Vector3 } from "three";
 import { getViewpoint } from "../../simulation/body";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { clamp } from "../../simulation/geometry/scalars";
+import { getHorizontalDistanceM } from "../cameras/createHeadAimer";
 import { commitQuads, createOverlayMesh, QUAD_CORNERS } from "./createOverlayMesh";
 import { CUE_SHADER, CUE_SHAPES } from "./cueShader";
 
 /** How far the line reaches past the part and past the ring, as a slope from the viewpoint. */
 const LINE_OVERSHOOT = 0.22;
 /** The cue has its nominal size in a picture of this diagonal, and scales within limits. */
-const NOMINAL_DIAGONAL_PT = 500;
-const MIN_SCALE = 0.68;
-const MAX_SCALE = 1.3;
-
-const getHorizontalDistanceM = (first, second) =>
-	Math.hypot(first.x - second.x, first.y - second.y);
+const NOMINAL_DIAGONAL_PT = 290;
+const MIN_SCALE = 0.6;
+const MAX_SCALE = 1.2;
 
 /**
  * Returns the amber highlight of a step, in the car frame: a ring on the feature to watch and, for a
@@ -39,9 +37,9 @@ export const createCueOverlay = (driverView) => {
 	const positionLine = ({ gaze, cue, triggerPose }) => {
 		const viewpoint = getViewpoint(driverView, gaze);
 		const alignedFeature = toLocalPoint(triggerPose, cue.featurePoint);
-		const partDistanceM = getHorizontalDistanceM(cue.partPoint, viewpoint);
+		const partDistanceM = getHorizontalDistanceM(viewpoint, cue.partPoint);
 		const featureSlope =
-			(alignedFeature.z - viewpoint.z) / getHorizontalDistanceM(alignedFeature, viewpoint);
+			(alignedFeature.z - viewpoint.z) / getHorizontalDistanceM(viewpoint, alignedFeature);
 		const crossingZ = viewpoint.z + featureSlope * partDistanceM;
 		part.copy(cue.partPoint);
 		lineBottom.copy(part).setZ(Math.min(part.z, crossingZ) - LINE_OVERSHOOT * partDistanceM);

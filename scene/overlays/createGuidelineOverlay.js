@@ -12,8 +12,8 @@ const getZoneColor = (distanceM) => {
 };
 
 /** A line widens with its distance from the bumper, or perspective would thin it to nothing. */
-const getTrackWidthM = (distanceM) => 0.04 + 0.022 * distanceM;
-const getMarkWidthM = (distanceM) => 0.03 + 0.018 * distanceM * distanceM;
+const getTrackWidthM = (distanceM) => 0.06 + 0.04 * distanceM;
+const getMarkWidthM = (distanceM) => 0.045 + 0.04 * distanceM * distanceM;
 
 /** Returns the car-frame tracks of the rear corners in reverse, with a bar at each marked distance. */
 export const createGuidelineOverlay = ({ vehicle, scenario }) => {

@@ -1,0 +1,128 @@
+import { installGlProbe } from "../../scripts/bench/installGlProbe";
+import {
+	getButton,
+	holdThrottleFor,
+	openSimulator,
+	selectGear,
+	turnWheel,
+	waitForSimulator,
+	waitForStandstill,
+} from "./support/driving";
+import { DEFAULT_SCENARIO } from "../../simulation/scenario";
+import { expect, openApp, test } from "./support/fixtures";
+import { getGlProbe } from "./support/scenePage";
+
+const IDLE_FRAME_COUNT = 20;
+
+test.use({ viewport: { width: 568, height: 320 } });
+test.beforeEach(({ page }) => page.addInitScript(installGlProbe));
+
+/** Returns how many of the next IDLE_FRAME_COUNT animation frames draw anything. */
+const countDrawnFrames = (page) =>
+	page.evaluate(async (frameCount) => {
+		const { frames } = globalThis.glProbe;
+		const initialCount = frames.length;
+		for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+		return frames.length - initialCount;
+	}, IDLE_FRAME_COUNT);
+
+const expectNewFrame = async (page, performAction) => {
+	const getFrameCount = () => page.evaluate(() => globalThis.glProbe.frames.length);
+	const initialCount = await getFrameCount();
+	await performAction();
+	await expect.poll(getFrameCount).toBeGreaterThan(initialCount);
+};
+
+const setVisibilityState = (page, value) =>
+	page.evaluate((visibilityState) => {
+		Object.defineProperty(document, "visibilityState", {
+			value: visibilityState,
+			configurable: true,
+		});
+		document.dispatchEvent(new Event("visibilitychange"));
+	}, value);
+
+/** Uses every pass, and checks that no frame exceeds `maxDrawCallCount` or links a program. */
+const expectFrameBudget = async (page, maxDrawCallCount) => {
+	const initialProbe = await getGlProbe(page);
+	await selectGear(page, "R");
+	await turnWheel(page, "fullRight");
+	await holdThrottleFor(page, 500);
+	await expectNewFrame(page, () => getButton(page, "Right mirror").tap());
+
+	const { frames, programLinkCount } = await getGlProbe(page);
+	expect(Math.max(...frames.map((frame) => frame.drawCallCount))).toBeLessThanOrEqual(
+		maxDrawCallCount,
+	);
+	expect(programLinkCount).toBe(initialProbe.programLinkCount);
+};
+
+test("a lesson draws at most 60 calls a frame, no late shader, and nothing while idle", async ({
+	page,
+}) => {
+	await openSimulator(page, { scenario: { aid: "guidelines" } });
+	await expectFrameBudget(page, 60);
+	await waitForStandstill(page);
+	expect(await countDrawnFrames(page)).toBe(0);
+});
+
+test("the heaviest scenario draws at most 90 calls a frame, and nothing while hidden", async ({
+	page,
+}) => {
+	await openSimulator(page, {
+		scenario: { setting: "downtown", night: true, rain: true, obstacle: "traffic", aid: "view360" },
+	});
+	await expectFrameBudget(page, 90);
+	await setVisibilityState(page, "hidden");
+	expect(await countDrawnFrames(page)).toBe(0);
+	await expectNewFrame(page, () => setVisibilityState(page, "visible"));
+});
+
+test("the scene survives a lost context and a rotation, and releases its context on Finish", async ({
+	page,
+}) => {
+	const expectNewContext = async (performAction) => {
+		await waitForStandstill(page);
+		const canvas = await page.locator("canvas").elementHandle();
+		await performAction(canvas);
+		await canvas.waitForElementState("hidden");
+		await page.locator("canvas").waitFor();
+		await expectNewFrame(page, () => getButton(page, "Left mirror").tap());
+		await expect.poll(async () => (await getGlProbe(page)).liveResourceCounts).toHaveLength(1);
+	};
+
+	await openSimulator(page);
+	await expectNewContext((canvas) =>
+		canvas.evaluate((element) =>
+			element.getContext("webgl2").getExtension("WEBGL_lose_context").loseContext(),
+		),
+	);
+	await expectNewContext(() => page.setViewportSize({ width: 320, height: 568 }));
+
+	await getButton(page, "Finish").tap();
+	await expect.poll(async () => (await getGlProbe(page)).liveResourceCounts).toEqual([]);
+});
+
+test.describe(() => {
+	test.use({ expectedErrorPattern: /Error creating WebGL context/ });
+
+	test("without WebGL the scene shows a message, and Retry starts it", async ({ page }) => {
+		await page.addInitScript(() => {
+			const { getContext } = HTMLCanvasElement.prototype;
+			HTMLCanvasElement.prototype.getContext = () => null;
+			globalThis.enableWebGl = () => {
+				HTMLCanvasElement.prototype.getContext = getContext;
+			};
+		});
+		await openApp(page, {
+			screen: "Simulator",
+			params: { scenario: DEFAULT_SCENARIO, level: "guided" },
+			profile: { disclaimerAccepted: true, controlsHelpSeen: true },
+		});
+		await expect(page.getByRole("alert")).toContainText("The 3D view could not start");
+
+		await page.evaluate(() => globalThis.enableWebGl());
+		await getButton(page, "Retry").tap();
+		await waitForSimulator(page);
+	});
+});

@@ -1,0 +1,170 @@
+import { getLayoutDriverView, MIRROR_GAZES } from "../../scene/cameras/mirrorAspects";
+import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT, MANEUVERS } from "../../simulation";
+import { getViewpoint, isPointVisible, projectToMirror } from "../../simulation/body";
+import { getLength, subtractPoints } from "../../simulation/body/vectors";
+import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
+import { MAX_STEER_RAD } from "../../simulation/vehicle";
+import { DEFAULT_CAR } from "../../utils/cars";
+import { expect, test } from "./support/fixtures";
+import { getGlProbe, openScenePage } from "./support/scenePage";
+
+const PORTRAIT = { width: 390, height: 844 };
+const LANDSCAPE = { width: 844, height: 390 };
+
+/** Car-frame points behind the car, the first further to the left than the second. */
+const POINTS_BEHIND = {
+	mirrorL: [
+		{ x: -7, y: 2.4, z: 0.8 },
+		{ x: -7, y: 1.4, z: 0.8 },
+	],
+	mirrorR: [
+		{ x: -1.5, y: -1.15, z: 0.8 },
+		{ x: -1.5, y: -1.4, z: 0.8 },
+	],
+	interior: [
+		{ x: -9, y: 0.7, z: 1.1 },
+		{ x: -9, y: -0.7, z: 1.1 },
+	],
+};
+
+const createTestLesson = (scenario, seat) =>
+	createLesson({ ...DEFAULT_SCENARIO, ...scenario }, DEFAULT_CAR, { ...DEFAULT_SEAT, ...seat });
+
+/** Returns the scene page with `drawMarker`, which takes a point in the frame of the starting car. */
+const openScene = async (page, lesson) => {
+	const scene = await openScenePage(page);
+	await scene.openLesson(lesson);
+	const drawMarker = (point, options) =>
+		scene.drawFrame({
+			windowSize: LANDSCAPE,
+			markerPoint: toWorldPoint(lesson.plan.startPose, point),
+			markerRadiusM: 0.12,
+			...options,
+		});
+	return { ...scene, drawMarker };
+};
+
+for (const wheelSide of ["left", "right"]) {
+	test(`with the wheel on the ${wheelSide}, the mirrors keep left and right and have blind spots`, async ({
+		page,
+	}) => {
+		const lesson = createTestLesson({}, { wheelSide });
+		const { mirrors } = getLayoutDriverView(lesson.layout);
+		const { drawMarker, findColor } = await openScene(page, lesson);
+
+		for (const gaze of MIRROR_GAZES) {
+			const xFractions = [];
+			for (const point of POINTS_BEHIND[gaze]) {
+				await drawMarker(point);
+				const marker = await findColor("marker", gaze);
+				expect(marker, `${gaze} shows y = ${point.y}`).not.toBeNull();
+				xFractions.push(marker.xFraction);
+
+				const { acrossFraction, upFraction } = projectToMirror(mirrors[gaze], point);
+				const expectedXFraction = gaze === "mirrorL" ? 1 - acrossFraction : acrossFraction;
+				expect(Math.abs(marker.xFraction - expectedXFraction), gaze).toBeLessThan(0.02);
+				expect(Math.abs(marker.yFraction - (1 - upFraction)), gaze).toBeLessThan(0.02);
+			}
+			expect(xFractions[0], `${gaze} shows the left point on the left`).toBeLessThan(xFractions[1]);
+		}
+
+		for (const [gaze, y] of [
+			["shoulderL", 2.8],
+			["shoulderR", -2.8],
+		]) {
+			await drawMarker({ x: -0.3, y, z: 1.3 }, { gaze, markerRadiusM: 0.35 });
+			expect(await findColor("marker", "main"), `${gaze} shows the blind spot`).not.toBeNull();
+			for (const mirrorGaze of MIRROR_GAZES) {
+				expect(await findColor("marker", mirrorGaze), `${mirrorGaze} at y = ${y}`).toBeNull();
+			}
+		}
+	});
+}
+
+test("the backup camera is mirrored, comes on in reverse and bends its guidelines", async ({
+	page,
+}) => {
+	const { drawMarker, drawFrame, findColor } = await openScene(
+		page,
+		createTestLesson({ aid: "view360" }),
+	);
+	const rearLeftPoint = { x: -1.9, y: 0.7, z: 0.15 };
+
+	await drawMarker(rearLeftPoint, { state: { gear: "drive" } });
+	expect(await findColor("marker", "camera")).toBeNull();
+
+	await drawMarker(rearLeftPoint, { state: { gear: "reverse" } });
+	expect((await findColor("marker", "camera")).xFraction).toBeLessThan(0.4);
+	const surroundMarker = await findColor("marker", "view360");
+	expect(surroundMarker.xFraction).toBeLessThan(0.45);
+	expect(surroundMarker.yFraction).toBeGreaterThan(0.8);
+
+	const findGuidelines = async (steerRad) => {
+		await drawFrame({ windowSize: LANDSCAPE, state: { gear: "reverse", steerRad } });
+		return findColor("guideline", "camera");
+	};
+	expect((await findGuidelines(0)).xFraction).toBeCloseTo(0.5, 1);
+	expect((await findGuidelines(MAX_STEER_RAD)).xFraction).toBeLessThan(0.4);
+	expect((await findGuidelines(-MAX_STEER_RAD)).xFraction).toBeGreaterThan(0.6);
+});
+
+test("every step of every variant highlights its landmark in the window or mirror that it names", async ({
+	page,
+}) => {
+	test.slow();
+	const { openLesson, drawFrame, findColor } = await openScenePage(page);
+
+	for (const maneuver of MANEUVERS) {
+		const lesson = createTestLesson({ maneuverId: maneuver.id });
+		const driverView = getLayoutDriverView(lesson.layout);
+		// Each family has a variant on either side, so each is seen in both orientations.
+		const windowSize = maneuver.side === "right" ? PORTRAIT : LANDSCAPE;
+		await openLesson(lesson);
+
+		for (const step of lesson.plan.steps) {
+			const { gaze, cue, triggerPose } = step;
+			const label = `${maneuver.id}, step ${step.index}, ${gaze}`;
+			const featurePoint = toLocalPoint(triggerPose, cue.featurePoint);
+			const distanceM = getLength(subtractPoints(featurePoint, getViewpoint(driverView, gaze)));
+			const isMirror = MIRROR_GAZES.includes(gaze);
+			await drawFrame({
+				windowSize,
+				isGuided: true,
+				step,
+				state: { renderPose: triggerPose, gear: step.gear, step },
+				markerPoint: cue.featurePoint,
+				markerRadiusM: distanceM * (isMirror ? 0.009 : 0.016),
+			});
+
+			const viewportName = isMirror ? gaze : "main";
+			const marker = await findColor("marker", viewportName);
+			expect.soft(isPointVisible(driverView, gaze, featurePoint), label).toBe(true);
+			expect.soft(marker, `${label}: the feature is not hidden`).not.toBeNull();
+			if (!marker) continue;
+
+			// A line that missed the ring would shift the center of the highlight off the feature.
+			const highlight = await findColor("amber", viewportName);
+			expect.soft(Math.abs(highlight.xFraction - marker.xFraction), label).toBeLessThan(0.06);
+			expect.soft(highlight.top, label).toBeLessThanOrEqual(marker.top);
+			expect.soft(highlight.bottom, label).toBeGreaterThanOrEqual(marker.bottom);
+		}
+	}
+});
+
+test("closing a lesson deletes every GL object that it created", async ({ page }) => {
+	const { openLesson, closeLesson, drawFrame } = await openScenePage(page);
+	const { liveResourceCounts } = await getGlProbe(page);
+	const lesson = createTestLesson({ obstacle: "traffic", night: true, rain: true, aid: "view360" });
+
+	await openLesson(lesson);
+	await drawFrame({
+		windowSize: PORTRAIT,
+		isGuided: true,
+		step: lesson.plan.steps[0],
+		state: { gear: "reverse" },
+	});
+	expect((await getGlProbe(page)).liveResourceCounts[0]).toBeGreaterThan(liveResourceCounts[0]);
+
+	await closeLesson();
+	expect((await getGlProbe(page)).liveResourceCounts).toEqual(liveResourceCounts);
+});

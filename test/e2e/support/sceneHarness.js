@@ -1,0 +1,128 @@
+import {
+	ColorManagement,
+	LinearSRGBColorSpace,
+	Mesh,
+	MeshBasicMaterial,
+	SphereGeometry,
+	WebGLRenderer,
+} from "three";
+import { getScreenLayout } from "../../../components/driving/layout/getScreenLayout";
+import { getMirrorAspects } from "../../../scene/cameras/mirrorAspects";
+import { createDrivingRenderer } from "../../../scene/createDrivingRenderer";
+import { createSceneView } from "../../../scene/createSceneView";
+import { disposeMesh } from "../../../scene/overlays/createOverlayMesh";
+import { createAttemptSimulation } from "../../../simulation/attempt";
+import { hasAid } from "../../../simulation/scenario";
+
+const COLOR_TESTS = {
+	marker: (red, green, blue) => red > 235 && green < 40 && blue > 235,
+	amber: (red, green, blue) => red > 235 && Math.abs(green - 172) < 14 && blue < 12,
+	guideline: (red, green, blue) => red < 85 && green > 195 && blue > 95 && blue < 135,
+};
+
+ColorManagement.enabled = false;
+const renderer = new WebGLRenderer({ preserveDrawingBuffer: true });
+renderer.outputColorSpace = LinearSRGBColorSpace;
+document.body.append(renderer.domElement);
+
+const marker = new Mesh(new SphereGeometry(), new MeshBasicMaterial({ color: 0xff00ff }));
+const renderScene = renderer.render;
+renderer.render = (scene, camera) => {
+	if (marker.parent !== scene) scene.add(marker);
+	renderScene.call(renderer, scene, camera);
+};
+
+let lesson = null;
+let drivingRenderer = null;
+let viewports = null;
+
+const closeLesson = () => {
+	drivingRenderer?.dispose();
+	drivingRenderer = null;
+	disposeMesh(marker);
+};
+
+const openLesson = (nextLesson) => {
+	closeLesson();
+	lesson = nextLesson;
+	drivingRenderer = createDrivingRenderer(renderer, lesson, true);
+};
+
+/** Uses the rectangles that the driving screens use in a window of `windowSize`. */
+const arrangeViewports = (windowSize, isGuided) => {
+	const { frames, sceneHeight } = getScreenLayout({
+		...windowSize,
+		safeInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+		mirrorAspects: getMirrorAspects(lesson.layout),
+		insetNames: [
+			isGuided && "topDown",
+			hasAid(lesson.scenario, "view360") && "sensors",
+			hasAid(lesson.scenario, "camera") && "camera",
+		].filter(Boolean),
+		hasCaption: isGuided,
+		captionHeight: 90,
+		isDemo: false,
+	});
+	viewports = { ...frames, view360: frames.sensors };
+	return { width: windowSize.width, height: sceneHeight };
+};
+
+/** Draws one frame, with a magenta sphere at the world point `markerPoint` if one is given. */
+const drawFrame = ({
+	windowSize,
+	state,
+	gaze,
+	step,
+	isGuided = false,
+	markerPoint,
+	markerRadiusM,
+}) => {
+	const canvasSize = arrangeViewports(windowSize, isGuided);
+	const simulation = createAttemptSimulation({ lesson, level: "guided" });
+	Object.assign(simulation.state, state);
+
+	const view = createSceneView();
+	view.setPaused(true);
+	view.setPathVisible(isGuided);
+	if (gaze) view.lookAtGaze(gaze);
+	if (step) view.showStep(step);
+
+	marker.visible = Boolean(markerPoint);
+	if (markerPoint) {
+		marker.position.copy(markerPoint);
+		marker.scale.setScalar(markerRadiusM);
+	}
+
+	renderer.setSize(canvasSize.width, canvasSize.height);
+	drivingRenderer.drawFrame(simulation, view.state, viewports, canvasSize, 0);
+};
+
+/**
+ * Returns the bounds of the pixels of `colorName` in the viewport `viewportName`, in pixels from its
+ * top left, with their center as fractions of its size. Returns null when there are none.
+ */
+const findColor = ({ colorName, viewportName }) => {
+	const { x, y, width, height } = viewports[viewportName];
+	const context = renderer.getContext();
+	const pixels = new Uint8Array(4 * width * height);
+	const bottomY = context.drawingBufferHeight - y - height;
+	context.readPixels(x, bottomY, width, height, context.RGBA, context.UNSIGNED_BYTE, pixels);
+
+	const hasColor = COLOR_TESTS[colorName];
+	const columns = new Set();
+	const rows = new Set();
+	for (let index = 0; index < width * height; index++) {
+		if (!hasColor(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2])) continue;
+		columns.add(index % width);
+		rows.add(height - 1 - Math.floor(index / width));
+	}
+	if (columns.size === 0) return null;
+
+	const [left, right] = [Math.min(...columns), Math.max(...columns)];
+	const [top, bottom] = [Math.min(...rows), Math.max(...rows)];
+	const xFraction = (left + right + 1) / (2 * width);
+	const yFraction = (top + bottom + 1) / (2 * height);
+	return { left, right, top, bottom, xFraction, yFraction };
+};
+
+globalThis.sceneHarness = { openLesson, closeLesson, drawFrame, findColor };
