@@ -52,26 +52,52 @@ const sortTrianglesByX = (positions, indices, outputIndices, outputOffset) => {
 
 const visibleRange = { minX: 0, maxX: 0 };
 
-/** Sets `visibleRange` to the world x extent of the frustum, from the camera to its far plane. */
-const updateVisibleRange = (camera) => {
+/** Sets `visibleRange` for an orthographic `camera`, relative to its position. */
+const updateOrthographicRange = ({ matrixWorld, left, right, top, bottom, far }) => {
+	const world = matrixWorld.elements;
+	const centerM = world[0] * (left + right) + world[4] * (top + bottom) - world[8] * far;
+	const spanM =
+		Math.abs(world[0] * (right - left)) +
+		Math.abs(world[4] * (top - bottom)) +
+		Math.abs(world[8] * far);
+	visibleRange.minX = (centerM - spanM) / 2;
+	visibleRange.maxX = (centerM + spanM) / 2;
+};
+
+/** Sets `visibleRange` for a perspective `camera` between `minY` and `maxY`, relative to its position. */
+const updatePerspectiveRange = (camera, minY, maxY) => {
 	const world = camera.matrixWorld.elements;
 	const projection = camera.projectionMatrix.elements;
-	const { isOrthographicCamera, far } = camera;
-	const centerX = isOrthographicCamera ? -projection[12] : projection[8];
-	const centerY = isOrthographicCamera ? -projection[13] : projection[9];
-	let minOffsetM = Infinity;
-	let maxOffsetM = -Infinity;
+	let minRayX = 0;
+	let maxRayX = 0;
+	let minRayY = Infinity;
+	let maxRayY = -Infinity;
 	for (let corner = 0; corner < FRUSTUM_CORNER_COUNT; corner++) {
-		const lateralOffset =
-			(world[0] * (centerX + (corner & 1 ? 1 : -1))) / projection[0] +
-			(world[4] * (centerY + (corner & 2 ? 1 : -1))) / projection[5];
-		const nearOffsetM = isOrthographicCamera ? lateralOffset : 0;
-		const farOffsetM = lateralOffset * (isOrthographicCamera ? 1 : far) - world[8] * far;
-		minOffsetM = Math.min(minOffsetM, nearOffsetM, farOffsetM);
-		maxOffsetM = Math.max(maxOffsetM, nearOffsetM, farOffsetM);
+		const across = (projection[8] + (corner & 1 ? 1 : -1)) / projection[0];
+		const up = (projection[9] + (corner & 2 ? 1 : -1)) / projection[5];
+		const rayX = world[0] * across + world[4] * up - world[8];
+		const rayY = world[1] * across + world[5] * up - world[9];
+		if (rayX < minRayX) minRayX = rayX;
+		if (rayX > maxRayX) maxRayX = rayX;
+		if (rayY < minRayY) minRayY = rayY;
+		if (rayY > maxRayY) maxRayY = rayY;
 	}
-	visibleRange.minX = world[12] + minOffsetM;
-	visibleRange.maxX = world[12] + maxOffsetM;
+	// A camera that looks across the street sees nothing beyond the last row of buildings.
+	let depthM = camera.far;
+	if (minRayY > 0) depthM = Math.min(depthM, (maxY - world[13]) / minRayY);
+	if (maxRayY < 0) depthM = Math.min(depthM, (minY - world[13]) / maxRayY);
+	visibleRange.minX = minRayX * depthM;
+	visibleRange.maxX = maxRayX * depthM;
+};
+
+const getExtentY = (positions) => {
+	let minY = Infinity;
+	let maxY = -Infinity;
+	for (let offset = 1; offset < positions.length; offset += 3) {
+		if (positions[offset] < minY) minY = positions[offset];
+		if (positions[offset] > maxY) maxY = positions[offset];
+	}
+	return { minY, maxY };
 };
 
 /**
@@ -97,12 +123,16 @@ export const createSceneryMesh = ({ details, structures, proxies }, material) =>
 	);
 	geometry.setIndex(new BufferAttribute(sortedIndices, 1));
 
+	const { minY, maxY } = getExtentY(positions);
 	const mesh = createMesh("scenery", geometry, material);
 	mesh.onBeforeRender = (renderer, scene, camera) => {
 		const isDetailed = camera.layers.isEnabled(RENDER_LAYERS.seatDetail);
 		const { offsets, minXs, maxXs } = isDetailed ? detailedBins : coarseBins;
-		updateVisibleRange(camera);
-		const { minX, maxX } = visibleRange;
+		if (camera.isOrthographicCamera) updateOrthographicRange(camera);
+		else updatePerspectiveRange(camera, minY, maxY);
+		const cameraX = camera.matrixWorld.elements[12];
+		const minX = cameraX + visibleRange.minX;
+		const maxX = cameraX + visibleRange.maxX;
 		let startBin = 0;
 		let endBin = BIN_COUNT;
 		while (startBin < endBin && maxXs[startBin] < minX) startBin++;

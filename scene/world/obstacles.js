@@ -7,11 +7,11 @@ import { addContactShadow, addPrismShadow, addVehicleSunShadow } from "./groundL
 import { addParkingSymbol, PARKING_SIGN_COLOR } from "./props/furniture";
 
 /**
- * The cars next to the spot carry the reference points, so they keep all their parts in the mirrors
- * and have light paint that stays readable at night. The values index CAR_PAINT_COLORS.
+ * The cars next to the spot carry the reference points, so they keep all their parts in the mirrors.
+ * The values index CAR_PAINT_COLORS: light paint around tail lights, darker paint around headlights.
  */
-const NEIGHBOR_PAINT_INDICES = { frontCar: 1, rearCar: 3, nearNeighbor: 1, farNeighbor: 3 };
-const OTHER_PAINT_INDICES = [5, 0, 7, 4, 2];
+const NEIGHBOR_PAINT_INDICES = { frontCar: 0, rearCar: 1, nearNeighbor: 1, farNeighbor: 0 };
+const OTHER_PAINT_INDICES = [2, 4, 7, 3, 5];
 const VAN_PAINT_INDEX = 0;
 
 const RED_PAINT = createSurface(0xd63a30, { gloss: 0.4 });

@@ -14,6 +14,7 @@ import { getAtmosphere } from "../materials";
 const SKIRT_ELEVATION_DEG = -4;
 const DOME_ELEVATIONS_DEG = [0, 6, 13, 23, 40, 90];
 const DOME_STEP_DEG = 30;
+const HILL_COLUMN_COUNT = 48;
 const CLEAR_SKY = createSurface(0x000000, { alpha: 0 });
 const NIGHT_SILHOUETTE_COLOR = 0x0b1128;
 
@@ -57,9 +58,9 @@ const addStarsAndMoon = ({ builder, random }) => {
 			createSurface(0xf2f4ff, { alpha: random.getNumber(0.4, 1) }),
 		);
 	}
-	addShape(builder, getEllipseOutline(-5, 13, 1.35, 1.3, 16), createSurface(0xf6f1d8));
-	addShape(builder, getEllipseOutline(-5.4, 13.3, 0.42, 0.4, 8), createSurface(0xdedac6));
-	addShape(builder, getEllipseOutline(-4.5, 12.5, 0.3, 0.28, 8), createSurface(0xdedac6));
+	addShape(builder, getEllipseOutline(-5, 15.3, 1.35, 1.3, 16), createSurface(0xf6f1d8));
+	addShape(builder, getEllipseOutline(-5.4, 15.6, 0.42, 0.4, 8), createSurface(0xdedac6));
+	addShape(builder, getEllipseOutline(-4.5, 14.8, 0.3, 0.28, 8), createSurface(0xdedac6));
 };
 
 /** A cloud is a row of half ellipses on one base line, shaded by height so that they merge. */
@@ -94,7 +95,7 @@ const addHills = (
 	{ builder, scenario },
 	{ startDeg, endDeg, heightDeg, color, alpha, baseDeg = 0 },
 ) => {
-	const stepDeg = 5;
+	const stepDeg = (endDeg - startDeg) / HILL_COLUMN_COUNT;
 	const getTopDeg = (azimuthDeg) => {
 		const taper = Math.min(1, (azimuthDeg - startDeg) / 20, (endDeg - azimuthDeg) / 20);
 		const relief = 0.22 * Math.sin(azimuthDeg / 9 + heightDeg) + 0.1 * Math.sin(azimuthDeg / 3.7);
@@ -102,8 +103,8 @@ const addHills = (
 	};
 	const bottomSurface = createDistantSurface(scenario, color, 0.7 * alpha);
 	const topSurface = createDistantSurface(scenario, color, alpha);
-	for (let azimuthDeg = startDeg; azimuthDeg < endDeg; azimuthDeg += stepDeg) {
-		const azimuthDegs = [azimuthDeg, azimuthDeg + stepDeg];
+	for (let column = 0; column < HILL_COLUMN_COUNT; column++) {
+		const azimuthDegs = [startDeg + column * stepDeg, startDeg + (column + 1) * stepDeg];
 		addColumn(builder, azimuthDegs, baseDeg, azimuthDegs.map(getTopDeg), bottomSurface, topSurface);
 	}
 };
@@ -114,7 +115,7 @@ const HORIZONS = {
 			const bottomSurface = createDistantSurface(scenario, 0x7690b4, 0.4 * alpha);
 			const topSurface = createDistantSurface(scenario, 0x7690b4, alpha);
 			for (let azimuthDeg = 0; azimuthDeg < 360; azimuthDeg += random.getNumber(5, 11)) {
-				const topDeg = random.getNumber(11, 19) - 5 * alpha;
+				const topDeg = random.getNumber(10, 15.5) - 5 * alpha;
 				const azimuthDegs = [azimuthDeg, azimuthDeg + random.getNumber(2.5, 4.5)];
 				addColumn(builder, azimuthDegs, 0, [topDeg, topDeg], bottomSurface, topSurface);
 			}

@@ -78,7 +78,7 @@ const addHouse = (site, minX, y, style, isNear) => {
 	const riseM = floorCount === 1 ? 3.3 : 2.6;
 	addWalls(site, block, wallColor);
 	addGabledRoof(site, block, { ...style, riseM });
-	site.structures.addBox(
+	site.details.addBox(
 		[centerX + 1.2, y + 2.6, block.heightM],
 		[centerX + 1.9, y + 3.3, block.heightM + riseM + 0.7],
 		CHIMNEY,

@@ -26,7 +26,7 @@ const SHOPS = [
 	{ name: "CAFE", color: 0x27574a, awningColor: 0x2f8566 },
 	{ name: "HOTEL", color: 0x27344f },
 	{ name: "PIZZA", color: 0x8c2f2a, awningColor: 0xd6493c },
-	{ name: "FOTO", color: 0x2c6a86, awningColor: 0xe9ae3a },
+	{ name: "FOTO", color: 0x2c6a86, awningColor: 0xd95b4a },
 	{ name: "SUSHI", color: 0x33302f },
 	{ name: "BISTRO", color: 0x672d42, awningColor: 0xa83a55 },
 	{ name: "FLORA", color: 0x4f7a4a },

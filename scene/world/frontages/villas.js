@@ -40,7 +40,7 @@ const VILLA_STYLES = [
 		wallColor: 0xb9d7ee,
 		accentColor: 0x2b5c8c,
 		upperFloorCount: 1,
-		shop: { name: "SURF", color: 0xd9673f, awningColor: 0xf0b53f },
+		shop: { name: "SURF", color: 0x24688f, awningColor: 0xe8654e },
 	},
 ];
 

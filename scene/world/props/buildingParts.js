@@ -8,6 +8,8 @@ import { addLettering } from "./lettering";
 const DECAL_STEP_M = 0.015;
 /** Walls start below the pavement, because the four sides of a site differ in height. */
 const FOUNDATION_Z = -0.3;
+/** The mirrors aim low, so they miss the upper floors even of distant buildings. */
+const MAX_MIRRORED_SILL_Z = 5.5;
 export const TRIM_COLOR = 0xf7f2e8;
 
 const createGradient = (bottomColor, topColor, options) => {
@@ -33,9 +35,10 @@ const LIT_PANES = [
 	createDecal(2, 0xa86a30, { topColor: 0xc0944c, lamp: LAMPS.always }),
 ];
 const SHOP_PANE = createDecal(2, 0x4a6074, { topColor: 0xb4d6e6 });
-const LIT_SHOP_PANE = createDecal(2, 0x7c502a, { topColor: 0xc0a868, lamp: LAMPS.always });
+/** Muted, so that the amber cue stands out in front of a shop. */
+const LIT_SHOP_PANE = createDecal(2, 0x544238, { topColor: 0xb8ac8c, lamp: LAMPS.always });
 const SIGN_LETTERS = createSurface(0xfff3d6, { decalLayer: 3, lamp: LAMPS.night });
-const POSTERS = [0xe0654f, 0xf0c05a, 0xf1e6d2, 0x62a98c].map((color) => createDecal(3, color));
+const POSTERS = [0xe0654f, 0x6f9fd8, 0xf1e6d2, 0x62a98c].map((color) => createDecal(3, color));
 
 export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, decal) => {
 	const y = facadeY - decal.offsetM;
@@ -87,7 +90,7 @@ export const addWindow = (site, x, y, z, { widthM, heightM, isNear, shutterDecal
 	const topZ = z + heightM;
 	const isLit = random.getFraction() < 0.5 && site.scenario.night;
 	addFacadeRectangle(
-		isNear ? structures : details,
+		isNear || z < MAX_MIRRORED_SILL_Z ? structures : details,
 		minX,
 		maxX,
 		z,
