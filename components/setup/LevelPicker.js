@@ -6,7 +6,6 @@ import { selectLevelProgress, selectUnlockedLevels } from "../../store/selectors
 import { LEVEL_ICONS } from "../../theme/lessonIcons";
 import { ChoiceCard } from "../ChoiceCard";
 import { Icon } from "../Icon";
-import { StatusBadge } from "../StatusBadge";
 import { RadioSection } from "./RadioSection";
 
 /** The levels of one variant; each is locked until the one before it has been passed. */
@@ -27,10 +26,9 @@ export const LevelPicker = ({ maneuverId, value, onChange }) => {
 		const description = t(`setup.levelDescription.${level}`);
 		if (!progress?.[level]?.passedAt) return { description };
 		return {
-			description,
-			"aria-label": [getLevelName(level), description, t("progress.passed")].join(", "),
+			description: `${t("progress.passed")} · ${description}`,
 			trailing:
-				level === value ? null : <StatusBadge tone="success" label={t("progress.passed")} />,
+				level === value ? null : <Icon name="checkmark-done" size={24} color="successColor" />,
 		};
 	};
 

@@ -58,9 +58,10 @@ export const ToyCarTouchLayer = ({ toyCar, pose }) => {
 
 	useEffect(() => toyCar.confineTo(projection.visibleRegion), [toyCar, projection]);
 
+	// Touch events arrive before activation too. With an activation criterion such as minDistance,
+	// iOS would raise the recognizer's minimum touch count when the second finger lands.
 	const gesture = Gesture.Pan()
 		.runOnJS(true)
-		.minDistance(0)
 		.onTouchesDown(({ changedTouches }) => changedTouches.forEach(addTouch))
 		.onTouchesMove(({ changedTouches }) => {
 			for (const touch of changedTouches) moveTouch(touch, projection);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { buildScenarioLayout, DEFAULT_SCENARIO } from "../../simulation";
 import { createSiteColliders, getClearanceM } from "../../simulation/attempt/colliders";
 import { toRadians } from "../../simulation/geometry/angles";
