@@ -20,7 +20,8 @@ const ignoreInterruptedPlayback = (event) => {
 export const createBrowserDrivingServices = () => {
 	const { clock, haptics, beeper } = createDrivingServices();
 	const frameStepMs = Number(getParameter("frameStepMs"));
-	if (frameStepMs > 0) window.steppedClock = createSteppedClock(frameStepMs);
+	const stopTimeMs = Number(getParameter("stopClockAfterMs") ?? Infinity);
+	if (frameStepMs > 0) window.steppedClock = createSteppedClock(frameStepMs, stopTimeMs);
 	window.addEventListener("unhandledrejection", ignoreInterruptedPlayback, { capture: true });
 
 	return {

@@ -2,9 +2,9 @@
  * A clock that gains `frameStepMs` on each reading. The scene reads it once per frame, so a drive
  * takes the same number of frames at any frame rate.
  */
-export const createSteppedClock = (frameStepMs) => {
+export const createSteppedClock = (frameStepMs, initialStopTimeMs) => {
 	let timeMs = 0;
-	let stopTimeMs = Infinity;
+	let stopTimeMs = initialStopTimeMs;
 
 	return {
 		getTimeMs: () => {

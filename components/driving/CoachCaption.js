@@ -6,6 +6,7 @@ import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { getFrameStyle } from "./layout/rectangles";
 
+const VERTICAL_PADDING = 8;
 const MIN_WIDTH_FOR_BODY_TEXT = 340;
 const MIN_WIDTH_FOR_ICON = 366;
 
@@ -20,6 +21,11 @@ export const CoachCaption = ({ message, screenLayout }) => {
 	const { width } = frames.caption;
 	const toneColor = TONES[tone].foreground;
 
+	const handleTextLayout = ({ nativeEvent: { layout } }) =>
+		reportCaptionHeight(
+			Math.ceil(layout.height) + 2 * (VERTICAL_PADDING + OVERLAY_STYLE.borderWidth),
+		);
+
 	return (
 		<View
 			role="status"
@@ -32,9 +38,6 @@ export const CoachCaption = ({ message, screenLayout }) => {
 				persistentScrollbar
 				tabIndex={0}
 				alwaysBounceVertical={false}
-				onContentSizeChange={(_, height) =>
-					reportCaptionHeight(Math.ceil(height) + 2 * OVERLAY_STYLE.borderWidth)
-				}
 				style={[
 					OVERLAY_STYLE,
 					isLandscape && styles.floatingCard,
@@ -43,7 +46,7 @@ export const CoachCaption = ({ message, screenLayout }) => {
 				contentContainerStyle={styles.content}
 			>
 				{icon && width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
-				<View accessible style={styles.texts}>
+				<View accessible onLayout={handleTextLayout} style={styles.texts}>
 					<AppText variant="label" color={toneColor} style={styles.heading}>
 						{heading}
 					</AppText>
@@ -62,11 +65,12 @@ const styles = StyleSheet.create({
 	frame: { justifyContent: "flex-end", pointerEvents: "box-none" },
 	floatingCard: { flexGrow: 0 },
 	content: {
+		flexGrow: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 10,
 		paddingHorizontal: 11,
-		paddingVertical: 8,
+		paddingVertical: VERTICAL_PADDING,
 	},
 	texts: { flex: 1, gap: 2 },
 	heading: { letterSpacing: 0.4 },

@@ -2,8 +2,10 @@ import { useMemo, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { OVERLAY_STYLE } from "../../theme/driving";
+import { Icon } from "../Icon";
+import { GestureButton } from "./GestureButton";
 import { getFrameStyle } from "./layout/rectangles";
-import { OverlayButton } from "./OverlayButton";
 
 const MIN_DRAG_DISTANCE = 8;
 
@@ -43,17 +45,27 @@ export const LookButton = ({ session: { simulation, view }, step, frame }) => {
 	const shoulderGaze = simulation.lesson.seat.wheelSide === "left" ? "shoulderR" : "shoulderL";
 
 	const getAction = () => {
-		if (!isLookingAhead) return { name: "ahead", icon: "scan-outline", onPress: view.lookAhead };
-		if (step) return { name: "referencePoint", icon: "eye", onPress: () => view.showStep(step) };
-		return { name: "back", icon: "eye", onPress: () => view.lookAtGaze(shoulderGaze) };
+		if (!isLookingAhead) return { name: "ahead", onPress: view.lookAhead };
+		if (step) return { name: "referencePoint", onPress: () => view.showStep(step) };
+		return { name: "back", onPress: () => view.lookAtGaze(shoulderGaze) };
 	};
-	const { name, ...buttonProps } = getAction();
+	const { name, onPress } = getAction();
 
 	return (
-		<OverlayButton
+		<GestureButton
 			label={t(`driving.look.${name}`)}
-			style={getFrameStyle(frame)}
-			{...buttonProps}
-		/>
+			onPress={onPress}
+			style={[getFrameStyle(frame), OVERLAY_STYLE]}
+		>
+			{name === "ahead" && <Icon name="caret-up" size={12} />}
+			<View style={styles.eye}>
+				<Icon name="eye" size={22} color={name === "referencePoint" ? "warningColor" : undefined} />
+			</View>
+			{name === "back" && <Icon name="caret-down" size={12} />}
+		</GestureButton>
 	);
 };
+
+const styles = StyleSheet.create({
+	eye: { marginVertical: -3 },
+});

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
 		borderWidth: 2,
 		borderRadius: INSET_RADIUS,
 		borderColor: DRIVING_PALETTE.pageBackground,
+		boxShadow: DRIVING_PALETTE.insetShadow,
 	},
 	opaque: { backgroundColor: DRIVING_PALETTE.overlayBackground },
 	badge: {

@@ -8,7 +8,7 @@ import { Icon } from "../Icon";
 import { ControlText } from "./ControlText";
 import { getFrameStyle } from "./layout/rectangles";
 
-const GEAR_ICONS = { drive: "chevron-up", neutral: "remove", reverse: "chevron-down" };
+const GEAR_ICONS = { drive: "chevron-up", neutral: "chevron-expand", reverse: "chevron-down" };
 /** A thumb that slides off the pedal keeps it pressed until it is lifted. */
 const MAX_SLIDE_DISTANCE = 10_000;
 const SHORT_PRESS_DURATION_S = 0.5;
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		paddingHorizontal: 2,
 		borderRadius: PANEL_RADIUS,
+		backgroundColor: DRIVING_PALETTE.trackColor,
 		cursor: "pointer",
 	},
 	engagedPedal: { backgroundColor: DRIVING_PALETTE.actionBackground },

@@ -31,19 +31,21 @@ const getCaptionMessage = (t, snapshot, description, overrides) =>
 		...overrides,
 	});
 
+const getPreparationMessage = (t, snapshot, description) => {
+	const recovery = snapshot.recovery && t(`driving.coach.recovery.${snapshot.recovery}`);
+	return {
+		icon: "navigate-outline",
+		tone: "action",
+		heading: getStepHeading(t, snapshot, description.title),
+		intro: joinSentences(recovery, description.observation),
+		text: description.preparation,
+		spokenText: joinSentences(recovery, description.spokenPreparation),
+	};
+};
+
 const GUIDED_MESSAGE_FACTORIES = {
-	prepare: (t, snapshot, description) => {
-		const recovery = snapshot.recovery && t(`driving.coach.recovery.${snapshot.recovery}`);
-		return {
-			icon: "options-outline",
-			tone: "action",
-			heading: getStepHeading(t, snapshot, description.title),
-			intro: joinSentences(recovery, description.observation),
-			text: description.preparation,
-			spokenText: joinSentences(recovery, description.spokenPreparation),
-		};
-	},
-	drive: (t, snapshot, description) => getCaptionMessage(t, snapshot, description),
+	prepare: getPreparationMessage,
+	drive: getCaptionMessage,
 	unwind: (t, snapshot, description) =>
 		getCaptionMessage(t, snapshot, description, {
 			intro: description.preparation,
@@ -78,18 +80,12 @@ export const getGuidedMessage = (t, snapshot, description, isAtReferencePoint) =
 /** Returns the CoachCaption message for a Demo snapshot; `description` is that of its step. */
 export const getDemoMessage = (t, snapshot, description) => {
 	if (snapshot.hazard) return getWaitMessage(t, snapshot.hazard);
-	const { observation, preparation, caption, nextAction, explanation } = description;
-	const overrides =
-		snapshot.status === "playing"
-			? {
-					intro: joinSentences(observation, preparation),
-					spokenText: description.spokenPreparation,
-				}
-			: {
-					text: joinSentences(caption, nextAction),
-					detail: explanation,
-					spokenText: joinSentences(description.spokenCaption, nextAction, explanation),
-				};
+	if (snapshot.status === "playing") return getPreparationMessage(t, snapshot, description);
+	const { caption, spokenCaption, nextAction, explanation } = description;
 
-	return getCaptionMessage(t, snapshot, description, overrides);
+	return getCaptionMessage(t, snapshot, description, {
+		text: joinSentences(caption, nextAction),
+		detail: explanation,
+		spokenText: joinSentences(spokenCaption, nextAction, explanation),
+	});
 };

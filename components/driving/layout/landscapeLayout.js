@@ -49,7 +49,7 @@ export const getLandscapeLayout = (options) => {
 	);
 
 	const mirrorRow = { ...area, height: Math.min(200, wheel.y - area.y - STATUS_HEIGHT - 2 * gap) };
-	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.2 * area.width, mirrorAspects);
+	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.39 * area.width, mirrorAspects);
 	const bar = createRectangleFromEdges(
 		getRight(mirrorL) + gap,
 		area.y,
@@ -57,8 +57,13 @@ export const getLandscapeLayout = (options) => {
 		area.y + MIN_TOUCH_SIZE,
 	);
 	const buttons = getBarButtonFrames(bar, options);
-	const interiorMargin = getRight(buttons.lookButton) + gap - area.x;
-	const interior = getInteriorMirrorFrame(mirrorRow, interiorMargin, mirrorAspects.interior);
+	const buttonsWidth = getRight(buttons.lookButton) + gap - bar.x;
+	const interior = getInteriorMirrorFrame(
+		mirrorRow,
+		bar.x + buttonsWidth,
+		getRight(bar) - buttonsWidth,
+		mirrorAspects.interior,
+	);
 	const status = createRectangle(
 		area.x,
 		getBottom(mirrorL) + gap,

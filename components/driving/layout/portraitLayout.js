@@ -91,9 +91,14 @@ export const getPortraitLayout = (options) => {
 	);
 
 	const mirrorRow = { ...area, y: getBottom(bar) + gap, height: 0.14 * area.height };
-	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.315 * area.width, mirrorAspects);
-	const interior = getInteriorMirrorFrame(mirrorRow, mirrorL.width + gap, mirrorAspects.interior);
-	const mainTop = Math.max(getBottom(mirrorL), getBottom(mirrorR)) + gap;
+	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.62 * area.width, mirrorAspects);
+	const interior = getInteriorMirrorFrame(
+		mirrorRow,
+		getRight(mirrorL) + gap,
+		mirrorR.x - gap,
+		mirrorAspects.interior,
+	);
+	const mainTop = getBottom(mirrorL) + gap;
 
 	const deck = getDeckFrames(options);
 	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);

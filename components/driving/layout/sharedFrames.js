@@ -20,18 +20,18 @@ export const getBarButtonFrames = (bar, { gap, isDemo }) => ({
 	}),
 });
 
-/** Returns the largest door mirrors of equal width that fit in the top corners of `row`. */
-export const getDoorMirrorFrames = (row, maxWidth, { mirrorL, mirrorR }) => {
-	const width = Math.min(maxWidth, row.height * Math.min(mirrorL, mirrorR));
+/** Returns the largest door mirrors of equal height that fit in the top corners of `row`. */
+export const getDoorMirrorFrames = (row, maxTotalWidth, { mirrorL, mirrorR }) => {
+	const height = Math.min(row.height, maxTotalWidth / (mirrorL + mirrorR));
 	return {
-		mirrorL: createRectangle(row.x, row.y, width, width / mirrorL),
-		mirrorR: createRectangle(getRight(row) - width, row.y, width, width / mirrorR),
+		mirrorL: createRectangle(row.x, row.y, height * mirrorL, height),
+		mirrorR: createRectangle(getRight(row) - height * mirrorR, row.y, height * mirrorR, height),
 	};
 };
 
-/** Returns the interior mirror at the top center of `row`, `margin` or more from both ends. */
-export const getInteriorMirrorFrame = (row, margin, aspect) => {
-	const frame = limitWidth(row, Math.min(row.width - 2 * margin, 0.55 * row.height * aspect));
+/** Returns the interior mirror at the top of `row`, centered between `left` and `right`. */
+export const getInteriorMirrorFrame = (row, left, right, aspect) => {
+	const frame = limitWidth({ ...row, x: left, width: right - left }, 0.5 * row.height * aspect);
 	return { ...frame, height: frame.width / aspect };
 };
 

@@ -10,7 +10,6 @@ const WHEEL_BUTTON_NAMES = {
 	straight: "Straighten the wheel",
 	fullRight: "Turn the wheel full right",
 };
-const WHEEL_PATTERNS = { fullLeft: /full left/, fullRight: /full right/, straight: /straight/i };
 const MAX_INSTRUCTION_COUNT = 100;
 
 const touchscreensByPage = new WeakMap();
@@ -89,38 +88,58 @@ export const advanceClock = async (page, durationMs) => {
 	await page.waitForFunction(() => window.steppedClock.isStopped());
 };
 
+/** Waits until the scene stops drawing, which rain and traffic prevent. */
+export const waitForStandstill = async (page) => {
+	do {
+		await stopClockAfter(page, DRIVING_PARAMETERS.frameStepMs);
+		await waitForFrames(page);
+	} while (await page.evaluate(() => window.steppedClock.isStopped()));
+	await stopClockAfter(page, Infinity);
+};
+
 export const holdThrottleFor = async (page, durationMs) => {
 	await stopClockAfter(page, 0);
 	await holdThrottleUntil(page, () => advanceClock(page, durationMs));
 	await stopClockAfter(page, Infinity);
 };
 
-/** Does only what the English Guided captions say, until they ask for Finish; returns their texts. */
+/** Runs in the page. The clock stops on the change, so the test's reaction takes no simulated time. */
+const runUntilTextChanges = (element, oldText) =>
+	new Promise((resolve) => {
+		const resolveIfChanged = () => {
+			if (element.innerText === oldText) return;
+			window.steppedClock.stopAfter(0);
+			observer.disconnect();
+			resolve(element.innerText);
+		};
+		const observer = new MutationObserver(resolveIfChanged);
+		observer.observe(element, { subtree: true, childList: true, characterData: true });
+		window.steppedClock.stopAfter(Infinity);
+		resolveIfChanged();
+	});
+
+/** Does only what the English Guided captions say, until they ask for Finish, and returns them. */
 export const followCoach = async (page) => {
-	const caption = await getCaption(page).elementHandle();
-	const texts = [];
+	const instructions = [];
+	let text = await getCaption(page).innerText();
 
-	while (texts.length < MAX_INSTRUCTION_COUNT) {
-		const text = await caption.innerText();
-		texts.push(text);
+	while (!text.includes("Press Finish")) {
 		const instruction = text.split("\n").at(-1);
-		const gearLetter = instruction.match(/Select ([DR])/)?.[1];
-		const waitForNextText = () =>
-			page.waitForFunction(([element, oldText]) => element.innerText !== oldText, [caption, text]);
-
-		if (instruction.includes("Press Finish")) return texts;
-		if (/let go of the pedal|Stop and wait/.test(instruction)) {
-			await waitForNextText();
-		} else if (gearLetter) {
-			const wheel = Object.keys(WHEEL_PATTERNS).find((key) =>
-				WHEEL_PATTERNS[key].test(instruction),
-			);
-			await selectGear(page, gearLetter);
-			await turnWheel(page, wheel);
-			await waitForNextText();
-		} else {
-			await holdThrottleUntil(page, waitForNextText);
+		if (instructions.push(instruction) > MAX_INSTRUCTION_COUNT) {
+			throw new Error(`The coach did not finish:\n${instructions.join("\n")}`);
 		}
+		const gearLetter = instruction.match(/Select ([DR])/)?.[1];
+		const wheel = Object.keys(WHEEL_BUTTON_NAMES).find((key) =>
+			instruction.includes(WHEEL_BUTTON_NAMES[key].toLowerCase()),
+		);
+		if (gearLetter) await selectGear(page, gearLetter);
+		if (wheel) await turnWheel(page, wheel);
+		const finger = /\b(drive forward|reverse)\b/i.test(instruction)
+			? await pressThrottle(page)
+			: null;
+		text = await getCaption(page).evaluate(runUntilTextChanges, text);
+		await finger?.release();
 	}
-	throw new Error(`The coach did not finish within ${MAX_INSTRUCTION_COUNT} instructions`);
+	await stopClockAfter(page, Infinity);
+	return instructions;
 };

@@ -1,0 +1,66 @@
+import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
+import { DEFAULT_CAR } from "../../utils/cars";
+import englishStrings from "../../locales/en.json";
+import {
+	DRIVING_PARAMETERS,
+	getButton,
+	getCaption,
+	openDemo,
+	waitForSimulator,
+} from "./support/driving";
+import { expect, openApp, test } from "./support/fixtures";
+import { recordSpeech } from "./support/speech";
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test("acceptance check 2: the Demo pauses at each step with a caption, a highlighted gaze and the top-down inset", async ({
+	page,
+}) => {
+	const { steps } = createLesson(DEFAULT_SCENARIO, DEFAULT_CAR, DEFAULT_SEAT).plan;
+	const highlightedInset = page.locator("[aria-current=true]");
+
+	const expectPauseAt = async ({ index, gaze, textKey }) => {
+		const gazeLabel = englishStrings.lesson.gaze[gaze];
+		await expect(getCaption(page)).toContainText(
+			`Step ${index + 1} of ${steps.length} · ${gazeLabel}`,
+		);
+		await expect(getCaption(page)).toContainText(/(Reverse|Drive forward) (until|about)/);
+		await expect(getCaption(page)).toContainText(englishStrings.lesson.explanation[textKey]);
+		if (/mirror/.test(gazeLabel)) await expect(highlightedInset).toHaveAccessibleName(gazeLabel);
+		else await expect(highlightedInset).toHaveCount(0);
+	};
+
+	await openDemo(page);
+	for (const step of steps) {
+		if (step.index > 0) await getButton(page, "Next").tap();
+		await expectPauseAt(step);
+	}
+
+	await getButton(page, "Previous step").tap();
+	await expectPauseAt(steps.at(-2));
+	await expect(page.getByRole("img", { name: "Steering wheel: Full left" })).toBeVisible();
+	await expect(page.getByRole("img", { name: "R, reverse" })).toBeVisible();
+
+	await getButton(page, "Enlarge the top-down view").tap();
+	await expect(getButton(page, "Enlarge the driver's view")).toBeVisible();
+
+	await getButton(page, "Take the Wheel").tap();
+	await waitForSimulator(page);
+});
+
+test("acceptance check 10: in German, the Demo's captions and voice are German", async ({
+	page,
+}) => {
+	const getUtterances = await recordSpeech(page);
+	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted", screen: "Settings" });
+	await page.getByRole("radio", { name: "Deutsch" }).tap();
+	await getButton(page, "Zurück").tap();
+	await page.getByRole("button", { name: /Demo/ }).tap();
+
+	const caption = getCaption(page).getByText(/^Fahre? .*, bis /);
+	await expect(caption).toBeVisible();
+	await expect(getCaption(page)).toContainText("Schritt 1 von");
+	await expect
+		.poll(getUtterances)
+		.toContainEqual({ language: "de", text: expect.stringContaining(await caption.innerText()) });
+});
