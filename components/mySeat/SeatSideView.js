@@ -11,12 +11,12 @@ const VIEW_WIDTH_M = 8;
 export const SeatSideView = ({ view: { body, eye, seat, interior } }) => {
 	const palette = usePalette();
 	const colors = useDiagramColors();
-	const { rearX, cowlX, sillZ, beltZ } = body;
+	const { rearX, cowlX, beltZ } = body;
 	const mirror = body.features.doorMirrorR;
 	const headX = eye.x - 0.07;
 	const hip = { x: eye.x + 0.02, z: beltZ - 0.36 };
 	const hand = interior.steeringWheel.center;
-	const foot = { x: body.driverX + 0.88, z: sillZ + 0.14 };
+	const foot = { x: body.driverX + 0.88, z: hip.z - 0.23 };
 	const fieldPath = seat.isCurbMirrorTilted
 		? formatSvg`M${mirror.x} ${-mirror.z}L0.2 0H${rearX - 2}V${-0.3 * mirror.z}Z`
 		: formatSvg`M${mirror.x} ${-mirror.z}L${rearX - 2} ${-0.25 * mirror.z}V${-mirror.z - 0.5}Z`;

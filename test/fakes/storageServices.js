@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-const createFakeKeyValueStorage = () => {
-	const values = new Map();
+export const createFakeKeyValueStorage = (initialValues) => {
+	const values = new Map(Object.entries(initialValues));
 	return {
 		values,
 		getItem: async (key) => values.get(key) ?? null,
@@ -11,8 +11,8 @@ const createFakeKeyValueStorage = () => {
 };
 
 /** `files` maps a path to its text; the text of an imported file is its source URI. */
-const createFakeFileStore = () => {
-	const files = new Map();
+const createFakeFileStore = (initialFiles) => {
+	const files = new Map(Object.entries(initialFiles));
 	const listDescendants = (directory) =>
 		[...files.keys()].filter((path) => path.startsWith(`${directory}/`));
 
@@ -36,9 +36,9 @@ const createFakeFileStore = () => {
 	};
 };
 
-export const createFakeStorageServices = () => ({
-	keyValueStorage: createFakeKeyValueStorage(),
-	fileStore: createFakeFileStore(),
+export const createFakeStorageServices = ({ values = {}, files = {} } = {}) => ({
+	keyValueStorage: createFakeKeyValueStorage(values),
+	fileStore: createFakeFileStore(files),
 	ids: { createId: () => randomUUID() },
 	deviceLocale: {
 		getLocale: jest.fn(() => ({

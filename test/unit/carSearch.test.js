@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CAR_MODELS } from "../../utils/carCatalog";
 import { searchCarModels } from "../../utils/carSearch";
 

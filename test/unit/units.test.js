@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createI18n, LANGUAGES } from "../../locales";
 import { createUnitFormat } from "../../utils/unitFormat";
 import { parseLengthMm, UNIT_SYSTEMS, validateLength } from "../../utils/units";

@@ -57,3 +57,19 @@ test("Credits carries the required notices and does not name the Dutch register"
 	expect(screen.getByText("Copyright (c) 2026 SenseiIssei")).toBeOnTheScreen();
 	expect(screen.queryByText(/RDW/)).toBeNull();
 });
+
+test("My Car stores a catalog pickup longer than the custom range, and My seat its steps", async () => {
+	const { services } = await renderApp({ screen: "MyCar", profile: { units: "imperial" } });
+	fireEvent.changeText(screen.getByLabelText("Find your car"), "f150 supercrew 2022");
+	fireEvent.press(await screen.findByText(/20' 1"/));
+	pressButton("Save and use");
+	pressButton(/^My seat/);
+	fireEvent.press(await screen.findByRole("radio", { name: "Very tall" }));
+
+	await waitFor(async () => {
+		expect((await readStoredState(services)).profile).toMatchObject({
+			cars: [{ lengthMm: 6110, wheelbaseMm: 3980, bodyStyle: "pickup", hasCamera: true }],
+			seat: { heightStep: 2 },
+		});
+	});
+});

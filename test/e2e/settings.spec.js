@@ -1,0 +1,48 @@
+import { getButton } from "./support/driving";
+import { expect, openApp, test } from "./support/fixtures";
+
+const chooseSetting = async (page, rowPattern, optionName) => {
+	await getButton(page, rowPattern).tap();
+	await page.getByRole("radio", { name: optionName }).tap();
+};
+
+const countStoredFiles = async (page) => {
+	const { origins } = await page.context().storageState({ indexedDB: true });
+	return origins[0].indexedDB[0].stores[0].records.length;
+};
+
+test("the units and the language apply at once and survive a reload", async ({ page }) => {
+	await openApp(page, { seed: "accepted" });
+	await expect(page.getByText("Compact hatchback · 4.28 m")).toBeVisible();
+
+	await getButton(page, "Settings").tap();
+	await chooseSetting(page, /^Units/, "Imperial");
+	await chooseSetting(page, /^Language/, "Deutsch");
+	await expect(page.getByRole("heading", { name: "Einstellungen" })).toBeVisible();
+	await page.waitForFunction(() => JSON.parse(localStorage.getItem("profile")).language === "de");
+	await page.reload();
+
+	await expect(page.getByText(`Kompaktwagen · 14' 1"`)).toBeVisible();
+});
+
+test("after Erase all data and a restart, nothing remains and the disclaimer shows", async ({
+	page,
+}) => {
+	const parameters = { seed: "history,photos", count: 2, car: { model: "Bertha" } };
+	await openApp(page, { ...parameters, screen: "Settings" });
+	await getButton(page, /^Erase all data/).tap();
+	await getButton(page, "Cancel").tap();
+	expect(await countStoredFiles(page)).toBeGreaterThanOrEqual(4);
+
+	await getButton(page, /^Erase all data/).tap();
+	await getButton(page, "Erase").tap();
+	await expect(getButton(page, "Accept")).toBeVisible();
+	await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+	expect(await countStoredFiles(page)).toBe(0);
+
+	await openApp(page);
+	await getButton(page, "Accept").tap();
+	await expect(page.getByText("Compact hatchback · 4.28 m")).toBeVisible();
+	await getButton(page, "Progress").tap();
+	await expect(page.getByText("No attempts yet")).toBeVisible();
+});

@@ -1,0 +1,71 @@
+import { loadAttempt } from "../../store/attemptThunks";
+import {
+	selectActiveCar,
+	selectCuePhotos,
+	selectLevelProgress,
+	selectProfile,
+	selectStorageFault,
+	selectUnlockedLevels,
+} from "../../store/selectors";
+import { migrateRecord } from "../../store/storage/records";
+import { createFakeStorageServices } from "../fakes/storageServices";
+import FORMAT_1 from "./support/storageFormat1.json";
+import { openTestStore } from "./support/store";
+
+// storageFormat1.json is what version 1 wrote. Never edit it: a failure here calls for a migration.
+describe("data of format version 1", () => {
+	test("loads completely", async () => {
+		const app = await openTestStore(createFakeStorageServices(FORMAT_1));
+
+		expect(app.select(selectProfile)).toMatchObject({
+			disclaimerAccepted: true,
+			units: "imperial",
+			appearance: "dark",
+			successfulParks: 1,
+			seat: { wheelSide: "right", heightStep: 1 },
+			scenarioChoices: { night: true, aid: "beeps" },
+			lastLesson: { level: "cues", scenario: { customSpot: { name: "Home" } } },
+			customSpots: [{ lengthMm: 5600 }, { widthMm: 2500, aisleMm: 6000 }],
+		});
+		expect(app.select(selectActiveCar)).toMatchObject({ model: "CX-30", lengthMm: 4400 });
+		expect(app.select(selectCuePhotos)).toMatchObject([{ label: "Left mirror", stepIndex: 1 }]);
+		expect(app.select(selectUnlockedLevels, "perpendicular-right-reverse")).toEqual([
+			"guided",
+			"cues",
+		]);
+		expect(await app.loadHistoryIds()).toEqual(["seed-1", "seed-0"]);
+		expect(await app.dispatch(loadAttempt("seed-1"))).toMatchObject({
+			passed: false,
+			car: { model: "CX-30" },
+		});
+		expect(app.select(selectStorageFault)).toBeNull();
+	});
+
+	test("gives the same progress from its files alone", async () => {
+		const app = await openTestStore(createFakeStorageServices({ files: FORMAT_1.files }));
+
+		expect(app.select(selectLevelProgress)).toEqual(
+			JSON.parse(FORMAT_1.values.attempts).levelProgress,
+		);
+	});
+});
+
+test("migrateRecord applies the record type's migrations from its version on, in order", () => {
+	const createMigration =
+		(suffix) =>
+		({ text }) => ({ text: text + suffix });
+	const migrations = [
+		{ profile: createMigration(" 2") },
+		{ attempt: createMigration(" 3") },
+		{ profile: createMigration(" 4") },
+	];
+	const migrateFrom = (formatVersion) =>
+		migrateRecord("profile", { formatVersion, text: "to" }, migrations);
+
+	expect([1, 2, 4].map(migrateFrom)).toEqual([
+		{ text: "to 2 4" },
+		{ text: "to 4" },
+		{ text: "to" },
+	]);
+	expect(() => migrateFrom(5)).toThrow("formatVersion (5) of profile is not supported");
+});
