@@ -22,7 +22,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { isLandscapePhone } = useWindowClass();
-	const { getVariantName, getLevelName, getLessonSummary } = useLessonNames();
+	const { getFamilyName, getLevelName, getLessonSummary } = useLessonNames();
 	const { scenario, level, car, seat, resumePoint, passed } = attempt;
 	const unlockedLevel = getUnlockedLevel(attempt);
 
@@ -37,7 +37,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	);
 	const resultIcon = (
 		<Icon
-			name={passed ? "checkmark-circle" : "close-circle"}
+			name={passed ? "checkmark-circle" : "alert-circle"}
 			size={32}
 			color={passed ? "successColor" : "errorColor"}
 		/>
@@ -52,7 +52,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	return (
 		<ScreenLayout
 			title={t(passed ? "progress.passed" : "review.failed")}
-			subtitle={`${getVariantName(scenario.maneuverId)} · ${getLessonSummary(scenario, level)}`}
+			subtitle={`${getFamilyName(attempt.layout.maneuver.family)} · ${getLessonSummary(scenario, level)}`}
 			// A phone in landscape has no height to spare for a footer.
 			action={
 				isLandscapePhone ? (

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { PASS_LIMITS } from "../../simulation/passLimits";
@@ -8,6 +8,7 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Panel } from "../Panel";
 
+const MIN_TILE_WIDTH = 88;
 const VERDICTS = {
 	passed: { color: "successColor", icon: "checkmark-circle" },
 	failed: { color: "errorColor", icon: "close-circle" },
@@ -35,6 +36,7 @@ const getPositionMetric = (t, formatDistance, { curbDistanceCm, centerOffsetCm }
 const MetricTile = ({ name, value, limit, isFailed }) => {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 	const verdictKey = isFailed ? "failed" : "passed";
 	const { color, icon } = VERDICTS[verdictKey];
 	const verdict = t(`review.metric.${verdictKey}`);
@@ -45,7 +47,7 @@ const MetricTile = ({ name, value, limit, isFailed }) => {
 			accessible
 			role="group"
 			aria-label={`${name}: ${valueText}, ${limit}, ${verdict}`}
-			style={[styles.tile, isFailed && { borderColor: palette.errorColor }]}
+			style={[styles.tile, { flexBasis }, isFailed && { borderColor: palette.errorColor }]}
 		>
 			<AppText variant="header" color={color}>
 				{valueText}
@@ -96,6 +98,6 @@ export const MetricTiles = ({ attempt }) => {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	tile: { flexGrow: 1, minWidth: "28%", gap: 1, paddingHorizontal: 10, paddingVertical: 10 },
+	tile: { flexGrow: 1, maxWidth: "100%", gap: 1, padding: 10, paddingRight: 4 },
 	verdict: { flexDirection: "row", alignItems: "center", gap: 4, marginTop: 3 },
 });

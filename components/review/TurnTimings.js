@@ -73,7 +73,7 @@ export const TurnTimings = ({ attempt: { turnTimings, plan } }) => {
 				{turnTimings.map(({ stepIndex, deltaM }) => (
 					<TimingRow
 						key={stepIndex}
-						name={`${getTurnNumber(plan, stepIndex)} ${t(`lesson.wheel.${plan.steps[stepIndex].wheelTarget}`)}`}
+						name={`${getTurnNumber(plan, stepIndex)}. ${t(`lesson.wheel.${plan.steps[stepIndex].wheelTarget}`)}`}
 						deltaM={deltaM}
 					/>
 				))}
@@ -104,9 +104,9 @@ const styles = StyleSheet.create({
 
 const rowStyles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 10 },
-	name: { flex: 1.15 },
-	scale: { flex: 0.85 },
-	verdict: { flex: 1.15, textAlign: "right" },
+	name: { flex: 1.2 },
+	scale: { flex: 0.8 },
+	verdict: { flex: 1.25, textAlign: "right" },
 });
 
 const stackedStyles = StyleSheet.create({

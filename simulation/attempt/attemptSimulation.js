@@ -43,6 +43,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	const trace = createTrace(state);
 	const contacts = [];
 	let contactTravelledM = 0;
+	let firstRecovery = null;
 	let result = null;
 
 	const isEnded = () => draft.status === "ended";
@@ -76,7 +77,11 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 			if (Math.abs(state.travelledM - contactTravelledM) > CONTACT_RELEASE_M) draft.contact = null;
 			const isNewContact = contact && contact.colliderIndex !== draft.contact?.colliderIndex;
 			if (isNewContact) recordContact(contact);
+			const { step } = state;
 			coach?.afterMove(distanceM, contact);
+			if (state.plan !== lesson.plan) {
+				firstRecovery ??= { stepIndex: step?.index ?? Infinity, pathIndex: trace.length - 1 };
+			}
 		},
 	};
 
@@ -97,7 +102,15 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	};
 
 	const finish = () => {
-		result ??= scoreAttempt({ lesson, level, start, trace, contacts, isPractice: !!resumePoint });
+		result ??= scoreAttempt({
+			lesson,
+			level,
+			start,
+			trace,
+			contacts,
+			firstRecovery,
+			isPractice: Boolean(resumePoint),
+		});
 		endAttempt();
 		publishState();
 		return result;

@@ -9,6 +9,8 @@ import { getTimingVerdict, ON_TIME_LIMIT_M } from "./turnTimings";
 
 const ROAD_USER_TARGETS = ["pedestrian", "cyclist", "passingCar"];
 const MAX_OVERRUN_DEVIATION_M = 2;
+/** The Guided coach brakes before a fault has grown to the usual limit. */
+const MIN_RECOVERY_SEVERITY = 0.3;
 
 const createDiagnosis = ({ cause, stepIndex = null, amount = null }, outcome = null) => ({
 	cause,
@@ -17,8 +19,22 @@ const createDiagnosis = ({ cause, stepIndex = null, amount = null }, outcome = n
 	outcome,
 });
 
-const findLargestFault = (faults) =>
-	findMinimum(faults, ({ severity }) => (severity > 1 ? -severity : Infinity));
+const findLargestFault = (faults, minSeverity = 1) =>
+	findMinimum(faults, ({ severity }) => (severity > minSeverity ? -severity : Infinity));
+
+/** Returns what is still worth improving after a pass without contact. */
+const diagnosePass = (turns, faults, missedTurn, hasRecovered) => {
+	const wrongWayTurn = hasRecovered && turns.find(({ isWrongWay }) => isWrongWay);
+	// Where an arc ended says nothing once the car is parked within the limits.
+	const entryFaults = faults.filter(({ cause }) => !cause.startsWith("stop"));
+	const fault =
+		(wrongWayTurn && { cause: "turnWrongWay", stepIndex: wrongWayTurn.step.index }) ||
+		(missedTurn?.cause === "turnMissed" && missedTurn) ||
+		findLargestFault(entryFaults, hasRecovered ? MIN_RECOVERY_SEVERITY : 1);
+
+	if (fault) return createDiagnosis(fault, "passed");
+	return createDiagnosis({ cause: hasRecovered ? "leftPlan" : "none" });
+};
 
 /** Returns the cause for the first turn that was never made, or null when it is not to blame. */
 const findMissedTurn = ({ layout }, trace, turns) => {
@@ -69,12 +85,7 @@ export const diagnoseAttempt = (lesson, trace, turns, verdict) => {
 	}
 	if (symptoms.length > 0) return createDiagnosis({ cause: symptoms.at(-1).outcome });
 
-	if (verdict.passed) {
-		// Where the last arc stopped says nothing once the car is parked within the limits.
-		const entryFaults = faults.filter(({ cause }) => !cause.startsWith("stop"));
-		const fault = findLargestFault(entryFaults);
-		return fault ? createDiagnosis(fault, "passed") : createDiagnosis({ cause: "none" });
-	}
+	if (verdict.passed) return diagnosePass(turns, faults, missedTurn, verdict.hasRecovered);
 	const fault = findLargestFault(faults);
 	return fault ? createDiagnosis(fault, "extraMoves") : createDiagnosis({ cause: "extraMoves" });
 };

@@ -31,7 +31,15 @@ const findResumePoint = (diagnosis, turnTimings) => {
 };
 
 /** Returns the result record of the drive in `trace`, which began at `start`. */
-export const scoreAttempt = ({ lesson, level, start, trace, contacts, isPractice }) => {
+export const scoreAttempt = ({
+	lesson,
+	level,
+	start,
+	trace,
+	contacts,
+	firstRecovery,
+	isPractice,
+}) => {
 	const { scenario, car, seat, layout, plan } = lesson;
 	const { failedChecks, ...metrics } = checkFinalPose(layout, trace.at(-1));
 	const moves = countMoves(layout.maneuver, [...start.skippedSegments, ...trace]);
@@ -41,13 +49,16 @@ export const scoreAttempt = ({ lesson, level, start, trace, contacts, isPractice
 	if (collided) failedChecks.push("collision");
 
 	const verdict = { ...metrics, failedChecks, contacts, passed: failedChecks.length === 0 };
-	const turns = matchTurns(lesson, trace, start.stepIndex);
+	const turns = matchTurns(lesson, trace, start.stepIndex, firstRecovery);
 	const turnTimings = turns.map(({ step, run, deltaM }) => ({
 		stepIndex: step.index,
 		deltaM,
 		pathIndex: run?.startIndex ?? null,
 	}));
-	const diagnosis = diagnoseAttempt(lesson, trace, turns, verdict);
+	const diagnosis = diagnoseAttempt(lesson, trace, turns, {
+		...verdict,
+		hasRecovered: firstRecovery !== null,
+	});
 
 	return {
 		...verdict,

@@ -41,45 +41,66 @@ const splitIntoRuns = (trace) => {
 	return runs;
 };
 
+const hasControls = (run, step, steerSign = getSteerSign(step.steerRad)) =>
+	run.direction === Math.sign(step.distanceM) && run.steerSign === steerSign;
+
+/** Returns the run that followed an overrun of `step` which the Guided coach had to stop. */
+const findRunAfterOverrun = (runs, step, firstRecovery) => {
+	if (firstRecovery?.stepIndex !== step.index + 1) return undefined;
+	const index = runs.findIndex(({ endIndex }) => endIndex >= firstRecovery.pathIndex);
+	return hasControls(runs[index], step) ? runs[index + 1] : undefined;
+};
+
+/** After a recovery the learner turns where the new plan says, so the old points no longer apply. */
+const isSuperseded = ({ step, run }, firstRecovery) =>
+	firstRecovery !== null &&
+	step.index >= firstRecovery.stepIndex &&
+	(!run || run.startIndex >= firstRecovery.pathIndex);
+
 /**
  * Finds the learner's first try at each timed turn from `firstStepIndex` on. Returns
  * `{ step, nextStep, run, deltaM, isWrongWay }` for each, where `run` is the stretch of `trace`
  * that follows the wheel change; `run` and `deltaM` are null for a turn that was never made.
  */
-export const matchTurns = ({ layout, plan }, trace, firstStepIndex) => {
+export const matchTurns = ({ layout, plan }, trace, firstStepIndex, firstRecovery) => {
 	const turns = plan.steps
 		.slice(firstStepIndex, -1)
 		.filter(({ isTurn }) => isTurn)
 		.map((step) => ({ step, nextStep: plan.steps[step.index + 1] }));
-	let runs = splitIntoRuns(trace);
+	const allRuns = splitIntoRuns(trace);
+	let runs = allRuns;
 
 	const measureRunStart = (step, run) =>
 		measureStepProgress(step, trace[run.startIndex], layout.vehicle.wheelbaseM);
 
-	const isMatch = ({ step, nextStep }, run, steerSign = getSteerSign(nextStep.steerRad)) => {
-		if (run.direction !== Math.sign(nextStep.distanceM) || run.steerSign !== steerSign)
-			return false;
-		const isLastRun = run.endIndex === trace.length - 1;
+	const isMatch = ({ step, nextStep }, run, steerSign) => {
+		if (!hasControls(run, nextStep, steerSign)) return false;
+		const isCutShort = [trace.length - 1, firstRecovery?.pathIndex].includes(run.endIndex);
 		const minLengthM = Math.min(MIN_RUN_LENGTH_M, Math.abs(nextStep.distanceM) / 2);
-		if (run.lengthM < minLengthM && !isLastRun) return false;
+		if (run.lengthM < minLengthM && !isCutShort) return false;
 		const { remainingM, deviationM } = measureRunStart(step, run);
 		return Math.max(Math.abs(remainingM), deviationM) <= MAX_MATCH_DISTANCE_M;
 	};
 
-	return turns.map((turn, turnIndex) => {
-		const run = runs.find((candidate) => isMatch(turn, candidate));
+	const matchTurn = (turn, turnIndex) => {
+		const runAfterOverrun = findRunAfterOverrun(allRuns, turn.step, firstRecovery);
+		const run = runs.find((candidate) => candidate === runAfterOverrun || isMatch(turn, candidate));
 		const earlierRuns = run ? runs.slice(0, runs.indexOf(run)) : runs;
 		const nextTurn = turns[turnIndex + 1];
 		const isSkipped =
 			turnIndex > 0 && nextTurn && earlierRuns.some((candidate) => isMatch(nextTurn, candidate));
-		if (!run || isSkipped) {
-			const oppositeSign = -getSteerSign(turn.nextStep.steerRad);
-			const isWrongWay =
-				oppositeSign !== 0 && runs.some((candidate) => isMatch(turn, candidate, oppositeSign));
-			return { ...turn, run: null, deltaM: null, isWrongWay };
-		}
+		const oppositeSign = -getSteerSign(turn.nextStep.steerRad);
+		const isOppositeExpected = oppositeSign === getSteerSign(turn.step.steerRad);
+		const isWrongWay =
+			oppositeSign !== 0 &&
+			!isOppositeExpected &&
+			earlierRuns.some((candidate) => isMatch(turn, candidate, oppositeSign));
+		if (!run || isSkipped) return { ...turn, run: null, deltaM: null, isWrongWay };
+
 		runs = runs.slice(earlierRuns.length + 1);
 		const deltaM = roundToDigits(-measureRunStart(turn.step, run).remainingM, 2);
-		return { ...turn, run, deltaM, isWrongWay: false };
-	});
+		return { ...turn, run, deltaM, isWrongWay };
+	};
+
+	return turns.map(matchTurn).filter((turn) => !isSuperseded(turn, firstRecovery));
 };

@@ -21,11 +21,13 @@ export const createPassingCar = ({ roadSign, roadWidthM }) => {
 
 	const getSideGapM = (learner) => offsetM - body.widthM / 2 - learner.outerOffsetM;
 
+	const isYielding = (learner) =>
+		getHeadwayM(body, direction, learner) > 0 && getSideGapM(learner) < MIN_SIDE_GAP_M;
+
 	const getSafeSpeedMps = (learner) => {
-		const headwayM = getHeadwayM(body, direction, learner);
-		return headwayM > 0 && getSideGapM(learner) < MIN_SIDE_GAP_M
-			? Math.sqrt(2 * ACCELERATION_MPS2 * Math.max(0, headwayM - STOP_HEADWAY_M))
-			: Infinity;
+		if (!isYielding(learner)) return Infinity;
+		const brakingDistanceM = Math.max(0, getHeadwayM(body, direction, learner) - STOP_HEADWAY_M);
+		return Math.sqrt(2 * ACCELERATION_MPS2 * brakingDistanceM);
 	};
 
 	const hasPassed = (learner) => getLeadM(body, direction, learner) > 0;
@@ -54,6 +56,7 @@ export const createPassingCar = ({ roadSign, roadWidthM }) => {
 		isHazard: (learner) =>
 			body.isActive &&
 			body.speedMps > 0 &&
+			!isYielding(learner) &&
 			!hasPassed(learner) &&
 			getSideGapM(learner) < WARNING_SIDE_GAP_M &&
 			getHeadwayM(body, direction, learner) < WARNING_HEADWAY_M,

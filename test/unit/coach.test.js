@@ -57,10 +57,10 @@ describe("Guided", () => {
 	});
 
 	test.each([
-		["steers the wrong way", MAX_WHEEL_RAD, "reverse"],
-		["does not steer", 0, "reverse"],
-		["selects the wrong gear", -MAX_WHEEL_RAD, "drive"],
-	])("when the learner %s, the coach brakes and talks them in", (_, wheelRad, gear) => {
+		["steers the wrong way", MAX_WHEEL_RAD, "reverse", "turnWrongWay"],
+		["does not steer", 0, "reverse", "turnLate"],
+		["selects the wrong gear", -MAX_WHEEL_RAD, "drive", expect.not.stringMatching("none")],
+	])("when the learner %s, the coach brakes and talks them in", (_, wheelRad, gear, cause) => {
 		const simulation = startAttempt("guided");
 		followCoachUntil(simulation, ({ wheel }) => wheel === "fullRight");
 		const turnPose = { ...simulation.state.pose };
@@ -72,7 +72,17 @@ describe("Guided", () => {
 		expect(recovery).not.toBeNull();
 		expect(getDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
 		followCoach(simulation);
-		expect(simulation.finish().passed).toBe(true);
+		expect(simulation.finish()).toMatchObject({ passed: true, diagnosis: { cause } });
+	});
+
+	test("turns made on a recovery plan are not timed against the first plan", () => {
+		const simulation = startAttempt("guided");
+		followCoach(simulation, { getTurnErrorM: (turnIndex) => (turnIndex === 0 ? -0.4 : 0) });
+
+		expect(simulation.finish()).toMatchObject({
+			turnTimings: [{ deltaM: -0.4 }],
+			diagnosis: { cause: "turnEarly", outcome: "passed" },
+		});
 	});
 
 	test("after a tire touches the curb, the coach leads away from it", () => {

@@ -9,7 +9,7 @@ import {
 	startAttemptAt,
 } from "./support/attempts";
 import { MANEUVER_IDS } from "./support/cases";
-import { advanceUntil, driveSegments, followCoach } from "./support/driving";
+import { advanceUntil, driveDistance, driveSegments, followCoach } from "./support/driving";
 
 const TRAFFIC = { obstacle: "traffic" };
 const OBSERVATION_DURATION_S = 70;
@@ -147,11 +147,25 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 	});
 });
 
-test("a passing car waits for a learner who stands in its lane", () => {
-	const lesson = createCompactLesson(TRAFFIC);
-	const pose = { x: 5, y: lesson.layout.roadWidthM - 2, headingRad: 0 };
-	const { minGapM, maxWaitS } = observeTraffic(lesson, pose, "reverse");
+test.each(["pullOut-right", "pullOut-left"])(
+	"in %s, a passing car lets a learner leave its lane",
+	(maneuverId) => {
+		const lesson = createCompactLesson({ ...TRAFFIC, maneuverId });
+		const { roadSign } = lesson.layout;
+		const simulation = startAttemptAt(
+			lesson,
+			{ x: 7, y: 5.2 * roadSign, headingRad: 0.6 * roadSign },
+			"guided",
+		);
+		const passingCar = simulation.state.actors.find(({ actorType }) => actorType === "car");
+		holdThrottleFor(simulation, "neutral", 50);
+		const waitingX = passingCar.x;
+		holdThrottleFor(simulation, "neutral", 1);
+		expect(passingCar).toMatchObject({ isActive: true, x: waitingX });
 
-	expect(minGapM).toBeGreaterThan(0);
-	expect(maxWaitS).toBeLessThan(12);
-});
+		driveDistance(simulation, { distanceM: 0.05, steerRad: 0 });
+		followCoach(simulation);
+		expect(simulation.state.timeS).toBeLessThan(90);
+		expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+	},
+);

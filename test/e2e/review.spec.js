@@ -1,0 +1,118 @@
+import { PNG } from "pngjs";
+import {
+	DRIVING_PARAMETERS,
+	finishAttempt,
+	followCoach,
+	getButton,
+	getGear,
+	holdThrottleFor,
+	openSimulator,
+} from "./support/driving";
+import { expect, openApp, test } from "./support/fixtures";
+
+/** In the history seed, this attempt backs into a bay at Cues level and turns 70 cm late. */
+const LATE_TURN_REVIEW = {
+	...DRIVING_PARAMETERS,
+	seed: "history",
+	count: 2,
+	screen: "Review",
+	params: { attemptId: "seed-1" },
+};
+const SEAT_PICTURE_GAP = 8;
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
+
+/** Returns the number of colors in each picture, and the share of pixels in which they differ. */
+const compareSeatPictures = async (locator) => {
+	const { width, height, data } = PNG.sync.read(await locator.screenshot({ scale: "css" }));
+	const pictureWidth = Math.floor((width - SEAT_PICTURE_GAP) / 2);
+	const [actualPixels, expectedPixels] = [0, width - pictureWidth].map((left) =>
+		Array.from({ length: pictureWidth * height }, (_, index) =>
+			data.readUInt32BE(
+				4 * (Math.floor(index / pictureWidth) * width + left + (index % pictureWidth)),
+			),
+		),
+	);
+	const changedPixels = actualPixels.filter((pixel, index) => pixel !== expectedPixels[index]);
+	return {
+		colorCount: Math.min(new Set(actualPixels).size, new Set(expectedPixels).size),
+		changedShare: changedPixels.length / actualPixels.length,
+	};
+};
+
+test("the review names a late turn, replays it, shows it from the seat and retries from there", async ({
+	page,
+}) => {
+	// With reduced motion the replay waits for the user.
+	await page.emulateMedia({ reducedMotion: "reduce" });
+	await openApp(page, LATE_TURN_REVIEW);
+	await expect(getHeading(page, "Start turn 1 sooner")).toBeVisible();
+	await expect(page.getByText(/^You turned full right 70\scm late\./)).toBeVisible();
+	await expect(page.getByRole("listitem").first()).toHaveAccessibleName(
+		/^1\. Full right: 70\scm late$/,
+	);
+
+	await test.step("replay controls", async () => {
+		const scrubber = page.getByRole("slider", { name: "Replay position" });
+		const diagram = page.getByRole("img", { name: /^Top-down replay/ });
+		const endPicture = await diagram.screenshot();
+
+		await scrubber.tap();
+		await expect(scrubber).toHaveAttribute("aria-valuenow", "50");
+		await expect.poll(async () => endPicture.equals(await diagram.screenshot())).toBe(false);
+		await scrubber.press("ArrowRight");
+		await expect(scrubber).toHaveAttribute("aria-valuenow", "55");
+
+		await getButton(page, "Play the replay").tap();
+		await expect(scrubber).toHaveAttribute("aria-valuenow", "100");
+		await expect(getButton(page, "Play the replay")).toBeVisible();
+	});
+
+	await test.step("seat comparison", async () => {
+		const pictures = page.getByRole("img", { name: /^The view from your seat/ });
+
+		await expect
+			.poll(async () => (await compareSeatPictures(pictures)).colorCount)
+			.toBeGreaterThan(100);
+		expect((await compareSeatPictures(pictures)).changedShare).toBeGreaterThan(0.05);
+	});
+
+	await test.step("Retry from here", async () => {
+		await getButton(page, "Retry from here").tap();
+		await expect(getGear(page, "R")).toBeChecked();
+		await holdThrottleFor(page, 1000);
+		await finishAttempt(page);
+
+		await expect(page.getByText(/^This was practice\./)).toBeVisible();
+		await expect(page.getByText("You finished before you reached turn 1.")).toBeVisible();
+	});
+});
+
+test("acceptance check 12: the rating prompt appears on the review after the fifth pass, and never again", async ({
+	page,
+}) => {
+	const countRatingRequests = () =>
+		page.evaluate(() => JSON.parse(localStorage.getItem("dev:ratingRequests") ?? "[]").length);
+
+	await openSimulator(page, {
+		scenario: { maneuverId: "angled-right" },
+		profile: { successfulParks: 4 },
+	});
+	await followCoach(page);
+	expect(await countRatingRequests()).toBe(0);
+	await finishAttempt(page);
+	await expect(getHeading(page, "Passed")).toBeVisible();
+	await expect.poll(countRatingRequests).toBe(1);
+
+	await getButton(page, "Back").first().tap();
+	await getButton(page, "Progress").tap();
+	await page
+		.getByRole("button", { name: /^Angled.*Guided.*Passed/ })
+		.first()
+		.tap();
+	await expect(getButton(page, "Next level: Cues")).toBeVisible();
+	await getButton(page, "Back").first().tap();
+	expect(await countRatingRequests()).toBe(1);
+});
