@@ -23,8 +23,13 @@ module.exports = {
 			displayName: "unit",
 			testEnvironment: "node",
 			// A global lookup passes through the sandbox's interceptor, which dominates numeric code.
-			sandboxInjectedGlobals: ["Math"],
-			transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+			sandboxInjectedGlobals: ["Math", "Object", "Array", "Number"],
+			transform: {
+				"\\.js$": [
+					"babel-jest",
+					{ configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+				],
+			},
 			transformIgnorePatterns,
 			testMatch: ["<rootDir>/test/unit/**/*.test.js"],
 		},

@@ -8,6 +8,8 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Panel } from "./Panel";
 
+const ANIMATION_TYPES = { center: "fade", bottom: "slide" };
+
 /** A titled modal, visible while mounted. `placement` is "center" (dialogs) or "bottom" (forms). */
 export const ModalPanel = ({ title, placement = "center", onClose, children }) => {
 	const { t } = useTranslation();
@@ -22,7 +24,7 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 			statusBarTranslucent
 			navigationBarTranslucent
 			aria-label={title}
-			animationType={isMotionReduced ? "none" : "fade"}
+			animationType={isMotionReduced ? "none" : ANIMATION_TYPES[placement]}
 			supportedOrientations={["portrait", "landscape"]}
 			onRequestClose={onClose}
 		>

@@ -42,13 +42,12 @@ const CONDITION_WRITERS = {
 		const target = t(`lesson.target.${getTargetKey(layout.obstacles[cue.obstacleIndex])}`);
 		return t("lesson.condition.gap", { distance, target });
 	},
-	angle: ({ cue }, _, { t, formatAngle }) =>
-		t("lesson.condition.angle", { angle: formatAngle(cue.angleDeg) }),
+	angle: ({ cue }, _, { t }) => t("lesson.condition.angle", { angle: `${cue.angleDeg}°` }),
 	parallel: (_, { siteType }, { t }) => t(`lesson.condition.${siteType}`),
 };
 
 const writeCaption = (step, layout, format) => {
-	const { t, formatDistance, formatAngle } = format;
+	const { t, formatDistance } = format;
 	const { cue, gear, wheel, textKey } = step;
 	if (cue.cueType === "distance") {
 		return t(`lesson.caption.${gear}`, { distance: formatDistance(cue.distanceM) });
@@ -57,7 +56,7 @@ const writeCaption = (step, layout, format) => {
 	return t(statesAngle ? "lesson.caption.untilWithAngle" : "lesson.caption.until", {
 		motion: t(`lesson.motion.${wheel === "unwind" ? wheel : gear}`),
 		condition: CONDITION_WRITERS[cue.cueType](step, layout, format),
-		angle: formatAngle(cue.angleDeg),
+		angle: `${cue.angleDeg}°`,
 	});
 };
 

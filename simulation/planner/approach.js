@@ -1,5 +1,7 @@
 import { getBoxBounds } from "../geometry/boxes";
 
+const SIDE_GAP_COST_PER_METER = 4;
+
 export const getObstacle = (space, role) =>
 	space.layout.obstacles.find((obstacle) => obstacle.role === role);
 
@@ -9,7 +11,7 @@ export const getObstacle = (space, role) =>
  */
 export const createApproach = (space, edgeY, sideGapM, preferredGapM) => ({
 	sideGapM,
-	cost: 2 * Math.abs(sideGapM - preferredGapM),
+	cost: SIDE_GAP_COST_PER_METER * Math.abs(sideGapM - preferredGapM),
 	pose: { x: 0, y: edgeY + sideGapM + space.vehicle.widthM / 2, headingRad: 0 },
 	legs: [],
 });

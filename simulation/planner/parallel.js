@@ -24,22 +24,34 @@ import { getFitClearanceM, getSweepRadiusM, verifyTemplate } from "./templates";
 const REQUIRED_CORRECTION_COUNTS = { roomy: 0, medium: 0, tight: 1, veryTight: 1 };
 const MAX_CORRECTION_COUNT = 6;
 const SIDE_GAPS_M = {
-	three: { preferredM: 1, values: createRange(0.7, 1.3, 0.1) },
-	two: { preferredM: 0.7, values: createRange(0.4, 1.1, 0.05) },
+	three: {
+		preferredM: 1,
+		values: createRange(0.76, 1.16, 0.02),
+		reserve: createRange(0.6, 1.4, 0.05),
+	},
+	two: {
+		preferredM: 0.7,
+		values: createRange(0.45, 1, 0.05),
+		reserve: createRange(0.4, 1.1, 0.02),
+	},
 };
 const ENTRY_ANGLES_RAD = createRange(45, 25, -1).map(toRadians);
-const NOMINAL_STRAIGHT_M = 0.6;
-const MIN_STRAIGHT_M = 0.3;
+const NOMINAL_STRAIGHT_M = 0.8;
+const MIN_STRAIGHT_M = 0.45;
 const CURB_SLACK_M = 0.06;
+const SHARED_RANGE_M = 0.2;
 const MAX_CURB_DISTANCE_M = 0.28;
 
 /** Drives out of the spot in `legCount` full-lock arcs; returns the center of the arc after them. */
-const findEntryCenter = (space, legCount, clearanceM) => {
+const findEntryCenter = (space, { legCount, runFraction }, clearanceM) => {
 	const { targetPose, spot } = space.layout;
 	const firstDirection = legCount % 2 === 0 ? 1 : -1;
 	const freeLengthM = (spot.lengthM - space.vehicle.lengthM) / 2;
 	if (freeLengthM < clearanceM) return null;
-	const straight = { steerRad: 0, distanceM: -firstDirection * (freeLengthM - MIN_CLEARANCE_M) };
+	const straight = {
+		steerRad: 0,
+		distanceM: -firstDirection * runFraction * (freeLengthM - MIN_CLEARANCE_M),
+	};
 	let route = appendLegToLimit(space, startRoute(targetPose), straight, clearanceM);
 
 	for (let index = legCount; index > 0; index--) {
@@ -52,19 +64,38 @@ const findEntryCenter = (space, legCount, clearanceM) => {
 	return getTurnCenter(route.pose, space.vehicle.turningRadiusM);
 };
 
+/** Returns the largest x of an entry circle at `centerY` whose nose clears the car in front. */
+const getMaxCenterX = (space, centerY, clearanceM) => {
+	const frontCar = getObstacle(space, "frontCar");
+	const corner = getInnerCorners(frontCar)[1];
+	const reachM = getSweepRadiusM(space.vehicle, "front") + frontCar.cornerRadiusM + clearanceM;
+	return corner.x - Math.sqrt(Math.max(0, reachM ** 2 - (centerY - corner.y) ** 2));
+};
+
 /** Returns the rectangle in which the fit may move the entry circle's center. */
 const getCenterBounds = (space, center, clearanceM, correctionCount) => {
 	const fitClearanceM = getFitClearanceM(clearanceM);
-	const frontCar = getObstacle(space, "frontCar");
-	const corner = getInnerCorners(frontCar)[1];
-	const reachM = getSweepRadiusM(space.vehicle, "front") + frontCar.cornerRadiusM + fitClearanceM;
-	const maxX = corner.x - Math.sqrt(Math.max(0, reachM ** 2 - (center.y - corner.y) ** 2));
 	return {
 		minX: center.x - 0.04 - (clearanceM - fitClearanceM) * (2 + 2 * correctionCount),
-		maxX: clamp(maxX, center.x, center.x + 0.6),
+		maxX: clamp(getMaxCenterX(space, center.y, fitClearanceM), center.x, center.x + 0.6),
 		minY: center.y - CURB_SLACK_M,
 		maxY: center.y + CURB_SLACK_M,
 	};
+};
+
+/**
+ * Returns the center and bounds that also serve any longer spot. There the reverse ends parallel,
+ * without the straightening that moves the car away from the curb, so the circle lies higher.
+ */
+const getSharedRegion = (space, clearanceM) => {
+	const minY = space.layout.targetPose.y + space.vehicle.turningRadiusM - CURB_SLACK_M;
+	const maxY = minY + 1.5 * CURB_SLACK_M;
+	const y = (minY + maxY) / 2;
+	const maxX = getMaxCenterX(space, y, getFitClearanceM(clearanceM));
+	return [
+		{ x: maxX - SHARED_RANGE_M / 2, y },
+		{ minX: maxX - SHARED_RANGE_M, maxX, minY, maxY },
+	];
 };
 
 const createTwoMoveStages = (radiusM, center, bounds) => {
@@ -178,24 +209,42 @@ const finishEntry = (space, route, correctionCount, clearanceM) => {
 		: null;
 };
 
-const createTemplate = (space, correctionCount, clearanceM, legCount) => {
-	const center = findEntryCenter(space, legCount, clearanceM);
+const createTemplate = (space, correctionCount, clearanceM, exit) => {
+	const center = findEntryCenter(space, exit, clearanceM);
 	if (!center) return null;
 	const { moves } = space.layout.maneuver;
-	const { preferredM, values } = SIDE_GAPS_M[moves];
+	const { preferredM, values, reserve } = SIDE_GAPS_M[moves];
 	const edgeY = getLaneEdgeY(space, "frontCar");
 	const bounds = getCenterBounds(space, center, clearanceM, correctionCount);
-	const gapsM = [...new Set([clearanceM, getFitClearanceM(clearanceM)])];
+	const createStart = (sideGapM) => createApproach(space, edgeY, sideGapM, preferredM);
+	const createStages = STAGE_FACTORIES[moves];
+	const radiusM = space.vehicle.turningRadiusM;
 
 	return verifyTemplate(space, {
 		clearanceM,
 		entryCenter: center,
-		starts: values.map((sideGapM) => createApproach(space, edgeY, sideGapM, preferredM)),
-		stages: STAGE_FACTORIES[moves](space.vehicle.turningRadiusM, center, bounds),
-		finish: (route) =>
-			findFirstResult(gapsM, (gapM) => finishEntry(space, route, correctionCount, gapM)),
+		starts: values.map(createStart),
+		reserveStarts: reserve.map(createStart),
+		stages: createStages(radiusM, center, bounds),
+		createSharedStages: () => createStages(radiusM, ...getSharedRegion(space, clearanceM)),
+		finish: (route, minGapM) =>
+			findFirstResult(new Set([clearanceM, minGapM]), (gapM) =>
+				finishEntry(space, route, correctionCount, gapM),
+			),
 	});
 };
+
+/**
+ * Returns the ways out of the spot that have `correctionCount` corrections. `runFraction` is how far
+ * off-center the parked pose is; a shorter final straightening keeps the tire further from the curb.
+ */
+const getExits = (correctionCount) => [
+	{ legCount: 2 * correctionCount, runFraction: 1 },
+	...(correctionCount === 0 ? [0.2, 0.5, 1] : [1]).map((runFraction) => ({
+		legCount: 2 * correctionCount + 1,
+		runFraction,
+	})),
+];
 
 export const planParallel = (space) => {
 	const { customSpot, spotSize } = space.layout.scenario;
@@ -203,9 +252,7 @@ export const planParallel = (space) => {
 
 	return findFirstResult(createRange(minCount, MAX_CORRECTION_COUNT, 1), (count) =>
 		findFirstResult(CLEARANCES_M, (clearanceM) =>
-			findFirstResult([2 * count, 2 * count + 1], (legCount) =>
-				createTemplate(space, count, clearanceM, legCount),
-			),
+			findFirstResult(getExits(count), (exit) => createTemplate(space, count, clearanceM, exit)),
 		),
 	);
 };

@@ -12,7 +12,7 @@ import {
 import { sweepSegment } from "./space";
 
 /** The last arc may come this close, where that saves a change of gear. */
-const FINAL_ARC_CLEARANCE_M = 0.2;
+const FINAL_ARC_CLEARANCE_M = 0.15;
 const SPOT_MARGIN_M = 0.06;
 /** A gap is a cue only if it keeps shrinking within this distance, instead of being grazed. */
 const OVERRUN_M = 0.25;

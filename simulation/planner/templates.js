@@ -1,6 +1,7 @@
 // A family's planner returns a template, which is a plan together with its slack:
 //   clearanceM  the clearance of the nominal plan
 //   starts      routes to begin from, each with a `cost` and, on an approach line, a `sideGapM`
+//               (optional `reserveStarts` are finer, for cars where no landmark fits these)
 //   stages      the entry legs; `getRange(pose)` gives the distances after which the rest can work
 //   finish      appends everything after the last stage to a route, or returns null
 // An entry is a start with one leg per stage: { start, legs, pose }.

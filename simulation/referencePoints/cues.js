@@ -6,11 +6,14 @@ import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { interpolate } from "../geometry/scalars";
 import { findFirstResult, roundStatedDistanceM } from "../planner/routes";
 import { getVehicleBox } from "../vehicle";
+import { isFeatureExposed } from "./features";
+import { getWorldViewpoint } from "./landmarks";
 
 /** The gazes to try for a cue without a landmark, for a spot on the right. */
 const FORWARD_GAZES = ["windshield", "sideWindowR", "sideWindowL", "mirrorR"];
 const REVERSE_GAZES = ["mirrorR", "mirrorL", "interior", "shoulderR", "shoulderL", "windshield"];
-const CURB_OFFSETS_M = [2, 3, 5, 8, 12, 16, 22];
+const REVERSE_GAP_GAZES = ["interior", ...REVERSE_GAZES];
+const CURB_OFFSETS_M = [0.5, 1.2, 2, 3, 5, 8];
 const HORIZON_DISTANCE_M = 12;
 
 const interpolatePoint = (from, to, fraction, z) => ({
@@ -31,36 +34,47 @@ const getObstaclePoints = (obstacle, vehicleBox) => {
 	];
 };
 
-const getCurbPoints = (curb, pose, direction) =>
-	CURB_OFFSETS_M.map((offsetM) => ({
-		x: pose.x + direction * offsetM * Math.cos(pose.headingRad),
+/** Returns the top of `curb` beside and behind the car, which a door mirror shows. */
+const getCurbSubject = (curb, pose) => ({
+	gazes: REVERSE_GAZES,
+	points: CURB_OFFSETS_M.map((offsetM) => ({
+		x: pose.x - offsetM * Math.cos(pose.headingRad),
 		y: curb.y,
 		z: curb.heightM,
-	}));
+	})),
+});
 
-/** Returns points on what the car is aligned with: the curb, or the bay's lines and axis. */
-const getAlignmentPoints = (layout, pose, direction) => {
-	if (layout.siteType === "street") return getCurbPoints(layout.curbs[0], pose, direction);
-	return layout.markings
-		.filter(({ lineNumber }) => direction < 0 && Math.abs(lineNumber) === 1)
+/** Returns what the car is aligned with: the curb, the bay's lines, or nothing but the way ahead. */
+const getAlignmentSubject = ({ siteType, curbs, markings }, leg, pose) => {
+	const isInLane = ["joinLane", "returnToLane"].includes(leg.textKey);
+	if (siteType === "street" && !isInLane) return getCurbSubject(curbs[0], pose);
+	if (isInLane || leg.distanceM > 0) return null;
+	const points = markings
+		.filter(({ lineNumber }) => Math.abs(lineNumber) === 1)
 		.flatMap(({ x1, y1, x2, y2 }) =>
 			[0.5, 0.75, 0.95].map((fraction) =>
 				interpolatePoint({ x: x1, y: y1 }, { x: x2, y: y2 }, fraction, 0),
 			),
 		);
+	return { gazes: REVERSE_GAZES, points };
 };
 
 const createGapCue = (layout, { obstacleIndex, curbIndex, gapM }, pose, direction) => {
 	const obstacle = layout.obstacles[obstacleIndex];
-	return obstacle
-		? {
-				cue: { cueType: "gap", obstacleIndex, gapM },
-				points: getObstaclePoints(obstacle, getVehicleBox(layout.vehicle, pose)),
-			}
-		: {
-				cue: { cueType: "gap", curbIndex, gapM },
-				points: getCurbPoints(layout.curbs[curbIndex], pose, direction),
-			};
+	if (!obstacle) {
+		return {
+			cue: { cueType: "gap", curbIndex, gapM },
+			subject: getCurbSubject(layout.curbs[curbIndex], pose),
+		};
+	}
+	return {
+		cue: { cueType: "gap", obstacleIndex, gapM },
+		subject: {
+			obstacle,
+			gazes: direction > 0 ? FORWARD_GAZES : REVERSE_GAP_GAZES,
+			points: getObstaclePoints(obstacle, getVehicleBox(layout.vehicle, pose)),
+		},
+	};
 };
 
 /** Returns the gap to the car in front at `pose`, as a limit. */
@@ -77,7 +91,7 @@ const createMeasuredCue = (layout, leg, pose) => {
 	const direction = Math.sign(leg.distanceM);
 	if (leg.limit) return createGapCue(layout, leg.limit, pose, direction);
 	if (leg.isAligned) {
-		return { cue: { cueType: "parallel" }, points: getAlignmentPoints(layout, pose, direction) };
+		return { cue: { cueType: "parallel" }, subject: getAlignmentSubject(layout, leg, pose) };
 	}
 	if (direction > 0 && leg.textKey === "center") {
 		return createGapCue(layout, measureFrontGap(layout, pose), pose, direction);
@@ -86,14 +100,19 @@ const createMeasuredCue = (layout, leg, pose) => {
 		leg.isTurn && leg.steerRad !== 0
 			? { cueType: "angle" }
 			: { cueType: "distance", distanceM: Math.abs(leg.distanceM) };
-	return { cue, points: [] };
+	return { cue, subject: null };
 };
 
-const findVisiblePoint = (sight, pose, direction, points) => {
-	const gazes = (direction > 0 ? FORWARD_GAZES : REVERSE_GAZES).map(sight.orientName);
-	const visible = findFirstResult(gazes, (gaze) => {
-		const point = points.find((item) => isPointVisible(sight.view, gaze, toLocalPoint(pose, item)));
-		return point && { gaze, point };
+/** `subject` is what the cue is about: its `points` and the `gazes` to try, both best first. */
+const findVisiblePoint = (sight, pose, direction, subject) => {
+	const visible = findFirstResult(subject?.gazes.map(sight.orientName) ?? [], (gaze) => {
+		const viewpoint = getWorldViewpoint(sight.view, gaze, pose);
+		const visiblePoint = subject.points.find(
+			(point) =>
+				isPointVisible(sight.view, gaze, toLocalPoint(pose, point)) &&
+				isFeatureExposed(sight.occluders, { point, obstacle: subject.obstacle }, viewpoint),
+		);
+		return visiblePoint && { gaze, point: visiblePoint };
 	});
 	if (visible) return visible;
 	// With nothing to point at, the driver looks where the car is going.
@@ -114,12 +133,12 @@ export const createCue = (sight, leg, pose) => {
 				angleDeg,
 				partId: sightLine.part.id,
 				partPoint: sightLine.part.point,
-				featureId: `${feature.owner}.${feature.name}`,
+				featureId: feature.id,
 				featurePoint: feature.point,
 			},
 		};
 	}
-	const { cue, points } = createMeasuredCue(sight.layout, leg, pose);
-	const { gaze, point } = findVisiblePoint(sight, pose, Math.sign(leg.distanceM), points);
+	const { cue, subject } = createMeasuredCue(sight.layout, leg, pose);
+	const { gaze, point } = findVisiblePoint(sight, pose, Math.sign(leg.distanceM), subject);
 	return { gaze, cue: { ...cue, angleDeg, featurePoint: point } };
 };

@@ -25,8 +25,7 @@ const createVehicleFeatures = (obstacle, body) =>
 		const normal = FEATURE_NORMALS[baseName] ?? FLANK_NORMAL;
 		const localPoint = { ...point, x: point.x + body.rearOverhangM - body.lengthM / 2 };
 		return {
-			owner: obstacle.role,
-			name,
+			id: `${obstacle.role}.${name}`,
 			obstacle,
 			point: toWorldPoint(obstacle, localPoint),
 			localPoint,
@@ -37,8 +36,8 @@ const createVehicleFeatures = (obstacle, body) =>
 	});
 
 const createLineFeatures = ({ lineNumber, x1, y1, x2, y2 }) => [
-	{ owner: `line${lineNumber}`, name: "aisleEnd", point: { x: x1, y: y1, z: 0 } },
-	{ owner: `line${lineNumber}`, name: "curbEnd", point: { x: x2, y: y2, z: 0 } },
+	{ id: `line${lineNumber}.aisleEnd`, point: { x: x1, y: y1, z: 0 } },
+	{ id: `line${lineNumber}.curbEnd`, point: { x: x2, y: y2, z: 0 } },
 ];
 
 /** Returns the features of `layout` by id ("frontCar.tailLightL"), and the boxes that can hide one. */
@@ -52,7 +51,7 @@ export const collectFeatures = (layout) => {
 		occluders.push({ obstacle, heightM: (body ?? obstacle).heightM });
 	}
 	return {
-		featuresById: new Map(features.map((feature) => [`${feature.owner}.${feature.name}`, feature])),
+		featuresById: new Map(features.map((feature) => [feature.id, feature])),
 		occluders,
 	};
 };
@@ -76,7 +75,7 @@ const intersectsOccluder = ({ obstacle, heightM }, fromPoint, toPoint) => {
 
 /** Tells whether `feature` faces the world point `viewpoint` with no other obstacle in between. */
 export const isFeatureExposed = (occluders, feature, viewpoint) => {
-	if (feature.obstacle) {
+	if (feature.normal) {
 		const viewer = toLocalPoint(feature.obstacle, viewpoint);
 		const deltaX = viewer.x - feature.localPoint.x;
 		const deltaY = viewer.y - feature.localPoint.y;

@@ -4,22 +4,21 @@ import { toRadians } from "../geometry/angles";
 import { roundToMultiple } from "../geometry/scalars";
 import { findFirstResult, roundStatedDistanceM } from "../planner/routes";
 import { completeEntry, extendEntry, getFitClearanceM, startEntry } from "../planner/templates";
-import {
-	findBestLandmark,
-	findLineUps,
-	getCandidates,
-	getMatchingCandidate,
-	isLandmarkVisible,
-} from "./landmarks";
+import { findLineUps, getCandidates, isLandmarkVisible } from "./landmarks";
 
 /** A later pass runs only when a turn is left without a landmark. */
 const SEARCH_PASSES = [
-	{ beamWidth: 10, includesReserve: false },
-	{ beamWidth: 30, includesReserve: true },
+	{ beamWidth: 14, includesReserve: false },
+	{ beamWidth: 36, includesReserve: true },
 ];
 /** The cost of a turn that has no landmark, above that of any landmarks together. */
 const UNMARKED_COST = 30;
-const REPLAY_SLACK_M = 0.5;
+const DEVIATION_COST_PER_METER = 1;
+/** An entry that serves two spots has less slack, so more of the beam is lost at each turn. */
+const SHARED_SEARCH_PASSES = [
+	{ beamWidth: 40, includesReserve: false },
+	{ beamWidth: 60, includesReserve: true },
+];
 
 const compareCosts = (first, second) => first.cost - second.cost;
 
@@ -36,49 +35,57 @@ const roundUnmarkedDistanceM = ({ vehicle }, pose, steerRad, distanceM) => {
 
 const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve }) =>
 	template.stages
-		.reduce((entries, stage, stageIndex) => {
-			const candidates = getCandidates(sight, stage.textKey, includesReserve);
-			const nextStage = template.stages[stageIndex + 1];
-			const markedOptions = [];
-			const unmarkedOptions = [];
-			for (const entry of entries) {
-				const range = entry.range ?? stage.getRange(entry.pose);
-				if (!range) continue;
-				for (const landmark of findLineUps(sight, candidates, entry.pose, stage.steerRad, range)) {
-					const { distanceM, cost } = landmark;
-					markedOptions.push({ entry, landmark, distanceM, cost: entry.cost + cost });
+		.reduce(
+			(entries, stage, stageIndex) => {
+				const candidates = getCandidates(sight, stage.textKey, includesReserve);
+				const nextStage = template.stages[stageIndex + 1];
+				const markedOptions = [];
+				const unmarkedOptions = [];
+				for (const entry of entries) {
+					const range = entry.range ?? stage.getRange(entry.pose);
+					if (!range) continue;
+					for (const landmark of findLineUps(
+						sight,
+						candidates,
+						entry.pose,
+						stage.steerRad,
+						range,
+					)) {
+						const { distanceM, cost } = landmark;
+						const deviationCost = DEVIATION_COST_PER_METER * Math.abs(distanceM - range.nominalM);
+						markedOptions.push({
+							entry,
+							landmark,
+							distanceM,
+							cost: entry.cost + cost + deviationCost,
+						});
+					}
+					const distanceM = roundUnmarkedDistanceM(
+						space,
+						entry.pose,
+						stage.steerRad,
+						range.nominalM,
+					);
+					unmarkedOptions.push({ entry, distanceM, cost: entry.cost + UNMARKED_COST });
 				}
-				const distanceM = roundUnmarkedDistanceM(space, entry.pose, stage.steerRad, range.nominalM);
-				unmarkedOptions.push({ entry, distanceM, cost: entry.cost + UNMARKED_COST });
-			}
 
-			const takeBest = (options, maxCount) => {
-				const extendedEntries = [];
-				for (const { entry, landmark, distanceM, cost } of options.sort(compareCosts)) {
-					if (landmark && !isLandmarkVisible(sight, landmark, entry.pose, stage.steerRad)) continue;
-					const extended = extendEntry(space, entry, stage, distanceM, landmark);
-					const range = nextStage?.getRange(extended.pose);
-					if (range === null) continue;
-					if (extendedEntries.push({ ...extended, cost, range }) === maxCount) break;
-				}
-				return extendedEntries;
-			};
-			return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, beamWidth / 2)];
-		}, template.starts.map(startEntry))
+				const takeBest = (options, maxCount) => {
+					const extendedEntries = [];
+					for (const { entry, landmark, distanceM, cost } of options.sort(compareCosts)) {
+						if (landmark && !isLandmarkVisible(sight, landmark, entry.pose, stage.steerRad))
+							continue;
+						const extended = extendEntry(space, entry, stage, distanceM, landmark);
+						const range = nextStage?.getRange(extended.pose);
+						if (range === null) continue;
+						if (extendedEntries.push({ ...extended, cost, range }) === maxCount) break;
+					}
+					return extendedEntries;
+				};
+				return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, beamWidth / 2)];
+			},
+			((includesReserve && template.reserveStarts) || template.starts).map(startEntry),
+		)
 		.sort(compareCosts);
-
-/** Drives the side gap and the landmarks of `entry` in another spot. Returns that entry, or null. */
-const replayEntry = ({ space, sight, template }, entry, offsetX) =>
-	entry.legs.reduce((replayed, leg, index) => {
-		if (!replayed) return null;
-		const expectedM = leg.distanceM + (index === 0 ? offsetX : 0);
-		const range = { minM: expectedM - REPLAY_SLACK_M, maxM: expectedM + REPLAY_SLACK_M };
-		const candidates = [getMatchingCandidate(sight, leg.landmark)];
-		const landmark = findBestLandmark(sight, candidates, replayed.pose, leg.steerRad, range);
-		return landmark && landmark.distanceM / leg.distanceM > 0.5
-			? extendEntry(space, replayed, template.stages[index], landmark.distanceM, landmark)
-			: null;
-	}, startEntry(entry.start));
 
 /** `site` is { space, sight, template }. Returns the best route that keeps the fit's clearance. */
 export const fitRoute = (site) => {
@@ -95,19 +102,45 @@ export const fitRoute = (site) => {
 	return route ?? template.nominalRoute;
 };
 
-/** Returns a route for each of two spots, with the same side gap and landmarks, or null. */
-export const fitSharedRoutes = (shorterSite, longerSite) => {
-	const clearanceM = getFitClearanceM(shorterSite.template.clearanceM);
-	const offsetX = longerSite.space.layout.spot.lengthM - shorterSite.space.layout.spot.lengthM;
-	const complete = ({ space, template }, entry) =>
-		completeEntry(space, template, entry, clearanceM);
+/** Returns `entry` as it is driven in `site`, whose car in front stands `offsetX` further on. */
+const translateEntry = ({ space, sight }, { start, legs }, offsetX) =>
+	legs.reduce((entry, leg, index) => {
+		const feature = sight.featuresById.get(leg.landmark.feature.id);
+		const distanceM = leg.distanceM + (index === 0 ? offsetX : 0);
+		return extendEntry(space, entry, leg, distanceM, { ...leg.landmark, feature });
+	}, startEntry(start));
 
-	return findFirstResult(SEARCH_PASSES, (pass) =>
-		findFirstResult(searchEntries(shorterSite, pass).filter(hasAllLandmarks), (entry) => {
-			const replayed = replayEntry(longerSite, entry, offsetX);
-			const shorterRoute = replayed && complete(shorterSite, entry);
-			const longerRoute = shorterRoute && complete(longerSite, replayed);
-			return longerRoute && { shorterRoute, longerRoute };
-		}),
-	);
+/**
+ * Returns a route for each of two parallel spots, with the same side gap and landmarks, or null.
+ * Only landmarks on the car in front hold whatever the length of the gap.
+ */
+export const fitSharedRoutes = (shorterSite, longerSite) => {
+	const { sight, template } = shorterSite;
+	const offsetX = longerSite.space.layout.spot.lengthM - shorterSite.space.layout.spot.lengthM;
+	const frontFeatures = [...sight.featuresById].filter(([id]) => id.startsWith("frontCar."));
+	const searchSite = {
+		...shorterSite,
+		sight: { ...sight, featuresById: new Map(frontFeatures) },
+		template: { ...template, stages: template.createSharedStages() },
+	};
+	const completeBoth = (entry, clearanceM) => {
+		const shorterRoute = completeEntry(shorterSite.space, template, entry, clearanceM);
+		const longerRoute =
+			shorterRoute &&
+			completeEntry(
+				longerSite.space,
+				longerSite.template,
+				translateEntry(longerSite, entry, offsetX),
+				clearanceM,
+			);
+		return longerRoute && { shorterRoute, longerRoute };
+	};
+
+	return findFirstResult(SHARED_SEARCH_PASSES, (pass) => {
+		const entries = searchEntries(searchSite, pass).filter(hasAllLandmarks);
+		return findFirstResult(
+			new Set([template.clearanceM, getFitClearanceM(template.clearanceM)]),
+			(clearanceM) => findFirstResult(entries, (entry) => completeBoth(entry, clearanceM)),
+		);
+	});
 };

@@ -23,12 +23,10 @@ const TRAVEL_MARGIN_M = 0.01;
 const createSightLine = (view, part) => {
 	const origin = getViewpoint(view, part.gaze);
 	const lengthM = Math.hypot(part.point.x - origin.x, part.point.y - origin.y);
-	return {
-		part,
-		origin,
-		directionX: (part.point.x - origin.x) / lengthM,
-		directionY: (part.point.y - origin.y) / lengthM,
-	};
+	const directionX = (part.point.x - origin.x) / lengthM;
+	const directionY = (part.point.y - origin.y) / lengthM;
+	const offsetM = directionX * origin.y - directionY * origin.x;
+	return { part, origin, directionX, directionY, offsetM };
 };
 
 /** Returns what the driver of `layout` can line up. `baseSight` shares its view of the same car. */
@@ -76,13 +74,6 @@ export const getCandidates = (sight, textKey, includesReserve) =>
 		});
 	});
 
-/** Returns the candidate in `sight` that has the same part and feature as `landmark`. */
-export const getMatchingCandidate = (sight, { feature, sightLine }) => ({
-	feature: sight.featuresById.get(`${feature.owner}.${feature.name}`),
-	cost: 0,
-	sightLines: [{ item: sightLine, cost: 0 }],
-});
-
 /** Returns the distance of straight driving after which the car-frame `point` is on the line. */
 const solveStraight = ({ origin, directionX, directionY }, point, result) => {
 	const rangeM = (point.y - origin.y) / directionY;
@@ -121,15 +112,24 @@ const solveArc = ({ origin, directionX, directionY }, point, radiusM, direction,
 export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) => {
 	const { vehicle, roadSign } = sight.layout;
 	const actualPose = sight.orientPose(pose);
+	const [firstPose, lastPose] = [minM, maxM].map((distanceM) =>
+		sight.orientPose(advancePose(pose, steerRad, distanceM, vehicle.wheelbaseM)),
+	);
 	const radiusM = (roadSign * vehicle.wheelbaseM) / tan(steerRad);
 	const direction = Math.sign(maxM);
 	const solution = { distanceM: NaN, bearingRate: NaN };
 	const landmarks = [];
 
 	for (const { feature, cost, sightLines } of candidates) {
-		const point = toLocalPoint(actualPose, feature.point);
+		const { x: firstX, y: firstY } = toLocalPoint(firstPose, feature.point);
+		const { x: lastX, y: lastY } = toLocalPoint(lastPose, feature.point);
 		for (let index = 0; index < sightLines.length; index++) {
 			const sightLine = sightLines[index].item;
+			// Most features stay on one side of most lines, and this test is far cheaper than solving.
+			const { directionX, directionY, offsetM } = sightLine;
+			const firstSideM = directionX * firstY - directionY * firstX - offsetM;
+			if (firstSideM * (directionX * lastY - directionY * lastX - offsetM) > 0) continue;
+			const point = toLocalPoint(actualPose, feature.point);
 			if (steerRad === 0) solveStraight(sightLine, point, solution);
 			else solveArc(sightLine, point, radiusM, direction, solution);
 			const { distanceM, bearingRate } = solution;
@@ -146,6 +146,10 @@ export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) =
 	}
 	return landmarks;
 };
+
+/** Returns where the sight line of `gaze` enters the world: at the glass for a mirror. */
+export const getWorldViewpoint = (view, gaze, pose) =>
+	toWorldPoint(pose, view.mirrors[gaze]?.center ?? getViewpoint(view, gaze));
 
 /** Tells whether the driver sees `landmark` on both sides of its line-up, driving from `startPose`. */
 export const isLandmarkVisible = (
@@ -167,11 +171,7 @@ export const isLandmarkVisible = (
 	};
 	return (
 		isInView(0, SILL_MARGIN_M) &&
-		isFeatureExposed(
-			occluders,
-			feature,
-			toWorldPoint(getPose(0), view.mirrors[gaze]?.center ?? sightLine.origin),
-		) &&
+		isFeatureExposed(occluders, feature, getWorldViewpoint(view, gaze, getPose(0))) &&
 		isInView(-TRAVEL_MARGIN_M, 0) &&
 		isInView(TRAVEL_MARGIN_M, 0)
 	);
