@@ -35,7 +35,6 @@ export const projectPoint = ({ matrix }, { x, y }) => {
 
 /** The inverse of projectPoint. The linear part is a reflection times `scale`, so it inverts itself. */
 export const unprojectPoint = ({ matrix, scale }, viewPoint) => {
-	"worklet";
 	const x = (viewPoint.x - matrix[4]) / scale ** 2;
 	const y = (viewPoint.y - matrix[5]) / scale ** 2;
 	return { x: matrix[0] * x + matrix[2] * y, y: matrix[1] * x + matrix[3] * y };

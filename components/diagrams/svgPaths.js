@@ -1,21 +1,14 @@
 import { toDegrees } from "../../simulation/geometry/angles";
 
 /** Three decimals are a millimeter, and never use the exponent notation that SVG parsers may reject. */
-const formatNumber = (value) => {
-	"worklet";
-	return value.toFixed(3);
-};
+const formatNumber = (value) => value.toFixed(3);
 
 /** A template tag for SVG path data and transforms that formats each number. */
 export const formatSvg = (strings, ...values) =>
 	strings.reduce((text, part, index) => text + formatNumber(values[index - 1]) + part);
 
-export const formatPolyline = (points) => {
-	"worklet";
-	return points
-		.map(({ x, y }, index) => `${index === 0 ? "M" : "L"}${formatNumber(x)} ${formatNumber(y)}`)
-		.join("");
-};
+export const formatPolyline = (points) =>
+	`M${points.map(({ x, y }) => `${formatNumber(x)} ${formatNumber(y)}`).join("L")}`;
 
 export const formatRectangle = (x1, y1, x2, y2) => formatSvg`M${x1} ${y1}H${x2}V${y2}H${x1}Z`;
 

@@ -6,7 +6,6 @@ import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { CUSTOM_SPOT_LIMITS } from "../../simulation";
 import { ActionButton } from "../ActionButton";
 import { ButtonRow } from "../ButtonRow";
-import { ConfirmDialog } from "../ConfirmDialog";
 import { FormSheet } from "../FormSheet";
 import { TextField } from "../TextField";
 import { SpotFitNotice } from "./SpotFitNotice";
@@ -55,9 +54,21 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 	};
 
 	const isDirty = name !== initialName || Object.values(fields).some((field) => field.isDirty);
+	const deleteConfirmation = {
+		title: t("mySpot.deleteTitle", { name: initialName }),
+		message: t("mySpot.deleteMessage"),
+		confirmLabel: t("common.delete"),
+		onConfirm: onDelete,
+		onCancel: () => setIsConfirmingDelete(false),
+	};
 
 	return (
-		<FormSheet title={t("names.mySpot")} isDirty={isDirty} onClose={onClose}>
+		<FormSheet
+			title={t("names.mySpot")}
+			isDirty={isDirty}
+			confirmation={isConfirmingDelete ? deleteConfirmation : null}
+			onClose={onClose}
+		>
 			{Object.entries(fields).map(([key, field]) => (
 				<TextField
 					key={key}
@@ -88,15 +99,6 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 				)}
 				<ActionButton label={t("common.save")} onPress={handleSave} />
 			</ButtonRow>
-			{isConfirmingDelete && (
-				<ConfirmDialog
-					title={t("mySpot.deleteTitle", { name: spot.name })}
-					message={t("mySpot.deleteMessage")}
-					confirmLabel={t("common.delete")}
-					onConfirm={onDelete}
-					onCancel={() => setIsConfirmingDelete(false)}
-				/>
-			)}
 		</FormSheet>
 	);
 };

@@ -1,6 +1,8 @@
 import { DRIVING_PARAMETERS, getButton, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
 
+test.use({ viewport: { width: 320, height: 568 } });
+
 test("acceptance check 1: a fresh install shows the disclaimer, and Home once it is accepted", async ({
 	page,
 }) => {

@@ -16,7 +16,7 @@ const openSetup = async (page, familyName) => {
 	await getButton(page, "Take the Wheel").tap();
 };
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
+test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });
 
 test("Scenario setup previews the chosen size and remembers every choice", async ({ page }) => {
 	const choiceNames = ["Tight", "Marked spot", "Seaside", "Night", "Beeps"];
