@@ -1,3 +1,4 @@
+import { toRadians } from "../geometry/angles";
 import { countCorrections } from "../moves";
 import { measurePose } from "../passLimits";
 import {
@@ -13,6 +14,8 @@ import { sweepSegment } from "./space";
 
 /** The last arc may come this close, where that saves a change of gear. */
 const FINAL_ARC_CLEARANCE_M = 0.15;
+/** A smaller angle is not worth a change of gear, and a driver cannot see it. */
+const MIN_STRAIGHTENING_RAD = toRadians(1);
 const SPOT_MARGIN_M = 0.06;
 /** A gap is a cue only if it keeps shrinking within this distance, instead of being grazed. */
 const OVERRUN_M = 0.25;
@@ -64,6 +67,7 @@ export const appendAlignment = (space, route, options) => {
 			if (aligned) return aligned;
 		}
 		if (getLastLegLengthM(limited) < MIN_LEG_M || endsGrazing(space, limited)) return null;
+		if (Math.abs(limited.pose.headingRad) < MIN_STRAIGHTENING_RAD) return limited;
 		current = limited;
 	}
 	return null;

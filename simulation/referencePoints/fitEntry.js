@@ -26,7 +26,9 @@ const hasAllLandmarks = ({ legs }) =>
 	legs.every((leg) => !leg.isTurn || leg.landmark || leg.isAligned);
 
 /** Rounds `distanceM` so that the angle or distance in the caption is exact. */
-const roundUnmarkedDistanceM = ({ vehicle }, pose, steerRad, distanceM) => {
+const roundUnmarkedDistanceM = ({ vehicle }, { start, legs, pose }, steerRad, distanceM) => {
+	// The first leg on an approach line is a position, which no caption states.
+	if (start.sideGapM && legs.length === 0) return distanceM;
 	if (steerRad === 0) return roundStatedDistanceM(distanceM);
 	const radiusM = Math.sign(steerRad) * vehicle.turningRadiusM;
 	const headingRad = roundToMultiple(pose.headingRad + distanceM / radiusM, toRadians(1));
@@ -60,12 +62,7 @@ const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve 
 							cost: entry.cost + cost + deviationCost,
 						});
 					}
-					const distanceM = roundUnmarkedDistanceM(
-						space,
-						entry.pose,
-						stage.steerRad,
-						range.nominalM,
-					);
+					const distanceM = roundUnmarkedDistanceM(space, entry, stage.steerRad, range.nominalM);
 					unmarkedOptions.push({ entry, distanceM, cost: entry.cost + UNMARKED_COST });
 				}
 

@@ -7,6 +7,8 @@ import { findBestLandmark, getCandidates } from "./landmarks";
 const FORWARD_APPROACH_M = 4;
 /** How far past the first turn a reversing maneuver stops. */
 const SETUP_RANGE_M = { minM: 0.4, maxM: 1.9, nominalM: 1 };
+/** A turn without a landmark is a stated distance from the stop, which is exact below 1 m. */
+const SHORT_SETUP_RANGE_M = { minM: 0.3, maxM: 0.99, nominalM: 0.6 };
 const BAY_DEPTH_SLACK_M = 0.18;
 
 const fitStraight = (sight, textKey, pose, range) => {
@@ -30,7 +32,12 @@ const fitApproach = ({ layout }, sight, { start, legs }) => {
 		};
 	}
 	const textKey = layout.siteType === "lot" ? "passBay" : "pullAlongside";
-	const setupLeg = fitStraight(sight, textKey, turnPose, SETUP_RANGE_M);
+	const setupLeg = fitStraight(
+		sight,
+		textKey,
+		turnPose,
+		turnLeg.landmark ? SETUP_RANGE_M : SHORT_SETUP_RANGE_M,
+	);
 	const approachM = Math.round(turnPose.x + setupLeg.distanceM - layout.startPose.x);
 	return {
 		startPose: { ...turnPose, x: turnPose.x + setupLeg.distanceM - approachM },
