@@ -20,10 +20,10 @@ export const useFinishAttempt = (simulation, hasEnded) => {
 	const [isFinishing, setIsFinishing] = useState(false);
 
 	useEffect(() => {
-		if (!hasEnded) return undefined;
+		if (!hasEnded || isFinishing) return undefined;
 		const timeoutId = setTimeout(() => setIsFinishing(true), COLLISION_DISPLAY_MS);
 		return () => clearTimeout(timeoutId);
-	}, [hasEnded]);
+	}, [hasEnded, isFinishing]);
 
 	useEffect(() => {
 		if (!isFinishing) return;

@@ -8,14 +8,14 @@ const TURN_FRACTIONS = ["0", "¼", "½", "¾", "1", "1¼"];
 const selectWheelRad = (state) => state.wheelRad;
 
 /**
- * Returns the steering wheel's angle as the shared value `wheelRad`, and its position to the nearest
- * quarter turn as a count, as `text`, and as `shortText` for the hub.
+ * Returns the steering wheel's angle as the shared value `wheelRad`. The position that it is turning
+ * to, `getIntendedRad()`, is returned in quarter turns, as `text`, and as `shortText` for the hub.
  */
-export const useWheelPosition = (session) => {
+export const useWheelPosition = (session, getIntendedRad) => {
 	const { t } = useTranslation();
 	const wheelRad = useFrameValue(session, selectWheelRad);
 	const quarterTurnCount = useSyncExternalStore(session.subscribeToFrames, () =>
-		countQuarterTurns(session.simulation.state.wheelRad),
+		countQuarterTurns(getIntendedRad()),
 	);
 	const magnitude = Math.abs(quarterTurnCount);
 	const side = quarterTurnCount > 0 ? "Left" : "Right";

@@ -13,6 +13,13 @@ export const DriverControls = ({ session, controls, snapshot, frames }) => {
 		() => session.simulation.input.isThrottlePressed,
 	);
 	const { gear, step, instruction, needsGear, needsWheel } = snapshot;
+	const isPreparing = instruction === "prepare" || instruction === "backOff";
+	const neededWheel = isPreparing && needsWheel ? step.wheel : null;
+
+	const getHighlightedGears = () => {
+		if (isPreparing) return [needsGear];
+		return isThrottlePressed && gear === "neutral" ? ["drive", "reverse"] : [];
+	};
 
 	const addHaptic = (action) => (value) => {
 		haptics.playEffect("selection");
@@ -25,19 +32,18 @@ export const DriverControls = ({ session, controls, snapshot, frames }) => {
 				session={session}
 				controls={controls}
 				frame={frames.wheel}
-				hasTarget={Boolean(instruction && (step || needsWheel))}
+				hasTarget={Boolean(instruction && step)}
+				isHighlighted={neededWheel === "unwind"}
 			/>
 			<WheelButtons
 				frame={frames.wheelButtons}
-				highlightedWheel={needsWheel && step?.wheel}
+				highlightedWheel={neededWheel}
 				onSelect={addHaptic(controls.setWheel)}
 			/>
 			<GearSelector
 				frame={frames.gearSelector}
 				gear={gear}
-				highlightedGears={
-					isThrottlePressed && gear === "neutral" && !needsGear ? ["drive", "reverse"] : [needsGear]
-				}
+				highlightedGears={getHighlightedGears()}
 				onSelect={addHaptic(controls.selectGear)}
 			/>
 			<Throttle

@@ -10,7 +10,7 @@ import { ControlText } from "./ControlText";
 import { GestureButton } from "./GestureButton";
 import { getFrameStyle } from "./layout/rectangles";
 
-export const GEAR_LETTERS = { drive: "D", neutral: "N", reverse: "R" };
+const GEAR_LETTERS = { drive: "D", neutral: "N", reverse: "R" };
 
 /** D, N and R along the longer side of `frame`; without `onSelect`, it only displays `gear`. */
 export const GearSelector = ({ frame, gear, highlightedGears = [], onSelect }) => {

@@ -37,8 +37,14 @@ export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onResta
 		menu: (
 			<>
 				{renderButton("resume", "play", onResume, "primary")}
-				{renderButton("restart", "refresh", hasProgress ? () => onShowPage("restart") : onRestart)}
-				{renderButton("help", "help-circle-outline", () => onShowPage("help"))}
+				<ButtonRow>
+					{renderButton(
+						"restart",
+						"refresh",
+						hasProgress ? () => onShowPage("restart") : onRestart,
+					)}
+					{renderButton("help", "help-circle-outline", () => onShowPage("help"))}
+				</ButtonRow>
 				{renderButton("leave", "exit-outline", navigation.goBack, "destructive")}
 			</>
 		),

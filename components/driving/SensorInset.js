@@ -1,18 +1,24 @@
-import { useSyncExternalStore } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useFrameChange } from "../../hooks/useFrameChange";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { SceneInset } from "./SceneInset";
 import { SENSOR_BANDS, SensorArcs } from "./SensorArcs";
+
+const selectStandstillDistanceM = (state) => (state.speedMps === 0 ? state.sensors.nearestM : null);
 
 /** The distance arcs, around the car in the 360° picture or around a symbol. */
 export const SensorInset = ({ session, frame, hasView360 }) => {
 	const { t } = useTranslation();
 	const { formatSpokenDistance } = useUnitFormat();
-	const { sensors } = session.simulation.state;
-	const containsNearest = (band) => sensors.nearestM <= band.maxDistanceM;
-	const nearestBand = useSyncExternalStore(session.subscribeToFrames, () =>
-		SENSOR_BANDS.find(containsNearest),
-	);
+	const [nearestBand, setNearestBand] = useState(undefined);
+
+	// While the car moves, the beeps give the distance and the label causes no React commit.
+	useFrameChange(session, selectStandstillDistanceM, (distanceM) => {
+		if (distanceM === null) return;
+		setNearestBand(SENSOR_BANDS.find(({ maxDistanceM }) => distanceM <= maxDistanceM));
+	});
+
 	const name = t(hasView360 ? "names.aid.view360" : "driving.inset.sensors");
 	const label = nearestBand
 		? t("driving.inset.obstacleWithin", {

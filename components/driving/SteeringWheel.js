@@ -6,6 +6,7 @@ import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useFrameValue } from "../../hooks/useFrameValue";
 import { useWheelPosition } from "../../hooks/useWheelPosition";
+import { DRIVING_PALETTE } from "../../theme/driving";
 import { getFrameStyle } from "./layout/rectangles";
 import {
 	applyCenterDetent,
@@ -21,9 +22,12 @@ const QUARTER_TURN_DEG = 90;
 
 const selectTargetWheelRad = (state) => state.targetWheelRad ?? 0;
 
-export const SteeringWheel = ({ session, controls, frame, hasTarget }) => {
+export const SteeringWheel = ({ session, controls, frame, hasTarget, isHighlighted }) => {
 	const { t } = useTranslation();
-	const { wheelRad, quarterTurnCount, shortText, text } = useWheelPosition(session);
+	const { wheelRad, quarterTurnCount, shortText, text } = useWheelPosition(
+		session,
+		() => session.simulation.input.wheelRad,
+	);
 	const targetWheelRad = useFrameValue(session, selectTargetWheelRad);
 	const drag = useSharedValue(null);
 	// Under a finger, the picture follows on the UI thread and does not wait for the simulation.
@@ -68,7 +72,11 @@ export const SteeringWheel = ({ session, controls, frame, hasTarget }) => {
 				tabIndex={0}
 				accessibilityActions={ACCESSIBILITY_ACTIONS}
 				onAccessibilityAction={handleAccessibilityAction}
-				style={getFrameStyle(frame)}
+				style={[
+					getFrameStyle(frame),
+					{ borderRadius: size / 2 },
+					isHighlighted && { boxShadow: DRIVING_PALETTE.highlightGlow },
+				]}
 			>
 				<WheelDial
 					size={size}

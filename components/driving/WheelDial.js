@@ -6,7 +6,6 @@ import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import { DRIVING_PALETTE } from "../../theme/driving";
 import { getArcPath } from "./arcPath";
 import { ControlText } from "./ControlText";
-import { HUB_RADIUS_RATIO } from "./wheelAngles";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -53,7 +52,7 @@ export const WheelDial = ({ size, wheelRad, targetWheelRad, positionText }) => {
 				<Path d="M-34 0H34M0 0V34" stroke={wheelSpoke} strokeWidth={13} />
 				<Circle r={35.5} fill="none" stroke={wheelRim} strokeWidth={9} />
 				<Rect x={-2.5} y={-40} width={5} height={9} rx={1} fill={actionText} />
-				<Circle r={HUB_RADIUS_RATIO * 100} fill={wheelSpoke} />
+				<Rect x={-26} y={-17} width={52} height={36} rx={16} fill={wheelSpoke} />
 			</RotatingLayer>
 			{targetWheelRad && (
 				<RotatingLayer angleRad={targetWheelRad} ratio={ARC_RAD_PER_WHEEL_RAD}>

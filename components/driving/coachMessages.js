@@ -46,11 +46,14 @@ const getPreparationMessage = (t, snapshot, description) => {
 const GUIDED_MESSAGE_FACTORIES = {
 	prepare: getPreparationMessage,
 	drive: getCaptionMessage,
-	unwind: (t, snapshot, description) =>
-		getCaptionMessage(t, snapshot, description, {
+	unwind: (t, snapshot, description) => {
+		const followMark = t("driving.coach.followMark");
+		return getCaptionMessage(t, snapshot, description, {
 			intro: description.preparation,
-			spokenText: description.spokenText,
-		}),
+			detail: followMark,
+			spokenText: joinSentences(description.spokenText, followMark),
+		});
+	},
 	reached: (t) => getFixedMessage(t, "reached", "checkmark-circle-outline", "success"),
 	release: (t) => getFixedMessage(t, "stop", "hand-left", "warning"),
 	wait: (t, { hazard }) => getWaitMessage(t, hazard),

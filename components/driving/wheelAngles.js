@@ -5,7 +5,7 @@ import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 export const QUARTER_TURN_RAD = Math.PI / 2;
 export const MAX_QUARTER_TURNS = Math.round(MAX_WHEEL_RAD / QUARTER_TURN_RAD);
 /** The radius of the hub as a fraction of the wheel's size. */
-export const HUB_RADIUS_RATIO = 0.25;
+const HUB_RADIUS_RATIO = 0.25;
 
 const CENTER_DETENT_RAD = toRadians(12);
 

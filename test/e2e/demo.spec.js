@@ -53,6 +53,7 @@ test("acceptance check 10: in German, the Demo's captions and voice are German",
 }) => {
 	const getUtterances = await recordSpeech(page);
 	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted", screen: "Settings" });
+	await getButton(page, /^Language/).tap();
 	await page.getByRole("radio", { name: "Deutsch" }).tap();
 	await getButton(page, "Zurück").tap();
 	await page.getByRole("button", { name: /Demo/ }).tap();

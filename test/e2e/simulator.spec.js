@@ -74,12 +74,13 @@ test("finishing early fails, and a double tap on Finish saves one attempt", asyn
 
 test("acceptance check 4: a Test finished at 5° fails with the angle in red", async ({ page }) => {
 	const lesson = createLesson(DEFAULT_SCENARIO, DEFAULT_CAR, DEFAULT_SEAT);
+	const lastTurningStep = lesson.plan.steps.findLast(({ wheel }) => wheel !== "straight");
 	const shortfallM = toRadians(5) * lesson.layout.vehicle.turningRadiusM;
 
 	await openSimulator(page, { level: "test" });
 	await expect(getCaption(page)).toHaveCount(0);
 	for (const step of lesson.plan.steps) {
-		const distanceM = Math.abs(step.distanceM) - (step.textKey === "counterSteer" ? shortfallM : 0);
+		const distanceM = Math.abs(step.distanceM) - (step === lastTurningStep ? shortfallM : 0);
 		await selectGear(page, step.gear === "drive" ? "D" : "R");
 		await turnWheel(page, step.wheel);
 		await waitForStandstill(page);
@@ -89,9 +90,10 @@ test("acceptance check 4: a Test finished at 5° fails with the angle in red", a
 	await finishAttempt(page);
 
 	await expect(getHeading(page, "Not passed yet")).toBeVisible();
-	const failedTile = page.getByRole("group", { name: /, Fail$/ });
-	await expect(failedTile).toHaveAccessibleName(/^Angle: (4\.[5-9]|5\.[0-4])°/);
-	await expect(failedTile.getByText(/^\d\.\d°$/)).toHaveCSS("color", "rgb(191, 36, 25)");
+	const angleTile = page.getByRole("group", { name: /^Angle/ });
+	await expect(angleTile).toHaveAccessibleName(/^Angle: (4\.[5-9]|5\.[0-4])°.*, Fail$/);
+	await expect(angleTile.getByText(/^\d\.\d°$/)).toHaveCSS("color", "rgb(191, 36, 25)");
+	await expect(page.getByRole("group", { name: /^Moves/ })).toHaveAccessibleName(/, Pass$/);
 });
 
 test("acceptance check 7: reversing while the pedestrian crosses ends a Test with a collision", async ({

@@ -92,6 +92,15 @@ describe.each(WINDOWS)("getScreenLayout at $width x $height", (window) => {
 		expect(layout.sceneHeight).toBe(getLayout({ captionHeight: 0 }).sceneHeight);
 	});
 
+	test("fits a Demo caption and explanation of seven lines", () => {
+		const { caption } = getLayout({
+			isDemo: true,
+			insetNames: ["topDown"],
+			captionHeight: 165,
+		}).frames;
+		expect(caption.height).toBe(165);
+	});
+
 	test("keeps the aspect of each mirror", () => {
 		const { frames } = getLayout();
 		for (const [name, aspect] of Object.entries(GUIDED_CONTENT.mirrorAspects)) {

@@ -18,9 +18,41 @@ import {
 } from "./sharedFrames";
 
 const STATUS_HEIGHT = 28;
+const GEAR_INDICATOR_HEIGHT = 32;
+const MIN_INSET_HEIGHT = 56;
 const MIN_CAPTION_HEIGHT = 56;
 
-/** Returns the controls of the two thumbs; the Demo puts its own in the same positions. */
+/** Returns the columns in the two bottom corners. The Demo's wheel is only an indicator. */
+const getColumnFrames = ({ area, gap, isDemo }) => {
+	const bottom = getBottom(area);
+	const controlSize = Math.min(210, 0.41 * area.height, 0.25 * area.width);
+	const columnSize = Math.max(BUTTON_GROUP_LENGTH, controlSize);
+	const wheelSize = isDemo ? 0.75 * controlSize : controlSize;
+	const rowHeight = isDemo ? GEAR_INDICATOR_HEIGHT : MIN_TOUCH_SIZE;
+	const wheelRow = createRectangle(
+		area.x,
+		bottom - rowHeight,
+		isDemo ? wheelSize : columnSize,
+		rowHeight,
+	);
+	const rightWidth = Math.min(columnSize + gap, 0.22 * area.width);
+
+	return {
+		wheel: {
+			...limitWidth(wheelRow, wheelSize),
+			y: wheelRow.y - BUTTON_GAP - wheelSize,
+			height: wheelSize,
+		},
+		wheelRow,
+		rightColumn: createRectangle(
+			getRight(area) - rightWidth,
+			bottom - columnSize,
+			rightWidth,
+			columnSize,
+		),
+	};
+};
+
 const getControlFrames = ({ wheel, wheelRow, rightColumn }, { gap, isCompact, isDemo }) => {
 	if (isDemo) return { wheel, gearSelector: wheelRow, playback: rightColumn };
 	const gearSelector = { ...rightColumn, width: isCompact ? 46 : 54 };
@@ -33,22 +65,18 @@ const getControlFrames = ({ wheel, wheelRow, rightColumn }, { gap, isCompact, is
 export const getLandscapeLayout = (options) => {
 	const { area, gap, mirrorAspects, insetNames, hasCaption, captionHeight } = options;
 	const bottom = getBottom(area);
-	const wheelSize = Math.min(210, 0.41 * area.height, 0.25 * area.width);
-	const columnSize = Math.max(BUTTON_GROUP_LENGTH, wheelSize);
-	const wheelRow = createRectangle(area.x, bottom - MIN_TOUCH_SIZE, columnSize, MIN_TOUCH_SIZE);
-	const wheel = {
-		...limitWidth(wheelRow, wheelSize),
-		y: wheelRow.y - BUTTON_GAP - wheelSize,
-		height: wheelSize,
-	};
-	const rightColumn = createRectangleFromEdges(
-		getRight(area) - Math.min(columnSize + gap, 0.22 * area.width),
-		bottom - columnSize,
-		getRight(area),
-		bottom,
-	);
+	const columns = getColumnFrames(options);
+	const { wheel, wheelRow, rightColumn } = columns;
 
-	const mirrorRow = { ...area, height: Math.min(200, wheel.y - area.y - STATUS_HEIGHT - 2 * gap) };
+	const mirrorRow = {
+		...area,
+		height: Math.min(
+			200,
+			0.32 * area.height,
+			wheel.y - area.y - STATUS_HEIGHT - 2 * gap,
+			rightColumn.y - area.y - MIN_INSET_HEIGHT - 2 * gap,
+		),
+	};
 	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.39 * area.width, mirrorAspects);
 	const bar = createRectangleFromEdges(
 		getRight(mirrorL) + gap,
@@ -67,7 +95,7 @@ export const getLandscapeLayout = (options) => {
 	const status = createRectangle(
 		area.x,
 		getBottom(mirrorL) + gap,
-		Math.max(columnSize, mirrorL.width),
+		Math.max(BUTTON_GROUP_LENGTH, wheelRow.width, mirrorL.width),
 		STATUS_HEIGHT,
 	);
 
@@ -82,7 +110,9 @@ export const getLandscapeLayout = (options) => {
 	const mainTop = Math.max(getBottom(bar), getBottom(interior)) + gap;
 	const mainRight =
 		Math.min(...[mirrorR, rightColumn, ...Object.values(insetFrames)].map(({ x }) => x)) - gap;
-	const upperFrameBottoms = [status, mirrorR, ...Object.values(insetFrames)].map(getBottom);
+	const upperFrameBottoms = [status, mirrorR, ...Object.values(insetFrames)]
+		.filter(({ x }) => x < rightColumn.x - gap)
+		.map(getBottom);
 	const maxCaptionHeight = bottom - Math.max(mainTop + MIN_MAIN_HEIGHT, ...upperFrameBottoms) - gap;
 	const captionTop =
 		bottom - Math.max(MIN_CAPTION_HEIGHT, Math.min(maxCaptionHeight, captionHeight));
@@ -106,7 +136,7 @@ export const getLandscapeLayout = (options) => {
 			main: createRectangleFromEdges(getRight(status) + gap, mainTop, mainRight, mainBottom),
 			...insetFrames,
 			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),
-			...getControlFrames({ wheel, wheelRow, rightColumn }, options),
+			...getControlFrames(columns, options),
 		},
 	};
 };

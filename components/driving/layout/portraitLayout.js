@@ -104,17 +104,33 @@ export const getPortraitLayout = (options) => {
 	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);
 	const insetRowHeight = insetNames.length > 0 ? insetHeight + gap : 0;
 	const captionBottom = deck.wheel.y - gap;
-	const maxCaptionHeight = captionBottom - mainTop - MIN_MAIN_HEIGHT - insetRowHeight - 2 * gap;
+	const getInsetsWidth = (names) =>
+		names.reduce((width, name) => width + insetHeight * INSET_ASPECTS[name] + gap, 0);
+	const aidNames = insetNames.filter((insetName) => insetName !== "topDown");
+	const freeWidth = area.width - getInsetsWidth(insetNames);
+	// Where a long caption leaves too little above the insets, the main picture moves between them.
+	const minStreetHeight =
+		freeWidth >= area.width / 2
+			? Math.max(MIN_MAIN_HEIGHT, insetHeight)
+			: MIN_MAIN_HEIGHT + insetRowHeight;
+	const maxCaptionHeight = Math.floor(captionBottom - mainTop - minStreetHeight - 2 * gap);
 	const captionTop =
 		captionBottom - Math.max(MIN_CAPTION_HEIGHT, Math.min(maxCaptionHeight, captionHeight));
 	const caption = createRectangleFromEdges(area.x, captionTop, getRight(area), captionBottom);
 	const deckTop = hasCaption ? captionTop - gap : captionBottom;
 
 	const insetTop = deckTop - gap - insetHeight;
-	const aidFrames = getInsetFrames(
-		insetNames.filter((insetName) => insetName !== "topDown"),
-		{ right: getRight(area), top: insetTop, height: insetHeight, gap },
-	);
+	const aidFrames = getInsetFrames(aidNames, {
+		right: getRight(area),
+		top: insetTop,
+		height: insetHeight,
+		gap,
+	});
+	const street = createRectangleFromEdges(area.x, mainTop, getRight(area), deckTop - gap);
+	const main =
+		street.height - insetRowHeight >= MIN_MAIN_HEIGHT
+			? { ...street, height: street.height - insetRowHeight }
+			: { ...street, x: getRight(area) - getInsetsWidth(aidNames) - freeWidth, width: freeWidth };
 	const topDown = createRectangle(
 		area.x,
 		insetTop,
@@ -132,12 +148,7 @@ export const getPortraitLayout = (options) => {
 			mirrorL,
 			interior,
 			mirrorR,
-			main: createRectangleFromEdges(
-				area.x,
-				mainTop,
-				getRight(area),
-				deckTop - gap - insetRowHeight,
-			),
+			main,
 			...(insetNames.includes("topDown") && { topDown }),
 			...aidFrames,
 			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),

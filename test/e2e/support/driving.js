@@ -1,6 +1,6 @@
 import { DEFAULT_SCENARIO } from "../../../simulation/scenario";
 import { expect, openApp } from "./fixtures";
-import { createTouchscreen } from "./touch";
+import { createTouchscreen, getCenter } from "./touch";
 
 /** Each frame advances the simulation by its largest catch-up step, whatever the frame rate. */
 export const DRIVING_PARAMETERS = { frameStepMs: 250 };
@@ -10,6 +10,7 @@ const WHEEL_BUTTON_NAMES = {
 	straight: "Straighten the wheel",
 	fullRight: "Turn the wheel full right",
 };
+const THUMB_SLIDE_PX = 25;
 const MAX_INSTRUCTION_COUNT = 100;
 
 const touchscreensByPage = new WeakMap();
@@ -62,7 +63,11 @@ export const finishAttempt = (page) => getButton(page, "Finish").tap();
 export const pressThrottle = async (page) => {
 	// The trial waits until no closing dialog covers the throttle.
 	await getThrottle(page).hover({ trial: true });
-	return (await getTouchscreen(page)).press(getThrottle(page));
+	const { x, y } = await getCenter(getThrottle(page));
+	const finger = await (await getTouchscreen(page)).press({ x, y });
+	// Chromium turns a motionless emulated touch of any duration into a click on whatever is below it.
+	await finger.moveTo({ x, y: y - THUMB_SLIDE_PX });
+	return finger;
 };
 
 export const holdThrottleUntil = async (page, waitForCondition) => {

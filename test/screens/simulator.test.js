@@ -1,0 +1,258 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState, BackHandler } from "react-native";
+import { createDrivingControls } from "../../components/driving/createDrivingControls";
+import { DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
+import { selectLastLesson } from "../../store/selectors";
+import { DEFAULT_CAR } from "../../utils/cars";
+import { readStoredState, renderApp } from "../fakes/renderApp";
+
+const FRAME_DURATION_S = 1 / 20;
+const MAX_FRAME_COUNT = 2000;
+
+const mockScene = { props: null, commitCount: 0 };
+
+jest.mock("../../scene/DrivingScene", () => ({
+	DrivingScene: (props) => {
+		mockScene.props = props;
+		return null;
+	},
+}));
+
+jest.mock("../../screens/SimulatorScreen", () => {
+	const { Profiler } = jest.requireActual("react");
+	const { SimulatorScreen } = jest.requireActual("../../screens/SimulatorScreen");
+	return {
+		SimulatorScreen: (props) => (
+			<Profiler id="simulator" onRender={() => mockScene.commitCount++}>
+				<SimulatorScreen {...props} />
+			</Profiler>
+		),
+	};
+});
+
+// These screens have their own tests, and their diagrams are slow to render.
+jest.mock("../../screens/HomeScreen", () => ({ HomeScreen: () => null }));
+jest.mock("../../screens/ReviewScreen", () => ({ ReviewScreen: () => null }));
+
+const getState = () => mockScene.props.simulation.state;
+const getButton = (name) => screen.getByRole("button", { name });
+const pressButton = (name) => fireEvent.press(getButton(name));
+const selectGear = (name) => fireEvent.press(screen.getByRole("radio", { name }));
+
+const performAction = (element, actionName) =>
+	fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
+
+const toggleThrottle = () => performAction(getButton("Hold to drive"), "activate");
+
+const drawFrame = () =>
+	act(() => {
+		mockScene.props.simulation.advance(FRAME_DURATION_S);
+		mockScene.props.onFrame();
+	});
+
+const drawFramesUntil = (isReached) => {
+	for (let frameCount = 0; !isReached(); frameCount++) {
+		expect(frameCount).toBeLessThan(MAX_FRAME_COUNT);
+		drawFrame();
+	}
+};
+
+const drawFramesUntilIdle = () => drawFramesUntil(mockScene.props.simulation.isIdle);
+
+/** Opens the Simulator for the first time and dismisses the explanation of the controls. */
+const renderSimulator = async ({ scenario, profile, ...params }) => {
+	const { services } = await renderApp({
+		screen: "Simulator",
+		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, ...params },
+		profile,
+	});
+	act(() => mockScene.props.onReady());
+	await act(async () => pressButton("Got it"));
+	return services;
+};
+
+/** Reverses toward the car behind until the rear sensors sound. */
+const renderBeepingSimulator = async () => {
+	const services = await renderSimulator({
+		scenario: { maneuverId: "pullOut-right", aid: "beeps" },
+		level: "cues",
+	});
+	selectGear("R, reverse");
+	toggleThrottle();
+	drawFramesUntil(() => getState().travelledM < -0.05);
+	return services;
+};
+
+const isBeeping = ({ start, stop }) =>
+	start.mock.invocationCallOrder.at(-1) > stop.mock.invocationCallOrder.at(-1);
+
+test("the controls are explained only on the first drive", async () => {
+	const services = await renderSimulator({ level: "test" });
+
+	expect(screen.queryByText("How to drive")).toBeNull();
+	await waitFor(
+		async () => expect((await readStoredState(services)).profile.controlsHelpSeen).toBe(true),
+		{ timeout: 30_000 },
+	);
+});
+
+test("a moving car causes no React commit between discrete events", async () => {
+	await renderSimulator({ scenario: { aid: "view360" }, level: "guided" });
+	selectGear("D, forward");
+	toggleThrottle();
+	drawFramesUntil(() => getState().travelledM > 0.1);
+
+	mockScene.commitCount = 0;
+	drawFramesUntil(() => getState().remainingM < 0.1);
+	expect(mockScene.commitCount).toBe(0);
+
+	drawFramesUntilIdle();
+	expect(mockScene.commitCount).toBeGreaterThan(0);
+});
+
+test("a screen reader hears the captions, adjusts the wheel and works the throttle", async () => {
+	await renderSimulator({ level: "guided", profile: { voiceOn: false } });
+	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+		expect.stringContaining("Select D"),
+	);
+
+	const wheel = screen.getByRole("adjustable", { name: "Steering wheel" });
+	["increment", "increment", "increment", "decrement"].forEach((name) =>
+		performAction(wheel, name),
+	);
+	drawFramesUntilIdle();
+	expect(wheel).toHaveAccessibilityValue({ now: 180, text: "½ turn right" });
+
+	selectGear("D, forward");
+	performAction(getButton("Hold to drive"), "shortPress");
+	drawFramesUntilIdle();
+	expect(getState().travelledM).toBeCloseTo(0.12, 1);
+});
+
+test("a tap on the throttle between two frames moves the car by 1 to 5 cm", async () => {
+	await renderSimulator({ level: "test" });
+	selectGear("D, forward");
+	const controls = createDrivingControls(mockScene.props);
+
+	controls.pressThrottle();
+	controls.releaseThrottle();
+	drawFramesUntil(() => {
+		controls.updateHeldInputs();
+		return mockScene.props.simulation.isIdle();
+	});
+
+	expect(getState().travelledM).toBeGreaterThan(0.01);
+	expect(getState().travelledM).toBeLessThan(0.05);
+});
+
+test("Cues gives no caption or voice, only haptics that build up to the reference point", async () => {
+	const { haptics, speech } = await renderSimulator({ level: "cues" });
+	selectGear("D, forward");
+	haptics.playEffect.mockClear();
+	toggleThrottle();
+	drawFramesUntil(() => getState().travelledM > getState().plan.steps[0].distanceM);
+
+	expect(haptics.playEffect.mock.calls.flat()).toEqual([
+		"selection",
+		"lightImpact",
+		"mediumImpact",
+		"heavyImpact",
+	]);
+	expect(screen.queryByLabelText("Coach")).toBeNull();
+	expect(speech.utterances).toEqual([]);
+	expect(mockScene.props.view.state).toMatchObject({ step: null, isPathVisible: false });
+});
+
+test("a collision is named and felt, and its warning ends when the car backs off", async () => {
+	const { haptics, beeper } = await renderBeepingSimulator();
+	drawFramesUntilIdle();
+
+	expect(screen.getByText(/^You hit a parked car with the rear/)).toBeOnTheScreen();
+	expect(haptics.playEffect).toHaveBeenCalledWith("error");
+	expect(beeper.start).toHaveBeenLastCalledWith("rear", 0);
+
+	selectGear("D, forward");
+	drawFramesUntil(() => getState().travelledM > 0);
+	expect(screen.queryByText(/^You hit/)).toBeNull();
+	expect(beeper.start).toHaveBeenLastCalledWith("front", expect.any(Number));
+});
+
+test("backgrounding pauses, silences the beeps and releases the throttle", async () => {
+	const { beeper } = await renderBeepingSimulator();
+	expect(isBeeping(beeper)).toBe(true);
+
+	act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")));
+	expect(isBeeping(beeper)).toBe(false);
+	expect(mockScene.props.view.state.isPaused).toBe(true);
+
+	const { travelledM } = getState();
+	pressButton("Resume");
+	drawFramesUntilIdle();
+	expect(getState().travelledM).toBe(travelledM);
+	expect(isBeeping(beeper)).toBe(true);
+});
+
+test.each([[["Finish"]], [["Pause", "Leave", "Leave"]]])(
+	"%j silences the beeps and closes the Simulator",
+	async (buttonNames) => {
+		const { beeper } = await renderBeepingSimulator();
+		buttonNames.forEach(pressButton);
+
+		expect(isBeeping(beeper)).toBe(false);
+		await waitFor(() => expect(screen.queryAllByText("Hold to drive").length).toBe(0), {
+			timeout: 30_000,
+		});
+	},
+);
+
+test("Restart asks first, then starts a new attempt with the throttle released", async () => {
+	await renderBeepingSimulator();
+	["Pause", "Restart"].forEach(pressButton);
+	expect(screen.getByText("Restart this attempt?")).toBeOnTheScreen();
+	pressButton("Restart");
+
+	expect(getState().travelledM).toBe(0);
+	expect(mockScene.props.simulation.input).toMatchObject({
+		gear: "neutral",
+		isThrottlePressed: false,
+	});
+});
+
+test("the hardware back button asks before discarding an attempt", async () => {
+	const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+	await renderBeepingSimulator();
+	const { simulation } = mockScene.props;
+
+	act(() => void addBackListener.mock.lastCall[1]());
+	expect(screen.getByText("Leave this attempt?")).toBeOnTheScreen();
+	expect(simulation.input.isThrottlePressed).toBe(false);
+
+	pressButton("Keep driving");
+	expect(getButton("Finish")).toBeOnTheScreen();
+	expect(mockScene.props.simulation).toBe(simulation);
+});
+
+test("practice resumes with the stored attempt's car and is not recorded as the last lesson", async () => {
+	const car = { ...DEFAULT_CAR, lengthMm: 4200 };
+	const services = await renderSimulator({
+		scenario: { spotSize: "tight" },
+		level: "guided",
+		practice: { car, seat: DEFAULT_SEAT, resumePoint: { stepIndex: 2 } },
+	});
+
+	expect(screen.getByText(/^Practice · Spot 5.1\sm$/)).toBeOnTheScreen();
+	expect(screen.getByText(/^Step 3 of/)).toBeOnTheScreen();
+	expect(screen.getByRole("radio", { name: "R, reverse" })).toBeChecked();
+	expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "Full right" });
+	expect(selectLastLesson(await readStoredState(services))).toBeNull();
+});
+
+test("a spot that the car does not fit shows a message instead of the scene", async () => {
+	const customSpot = { id: "home", name: "Home", lengthMm: 4000 };
+	await renderApp({
+		screen: "Simulator",
+		params: { scenario: { ...DEFAULT_SCENARIO, customSpot }, level: "guided" },
+	});
+
+	expect(screen.getByText("Your car does not fit this spot")).toBeOnTheScreen();
+});
