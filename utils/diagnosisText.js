@@ -26,6 +26,7 @@ export const describeDiagnosis = (t, { formatDistance, formatAngle }, attempt, s
 	const step = attempt.plan.steps[stepIndex];
 	const values = {
 		turnNumber: getTurnNumber(attempt.plan, stepIndex),
+		previousTurnNumber: getTurnNumber(attempt.plan, stepIndex - 1),
 		action: step && t(`review.action.${step.wheelTarget}`),
 		distance: formatDistance(amount),
 		angle: formatAngle(amount),

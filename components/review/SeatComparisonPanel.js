@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStepDescription } from "../../hooks/useStepDescription";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { SeatComparison } from "../../scene/SeatComparison";
 import { getTurnNumber } from "../../simulation/scoring/turnTimings";
 import { AppText } from "../AppText";
@@ -24,6 +25,7 @@ const getViewports = ({ width, height }) => {
 /** What the learner saw at the turn of `timing`, beside what they should have seen. */
 export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing }) => {
 	const { t } = useTranslation();
+	const { isLandscapePhone } = useWindowClass();
 	const [viewports, setViewports] = useState(null);
 	const step = plan.steps[timing.stepIndex];
 	const actualPose = useMemo(() => toPose(path[timing.pathIndex]), [path, timing]);
@@ -46,7 +48,7 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 					aria-label={t("review.seat.label")}
 					collapsable={false}
 					onLayout={handleLayout}
-					style={styles.pictures}
+					style={isLandscapePhone ? styles.shortPictures : styles.pictures}
 				>
 					{viewports && (
 						<SeatComparison
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
 	panel: { gap: 8, padding: 8, paddingVertical: 10 },
 	gaze: { textAlign: "center" },
 	pictures: { aspectRatio: 2.3 },
+	shortPictures: { aspectRatio: 3.1 },
 	labels: { flexDirection: "row", gap: PICTURE_GAP },
 	label: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4 },
 	labelText: { flexShrink: 1 },

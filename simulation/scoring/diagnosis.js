@@ -43,19 +43,21 @@ const findMissedTurn = ({ layout }, trace, turns) => {
 	const { step, isWrongWay } = turns[turnIndex];
 	if (isWrongWay) return { cause: "turnWrongWay", stepIndex: step.index };
 	// An earlier fault can use up the whole step, which leaves no room for the turn.
-	if (getTimingVerdict(turns[turnIndex + 1]?.deltaM ?? null) === "onTime") return null;
+	const nextTurn = turns[turnIndex + 1];
+	if (nextTurn?.run && getTimingVerdict(nextTurn.deltaM) !== "early") return null;
 
-	const isBeyondTurn = (sample) => {
+	const isPassingTurn = (sample) => {
 		const { remainingM, deviationM } = measureStepProgress(step, sample, layout.vehicle.wheelbaseM);
 		return (
 			sample.distanceM * step.distanceM > 0 &&
 			remainingM < -ON_TIME_LIMIT_M &&
+			remainingM > -2 * ON_TIME_LIMIT_M &&
 			deviationM < MAX_OVERRUN_DEVIATION_M
 		);
 	};
 	const hasDrivenOn =
 		turns.slice(turnIndex).some(({ run }) => run) ||
-		trace.slice(turns[turnIndex - 1]?.run.startIndex).some(isBeyondTurn);
+		trace.slice(turns[turnIndex - 1]?.run.startIndex).some(isPassingTurn);
 	return { cause: hasDrivenOn ? "turnMissed" : "unfinished", stepIndex: step.index };
 };
 

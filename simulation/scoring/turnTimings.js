@@ -83,23 +83,37 @@ export const matchTurns = ({ layout, plan }, trace, firstStepIndex, firstRecover
 	};
 
 	const matchTurn = (turn, turnIndex) => {
-		const runAfterOverrun = findRunAfterOverrun(allRuns, turn.step, firstRecovery);
-		const run = runs.find((candidate) => candidate === runAfterOverrun || isMatch(turn, candidate));
-		const earlierRuns = run ? runs.slice(0, runs.indexOf(run)) : runs;
-		const nextTurn = turns[turnIndex + 1];
-		const isSkipped =
-			turnIndex > 0 && nextTurn && earlierRuns.some((candidate) => isMatch(nextTurn, candidate));
-		const oppositeSign = -getSteerSign(turn.nextStep.steerRad);
-		const isOppositeExpected = oppositeSign === getSteerSign(turn.step.steerRad);
+		const { step, nextStep } = turn;
+		const nextTurn = turnIndex > 0 && turns[turnIndex + 1];
+		const runAfterOverrun = findRunAfterOverrun(allRuns, step, firstRecovery);
+		const isOwnRun = (run) => run === runAfterOverrun || isMatch(turn, run);
+		const runIndex = runs.findIndex((run) => isOwnRun(run) || (nextTurn && isMatch(nextTurn, run)));
+		const earlierRuns = runIndex < 0 ? runs : runs.slice(0, runIndex);
+		const oppositeSign = -getSteerSign(nextStep.steerRad);
 		const isWrongWay =
 			oppositeSign !== 0 &&
-			!isOppositeExpected &&
-			earlierRuns.some((candidate) => isMatch(turn, candidate, oppositeSign));
-		if (!run || isSkipped) return { ...turn, run: null, deltaM: null, isWrongWay };
+			oppositeSign !== getSteerSign(step.steerRad) &&
+			earlierRuns.some((run) => isMatch(turn, run, oppositeSign));
+		const createMatch = (run) => ({
+			...turn,
+			run,
+			isWrongWay,
+			deltaM: run && roundToDigits(-measureRunStart(step, run).remainingM, 2),
+		});
 
-		runs = runs.slice(earlierRuns.length + 1);
-		const deltaM = roundToDigits(-measureRunStart(turn.step, run).remainingM, 2);
-		return { ...turn, run, deltaM, isWrongWay };
+		if (runIndex < 0) return createMatch(null);
+		const run = runs[runIndex];
+		if (isOwnRun(run)) {
+			runs = runs.slice(runIndex + 1);
+			return createMatch(run);
+		}
+		// The next turn came first. The straight between them counts if it was brief or was overrun.
+		const arcEndIndex = earlierRuns[0]?.startIndex ?? run.startIndex;
+		const match = createMatch({ ...run, startIndex: arcEndIndex, endIndex: run.startIndex });
+		const isMade =
+			getTimingVerdict(match.deltaM) === "late" ||
+			earlierRuns.some((earlierRun) => hasControls(earlierRun, nextStep));
+		return isMade && nextStep.wheel === "straight" ? match : createMatch(null);
 	};
 
 	return turns.map(matchTurn).filter((turn) => !isSuperseded(turn, firstRecovery));

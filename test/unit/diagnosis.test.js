@@ -38,13 +38,13 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 		lessons.forEach((lesson) => getTurnSteps(lesson).forEach((step) => check(lesson, step)));
 
 	test.each([-0.5, 0.5])("the review names each turn that is off by %p m", (errorM) => {
-		forEachTurn((lesson, { index }) =>
-			expectDiagnosis(
-				lesson,
-				{ errorsM: { [index]: errorM } },
-				{ cause: getTimingCause(errorM), stepIndex: index },
-			),
-		);
+		forEachTurn((lesson, { index, distanceM }) => {
+			const isStepSkipped = lesson.plan.steps[index - 1]?.isTurn && Math.abs(distanceM) <= -errorM;
+			const expectedDiagnosis = isStepSkipped
+				? { cause: "turnMissed", stepIndex: index - 1 }
+				: { cause: getTimingCause(errorM), stepIndex: index };
+			expectDiagnosis(lesson, { errorsM: { [index]: errorM } }, expectedDiagnosis);
+		});
 	});
 
 	test("the review names each turn that was not at full lock", () => {

@@ -1,16 +1,17 @@
 import { createAttemptSimulation } from "../../../simulation/attempt";
 import { measureStepProgress } from "../../../simulation/coach/stepProgress";
-import { MAX_STEER_RAD } from "../../../simulation/vehicle";
 import { driveDistance, driveSegments } from "./driving";
 
-/** Returns segments that move the car sideways by `offsetM` (positive is left), and no further. */
-const createSidestep = ({ turningRadiusM }, offsetM) => {
-	const angleRad = Math.acos(1 - Math.abs(offsetM) / (2 * turningRadiusM));
-	const steerRad = Math.sign(offsetM) * MAX_STEER_RAD;
+const SIDESTEP_RADIUS_M = 25;
+
+/** Returns a shallow S-curve that moves the car only sideways, by `offsetM` (positive is left). */
+const createSidestep = ({ wheelbaseM }, offsetM) => {
+	const angleRad = Math.acos(1 - Math.abs(offsetM) / (2 * SIDESTEP_RADIUS_M));
+	const steerRad = Math.sign(offsetM) * Math.atan(wheelbaseM / SIDESTEP_RADIUS_M);
 	return [
-		{ distanceM: -2 * turningRadiusM * Math.sin(angleRad), steerRad: 0 },
-		{ distanceM: turningRadiusM * angleRad, steerRad },
-		{ distanceM: turningRadiusM * angleRad, steerRad: -steerRad },
+		{ distanceM: 2 * SIDESTEP_RADIUS_M * Math.sin(angleRad), steerRad: 0 },
+		{ distanceM: -SIDESTEP_RADIUS_M * angleRad, steerRad },
+		{ distanceM: -SIDESTEP_RADIUS_M * angleRad, steerRad: -steerRad },
 	];
 };
 
