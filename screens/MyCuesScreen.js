@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import { AppText } from "../components/AppText";
@@ -15,7 +15,7 @@ import { selectCuePhotos } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
 import { groupCuePhotos } from "../utils/cuePhotos";
 
-const StepHeading = ({ section: { maneuverId, stepIndex, isFirstOfManeuver } }) => {
+const StepHeading = ({ photo: { maneuverId, stepIndex }, isFirstOfManeuver }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
 
@@ -33,9 +33,14 @@ const StepHeading = ({ section: { maneuverId, stepIndex, isFirstOfManeuver } }) 
 	);
 };
 
-const renderSectionHeader = ({ section }) => <StepHeading section={section} />;
+const renderRow = ({ item: { photo, isFirstOfManeuver, isFirstOfStep } }) => (
+	<>
+		{isFirstOfStep && <StepHeading photo={photo} isFirstOfManeuver={isFirstOfManeuver} />}
+		<CuePhotoRow photo={photo} />
+	</>
+);
 
-const renderPhoto = ({ item }) => <CuePhotoRow photo={item} />;
+const getRowKey = ({ photo }) => photo.id;
 
 export const MyCuesScreen = ({ navigation }) => {
 	const { t } = useTranslation();
@@ -43,7 +48,7 @@ export const MyCuesScreen = ({ navigation }) => {
 	const columnStyle = useColumnStyle();
 	const permission = useCameraPermission();
 	const photos = useSelector(selectCuePhotos);
-	const sections = useMemo(() => groupCuePhotos(photos), [photos]);
+	const rows = useMemo(() => groupCuePhotos(photos), [photos]);
 	const isCameraRefused = permission.status === "denied" || permission.status === "blocked";
 
 	return (
@@ -52,11 +57,10 @@ export const MyCuesScreen = ({ navigation }) => {
 			subtitle={photos.length > 0 ? t("cues.photoCount", { count: photos.length }) : undefined}
 			isScrollable={false}
 		>
-			<SectionList
-				sections={sections}
-				renderSectionHeader={renderSectionHeader}
-				renderItem={renderPhoto}
-				stickySectionHeadersEnabled={false}
+			<FlatList
+				data={rows}
+				keyExtractor={getRowKey}
+				renderItem={renderRow}
 				// Each mounted row holds a decoded photo.
 				windowSize={3}
 				contentContainerStyle={[columnStyle, { paddingBottom: GUTTER + insets.bottom }]}

@@ -11,28 +11,25 @@ export const parseCueLabel = (text) => {
 const compareNewestFirst = (first, second) =>
 	Date.parse(second.createdAt) - Date.parse(first.createdAt);
 
-const getStepPhotos = (photos, maneuverId, stepIndex) =>
+export const findNewestPhoto = (photos, maneuverId, stepIndex) =>
 	photos
 		.filter((photo) => photo.maneuverId === maneuverId && photo.stepIndex === stepIndex)
-		.sort(compareNewestFirst);
+		.sort(compareNewestFirst)[0];
 
-export const findNewestPhoto = (photos, maneuverId, stepIndex) =>
-	getStepPhotos(photos, maneuverId, stepIndex)[0];
-
-/** Returns one list section for each step that has photos, in the order of the lessons. */
+/** Returns `{ photo, isFirstOfManeuver, isFirstOfStep }` for each photo, in the order of the lessons. */
 export const groupCuePhotos = (photos) =>
-	MANEUVERS.flatMap(({ id: maneuverId }) => {
-		const maneuverPhotos = photos.filter((photo) => photo.maneuverId === maneuverId);
-		return [...new Set(maneuverPhotos.map(({ stepIndex }) => stepIndex))]
-			.sort((first, second) => first - second)
-			.map((stepIndex, sectionIndex) => ({
-				key: `${maneuverId}/${stepIndex}`,
-				maneuverId,
-				stepIndex,
-				isFirstOfManeuver: sectionIndex === 0,
-				data: getStepPhotos(maneuverPhotos, maneuverId, stepIndex),
-			}));
-	});
+	MANEUVERS.flatMap(({ id }) =>
+		photos
+			.filter(({ maneuverId }) => maneuverId === id)
+			.sort(
+				(first, second) => first.stepIndex - second.stepIndex || compareNewestFirst(first, second),
+			)
+			.map((photo, index, sortedPhotos) => ({
+				photo,
+				isFirstOfManeuver: index === 0,
+				isFirstOfStep: photo.stepIndex !== sortedPhotos[index - 1]?.stepIndex,
+			})),
+	);
 
 /** A photo that was recovered from its file has no label. */
 export const getCueTitle = (t, { label }) => label || t("cues.captureTitle");
