@@ -36,7 +36,7 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 
 	const createRenderer = (parameters) => {
 		try {
-			return createGlRenderer(parameters);
+			return createGlRenderer(parameters, size);
 		} catch (error) {
 			// This unmounts the Canvas before it can rethrow `error` to the app's error boundary.
 			setIsUnavailable(true);

@@ -1,14 +1,25 @@
 import { PixelRatio, Platform } from "react-native";
 import { WebGLRenderer } from "three";
+import { SUPERSAMPLING_FACTOR } from "./passes/pictures";
 
 /** About two pixels per point on a phone in landscape. */
-export const MAX_PIXEL_COUNT = 1_400_000;
+const MAX_PIXEL_COUNT = 1_400_000;
 
 const originalRenderMethods = new WeakMap();
 
-/** Creates the renderer of a Canvas from the `parameters` that fiber passes to a `gl` factory. */
-export const createGlRenderer = (parameters) => {
-	const renderer = new WebGLRenderer({ ...parameters, alpha: false });
+/**
+ * Returns the drawn pixels per device pixel, along one axis. Within MAX_PIXEL_COUNT, supersampling
+ * is preferred to multisampling, which Android lacks and a software rasterizer does more slowly.
+ */
+const getResolutionScale = ({ width, height }) => {
+	const maxScale = Math.sqrt(MAX_PIXEL_COUNT / (width * height)) / PixelRatio.get();
+	return maxScale >= SUPERSAMPLING_FACTOR ? SUPERSAMPLING_FACTOR : Math.min(1, maxScale);
+};
+
+/** Creates the renderer of a Canvas of `size` from the `parameters` of fiber's `gl` factory. */
+export const createGlRenderer = (parameters, size) => {
+	const antialias = getResolutionScale(size) <= 1;
+	const renderer = new WebGLRenderer({ ...parameters, antialias, alpha: false });
 	originalRenderMethods.set(renderer, renderer.render);
 	return renderer;
 };
@@ -20,13 +31,12 @@ const restoreRenderMethod = ({ gl }) => {
 
 /**
  * Returns the props of a Canvas that covers `width` by `height` points. The native Canvas always
- * uses the device's pixel ratio, so a large one is laid out smaller and scaled up.
+ * uses the device's pixel ratio, so another resolution takes a scaled layout and a transform.
  */
 export const getCanvasProps = ({ width, height }) => {
-	const pixelRatio = PixelRatio.get();
-	const scale = Math.max(1, pixelRatio * Math.sqrt((width * height) / MAX_PIXEL_COUNT));
-	const layoutWidth = Math.floor(width / scale);
-	const layoutHeight = Math.floor(height / scale);
+	const scale = getResolutionScale({ width, height });
+	const layoutWidth = Math.floor(width * scale);
+	const layoutHeight = Math.floor(height * scale);
 
 	return {
 		frameloop: "demand",
@@ -47,7 +57,7 @@ export const getCanvasProps = ({ width, height }) => {
 		// Fiber's two Canvas components take different props.
 		...Platform.select({
 			native: { collapsable: false, pointerEvents: "none" },
-			default: { dpr: pixelRatio, resize: { offsetSize: true, scroll: false } },
+			default: { dpr: PixelRatio.get(), resize: { offsetSize: true, scroll: false } },
 		}),
 	};
 };

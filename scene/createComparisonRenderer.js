@@ -2,7 +2,7 @@ import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../simulation/vehicle";
 import { createHeadAimer, createHeadPose } from "./cameras/createHeadAimer";
 import { MIRROR_GAZES } from "./cameras/mirrorAspects";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
-import { createPicture, getPixelsPerPoint } from "./passes/pictures";
+import { createPicture, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/pictures";
 
 /** The pictures are small, so they show less of the cabin than the driving view does. */
 const GLASS_FRACTION = 0.88;
@@ -29,7 +29,7 @@ export const createComparisonRenderer = (renderer, layout) => {
 
 	const drawFrame = ({ step, actualPose, viewports, backgroundColor }, canvasSize) => {
 		const { gaze } = step;
-		const pixelsPerPoint = getPixelsPerPoint(renderer, canvasSize);
+		const pixelsPerPoint = SUPERSAMPLING_FACTOR * getPixelsPerPoint(renderer, canvasSize);
 		const [picture] = insets.arrangePictures(
 			[viewports.actual, viewports.expected].map((inset) =>
 				createPicture(gaze === "camera" ? "camera" : "seat", inset, { inset, pixelsPerPoint }),

@@ -1,7 +1,6 @@
 import { Vector2 } from "three";
 
-/** A render target cannot be multisampled on expo-gl, so coarse screens get supersampled insets. */
-const MIN_PIXELS_PER_POINT = 2;
+export const SUPERSAMPLING_FACTOR = 1.5;
 
 /**
  * Returns the description of one view to draw, sized in points. `name` selects the pass, and `focus`
@@ -17,9 +16,12 @@ export const createPicture = (name, { width, height }, options) => ({
 	...options,
 });
 
-/** Returns the resolution of the pictures in a render target for a canvas of `canvasSize` points. */
+/**
+ * Returns the resolution of the pictures in a render target for a canvas of `canvasSize` points.
+ * expo-gl cannot multisample a render target, so on a coarse screen they are supersampled.
+ */
 export const getPixelsPerPoint = (renderer, canvasSize) =>
 	Math.max(
-		MIN_PIXELS_PER_POINT,
+		SUPERSAMPLING_FACTOR,
 		renderer.getDrawingBufferSize(new Vector2()).width / canvasSize.width,
 	);
