@@ -15,7 +15,7 @@ const PREFERRED_SIDE_GAP_M = 0.9;
 const ENTRY_ANGLES_RAD = [25, 30, 34, 20].map(toRadians);
 const ANGLE_SLACK_RAD = toRadians(4);
 const UNWIND_SEGMENT_M = 0.4;
-const MAX_TURN_SLACK_M = 1.2;
+const MAX_TURN_SLACK_M = 2;
 
 /**
  * Returns the leg that straightens the car from `headingRad` (negative) while the point `leadM`

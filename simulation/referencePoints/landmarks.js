@@ -13,9 +13,11 @@ const { abs, atan2, max, sqrt, tan } = Math;
 
 /** The cost of each position down a ranked list in landmarks.json. */
 const RANK_COST = 0.15;
+/** Looking over the shoulder while driving forward is the last resort. */
+const BACKWARD_GAZE_COST = 7;
 /** A line-up that changes more slowly than this per meter driven is harder to time, and costs more. */
 const GOOD_BEARING_RATE = toRadians(10);
-const MIN_BEARING_RATE = toRadians(2);
+const MIN_BEARING_RATE = toRadians(1.5);
 /** A feature stands this far above the window sill or hood, so that more than its tip shows. */
 const SILL_MARGIN_M = 0.03;
 const TRAVEL_MARGIN_M = 0.01;
@@ -50,6 +52,11 @@ const rankExisting = (ids, itemsById, baseCost) =>
 		.map((id, index) => ({ item: itemsById.get(id), cost: baseCost + index * RANK_COST }))
 		.filter(({ item }) => item);
 
+const getGazeCost = (textKey, gaze) =>
+	gaze.startsWith("shoulder") && LANDMARK_GROUPS.forwardSteps.includes(textKey)
+		? BACKWARD_GAZE_COST
+		: 0;
+
 const getGroups = (textKey, includesReserve) => {
 	const groups = LANDMARK_GROUPS.steps[textKey];
 	if (!includesReserve) return groups;
@@ -63,7 +70,9 @@ const getGroups = (textKey, includesReserve) => {
  */
 export const getCandidates = (sight, textKey, includesReserve) =>
 	getGroups(textKey, includesReserve).flatMap(({ cost, parts, owners, features }) => {
-		const sightLines = rankExisting(parts.map(sight.orientName), sight.sightLines, 0);
+		const sightLines = rankExisting(parts.map(sight.orientName), sight.sightLines, 0).map(
+			(ranked) => ({ ...ranked, cost: ranked.cost + getGazeCost(textKey, ranked.item.part.gaze) }),
+		);
 		return owners.flatMap((owner, ownerIndex) => {
 			const ids = features.map((name) => `${owner}.${sight.orientName(name)}`);
 			return rankExisting(ids, sight.featuresById, cost + ownerIndex * RANK_COST).map((ranked) => ({
