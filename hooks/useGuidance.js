@@ -17,16 +17,23 @@ export const useGuidance = (simulation, snapshot) => {
 		};
 	const description = useStepDescription(describedStep, simulation.lesson.layout);
 	const [reachedStep, setReachedStep] = useState(null);
+	const [startedStep, setStartedStep] = useState(null);
 
 	useSimulationEvent(simulation, "stepReached", (event) => setReachedStep(event.step));
 
 	if (reachedStep && instruction !== "release") setReachedStep(null);
+	if (instruction === "drive" && startedStep !== step) setStartedStep(step);
 	if (!instruction) return { message: null, shownStep: null };
 
+	const getGuidance = (shownInstruction, shownStep) => ({
+		message: getGuidedMessage(t, { ...snapshot, instruction: shownInstruction }, description),
+		shownStep,
+	});
+
 	// The lined-up reference point stays in view until the learner lets go of the throttle.
-	const isAtReferencePoint = reachedStep !== null && !snapshot.recovery;
-	return {
-		message: getGuidedMessage(t, snapshot, description, isAtReferencePoint),
-		shownStep: isAtReferencePoint ? reachedStep : step,
-	};
+	if (reachedStep && !snapshot.recovery) return getGuidance("reached", reachedStep);
+	// The target mark moves during an unwind, so "prepare" and "drive" would keep alternating.
+	const isBehindMark =
+		instruction === "prepare" && step === startedStep && step.wheel === "unwind" && !needsGear;
+	return getGuidance(isBehindMark ? "drive" : instruction, step);
 };

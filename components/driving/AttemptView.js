@@ -5,7 +5,6 @@ import { useDrivingKeys } from "../../hooks/useDrivingKeys";
 import { useDrivingLayout } from "../../hooks/useDrivingLayout";
 import { useFinishAttempt } from "../../hooks/useFinishAttempt";
 import { useGuidance } from "../../hooks/useGuidance";
-import { useNarration } from "../../hooks/useNarration";
 import { useSensorBeeps } from "../../hooks/useSensorBeeps";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { CoachCaption } from "./CoachCaption";
@@ -40,14 +39,13 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 	useEffect(() => session.subscribeToFrames(controls.updateHeldInputs), [session, controls]);
 	useDrivingKeys({ session, controls, isEnabled: isRunning, onPause: pause });
 	useSensorBeeps(session, isRunning);
-	useNarration(isRunning && message ? message.spokenText : null);
 
 	return (
 		<DrivingView
 			session={session}
 			screenLayout={screenLayout}
 			modeName={t(resumePoint ? "names.practice" : `names.level.${level}`)}
-			menuButton={{ icon: "pause", label: t("driving.pause.open"), onPress: pause }}
+			onPause={pause}
 			gear={snapshot.gear}
 			step={shownStep}
 			dialog={
@@ -64,7 +62,9 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 			}
 		>
 			{level === "cues" && <CuePulse session={session} frame={frames.main} />}
-			{message && <CoachCaption message={message} screenLayout={screenLayout} />}
+			{message && (
+				<CoachCaption message={message} screenLayout={screenLayout} isAudible={isRunning} />
+			)}
 			<ContactWarning simulation={simulation} snapshot={snapshot} frame={frames.main} />
 			<DriverControls session={session} controls={controls} snapshot={snapshot} frames={frames} />
 			<OverlayButton

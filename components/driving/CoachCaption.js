@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useNarration } from "../../hooks/useNarration";
 import { DRIVING_PALETTE, OVERLAY_STYLE } from "../../theme/driving";
 import { TONES } from "../../theme/palettes";
 import { AppText } from "../AppText";
@@ -11,20 +12,30 @@ const MIN_WIDTH_FOR_BODY_TEXT = 340;
 const MIN_WIDTH_FOR_ICON = 366;
 
 /**
- * The coach's `message`: { icon, tone, heading, intro?, text, detail? }. It reports the height of
- * its text to `screenLayout`, and scrolls only when the layout cannot grant that height.
+ * Shows and speaks `message`: { icon, tone, heading, intro?, text, detail?, spokenText }. It reports
+ * its text's height to `screenLayout`, and scrolls only when the layout cannot grant that height.
  */
-export const CoachCaption = ({ message, screenLayout }) => {
+export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 	const { t } = useTranslation();
 	const { icon, tone, heading, intro, text, detail } = message;
 	const { frames, isLandscape, reportCaptionHeight } = screenLayout;
 	const { width } = frames.caption;
+	const isNarrow = width < MIN_WIDTH_FOR_BODY_TEXT;
 	const toneColor = TONES[tone].foreground;
+
+	useNarration(isAudible ? message.spokenText : null);
 
 	const handleTextLayout = ({ nativeEvent: { layout } }) =>
 		reportCaptionHeight(
 			Math.ceil(layout.height) + 2 * (VERTICAL_PADDING + OVERLAY_STYLE.borderWidth),
 		);
+
+	const renderParagraph = (content, variant) =>
+		content ? (
+			<AppText variant={variant} style={isNarrow && styles.denseText}>
+				{content}
+			</AppText>
+		) : null;
 
 	return (
 		<View
@@ -45,16 +56,14 @@ export const CoachCaption = ({ message, screenLayout }) => {
 				]}
 				contentContainerStyle={styles.content}
 			>
-				{icon && width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
+				{width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
 				<View accessible onLayout={handleTextLayout} style={styles.texts}>
 					<AppText variant="label" color={toneColor} style={styles.heading}>
 						{heading}
 					</AppText>
-					{intro ? <AppText variant="secondary">{intro}</AppText> : null}
-					<AppText variant={width >= MIN_WIDTH_FOR_BODY_TEXT ? "bodyStrong" : "secondaryStrong"}>
-						{text}
-					</AppText>
-					{detail ? <AppText variant="secondary">{detail}</AppText> : null}
+					{renderParagraph(intro, "secondary")}
+					{renderParagraph(text, isNarrow ? "secondaryStrong" : "bodyStrong")}
+					{renderParagraph(detail, "secondary")}
 				</View>
 			</ScrollView>
 		</View>
@@ -73,5 +82,6 @@ const styles = StyleSheet.create({
 		paddingVertical: VERTICAL_PADDING,
 	},
 	texts: { flex: 1, gap: 2 },
+	denseText: { lineHeight: 16 },
 	heading: { letterSpacing: 0.4 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +26,7 @@ export const DrivingView = ({
 	session,
 	screenLayout: { frames, sceneHeight, deckTop },
 	modeName,
-	menuButton,
+	onPause,
 	gear,
 	step,
 	isTopDownMain = false,
@@ -34,6 +35,7 @@ export const DrivingView = ({
 	children,
 }) => {
 	const { t } = useTranslation();
+	const navigation = useNavigation();
 	const safeInsets = useSafeAreaInsets();
 	const [sceneStatus, setSceneStatus] = useState("loading");
 	const { simulation, view } = session;
@@ -49,6 +51,7 @@ export const DrivingView = ({
 
 	useEffect(() => {
 		view.showStep(step);
+		if (!step) view.lookAhead();
 	}, [view, step]);
 
 	useEffect(() => {
@@ -61,6 +64,10 @@ export const DrivingView = ({
 		view.lookAtGaze(gaze);
 	};
 
+	const menuButton =
+		onPause && sceneStatus !== "failed"
+			? { icon: "pause", label: t("driving.pause.open"), onPress: onPause }
+			: { icon: "chevron-back", label: t("common.back"), onPress: navigation.goBack };
 	const swapLabelKey = isTopDownMain ? "showSeat" : "showTopDown";
 
 	return (

@@ -46,14 +46,6 @@ const getPreparationMessage = (t, snapshot, description) => {
 const GUIDED_MESSAGE_FACTORIES = {
 	prepare: getPreparationMessage,
 	drive: getCaptionMessage,
-	unwind: (t, snapshot, description) => {
-		const followMark = t("driving.coach.followMark");
-		return getCaptionMessage(t, snapshot, description, {
-			intro: description.preparation,
-			detail: followMark,
-			spokenText: joinSentences(description.spokenText, followMark),
-		});
-	},
 	reached: (t) => getFixedMessage(t, "reached", "checkmark-circle-outline", "success"),
 	release: (t) => getFixedMessage(t, "stop", "hand-left", "warning"),
 	wait: (t, { hazard }) => getWaitMessage(t, hazard),
@@ -67,17 +59,18 @@ const GUIDED_MESSAGE_FACTORIES = {
 	finish: (t) => getFixedMessage(t, "finish", "flag", "success"),
 };
 
-const getGuidedMessageType = ({ instruction, step, needsGear }, isAtReferencePoint) => {
-	if (isAtReferencePoint) return "reached";
-	// The target mark moves during an unwind, so these two instructions would keep alternating.
-	const isUnwinding = ["prepare", "drive"].includes(instruction) && step.wheel === "unwind";
-	return isUnwinding && !needsGear ? "unwind" : instruction;
-};
+/**
+ * Returns the CoachCaption message for a Guided snapshot, whose instruction may also be "reached";
+ * `description` is that of its step.
+ */
+export const getGuidedMessage = (t, snapshot, description) => {
+	const { instruction, step } = snapshot;
+	const message = GUIDED_MESSAGE_FACTORIES[instruction](t, snapshot, description);
+	if (!["prepare", "drive"].includes(instruction) || step.wheel !== "unwind") return message;
 
-/** Returns the CoachCaption message for a Guided snapshot; `description` is that of its step. */
-export const getGuidedMessage = (t, snapshot, description, isAtReferencePoint) => {
-	const messageType = getGuidedMessageType(snapshot, isAtReferencePoint);
-	return GUIDED_MESSAGE_FACTORIES[messageType](t, snapshot, description);
+	// No button sets the wheel for an unwind.
+	const detail = t(`driving.coach.targetMark.${instruction}`);
+	return { ...message, detail, spokenText: joinSentences(message.spokenText, detail) };
 };
 
 /** Returns the CoachCaption message for a Demo snapshot; `description` is that of its step. */

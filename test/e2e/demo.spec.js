@@ -6,6 +6,7 @@ import {
 	getButton,
 	getCaption,
 	openDemo,
+	stopClockAfter,
 	waitForSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
@@ -40,6 +41,12 @@ test("acceptance check 2: the Demo pauses at each step with a caption, a highlig
 	await expectPauseAt(steps.at(-2));
 	await expect(page.getByRole("img", { name: "Steering wheel: Full left" })).toBeVisible();
 	await expect(page.getByRole("img", { name: "R, reverse" })).toBeVisible();
+
+	await stopClockAfter(page, 0);
+	await getButton(page, "Replay this step").tap();
+	await expect(getCaption(page)).toContainText("turn the wheel full left");
+	await getButton(page, "Next").tap();
+	await expectPauseAt(steps.at(-2));
 
 	await getButton(page, "Enlarge the top-down view").tap();
 	await expect(getButton(page, "Enlarge the driver's view")).toBeVisible();

@@ -40,7 +40,6 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 
 	return {
 		isLandscape,
-		isCompact,
 		sceneHeight: Math.round(sceneHeight * scale),
 		deckTop: Math.round(deckTop * scale),
 		frames: Object.fromEntries(
