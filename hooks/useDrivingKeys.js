@@ -28,14 +28,14 @@ const createKeyBindings = ({ simulation, view }, controls, onPause) => {
 };
 
 /** Binds the keyboard, where the device has one, while `isEnabled`. */
-export const useDrivingKeys = ({ session, controls, isEnabled, onPause }) => {
+export const useDrivingKeys = ({ drivingModel, controls, isEnabled, onPause }) => {
 	const { keyboard } = useServices();
 
 	useEffect(() => {
 		if (!keyboard || !isEnabled) return undefined;
-		const bindings = createKeyBindings(session, controls, onPause);
+		const bindings = createKeyBindings(drivingModel, controls, onPause);
 		return keyboard.subscribe(Object.keys(bindings), (key, isPressed) =>
 			bindings[key][isPressed ? "press" : "release"]?.(),
 		);
-	}, [keyboard, session, controls, isEnabled, onPause]);
+	}, [keyboard, drivingModel, controls, isEnabled, onPause]);
 };

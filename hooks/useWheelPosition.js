@@ -11,10 +11,10 @@ const selectWheelRad = (state) => state.wheelRad;
  * Returns the steering wheel's angle as the shared value `wheelRad`. The position that it is turning
  * to, `getIntendedRad()`, is returned in quarter turns, as `text`, and as `shortText` for the hub.
  */
-export const useWheelPosition = (session, getIntendedRad) => {
+export const useWheelPosition = (drivingModel, getIntendedRad) => {
 	const { t } = useTranslation();
-	const wheelRad = useFrameValue(session, selectWheelRad);
-	const quarterTurnCount = useSyncExternalStore(session.subscribeToFrames, () =>
+	const wheelRad = useFrameValue(drivingModel, selectWheelRad);
+	const quarterTurnCount = useSyncExternalStore(drivingModel.subscribeToFrames, () =>
 		countQuarterTurns(getIntendedRad()),
 	);
 	const magnitude = Math.abs(quarterTurnCount);

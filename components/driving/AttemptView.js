@@ -10,7 +10,7 @@ import { createAttemptSimulation } from "../../simulation/attempt";
 import { CoachCaption } from "./CoachCaption";
 import { ContactWarning } from "./ContactWarning";
 import { createDrivingControls } from "./createDrivingControls";
-import { createDrivingSession } from "./createDrivingSession";
+import { createDrivingModel } from "./createDrivingModel";
 import { CuePulse } from "./CuePulse";
 import { DriverControls } from "./DriverControls";
 import { DrivingView } from "./DrivingView";
@@ -21,11 +21,11 @@ import { PauseDialog } from "./PauseDialog";
 /** One attempt, from its first frame to its review. A restart mounts a new one. */
 export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 	const { t } = useTranslation();
-	const [session] = useState(() =>
-		createDrivingSession(createAttemptSimulation({ lesson, level, resumePoint })),
+	const [drivingModel] = useState(() =>
+		createDrivingModel(createAttemptSimulation({ lesson, level, resumePoint })),
 	);
-	const [controls] = useState(() => createDrivingControls(session));
-	const { simulation, view } = session;
+	const [controls] = useState(() => createDrivingControls(drivingModel));
+	const { simulation, view } = drivingModel;
 	const snapshot = useSyncExternalStore(simulation.subscribe, simulation.getSnapshot);
 	const screenLayout = useDrivingLayout(lesson, level);
 	const { frames } = screenLayout;
@@ -36,13 +36,16 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 	const isRunning = !dialog && !isFinishing;
 	const { message, shownStep } = useGuidance(simulation, snapshot);
 
-	useEffect(() => session.subscribeToFrames(controls.updateHeldInputs), [session, controls]);
-	useDrivingKeys({ session, controls, isEnabled: isRunning, onPause: pause });
-	useSensorBeeps(session, isRunning);
+	useEffect(
+		() => drivingModel.subscribeToFrames(controls.updateHeldInputs),
+		[drivingModel, controls],
+	);
+	useDrivingKeys({ drivingModel, controls, isEnabled: isRunning, onPause: pause });
+	useSensorBeeps(drivingModel, isRunning);
 
 	return (
 		<DrivingView
-			session={session}
+			drivingModel={drivingModel}
 			screenLayout={screenLayout}
 			modeName={t(resumePoint ? "names.practice" : `names.level.${level}`)}
 			onPause={pause}
@@ -61,12 +64,17 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 				)
 			}
 		>
-			{level === "cues" && <CuePulse session={session} frame={frames.main} />}
+			{level === "cues" && <CuePulse drivingModel={drivingModel} frame={frames.main} />}
 			{message && (
 				<CoachCaption message={message} screenLayout={screenLayout} isAudible={isRunning} />
 			)}
 			<ContactWarning simulation={simulation} snapshot={snapshot} frame={frames.main} />
-			<DriverControls session={session} controls={controls} snapshot={snapshot} frames={frames} />
+			<DriverControls
+				drivingModel={drivingModel}
+				controls={controls}
+				snapshot={snapshot}
+				frames={frames}
+			/>
 			<OverlayButton
 				text={t("driving.finish")}
 				isPrimary={snapshot.instruction === "finish"}

@@ -24,19 +24,19 @@ const selectIntensity = (state) => state.cueIntensity;
 const selectEffectCount = (state) => Math.ceil(state.cueIntensity * BUILD_UP_EFFECTS.length);
 
 /** The only help at Cues level: a frame that grows, with stronger haptics, up to a reference point. */
-export const CuePulse = ({ session, frame }) => {
+export const CuePulse = ({ drivingModel, frame }) => {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const isMotionReduced = useReducedMotion();
-	const cueIntensity = useFrameValue(session, selectIntensity);
+	const cueIntensity = useFrameValue(drivingModel, selectIntensity);
 	const flashIntensity = useSharedValue(0);
 	const intensity = useDerivedValue(() => Math.max(cueIntensity.get(), flashIntensity.get()));
 
-	useFrameChange(session, selectEffectCount, (effectCount, previousCount) => {
+	useFrameChange(drivingModel, selectEffectCount, (effectCount, previousCount) => {
 		if (effectCount > previousCount) haptics.playEffect(BUILD_UP_EFFECTS[effectCount - 1]);
 	});
 
-	useSimulationEvent(session.simulation, "stepReached", () => {
+	useSimulationEvent(drivingModel.simulation, "stepReached", () => {
 		haptics.playEffect("heavyImpact");
 		AccessibilityInfo.announceForAccessibility(t("driving.coach.reachedHeading"));
 		flashIntensity.set(1);

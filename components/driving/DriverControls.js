@@ -6,11 +6,11 @@ import { Throttle } from "./Throttle";
 import { WheelButtons } from "./WheelButtons";
 
 /** The wheel, the gears and the throttle. In Guided, the control to use next is highlighted. */
-export const DriverControls = ({ session, controls, snapshot, frames }) => {
+export const DriverControls = ({ drivingModel, controls, snapshot, frames }) => {
 	const { haptics } = useServices();
 	const isThrottlePressed = useSyncExternalStore(
-		session.subscribeToFrames,
-		() => session.simulation.input.isThrottlePressed,
+		drivingModel.subscribeToFrames,
+		() => drivingModel.simulation.input.isThrottlePressed,
 	);
 	const { gear, step, instruction, needsGear, needsWheel } = snapshot;
 	const isPreparing = instruction === "prepare" || instruction === "backOff";
@@ -29,7 +29,7 @@ export const DriverControls = ({ session, controls, snapshot, frames }) => {
 	return (
 		<>
 			<SteeringWheel
-				session={session}
+				drivingModel={drivingModel}
 				controls={controls}
 				frame={frames.wheel}
 				hasTarget={Boolean(instruction && step)}

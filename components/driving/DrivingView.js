@@ -23,7 +23,7 @@ const MIRROR_GAZES = ["mirrorL", "interior", "mirrorR"];
  * the first frame. `onSwapViews` makes the top-down inset a button.
  */
 export const DrivingView = ({
-	session,
+	drivingModel,
 	screenLayout: { frames, sceneHeight, deckTop },
 	modeName,
 	onPause,
@@ -38,7 +38,7 @@ export const DrivingView = ({
 	const navigation = useNavigation();
 	const safeInsets = useSafeAreaInsets();
 	const [sceneStatus, setSceneStatus] = useState("loading");
-	const { simulation, view } = session;
+	const { simulation, view } = drivingModel;
 	const { scenario, layout } = simulation.lesson;
 	const hasView360 = hasAid(scenario, "view360");
 	const hasTopDown = Boolean(frames.topDown);
@@ -79,7 +79,7 @@ export const DrivingView = ({
 						simulation={simulation}
 						view={view}
 						viewports={viewports}
-						onFrame={session.notifyFrameListeners}
+						onFrame={drivingModel.notifyFrameListeners}
 						onReady={() => setSceneStatus("ready")}
 						onError={() => setSceneStatus("failed")}
 						style={StyleSheet.absoluteFill}
@@ -99,7 +99,7 @@ export const DrivingView = ({
 				{sceneStatus === "ready" && (
 					<>
 						<View style={[styles.deck, { top: deckTop }]} />
-						<LookButton session={session} step={step} frame={frames.lookButton} />
+						<LookButton drivingModel={drivingModel} step={step} frame={frames.lookButton} />
 						<StatusPill modeName={modeName} layout={layout} frame={frames.status} />
 						{MIRROR_GAZES.map((gaze) => (
 							<SceneInset
@@ -127,7 +127,11 @@ export const DrivingView = ({
 							/>
 						)}
 						{frames.sensors && (
-							<SensorInset session={session} frame={frames.sensors} hasView360={hasView360} />
+							<SensorInset
+								drivingModel={drivingModel}
+								frame={frames.sensors}
+								hasView360={hasView360}
+							/>
 						)}
 						{children}
 					</>

@@ -39,7 +39,7 @@ export const LookSurface = ({ view }) => {
 };
 
 /** Looks ahead; from there it returns to the reference point of `step`, or looks back without one. */
-export const LookButton = ({ session: { simulation, view }, step, frame }) => {
+export const LookButton = ({ drivingModel: { simulation, view }, step, frame }) => {
 	const { t } = useTranslation();
 	const isLookingAhead = useSyncExternalStore(view.subscribe, view.isLookingAhead);
 	const shoulderGaze = simulation.lesson.seat.wheelSide === "left" ? "shoulderR" : "shoulderL";

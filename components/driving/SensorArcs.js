@@ -47,8 +47,8 @@ export const SENSOR_BANDS = [
 	selectMask: (state) => getSectorMask(state.sensors, maxDistanceM),
 }));
 
-const SensorBand = ({ session, band: { color, sectorPaths, selectMask } }) => {
-	const mask = useFrameValue(session, selectMask);
+const SensorBand = ({ drivingModel, band: { color, sectorPaths, selectMask } }) => {
+	const mask = useFrameValue(drivingModel, selectMask);
 	const pathProps = useAnimatedProps(() => ({
 		d: `M0 0${sectorPaths.filter((_, index) => mask.get() & (1 << index)).join("")}`,
 	}));
@@ -57,7 +57,7 @@ const SensorBand = ({ session, band: { color, sectorPaths, selectMask } }) => {
 };
 
 /** The parking sensors' distances. `hasSymbol` adds a car symbol, where no 360° picture shows one. */
-export const SensorArcs = ({ session, hasSymbol }) => (
+export const SensorArcs = ({ drivingModel, hasSymbol }) => (
 	<Svg viewBox="-35 -50 70 100" fill="none" strokeWidth={5} style={StyleSheet.absoluteFill}>
 		{hasSymbol && (
 			<>
@@ -80,7 +80,7 @@ export const SensorArcs = ({ session, hasSymbol }) => (
 			</>
 		)}
 		{SENSOR_BANDS.map((band) => (
-			<SensorBand key={band.color} session={session} band={band} />
+			<SensorBand key={band.color} drivingModel={drivingModel} band={band} />
 		))}
 	</Svg>
 );

@@ -8,13 +8,13 @@ import { SENSOR_BANDS, SensorArcs } from "./SensorArcs";
 const selectStandstillDistanceM = (state) => (state.speedMps === 0 ? state.sensors.nearestM : null);
 
 /** The distance arcs, around the car in the 360° picture or around a symbol. */
-export const SensorInset = ({ session, frame, hasView360 }) => {
+export const SensorInset = ({ drivingModel, frame, hasView360 }) => {
 	const { t } = useTranslation();
 	const { formatSpokenDistance } = useUnitFormat();
 	const [nearestBand, setNearestBand] = useState(undefined);
 
 	// While the car moves, the beeps give the distance and the label causes no React commit.
-	useFrameChange(session, selectStandstillDistanceM, (distanceM) => {
+	useFrameChange(drivingModel, selectStandstillDistanceM, (distanceM) => {
 		if (distanceM === null) return;
 		setNearestBand(SENSOR_BANDS.find(({ maxDistanceM }) => distanceM <= maxDistanceM));
 	});
@@ -29,7 +29,7 @@ export const SensorInset = ({ session, frame, hasView360 }) => {
 
 	return (
 		<SceneInset frame={frame} label={label} isOpaque={!hasView360}>
-			<SensorArcs session={session} hasSymbol={!hasView360} />
+			<SensorArcs drivingModel={drivingModel} hasSymbol={!hasView360} />
 		</SceneInset>
 	);
 };

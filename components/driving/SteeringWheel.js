@@ -22,13 +22,13 @@ const QUARTER_TURN_DEG = 90;
 
 const selectTargetWheelRad = (state) => state.targetWheelRad ?? 0;
 
-export const SteeringWheel = ({ session, controls, frame, hasTarget, isHighlighted }) => {
+export const SteeringWheel = ({ drivingModel, controls, frame, hasTarget, isHighlighted }) => {
 	const { t } = useTranslation();
 	const { wheelRad, quarterTurnCount, shortText, text } = useWheelPosition(
-		session,
-		() => session.simulation.input.wheelRad,
+		drivingModel,
+		() => drivingModel.simulation.input.wheelRad,
 	);
-	const targetWheelRad = useFrameValue(session, selectTargetWheelRad);
+	const targetWheelRad = useFrameValue(drivingModel, selectTargetWheelRad);
 	const drag = useSharedValue(null);
 	// Under a finger, the picture follows on the UI thread and does not wait for the simulation.
 	const displayedWheelRad = useDerivedValue(() =>

@@ -1,7 +1,7 @@
 import { createSceneView } from "../../scene/createSceneView";
 
 /** The mutable objects of one driving screen, and the per-frame notification that bypasses React. */
-export const createDrivingSession = (simulation) => {
+export const createDrivingModel = (simulation) => {
 	const frameListeners = new Set();
 	const callListener = (listener) => listener();
 
