@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { ConfirmPrompt } from "./ConfirmPrompt";
 import { ModalPanel } from "./ModalPanel";
 
@@ -25,9 +25,7 @@ export const FormSheet = ({ title, isDirty, confirmation, onClose, children }) =
 	const questionTitle = question?.title;
 	const handleClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
-	useEffect(() => {
-		if (questionTitle) AccessibilityInfo.announceForAccessibility(questionTitle);
-	}, [questionTitle]);
+	useAnnouncement(questionTitle);
 
 	return (
 		<ModalPanel

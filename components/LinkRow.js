@@ -1,4 +1,4 @@
-import { Icon } from "./Icon";
+import { DisclosureIcon } from "./DisclosureIcon";
 import { ListRow } from "./ListRow";
 import { SpringPressable } from "./SpringPressable";
 
@@ -9,7 +9,7 @@ export const LinkRow = ({ onPress, ...rowProps }) => (
 		onPress={onPress}
 	>
 		<ListRow {...rowProps}>
-			<Icon name="chevron-forward" size={18} color="secondaryText" />
+			<DisclosureIcon />
 		</ListRow>
 	</SpringPressable>
 );

@@ -3,13 +3,14 @@ import { usePalette } from "../context/PaletteContext";
 import { GUTTER, PANEL_RADIUS } from "../theme/metrics";
 import { SpringPressable } from "./SpringPressable";
 
-/** A bordered surface, which is a button when it has `onPress`. */
+/** A bordered surface, which is a button when it has `onPress` and tinted while `aria-checked`. */
 export const Panel = ({ style, ...containerProps }) => {
 	const palette = usePalette();
 	const Container = containerProps.onPress ? SpringPressable : View;
+	const isChecked = containerProps["aria-checked"];
 	const surfaceStyle = {
-		backgroundColor: palette.panelBackground,
-		borderColor: palette.borderColor,
+		backgroundColor: isChecked ? palette.actionTint : palette.panelBackground,
+		borderColor: isChecked ? palette.actionBackground : palette.borderColor,
 		boxShadow: palette.panelShadow,
 	};
 

@@ -1,18 +1,10 @@
-import { useEffect, useState } from "react";
+import { useCallback } from "react";
 import { useServices } from "../context/ServicesContext";
+import { useAsyncValue } from "./useAsyncValue";
 
 /** Returns the absolute URI of `path` in the file store, or null until it is resolved. */
 export const useFileUri = (path) => {
 	const { fileStore } = useServices();
-	const [resolved, setResolved] = useState(null);
-
-	useEffect(() => {
-		let isCurrent = true;
-		if (path) fileStore.resolveUri(path).then((uri) => isCurrent && setResolved({ path, uri }));
-		return () => {
-			isCurrent = false;
-		};
-	}, [fileStore, path]);
-
-	return resolved && resolved.path === path ? resolved.uri : null;
+	const resolveUri = useCallback(() => fileStore.resolveUri(path), [fileStore, path]);
+	return useAsyncValue(resolveUri).value;
 };

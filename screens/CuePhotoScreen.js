@@ -11,7 +11,7 @@ import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { RenameCueForm } from "../components/cues/RenameCueForm";
 import { IconButton } from "../components/IconButton";
 import { deleteCuePhoto } from "../store/cuePhotoThunks";
-import { selectCuePhotos } from "../store/selectors";
+import { selectCuePhoto } from "../store/selectors";
 import { PANEL_RADIUS } from "../theme/metrics";
 import { getCueTitle } from "../utils/cuePhotos";
 
@@ -19,7 +19,7 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 	const { photoId } = route.params;
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const photo = useSelector((state) => selectCuePhotos(state).find(({ id }) => id === photoId));
+	const photo = useSelector((state) => selectCuePhoto(state, photoId));
 	const [dialogName, setDialogName] = useState(null);
 
 	useEffect(() => {

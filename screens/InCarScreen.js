@@ -1,6 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 import { CardControls } from "../components/inCar/CardControls";
 import { CompletionCard } from "../components/inCar/CompletionCard";
 import { CopilotNotices } from "../components/inCar/CopilotNotices";
@@ -9,46 +7,29 @@ import { SpeedWarning } from "../components/inCar/SpeedWarning";
 import { StepCard } from "../components/inCar/StepCard";
 import { StepPictures } from "../components/inCar/StepPictures";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { useBasicScenario } from "../hooks/useBasicScenario";
+import { useCardPosition } from "../hooks/useCardPosition";
 import { useCopilot } from "../hooks/useCopilot";
+import { useLesson } from "../hooks/useLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useStepDescription } from "../hooks/useStepDescription";
-import { createLesson, DEFAULT_SCENARIO } from "../simulation";
-import { clamp } from "../simulation/geometry/scalars";
-import { selectActiveCar, selectSeat } from "../store/selectors";
-
-const CARD_OFFSETS = { next: 1, repeat: 0, previous: -1, restart: -Infinity };
-
-const getCardSpeech = ({ spokenText, nextAction }) =>
-	[spokenText, nextAction].filter(Boolean).join(" ");
+import { DEFAULT_SCENARIO } from "../simulation";
+import { joinSentences } from "../utils/text";
 
 export const InCarScreen = ({ navigation, route }) => {
 	const { maneuverId, spotSize = DEFAULT_SCENARIO.spotSize } = route.params;
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
-	const car = useSelector(selectActiveCar);
-	const seat = useSelector(selectSeat);
-	const lesson = useMemo(
-		() => createLesson({ ...DEFAULT_SCENARIO, maneuverId, spotSize }, car, seat),
-		[maneuverId, spotSize, car, seat],
-	);
+	const lesson = useLesson(useBasicScenario({ maneuverId, spotSize }));
 	const { steps } = lesson.plan;
-
-	// The card after the last step closes the maneuver.
-	const [{ cardIndex, readingId }, setPosition] = useState({ cardIndex: 0, readingId: 0 });
+	const { cardIndex, readingId, handleCommand } = useCardPosition(steps.length);
 	const step = steps[cardIndex] ?? null;
 	const description = useStepDescription(step, lesson.layout);
 
-	const handleCommand = useCallback(
-		(command) =>
-			setPosition((position) => ({
-				cardIndex: clamp(position.cardIndex + CARD_OFFSETS[command], 0, steps.length),
-				readingId: position.readingId + 1,
-			})),
-		[steps],
-	);
-
 	const copilot = useCopilot({
-		text: step ? getCardSpeech(description) : t("inCar.completed"),
+		text: step
+			? joinSentences(description.spokenText, description.nextAction)
+			: t("inCar.completed"),
 		readingId,
 		onCommand: handleCommand,
 	});

@@ -7,24 +7,16 @@ import { AppText } from "../components/AppText";
 import { ChoiceCard } from "../components/ChoiceCard";
 import { SafetyCheckbox } from "../components/inCar/SafetyCheckbox";
 import { ScreenLayout } from "../components/ScreenLayout";
-import { Section } from "../components/Section";
+import { RadioSection } from "../components/setup/RadioSection";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { VariantPicker } from "../components/setup/VariantPicker";
-import { TileGrid } from "../components/TileGrid";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { FAMILIES, getManeuver } from "../simulation/maneuvers";
 import { selectScenarioDefaults } from "../store/selectors";
+import { FAMILY_ICONS } from "../theme/lessonIcons";
 import { GUTTER } from "../theme/metrics";
-import { getMethod, getVariants } from "../utils/variants";
-
-const FAMILY_ICONS = {
-	parallel: "return-down-back",
-	pullOut: "trending-up",
-	forwardParallel: "return-down-forward",
-	perpendicular: "arrow-down",
-	angled: "trending-down",
-};
+import { getVariants } from "../utils/variants";
 
 export const InCarSetupScreen = ({ navigation }) => {
 	const { t } = useTranslation();
@@ -67,24 +59,20 @@ export const InCarSetupScreen = ({ navigation }) => {
 				</View>
 			}
 		>
-			<Section title={t("inCar.maneuver")}>
-				<TileGrid role="radiogroup" aria-label={t("inCar.maneuver")} columnCount={isWide ? 2 : 1}>
-					{FAMILIES.map((family) => (
-						<ChoiceCard
-							key={family}
-							icon={FAMILY_ICONS[family]}
-							title={getFamilyTitle(family)}
-							description={t(`names.familyDescription.${family}`)}
-							isSelected={family === maneuver.family}
-							onPress={() => handleFamilyPress(family)}
-							style={styles.familyCard}
-						/>
-					))}
-				</TileGrid>
-			</Section>
-			<Section title={t(getMethod(maneuver) ? "setup.sideAndMethod" : "setup.side")}>
-				<VariantPicker maneuverId={maneuverId} onChange={setManeuverId} />
-			</Section>
+			<RadioSection title={t("inCar.maneuver")} columnCount={isWide ? 2 : 1}>
+				{FAMILIES.map((family) => (
+					<ChoiceCard
+						key={family}
+						icon={FAMILY_ICONS[family]}
+						title={getFamilyTitle(family)}
+						description={t(`names.familyDescription.${family}`)}
+						isSelected={family === maneuver.family}
+						onPress={() => handleFamilyPress(family)}
+						style={styles.familyCard}
+					/>
+				))}
+			</RadioSection>
+			<VariantPicker maneuverId={maneuverId} onChange={setManeuverId} />
 			<SpotSizePicker value={spotSize} onChange={setSpotSize} />
 			<AppText variant="secondary">{t("inCar.speedCheck")}</AppText>
 		</ScreenLayout>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { ButtonRow } from "../components/ButtonRow";
-import { Section } from "../components/Section";
 import { LessonPreview } from "../components/setup/LessonPreview";
 import { LevelPicker } from "../components/setup/LevelPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
@@ -15,7 +14,7 @@ import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { scenarioChosen } from "../store/profileSlice";
 import { selectScenarioDefaults, selectUnlockedLevels } from "../store/selectors";
-import { getMethod, getVariants } from "../utils/variants";
+import { getVariants } from "../utils/variants";
 
 export const ManeuverDetailScreen = ({ navigation, route }) => {
 	const { family } = route.params;
@@ -71,9 +70,7 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 				</>
 			}
 		>
-			<Section title={t(getMethod(defaultVariant) ? "setup.sideAndMethod" : "setup.side")}>
-				<VariantPicker maneuverId={maneuverId} onChange={handleVariantChange} />
-			</Section>
+			<VariantPicker maneuverId={maneuverId} onChange={handleVariantChange} />
 			<SpotSizePicker
 				value={spotSize}
 				onChange={(size) => dispatch(scenarioChosen({ spotSize: size }))}

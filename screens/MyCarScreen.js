@@ -1,11 +1,10 @@
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, FlatList, Keyboard, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { AppText } from "../components/AppText";
-import { useColumnStyle } from "../components/ContentColumn";
+import { ColumnList } from "../components/ColumnList";
 import { EmptyState } from "../components/EmptyState";
 import { CarForm } from "../components/myCar/CarForm";
 import { CarListItem } from "../components/myCar/CarListItem";
@@ -22,8 +21,6 @@ import { searchCarModels } from "../utils/carSearch";
 export const MyCarScreen = () => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const insets = useSafeAreaInsets();
-	const columnStyle = useColumnStyle();
 	const { ids } = useServices();
 	const savedCars = useSelector(selectSavedCars);
 	const [saveCount, setSaveCount] = useState(0);
@@ -79,7 +76,7 @@ export const MyCarScreen = () => {
 
 	return (
 		<ScreenLayout title={t("home.myCar")} subtitle={t("myCar.subtitle")} isScrollable={false}>
-			<FlatList
+			<ColumnList
 				// A save remounts the list, which returns it to the active car at the top.
 				key={saveCount}
 				data={results}
@@ -98,11 +95,7 @@ export const MyCarScreen = () => {
 				windowSize={5}
 				onScrollBeginDrag={Keyboard.dismiss}
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={[
-					columnStyle,
-					styles.list,
-					{ paddingBottom: insets.bottom + GUTTER },
-				]}
+				contentContainerStyle={styles.list}
 			/>
 			{editedCar && (
 				<CarForm

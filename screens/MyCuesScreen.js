@@ -1,10 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { AppText } from "../components/AppText";
-import { useColumnStyle } from "../components/ContentColumn";
+import { ColumnList } from "../components/ColumnList";
 import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
 import { CuePhotoRow } from "../components/cues/CuePhotoRow";
 import { EmptyState } from "../components/EmptyState";
@@ -44,8 +43,6 @@ const getRowKey = ({ photo }) => photo.id;
 
 export const MyCuesScreen = ({ navigation }) => {
 	const { t } = useTranslation();
-	const insets = useSafeAreaInsets();
-	const columnStyle = useColumnStyle();
 	const permission = useCameraPermission();
 	const photos = useSelector(selectCuePhotos);
 	const rows = useMemo(() => groupCuePhotos(photos), [photos]);
@@ -57,13 +54,12 @@ export const MyCuesScreen = ({ navigation }) => {
 			subtitle={photos.length > 0 ? t("cues.photoCount", { count: photos.length }) : undefined}
 			isScrollable={false}
 		>
-			<FlatList
+			<ColumnList
 				data={rows}
 				keyExtractor={getRowKey}
 				renderItem={renderRow}
 				// Each mounted row holds a decoded photo.
 				windowSize={3}
-				contentContainerStyle={[columnStyle, { paddingBottom: GUTTER + insets.bottom }]}
 				ListHeaderComponent={
 					isCameraRefused ? (
 						<View style={styles.block}>

@@ -9,7 +9,7 @@ import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { SwitchRow } from "../components/SwitchRow";
 import { useWindowClass } from "../hooks/useWindowClass";
-import { SEAT_STEPS } from "../simulation/scenario";
+import { SEAT_STEPS, WHEEL_SIDES } from "../simulation/scenario";
 import { seatChanged } from "../store/profileSlice";
 import { selectActiveCar, selectSeat } from "../store/selectors";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
@@ -39,7 +39,7 @@ export const MySeatScreen = () => {
 							<AppText variant="bodyStrong">{t("mySeat.wheelSide")}</AppText>
 							<ChoiceChips
 								label={t("mySeat.wheelSide")}
-								options={["left", "right"].map((value) => ({
+								options={WHEEL_SIDES.map((value) => ({
 									value,
 									label: t(`names.side.${value}`),
 								}))}

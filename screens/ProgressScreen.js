@@ -1,9 +1,8 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { ChoiceChips } from "../components/ChoiceChips";
-import { useColumnStyle } from "../components/ContentColumn";
+import { ColumnList } from "../components/ColumnList";
 import { EmptyState } from "../components/EmptyState";
 import { AttemptCard } from "../components/progress/AttemptCard";
 import { BestResults } from "../components/progress/BestResults";
@@ -23,8 +22,6 @@ const FILTERS = {
 
 export const ProgressScreen = ({ navigation }) => {
 	const { t } = useTranslation();
-	const insets = useSafeAreaInsets();
-	const columnStyle = useColumnStyle();
 	const [filterName, setFilterName] = useState("all");
 	const { summaries, matches, isLoading, loadMore } = useAttemptHistory(
 		FILTERS[filterName].isMatch,
@@ -53,13 +50,12 @@ export const ProgressScreen = ({ navigation }) => {
 
 	return (
 		<ScreenLayout isScrollable={false} {...headerProps}>
-			<FlatList
+			<ColumnList
 				data={matches}
 				renderItem={({ item }) => <AttemptCard summary={item} onOpen={openReview} />}
 				initialNumToRender={4}
 				windowSize={7}
 				onEndReached={loadMore}
-				contentContainerStyle={[columnStyle, { paddingBottom: insets.bottom + GUTTER }]}
 				ListHeaderComponent={
 					<View style={styles.overview}>
 						<StatisticsBanner />

@@ -12,11 +12,8 @@ import { usePalette } from "../context/PaletteContext";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useStoredAttempt } from "../hooks/useStoredAttempt";
 import { useWindowClass } from "../hooks/useWindowClass";
-import { LEVELS } from "../simulation/scenario";
+import { getUnlockedLevel } from "../store/attemptRanking";
 import { requestRatingIfDue } from "../store/attemptThunks";
-
-const getUnlockedLevel = ({ passed, isPractice, scenario, level }) =>
-	passed && !isPractice && !scenario.customSpot ? LEVELS[LEVELS.indexOf(level) + 1] : undefined;
 
 const LoadedReview = ({ attempt, navigation }) => {
 	const { t } = useTranslation();

@@ -2,51 +2,27 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSelector } from "react-redux";
-import { getEntryPoses } from "../components/diagrams/planPoses";
-import { getPathRegion } from "../components/diagrams/regions";
 import { IconButton } from "../components/IconButton";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { createBoard } from "../components/toyCar/createBoard";
 import { ToyCarBoard } from "../components/toyCar/ToyCarBoard";
 import { ToyCarControls } from "../components/toyCar/ToyCarControls";
 import { ToyCarHint } from "../components/toyCar/ToyCarHint";
 import { ToyCarLegend } from "../components/toyCar/ToyCarLegend";
 import { usePalette } from "../context/PaletteContext";
 import { useBasicScenario } from "../hooks/useBasicScenario";
-import { createLesson } from "../simulation";
-import { createToyCar } from "../simulation/toyCar";
-import { selectActiveCar, selectSeat } from "../store/selectors";
+import { useLesson } from "../hooks/useLesson";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
 
-/** The room to play around the planned path. */
-const REGION_MARGIN_M = 1.6;
 const SIDE_PANEL_WIDTH = 310;
-
-/** The toy starts where the lesson's first turn begins, and its goal is where the lesson ends. */
-const createBoard = ({ layout, plan }) => {
-	const poses = getEntryPoses(plan, layout.vehicle);
-	const goalPose = poses.at(-1);
-
-	return {
-		layout,
-		goalPose,
-		region: getPathRegion(layout, poses, REGION_MARGIN_M),
-		toyCar: createToyCar({ layout, startPose: poses[0], goalPose }),
-	};
-};
 
 export const ToyCarScreen = ({ route }) => {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
 	const { width, height } = useWindowDimensions();
-	const car = useSelector(selectActiveCar);
-	const seat = useSelector(selectSeat);
-	const scenario = useBasicScenario(route.params);
-	const board = useMemo(
-		() => createBoard(createLesson(scenario, car, seat)),
-		[scenario, car, seat],
-	);
+	const lesson = useLesson(useBasicScenario(route.params));
+	const board = useMemo(() => createBoard(lesson), [lesson]);
 
 	const { toyCar } = board;
 	const isPortrait = height >= width;

@@ -15,6 +15,8 @@ export const DEFAULT_SCENARIO = {
 	aid: "none",
 };
 
+export const WHEEL_SIDES = ["left", "right"];
+
 /** The values of `heightStep` (positive is taller) and `positionStep` (positive is forward). */
 export const SEAT_STEPS = [-2, -1, 0, 1, 2];
 

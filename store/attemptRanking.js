@@ -1,4 +1,4 @@
-import { SPOT_SIZES } from "../simulation/scenario";
+import { LEVELS, SPOT_SIZES } from "../simulation/scenario";
 
 const IDEAL_CURB_DISTANCE_CM = 20;
 /** The pass limits allow about 3° and 10 cm, so this makes the two errors comparable. */
@@ -6,6 +6,12 @@ const POSITION_ERROR_CM_PER_DEG = 10 / 3;
 
 /** Returns whether the attempt can unlock a level and be a best result. */
 export const isRankedAttempt = ({ isPractice, scenario }) => !isPractice && !scenario.customSpot;
+
+/** Returns the level that `attempt` unlocks, or undefined. */
+export const getUnlockedLevel = (attempt) =>
+	attempt.passed && isRankedAttempt(attempt)
+		? LEVELS[LEVELS.indexOf(attempt.level) + 1]
+		: undefined;
 
 const getPositionErrorCm = ({ centerOffsetCm, curbDistanceCm }) =>
 	Math.abs(

@@ -1,9 +1,8 @@
 import { createSlice, current } from "@reduxjs/toolkit";
+import { RECENT_ATTEMPT_COUNT } from "../utils/progress";
 import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
 import { attemptFinished, dataErased } from "./events";
 import { PAGE_SIZE } from "./storage/attemptFiles";
-
-const RECENT_PASS_COUNT = 5;
 
 /** The size of this state is bounded: older summaries are read from files, a page at a time. */
 const initialState = {
@@ -28,7 +27,10 @@ const updateLevelProgress = (levelProgress, summary) => {
 		bestAttemptId: bestSummary.id,
 		bestSummary,
 		attemptCount: (previous?.attemptCount ?? 0) + 1,
-		recentPasses: [summary.passed, ...(previous?.recentPasses ?? [])].slice(0, RECENT_PASS_COUNT),
+		recentPasses: [summary.passed, ...(previous?.recentPasses ?? [])].slice(
+			0,
+			RECENT_ATTEMPT_COUNT,
+		),
 	};
 };
 

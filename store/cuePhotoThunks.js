@@ -5,7 +5,7 @@ import {
 	cuePhotoDeleted,
 	cuePhotosReconciled,
 } from "./cuePhotosSlice";
-import { selectCuePhotos } from "./selectors";
+import { selectCuePhoto, selectCuePhotos } from "./selectors";
 import { DIRECTORIES } from "./storage/directories";
 
 /** A file name holds every field of its record but the label: time, maneuver, step and id. */
@@ -25,8 +25,6 @@ const parseFileName = (fileName) => {
 const createPhotoFields = ({ id, maneuverId, stepIndex }, timeMs) =>
 	parseFileName(`${timeMs}_${maneuverId}_${stepIndex}_${id}.jpg`);
 
-const findPhoto = (state, photoId) => selectCuePhotos(state).find(({ id }) => id === photoId);
-
 export const saveCuePhoto = createStorageThunk(
 	"writeFailed",
 	async ({ maneuverId, stepIndex, sourceUri, label = "" }, { dispatch, services }) => {
@@ -41,7 +39,7 @@ export const saveCuePhoto = createStorageThunk(
 export const retakeCuePhoto = createStorageThunk(
 	"writeFailed",
 	async ({ photoId, sourceUri }, { dispatch, getState, services: { fileStore } }) => {
-		const photo = findPhoto(getState(), photoId);
+		const photo = selectCuePhoto(getState(), photoId);
 		// The new file must sort after the old one even if the clock was set back.
 		const fields = createPhotoFields(photo, Math.max(Date.now(), Date.parse(photo.createdAt) + 1));
 		await fileStore.importFile(sourceUri, fields.fileUri);
@@ -56,7 +54,7 @@ export const renameCuePhoto = ({ photoId, label }) => cuePhotoChanged({ id: phot
 export const deleteCuePhoto = createStorageThunk(
 	"deleteFailed",
 	async (photoId, { dispatch, getState, services }) => {
-		const photo = findPhoto(getState(), photoId);
+		const photo = selectCuePhoto(getState(), photoId);
 		if (!photo) return;
 		await services.fileStore.deleteFile(photo.fileUri);
 		dispatch(cuePhotoDeleted(photoId));

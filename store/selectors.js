@@ -55,8 +55,9 @@ export const selectAttemptSummaries = createSelector(
 export const selectFirstLoadedSequence = ({ attempts, session }) =>
 	session.olderAttempts?.firstSequence ?? attempts.recentSummaries.at(-1)?.sequence ?? 0;
 
-export const selectHasOlderAttempts = (state) => selectFirstLoadedSequence(state) > 0;
-
 export const selectCuePhotos = (state) => state.cuePhotos.photos;
+
+export const selectCuePhoto = (state, photoId) =>
+	selectCuePhotos(state).find(({ id }) => id === photoId);
 
 export const selectStorageFault = (state) => state.session.storageFault;

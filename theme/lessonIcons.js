@@ -29,3 +29,11 @@ export const AID_ICONS = {
 };
 
 export const MY_SPOT_ICON = "location-outline";
+
+export const FAMILY_ICONS = {
+	parallel: "return-down-back",
+	pullOut: "trending-up",
+	forwardParallel: "return-down-forward",
+	perpendicular: "arrow-down",
+	angled: "trending-down",
+};

@@ -1,3 +1,5 @@
+export const APPEARANCES = ["system", "light", "dark"];
+
 export const LIGHT_PALETTE = {
 	isDark: false,
 	pageBackground: "#F0EDE7",

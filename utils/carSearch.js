@@ -1,6 +1,7 @@
 import { CAR_MODELS } from "./carCatalog";
 import { CAMERA_MODEL_YEAR } from "./cars";
-import { getSearchIndex, normalizeText, splitParts } from "./carSearchIndex";
+import { getSearchIndex, splitParts } from "./carSearchIndex";
+import { normalizeText } from "./text";
 
 /** Multipliers of a posting's weight, by how its term matches the typed word. */
 const MATCH_FACTORS = { exact: 10, prefix: 6, typo: 3 };

@@ -1,5 +1,6 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { CAR_MODELS } from "./carCatalog";
+import { normalizeText } from "./text";
 
 const WEIGHTS = { wholeModel: 12, name: 10, keyword: 4 };
 
@@ -14,12 +15,6 @@ const SYNONYMS = new Map([
 	["class", ["klasse", "clase"]],
 	["series", ["er", "serie", "reihe"]],
 ]);
-
-export const normalizeText = (text) =>
-	text
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "")
-		.toLowerCase();
 
 /** Returns the runs of letters and of digits in normalized `text`: "cx-30" and "cx30" give the same. */
 export const splitParts = (text) => text.match(/[a-z]+|\d+/g) ?? [];

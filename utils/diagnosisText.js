@@ -3,6 +3,7 @@ import {
 	ON_TIME_LIMIT_M,
 	TURN_TIMING_CAUSES,
 } from "../simulation/scoring/turnTimings";
+import { joinSentences } from "./text";
 
 /** The fix for these causes is the caption of the step that they name. */
 const STEP_CAUSES = [
@@ -17,7 +18,7 @@ const STEP_CAUSES = [
 const describeFix = (t, { diagnosis: { cause }, level, isPractice }, stepDescription) => {
 	if (cause === "none") return t(`review.nextGoal.${isPractice ? "practice" : level}`);
 	if (!STEP_CAUSES.includes(cause)) return t(`review.cause.${cause}.fix`);
-	return [stepDescription.caption, stepDescription.nextAction].filter(Boolean).join(" ");
+	return joinSentences(stepDescription.caption, stepDescription.nextAction);
 };
 
 /** Returns `{ title, message, fix }` for the diagnosis of `attempt`. */
@@ -33,15 +34,15 @@ export const describeDiagnosis = (t, { formatDistance, formatAngle }, attempt, s
 		percent: Math.round(100 * amount),
 	};
 	const isSmallError = TURN_TIMING_CAUSES.includes(cause) && amount <= ON_TIME_LIMIT_M;
-	const sentences = [
+	const message = joinSentences(
 		t(`review.cause.${cause}.message`, values),
 		outcome && t(`review.outcome.${outcome}`),
 		isSmallError && t("review.smallError"),
-	];
+	);
 
 	return {
 		title: t(`review.cause.${cause}.title`, values),
-		message: sentences.filter(Boolean).join(" "),
+		message,
 		fix: describeFix(t, attempt, stepDescription),
 	};
 };

@@ -1,3 +1,5 @@
+import { toRadians } from "../simulation/geometry/angles";
+
 const WALKING_SPEED_MPS = 7 / 3.6;
 const METERS_PER_DEGREE = 111_195;
 
@@ -17,7 +19,7 @@ const getDistanceM = (from, to) =>
 	METERS_PER_DEGREE *
 	Math.hypot(
 		to.latitudeDeg - from.latitudeDeg,
-		(to.longitudeDeg - from.longitudeDeg) * Math.cos((from.latitudeDeg * Math.PI) / 180),
+		(to.longitudeDeg - from.longitudeDeg) * Math.cos(toRadians(from.latitudeDeg)),
 	);
 
 const getMeanSpeedMps = (from, to, errorM = 0) =>

@@ -2,6 +2,7 @@
 // feature as a subject, the owner as a genitive and the part as a whole predicate, so that no
 // fragment has to agree with another in gender or case.
 import { mirrorName } from "../simulation/maneuvers";
+import { joinSentences } from "./text";
 
 /** In these steps the landmark's car is alongside, whatever its role. */
 const ALONGSIDE_TEXT_KEYS = ["pullAlongside", "reverseToTurn", "approachGap", "enterBay"];
@@ -84,9 +85,7 @@ export const describeStep = (step, layout, format) => {
 			distance: step.sideGapM && formatSideGap(step.sideGapM),
 		});
 	const observation = step.observation && t(`lesson.observation.${step.observation}`, sides);
-	const spokenPreparation = [observation, writePreparation(formatSpokenDistance)]
-		.filter(Boolean)
-		.join(" ");
+	const spokenPreparation = joinSentences(observation, writePreparation(formatSpokenDistance));
 	const spokenFormat = { ...format, formatDistance: formatSpokenDistance };
 	const spokenCaption = `${t(`lesson.look.${step.gaze}`)} ${writeCaption(step, layout, spokenFormat)}`;
 

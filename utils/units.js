@@ -1,3 +1,5 @@
+import { clamp } from "../simulation/geometry/scalars";
+
 export const UNIT_SYSTEMS = ["metric", "imperial"];
 export const MM_PER_INCH = 25.4;
 export const INCHES_PER_FOOT = 12;
@@ -58,7 +60,7 @@ export const validateLength = (text, units, { min, max }) => {
 	const lengthMm = parseLengthMm(text, units);
 	if (lengthMm === null) return { errorType: "unreadable" };
 
-	const clampedMm = Math.min(Math.max(lengthMm, min), max);
+	const clampedMm = clamp(lengthMm, min, max);
 	// An imperial range is displayed in whole inches, and a displayed limit must be accepted.
 	const displayedLimitMm = Math.round(Math.round(clampedMm / MM_PER_INCH) * MM_PER_INCH);
 	const isAccepted =

@@ -1,3 +1,5 @@
+import { normalizeText } from "./text";
+
 export const VOICE_COMMANDS = ["next", "repeat", "previous"];
 
 /** Returns the phrases of a comma-separated list in a language file. */
@@ -5,10 +7,7 @@ export const splitPhrases = (phraseList) => phraseList.split(",").map((phrase) =
 
 /** Returns `text` as "<word><word>", without case, accents or punctuation. */
 const tokenizeText = (text) =>
-	text
-		.toLowerCase()
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "")
+	normalizeText(text)
 		.split(/[\s.,;:!?¡¿…]+/)
 		.filter(Boolean)
 		.map((word) => `<${word}>`)

@@ -1,21 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LANGUAGES } from "../../locales";
+import { useDateText } from "../../hooks/useDateText";
 import { ITEM_GAP } from "../../theme/metrics";
 import { getCueTitle } from "../../utils/cuePhotos";
-import { Icon } from "../Icon";
+import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { CueImage } from "./CueImage";
 
 export const CuePhotoRow = memo(({ photo }) => {
-	const { t, i18n } = useTranslation();
+	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const title = getCueTitle(t, photo);
-	const date = format(photo.createdAt, "PP", { locale: LANGUAGES[i18n.language].dateLocale });
+	const date = useDateText(photo.createdAt, "PP");
 
 	return (
 		<Panel
@@ -26,7 +25,7 @@ export const CuePhotoRow = memo(({ photo }) => {
 			<CueImage photo={photo} style={styles.thumbnail} />
 			<View style={styles.texts}>
 				<ListRow title={title} description={date}>
-					<Icon name="chevron-forward" color="secondaryText" />
+					<DisclosureIcon />
 				</ListRow>
 			</View>
 		</Panel>

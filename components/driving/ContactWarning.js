@@ -1,7 +1,7 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSimulationEvent } from "../../hooks/useSimulationEvent";
 import { describeContact } from "../../utils/contactText";
 import { Notice } from "../Notice";
@@ -19,9 +19,7 @@ export const ContactWarning = ({ simulation, snapshot: { contact, status }, fram
 		haptics.playEffect(event.contact.isCollision ? "error" : "heavyImpact"),
 	);
 
-	useEffect(() => {
-		if (message) AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
+	useAnnouncement(message);
 
 	if (!message) return null;
 	return (

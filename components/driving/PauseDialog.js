@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "../ActionButton";
-import { AppText } from "../AppText";
 import { ButtonRow } from "../ButtonRow";
+import { ConfirmPrompt } from "../ConfirmPrompt";
 import { ModalPanel } from "../ModalPanel";
 import { ControlsHelp } from "./ControlsHelp";
 
@@ -24,13 +24,13 @@ export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onResta
 	);
 
 	const renderConfirmation = (name, onConfirm) => (
-		<>
-			<AppText color="secondaryText">{t("driving.pause.discardMessage")}</AppText>
-			<ButtonRow>
-				{renderButton("keepDriving", null, onResume)}
-				{renderButton(name, null, onConfirm, "destructive")}
-			</ButtonRow>
-		</>
+		<ConfirmPrompt
+			message={t("driving.pause.discardMessage")}
+			confirmLabel={t(`driving.pause.${name}`)}
+			cancelLabel={t("driving.pause.keepDriving")}
+			onConfirm={onConfirm}
+			onCancel={onResume}
+		/>
 	);
 
 	const pages = {

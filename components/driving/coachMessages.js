@@ -1,4 +1,4 @@
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
+import { joinSentences } from "../../utils/text";
 
 const createMessage = (message) => ({ spokenText: message.text, ...message });
 

@@ -1,7 +1,7 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { getCardTextStyles } from "../../theme/inCar";
 import { GUTTER } from "../../theme/metrics";
 import { ActionButton } from "../ActionButton";
@@ -16,9 +16,7 @@ export const SpeedWarning = ({ isMoving, onResume }) => {
 	const textStyles = getCardTextStyles(useWindowDimensions());
 	const title = t("inCar.speedWarning.title");
 
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(title);
-	}, [title]);
+	useAnnouncement(title);
 
 	return (
 		<ScrollView

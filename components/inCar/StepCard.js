@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getCardTextStyles } from "../../theme/inCar";
 import { ITEM_GAP } from "../../theme/metrics";
+import { joinSentences } from "../../utils/text";
 import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { Panel } from "../Panel";
@@ -22,7 +23,7 @@ export const StepCard = ({ description }) => {
 				</View>
 			</View>
 			<AppText color="secondaryText" {...detailProps}>
-				{[observation, preparation].filter(Boolean).join(" ")}
+				{joinSentences(observation, preparation)}
 			</AppText>
 			<AppText maxFontSizeMultiplier={1.3} style={textStyles.caption}>
 				{caption}

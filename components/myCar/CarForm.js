@@ -60,7 +60,7 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 		});
 	};
 
-	const confirmDelete = () =>
+	const showDeleteConfirmation = () =>
 		setConfirmation({
 			title: t("myCar.deleteTitle", { name: carName }),
 			message: t("myCar.deleteMessage"),
@@ -107,7 +107,11 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 			/>
 			<ButtonRow>
 				{onDelete && (
-					<ActionButton variant="destructive" label={t("common.delete")} onPress={confirmDelete} />
+					<ActionButton
+						variant="destructive"
+						label={t("common.delete")}
+						onPress={showDeleteConfirmation}
+					/>
 				)}
 				<ActionButton label={t("myCar.save")} onPress={handleSave} />
 			</ButtonRow>

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useCarDescription } from "../../hooks/useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
-import { Icon } from "../Icon";
+import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 
@@ -18,7 +18,7 @@ export const CarListItem = memo(function CarListItem({ car, onSelect }) {
 			style={styles.item}
 		>
 			<ListRow icon="car-outline" title={carName} description={descriptionLines.join("\n")}>
-				<Icon name="chevron-forward" size={18} color="secondaryText" />
+				<DisclosureIcon />
 			</ListRow>
 		</Panel>
 	);

@@ -1,29 +1,28 @@
-import { format } from "date-fns/format";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useDateText } from "../../hooks/useDateText";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { useResultText } from "../../hooks/useResultText";
-import { LANGUAGES } from "../../locales";
 import { LEVEL_ICONS, MY_SPOT_ICON } from "../../theme/lessonIcons";
 import { ITEM_GAP } from "../../theme/metrics";
 import { AppText } from "../AppText";
-import { Icon } from "../Icon";
+import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { StatusBadge } from "../StatusBadge";
 
 export const AttemptCard = memo(({ summary, onOpen }) => {
 	const { id, scenario, level, passed, isPractice } = summary;
-	const { t, i18n } = useTranslation();
+	const { t } = useTranslation();
 	const palette = usePalette();
 	const { getVariantName, getLessonSummary } = useLessonNames();
 	const { outcome, measures } = useResultText(summary);
 
 	const title = getVariantName(scenario.maneuverId);
 	const lessonSummary = getLessonSummary(scenario, level);
-	const date = format(summary.startedAt, "PPp", { locale: LANGUAGES[i18n.language].dateLocale });
+	const date = useDateText(summary.startedAt, "PPp");
 	const badges = [
 		passed
 			? { label: outcome, tone: "success", icon: "checkmark-circle" }
@@ -40,7 +39,7 @@ export const AttemptCard = memo(({ summary, onOpen }) => {
 			style={styles.card}
 		>
 			<ListRow icon={LEVEL_ICONS[level]} title={title} description={`${lessonSummary}\n${date}`}>
-				<Icon name="chevron-forward" size={18} color="secondaryText" />
+				<DisclosureIcon />
 			</ListRow>
 			<View style={[styles.footer, { borderColor: palette.borderColor }]}>
 				{badges.map((badge) => (

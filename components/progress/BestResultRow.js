@@ -4,6 +4,7 @@ import { useLessonNames } from "../../hooks/useLessonNames";
 import { useResultText } from "../../hooks/useResultText";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { AppText } from "../AppText";
+import { DisclosureIcon } from "../DisclosureIcon";
 import { Icon } from "../Icon";
 import { SpringPressable } from "../SpringPressable";
 
@@ -39,7 +40,7 @@ export const BestResultRow = ({ progress: { level, bestSummary, recentPasses }, 
 				<AppText variant="secondary">{measures}</AppText>
 				<AppText variant="secondary">{recentText}</AppText>
 			</View>
-			<Icon name="chevron-forward" size={18} color="secondaryText" />
+			<DisclosureIcon />
 		</SpringPressable>
 	);
 };

@@ -1,4 +1,5 @@
 import { LANGUAGES } from "../../locales";
+import { APPEARANCES } from "../../theme/palettes";
 import { UNIT_SYSTEMS } from "../../utils/units";
 
 const getTranslatedOptions = (name, values) => (t) =>
@@ -34,7 +35,7 @@ export const SETTINGS_SECTIONS = {
 			name: "appearance",
 			rowType: "choice",
 			icon: "contrast-outline",
-			getOptions: getTranslatedOptions("appearance", ["system", "light", "dark"]),
+			getOptions: getTranslatedOptions("appearance", APPEARANCES),
 		},
 	],
 	voice: [

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { usePalette } from "../../context/PaletteContext";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { AIDS, getManeuver, getSiteType, SETTINGS, SITUATIONS } from "../../simulation";
 import { AID_ICONS, SETTING_ICONS, SITUATION_ICONS } from "../../theme/lessonIcons";
@@ -17,14 +16,9 @@ const MIN_SETTING_ROW_WIDTH = 300;
 /** The situation, setting, time, weather and aid of `scenario`. `onChange` gets the changed field. */
 export const ConditionPickers = ({ scenario, onChange }) => {
 	const { t } = useTranslation();
-	const palette = usePalette();
 	const { scaledWidth, isWide, isLandscapePhone } = useWindowClass();
 	const columnCount = isWide && !isLandscapePhone ? 2 : 1;
 	const siteType = getSiteType(getManeuver(scenario.maneuverId));
-	const selectedTileStyle = {
-		borderColor: palette.actionBackground,
-		backgroundColor: palette.actionTint,
-	};
 
 	return (
 		<>
@@ -51,7 +45,6 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 						aria-checked={setting === scenario.setting}
 						icon={SETTING_ICONS[setting]}
 						label={t(`names.setting.${setting}`)}
-						style={setting === scenario.setting && selectedTileStyle}
 						onPress={() => onChange({ setting })}
 					/>
 				))}

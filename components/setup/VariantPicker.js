@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { getManeuver } from "../../simulation";
 import { getMethod, getVariants } from "../../utils/variants";
 import { ChoiceChips } from "../ChoiceChips";
+import { Section } from "../Section";
 
 /** The side and method chips of the family of `maneuverId`. Changing one keeps the other. */
 export const VariantPicker = ({ maneuverId, onChange }) => {
@@ -11,30 +12,32 @@ export const VariantPicker = ({ maneuverId, onChange }) => {
 	const variants = getVariants(maneuver.family);
 
 	return (
-		<View style={styles.row}>
-			<ChoiceChips
-				label={t("setup.side")}
-				options={variants
-					.filter((variant) => getMethod(variant) === getMethod(maneuver))
-					.map(({ id, side }) => ({ value: id, label: t(`names.side.${side}`) }))}
-				value={maneuverId}
-				onChange={onChange}
-			/>
-			{getMethod(maneuver) && (
+		<Section title={t(getMethod(maneuver) ? "setup.sideAndMethod" : "setup.side")}>
+			<View style={styles.row}>
 				<ChoiceChips
-					label={t("setup.method")}
+					label={t("setup.side")}
 					options={variants
-						.filter(({ side }) => side === maneuver.side)
-						.map((variant) => ({
-							value: variant.id,
-							label: t(`names.method.${getMethod(variant)}`),
-						}))}
+						.filter((variant) => getMethod(variant) === getMethod(maneuver))
+						.map(({ id, side }) => ({ value: id, label: t(`names.side.${side}`) }))}
 					value={maneuverId}
 					onChange={onChange}
-					style={styles.methods}
 				/>
-			)}
-		</View>
+				{getMethod(maneuver) && (
+					<ChoiceChips
+						label={t("setup.method")}
+						options={variants
+							.filter(({ side }) => side === maneuver.side)
+							.map((variant) => ({
+								value: variant.id,
+								label: t(`names.method.${getMethod(variant)}`),
+							}))}
+						value={maneuverId}
+						onChange={onChange}
+						style={styles.methods}
+					/>
+				)}
+			</View>
+		</Section>
 	);
 };
 

@@ -1,7 +1,8 @@
 import { useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useServices } from "../../context/ServicesContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { describeContact } from "../../utils/contactText";
 import { Notice } from "../Notice";
 
@@ -36,9 +37,7 @@ export const ToyCarHint = ({ toyCar: { subscribe, getState } }) => {
 		if (stage in STAGE_HAPTICS) haptics.playEffect(STAGE_HAPTICS[stage]);
 	}, [haptics, stage]);
 
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
+	useAnnouncement(message);
 
 	return (
 		<Notice

@@ -4,7 +4,7 @@ import { RECORD_SCHEMAS } from "./schemas";
 /** MIGRATIONS[n - 1] maps each changed record type to its conversion from version n to n + 1. */
 const MIGRATIONS = [];
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 /** Returns the fields of `record`, converted from its `formatVersion` to the latest. */
 export const migrateRecord = (recordType, record, migrations = MIGRATIONS) => {

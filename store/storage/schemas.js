@@ -8,7 +8,9 @@ import {
 	SETTINGS,
 	SITUATIONS,
 	SPOT_SIZES,
+	WHEEL_SIDES,
 } from "../../simulation/scenario";
+import { APPEARANCES } from "../../theme/palettes";
 import { UNIT_SYSTEMS } from "../../utils/units";
 
 const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -32,7 +34,7 @@ const Car = v.object({
 });
 
 const Seat = v.object({
-	wheelSide: v.picklist(["left", "right"]),
+	wheelSide: v.picklist(WHEEL_SIDES),
 	heightStep: v.picklist(SEAT_STEPS),
 	positionStep: v.picklist(SEAT_STEPS),
 	isCurbMirrorTilted: v.boolean(),
@@ -101,7 +103,7 @@ export const RECORD_SCHEMAS = {
 			seat: v.partial(Seat),
 			language: v.nullable(v.picklist(Object.keys(LANGUAGES))),
 			units: v.nullable(v.picklist(UNIT_SYSTEMS)),
-			appearance: v.picklist(["system", "light", "dark"]),
+			appearance: v.picklist(APPEARANCES),
 			voiceOn: v.boolean(),
 			voiceCommandsOn: v.boolean(),
 			disclaimerAccepted: v.boolean(),

@@ -1,7 +1,7 @@
 import { DEFAULT_SCENARIO } from "../../../simulation/scenario";
 import { finishAttempt, loadOlderAttempts } from "../../../store/attemptThunks";
 import { flushStore, openStore } from "../../../store/openStore";
-import { selectAttemptSummaries, selectHasOlderAttempts } from "../../../store/selectors";
+import { selectAttemptSummaries, selectFirstLoadedSequence } from "../../../store/selectors";
 import { createFakeStorageServices } from "../../fakes/storageServices";
 
 const FIRST_START_TIME_MS = Date.UTC(2027, 0, 1);
@@ -55,7 +55,7 @@ export const openTestStore = async (services = createFakeStorageServices()) => {
 		},
 
 		loadHistoryIds: async () => {
-			while (select(selectHasOlderAttempts)) {
+			while (select(selectFirstLoadedSequence) > 0) {
 				expect(await dispatch(loadOlderAttempts())).toBe(true);
 			}
 			return select(selectAttemptSummaries).map(({ id }) => id);
