@@ -3,13 +3,13 @@ export const MIN_ENGAGEMENT_M = 0.1;
 
 const BASE_MOVE_COUNTS = { three: 3, two: 2 };
 
-export const getBaseMoveCount = (maneuver) => BASE_MOVE_COUNTS[maneuver.moves] ?? 1;
+const getBaseMoveCount = (maneuver) => BASE_MOVE_COUNTS[maneuver.moves] ?? 1;
 
 /** Returns 1 for a maneuver that enters forward and -1 for one that enters in reverse. */
 export const getEntryDirection = (maneuver) => (maneuver.entry === "reverse" ? -1 : 1);
 
 /** Returns the signed length of each run of `segments` in one direction. */
-export const getEngagementsM = (segments) => {
+const getEngagementsM = (segments) => {
 	const engagementsM = [];
 	for (const { distanceM } of segments) {
 		if (engagementsM.at(-1) * distanceM > 0) engagementsM[engagementsM.length - 1] += distanceM;

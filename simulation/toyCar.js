@@ -1,4 +1,5 @@
 import { createContact, createSiteColliders, getClearanceM } from "./attempt/colliders";
+import { createEmitter } from "./emitter";
 import { normalizeAngle, toRadians } from "./geometry/angles";
 import { getPointClearanceM } from "./geometry/boxes";
 import { toLocalPoint } from "./geometry/frames";
@@ -55,7 +56,7 @@ const getPushDistanceM = (vehicle, pose, fromPoint, toPoint) => {
 export const createToyCar = ({ layout, startPose, goalPose }) => {
 	const { vehicle } = layout;
 	const colliders = createSiteColliders(layout);
-	const listeners = new Set();
+	const { emit, subscribe } = createEmitter();
 	const initialState = {
 		pose: { ...startPose, steerRad: 0 },
 		trail: [startPose],
@@ -71,7 +72,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 
 	const updateState = (changes) => {
 		state = { ...state, ...changes };
-		for (const listener of listeners) listener();
+		emit();
 	};
 
 	const isOutOfReach = (pose) => region && !isInsideRegion(getVehicleBox(vehicle, pose), region);
@@ -114,10 +115,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 	return {
 		vehicle,
 		getState: () => state,
-		subscribe: (listener) => {
-			listeners.add(listener);
-			return () => listeners.delete(listener);
-		},
+		subscribe,
 		roll,
 		push: (fromPoint, toPoint) => roll(getPushDistanceM(vehicle, state.pose, fromPoint, toPoint)),
 		steerTo,

@@ -70,3 +70,12 @@ export const getCurbProbe = (vehicle, curb) =>
 	curb.isHigh
 		? { points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM }
 		: { points: getTirePoints(vehicle), radiusM: 0 };
+
+export const GEAR_DIRECTIONS = { drive: 1, neutral: 0, reverse: -1 };
+
+/** Returns the gear that drives the signed `distanceM`. */
+export const getGear = (distanceM) => (distanceM < 0 ? "reverse" : "drive");
+
+export const toSteerRad = (wheelRad) => (wheelRad / MAX_WHEEL_RAD) * MAX_STEER_RAD;
+
+export const toWheelRad = (steerRad) => (steerRad / MAX_STEER_RAD) * MAX_WHEEL_RAD;

@@ -1,19 +1,14 @@
 import { createSceneView } from "../../scene/createSceneView";
+import { createEmitter } from "../../simulation/emitter";
 
 /** The mutable objects of one driving screen, and the per-frame notification that bypasses React. */
 export const createDrivingModel = (simulation) => {
-	const frameListeners = new Set();
-	const callListener = (listener) => listener();
+	const { emit, subscribe } = createEmitter();
 
 	return {
 		simulation,
 		view: createSceneView(),
-		notifyFrameListeners: () => frameListeners.forEach(callListener),
-		subscribeToFrames: (listener) => {
-			frameListeners.add(listener);
-			return () => {
-				frameListeners.delete(listener);
-			};
-		},
+		notifyFrameListeners: emit,
+		subscribeToFrames: subscribe,
 	};
 };

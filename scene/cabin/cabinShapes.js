@@ -1,4 +1,4 @@
-import { createRectangle, roundCorners } from "../vehicles/shapes";
+import { getCenteredRectangle, roundCorners } from "../geometry";
 
 /**
  * Adds an upholstered block that fills the box from `min` to `max`, with its edges rounded by
@@ -6,7 +6,7 @@ import { createRectangle, roundCorners } from "../vehicles/shapes";
  */
 export const addCushion = (builder, { min, max }, radiusM, surface, topScale = 1) => {
 	const createRing = (z, insetM, yScale) => {
-		const corners = createRectangle(
+		const corners = getCenteredRectangle(
 			(min.x + max.x) / 2,
 			(min.y + max.y) / 2,
 			Math.max(0.01, max.x - min.x - 2 * insetM),
@@ -27,12 +27,12 @@ export const addCushion = (builder, { min, max }, radiusM, surface, topScale = 1
 };
 
 /** Returns the 2D `outline` (u right, v up) as the driver faces it, `depthM` behind x = 0. */
-export const faceDriver = (outline, depthM = 0) =>
+export const mapToDriverPlane = (outline, depthM = 0) =>
 	outline.map((point) => [depthM, -point[0], point[1]]);
 
 export const addFaceRectangle = (builder, u, v, widthM, heightM, surface, radiusM = 0) => {
-	const corners = createRectangle(u, v, widthM, heightM);
-	builder.addPolygon(faceDriver(radiusM ? roundCorners(corners, radiusM) : corners), surface);
+	const corners = getCenteredRectangle(u, v, widthM, heightM);
+	builder.addPolygon(mapToDriverPlane(radiusM ? roundCorners(corners, radiusM) : corners), surface);
 };
 
 /** Adds a line of `widthM` through the 2D `points`, facing the driver. */
@@ -48,5 +48,5 @@ export const addFaceStroke = (builder, points, widthM, surface) => {
 			];
 		}),
 	);
-	builder.addLoft([faceDriver(edges[0]), faceDriver(edges[1])], surface);
+	builder.addLoft([mapToDriverPlane(edges[0]), mapToDriverPlane(edges[1])], surface);
 };

@@ -5,14 +5,9 @@ import {
 	WALL_THICKNESS_M,
 	WINDOW_CORNER_M,
 } from "../../simulation/body/greenhouse";
+import { getCenteredRectangle, roundCorners } from "../geometry";
 import { getGreenhouseRing } from "../vehicles/greenhouseMesh";
-import {
-	createRectangle,
-	getWindowCorners,
-	isWindingOutward,
-	placeOnPanel,
-	roundCorners,
-} from "../vehicles/shapes";
+import { getWindowCorners, isWindingOutward, mapToPanel } from "../vehicles/panelShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 import { addHeadliner } from "./headliner";
 
@@ -35,7 +30,7 @@ const getTrimSurface = (body, z) =>
 
 const addReveal = (builder, opening) => {
 	const rings = REVEAL_RINGS.map(({ depthM, marginM }) => {
-		const ring = placeOnPanel(opening.panel, getWindowOutline(opening, marginM), depthM);
+		const ring = mapToPanel(opening.panel, getWindowOutline(opening, marginM), depthM);
 		return isWindingOutward(opening.panel) ? ring.reverse() : ring;
 	});
 	builder.addLoft(rings, (row) => (row ? CABIN_SURFACES.seal : CABIN_SURFACES.pillarBase), {
@@ -68,9 +63,9 @@ const addTrimPanel = (builder, body, corners, openings) => {
 
 const addSeatBelt = (builder, body) => {
 	const addRectangle = (riseM, widthM, heightM, surface) => {
-		const corners = createRectangle(body.bPillarX, body.beltZ + riseM, widthM, heightM);
+		const corners = getCenteredRectangle(body.bPillarX, body.beltZ + riseM, widthM, heightM);
 		builder.addPolygon(
-			placeOnPanel(body.panels.left, roundCorners(corners, 0.01, 1), WALL_THICKNESS_M),
+			mapToPanel(body.panels.left, roundCorners(corners, 0.01, 1), WALL_THICKNESS_M),
 			surface,
 		);
 	};

@@ -40,7 +40,7 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 	const { body } = view;
 	const partSets = [];
 
-	const createMesh = (isInterior, addShapes) => {
+	const createCarMesh = (isInterior, addShapes) => {
 		const builder = new MeshBuilder();
 		const parts = createMovingParts(builder);
 		addShapes(builder, parts);
@@ -53,17 +53,19 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 		return new Mesh(builder.createGeometry(), material);
 	};
 
-	const exterior = createMesh(false, (builder) => {
+	const exterior = createCarMesh(false, (builder) => {
 		addCar(builder, { body, paintColor: OWN_PAINT_COLOR, detail: "near", isOwnCar: true });
 		addDoorMirrorHousings(builder, view, createSurface(OWN_PAINT_COLOR, { gloss: 0.6 }));
 	});
-	const frontWheels = createMesh(false, (builder, parts) => addFrontWheels(builder, body, parts));
-	const interior = createMesh(true, (builder) => {
+	const frontWheels = createCarMesh(false, (builder, parts) =>
+		addFrontWheels(builder, body, parts),
+	);
+	const interior = createCarMesh(true, (builder) => {
 		addSeats(builder, view);
 		addCabinShell(builder, body);
 		builder.withSymmetry(() => addDoors(builder, body));
 	});
-	const controls = createMesh(true, (builder, parts) => {
+	const controls = createCarMesh(true, (builder, parts) => {
 		addSteeringWheel(builder, view, parts);
 		addInstruments(builder, view, parts);
 		addDashboard(builder, view);

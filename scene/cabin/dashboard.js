@@ -1,6 +1,6 @@
 import { getPanelOffset } from "../../simulation/body/greenhouse";
 import { createBox } from "../../simulation/body/interior";
-import { addCushion, addFaceRectangle, faceDriver } from "./cabinShapes";
+import { addCushion, addFaceRectangle, mapToDriverPlane } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const { aluminum, ambientLight, carpet, leather, lowerTrim, pianoBlack, recess, slat, softTouch } =
@@ -50,7 +50,7 @@ const addVents = (builder, { body, interior }) => {
 			[0.012, -0.01],
 			[0, 0.011],
 		];
-		builder.addPolygon(faceDriver(triangle), CABIN_SURFACES.hazardButton);
+		builder.addPolygon(mapToDriverPlane(triangle), CABIN_SURFACES.hazardButton);
 	});
 };
 

@@ -1,8 +1,8 @@
 import { WALL_THICKNESS_M } from "../../simulation/body/greenhouse";
 import { createBox } from "../../simulation/body/interior";
 import { getInnerHandlePoint } from "../../simulation/body/parts";
-import { createCircle, roundCorners } from "../vehicles/shapes";
-import { addCushion, addFaceRectangle, faceDriver } from "./cabinShapes";
+import { getCircleOutline, roundCorners } from "../geometry";
+import { addCushion, addFaceRectangle, mapToDriverPlane } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const { aluminum, ambientLight, carpet, leather, lowerTrim, recess, softTouch } = CABIN_SURFACES;
@@ -23,7 +23,7 @@ const getCardProfile = ({ beltZ, sillZ }) => [
 	{ insetM: 0.012, z: beltZ + 0.012 },
 ];
 
-/** Runs `addShapes` in a frame in which `faceDriver` shapes lie on the left door card. */
+/** Runs `addShapes` in a frame in which `mapToDriverPlane` shapes lie on the left door card. */
 const withCardFrame = (builder, body, x, z, addShapes) =>
 	builder.withTransform(
 		{ x, y: body.cabinHalfWidthM - CARD_INSET_M - 0.001, z, headingRad: Math.PI / 2 },
@@ -41,8 +41,10 @@ const addInnerHandle = (builder) => {
 		],
 		0.014,
 	);
-	builder.addLoft([faceDriver(lever), faceDriver(lever, -0.008)], aluminum, { isClosed: true });
-	builder.addPolygon(faceDriver(lever, -0.008), aluminum);
+	builder.addLoft([mapToDriverPlane(lever), mapToDriverPlane(lever, -0.008)], aluminum, {
+		isClosed: true,
+	});
+	builder.addPolygon(mapToDriverPlane(lever, -0.008), aluminum);
 };
 
 const addArmrest = (builder, body, minX, maxX) => {
@@ -68,7 +70,7 @@ export const addDoors = (builder, body) => {
 	const handle = getInnerHandlePoint(body, 1);
 	withCardFrame(builder, body, handle.x, handle.z, () => addInnerHandle(builder));
 	withCardFrame(builder, body, handle.x, body.beltZ - 0.42, () =>
-		builder.addPolygon(faceDriver(createCircle(0.08, 14)), recess),
+		builder.addPolygon(mapToDriverPlane(getCircleOutline(0.08, 14)), recess),
 	);
 	addArmrest(builder, body, bPillarX + 0.12, handle.x + 0.08);
 	if (bPillarX - rearDoorX > 0.5) {

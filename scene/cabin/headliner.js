@@ -1,6 +1,6 @@
 import { getPanelOffset, WALL_THICKNESS_M } from "../../simulation/body/greenhouse";
 import { createBox } from "../../simulation/body/interior";
-import { createRectangle } from "../vehicles/shapes";
+import { getCenteredRectangle } from "../geometry";
 import { addCushion } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
@@ -34,7 +34,7 @@ const addSunshade = (builder, edge) => {
 	const pleatCount = Math.min(MAX_PLEAT_COUNT, Math.floor(availableM / PLEAT_SPACING_M));
 	const addPanel = (x, lengthM, widthM, dropM, surface) =>
 		builder.addPolygon(
-			createRectangle(x, widthM / 2, lengthM, widthM)
+			getCenteredRectangle(x, widthM / 2, lengthM, widthM)
 				.map((point) => [point[0], point[1], z - dropM])
 				.reverse(),
 			surface,

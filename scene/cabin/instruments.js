@@ -1,5 +1,5 @@
-import { createRectangle, getPolarPoint, roundCorners } from "../vehicles/shapes";
-import { addFaceRectangle, addFaceStroke, faceDriver } from "./cabinShapes";
+import { getCenteredRectangle, getPolarPoint, roundCorners } from "../geometry";
+import { addFaceRectangle, addFaceStroke, mapToDriverPlane } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const { display, displayAccent, displayPanel, displayText, pianoBlack, softTouch } = CABIN_SURFACES;
@@ -39,15 +39,15 @@ const addDial = (builder) => {
 const addScreen = (builder, widthM, heightM, radiusM, depthM) => {
 	const createOutline = (insetM) =>
 		roundCorners(
-			createRectangle(0, 0, widthM - 2 * insetM, heightM - 2 * insetM),
+			getCenteredRectangle(0, 0, widthM - 2 * insetM, heightM - 2 * insetM),
 			radiusM - insetM,
 			3,
 		);
 	const rings = [
-		faceDriver(createOutline(0.008), depthM),
-		faceDriver(createOutline(0), 0),
-		faceDriver(createOutline(0.003), -0.006),
-		faceDriver(createOutline(0.008), 0),
+		mapToDriverPlane(createOutline(0.008), depthM),
+		mapToDriverPlane(createOutline(0), 0),
+		mapToDriverPlane(createOutline(0.003), -0.006),
+		mapToDriverPlane(createOutline(0.008), 0),
 	];
 	builder.addLoft(rings, (row) => (row < 2 ? softTouch : pianoBlack), { isClosed: true });
 	builder.addPolygon(rings[3], display);
@@ -118,7 +118,7 @@ export const addInstruments = (builder, view, parts) => {
 		parts.addSwitched(
 			getFrame(uSign * 0.026, 0.046),
 			(state) => state.signal === signal,
-			() => builder.addPolygon(faceDriver(arrow), surface),
+			() => builder.addPolygon(mapToDriverPlane(arrow), surface),
 		);
 	}
 	addCenterScreen(builder, view);

@@ -1,7 +1,7 @@
 import { getPanelPoint } from "../../simulation/body/greenhouse";
 import { addScaled } from "../../simulation/body/vectors";
 import { addMirrorHousing } from "../vehicles/mirrorHousing";
-import { toCoordinates } from "../vehicles/shapes";
+import { toCoordinates } from "../vehicles/panelShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const CORNER_SEGMENT_COUNT = 4;

@@ -1,6 +1,6 @@
-import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../../simulation/vehicle";
-import { createCircle, roundCorners } from "../vehicles/shapes";
-import { addFaceRectangle, addFaceStroke, faceDriver } from "./cabinShapes";
+import { toWheelRad } from "../../simulation/vehicle";
+import { getCircleOutline, roundCorners } from "../geometry";
+import { addFaceRectangle, addFaceStroke, mapToDriverPlane } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
 
 const { aluminum, ambientLight, lowerTrim, marking, pianoBlack, slat, softTouch, wheelLeather } =
@@ -14,7 +14,7 @@ const TOP_MARK_RAD = 0.04;
 const HUB_CORNERS = [[-0.04, -0.066], [0.04, -0.066], [0.072, 0.034], [-0.072, 0.034]];
 
 const addRim = (builder, radiusM) => {
-	const section = createCircle(GRIP_RADIUS_M, 6);
+	const section = getCircleOutline(GRIP_RADIUS_M, 6);
 	const rings = Array.from({ length: RIM_SEGMENT_COUNT + 1 }, (_, index) => {
 		const angleRad = TOP_MARK_RAD + (index * 2 * (Math.PI - TOP_MARK_RAD)) / RIM_SEGMENT_COUNT;
 		return section.map((point) => [
@@ -33,7 +33,7 @@ const addRim = (builder, radiusM) => {
 const addSpokes = (builder, radiusM) => {
 	// prettier-ignore
 	const sideSpoke = [[0.03, -0.05], [radiusM, -0.022], [radiusM, 0.016], [0.03, 0.022]];
-	builder.addPolygon(faceDriver(sideSpoke), pianoBlack);
+	builder.addPolygon(mapToDriverPlane(sideSpoke), pianoBlack);
 	for (const u of [0.09, 0.118]) {
 		for (const v of [0.004, -0.014]) addFaceRectangle(builder, u, v, 0.02, 0.011, slat);
 	}
@@ -46,7 +46,7 @@ const addSpokes = (builder, radiusM) => {
 const addHub = (builder) => {
 	const outline = roundCorners(HUB_CORNERS, 0.036, 3);
 	const createRing = (scale, depthM) =>
-		faceDriver(
+		mapToDriverPlane(
 			outline.map(([u, v]) => [u * scale, (v + 0.012) * scale - 0.012]),
 			depthM,
 		);
@@ -58,8 +58,8 @@ const addHub = (builder) => {
 	];
 	builder.addLoft(rings, softTouch, { isClosed: true });
 	builder.withTransform({ x: -0.028, z: -0.01 }, () => {
-		builder.addPolygon(faceDriver(createCircle(0.016, 14)), aluminum);
-		builder.addPolygon(faceDriver(createCircle(0.012, 14), -0.001), ambientLight);
+		builder.addPolygon(mapToDriverPlane(getCircleOutline(0.016, 14)), aluminum);
+		builder.addPolygon(mapToDriverPlane(getCircleOutline(0.012, 14), -0.001), ambientLight);
 	});
 };
 
@@ -77,7 +77,7 @@ export const addSteeringWheel = (builder, { interior }, parts) => {
 	});
 	parts.addRotating(
 		frame,
-		(state) => (-state.steerRad * MAX_WHEEL_RAD) / MAX_STEER_RAD,
+		(state) => -toWheelRad(state.steerRad),
 		() => {
 			addRim(builder, radiusM);
 			builder.withSymmetry(() => addSpokes(builder, radiusM));

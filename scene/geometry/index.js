@@ -1,6 +1,15 @@
 export { MeshBuilder } from "./MeshBuilder";
 export { createSurface, LAMPS, mixColors, scaleColor } from "./surface";
 export { createMesh } from "./createMesh";
-export { getBoxOutline, getEllipseOutline, getRectangleOutline, getRing } from "./outlines";
+export {
+	getBoxOutline,
+	getCenteredRectangle,
+	getCircleOutline,
+	getEllipseOutline,
+	getPolarPoint,
+	getRectangleOutline,
+	getRing,
+	roundCorners,
+} from "./outlines";
 export { createRandom } from "./random";
 export { createSceneryMesh } from "./createSceneryMesh";

@@ -4,13 +4,8 @@ import {
 	REAR_PILLAR_RADII_M,
 } from "../../simulation/body/greenhouse";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
-import {
-	getWindowCorners,
-	isWindingOutward,
-	placeOnPanel,
-	roundCorners,
-	toCoordinates,
-} from "./shapes";
+import { roundCorners } from "../geometry";
+import { getWindowCorners, isWindingOutward, mapToPanel, toCoordinates } from "./panelShapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 const ROOF_ARCH_M = 0.04;
@@ -85,7 +80,7 @@ const addRoof = (builder, body, edge, surface, isNear) => {
 const addPanelDecal = (builder, panel, outline, getSurface) => {
 	const ordered = isWindingOutward(panel) ? outline : outline.slice().reverse();
 	builder.addPolygon(
-		placeOnPanel(panel, ordered),
+		mapToPanel(panel, ordered),
 		ordered.map((point) => getSurface(point[1])),
 	);
 };

@@ -7,7 +7,7 @@ import {
 	getWallProfile,
 } from "../../simulation/body/lowerBody";
 import { CORNER_RADIUS_M } from "../../simulation/vehicle";
-import { toCoordinates } from "./shapes";
+import { toCoordinates } from "./panelShapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 const ARCH_GAP_M = 0.045;

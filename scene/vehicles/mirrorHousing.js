@@ -1,6 +1,7 @@
 import { addScaled, createPoint } from "../../simulation/body/vectors";
 import { MIRROR_RIM_M } from "../../simulation/body/visibility";
-import { createRectangle, roundCorners, toCoordinates } from "./shapes";
+import { getCenteredRectangle, roundCorners } from "../geometry";
+import { toCoordinates } from "./panelShapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 export const GLASS_CORNER_M = 0.028;
@@ -15,13 +16,13 @@ const SHELL_RINGS = [
 /** Returns the counterclockwise 2D outline of the glass of `mirror`, grown by `marginM`. */
 const getGlassOutline = ({ widthM, heightM }, marginM, segmentCount) =>
 	roundCorners(
-		createRectangle(0, 0, widthM + 2 * marginM, heightM + 2 * marginM),
+		getCenteredRectangle(0, 0, widthM + 2 * marginM, heightM + 2 * marginM),
 		GLASS_CORNER_M + marginM,
 		segmentCount,
 	);
 
 /** Returns `outline` in the car frame, `depthM` behind the glass of `mirror`. */
-const placeOnMirror = (mirror, outline, depthM = 0, scale = 1) => {
+const mapToMirror = (mirror, outline, depthM = 0, scale = 1) => {
 	const origin = addScaled(mirror.center, mirror.normal, -depthM);
 	return outline.map(([u, v]) =>
 		toCoordinates(addScaled(addScaled(origin, mirror.right, u * scale), mirror.up, v * scale)),
@@ -31,7 +32,7 @@ const placeOnMirror = (mirror, outline, depthM = 0, scale = 1) => {
 export const addMirrorHousing = (builder, mirror, shellSurface, segmentCount) => {
 	const outline = getGlassOutline(mirror, MIRROR_RIM_M, segmentCount);
 	const rings = SHELL_RINGS.map(({ depthRatio, scale }) =>
-		placeOnMirror(mirror, outline, depthRatio * mirror.heightM, scale),
+		mapToMirror(mirror, outline, depthRatio * mirror.heightM, scale),
 	);
 	builder.addLoft(rings, shellSurface, { isClosed: true });
 	builder.addPolygon(rings[rings.length - 1], TRIM_SURFACES.plastic);
@@ -59,8 +60,5 @@ export const addFixedMirror = (builder, body, shellSurface) => {
 		heightM: 0.125,
 	};
 	addMirrorHousing(builder, mirror, shellSurface, 1);
-	builder.addPolygon(
-		placeOnMirror(mirror, getGlassOutline(mirror, 0, 1)),
-		TRIM_SURFACES.mirrorGlass,
-	);
+	builder.addPolygon(mapToMirror(mirror, getGlassOutline(mirror, 0, 1)), TRIM_SURFACES.mirrorGlass);
 };

@@ -5,8 +5,9 @@ import {
 	LAMP_DEPTHS_M,
 } from "../../simulation/body/lowerBody";
 import { CORNER_RADIUS_M } from "../../simulation/vehicle";
+import { getCenteredRectangle, getCircleOutline } from "../geometry";
 import { getLowerEdgeZ, LAMP_REACH_M } from "./lowerBodyMesh";
-import { createCircle, createRectangle, toCoordinates } from "./shapes";
+import { toCoordinates } from "./panelShapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 /** The height of a lamp at its inner tip and at each point of the corner arc. */
@@ -47,7 +48,7 @@ const addPlate = (builder, body, end) => {
 	const { width, height } = PLATE_SIZE_M;
 	const addRectangle = (u, widthM, heightM, surface) =>
 		builder.addPolygon(
-			createRectangle(u, z, widthM, heightM).map((point) => [x, point[0] * ySign, point[1]]),
+			getCenteredRectangle(u, z, widthM, heightM).map((point) => [x, point[0] * ySign, point[1]]),
 			surface,
 		);
 	addRectangle(0, width + 0.03, height + 0.03, TRIM_SURFACES.plasticDecal);
@@ -67,12 +68,12 @@ export const addEndTrim = (builder, body) => {
 	const addRearDecal = (outline, surface) => addEndDecal(builder, body, "rear", outline, surface);
 
 	addFrontDecal(createTrapezoid(bottomZ, topZ, grilleY - 0.08, grilleY + 0.02), plasticDecal);
-	addFrontDecal(createRectangle(0, topZ - 0.05, 2 * grilleY - 0.16, 0.014), chrome);
+	addFrontDecal(getCenteredRectangle(0, topZ - 0.05, 2 * grilleY - 0.16, 0.014), chrome);
 	addFrontDecal(createTrapezoid(sillZ + 0.1, bumperZ - 0.12, faceY, faceY - 0.1), plasticDecal);
-	addRearDecal(createRectangle(0, body.beltZ - 0.08, 2 * grilleY + 0.04, 0.022), plasticDecal);
+	addRearDecal(getCenteredRectangle(0, body.beltZ - 0.08, 2 * grilleY + 0.04, 0.022), plasticDecal);
 	addRearDecal(createTrapezoid(sillZ + 0.1, sillZ + 0.2, faceY, faceY - 0.06), plasticDecal);
 	for (const sign of [1, -1]) {
-		const reflector = createRectangle(sign * (faceY - 0.17), sillZ + 0.16, 0.14, 0.022);
+		const reflector = getCenteredRectangle(sign * (faceY - 0.17), sillZ + 0.16, 0.14, 0.022);
 		addRearDecal(reflector, TRIM_SURFACES.reflector);
 	}
 	addPlate(builder, body, "front");
@@ -122,12 +123,12 @@ const addDoorSeam = (builder, body, x, surface) => {
 };
 
 const addDoorHandle = (builder, body, { x, y, z }, sideCount) => {
-	const recess = createRectangle(x, z - 0.01, 0.13, 0.058).reverse();
+	const recess = getCenteredRectangle(x, z - 0.01, 0.13, 0.058).reverse();
 	builder.addPolygon(
 		recess.map((point) => toCoordinates(getFlankPoint(body, point[0], point[1]))),
 		TRIM_SURFACES.plasticDecal,
 	);
-	const section = createCircle(0.017, sideCount);
+	const section = getCircleOutline(0.017, sideCount);
 	const rings = HANDLE_SECTIONS.map(({ offsetM, insetM, scale }) =>
 		section.map((point) => [x + offsetM, y - insetM + point[0] * scale, z + point[1] * scale]),
 	);

@@ -1,6 +1,6 @@
 import { getOutlineY } from "../../simulation/body/proportions";
+import { getCircleOutline, getPolarPoint } from "../geometry";
 import { getArchOutline, isOnFlank } from "./lowerBodyMesh";
-import { createCircle, getPolarPoint } from "./shapes";
 import { TRIM_SURFACES } from "./surfaces";
 
 export const TIRE_WIDTH_M = 0.2;
@@ -13,7 +13,7 @@ export const addWheel = (builder, radiusM, detail) => {
 	const toFace = (outline, y = faceY) => outline.map((point) => [-point[0], y, point[1]]);
 	const isNear = detail === "near";
 	const sideCount = isNear ? 16 : 8;
-	const tire = createCircle(radiusM, sideCount);
+	const tire = getCircleOutline(radiusM, sideCount);
 	const rimRadiusM = radiusM * RIM_RATIO;
 
 	// The body hides the top of the tread, and at the far level its whole upper half.
@@ -23,12 +23,15 @@ export const addWheel = (builder, radiusM, detail) => {
 	builder.addLoft([toFace(tire, -faceY), toFace(tire)], getTread, { isClosed: true });
 	if (!isNear) {
 		builder.addPolygon(toFace(tire), TRIM_SURFACES.plasticDecal);
-		builder.addPolygon(toFace(createCircle(rimRadiusM * 0.85, sideCount)), TRIM_SURFACES.hubcap);
+		builder.addPolygon(
+			toFace(getCircleOutline(rimRadiusM * 0.85, sideCount)),
+			TRIM_SURFACES.hubcap,
+		);
 		return;
 	}
-	builder.addPolygon(toFace(createCircle(radiusM, 8), -faceY).reverse(), TRIM_SURFACES.tire);
+	builder.addPolygon(toFace(getCircleOutline(radiusM, 8), -faceY).reverse(), TRIM_SURFACES.tire);
 	builder.addPolygon(toFace(tire), TRIM_SURFACES.sidewall);
-	builder.addPolygon(toFace(createCircle(rimRadiusM, 15)), TRIM_SURFACES.alloy);
+	builder.addPolygon(toFace(getCircleOutline(rimRadiusM, 15)), TRIM_SURFACES.alloy);
 	for (let index = 0; index < SPOKE_COUNT; index++) {
 		const angleRad = (2 * Math.PI * index) / SPOKE_COUNT;
 		const gap = [-0.44, 0, 0.44].map((offsetRad) =>
@@ -42,15 +45,15 @@ export const addWheel = (builder, radiusM, detail) => {
 /** Adds the dark housing behind the left wheel at `axleX` and the lip around its arch. */
 export const addWheelArch = (builder, body, axleX, lipWidthM) => {
 	const outline = getArchOutline(body, axleX);
-	const placeAt = (points, y) => points.map((point) => [point[0], y, point[1]]);
-	const innerEdge = placeAt(outline, body.wheelY - TIRE_WIDTH_M - 0.04);
+	const mapToPlane = (points, y) => points.map((point) => [point[0], y, point[1]]);
+	const innerEdge = mapToPlane(outline, body.wheelY - TIRE_WIDTH_M - 0.04);
 	const outerEdge = outline.map(([x, z]) => [x, getOutlineY(body, x) - 0.02, z]);
-	builder.addLoft([placeAt(outline, 0), outerEdge], TRIM_SURFACES.wheelWell);
+	builder.addLoft([mapToPlane(outline, 0), outerEdge], TRIM_SURFACES.wheelWell);
 	builder.addPolygon(innerEdge.reverse(), TRIM_SURFACES.wheelWell);
 
 	const lip = getArchOutline(body, axleX, lipWidthM);
 	builder.addLoft(
-		[placeAt(outline, body.halfWidthM), placeAt(lip, body.halfWidthM)],
+		[mapToPlane(outline, body.halfWidthM), mapToPlane(lip, body.halfWidthM)],
 		(_, column) =>
 			isOnFlank(body, lip[column][0]) && isOnFlank(body, lip[column + 1][0])
 				? TRIM_SURFACES.plasticDecal

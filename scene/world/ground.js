@@ -12,7 +12,7 @@ const CURB_STEP_M = 0.3;
 /** Haze is computed per vertex, so strips are divided; shared divisions leave no T-junctions. */
 const STRIP_DIVISIONS_X = [-110, -64, -40, -24, -12, -4, 4, 12, 24, 40, 64, 110];
 
-export const createAsphalt = (color) =>
+const createAsphalt = (color) =>
 	createSurface(color, { pattern: GROUND_PATTERNS.asphalt, gloss: 1 });
 export const createPaving = (color) =>
 	createSurface(color, { pattern: GROUND_PATTERNS.paving, gloss: 0.7 });

@@ -1,6 +1,5 @@
-import { areBoxesNear } from "../attempt/colliders";
 import { normalizeAngle, toRadians } from "../geometry/angles";
-import { getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
+import { areBoxesNear, getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { clamp } from "../geometry/scalars";
 import { hasAid } from "../scenario";

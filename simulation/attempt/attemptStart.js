@@ -1,5 +1,5 @@
 import { getEndPose } from "../kinematics";
-import { toWheelRad } from "./controls";
+import { toWheelRad } from "../vehicle";
 
 /** Long enough to see the landmarks approach each other and to feel the whole pulse. */
 const RESUME_DISTANCE_M = 1.2;

@@ -1,6 +1,11 @@
 // A collider is { target, isCollision, getClearanceM(pose, carBox, outputPoint) }. It writes the
 // car's nearest point to `outputPoint`, and may return Infinity when the car is far away.
-import { getBoxClearanceM, getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
+import {
+	areBoxesNear,
+	getBoxClearanceM,
+	getInnerHalfLengthM,
+	getInnerHalfWidthM,
+} from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { getCornerCenters, getCurbProbe, getVehicleBox } from "../vehicle";
 
@@ -11,14 +16,6 @@ const CORNER_EXTENT_M = 0.15;
 const carBox = {};
 const scratchPoint = { x: 0, y: 0, z: 0 };
 const contactPoint = { x: 0, y: 0 };
-
-/** False only when the outlines of the boxes are more than `rangeM` apart. */
-export const areBoxesNear = (firstBox, secondBox, rangeM) =>
-	Math.hypot(firstBox.x - secondBox.x, firstBox.y - secondBox.y) <
-	rangeM +
-		(Math.hypot(firstBox.lengthM, firstBox.widthM) +
-			Math.hypot(secondBox.lengthM, secondBox.widthM)) /
-			2;
 
 export const createBoxCollider = (target, box) => ({
 	target,

@@ -1,9 +1,7 @@
 import { clamp } from "../geometry/scalars";
-import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../vehicle";
 import { stepToward } from "./timeStep";
 
-export const GEAR_DIRECTIONS = { drive: 1, neutral: 0, reverse: -1 };
-export const MAX_SPEEDS_MPS = { drive: 8 / 3.6, neutral: 0, reverse: 5 / 3.6 };
+const MAX_SPEEDS_MPS = { drive: 8 / 3.6, neutral: 0, reverse: 5 / 3.6 };
 export const BRAKE_DECELERATION_MPS2 = 4;
 
 const CREEP_SPEED_MPS = 1 / 3.6;
@@ -11,13 +9,6 @@ const CREEP_DURATION_S = 0.5;
 /** With the brake's deceleration, this keeps a press of 0.25 s within 5 cm. */
 const LAUNCH_ACCELERATION_MPS2 = 1.2;
 const RAMP_ACCELERATION_MPS2 = 0.4;
-
-export const toSteerRad = (wheelRad) => (wheelRad / MAX_WHEEL_RAD) * MAX_STEER_RAD;
-
-export const toWheelRad = (steerRad) => (steerRad / MAX_STEER_RAD) * MAX_WHEEL_RAD;
-
-/** Returns the gear that drives the signed `distanceM`. */
-export const getGear = (distanceM) => (distanceM < 0 ? "reverse" : "drive");
 
 /** Returns the unsigned speed that a throttle held for `holdDurationS` asks for. */
 export const getThrottleSpeedMps = (gear, holdDurationS) =>

@@ -3,10 +3,10 @@ import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { createTraffic } from "../traffic";
-import { MAX_WHEEL_RAD } from "../vehicle";
+import { GEAR_DIRECTIONS, MAX_WHEEL_RAD, toSteerRad } from "../vehicle";
 import { createBoxCollider, createContact, createSiteColliders, getClearanceM } from "./colliders";
-import { GEAR_DIRECTIONS, getNextSpeedMps, getThrottleSpeedMps, toSteerRad } from "./controls";
-import { blendPoses, copyPose } from "./poses";
+import { getNextSpeedMps, getThrottleSpeedMps } from "./controls";
+import { blendPoses, copyPose } from "../geometry/poses";
 import { stepToward, TIME_STEP_S } from "./timeStep";
 
 const MAX_CATCH_UP_S = 0.25;

@@ -6,6 +6,5 @@ export {
 	SENSOR_SECTOR_COUNT,
 } from "../aids/sensors";
 export { createDemoSimulation } from "../coach/demoSimulation";
-export { ON_TIME_LIMIT_M } from "../scoring/turnTimings";
 export { ACTOR_SIZES } from "../traffic/bodies";
 export { createAttemptSimulation } from "./attemptSimulation";

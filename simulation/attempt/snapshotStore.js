@@ -1,3 +1,5 @@
+import { createEmitter } from "../emitter";
+
 const SNAPSHOT_CHANGED = { eventType: "snapshotChanged" };
 
 /**
@@ -6,7 +8,7 @@ const SNAPSHOT_CHANGED = { eventType: "snapshotChanged" };
  */
 export const createSnapshotStore = (draft) => {
 	const keys = Object.keys(draft);
-	const listeners = new Set();
+	const { emit, subscribe } = createEmitter();
 	const pendingEvents = [];
 	let snapshot = { ...draft };
 
@@ -18,17 +20,7 @@ export const createSnapshotStore = (draft) => {
 			snapshot = { ...draft };
 			if (pendingEvents.length === 0) pendingEvents.push(SNAPSHOT_CHANGED);
 		}
-		while (pendingEvents.length > 0) {
-			const event = pendingEvents.shift();
-			listeners.forEach((listener) => listener(event));
-		}
-	};
-
-	const subscribe = (listener) => {
-		listeners.add(listener);
-		return () => {
-			listeners.delete(listener);
-		};
+		while (pendingEvents.length > 0) emit(pendingEvents.shift());
 	};
 
 	return {

@@ -1,7 +1,7 @@
 // A trace is a list of samples { timeS, x, y, headingRad, distanceM, steerRad }. Each sample is a
 // pose and the segment that led to it from the previous sample.
 import { toRadians } from "../geometry/angles";
-import { copyPose } from "./poses";
+import { copyPose } from "../geometry/poses";
 
 const MAX_SAMPLE_SPACING_M = 0.1;
 const MAX_STEER_CHANGE_RAD = toRadians(3);

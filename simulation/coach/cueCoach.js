@@ -1,6 +1,5 @@
-import { GEAR_DIRECTIONS } from "../attempt/controls";
 import { findMinimum } from "../geometry/scalars";
-import { MAX_STEER_RAD } from "../vehicle";
+import { GEAR_DIRECTIONS, MAX_STEER_RAD } from "../vehicle";
 import { measureStepProgress, trackStep } from "./stepProgress";
 
 // The cost of a match between the car and a step is in meters.

@@ -1,8 +1,8 @@
-import { toWheelRad } from "../attempt/controls";
 import { createEngine } from "../attempt/engine";
 import { createSnapshotStore } from "../attempt/snapshotStore";
 import { stepToward } from "../attempt/timeStep";
 import { toRadians } from "../geometry/angles";
+import { toWheelRad } from "../vehicle";
 import { ARRIVAL_TOLERANCE_M, guideStep } from "./stepProgress";
 
 const HAND_RATE_RAD_PER_S = toRadians(480);

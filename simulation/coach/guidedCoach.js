@@ -1,5 +1,5 @@
+import { GEAR_DIRECTIONS, getGear } from "../vehicle";
 import { planRecovery } from "..";
-import { GEAR_DIRECTIONS, getGear } from "../attempt/controls";
 import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { isParked } from "../scoring/passChecks";

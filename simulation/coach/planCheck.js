@@ -1,5 +1,5 @@
 import { getClearanceM } from "../attempt/colliders";
-import { copyPose } from "../attempt/poses";
+import { copyPose } from "../geometry/poses";
 import { toRadians } from "../geometry/angles";
 import { advancePose } from "../kinematics";
 import { isParked } from "../scoring/passChecks";

@@ -1,10 +1,9 @@
-import { toWheelRad } from "../attempt/controls";
-import { copyPose } from "../attempt/poses";
+import { copyPose } from "../geometry/poses";
 import { normalizeAngle } from "../geometry/angles";
 import { toLocalPoint } from "../geometry/frames";
 import { clamp, interpolate } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
-import { MAX_STEER_RAD } from "../vehicle";
+import { MAX_STEER_RAD, toWheelRad } from "../vehicle";
 
 /** A car this close to a reference point stands on it. */
 export const ARRIVAL_TOLERANCE_M = 0.0005;

@@ -86,3 +86,11 @@ export const getLocalBounds = (frame, box) =>
 		...toLocalPoint(frame, box),
 		headingRad: box.headingRad - frame.headingRad,
 	});
+
+/** False only when the outlines of the boxes are more than `rangeM` apart. */
+export const areBoxesNear = (firstBox, secondBox, rangeM) =>
+	Math.hypot(firstBox.x - secondBox.x, firstBox.y - secondBox.y) <
+	rangeM +
+		(Math.hypot(firstBox.lengthM, firstBox.widthM) +
+			Math.hypot(secondBox.lengthM, secondBox.widthM)) /
+			2;

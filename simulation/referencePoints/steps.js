@@ -2,6 +2,7 @@ import { getEndPose } from "../kinematics";
 import { getManeuver } from "../maneuvers";
 import { countCorrections, countMoves } from "../moves";
 import { getLegSegments } from "../planner/routes";
+import { getGear } from "../vehicle";
 import { createCue } from "./cues";
 
 const CORRECTION_TEXT_KEYS = ["correct", "workOut", "reposition"];
@@ -29,7 +30,7 @@ export const createPlan = (sight, path) => {
 		const stepStartPose = previousStep?.triggerPose ?? startPose;
 		const triggerPose = getEndPose(stepStartPose, segments, vehicle.wheelbaseM);
 		const maneuverStep = maneuverSteps.find((step) => step.textKey === textKey);
-		const gear = distanceM < 0 ? "reverse" : "drive";
+		const gear = getGear(distanceM);
 		const startsReversing = gear === "reverse" && previousStep?.gear === "drive";
 		steps.push({
 			index,

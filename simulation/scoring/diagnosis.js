@@ -1,9 +1,8 @@
 import { measureStepProgress } from "../coach/stepProgress";
-import { findMinimum } from "../geometry/scalars";
+import { findMinimum, roundToDigits } from "../geometry/scalars";
 import { MIN_ENGAGEMENT_M } from "../moves";
 import { findCausingFault } from "./counterfactual";
 import { measureFaults } from "./faults";
-import { roundToDigits } from "./rounding";
 import { findSymptoms } from "./symptoms";
 import { getTimingVerdict, ON_TIME_LIMIT_M } from "./turnTimings";
 

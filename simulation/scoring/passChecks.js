@@ -1,5 +1,5 @@
+import { roundToDigits } from "../geometry/scalars";
 import { measurePose, PASS_LIMITS } from "../passLimits";
-import { roundToDigits } from "./rounding";
 
 const isPullOut = ({ maneuver }) => maneuver.family === "pullOut";
 

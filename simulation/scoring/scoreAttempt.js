@@ -1,9 +1,8 @@
 import { toDegrees } from "../geometry/angles";
-import { findMinimum } from "../geometry/scalars";
+import { findMinimum, roundToDigits } from "../geometry/scalars";
 import { countMoves } from "../moves";
 import { diagnoseAttempt } from "./diagnosis";
 import { checkFinalPose, getMaxMoves } from "./passChecks";
-import { roundToDigits } from "./rounding";
 import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
 
 /** These go wrong on the approach, which a plain retry repeats. */

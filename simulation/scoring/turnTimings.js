@@ -1,6 +1,6 @@
 import { measureStepProgress } from "../coach/stepProgress";
+import { roundToDigits } from "../geometry/scalars";
 import { MAX_STEER_RAD } from "../vehicle";
-import { roundToDigits } from "./rounding";
 
 export const ON_TIME_LIMIT_M = 0.3;
 export const TURN_TIMING_CAUSES = ["turnEarly", "turnLate"];

@@ -1,7 +1,6 @@
 // A body is the box of one road user at the latest time step. Its behaviour reads the learner's car
 // as `learner`: { box, minX, maxX, outerOffsetM, direction, speedMps }.
-import { areBoxesNear } from "../attempt/colliders";
-import { getBoxClearanceM } from "../geometry/boxes";
+import { areBoxesNear, getBoxClearanceM } from "../geometry/boxes";
 
 export const ACTOR_SIZES = {
 	car: { lengthM: 4.3, widthM: 1.8 },

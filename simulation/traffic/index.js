@@ -1,8 +1,7 @@
-import { GEAR_DIRECTIONS } from "../attempt/controls";
-import { blendPoses, copyPose } from "../attempt/poses";
+import { blendPoses, copyPose } from "../geometry/poses";
 import { TIME_STEP_S } from "../attempt/timeStep";
 import { getBoxBounds } from "../geometry/boxes";
-import { getVehicleBox } from "../vehicle";
+import { GEAR_DIRECTIONS, getVehicleBox } from "../vehicle";
 import { createCyclist } from "./cyclist";
 import { createPassingCar } from "./passingCar";
 import { isInPathZone } from "./pathZone";

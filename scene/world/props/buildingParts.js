@@ -116,7 +116,7 @@ export const addDoor = ({ structures, details }, x, y, color, widthM = 1) => {
 };
 
 /** Adds a striped awning that hangs from (y, z) and reaches 1.2 m toward the road. */
-export const addAwning = ({ structures, details }, { minX, maxX, isNear }, y, z, color) => {
+const addAwning = ({ structures, details }, { minX, maxX, isNear }, y, z, color) => {
 	const profile = [
 		[y - 1.2, z - 0.75],
 		[y - 1.2, z - 0.52],

@@ -26,7 +26,7 @@ const BARK = createSurface(0x77583f);
 const PALM_BARKS = [createSurface(0xa98a62), createSurface(0x8f7150)];
 
 /** Adds a faceted, irregular ball of leaves that is lighter toward its top. */
-export const addFoliage = (builder, random, center, radiusM, shades, sideCount = 5) => {
+const addFoliage = (builder, random, center, radiusM, shades, sideCount = 5) => {
 	const elevationsRad = sideCount > 5 ? [-0.75, 0, 0.75] : [-0.45, 0.48];
 	const rings = elevationsRad.map((elevationRad, row) =>
 		Array.from({ length: sideCount }, (_, column) => {

@@ -1,6 +1,6 @@
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { toWheelRad } from "../../../simulation/attempt/controls";
 import { TIME_STEP_S } from "../../../simulation/attempt/timeStep";
+import { toWheelRad } from "../../../simulation/vehicle";
 
 /** The scene gives the first frame after a standstill one time step without reading the clock. */
 const UNCLOCKED_STEP_COUNT = 1;

@@ -1,15 +1,13 @@
 // Scripted drivers. They touch a simulation only as the driving screen does: `input`, `advance`,
 // `stop`, and what `state` and the snapshot show.
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { getGear, toWheelRad } from "../../../simulation/attempt/controls";
 import { TIME_STEP_S } from "../../../simulation/attempt/timeStep";
 import { getPointClearanceM } from "../../../simulation/geometry/boxes";
-import { getVehicleBox } from "../../../simulation/vehicle";
+import { getGear, getVehicleBox, toWheelRad } from "../../../simulation/vehicle";
 
 const DISTANCE_TOLERANCE_M = 0.0004;
 const MAX_STEP_COUNT = 600 / TIME_STEP_S;
 const YIELD_DISTANCE_M = 3.6;
-const CREEP_SPEED_MPS = 0.3;
 const MOVE_OFF_TIMEOUT_S = 1.2;
 
 const isEnded = (simulation) => simulation.getSnapshot().status === "ended";
@@ -77,24 +75,6 @@ export const driveDistance = (simulation, { distanceM, steerRad }) => {
 
 export const driveSegments = (simulation, segments) =>
 	segments.forEach((segment) => driveDistance(simulation, segment));
-
-/** Creeps, at most 6 mm in a time step, until `isReached(pose)`. Returns whether it got there. */
-export const driveUntil = (simulation, controls, isReached, maxDistanceM = 20) => {
-	const { state } = simulation;
-	const startM = state.travelledM;
-	let hasReached = false;
-
-	holdThrottle(
-		simulation,
-		controls,
-		() => {
-			hasReached = isReached(state.pose);
-			return hasReached || Math.abs(state.travelledM - startM) > maxDistanceM;
-		},
-		() => Math.abs(state.speedMps) > CREEP_SPEED_MPS,
-	);
-	return hasReached;
-};
 
 /** Returns the result of a Test attempt that drives `segments`. */
 export const drivePlan = (lesson, segments = lesson.plan.segments) => {

@@ -1,5 +1,5 @@
-import { normalizeAngle } from "../geometry/angles";
-import { interpolate } from "../geometry/scalars";
+import { normalizeAngle } from "./angles";
+import { interpolate } from "./scalars";
 
 export const copyPose = (pose, outputPose = {}) => {
 	outputPose.x = pose.x;
