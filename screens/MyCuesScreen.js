@@ -50,7 +50,7 @@ export const MyCuesScreen = ({ navigation }) => {
 
 	return (
 		<ScreenLayout
-			title={t("cues.title")}
+			title={t("home.myCues")}
 			subtitle={photos.length > 0 ? t("cues.photoCount", { count: photos.length }) : undefined}
 			isScrollable={false}
 		>

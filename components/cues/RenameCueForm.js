@@ -26,7 +26,7 @@ export const RenameCueForm = ({ photo, onClose }) => {
 		<FormSheet title={t("cues.rename")} isDirty={text !== photo.label} onClose={onClose}>
 			<TextField
 				autoFocus
-				label={t("cues.name")}
+				label={t("common.name")}
 				hint={hint}
 				error={wasSubmitted && !label ? hint : undefined}
 				value={text}

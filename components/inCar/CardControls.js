@@ -40,7 +40,7 @@ export const CardControls = ({ isFirst, isLast, commandStatus, onCommand, onPhot
 
 	const mainButton = (
 		<ActionButton
-			label={isLast ? t("common.done") : t("inCar.next")}
+			label={isLast ? t("common.done") : t("common.next")}
 			onPress={isLast ? onDone : () => onCommand("next")}
 			style={[styles.mainButton, isShort && styles.inlineButton]}
 		/>

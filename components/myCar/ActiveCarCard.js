@@ -20,7 +20,7 @@ export const ActiveCarCard = ({ car, onEdit }) => {
 	const figures = [
 		{ label: t("myCar.length"), value: formatLength(car.lengthMm / 1000) },
 		{ label: t("myCar.width"), value: formatLength(car.widthMm / 1000) },
-		{ label: t("myCar.cameraShort"), value: t(car.hasCamera ? "myCar.yes" : "myCar.no") },
+		{ label: t("myCar.cameraShort"), value: t(car.hasCamera ? "common.yes" : "common.no") },
 	];
 
 	return (

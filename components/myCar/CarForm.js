@@ -62,7 +62,7 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 
 	const showDeleteConfirmation = () =>
 		setConfirmation({
-			title: t("myCar.deleteTitle", { name: carName }),
+			title: t("common.deleteTitle", { name: carName }),
 			message: t("myCar.deleteMessage"),
 			confirmLabel: t("common.delete"),
 			onConfirm: onDelete,

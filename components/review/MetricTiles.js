@@ -40,7 +40,7 @@ const MetricTile = ({ name, value, limit, isFailed }) => {
 	const verdictKey = isFailed ? "failed" : "passed";
 	const { color, icon } = VERDICTS[verdictKey];
 	const verdict = t(`review.metric.${verdictKey}`);
-	const valueText = value ?? t(isFailed ? "review.metric.no" : "review.metric.yes");
+	const valueText = value ?? t(isFailed ? "common.no" : "common.yes");
 
 	return (
 		<Panel

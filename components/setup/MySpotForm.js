@@ -55,7 +55,7 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 
 	const isDirty = name !== initialName || Object.values(fields).some((field) => field.isDirty);
 	const deleteConfirmation = {
-		title: t("mySpot.deleteTitle", { name: initialName }),
+		title: t("common.deleteTitle", { name: initialName }),
 		message: t("mySpot.deleteMessage"),
 		confirmLabel: t("common.delete"),
 		onConfirm: onDelete,
@@ -80,7 +80,7 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 			))}
 			{lesson && <SpotFitNotice lesson={lesson} />}
 			<TextField
-				label={t("mySpot.name")}
+				label={t("common.name")}
 				placeholder={t("mySpot.namePlaceholder")}
 				error={wasSubmitted && !name.trim() ? t("mySpot.nameRequired") : undefined}
 				value={name}
