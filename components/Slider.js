@@ -5,11 +5,11 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { usePalette } from "../context/PaletteContext";
 import { clamp } from "../simulation/geometry/scalars";
 import { MIN_TOUCH_SIZE } from "../theme/metrics";
+import { getAdjustableProps } from "./adjustableProps";
 
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+const KEY_DIRECTIONS = { ArrowRight: 1, ArrowLeft: -1 };
 
 /**
  * A slider whose thumb follows `fraction`, a shared value from 0 to 1, so a drag needs no React
@@ -18,37 +18,32 @@ const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft:
  */
 export const Slider = ({ fraction, originFraction = 0, onChange, onStep, ...ariaProps }) => {
 	const palette = usePalette();
-	const [travelPx, setTravelPx] = useState(1);
+	const [travelPt, setTravelPt] = useState(1);
 
 	const thumbStyle = useAnimatedStyle(() => ({
-		transform: [{ translateX: fraction.get() * travelPx }],
+		transform: [{ translateX: fraction.get() * travelPt }],
 	}));
 	const fillStyle = useAnimatedStyle(() => ({
 		transform: [
-			{ translateX: ((fraction.get() + originFraction - 1) / 2) * travelPx },
+			{ translateX: ((fraction.get() + originFraction - 1) / 2) * travelPt },
 			{ scaleX: Math.abs(fraction.get() - originFraction) },
 		],
 	}));
 
-	const handleDrag = ({ x }) => onChange(clamp((x - THUMB_SIZE / 2) / travelPx, 0, 1));
+	const handleDrag = ({ x }) => onChange(clamp((x - THUMB_SIZE / 2) / travelPt, 0, 1));
 	const pan = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(handleDrag).onUpdate(handleDrag);
 
-	const handleStep = (commandName) => {
-		if (commandName in STEP_DIRECTIONS) onStep(STEP_DIRECTIONS[commandName]);
+	const handleKeyDown = ({ nativeEvent: { key } }) => {
+		if (key in KEY_DIRECTIONS) onStep(KEY_DIRECTIONS[key]);
 	};
 
 	return (
 		<GestureDetector gesture={pan}>
 			<View
-				accessible
-				// iOS derives no adjustable trait from role="slider".
-				accessibilityRole="adjustable"
-				accessibilityActions={ACCESSIBILITY_ACTIONS}
-				tabIndex={0}
-				onAccessibilityAction={({ nativeEvent }) => handleStep(nativeEvent.actionName)}
-				onKeyDown={({ nativeEvent }) => handleStep(nativeEvent.key)}
+				{...getAdjustableProps(onStep)}
+				onKeyDown={handleKeyDown}
 				onLayout={({ nativeEvent }) =>
-					setTravelPx(Math.max(1, nativeEvent.layout.width - THUMB_SIZE))
+					setTravelPt(Math.max(1, nativeEvent.layout.width - THUMB_SIZE))
 				}
 				style={styles.slider}
 				{...ariaProps}

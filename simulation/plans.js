@@ -4,7 +4,7 @@ import { planRecoveryPath } from "./planner/recovery";
 import { createPlanningSpace } from "./planner/space";
 import { fitRoute, fitSharedRoutes } from "./referencePoints/fitEntry";
 import { fitStops } from "./referencePoints/fitStops";
-import { createSight } from "./referencePoints/landmarks";
+import { createSight } from "./referencePoints/sight";
 import { createPlan } from "./referencePoints/steps";
 
 /** These two sizes of a parallel spot share their cues, so that a learner memorizes one routine. */

@@ -12,12 +12,12 @@ const createCardTextStyles = (captionSize, detailSize) => ({
 });
 
 const CARD_TEXT_STYLES = [
-	{ minWidthPx: 600, minHeightPx: 700, styles: createCardTextStyles(40, 24) },
-	{ minWidthPx: 360, minHeightPx: 700, styles: createCardTextStyles(26, 18) },
-	{ minWidthPx: 740, minHeightPx: 360, styles: createCardTextStyles(24, 16) },
-	{ minWidthPx: 0, minHeightPx: 0, styles: createCardTextStyles(22, 16) },
+	{ minWidthPt: 600, minHeightPt: 700, styles: createCardTextStyles(40, 24) },
+	{ minWidthPt: 360, minHeightPt: 700, styles: createCardTextStyles(26, 18) },
+	{ minWidthPt: 740, minHeightPt: 360, styles: createCardTextStyles(24, 16) },
+	{ minWidthPt: 0, minHeightPt: 0, styles: createCardTextStyles(22, 16) },
 ];
 
 /** Returns the text styles of a step card, which is read from a mount at arm's length. */
 export const getCardTextStyles = ({ width, height }) =>
-	CARD_TEXT_STYLES.find((size) => width >= size.minWidthPx && height >= size.minHeightPx).styles;
+	CARD_TEXT_STYLES.find((size) => width >= size.minWidthPt && height >= size.minHeightPt).styles;

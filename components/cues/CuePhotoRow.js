@@ -10,7 +10,7 @@ import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { CueImage } from "./CueImage";
 
-export const CuePhotoRow = memo(({ photo }) => {
+export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const title = getCueTitle(t, photo);
@@ -31,7 +31,6 @@ export const CuePhotoRow = memo(({ photo }) => {
 		</Panel>
 	);
 });
-CuePhotoRow.displayName = "CuePhotoRow";
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, marginTop: ITEM_GAP, padding: 6 },

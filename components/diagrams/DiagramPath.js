@@ -4,9 +4,9 @@ import { useProjection } from "./ProjectionContext";
 import { formatPolyline } from "./svgPaths";
 
 /** A line through world `points` whose width, in points, is the same at every scale. */
-export const DiagramPath = ({ points, color = "path", widthPx = 3, isDashed }) => {
+export const DiagramPath = ({ points, color = "path", widthPt = 3, isDashed }) => {
 	const colors = useDiagramColors();
-	const widthM = widthPx / useProjection().scale;
+	const widthM = widthPt / useProjection().scale;
 	if (points.length < 2) return null;
 
 	return (

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Svg } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { getCenterOffsetM } from "../../simulation/vehicle";
+import { formatRotation } from "../formatRotation";
 import { CAR_SHAPE_MARGIN_M, CarShape } from "./CarShape";
 import { projectPoint } from "./projection";
 import { useProjection } from "./ProjectionContext";
@@ -12,7 +13,7 @@ import { getWheels, WHEEL_OUTLINE } from "./wheels";
 const MovingWheel = ({ pose, isFront, style }) => {
 	const steeringStyle = useAnimatedStyle(() => {
 		const steerRad = isFront ? (pose.get().steerRad ?? 0) : 0;
-		return { transform: [{ rotate: `${(-steerRad).toFixed(4)}rad` }] };
+		return { transform: [{ rotate: formatRotation(-steerRad) }] };
 	});
 
 	return <Animated.View style={[styles.part, style, steeringStyle]} />;
@@ -38,7 +39,7 @@ export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false, children }) =
 			transform: [
 				{ translateX: rearAxle.x - width / 2 },
 				{ translateY: rearAxle.y - height / 2 },
-				{ rotate: `${(-currentPose.headingRad - projection.rotationRad).toFixed(4)}rad` },
+				{ rotate: formatRotation(-currentPose.headingRad - projection.rotationRad) },
 				{ translateX: centerOffsetM * scale },
 			],
 		};

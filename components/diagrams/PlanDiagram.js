@@ -59,7 +59,7 @@ export const PlanDiagram = ({ lesson, isAnimated, sceneryDepthM = 0, children, .
 				color={plan ? "path" : "contact"}
 				isGhost
 			/>
-			<DiagramPath points={centerPath} widthPx={2.5} isDashed />
+			<DiagramPath points={centerPath} widthPt={2.5} isDashed />
 			{!isCarMoving && (
 				<DiagramCar vehicle={layout.vehicle} pose={stillPose} steerRad={stillPose.steerRad} />
 			)}

@@ -15,7 +15,7 @@ const isNearRegion = ({ x, y, lengthM }, region) =>
 	y < region.maxY + lengthM;
 
 /** Everything in a layout that stands still: roadsides, painted lines, parked cars and posts. */
-export const Site = memo(({ layout }) => {
+export const Site = memo(function Site({ layout }) {
 	const colors = useDiagramColors();
 	const { visibleRegion } = useProjection();
 	const { curbs, markings, obstacles, scenario } = layout;
@@ -57,4 +57,3 @@ export const Site = memo(({ layout }) => {
 		</>
 	);
 });
-Site.displayName = "Site";

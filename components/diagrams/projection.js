@@ -4,18 +4,18 @@
  * is the part of the world that the whole view shows.
  */
 export const createProjection = (region, { width, height }, isUpright = false) => {
-	const [extentXPx, extentYPx] = isUpright ? [height, width] : [width, height];
+	const [extentXPt, extentYPt] = isUpright ? [height, width] : [width, height];
 	const scale = Math.min(
-		extentXPx / (region.maxX - region.minX),
-		extentYPx / (region.maxY - region.minY),
+		extentXPt / (region.maxX - region.minX),
+		extentYPt / (region.maxY - region.minY),
 	);
 	const centerX = (region.minX + region.maxX) / 2;
 	const centerY = (region.minY + region.maxY) / 2;
 	const visibleRegion = {
-		minX: centerX - extentXPx / scale / 2,
-		maxX: centerX + extentXPx / scale / 2,
-		minY: centerY - extentYPx / scale / 2,
-		maxY: centerY + extentYPx / scale / 2,
+		minX: centerX - extentXPt / scale / 2,
+		maxX: centerX + extentXPt / scale / 2,
+		minY: centerY - extentYPt / scale / 2,
+		maxY: centerY + extentYPt / scale / 2,
 	};
 	const matrix = isUpright
 		? [0, -scale, -scale, 0, visibleRegion.maxY * scale, visibleRegion.maxX * scale]

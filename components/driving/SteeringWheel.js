@@ -7,6 +7,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useFrameValue } from "../../hooks/useFrameValue";
 import { useWheelPosition } from "../../hooks/useWheelPosition";
 import { DRIVING_PALETTE } from "../../theme/driving";
+import { getAdjustableProps } from "../adjustableProps";
 import { getFrameStyle } from "./layout/rectangles";
 import {
 	applyCenterDetent,
@@ -17,7 +18,6 @@ import {
 } from "./wheelAngles";
 import { WheelDial } from "./WheelDial";
 
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const QUARTER_TURN_DEG = 90;
 
 const selectTargetWheelRad = (state) => state.targetWheelRad ?? 0;
@@ -55,23 +55,15 @@ export const SteeringWheel = ({ drivingModel, controls, frame, hasTarget, isHigh
 		[drag, wheelRad, size, setWheel],
 	);
 
-	const handleAccessibilityAction = ({ nativeEvent }) =>
-		turnWheelBy(nativeEvent.actionName === "increment" ? -QUARTER_TURN_RAD : QUARTER_TURN_RAD);
-
 	return (
 		<GestureDetector gesture={pan}>
 			<View
-				accessible
-				// iOS derives no adjustable trait from role="slider".
-				accessibilityRole="adjustable"
+				{...getAdjustableProps((direction) => turnWheelBy(-direction * QUARTER_TURN_RAD))}
 				aria-label={t("driving.wheel.label")}
 				aria-valuemin={-MAX_QUARTER_TURNS * QUARTER_TURN_DEG}
 				aria-valuemax={MAX_QUARTER_TURNS * QUARTER_TURN_DEG}
 				aria-valuenow={-quarterTurnCount * QUARTER_TURN_DEG}
 				aria-valuetext={text}
-				tabIndex={0}
-				accessibilityActions={ACCESSIBILITY_ACTIONS}
-				onAccessibilityAction={handleAccessibilityAction}
 				style={[
 					getFrameStyle(frame),
 					{ borderRadius: size / 2 },

@@ -4,6 +4,7 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { toRadians } from "../../simulation/geometry/angles";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import { DRIVING_PALETTE } from "../../theme/driving";
+import { formatRotation } from "../formatRotation";
 import { getArcPath } from "./arcPath";
 import { ControlText } from "./ControlText";
 
@@ -21,7 +22,7 @@ const ARC_PROPS = { fill: "none", strokeWidth: 3.5, strokeLinecap: "round" };
 
 const RotatingLayer = ({ angleRad, ratio, children }) => {
 	const rotationStyle = useAnimatedStyle(() => ({
-		transform: [{ rotate: `${(angleRad.get() * ratio).toFixed(4)}rad` }],
+		transform: [{ rotate: formatRotation(angleRad.get() * ratio) }],
 	}));
 
 	return (

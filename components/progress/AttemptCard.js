@@ -13,7 +13,7 @@ import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { StatusBadge } from "../StatusBadge";
 
-export const AttemptCard = memo(({ summary, onOpen }) => {
+export const AttemptCard = memo(function AttemptCard({ summary, onOpen }) {
 	const { id, scenario, level, passed, isPractice } = summary;
 	const { t } = useTranslation();
 	const palette = usePalette();
@@ -50,7 +50,6 @@ export const AttemptCard = memo(({ summary, onOpen }) => {
 		</Panel>
 	);
 });
-AttemptCard.displayName = "AttemptCard";
 
 const styles = StyleSheet.create({
 	card: { gap: 8, marginBottom: ITEM_GAP, padding: 12, paddingBottom: 9 },

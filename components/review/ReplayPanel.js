@@ -42,9 +42,9 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 				<>
 					<MovingCar vehicle={layout.vehicle} pose={pose} />
 					<WorldSvg>
-						<DiagramPath points={geometry.drivenPoints} color="markerText" widthPx={5} />
+						<DiagramPath points={geometry.drivenPoints} color="markerText" widthPt={5} />
 						<DiagramPath points={geometry.drivenPoints} />
-						<DiagramPath points={geometry.idealPoints} color="idealPath" widthPx={2.5} isDashed />
+						<DiagramPath points={geometry.idealPoints} color="idealPath" widthPt={2.5} isDashed />
 						{geometry.turnMarks.map(({ label, point }) => (
 							<DiagramMarker key={label} point={point} label={label} />
 						))}

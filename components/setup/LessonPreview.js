@@ -17,7 +17,7 @@ import { WeatherOverlay } from "./WeatherOverlay";
 const SCENERY_DEPTH_M = 1.7;
 
 /** The plan of `lesson` with its size and moves. `hasConditions` adds traffic, weather and aids. */
-export const LessonPreview = memo(({ lesson, hasConditions = false }) => {
+export const LessonPreview = memo(function LessonPreview({ lesson, hasConditions = false }) {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { formatLength } = useUnitFormat();
@@ -64,7 +64,6 @@ export const LessonPreview = memo(({ lesson, hasConditions = false }) => {
 		</Panel>
 	);
 });
-LessonPreview.displayName = "LessonPreview";
 
 const styles = StyleSheet.create({
 	panel: { gap: 6, padding: 6 },

@@ -7,14 +7,14 @@ import { formatCircle, formatRectangle, formatSvg, repeatAlongX } from "../diagr
 const LAMP_SPACING_M = 8;
 /** Concentric translucent discs make one pool of light. */
 const LAMP_POOL_RADII_M = [3.2, 2.5, 1.8, 1.1];
-const RAIN_COLUMN_SPACING_PX = 11;
-const RAIN_ROW_SPACING_PX = 52;
+const RAIN_COLUMN_SPACING_PT = 11;
+const RAIN_ROW_SPACING_PT = 52;
 /** An irrational offset per column keeps the streaks from lining up in rows. */
 const RAIN_COLUMN_PHASE = Math.SQRT2;
 
 const formatRain = (region, scale) => {
-	const rowSpacingM = RAIN_ROW_SPACING_PX / scale;
-	return repeatAlongX(region, RAIN_COLUMN_SPACING_PX / scale, (x, index) => {
+	const rowSpacingM = RAIN_ROW_SPACING_PT / scale;
+	return repeatAlongX(region, RAIN_COLUMN_SPACING_PT / scale, (x, index) => {
 		const firstY = region.minY - Math.abs((index * RAIN_COLUMN_PHASE) % 1) * rowSpacingM;
 		return createRange(firstY, region.maxY, rowSpacingM)
 			.map((y) => formatSvg`M${x} ${y}l${3 / scale} ${10 / scale}`)

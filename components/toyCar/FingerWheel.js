@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Circle, Path, Svg } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { formatRotation } from "../formatRotation";
 
 const SIZE = 104;
 /** Less than the real ratio, so that the direction of the lock can be read from the picture. */
@@ -15,7 +16,7 @@ export const FingerWheel = ({ point, pose }) => {
 		transform: [
 			{ translateX: point.get()?.x ?? 0 },
 			{ translateY: point.get()?.y ?? 0 },
-			{ rotate: `${(-pose.get().steerRad * WHEEL_RAD_PER_STEER_RAD).toFixed(4)}rad` },
+			{ rotate: formatRotation(-pose.get().steerRad * WHEEL_RAD_PER_STEER_RAD) },
 		],
 	}));
 

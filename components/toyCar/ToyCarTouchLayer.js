@@ -8,7 +8,7 @@ import { useProjection } from "../diagrams/ProjectionContext";
 import { FingerWheel } from "./FingerWheel";
 
 /** The sideways travel of the steering finger from straight to full lock. */
-const FULL_LOCK_TRAVEL_PX = 70;
+const FULL_LOCK_TRAVEL_PT = 70;
 
 /** The first finger pushes and the second steers. Each keeps its role until it lifts. */
 const createTouchTracker = (toyCar, steeringPoint) => {
@@ -30,7 +30,7 @@ const createTouchTracker = (toyCar, steeringPoint) => {
 			toyCar.push(unprojectPoint(projection, pushTouch), unprojectPoint(projection, touch));
 			pushTouch = touch;
 		} else if (touch.id === steeringTouch?.id) {
-			toyCar.steerBy(((steeringTouch.x - touch.x) / FULL_LOCK_TRAVEL_PX) * MAX_STEER_RAD);
+			toyCar.steerBy(((steeringTouch.x - touch.x) / FULL_LOCK_TRAVEL_PT) * MAX_STEER_RAD);
 			setSteeringTouch(touch);
 		}
 	};

@@ -14,15 +14,15 @@ import {
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const TRACES = [
-	{ color: "frontTrack", stateKey: "trail", format: formatFrontTracks, widthPx: 6, opacity: 0.6 },
-	{ color: "rearTrack", stateKey: "trail", format: formatRearTracks, widthPx: 3.5, opacity: 0.9 },
-	{ color: "path", stateKey: "pose", format: formatTurningCircle, widthPx: 2, isDashed: true },
-	{ color: "pivot", stateKey: "pose", format: formatTurningRadius, widthPx: 1.5, isFilled: true },
+	{ color: "frontTrack", stateKey: "trail", format: formatFrontTracks, widthPt: 6, opacity: 0.6 },
+	{ color: "rearTrack", stateKey: "trail", format: formatRearTracks, widthPt: 3.5, opacity: 0.9 },
+	{ color: "path", stateKey: "pose", format: formatTurningCircle, widthPt: 2, isDashed: true },
+	{ color: "pivot", stateKey: "pose", format: formatTurningRadius, widthPt: 1.5, isFilled: true },
 ];
 
-const Trace = ({ toyCar, color, stateKey, format, widthPx, opacity, isDashed, isFilled }) => {
+const Trace = ({ toyCar, color, stateKey, format, widthPt, opacity, isDashed, isFilled }) => {
 	const colors = useDiagramColors();
-	const widthM = widthPx / useProjection().scale;
+	const widthM = widthPt / useProjection().scale;
 	const pathData = useToyCarValue(toyCar, stateKey, format);
 	const animatedProps = useAnimatedProps(() => ({ d: pathData.get() }));
 

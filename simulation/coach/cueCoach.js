@@ -1,4 +1,4 @@
-import { findMinimum } from "../geometry/scalars";
+import { findMinimum } from "../search";
 import { GEAR_DIRECTIONS, MAX_STEER_RAD } from "../vehicle";
 import { measureStepProgress, trackStep } from "./stepProgress";
 

@@ -42,7 +42,7 @@ export const createDemoSimulation = (lesson) => {
 		publish();
 	};
 
-	const pause = () => {
+	const pauseDemo = () => {
 		engine.stop();
 		draft.status = state.step === steps.at(-1) ? "finished" : "paused";
 		queueEvent({ eventType: "stepReached", step: state.step });
@@ -60,7 +60,7 @@ export const createDemoSimulation = (lesson) => {
 		afterMove: () => {
 			if (!isPlaying()) return;
 			setStep(state.step);
-			if (state.remainingM <= ARRIVAL_TOLERANCE_M) pause();
+			if (state.remainingM <= ARRIVAL_TOLERANCE_M) pauseDemo();
 		},
 	};
 
@@ -84,7 +84,7 @@ export const createDemoSimulation = (lesson) => {
 		input.wheelRad = getEndWheelRad(state.step);
 		engine.resetPose(state.step.triggerPose);
 		setStep(state.step);
-		pause();
+		pauseDemo();
 		publishState();
 	};
 

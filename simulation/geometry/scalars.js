@@ -11,19 +11,5 @@ export const createRange = (first, last, increment) =>
 		(_, index) => first + index * increment,
 	);
 
-/** Returns the item with the lowest `getCost(item)`, or null when `items` is empty. */
-export const findMinimum = (items, getCost) => {
-	let bestItem = null;
-	let bestCost = Infinity;
-	for (const item of items) {
-		const cost = getCost(item);
-		if (cost < bestCost) {
-			bestItem = item;
-			bestCost = cost;
-		}
-	}
-	return bestItem;
-};
-
 /** Rounds `value` to `digitCount` decimals. The result is never -0, which JSON does not keep. */
 export const roundToDigits = (value, digitCount) => Number(value.toFixed(digitCount)) + 0;

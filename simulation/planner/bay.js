@@ -6,13 +6,13 @@ import { toLocalPoint } from "../geometry/frames";
 import { createRange } from "../geometry/scalars";
 import { getEntryDirection } from "../moves";
 import { measurePose } from "../passLimits";
+import { findFirstResult } from "../search";
 import { createApproach, createStageRange } from "./approach";
 import { connectArcsToLine } from "./connections";
 import {
 	appendClearLegs,
 	appendLegToLimit,
 	createArcLeg,
-	findFirstResult,
 	FULL_LEFT,
 	FULL_RIGHT,
 	getLastLegLengthM,

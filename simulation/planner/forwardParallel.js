@@ -5,8 +5,9 @@ import { getInnerCorners } from "../geometry/boxes";
 import { getEndPose } from "../kinematics";
 import { getNoseLeadM, isOverhangBlocked } from "../layout/street";
 import { measurePose } from "../passLimits";
+import { findFirstResult } from "../search";
 import { createApproach, createStageRange, getLaneEdgeY, getObstacle } from "./approach";
-import { appendClearLegs, findFirstResult, FULL_RIGHT } from "./routes";
+import { appendClearLegs, FULL_RIGHT } from "./routes";
 import { CLEARANCES_M } from "./space";
 import { verifyTemplate } from "./templates";
 

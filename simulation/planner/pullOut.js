@@ -1,5 +1,6 @@
 import { toRadians } from "../geometry/angles";
-import { createRange, findMinimum } from "../geometry/scalars";
+import { createRange } from "../geometry/scalars";
+import { findMinimum } from "../search";
 import { createStageRange } from "./approach";
 import {
 	appendClearLegs,

@@ -5,6 +5,7 @@ import { getBoxBounds } from "../geometry/boxes";
 import { toLocalPoint } from "../geometry/frames";
 import { getEndPose } from "../kinematics";
 import { isParked } from "../scoring/passChecks";
+import { findFirstResult } from "../search";
 import { getVehicleBox } from "../vehicle";
 import { appendSpotExit } from "./pullOut";
 import { getRecoveryGoals } from "./recoveryGoals";
@@ -13,7 +14,6 @@ import {
 	appendLeg,
 	appendLegToLimit,
 	createArcLeg,
-	findFirstResult,
 	FULL_LEFT,
 	FULL_RIGHT,
 	getLastLegLengthM,

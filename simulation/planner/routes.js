@@ -53,12 +53,3 @@ export const appendLegToLimit = (space, route, leg, clearanceM) => {
 };
 
 export const getLastLegLengthM = (route) => Math.abs(route.legs.at(-1).distanceM);
-
-/** Returns the first result of `getResult(item)` that is not null, or null. */
-export const findFirstResult = (items, getResult) => {
-	for (const item of items) {
-		const result = getResult(item);
-		if (result) return result;
-	}
-	return null;
-};

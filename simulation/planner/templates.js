@@ -5,8 +5,9 @@
 //   stages      the entry legs; `getRange(pose)` gives the distances after which the rest can work
 //   finish      appends everything after the last stage to a route, or returns null
 // An entry is a start with one leg per stage: { start, legs, pose }.
+import { findFirstResult } from "../search";
 import { getCornerCenters } from "../vehicle";
-import { appendClearLegs, appendLeg, findFirstResult, startRoute } from "./routes";
+import { appendClearLegs, appendLeg, startRoute } from "./routes";
 import { CLEARANCES_M, MIN_CLEARANCE_M } from "./space";
 
 /** A fitted plan may come one entry of CLEARANCES_M closer than its nominal plan. */

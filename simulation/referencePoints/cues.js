@@ -4,10 +4,11 @@ import { normalizeAngle, toDegrees } from "../geometry/angles";
 import { getBoxClearanceM } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { interpolate } from "../geometry/scalars";
-import { findFirstResult, roundStatedDistanceM } from "../planner/routes";
+import { roundStatedDistanceM } from "../planner/routes";
+import { findFirstResult } from "../search";
 import { getVehicleBox } from "../vehicle";
 import { isFeatureExposed } from "./features";
-import { getWorldViewpoint } from "./landmarks";
+import { getWorldViewpoint } from "./sight";
 
 /** The gazes to try for a cue without a landmark, for a spot on the right. */
 const FORWARD_GAZES = ["windshield", "sideWindowR", "sideWindowL", "mirrorR"];

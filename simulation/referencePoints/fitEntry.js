@@ -2,9 +2,11 @@
 // landmark lines up exactly, and keeps the best-ranked entry from which the rest still works.
 import { toRadians } from "../geometry/angles";
 import { roundToMultiple } from "../geometry/scalars";
-import { findFirstResult, roundStatedDistanceM } from "../planner/routes";
+import { roundStatedDistanceM } from "../planner/routes";
 import { completeEntry, extendEntry, getFitClearanceM, startEntry } from "../planner/templates";
-import { findLineUps, getCandidates, isLandmarkVisible } from "./landmarks";
+import { findFirstResult } from "../search";
+import { getCandidates } from "./candidates";
+import { findLineUps, isLandmarkVisible } from "./landmarks";
 
 /** A later pass runs only when a turn is left without a landmark. */
 const SEARCH_PASSES = [

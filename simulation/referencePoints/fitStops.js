@@ -1,8 +1,10 @@
 // The stops before and after the entry. Their position hardly matters, so each takes the best
 // landmark near it without planning again.
 import { getEndPose } from "../kinematics";
-import { findFirstResult, getLegSegments } from "../planner/routes";
-import { findBestLandmark, getCandidates } from "./landmarks";
+import { getLegSegments } from "../planner/routes";
+import { findFirstResult } from "../search";
+import { getCandidates } from "./candidates";
+import { findBestLandmark } from "./landmarks";
 
 const FORWARD_APPROACH_M = 4;
 /** How far past the first turn a reversing maneuver stops. */

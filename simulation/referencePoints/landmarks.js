@@ -1,87 +1,21 @@
 // A landmark pairs a part of the learner's car with a feature of the world. They line up when the
 // feature lies in the vertical plane through the viewpoint and the part.
 // Poses and steering are in the planner's frame (spot on the right); features are in the real one.
-import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
-import { getDriverView, getViewpoint, isPointVisible } from "../body";
+import { isPointVisible } from "../body";
 import { toRadians } from "../geometry/angles";
-import { mirrorPose, toLocalPoint, toWorldPoint } from "../geometry/frames";
+import { toLocalPoint } from "../geometry/frames";
 import { advancePose } from "../kinematics";
-import { mirrorName } from "../maneuvers";
-import { collectFeatures, isFeatureExposed } from "./features";
+import { isFeatureExposed } from "./features";
+import { getWorldViewpoint } from "./sight";
 
 const { abs, atan2, max, sqrt, tan } = Math;
 
-/** The cost of each position down a ranked list in landmarks.json. */
-const RANK_COST = 0.15;
-/** Looking over the shoulder while driving forward is the last resort. */
-const BACKWARD_GAZE_COST = 7;
 /** A line-up that changes more slowly than this per meter driven is harder to time, and costs more. */
 const GOOD_BEARING_RATE = toRadians(10);
 const MIN_BEARING_RATE = toRadians(1.5);
 /** A feature stands this far above the window sill or hood, so that more than its tip shows. */
 const SILL_MARGIN_M = 0.03;
 const TRAVEL_MARGIN_M = 0.01;
-
-const createSightLine = (view, part) => {
-	const origin = getViewpoint(view, part.gaze);
-	const lengthM = Math.hypot(part.point.x - origin.x, part.point.y - origin.y);
-	const directionX = (part.point.x - origin.x) / lengthM;
-	const directionY = (part.point.y - origin.y) / lengthM;
-	const offsetM = directionX * origin.y - directionY * origin.x;
-	return { part, origin, directionX, directionY, offsetM };
-};
-
-/** Returns what the driver of `layout` can line up. `baseSight` shares its view of the same car. */
-export const createSight = (layout, baseSight) => {
-	const view = baseSight?.view ?? getDriverView(layout.vehicle, layout.seat, layout.maneuver.side);
-	const isMirrored = layout.roadSign < 0;
-	return {
-		layout,
-		view,
-		...collectFeatures(layout),
-		sightLines:
-			baseSight?.sightLines ??
-			new Map(view.parts.map((part) => [part.id, createSightLine(view, part)])),
-		orientName: isMirrored ? mirrorName : (name) => name,
-		orientPose: isMirrored ? mirrorPose : (pose) => pose,
-	};
-};
-
-const rankExisting = (ids, itemsById, baseCost) =>
-	ids
-		.map((id, index) => ({ item: itemsById.get(id), cost: baseCost + index * RANK_COST }))
-		.filter(({ item }) => item);
-
-const getGazeCost = (textKey, gaze) =>
-	gaze.startsWith("shoulder") && LANDMARK_GROUPS.forwardSteps.includes(textKey)
-		? BACKWARD_GAZE_COST
-		: 0;
-
-const getGroups = (textKey, includesReserve) => {
-	const groups = LANDMARK_GROUPS.steps[textKey];
-	if (!includesReserve) return groups;
-	const owners = [...new Set(groups.flatMap((group) => group.owners))];
-	return [...groups, { ...LANDMARK_GROUPS.reserve, owners }];
-};
-
-/**
- * Returns the ranked features of the step `textKey`, each with its ranked sight lines. The reserve
- * adds the pairs that instructors do not use, for cars where no usual pair fits.
- */
-export const getCandidates = (sight, textKey, includesReserve) =>
-	getGroups(textKey, includesReserve).flatMap(({ cost, parts, owners, features }) => {
-		const sightLines = rankExisting(parts.map(sight.orientName), sight.sightLines, 0).map(
-			(ranked) => ({ ...ranked, cost: ranked.cost + getGazeCost(textKey, ranked.item.part.gaze) }),
-		);
-		return owners.flatMap((owner, ownerIndex) => {
-			const ids = features.map((name) => `${owner}.${sight.orientName(name)}`);
-			return rankExisting(ids, sight.featuresById, cost + ownerIndex * RANK_COST).map((ranked) => ({
-				feature: ranked.item,
-				cost: ranked.cost,
-				sightLines,
-			}));
-		});
-	});
 
 /** Returns the distance of straight driving after which the car-frame `point` is on the line. */
 const solveStraight = ({ origin, directionX, directionY }, point, result) => {
@@ -155,10 +89,6 @@ export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) =
 	}
 	return landmarks;
 };
-
-/** Returns where the sight line of `gaze` enters the world: at the glass for a mirror. */
-export const getWorldViewpoint = (view, gaze, pose) =>
-	toWorldPoint(pose, view.mirrors[gaze]?.center ?? getViewpoint(view, gaze));
 
 /** Tells whether the driver sees `landmark` on both sides of its line-up, driving from `startPose`. */
 export const isLandmarkVisible = (

@@ -1,6 +1,6 @@
 import { measureStepProgress } from "../coach/stepProgress";
-import { findMinimum } from "../geometry/scalars";
 import { sampleSegments } from "../kinematics";
+import { findMinimum } from "../search";
 
 const REPLAY_SPACING_M = 0.2;
 /** A fault is the cause only if it reproduces at least this share of the symptom by itself. */

@@ -1,6 +1,7 @@
 import { measureStepProgress } from "../coach/stepProgress";
-import { findMinimum, roundToDigits } from "../geometry/scalars";
+import { roundToDigits } from "../geometry/scalars";
 import { MIN_ENGAGEMENT_M } from "../moves";
+import { findMinimum } from "../search";
 import { findCausingFault } from "./counterfactual";
 import { measureFaults } from "./faults";
 import { findSymptoms } from "./symptoms";

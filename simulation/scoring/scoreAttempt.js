@@ -1,6 +1,7 @@
 import { toDegrees } from "../geometry/angles";
-import { findMinimum, roundToDigits } from "../geometry/scalars";
+import { roundToDigits } from "../geometry/scalars";
 import { countMoves } from "../moves";
+import { findMinimum } from "../search";
 import { diagnoseAttempt } from "./diagnosis";
 import { checkFinalPose, getMaxMoves } from "./passChecks";
 import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";

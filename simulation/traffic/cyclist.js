@@ -43,7 +43,7 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
 		body.headingRad = stepToward(body.headingRad, headingRad, TURN_RATE_RAD_PER_S);
 	};
 
-	const ride = (learner) => {
+	const advanceBicycle = (learner) => {
 		const travelHeadingRad = direction > 0 ? 0 : Math.PI;
 		const isFacingBackward = Math.abs(body.headingRad - travelHeadingRad) > MAX_SLIP_RAD;
 		// Beside the car there is no room to turn, so the bicycle is first pushed backward.
@@ -81,7 +81,7 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
 			body.isActive = true;
 		},
 		update: (learner) => {
-			blockedDurationS = ride(learner) ? 0 : blockedDurationS + TIME_STEP_S;
+			blockedDurationS = advanceBicycle(learner) ? 0 : blockedDurationS + TIME_STEP_S;
 			if (blockedDurationS > BLOCKED_TIMEOUT_S) {
 				direction = -direction;
 				blockedDurationS = 0;

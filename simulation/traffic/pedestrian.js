@@ -1,7 +1,8 @@
 import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
 import { getLocalBounds } from "../geometry/boxes";
 import { toLocalPoint } from "../geometry/frames";
-import { createRange, findMinimum } from "../geometry/scalars";
+import { createRange } from "../geometry/scalars";
+import { findMinimum } from "../search";
 import { BLOCKED_TIMEOUT_S, createBody, tryMoveBody } from "./bodies";
 import { isEnteringPathZone } from "./pathZone";
 

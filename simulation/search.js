@@ -1,0 +1,22 @@
+/** Returns the item with the lowest `getCost(item)`, or null when no cost is finite. */
+export const findMinimum = (items, getCost) => {
+	let bestItem = null;
+	let bestCost = Infinity;
+	for (const item of items) {
+		const cost = getCost(item);
+		if (cost < bestCost) {
+			bestItem = item;
+			bestCost = cost;
+		}
+	}
+	return bestItem;
+};
+
+/** Returns the first result of `getResult(item)` that is not null, or null. */
+export const findFirstResult = (items, getResult) => {
+	for (const item of items) {
+		const result = getResult(item);
+		if (result) return result;
+	}
+	return null;
+};
