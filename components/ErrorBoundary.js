@@ -1,32 +1,20 @@
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { usePalette } from "../context/PaletteContext";
 import { ServicesContext } from "../context/ServicesContext";
-import { GUTTER } from "../theme/metrics";
-import { ContentColumn } from "./ContentColumn";
-import { EmptyState } from "./EmptyState";
+import { ErrorPage } from "./ErrorPage";
 
 const ErrorFallback = ({ onReset }) => {
 	const { t } = useTranslation();
-	const palette = usePalette();
 
 	return (
-		<ScrollView
-			style={{ backgroundColor: palette.pageBackground }}
-			contentContainerStyle={styles.content}
-		>
-			<ContentColumn role="alert">
-				<EmptyState
-					icon="construct-outline"
-					tone="error"
-					title={t("errorBoundary.title")}
-					message={t("errorBoundary.message")}
-					actionLabel={t("errorBoundary.action")}
-					onAction={onReset}
-				/>
-			</ContentColumn>
-		</ScrollView>
+		<ErrorPage
+			icon="construct-outline"
+
+			title={t("errorBoundary.title")}
+			message={t("errorBoundary.message")}
+			actionLabel={t("errorBoundary.action")}
+			onAction={onReset}
+		/>
 	);
 };
 
@@ -53,7 +41,3 @@ export class ErrorBoundary extends Component {
 		return this.state.hasError ? <ErrorFallback onReset={this.handleReset} /> : this.props.children;
 	}
 }
-
-const styles = StyleSheet.create({
-	content: { flexGrow: 1, justifyContent: "center", paddingVertical: GUTTER },
-});

@@ -2,12 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { Canvas } from "@react-three/fiber";
 import { useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { EmptyState } from "../components/EmptyState";
-import { usePalette } from "../context/PaletteContext";
+import { StyleSheet, View } from "react-native";
+import { ErrorPage } from "../components/ErrorPage";
 import { useServices } from "../context/ServicesContext";
 import { useIsScreenActive } from "../hooks/useIsScreenActive";
-import { GUTTER } from "../theme/metrics";
 import { createGlRenderer, getCanvasProps } from "./canvasOptions";
 import { FrameLoop } from "./FrameLoop";
 
@@ -21,7 +19,6 @@ import { FrameLoop } from "./FrameLoop";
  */
 export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 	const { t } = useTranslation();
-	const palette = usePalette();
 	const { clock } = useServices();
 	const isFocused = useIsFocused();
 	const isActive = useIsScreenActive();
@@ -55,21 +52,14 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 			style={[styles.container, !isUnavailable && styles.untouchable, style]}
 		>
 			{isUnavailable && (
-				<ScrollView
-					style={{ backgroundColor: palette.pageBackground }}
-					contentContainerStyle={styles.message}
-				>
-					<View role="alert">
-						<EmptyState
-							icon="cube-outline"
-							tone="error"
-							title={t("scene.unavailableTitle")}
-							message={t("scene.unavailableMessage")}
-							actionLabel={t("common.retry")}
-							onAction={() => setIsUnavailable(false)}
-						/>
-					</View>
-				</ScrollView>
+				<ErrorPage
+					icon="cube-outline"
+
+					title={t("scene.unavailableTitle")}
+					message={t("scene.unavailableMessage")}
+					actionLabel={t("common.retry")}
+					onAction={() => setIsUnavailable(false)}
+				/>
 			)}
 			{!isUnavailable && isFocused && size && (
 				<Canvas key={contextKey} gl={createRenderer} {...getCanvasProps(size)}>
@@ -89,5 +79,4 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 const styles = StyleSheet.create({
 	container: { overflow: "hidden" },
 	untouchable: { pointerEvents: "none" },
-	message: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
 });

@@ -7,7 +7,7 @@ import { SceneCanvas } from "./SceneCanvas";
  * Draws the cue of `step` twice: as seen from `actualPose` in the rectangle `viewports.actual`, and
  * from the step's trigger pose in `viewports.expected`.
  */
-export const SeatComparison = ({ layout, step, actualPose, viewports, style }) => {
+export const SeatComparison = ({ layout, step, actualPose, viewports, onError, style }) => {
 	const backgroundColor = usePalette().panelBackground;
 
 	const createSceneRenderer = useCallback(
@@ -24,6 +24,11 @@ export const SeatComparison = ({ layout, step, actualPose, viewports, style }) =
 	);
 
 	return (
-		<SceneCanvas createSceneRenderer={createSceneRenderer} drawFrame={drawFrame} style={style} />
+		<SceneCanvas
+			createSceneRenderer={createSceneRenderer}
+			drawFrame={drawFrame}
+			onError={onError}
+			style={style}
+		/>
 	);
 };

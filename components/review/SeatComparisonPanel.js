@@ -27,6 +27,7 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 	const { t } = useTranslation();
 	const { isLandscapePhone } = useWindowClass();
 	const [viewports, setViewports] = useState(null);
+	const [hasSceneFailed, setHasSceneFailed] = useState(false);
 	const step = plan.steps[timing.stepIndex];
 	const actualPose = useMemo(() => toPose(path[timing.pathIndex]), [path, timing]);
 	const { gazeLabel } = useStepDescription(step, layout);
@@ -35,6 +36,8 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 		// A covered screen measures 0 × 0 in a browser.
 		if (nativeEvent.layout.width > 0) setViewports(getViewports(nativeEvent.layout));
 	};
+
+	if (hasSceneFailed) return null;
 
 	return (
 		<Section title={t("review.seat.title", { turnNumber: getTurnNumber(plan, step.index) })}>
@@ -56,6 +59,7 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 							step={step}
 							actualPose={actualPose}
 							viewports={viewports}
+							onError={() => setHasSceneFailed(true)}
 							style={StyleSheet.absoluteFill}
 						/>
 					)}

@@ -1,7 +1,13 @@
 import { getLayoutDriverView, MIRROR_GAZES } from "../../scene/cameras/mirrorAspects";
 import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT, MANEUVERS } from "../../simulation";
 import { getViewpoint, isPointVisible, projectToMirror } from "../../simulation/body";
-import { getLength, subtractPoints } from "../../simulation/body/vectors";
+import {
+	addScaled,
+	getLength,
+	normalizeVector,
+	subtractPoints,
+} from "../../simulation/body/vectors";
+import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { DEFAULT_CAR } from "../../utils/cars";
@@ -27,6 +33,9 @@ const POINTS_BEHIND = {
 	],
 };
 
+/** Half the width of a door mirror, the deepest landmark whose point is at its center. */
+const MARKER_OFFSET_M = 0.12;
+
 const createTestLesson = (scenario, seat) =>
 	createLesson({ ...DEFAULT_SCENARIO, ...scenario }, DEFAULT_CAR, { ...DEFAULT_SEAT, ...seat });
 
@@ -42,6 +51,17 @@ const openScene = async (page, lesson) => {
 			...options,
 		});
 	return { ...scene, drawMarker };
+};
+
+/** Returns the point of the sight line in front of the part, or the obstacle, that `cue` marks. */
+const getMarkerPoint = (layout, { featurePoint, obstacleIndex }, viewpoint) => {
+	const direction = normalizeVector(subtractPoints(viewpoint, featurePoint));
+	const obstacle = layout.obstacles[obstacleIndex];
+	let point = featurePoint;
+	do {
+		point = addScaled(point, direction, MARKER_OFFSET_M);
+	} while (obstacle && getPointClearanceM(obstacle, point) <= 0);
+	return point;
 };
 
 for (const wheelSide of ["left", "right"]) {
@@ -125,14 +145,16 @@ test("every step of every variant highlights its landmark in the window or mirro
 			const { gaze, cue, triggerPose } = step;
 			const label = `${maneuver.id}, step ${step.index}, ${gaze}`;
 			const featurePoint = toLocalPoint(triggerPose, cue.featurePoint);
-			const distanceM = getLength(subtractPoints(featurePoint, getViewpoint(driverView, gaze)));
+			const viewpoint = toWorldPoint(triggerPose, getViewpoint(driverView, gaze));
+			const markerPoint = getMarkerPoint(lesson.layout, cue, viewpoint);
+			const distanceM = getLength(subtractPoints(markerPoint, viewpoint));
 			const isMirror = MIRROR_GAZES.includes(gaze);
 			await drawFrame({
 				windowSize,
 				isGuided: true,
 				step,
 				state: { renderPose: triggerPose, gear: step.gear, step },
-				markerPoint: cue.featurePoint,
+				markerPoint,
 				markerRadiusM: distanceM * (isMirror ? 0.009 : 0.016),
 			});
 
