@@ -8,12 +8,13 @@ import { useStepDescription } from "./useStepDescription";
 export const useGuidance = (simulation, snapshot) => {
 	const { t } = useTranslation();
 	const { instruction, step, needsGear, needsWheel } = snapshot;
-	// The preparation also names a gear or a wheel that the learner has changed against the plan.
+	// The preparation follows the controls as the learner has set them, not as the plan leaves them.
 	const describedStep = instruction &&
 		step && {
 			...step,
-			changesGear: step.changesGear || Boolean(needsGear),
-			changesWheel: step.changesWheel || Boolean(needsWheel),
+			changesGear: Boolean(needsGear),
+			changesWheel: Boolean(needsWheel),
+			sideGapM: needsWheel ? null : step.sideGapM,
 		};
 	const description = useStepDescription(describedStep, simulation.lesson.layout);
 	const [reachedStep, setReachedStep] = useState(null);
@@ -31,7 +32,9 @@ export const useGuidance = (simulation, snapshot) => {
 	});
 
 	// The lined-up reference point stays in view until the learner lets go of the throttle.
-	if (reachedStep && !snapshot.recovery) return getGuidance("reached", reachedStep);
+	if (reachedStep && !snapshot.recovery) {
+		return getGuidance(reachedStep.cue.cueType === "distance" ? "release" : "reached", reachedStep);
+	}
 	// The target mark moves during an unwind, so "prepare" and "drive" would keep alternating.
 	const isBehindMark =
 		instruction === "prepare" && step === startedStep && step.wheel === "unwind" && !needsGear;

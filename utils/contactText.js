@@ -1,4 +1,5 @@
-const TARGETS_WITHOUT_CAR_PART = ["bounds", "pedestrian", "cyclist"];
+const CROSSING_TARGETS = ["pedestrian", "cyclist"];
+const TARGETS_WITHOUT_CAR_PART = ["bounds", ...CROSSING_TARGETS];
 
 /** Returns the sentence that names what `contact` hit and with which part of the car. */
 export const describeContact = (t, { target, carPart }) => {
@@ -10,3 +11,7 @@ export const describeContact = (t, { target, carPart }) => {
 		carPart: t(`contact.carPart.${carPart}`),
 	});
 };
+
+/** Returns the sentence that says how to get clear of `contact`. */
+export const describeContactExit = (t, { target, backOffGear }) =>
+	t(`driving.contact.${CROSSING_TARGETS.includes(target) ? "wait" : backOffGear}`);

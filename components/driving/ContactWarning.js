@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSimulationEvent } from "../../hooks/useSimulationEvent";
-import { describeContact } from "../../utils/contactText";
+import { describeContact, describeContactExit } from "../../utils/contactText";
 import { Notice } from "../Notice";
 
 const MIN_WIDTH = 250;
@@ -12,8 +12,9 @@ const MIN_WIDTH = 250;
 export const ContactWarning = ({ simulation, snapshot: { contact, status }, frame }) => {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
-	const advice = t(status === "ended" ? "driving.contact.testEnded" : "driving.contact.backOff");
-	const message = contact && `${describeContact(t, contact)} ${advice}`;
+	const getAdvice = () =>
+		status === "ended" ? t("driving.contact.testEnded") : describeContactExit(t, contact);
+	const message = contact && `${describeContact(t, contact)} ${getAdvice()}`;
 
 	useSimulationEvent(simulation, "contact", (event) =>
 		haptics.playEffect(event.contact.isCollision ? "error" : "heavyImpact"),

@@ -10,7 +10,7 @@ import { DRIVING_PALETTE } from "../../theme/driving";
 import { getAdjustableProps } from "../adjustableProps";
 import { getFrameStyle } from "./layout/rectangles";
 import {
-	applyCenterDetent,
+	applyDetents,
 	MAX_QUARTER_TURNS,
 	moveWheelDrag,
 	QUARTER_TURN_RAD,
@@ -32,7 +32,7 @@ export const SteeringWheel = ({ drivingModel, controls, frame, hasTarget, isHigh
 	const drag = useSharedValue(null);
 	// Under a finger, the picture follows on the UI thread and does not wait for the simulation.
 	const displayedWheelRad = useDerivedValue(() =>
-		drag.get() ? applyCenterDetent(drag.get().wheelRad) : wheelRad.get(),
+		drag.get() ? applyDetents(drag.get().wheelRad) : wheelRad.get(),
 	);
 	const { setWheel, turnWheelBy } = controls;
 	const size = frame.width;
@@ -47,7 +47,7 @@ export const SteeringWheel = ({ drivingModel, controls, frame, hasTarget, isHigh
 				})
 				.onUpdate(({ x, y }) => {
 					drag.set(moveWheelDrag(drag.get(), x / size - 0.5, y / size - 0.5));
-					scheduleOnRN(setWheel, applyCenterDetent(drag.get().wheelRad));
+					scheduleOnRN(setWheel, applyDetents(drag.get().wheelRad));
 				})
 				.onFinalize(() => {
 					drag.set(null);

@@ -31,8 +31,14 @@ const getCaptionMessage = (t, snapshot, description, overrides) =>
 		...overrides,
 	});
 
+/** A restart is always announced; an adjustment only when no single control explains it. */
+const describeRecovery = (t, { mistake, recovery }) => {
+	if (mistake && recovery !== "restart") return t(`driving.coach.mistake.${mistake}`);
+	return recovery && t(`driving.coach.recovery.${recovery}`);
+};
+
 const getPreparationMessage = (t, snapshot, description) => {
-	const recovery = snapshot.recovery && t(`driving.coach.recovery.${snapshot.recovery}`);
+	const recovery = describeRecovery(t, snapshot);
 	return {
 		icon: "navigate-outline",
 		tone: "action",
@@ -47,7 +53,10 @@ const GUIDED_MESSAGE_FACTORIES = {
 	prepare: getPreparationMessage,
 	drive: getCaptionMessage,
 	reached: (t) => getFixedMessage(t, "reached", "checkmark-circle-outline", "success"),
-	release: (t) => getFixedMessage(t, "stop", "hand-left", "warning"),
+	release: (t, { mistake }) => ({
+		...getFixedMessage(t, "stop", "hand-left", "warning"),
+		intro: describeRecovery(t, { mistake }),
+	}),
 	wait: (t, { hazard }) => getWaitMessage(t, hazard),
 	backOff: (t, { needsGear, gear }) =>
 		createMessage({

@@ -7,7 +7,8 @@ export const MAX_QUARTER_TURNS = Math.round(MAX_WHEEL_RAD / QUARTER_TURN_RAD);
 /** The radius of the hub as a fraction of the wheel's size. */
 const HUB_RADIUS_RATIO = 0.25;
 
-const CENTER_DETENT_RAD = toRadians(12);
+const CENTER_DETENT_RAD = toRadians(20);
+const LOCK_DETENT_RAD = toRadians(40);
 
 /** Returns the signed number of quarter turns; 0 and the maximum only when they are exact. */
 export const countQuarterTurns = (wheelRad) => {
@@ -18,8 +19,12 @@ export const countQuarterTurns = (wheelRad) => {
 	);
 };
 
-export const applyCenterDetent = (wheelRad) => {
+/** Snaps a dragged wheel to straight and to full lock, which a thumb cannot hit exactly. */
+export const applyDetents = (wheelRad) => {
 	"worklet";
+	if (Math.abs(wheelRad) > MAX_WHEEL_RAD - LOCK_DETENT_RAD) {
+		return Math.sign(wheelRad) * MAX_WHEEL_RAD;
+	}
 	return Math.abs(wheelRad) < CENTER_DETENT_RAD ? 0 : wheelRad;
 };
 

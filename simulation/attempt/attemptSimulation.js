@@ -26,6 +26,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		stepCount: 0,
 		contact: null,
 		recovery: null,
+		mistake: null,
 		instruction: null,
 		needsGear: null,
 		needsWheel: null,

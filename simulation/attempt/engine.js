@@ -3,7 +3,7 @@ import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { createTraffic } from "../traffic";
-import { GEAR_DIRECTIONS, MAX_WHEEL_RAD, toSteerRad } from "../vehicle";
+import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad } from "../vehicle";
 import { createBoxCollider, createContact, createSiteColliders, getClearanceM } from "./colliders";
 import { getNextSpeedMps, getThrottleSpeedMps } from "./controls";
 import { blendPoses, copyPose } from "../geometry/poses";
@@ -133,7 +133,10 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		Object.assign(appliedInput, input);
 		controller.afterMove(
 			distanceM,
-			obstruction && createContact(colliders, obstruction.colliderIndex, vehicle, state.pose),
+			obstruction && {
+				...createContact(colliders, obstruction.colliderIndex, vehicle, state.pose),
+				backOffGear: getGear(-freeDistanceM),
+			},
 		);
 	};
 

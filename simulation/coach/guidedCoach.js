@@ -3,10 +3,11 @@ import { planRecovery } from "..";
 import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { isParked } from "../scoring/passChecks";
-import { canCompleteSteps, isOffPath } from "./planCheck";
+import { canCompleteSteps, isOffPath, MAX_BACKTRACK_M } from "./planCheck";
 import { ARRIVAL_TOLERANCE_M, guideStep } from "./stepProgress";
 
-const WHEEL_TOLERANCE_RAD = toRadians(15);
+/** The dry run assumes exact steering, and every control reaches straight and full lock exactly. */
+const WHEEL_TOLERANCE_RAD = toRadians(1);
 /** On an unwind, the car slows as the wheel error grows from the first angle to the second. */
 const UNWIND_TOLERANCE_RAD = toRadians(30);
 const UNWIND_STOP_RAD = toRadians(60);
@@ -106,16 +107,30 @@ export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, que
 		if (isBrakeHeld || traffic.getHazard()) limits.speedMps = 0;
 	};
 
-	const hasLeftPlan = () =>
-		state.step
-			? isOffPath(state.step, progress)
-			: Math.abs(state.travelledM - verifiedTravelledM) > UNPLANNED_DISTANCE_M;
+	const hasLeftPlan = () => {
+		const { step } = state;
+		const drivenM = state.travelledM - verifiedTravelledM;
+		if (!step) return Math.abs(drivenM) > UNPLANNED_DISTANCE_M;
+		return GEAR_DIRECTIONS[step.gear] * drivenM < -MAX_BACKTRACK_M || isOffPath(step, progress);
+	};
+
+	const findMistake = () => {
+		const { step } = state;
+		if (!step) return null;
+		if (state.gear !== step.gear) return "wrongGear";
+		if (step.wheel === "unwind" || !getNeededWheel()) return null;
+		if (step.wheel === "straight") return "notStraight";
+		return state.wheelRad * state.targetWheelRad < 0 ? "wrongWay" : "partialLock";
+	};
 
 	const afterMove = (distanceM, contact) => {
 		if (distanceM !== 0 || contact) {
 			isPlanVerified = false;
 			setStep(state.step);
-			if (contact || hasLeftPlan()) isBrakeHeld = true;
+			if (!isBrakeHeld) {
+				isBrakeHeld = Boolean(contact) || hasLeftPlan();
+				draft.mistake = isBrakeHeld ? findMistake() : null;
+			}
 		}
 		if (!isPlanVerified) {
 			const toleranceM = state.speedMps === 0 ? STOP_TOLERANCE_M : ARRIVAL_TOLERANCE_M;

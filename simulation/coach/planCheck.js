@@ -7,17 +7,20 @@ import { ARRIVAL_TOLERANCE_M, measureStepProgress } from "./stepProgress";
 
 const MAX_DEVIATION_M = 0.2;
 const MAX_HEADING_ERROR_RAD = toRadians(4);
-const MAX_BACKTRACK_M = 0.4;
+export const MAX_BACKTRACK_M = 0.4;
 const MAX_OVERSHOOT_M = 0.05;
 const EXACT_TOLERANCE = 0.002;
 const ROLLOUT_SPACING_M = 0.1;
 const MIN_ROLLOUT_CLEARANCE_M = 0.01;
 
+/** The caption of a straight that names no distance is true from any point on its line. */
+const isExtensible = ({ wheel, cue }) => wheel === "straight" && cue.cueType !== "distance";
+
 /** True when `progress` is so far from `step` that the step's caption is no longer true. */
 export const isOffPath = (step, { remainingM, deviationM, headingErrorRad }) =>
 	deviationM > MAX_DEVIATION_M ||
 	Math.abs(headingErrorRad) > MAX_HEADING_ERROR_RAD ||
-	remainingM > Math.abs(step.distanceM) + MAX_BACKTRACK_M ||
+	(remainingM > Math.abs(step.distanceM) + MAX_BACKTRACK_M && !isExtensible(step)) ||
 	remainingM < -MAX_OVERSHOOT_M;
 
 const isExactlyOnPath = (step, { remainingM, deviationM, headingErrorRad }) =>

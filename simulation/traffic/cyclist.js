@@ -9,28 +9,35 @@ const ACCELERATION_MPS2 = 3;
 const MAX_SWERVE_SLOPE = 0.3;
 const TURN_RATE_RAD_PER_S = 2.5;
 const MAX_SLIP_RAD = 0.7;
-const ENTRY_DISTANCE_M = 26;
+/** In a lot the cyclist is oncoming: from behind, they would miss a car that parks nose first. */
+const ENTRIES = { street: { direction: 1, distanceM: 26 }, lot: { direction: -1, distanceM: 23 } };
 const EXIT_DISTANCE_M = 40;
 const SWERVE_DISTANCE_M = 18;
 const STOP_HEADWAY_M = 4;
 /** From the car to the cyclist's center line, which lies inside the path zone. */
 const PASSING_OFFSET_M = 0.85;
 const CURB_OFFSET_M = 0.45;
+/** From the parked cars to the cyclist's center line, so a car in the spot also has to wait. */
+const PARKED_ROW_OFFSET_M = 0.45;
 
-/** Returns a cyclist who overtakes the learner, or turns back where the car leaves no room. */
-export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
+/** Returns a cyclist who passes the learner, or turns back where the car leaves no room. */
+export const createCyclist = ({ curbs, lane, roadSign, roadWidthM, siteType }) => {
 	const body = createBody("cyclist");
 	const laneOffsetM = Math.abs(lane.minY + lane.maxY) / 2;
+	const minOffsetM = Math.min(Math.abs(lane.minY), Math.abs(lane.maxY)) + PARKED_ROW_OFFSET_M;
 	const maxOffsetM = roadWidthM - CURB_OFFSET_M;
-	let direction = 1;
+	const entry = ENTRIES[siteType];
+	let { direction } = entry;
 	let blockedDurationS = 0;
+
+	const getTravelHeadingRad = () => (direction > 0 ? 0 : Math.PI);
 
 	const getTargetY = (learner) => {
 		const isPassing =
 			getHeadwayM(body, direction, learner) < SWERVE_DISTANCE_M &&
 			getLeadM(body, direction, learner) < 0;
-		const offsetM = isPassing ? learner.outerOffsetM + PASSING_OFFSET_M : 0;
-		return roadSign * clamp(offsetM, laneOffsetM, maxOffsetM);
+		const offsetM = isPassing ? learner.outerOffsetM + PASSING_OFFSET_M : laneOffsetM;
+		return roadSign * clamp(offsetM, minOffsetM, maxOffsetM);
 	};
 
 	const isRoadClosed = (learner) => {
@@ -44,7 +51,7 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
 	};
 
 	const advanceBicycle = (learner) => {
-		const travelHeadingRad = direction > 0 ? 0 : Math.PI;
+		const travelHeadingRad = getTravelHeadingRad();
 		const isFacingBackward = Math.abs(body.headingRad - travelHeadingRad) > MAX_SLIP_RAD;
 		// Beside the car there is no room to turn, so the bicycle is first pushed backward.
 		if (isFacingBackward && getPointClearanceM(learner.box, body) > body.lengthM) {
@@ -73,10 +80,10 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM }) => {
 			body.isActive = false;
 		},
 		start: (learner) => {
-			direction = 1;
-			body.x = learner.minX - ENTRY_DISTANCE_M;
+			({ direction } = entry);
+			body.x = (direction > 0 ? learner.minX : learner.maxX) - direction * entry.distanceM;
 			body.y = roadSign * laneOffsetM;
-			body.headingRad = 0;
+			body.headingRad = getTravelHeadingRad();
 			body.speedMps = RIDING_SPEED_MPS;
 			body.isActive = true;
 		},

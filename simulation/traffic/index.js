@@ -15,8 +15,8 @@ const SCHEDULES = {
 		{ createRoadUser: createPassingCar, delayS: 0 },
 	],
 	lot: [
+		{ createRoadUser: createCyclist, delayS: 0 },
 		{ createRoadUser: createPedestrian, delayS: 2 },
-		{ createRoadUser: createCyclist, delayS: 3 },
 	],
 };
 
@@ -34,6 +34,7 @@ export const createTraffic = (layout, startPose) => {
 	const previousPoses = bodies.map((body) => copyPose(body));
 	const actors = bodies.map(({ actorType }) => ({ actorType }));
 	const learner = { box: {}, minX: 0, maxX: 0, outerOffsetM: 0, direction: 0, speedMps: 0 };
+	let isScheduleRunning = false;
 	let turnIndex = 0;
 	let isTurnStarted = false;
 	let waitDurationS = 0;
@@ -83,7 +84,9 @@ export const createTraffic = (layout, startPose) => {
 		learner.speedMps = speedMps;
 		hazardAgeS += TIME_STEP_S;
 		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
-		updateSchedule();
+		// Starting with the first gear, the cyclist arrives before any maneuver can be finished.
+		isScheduleRunning ||= learner.direction !== 0;
+		if (isScheduleRunning) updateSchedule();
 
 		for (let index = 0; index < roadUsers.length; index++) {
 			const roadUser = roadUsers[index];

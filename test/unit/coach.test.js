@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { createLesson, SITUATIONS } from "../../simulation";
+import { createLesson, planRecovery, SITUATIONS } from "../../simulation";
 import { createAttemptSimulation, createDemoSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { roundToMultiple } from "../../simulation/geometry/scalars";
@@ -23,6 +23,11 @@ import {
 	followCoach,
 	obeyInstruction,
 } from "./support/driving";
+
+jest.mock("../../simulation/plans", () => {
+	const plans = jest.requireActual("../../simulation/plans");
+	return { ...plans, planRecovery: jest.fn(plans.planRecovery) };
+});
 
 const followCoachUntil = (simulation, isExpectedStep) => {
 	advanceUntil(simulation, () => {
@@ -57,22 +62,89 @@ describe("Guided", () => {
 	});
 
 	test.each([
-		["steers the wrong way", MAX_WHEEL_RAD, "reverse", "turnWrongWay"],
-		["does not steer", 0, "reverse", "turnLate"],
-		["selects the wrong gear", -MAX_WHEEL_RAD, "drive", expect.not.stringMatching("none")],
-	])("when the learner %s, the coach brakes and talks them in", (_, wheelRad, gear, cause) => {
-		const simulation = startAttempt("guided");
-		followCoachUntil(simulation, ({ wheel }) => wheel === "fullRight");
-		const turnPose = { ...simulation.state.pose };
-		simulation.input.wheelRad = wheelRad;
-		holdThrottleFor(simulation, gear, 5);
-		const { recovery, plan } = simulation.getSnapshot();
+		["wrongWay", MAX_WHEEL_RAD, "reverse", "turnWrongWay"],
+		["partialLock", 0, "reverse", "turnLate"],
+		["wrongGear", -MAX_WHEEL_RAD, "drive", expect.not.stringMatching("none")],
+	])(
+		"the coach brakes, names the mistake %s and talks the learner in",
+		(expectedMistake, wheelRad, gear, cause) => {
+			const simulation = startAttempt("guided");
+			followCoachUntil(simulation, ({ wheel }) => wheel === "fullRight");
+			const turnPose = { ...simulation.state.pose };
+			simulation.input.wheelRad = wheelRad;
+			holdThrottleFor(simulation, gear, 5);
+			const { mistake, recovery, plan } = simulation.getSnapshot();
 
-		expect(getDistanceM(simulation.state.pose, turnPose)).toBeLessThan(0.6);
-		expect(recovery).not.toBeNull();
-		expect(getDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
+			expect(getDistanceM(simulation.state.pose, turnPose)).toBeLessThan(0.6);
+			expect(mistake).toBe(expectedMistake);
+			expect(recovery).not.toBeNull();
+			expect(getDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
+			followCoach(simulation);
+			expect(simulation.finish()).toMatchObject({ passed: true, diagnosis: { cause } });
+		},
+	);
+
+	test.each([
+		[0, "reverse"],
+		[1, "drive"],
+	])(
+		"the wrong gear on straight step %d keeps the lesson's reference points",
+		(stepIndex, gear) => {
+			const simulation = startAttempt("guided");
+			followCoachUntil(simulation, ({ index }) => index === stepIndex);
+			const startPose = { ...simulation.state.pose };
+			holdThrottleFor(simulation, gear, 5);
+
+			expect(getDistanceM(simulation.state.pose, startPose)).toBeLessThan(0.6);
+			expect(simulation.getSnapshot()).toMatchObject({ mistake: "wrongGear", recovery: null });
+			followCoach(simulation);
+			expect(simulation.getSnapshot()).toMatchObject({
+				mistake: null,
+				plan: simulation.lesson.plan,
+			});
+			expect(simulation.finish()).toMatchObject({
+				passed: true,
+				turnTimings: Array(3).fill({ deltaM: expect.closeTo(0) }),
+			});
+		},
+	);
+
+	test.each(MANEUVER_IDS)(
+		"%s is driven without contact by a learner who steers only until the coach is satisfied",
+		(maneuverId) => {
+			for (const obstacle of ["none", "post", "highCurb"]) {
+				const simulation = startAttempt("guided", { maneuverId, obstacle, spotSize: "veryTight" });
+				const { input } = simulation;
+				advanceUntil(simulation, () => {
+					const { instruction, needsWheel } = simulation.getSnapshot();
+					const { wheelRad } = input;
+					obeyInstruction(simulation);
+					input.wheelRad = wheelRad + toRadians({ left: 1.9, right: -1.9 }[needsWheel] ?? 0);
+					return instruction === "finish";
+				});
+
+				expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+			}
+		},
+	);
+
+	test("where no recovery plan exists, the coach has the learner back off and then plans", () => {
+		const simulation = startAttempt("guided");
+		planRecovery.mockReturnValueOnce(null);
+		simulation.input.wheelRad = MAX_WHEEL_RAD;
+		holdThrottleFor(simulation, "drive", 5);
+		releaseThrottle(simulation);
+		const { travelledM } = simulation.state;
+		expect(simulation.getSnapshot()).toMatchObject({
+			instruction: "backOff",
+			needsGear: "reverse",
+			step: null,
+		});
+
+		followCoachUntil(simulation, (step) => step !== null);
+		expect(travelledM - simulation.state.travelledM).toBeCloseTo(0.45, 1);
 		followCoach(simulation);
-		expect(simulation.finish()).toMatchObject({ passed: true, diagnosis: { cause } });
+		expect(simulation.finish().passed).toBe(true);
 	});
 
 	test("turns made on a recovery plan are not timed against the first plan", () => {
@@ -91,7 +163,7 @@ describe("Guided", () => {
 		holdThrottleFor(simulation, "reverse", 0.1);
 		driveDistance(simulation, { distanceM: -1, steerRad: 0 });
 		expect(simulation.getSnapshot()).toMatchObject({
-			contact: { target: "curb" },
+			contact: { target: "curb", backOffGear: "drive" },
 			needsGear: "drive",
 		});
 

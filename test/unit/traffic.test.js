@@ -1,7 +1,7 @@
 import { ACTOR_SIZES, createDemoSimulation } from "../../simulation/attempt";
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { isInPathZone } from "../../simulation/traffic/pathZone";
-import { getVehicleBox } from "../../simulation/vehicle";
+import { getGear, getVehicleBox, toWheelRad } from "../../simulation/vehicle";
 import {
 	createCompactLesson,
 	holdThrottleFor,
@@ -9,11 +9,42 @@ import {
 	startAttemptAt,
 } from "./support/attempts";
 import { MANEUVER_IDS } from "./support/cases";
-import { advanceUntil, driveDistance, driveSegments, followCoach } from "./support/driving";
+import {
+	advanceFor,
+	advanceUntil,
+	driveDistance,
+	driveSegments,
+	followCoach,
+} from "./support/driving";
 
 const TRAFFIC = { obstacle: "traffic" };
 const OBSERVATION_DURATION_S = 70;
 const SAMPLE_INTERVAL_S = 0.1;
+
+const waitInGear = (simulation, durationS) => {
+	simulation.input.gear = "drive";
+	advanceFor(simulation, durationS);
+};
+
+/** Drives the plan with the throttle held throughout, up to the first contact. */
+const driveWithoutYielding = (simulation) => {
+	const { input, state, lesson } = simulation;
+	let endM = 0;
+	for (const { distanceM, steerRad } of lesson.plan.segments) {
+		endM += distanceM;
+		simulation.stop();
+		Object.assign(input, {
+			gear: getGear(distanceM),
+			wheelRad: toWheelRad(steerRad),
+			isThrottlePressed: true,
+		});
+		advanceUntil(
+			simulation,
+			() =>
+				simulation.getSnapshot().contact || Math.sign(distanceM) * (endM - state.travelledM) <= 0,
+		);
+	}
+};
 
 const waitForPedestrianBehindCar = (simulation) => {
 	const { actors, pose } = simulation.state;
@@ -63,7 +94,7 @@ test.each([
 	["parallel-right-three", "none", []],
 ])("%s with %s has these road users on the move: %p", (maneuverId, obstacle, expectedTypes) => {
 	const simulation = startAttempt("test", { maneuverId, obstacle });
-	holdThrottleFor(simulation, "neutral", 40);
+	waitInGear(simulation, 40);
 	const movedActors = simulation.state.actors.filter(({ travelledM }) => travelledM > 10);
 
 	expect(movedActors.map(({ actorType }) => actorType).sort()).toEqual(expectedTypes);
@@ -126,10 +157,20 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 	])("a learner who waits passes at %s level, whenever they set off", (level, drive) => {
 		for (const delayS of [0, 5, 11]) {
 			const simulation = startAttempt(level, { ...TRAFFIC, maneuverId });
-			holdThrottleFor(simulation, "neutral", delayS);
+			waitInGear(simulation, delayS);
 			drive(simulation);
 
 			expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+		}
+	});
+
+	test("a learner who does not yield fails, however long they first stay in neutral", () => {
+		for (const delayS of [0, 9]) {
+			const simulation = startAttempt("test", { ...TRAFFIC, maneuverId });
+			advanceFor(simulation, delayS);
+			driveWithoutYielding(simulation);
+
+			expect(simulation.finish()).toMatchObject({ passed: false, diagnosis: { cause: "traffic" } });
 		}
 	});
 
@@ -158,9 +199,9 @@ test.each(["pullOut-right", "pullOut-left"])(
 			"guided",
 		);
 		const passingCar = simulation.state.actors.find(({ actorType }) => actorType === "car");
-		holdThrottleFor(simulation, "neutral", 50);
+		waitInGear(simulation, 50);
 		const waitingX = passingCar.x;
-		holdThrottleFor(simulation, "neutral", 1);
+		waitInGear(simulation, 1);
 		expect(passingCar).toMatchObject({ isActive: true, x: waitingX });
 
 		driveDistance(simulation, { distanceM: 0.05, steerRad: 0 });

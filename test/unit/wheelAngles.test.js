@@ -1,5 +1,5 @@
 import {
-	applyCenterDetent,
+	applyDetents,
 	countQuarterTurns,
 	moveWheelDrag,
 	startWheelDrag,
@@ -37,9 +37,14 @@ test("a drag from the hub steers by sideways motion, also across the center", ()
 	expect(moveWheelDrag(drag, -0.1, 0.3).wheelRad).toBe(0);
 });
 
-test("applyCenterDetent straightens only a nearly straight wheel", () => {
-	expect(applyCenterDetent(toRadians(-11))).toBe(0);
-	expect(applyCenterDetent(toRadians(13))).toBe(toRadians(13));
+test.each([
+	[-19, 0],
+	[21, 21],
+	[499, 499],
+	[501, 540],
+	[-501, -540],
+])("applyDetents maps %d degrees to %d", (angleDeg, expectedDeg) => {
+	expect(toDegrees(applyDetents(toRadians(angleDeg)))).toBeCloseTo(expectedDeg);
 });
 
 test("countQuarterTurns reports straight and full lock only when they are exact", () => {
