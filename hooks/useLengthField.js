@@ -4,7 +4,7 @@ import { validateLength } from "../utils/units";
 import { useUnitFormat } from "./useUnitFormat";
 
 /** The state of one length input. `limits` is `{ min, max }` in millimeters. */
-export const useLengthField = ({ limits, initialMm }) => {
+export const useLengthField = ({ limits, initialMm, hint }) => {
 	const { t } = useTranslation();
 	const { units, formatDimension, formatLength } = useUnitFormat();
 	const [initial] = useState({
@@ -19,6 +19,8 @@ export const useLengthField = ({ limits, initialMm }) => {
 	const exactText = !isDirty && initial.lengthMm ? `${initial.lengthMm} mm` : text;
 	const { lengthMm = null, errorType } = validateLength(exactText, units, limits);
 	const range = { min: formatLength(limits.min / 1000), max: formatLength(limits.max / 1000) };
+	// The unit of a bare number is inferred, so the hint shows the result.
+	const hasInferredUnit = lengthMm !== null && /^[\d\s.,]+$/.test(text);
 
 	return {
 		lengthMm,
@@ -34,7 +36,9 @@ export const useLengthField = ({ limits, initialMm }) => {
 				setText(newText);
 				setIsErrorVisible(false);
 			},
-			hint: t("units.field.range", range),
+			hint: hasInferredUnit
+				? t("units.field.readAs", { length: formatLength(lengthMm / 1000) })
+				: (hint ?? t("units.field.range", range)),
 			error: isErrorVisible && errorType ? t(`units.field.${errorType}`, range) : undefined,
 			// Units, feet and inches need letters and quotes. Android shows its text keyboard.
 			keyboardType: "numbers-and-punctuation",

@@ -22,6 +22,22 @@ const LENGTH_PATTERN = new RegExp(
 	String.raw`^(${NUMBER})(?: ?(${UNIT_NAME})\.?(?:[ -]*(${NUMBER}) ?(${UNIT_NAME})?\.?)?)?$`,
 );
 
+const FRACTION_DIGITS = { "1/4": "25", "1/2": "5", "3/4": "75" };
+
+/** Removes the variants that carry no meaning: case, full-width digits, "5, 6", "~5.6.", "18 ½". */
+const normalizeLengthText = (text) =>
+	text
+		.replace(/[¼½¾]/g, " $&")
+		.normalize("NFKC")
+		.toLowerCase()
+		.replace(/\s+/g, " ")
+		.replace(/^[ ~≈]+|[ .,]+$/g, "")
+		.replace(/(\d) ?([.,]) ?(?=\d)/g, "$1$2")
+		.replace(/ (\d)[/⁄](\d)\b/g, (fraction, numerator, denominator) => {
+			const digits = FRACTION_DIGITS[`${numerator}/${denominator}`];
+			return digits ? `.${digits}` : fraction;
+		});
+
 const findUnit = (unitName) => LENGTH_UNITS.find(({ pattern }) => pattern.test(unitName));
 
 const parseNumber = (numberText, unit) => {
@@ -40,7 +56,7 @@ const inferUnit = (numberText, units) => {
 
 /** Returns the length in `text` as integer millimeters, or null. `units` applies to bare numbers. */
 export const parseLengthMm = (text, units) => {
-	const match = LENGTH_PATTERN.exec(text.trim().toLowerCase().replace(/\s+/g, " "));
+	const match = LENGTH_PATTERN.exec(normalizeLengthText(text));
 	if (!match) return null;
 
 	const [, numberText, unitName, subunitNumberText, subunitName] = match;

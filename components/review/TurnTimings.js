@@ -63,21 +63,27 @@ const TimingRow = ({ name, deltaM }) => {
 	);
 };
 
-export const TurnTimings = ({ attempt: { turnTimings, plan } }) => {
+export const TurnTimings = ({ attempt: { turnTimings, plan, isPractice } }) => {
 	const { t } = useTranslation();
-	if (turnTimings.length === 0) return null;
+	// A practice attempt can start after the last turn; otherwise only a recovery leaves it untimed.
+	const lastTurn = plan.steps.filter(({ isTurn }) => isTurn).at(-1);
+	const hasUntimedTurns = !isPractice && lastTurn?.index !== turnTimings.at(-1)?.stepIndex;
+	if (turnTimings.length === 0 && !hasUntimedTurns) return null;
 
 	return (
 		<Section title={t("review.timing.title")}>
-			<Panel role="list" style={styles.panel}>
-				{turnTimings.map(({ stepIndex, deltaM }) => (
-					<TimingRow
-						key={stepIndex}
-						name={`${getTurnNumber(plan, stepIndex)}. ${t(`lesson.wheel.${plan.steps[stepIndex].wheelTarget}`)}`}
-						deltaM={deltaM}
-					/>
-				))}
-			</Panel>
+			{turnTimings.length > 0 && (
+				<Panel role="list" style={styles.panel}>
+					{turnTimings.map(({ stepIndex, deltaM }) => (
+						<TimingRow
+							key={stepIndex}
+							name={`${getTurnNumber(plan, stepIndex)}. ${t(`lesson.wheel.${plan.steps[stepIndex].wheelTarget}`)}`}
+							deltaM={deltaM}
+						/>
+					))}
+				</Panel>
+			)}
+			{hasUntimedTurns && <AppText variant="secondary">{t("review.timing.replanned")}</AppText>}
 		</Section>
 	);
 };

@@ -15,7 +15,13 @@ const EXAMPLE_LENGTHS_M = { lengthMm: 5.6, widthMm: 2.5, aisleMm: 6 };
 
 /** Returns the length fields of a gap or a bay, and `size`, which is null until all are valid. */
 const useSpotSizeFields = (spot, isBay) => {
-	const getOptions = (key) => ({ limits: CUSTOM_SPOT_LIMITS[key], initialMm: spot[key] });
+	const { t } = useTranslation();
+	const { formatLength } = useUnitFormat();
+	const getOptions = (key) => ({
+		limits: CUSTOM_SPOT_LIMITS[key],
+		initialMm: spot[key],
+		hint: t(`mySpot.hint.${key}`, { example: formatLength(EXAMPLE_LENGTHS_M[key]) }),
+	});
 	const lengthField = useLengthField(getOptions("lengthMm"));
 	const widthField = useLengthField(getOptions("widthMm"));
 	const aisleField = useLengthField(getOptions("aisleMm"));
@@ -37,7 +43,6 @@ const useSpotSizeFields = (spot, isBay) => {
 /** Adds or edits `spot`, which has only an `id` when new, and tests it in `scenario` as it is typed. */
 export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose }) => {
 	const { t } = useTranslation();
-	const { formatLength } = useUnitFormat();
 	const initialName = spot.name ?? "";
 	const [name, setName] = useState(initialName);
 	const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -74,7 +79,6 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 					key={key}
 					{...field.inputProps}
 					label={t(`mySpot.field.${key}`)}
-					hint={t(`mySpot.hint.${key}`, { example: formatLength(EXAMPLE_LENGTHS_M[key]) })}
 					onBlur={field.isEmpty ? undefined : field.validate}
 				/>
 			))}

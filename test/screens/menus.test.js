@@ -52,7 +52,8 @@ test("a bay that is too small names a size in feet and inches that then fits", a
 
 	pressButton("Add my spot");
 	typeText("Bay width", `5' 6"`);
-	typeText("Aisle width", "8 ft");
+	typeText("Aisle width", "96");
+	expect(screen.getByText(`Read as 8' 0"`)).toBeOnTheScreen();
 	const message = (await screen.findByText(/too small for your car/)).props.children;
 	const [, width, aisle] = message.match(/a bay of (\d+' \d+") with an aisle of (\d+' \d+")/);
 	typeText("Bay width", width);

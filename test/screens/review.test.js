@@ -1,21 +1,26 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createAttemptSimulation } from "../../simulation/attempt";
 import { finishAttempt } from "../../store/attemptThunks";
 import { renderApp } from "../fakes/renderApp";
-import { createCompactLesson } from "../unit/support/attempts";
-import { drivePlan } from "../unit/support/driving";
+import { createFakeStorageServices } from "../fakes/storageServices";
+import { createCompactLesson, startAttempt } from "../unit/support/attempts";
+import { drivePlan, followCoach } from "../unit/support/driving";
+import FORMAT_1 from "../unit/support/storageFormat1.json";
 
 jest.mock("../../scene/SeatComparison", () => ({ SeatComparison: () => null }));
 
 const REVIEW_ROUTE = { screen: "Review", params: { attemptId: "attempt" } };
 
+const saveResult = (result) => (store) =>
+	store.dispatch(
+		finishAttempt({ attemptId: "attempt", startedAt: new Date(0).toISOString(), result }),
+	);
+
 const renderPassedReview = async (profile) => {
-	const result = drivePlan(createCompactLesson());
-	const startedAt = new Date(0).toISOString();
 	const view = await renderApp({
 		...REVIEW_ROUTE,
 		profile,
-		prepareStore: (store) =>
-			store.dispatch(finishAttempt({ attemptId: "attempt", startedAt, result })),
+		prepareStore: saveResult(drivePlan(createCompactLesson())),
 	});
 	await screen.findByText("Well done", {}, { timeout: 30_000 });
 	return view;
@@ -40,6 +45,47 @@ test("the replay starts by itself, and can be paused and resumed", async () => {
 	fireEvent.press(screen.getByLabelText("Play the replay"));
 
 	expect(screen.getByLabelText("Pause the replay")).toBeOnTheScreen();
+});
+
+test("the review says why the turns after a recovery have no timing", async () => {
+	const simulation = startAttempt("guided");
+	followCoach(simulation, { getTurnErrorM: (turnIndex) => (turnIndex === 0 ? -0.4 : 0) });
+	await renderApp({
+		...REVIEW_ROUTE,
+		profile: { units: "metric" },
+		prepareStore: saveResult(simulation.finish()),
+	});
+
+	expect(await screen.findByText(/^The coach planned a new path/)).toBeOnTheScreen();
+	expect(screen.getByLabelText(/^\d\. /)).toHaveAccessibleName(/^1\. Full right: 40\scm early$/);
+});
+
+test("the history marks an attempt from Retry from here as practice", async () => {
+	const simulation = createAttemptSimulation({
+		lesson: createCompactLesson(),
+		level: "guided",
+		resumePoint: { stepIndex: 2 },
+	});
+	followCoach(simulation);
+	await renderApp({ screen: "Progress", prepareStore: saveResult(simulation.finish()) });
+
+	expect(await screen.findByLabelText(/, Passed, Practice, /)).toHaveTextContent(/Practice/);
+});
+
+test.each([
+	["seed-0", "Passed"],
+	["seed-1", "Not passed yet"],
+])("attempt %s of format version 1 opens as %s", async (attemptId, expectedTitle) => {
+	await renderApp({
+		screen: "Review",
+		params: { attemptId },
+		services: createFakeStorageServices(FORMAT_1),
+	});
+
+	expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+	expect(screen.getByText("Turn timing")).toBeOnTheScreen();
+	// A renamed identifier in a stored plan would appear as a translation key.
+	expect(screen.queryByText(/\b(lesson|review|diagnosis|contact)\.\w|undefined|NaN/)).toBeNull();
 });
 
 test("a missing attempt file shows a message", async () => {

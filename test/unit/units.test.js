@@ -12,16 +12,29 @@ describe.each(UNIT_SYSTEMS)("in %s units", (units) => {
 			["4200", "4.200", "4,200", "4 200", " 4200MM ", "4.200 mm", "420 cm", "420 centímetros"],
 		],
 		[4200, ["4,2 m", "4.2m", "4,200 m", "4,20 Meter", "4 m 20", "4m 20cm"]],
+		[5600, [" 5 , 6 m", "5, 60 m", "~5.6 m", "5600.", "５.６ｍ"]],
+		[5639, ["18 1/2 ft", "18½'", "18 ½ Fuß"]],
 		[4201, ["165.4 in", "165,4 Zoll", '165.4"', "165.4 in."]],
 		[4191, [`13' 9"`, "13'9", "13’ 9”", "13′9″", "13' 9''", `13'-9"`, "13 ft 9 in", "13.75 feet"]],
 	])("parseLengthMm reads %i from %j", (expectedMm, texts) => {
 		expect(texts.map((text) => parseLengthMm(text, units))).toEqual(texts.map(() => expectedMm));
 	});
 
-	test.each(["", " ", "long", "-4200", "4.2.0", "4e3", "4,2 km", "4 m 9 in", "4200 1800", "m"])(
-		"parseLengthMm rejects %j",
-		(text) => expect(parseLengthMm(text, units)).toBeNull(),
-	);
+	test.each([
+		"",
+		" ",
+		"long",
+		"-4200",
+		"4.2.0",
+		"4e3",
+		"4,2 km",
+		"4 m 9 in",
+		"4200 1800",
+		"m",
+		"18 1/3 ft",
+		"5.6 1/2",
+		"½",
+	])("parseLengthMm rejects %j", (text) => expect(parseLengthMm(text, units)).toBeNull());
 
 	test("parseLengthMm returns a non-negative integer or null for any text", () => {
 		const anyText = fc.string({ unit: fc.constantFrom(..."0129.,'\" -mcinft") });
@@ -90,4 +103,8 @@ test.each([
 	];
 
 	expect(formats.map((format) => format[formatterName](value))).toEqual(expected);
+});
+
+test("German names the inch, because its symbol reads as a preposition", () => {
+	expect(createFormat("de", "imperial").formatDistance(0.71)).toMatch(/^28\sZoll$/);
 });
