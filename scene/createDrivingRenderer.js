@@ -4,7 +4,7 @@ import { MIRROR_GAZES } from "./cameras/mirrorAspects";
 import { getPlanRegion } from "./cameras/overheadCameras";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createResolutionGovernor } from "./passes/createResolutionGovernor";
-import { createPicture, getPixelsPerPoint } from "./passes/pictures";
+import { createPicture, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/pictures";
 
 /** The share of the uncovered picture that a mirror or a window fills at a reference point. */
 const GLASS_FRACTION = 0.75;
@@ -72,8 +72,8 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 			isHeadTurning || (!viewState.isPaused && (isRainAnimated || !simulation.isIdle()));
 
 		governor.recordFrame(deltaS);
-		// The last frame stays on the screen, so it always has the full resolution.
-		setParameter("resolutionScale", isAnimating ? governor.getScale() : 1);
+		// The last frame stays on the screen, so its mirrors are supersampled whatever it costs.
+		setParameter("resolutionScale", isAnimating ? governor.getScale() : SUPERSAMPLING_FACTOR);
 		if (isArrangementStale) arrangePictures();
 
 		sceneGraph.update(state, viewState);

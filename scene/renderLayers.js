@@ -12,9 +12,12 @@ export const RENDER_LAYERS = {
 	rearCabin: 4,
 	/** Transparent things on the own car's windows, drawn after the cabin and the world. */
 	windowGlass: 5,
+	/** The blue arrows and the target spot. */
 	path: 6,
 	guidelines: 7,
+	/** The amber highlight, drawn only in the view that the step names. */
 	cue: 8,
+	/** The rectangles that copy the render targets to the screen. */
 	insets: 9,
 	/** Scenery too small to matter in a mirror, which only the seat view draws. */
 	seatDetail: 10,

@@ -42,7 +42,6 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 	let turnTimeS = 0;
 
 	const applyDrag = ({ head, dragXPt, dragYPt }, picture) => {
-		if (isTargetFree && dragXPt === 0 && dragYPt === 0) return;
 		const radiansPerPoint = (DRAG_GAIN * head.fieldScale) / getFocalLengthPt(picture);
 		head.yawRad = clamp(head.yawRad + dragXPt * radiansPerPoint, -MAX_YAW_RAD, MAX_YAW_RAD);
 		head.pitchRad = clamp(head.pitchRad + dragYPt * radiansPerPoint, MIN_PITCH_RAD, MAX_PITCH_RAD);
@@ -58,9 +57,10 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 		}
 
 		const { headTarget, step, gaze } = viewState;
+		const isDragging = viewState.dragXPt !== 0 || viewState.dragYPt !== 0;
 		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, picture);
 		else if (headTarget === "gaze") headAimer.aimAtGaze(target, gaze, picture);
-		else applyDrag(viewState, picture);
+		else if (isDragging || !isTargetFree) applyDrag(viewState, picture);
 		isTargetFree = headTarget === "free";
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;
@@ -72,6 +72,6 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 
 		Object.assign(viewState.head, target);
 		turnTimeS = 0;
-		return false;
+		return isDragging;
 	};
 };
