@@ -73,13 +73,19 @@ const GUIDED_MESSAGE_FACTORIES = {
  * `description` is that of its step.
  */
 export const getGuidedMessage = (t, snapshot, description) => {
-	const { instruction, step } = snapshot;
+	const { instruction, step, needsWheel } = snapshot;
 	const message = GUIDED_MESSAGE_FACTORIES[instruction](t, snapshot, description);
 	if (!["prepare", "drive"].includes(instruction) || step.wheel !== "unwind") return message;
 
 	// No button sets the wheel for an unwind.
 	const detail = t(`driving.coach.targetMark.${instruction}`);
-	return { ...message, detail, spokenText: joinSentences(message.spokenText, detail) };
+	// The direction changes too often to be spoken.
+	const correction = needsWheel && t(`driving.coach.targetMark.${needsWheel}`);
+	return {
+		...message,
+		detail: correction ?? detail,
+		spokenText: joinSentences(message.spokenText, detail),
+	};
 };
 
 /** Returns the CoachCaption message for a Demo snapshot; `description` is that of its step. */
