@@ -36,6 +36,7 @@ export const createBeeper = () => {
 	const playSource = async (source, isLooping) => {
 		const player = getPlayer(source);
 		player.loop = isLooping;
+		if (isLooping) player.muted = false;
 		// A finished player stays at the end of its file.
 		await player.seekTo(0);
 		if (source === activeSource) player.play();
@@ -56,7 +57,13 @@ export const createBeeper = () => {
 
 	const stop = () => {
 		clearTimeout(timeoutId);
-		if (activeIntervalS === 0) playersBySource.get(activeSource)?.pause();
+		const loopingPlayer = activeIntervalS === 0 && playersBySource.get(activeSource);
+		if (loopingPlayer) {
+			loopingPlayer.pause();
+			// expo-audio resumes a player that it paused for the background or a call, even after pause().
+			loopingPlayer.muted = true;
+			loopingPlayer.loop = false;
+		}
 		activeSource = null;
 		activeIntervalS = null;
 	};

@@ -74,6 +74,19 @@ test("an interval of 0 loops one tone at a time until stop", async () => {
 	expect(countPlayingPlayers()).toBe(0);
 });
 
+test("a stopped tone is silent and finite when the system resumes its player", async () => {
+	beeper.start("rear", 0);
+	await jest.advanceTimersByTimeAsync(100);
+	const player = createAudioPlayer.mock.results[0].value;
+
+	beeper.stop();
+	expect(player).toMatchObject({ muted: true, loop: false });
+
+	beeper.start("rear", 0);
+	await jest.advanceTimersByTimeAsync(100);
+	expect(player).toMatchObject({ muted: false, loop: true, playing: true });
+});
+
 test.each([0, 0.5])(
 	"stop cancels a tone of interval %d that is still rewinding",
 	async (intervalS) => {
