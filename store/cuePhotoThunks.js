@@ -25,6 +25,13 @@ const parseFileName = (fileName) => {
 const createPhotoFields = ({ id, maneuverId, stepIndex }, timeMs) =>
 	parseFileName(`${timeMs}_${maneuverId}_${stepIndex}_${id}.jpg`);
 
+/** Resolves to the fields of every photo file, oldest first. */
+const listPhotoFiles = async (fileStore) =>
+	(await fileStore.listDirectory(DIRECTORIES.cuePhotos))
+		.filter((fileName) => FILE_NAME_PATTERN.test(fileName))
+		.sort()
+		.map(parseFileName);
+
 export const saveCuePhoto = createStorageThunk(
 	"writeFailed",
 	async ({ maneuverId, stepIndex, sourceUri, label = "" }, { dispatch, services }) => {
@@ -53,10 +60,11 @@ export const renameCuePhoto = ({ photoId, label }) => cuePhotoChanged({ id: phot
 
 export const deleteCuePhoto = createStorageThunk(
 	"deleteFailed",
-	async (photoId, { dispatch, getState, services }) => {
-		const photo = selectCuePhoto(getState(), photoId);
-		if (!photo) return;
-		await services.fileStore.deleteFile(photo.fileUri);
+	async (photoId, { dispatch, services: { fileStore } }) => {
+		// A superseded file that a retake failed to delete would restore the photo at the next start.
+		for (const { id, fileUri } of await listPhotoFiles(fileStore)) {
+			if (id === photoId) await fileStore.deleteFile(fileUri);
+		}
 		dispatch(cuePhotoDeleted(photoId));
 	},
 );
@@ -68,12 +76,11 @@ export const deleteCuePhoto = createStorageThunk(
 export const reconcileCuePhotos = createStorageThunk(
 	"readFailed",
 	async (_, { dispatch, getState, services: { fileStore } }) => {
-		const fileNames = await fileStore.listDirectory(DIRECTORIES.cuePhotos);
+		const photoFiles = await listPhotoFiles(fileStore);
 		const labelsById = new Map(selectCuePhotos(getState()).map(({ id, label }) => [id, label]));
 		const photosById = new Map();
 
-		for (const fileName of fileNames.filter((name) => FILE_NAME_PATTERN.test(name)).sort()) {
-			const fields = parseFileName(fileName);
+		for (const fields of photoFiles) {
 			const supersededPhoto = photosById.get(fields.id);
 			if (supersededPhoto) await fileStore.deleteFile(supersededPhoto.fileUri);
 			photosById.set(fields.id, { ...fields, label: labelsById.get(fields.id) ?? "" });

@@ -69,6 +69,18 @@ test("a delete removes the record and the file", async () => {
 	expect(listFileSources()).toEqual([]);
 });
 
+test("a deleted photo stays deleted after a retake that left its old file", async () => {
+	const failure = injectFailure(app.fileStore, "deleteFile");
+	await retakePhoto();
+	failure.mockRestore();
+
+	await app.dispatch(deleteCuePhoto(photo.id));
+	await app.restart();
+
+	expect(app.select(selectCuePhotos)).toEqual([]);
+	expect(listFileSources()).toEqual([]);
+});
+
 test("start-up gives an orphaned file its record back, without the label", async () => {
 	await app.restart(() => app.keyValueStorage.values.clear());
 
