@@ -52,5 +52,5 @@ export const createSceneGraph = (layout) => {
 		world.dispose();
 	};
 
-	return { layout, driverView, scene, carFrame, cue, update, dispose };
+	return { layout, driverView, scene, carFrame, ownCar, cue, update, dispose };
 };

@@ -5,6 +5,8 @@ import { WORLD_FAR_M } from "../renderLayers";
 /** On a phone, this is about 75° across in portrait and 100° across in landscape. */
 const SEAT_DIAGONAL_FOV_RAD = toRadians(105);
 const BACKUP_CAMERA_NEAR_M = 0.06;
+/** The own car is culled for this frustum, so a picture must not be wider. */
+const MAX_BACKUP_CAMERA_ASPECT = 4;
 
 /** Points `camera` at `yawRad` (0 ahead, positive left) and `pitchRad` (positive up), with z up. */
 const orientCamera = (camera, yawRad, pitchRad) =>
@@ -36,7 +38,7 @@ export const aimSeatCamera = (camera, head, picture) => {
 export const createBackupCamera = ({ position, pitchRad, verticalFovRad }) => {
 	const camera = new PerspectiveCamera(
 		toDegrees(verticalFovRad),
-		1,
+		MAX_BACKUP_CAMERA_ASPECT,
 		BACKUP_CAMERA_NEAR_M,
 		WORLD_FAR_M,
 	);

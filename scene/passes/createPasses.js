@@ -9,6 +9,7 @@ import {
 import { aimBackupCamera, aimSeatCamera, createBackupCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
 import { getLayerMask, WORLD_FAR_M } from "../renderLayers";
+import { cullForFixedCameras } from "./cullForFixedCameras";
 
 const CABIN_NEAR_M = 0.04;
 const CABIN_FAR_M = 8;
@@ -37,7 +38,7 @@ const PASS_MASKS = {
  * Returns the passes over a scene graph. `drawPicture` draws the view that `picture.name` selects
  * into the current target. `picture.hasInsets` adds the insets, and is only valid on the screen.
  */
-export const createPasses = (renderer, { layout, driverView, scene, carFrame, cue }) => {
+export const createPasses = (renderer, { layout, driverView, scene, carFrame, ownCar, cue }) => {
 	const context = renderer.getContext();
 	const cabinCamera = new PerspectiveCamera(90, 1, CABIN_NEAR_M, CABIN_FAR_M);
 	const seatCamera = new PerspectiveCamera(90, 1, SEAT_WORLD_NEAR_M, WORLD_FAR_M);
@@ -47,6 +48,13 @@ export const createPasses = (renderer, { layout, driverView, scene, carFrame, cu
 	const mirrorCameras = Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => [gaze, createMirrorCamera(driverView.mirrors[gaze])]),
 	);
+
+	cullForFixedCameras(ownCar.exterior, [
+		mirrorCameras.mirrorL,
+		mirrorCameras.mirrorR,
+		backupCamera,
+	]);
+	cullForFixedCameras(ownCar.interior, [mirrorCameras.interior]);
 
 	// The cameras share the car's matrix but stay out of the scene, which every pass traverses.
 	const cameraFrame = new Group();
