@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary";
 import { SnackbarHost } from "./components/SnackbarHost";
+import { SplashScreenDismisser } from "./components/SplashScreenDismisser";
 import { StorageFaultNotifier } from "./components/StorageFaultNotifier";
 import { LanguageProvider } from "./context/LanguageProvider";
 import { PaletteProvider } from "./context/PaletteContext";
@@ -25,6 +26,7 @@ export const App = ({ services, initialNavigationState }) => {
 							<PaletteProvider>
 								{(areFontsLoaded || fontError) && (
 									<SnackbarHost>
+										<SplashScreenDismisser />
 										<StorageFaultNotifier />
 										<ErrorBoundary onReset={() => setNavigationState(undefined)}>
 											<AppNavigator initialState={navigationState} />

@@ -16,7 +16,6 @@ export const StoreProvider = ({ children }) => {
 
 	useEffect(() => {
 		if (!store) return undefined;
-		services.splashScreen.hide();
 		// Android suspends timers in the background, and redux-persist writes from a timer.
 		const subscription = AppState.addEventListener("change", (appState) =>
 			store.dispatch(
