@@ -11,7 +11,8 @@ export const SwitchRow = ({ value, onChange, style, ...rowProps }) => {
 			<ListRow {...rowProps}>
 				<Pressable accessible={false} tabIndex={-1} style={styles.switch}>
 					<Switch
-						aria-label={rowProps.title}
+						// The native Switch ignores aria-label.
+						accessibilityLabel={rowProps.title}
 						value={value}
 						onValueChange={onChange}
 						trackColor={{ false: palette.controlBorder, true: palette.actionBackground }}

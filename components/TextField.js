@@ -1,11 +1,13 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { usePalette } from "../context/PaletteContext";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { TEXT_STYLES } from "../theme/typography";
 import { AppText } from "./AppText";
 
 /** A labelled input with its `error`, or else its `hint`, below it. */
 export const TextField = ({ label, hint, error, style, ...inputProps }) => {
 	const palette = usePalette();
+	useAnnouncement(error && `${label}: ${error}`);
 
 	return (
 		<View style={[styles.field, style]}>
@@ -28,7 +30,7 @@ export const TextField = ({ label, hint, error, style, ...inputProps }) => {
 				{...inputProps}
 			/>
 			{error ? (
-				<AppText variant="secondary" color="errorColor" role="alert" aria-live="polite">
+				<AppText variant="secondary" color="errorColor" role="alert">
 					{error}
 				</AppText>
 			) : (

@@ -67,7 +67,7 @@ export const MyCarScreen = () => {
 				/>
 			)}
 			{results.length > 0 && (
-				<AppText variant="label" aria-live="polite">
+				<AppText variant="label" accessibilityLiveRegion="polite">
 					{t("myCar.resultCount", { count: results.length })}
 				</AppText>
 			)}

@@ -78,7 +78,7 @@ export const ProgressScreen = ({ navigation }) => {
 					isLoading ? null : <EmptyState icon="funnel-outline" title={t("progress.noMatches")} />
 				}
 				ListFooterComponent={
-					isLoading ? <ActivityIndicator aria-label={t("progress.loading")} /> : null
+					isLoading ? <ActivityIndicator accessibilityLabel={t("progress.loading")} /> : null
 				}
 			/>
 		</ScreenLayout>

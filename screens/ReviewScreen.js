@@ -100,7 +100,7 @@ export const ReviewScreen = ({ route, navigation }) => {
 		<ScreenLayout title={t("review.title")}>
 			{isLoading ? (
 				<ActivityIndicator
-					aria-label={t("review.loading")}
+					accessibilityLabel={t("review.loading")}
 					size="large"
 					color={palette.actionText}
 					style={styles.indicator}

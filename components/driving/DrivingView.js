@@ -90,7 +90,7 @@ export const DrivingView = ({
 					<ActivityIndicator
 						size="large"
 						color={DRIVING_PALETTE.actionText}
-						aria-label={t("driving.loading")}
+						accessibilityLabel={t("driving.loading")}
 						style={StyleSheet.absoluteFill}
 					/>
 				)}
