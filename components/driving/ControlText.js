@@ -14,6 +14,8 @@ export const ControlText = ({ isSmall, style, ...textProps }) => (
 );
 
 const styles = StyleSheet.create({
-	text: { flexShrink: 1, textAlign: "center" },
-	smallText: { fontSize: 11, lineHeight: 14 },
+	// adjustsFontSizeToFit does not scale lineHeight, so iOS draws 4-point text in a frame that is any
+	// shorter than it, even by a rounding error.
+	text: { flexShrink: 1, lineHeight: null, textAlign: "center" },
+	smallText: { fontSize: 11 },
 });

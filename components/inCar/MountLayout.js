@@ -61,7 +61,8 @@ export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) =>
 const styles = StyleSheet.create({
 	container: { flex: 1, gap: ITEM_GAP, paddingTop: ITEM_GAP },
 	row: { flexDirection: "row" },
-	cardColumn: { flex: 3 },
-	sideColumn: { flex: 2, minWidth: 250, gap: 8 },
+	cardColumn: { flex: 1 },
+	// Unlike CSS, Yoga adds a flex share to minWidth, which would make this the wider column.
+	sideColumn: { width: "40%", minWidth: 250, gap: 8 },
 	scrollContent: { flexGrow: 1, gap: ITEM_GAP },
 });
