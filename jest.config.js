@@ -34,6 +34,9 @@ module.exports = {
 			testMatch: ["<rootDir>/test/unit/**/*.test.js"],
 		},
 		createNativeProject("ios", ["<rootDir>/test/{screens,services}/**/*.test.js"]),
-		createNativeProject("android", ["<rootDir>/test/services/productionEntry.test.js"]),
+		createNativeProject("android", [
+			"<rootDir>/test/screens/everyScreen.test.js",
+			"<rootDir>/test/services/productionEntry.test.js",
+		]),
 	],
 };

@@ -13,8 +13,8 @@ jest.mock(
 configure({ asyncUtilTimeout: 50_000 });
 
 /**
- * Renders App on `screen`, with the disclaimer accepted. `profile` and `prepareStore(store)` set
- * the stored state that it starts from; `services` replaces individual fakes.
+ * Renders App on `screen` above Home, or on the stack `routes`, with the disclaimer accepted.
+ * `profile` and `prepareStore(store)` set the stored state; `services` replaces individual fakes.
  */
 export const renderApp = async ({ screen, params, profile, prepareStore, ...options } = {}) => {
 	const services = { ...createFakeServices(), ...options.services };
@@ -23,8 +23,8 @@ export const renderApp = async ({ screen, params, profile, prepareStore, ...opti
 	await prepareStore?.(store);
 	await store.dispatch(flushStore());
 
-	const navigationState = screen && { routes: [{ name: "Home" }, { name: screen, params }] };
-	const view = render(<App services={services} initialNavigationState={navigationState} />);
+	const routes = screen ? [{ name: "Home" }, { name: screen, params }] : options.routes;
+	const view = render(<App services={services} initialNavigationState={routes && { routes }} />);
 	await waitFor(() => expect(view.queryAllByText(/./).length).toBeGreaterThan(0));
 	return { ...view, services };
 };

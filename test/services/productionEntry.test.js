@@ -11,6 +11,12 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("three", () => {
+	throw new Error("three must not load before a 3D screen opens");
+});
+jest.mock("../../assets/data/carModels.json", () => {
+	throw new Error("carModels.json must not load before My Car opens");
+});
 
 // With a cold cache, Jest transforms most of the app for this platform inside the test.
 const TIMEOUT_MS = 240_000;
