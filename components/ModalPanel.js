@@ -1,14 +1,56 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import {
+	KeyboardAvoidingView,
+	Modal,
+	Pressable,
+	ScrollView,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from "react-native";
+import Animated, {
+	Easing,
+	useAnimatedStyle,
+	useReducedMotion,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../context/PaletteContext";
+import { useWindowClass } from "../hooks/useWindowClass";
 import { GUTTER } from "../theme/metrics";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Panel } from "./Panel";
 
-const ANIMATION_TYPES = { center: "fade", bottom: "slide" };
+const SLIDE_CONFIG = { duration: 300, easing: Easing.out(Easing.cubic) };
+
+/** Modal's own "slide" animation would move the backdrop together with the sheet. */
+const SheetFrame = ({ onClose, children }) => {
+	const { height } = useWindowDimensions();
+	const offsetPt = useSharedValue(useReducedMotion() ? 0 : height);
+	const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetPt.get() }] }));
+
+	useEffect(() => {
+		offsetPt.set(withTiming(0, SLIDE_CONFIG));
+	}, [offsetPt]);
+
+	return (
+		<>
+			<Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+			<Animated.View style={[styles.sheetFrame, slideStyle]}>
+				<Panel style={[styles.panel, styles.sheet]}>{children}</Panel>
+			</Animated.View>
+		</>
+	);
+};
+
+const DialogFrame = ({ children }) => {
+	const marginBottom = useSafeAreaInsets().bottom + GUTTER;
+
+	return <Panel style={[styles.panel, styles.dialog, { marginBottom }]}>{children}</Panel>;
+};
 
 /** A titled modal, visible while mounted. `placement` is "center" (dialogs) or "bottom" (forms). */
 export const ModalPanel = ({ title, placement = "center", onClose, children }) => {
@@ -16,7 +58,20 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
 	const isMotionReduced = useReducedMotion();
+	const { isLandscapePhone } = useWindowClass();
 	const isSheet = placement === "bottom";
+	const Frame = isSheet ? SheetFrame : DialogFrame;
+	// Above a landscape keyboard, a fixed title would leave no room for a field and its error.
+	const isTitleFixed = !(isSheet && isLandscapePhone);
+
+	const titleRow = (
+		<View style={styles.titleRow}>
+			<AppText variant="header" role="heading" maxFontSizeMultiplier={1.25} style={styles.title}>
+				{title}
+			</AppText>
+			<IconButton icon="close" label={t("common.close")} onPress={onClose} />
+		</View>
+	);
 
 	return (
 		<Modal
@@ -24,37 +79,28 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 			statusBarTranslucent
 			navigationBarTranslucent
 			aria-label={title}
-			animationType={isMotionReduced ? "none" : ANIMATION_TYPES[placement]}
+			animationType={isMotionReduced ? "none" : "fade"}
 			supportedOrientations={["portrait", "landscape"]}
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView
 				behavior="padding"
+				onAccessibilityEscape={onClose}
 				style={[
 					styles.backdrop,
-					isSheet ? styles.sheetBackdrop : styles.dialogBackdrop,
+					!isSheet && styles.dialogBackdrop,
 					{ backgroundColor: palette.backdropColor, paddingTop: insets.top + GUTTER },
 				]}
 			>
-				<Panel
-					style={[styles.panel, isSheet ? styles.sheet : { marginBottom: insets.bottom + GUTTER }]}
-				>
-					<View style={styles.titleRow}>
-						<AppText variant="header" role="heading" style={styles.title}>
-							{title}
-						</AppText>
-						<IconButton icon="close" label={t("common.close")} onPress={onClose} />
-					</View>
-					<ScrollView
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={[
-							styles.content,
-							isSheet && { paddingBottom: insets.bottom + GUTTER },
-						]}
-					>
-						{children}
+				<Frame onClose={onClose}>
+					{isTitleFixed && titleRow}
+					<ScrollView keyboardShouldPersistTaps="handled">
+						{!isTitleFixed && titleRow}
+						<View style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}>
+							{children}
+						</View>
 					</ScrollView>
-				</Panel>
+				</Frame>
 			</KeyboardAvoidingView>
 		</Modal>
 	);
@@ -63,9 +109,11 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 const styles = StyleSheet.create({
 	backdrop: { flex: 1, alignItems: "center" },
 	dialogBackdrop: { justifyContent: "center", paddingHorizontal: GUTTER },
-	sheetBackdrop: { justifyContent: "flex-end" },
-	panel: { width: "100%", maxWidth: 480, flexShrink: 1, padding: 0 },
-	sheet: { maxWidth: 600, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+	dismissArea: { flex: 1, alignSelf: "stretch" },
+	panel: { flexShrink: 1, padding: 0 },
+	dialog: { width: "100%", maxWidth: 480 },
+	sheetFrame: { width: "100%", maxWidth: 600, flexShrink: 1 },
+	sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 	titleRow: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -73,6 +121,6 @@ const styles = StyleSheet.create({
 		padding: GUTTER,
 		paddingBottom: 6,
 	},
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 	content: { gap: 12, padding: GUTTER, paddingTop: 6 },
 });
