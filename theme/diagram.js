@@ -28,7 +28,7 @@ export const LIGHT_DIAGRAM_COLORS = {
 	tire: "#1B1916",
 	path: "#1A6BFF",
 	idealPath: "#0A8A5F",
-	cue: "#C26F00",
+	cue: "#AD6200",
 	contact: "#D22B1F",
 	markerText: "#FFFFFF",
 	rain: "#5B7FA8",

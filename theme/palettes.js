@@ -6,7 +6,7 @@ export const LIGHT_PALETTE = {
 	panelBackground: "#FFFFFF",
 	fieldBackground: "#F7F4EF",
 	primaryText: "#1B1916",
-	secondaryText: "#6D6359",
+	secondaryText: "#695F55",
 	borderColor: "#E2DDD6",
 	controlBorder: "#8F867C",
 	trackColor: "#E2DDD6",
