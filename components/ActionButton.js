@@ -25,7 +25,7 @@ export const ActionButton = ({ label, icon, variant = "primary", disabled, style
 			{...props}
 		>
 			{icon && <Icon name={icon} color={foreground} />}
-			<AppText variant="button" color={foreground} style={styles.label}>
+			<AppText variant="button" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
 				{label}
 			</AppText>
 		</SpringPressable>

@@ -41,7 +41,7 @@ export const ChoiceChips = ({ label, options, value, onChange, style }) => {
 };
 
 const styles = StyleSheet.create({
-	group: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	group: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	chip: {
 		minHeight: MIN_TOUCH_SIZE,
 		minWidth: MIN_TOUCH_SIZE,

@@ -1,21 +1,26 @@
 import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "../hooks/useWindowClass";
 import { MIN_TOUCH_SIZE } from "../theme/metrics";
 import { AppText } from "./AppText";
 import { IconTile } from "./IconTile";
 
 /** An icon tile, a title with an optional description, and `children` as the trailing element. */
-export const ListRow = ({ icon, tone, title, titleColor, description, children }) => (
-	<View style={styles.row}>
-		{icon && <IconTile icon={icon} tone={tone} />}
-		<View style={styles.texts}>
-			<AppText variant="bodyStrong" color={titleColor}>
-				{title}
-			</AppText>
-			{description ? <AppText variant="secondary">{description}</AppText> : null}
+export const ListRow = ({ icon, tone, title, titleColor, description, children }) => {
+	const { isNarrow } = useWindowClass();
+
+	return (
+		<View style={styles.row}>
+			{icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
+			<View style={styles.texts}>
+				<AppText variant="bodyStrong" color={titleColor}>
+					{title}
+				</AppText>
+				{description ? <AppText variant="secondary">{description}</AppText> : null}
+			</View>
+			{children}
 		</View>
-		{children}
-	</View>
-);
+	);
+};
 
 const styles = StyleSheet.create({
 	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 12 },

@@ -12,7 +12,7 @@ const TONE_ICONS = {
 	error: "alert-circle",
 };
 
-export const Notice = ({ tone = "action", message, style }) => {
+export const Notice = ({ tone = "action", message, style, ...textProps }) => {
 	const palette = usePalette();
 	const { foreground, background } = TONES[tone];
 
@@ -26,7 +26,7 @@ export const Notice = ({ tone = "action", message, style }) => {
 			]}
 		>
 			<Icon name={TONE_ICONS[tone]} color={foreground} />
-			<AppText variant="secondaryStrong" style={styles.message}>
+			<AppText variant="secondaryStrong" style={styles.message} {...textProps}>
 				{message}
 			</AppText>
 		</View>

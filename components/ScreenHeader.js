@@ -30,7 +30,11 @@ export const ScreenHeader = ({ title, subtitle, isRoot = false, action }) => {
 					<IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
 				)}
 				<View style={styles.titles}>
-					<AppText variant={isRoot ? "title" : "header"} role="heading" maxFontSizeMultiplier={1.3}>
+					<AppText
+						variant={isRoot ? "title" : "header"}
+						role="heading"
+						maxFontSizeMultiplier={1.25}
+					>
 						{title}
 					</AppText>
 					{subtitle ? (

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
+const MIN_REGULAR_WIDTH = 260;
 const MIN_TABLET_SIZE = 600;
 const MIN_TALL_HEIGHT = 700;
 
@@ -10,6 +11,8 @@ export const useWindowClass = () => {
 
 	return {
 		scaledWidth: width / textScale,
+		// Only large text makes a phone this narrow; decoration then gives its width to the text.
+		isNarrow: width / textScale < MIN_REGULAR_WIDTH,
 		isWide: width / textScale >= MIN_TABLET_SIZE,
 		isShort: height / textScale < MIN_TALL_HEIGHT,
 		isLandscapePhone: width > height && height < MIN_TABLET_SIZE,

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDateText } from "../../hooks/useDateText";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { ITEM_GAP } from "../../theme/metrics";
 import { getCueTitle } from "../../utils/cuePhotos";
 import { DisclosureIcon } from "../DisclosureIcon";
@@ -13,6 +14,7 @@ import { CueImage } from "./CueImage";
 export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const { isNarrow } = useWindowClass();
 	const title = getCueTitle(t, photo);
 	const date = useDateText(photo.createdAt, "PP");
 
@@ -25,7 +27,7 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 			<CueImage photo={photo} style={styles.thumbnail} />
 			<View style={styles.texts}>
 				<ListRow title={title} description={date}>
-					<DisclosureIcon />
+					{!isNarrow && <DisclosureIcon />}
 				</ListRow>
 			</View>
 		</Panel>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useNarration } from "../../hooks/useNarration";
 import { DRIVING_PALETTE, OVERLAY_STYLE } from "../../theme/driving";
 import { TONES } from "../../theme/palettes";
@@ -10,6 +10,8 @@ import { getFrameStyle } from "./layout/rectangles";
 const VERTICAL_PADDING = 8;
 const MIN_WIDTH_FOR_BODY_TEXT = 340;
 const MIN_WIDTH_FOR_ICON = 366;
+/** Larger text would need scrolling, and both thumbs are on the controls. */
+const MAX_FONT_SCALE = 1.3;
 
 /**
  * Shows and speaks `message`: { icon, tone, heading, intro?, text, detail?, spokenText }. It reports
@@ -19,8 +21,9 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 	const { t } = useTranslation();
 	const { icon, tone, heading, intro, text, detail } = message;
 	const { frames, isLandscape, reportCaptionHeight } = screenLayout;
-	const { width } = frames.caption;
-	const isNarrow = width < MIN_WIDTH_FOR_BODY_TEXT;
+	const { fontScale } = useWindowDimensions();
+	const scaledWidth = frames.caption.width / Math.min(fontScale, MAX_FONT_SCALE);
+	const isNarrow = scaledWidth < MIN_WIDTH_FOR_BODY_TEXT;
 	const toneColor = TONES[tone].foreground;
 
 	useNarration(isAudible ? message.spokenText : null);
@@ -32,7 +35,11 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 
 	const renderParagraph = (content, variant) =>
 		content ? (
-			<AppText variant={variant} style={isNarrow && styles.denseText}>
+			<AppText
+				variant={variant}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
+				style={isNarrow && styles.denseText}
+			>
 				{content}
 			</AppText>
 		) : null;
@@ -56,9 +63,14 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 				]}
 				contentContainerStyle={styles.content}
 			>
-				{width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
+				{scaledWidth >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
 				<View accessible onLayout={handleTextLayout} style={styles.texts}>
-					<AppText variant="label" color={toneColor} style={styles.heading}>
+					<AppText
+						variant="label"
+						maxFontSizeMultiplier={MAX_FONT_SCALE}
+						color={toneColor}
+						style={styles.heading}
+					>
 						{heading}
 					</AppText>
 					{renderParagraph(intro, "secondary")}

@@ -8,6 +8,7 @@ import { PaletteContext } from "../../context/PaletteContext";
 import { DrivingScene } from "../../scene/DrivingScene";
 import { hasAid } from "../../simulation/scenario";
 import { DRIVING_PALETTE } from "../../theme/driving";
+import { ScreenHeader } from "../ScreenHeader";
 import { getFrameStyle } from "./layout/rectangles";
 import { LookButton, LookSurface } from "./LookControls";
 import { OverlayButton } from "./OverlayButton";
@@ -64,17 +65,18 @@ export const DrivingView = ({
 		view.lookAtGaze(gaze);
 	};
 
-	const menuButton =
-		onPause && sceneStatus !== "failed"
-			? { icon: "pause", label: t("driving.pause.open"), onPress: onPause }
-			: { icon: "chevron-back", label: t("common.back"), onPress: navigation.goBack };
+	const hasFailed = sceneStatus === "failed";
+	const menuButton = onPause
+		? { icon: "pause", label: t("driving.pause.open"), onPress: onPause }
+		: { icon: "chevron-back", label: t("common.back"), onPress: navigation.goBack };
 	const swapLabelKey = isTopDownMain ? "showSeat" : "showTopDown";
 
 	return (
 		<PaletteContext value={DRIVING_PALETTE}>
 			<View collapsable={false} style={styles.screen}>
 				<StatusBar style="light" />
-				<View collapsable={false} style={{ height: sceneHeight }}>
+				{hasFailed && <ScreenHeader title={modeName} />}
+				<View collapsable={false} style={hasFailed ? styles.screen : { height: sceneHeight }}>
 					<DrivingScene
 						simulation={simulation}
 						view={view}
@@ -94,8 +96,12 @@ export const DrivingView = ({
 						style={StyleSheet.absoluteFill}
 					/>
 				)}
-				<View style={[styles.statusBarScrim, { height: safeInsets.top }]} />
-				<OverlayButton {...menuButton} style={getFrameStyle(frames.menuButton)} />
+				{!hasFailed && (
+					<>
+						<View style={[styles.statusBarScrim, { height: safeInsets.top }]} />
+						<OverlayButton {...menuButton} style={getFrameStyle(frames.menuButton)} />
+					</>
+				)}
 				{sceneStatus === "ready" && (
 					<>
 						<View style={[styles.deck, { top: deckTop }]} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { BUTTON_RADIUS } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -8,12 +9,13 @@ import { Panel } from "../Panel";
 /** The main action of Home, which starts or continues a lesson. */
 export const LessonCard = ({ label, title, description, onPress }) => {
 	const palette = usePalette();
+	const { isNarrow } = useWindowClass();
 
 	return (
 		<Panel
 			aria-label={`${label}: ${title}, ${description}`}
 			onPress={onPress}
-			style={[styles.card, { backgroundColor: palette.actionBackground }]}
+			style={[styles.card, !isNarrow && styles.row, { backgroundColor: palette.actionBackground }]}
 		>
 			<View style={styles.texts}>
 				<AppText variant="label" color="actionForeground">
@@ -34,8 +36,9 @@ export const LessonCard = ({ label, title, description, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-	card: { flexDirection: "row", alignItems: "center", gap: 12, borderWidth: 0 },
-	texts: { flex: 1, gap: 2 },
+	card: { gap: 12, borderWidth: 0 },
+	row: { flexDirection: "row", alignItems: "center" },
+	texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 	playTile: {
 		width: 50,
 		height: 50,

@@ -25,7 +25,7 @@ export const CopilotNotices = ({ copilot }) => {
 		.filter((key) => key && !dismissedKeys.includes(key))
 		.map((key) => (
 			<View key={key} style={styles.container}>
-				<Notice message={t(key)} style={styles.notice} />
+				<Notice message={t(key)} maxFontSizeMultiplier={1.3} style={styles.notice} />
 				<IconButton
 					icon="close"
 					tone="action"

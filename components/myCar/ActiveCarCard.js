@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useCarDescription } from "../../hooks/useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { DEFAULT_CAR } from "../../utils/cars";
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
@@ -13,6 +14,7 @@ import { CarPicture } from "./CarPicture";
 export const ActiveCarCard = ({ car, onEdit }) => {
 	const { t } = useTranslation();
 	const { formatLength } = useUnitFormat();
+	const { isNarrow } = useWindowClass();
 	const carName = useCarName(car);
 	const { generation } = useCarDescription(car);
 	const isDefault = car.id === DEFAULT_CAR.id;
@@ -26,7 +28,7 @@ export const ActiveCarCard = ({ car, onEdit }) => {
 	return (
 		<Panel style={styles.card}>
 			<View>
-				<View style={styles.titleRow}>
+				<View style={[styles.titleRow, isNarrow && styles.stackedTitle]}>
 					<AppText variant="section" style={styles.title}>
 						{carName}
 					</AppText>
@@ -58,7 +60,8 @@ export const ActiveCarCard = ({ car, onEdit }) => {
 const styles = StyleSheet.create({
 	card: { gap: 12 },
 	titleRow: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: 2 },
-	title: { flex: 1 },
+	stackedTitle: { flexDirection: "column-reverse", alignItems: "flex-start" },
+	title: { flexGrow: 1, flexShrink: 1 },
 	figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	figure: { flexGrow: 1, alignItems: "center" },
 });

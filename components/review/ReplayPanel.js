@@ -20,6 +20,8 @@ import { ReplayLegend } from "./ReplayLegend";
 
 const MIN_ASPECT_RATIO = 1.4;
 const MAX_ASPECT_RATIO = 1.9;
+/** Keeps the replay's controls in view on a phone in landscape. */
+const LANDSCAPE_HEIGHT = 168;
 
 const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }) {
 	const { t } = useTranslation();
@@ -28,7 +30,7 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 	const pose = useDerivedValue(() => interpolatePose(poses, fraction.get() * (poses.length - 1)));
 	const aspectRatio = clamp(
 		(region.maxX - region.minX) / (region.maxY - region.minY),
-		isLandscapePhone ? MAX_ASPECT_RATIO : MIN_ASPECT_RATIO,
+		MIN_ASPECT_RATIO,
 		MAX_ASPECT_RATIO,
 	);
 
@@ -37,7 +39,7 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 			layout={layout}
 			region={region}
 			label={t("review.replay.label")}
-			style={{ aspectRatio }}
+			style={isLandscapePhone ? { height: LANDSCAPE_HEIGHT } : { aspectRatio }}
 			overlay={
 				<>
 					<MovingCar vehicle={layout.vehicle} pose={pose} />

@@ -18,6 +18,8 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 	const { t } = useTranslation();
 	const { scaledWidth, isWide, isLandscapePhone } = useWindowClass();
 	const columnCount = isWide && !isLandscapePhone ? 2 : 1;
+	// On a phone in landscape, the preview takes about half of the width.
+	const columnWidth = isLandscapePhone ? scaledWidth / 2 : scaledWidth;
 	const siteType = getSiteType(getManeuver(scenario.maneuverId));
 
 	return (
@@ -36,7 +38,7 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 			</RadioSection>
 			<RadioSection
 				title={t("setup.setting")}
-				columnCount={scaledWidth < MIN_SETTING_ROW_WIDTH ? 1 : SETTINGS.length}
+				columnCount={columnWidth < MIN_SETTING_ROW_WIDTH ? 1 : SETTINGS.length}
 			>
 				{SETTINGS.map((setting) => (
 					<MenuTile

@@ -206,7 +206,7 @@ describe("describeDiagnosis", () => {
 	test("it states the mistake, its effect and the step's caption as the fix", () => {
 		expect(describeIn("en", { cause: "turnEarly", outcome: "curbFar" })).toEqual({
 			title: "Wait longer for turn 2",
-			message: "You straightened 40 cm early. That left you too far from the curb.",
+			message: "You straightened 40\u00A0cm early. That left you too far from the curb.",
 			fix: "Caption. Action.",
 		});
 	});

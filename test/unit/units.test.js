@@ -86,11 +86,11 @@ test.each([
 });
 
 test.each([
-	["formatDistance", -0.284, ["28 cm", "11 in", "28 cm"]],
-	["formatDistance", 0.996, ["1 m", "3.3 ft", "1 m"]],
-	["formatDistance", 1.24, ["1.2 m", "4.1 ft", "1,2 m"]],
-	["formatLength", 5.1, ["5.1 m", `16' 9"`, "5,1 m"]],
-	["formatLength", 5.48, ["5.48 m", `18' 0"`, "5,48 m"]],
+	["formatDistance", -0.284, ["28\u00A0cm", "11\u00A0in", "28\u00A0cm"]],
+	["formatDistance", 0.996, ["1\u00A0m", "3.3\u00A0ft", "1\u00A0m"]],
+	["formatDistance", 1.24, ["1.2\u00A0m", "4.1\u00A0ft", "1,2\u00A0m"]],
+	["formatLength", 5.1, ["5.1\u00A0m", `16' 9"`, "5,1\u00A0m"]],
+	["formatLength", 5.48, ["5.48\u00A0m", `18' 0"`, "5,48\u00A0m"]],
 	["formatSpokenDistance", 0.28, ["28 centimeters", "11 inches", "28 Zentimeter"]],
 	["formatSpokenDistance", 1, ["1 meter", "3.3 feet", "1 Meter"]],
 	["formatSpeed", 5 / 3.6, ["5 km/h", "3.1 mph", "5 km/h"]],
