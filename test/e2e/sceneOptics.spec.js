@@ -156,6 +156,8 @@ test("every step of every variant highlights its landmark in the window or mirro
 				state: { renderPose: triggerPose, gear: step.gear, step },
 				markerPoint,
 				markerRadiusM: distanceM * (isMirror ? 0.009 : 0.016),
+				// A reflection in the cabin's mirrors must not count as seen through the window.
+				markerLayerName: isMirror ? "world" : "seatDetail",
 			});
 
 			const viewportName = isMirror ? gaze : "main";
@@ -166,7 +168,9 @@ test("every step of every variant highlights its landmark in the window or mirro
 
 			// A line that missed the ring would shift the center of the highlight off the feature.
 			const highlight = await findColor("amber", viewportName);
-			expect.soft(Math.abs(highlight.xFraction - marker.xFraction), label).toBeLessThan(0.06);
+			// The edge of a mirror can cut off one side of the ring.
+			const maxOffset = isMirror ? 0.06 : 0.015;
+			expect.soft(Math.abs(highlight.xFraction - marker.xFraction), label).toBeLessThan(maxOffset);
 			expect.soft(highlight.top, label).toBeLessThanOrEqual(marker.top);
 			expect.soft(highlight.bottom, label).toBeGreaterThanOrEqual(marker.bottom);
 		}

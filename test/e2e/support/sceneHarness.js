@@ -11,6 +11,7 @@ import { getMirrorAspects } from "../../../scene/cameras/mirrorAspects";
 import { createDrivingRenderer } from "../../../scene/createDrivingRenderer";
 import { createSceneView } from "../../../scene/createSceneView";
 import { disposeMesh } from "../../../scene/overlays/createOverlayMesh";
+import { getLayerMask } from "../../../scene/renderLayers";
 import { createAttemptSimulation } from "../../../simulation/attempt";
 import { hasAid } from "../../../simulation/scenario";
 
@@ -76,6 +77,7 @@ const drawFrame = ({
 	isGuided = false,
 	markerPoint,
 	markerRadiusM,
+	markerLayerName = "world",
 }) => {
 	const canvasSize = arrangeViewports(windowSize, isGuided);
 	const simulation = createAttemptSimulation({ lesson, level: "guided" });
@@ -91,6 +93,7 @@ const drawFrame = ({
 	if (markerPoint) {
 		marker.position.copy(markerPoint);
 		marker.scale.setScalar(markerRadiusM);
+		marker.layers.mask = getLayerMask(markerLayerName);
 	}
 
 	renderer.setSize(canvasSize.width, canvasSize.height);
