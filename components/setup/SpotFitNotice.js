@@ -33,5 +33,5 @@ export const SpotFitNotice = ({ lesson }) => {
 				})
 			: t("mySpot.gapTooSmall", { length: formatMinimum(smallestSpot.lengthMm) });
 
-	return <Notice tone="error" message={message} />;
+	return <Notice maxFontSizeMultiplier={1.3} tone="error" message={message} />;
 };

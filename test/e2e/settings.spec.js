@@ -11,6 +11,17 @@ const countStoredFiles = async (page) => {
 	return origins[0].indexedDB[0].stores[0].records.length;
 };
 
+/** Runs in the page. Measures the sheet that `button` opens before its first frame. */
+const openAndMeasureSheet = (button) =>
+	new Promise((resolve) => {
+		const getTop = (selector) => document.querySelector(selector)?.getBoundingClientRect().top;
+		new MutationObserver(() => {
+			const titleTop = getTop("[aria-modal] [role=heading]");
+			if (titleTop) resolve({ titleTop, backdropTop: getTop("[aria-modal]") });
+		}).observe(document.body, { subtree: true, childList: true });
+		button.click();
+	});
+
 test("the units and the language apply at once and survive a reload", async ({ page }) => {
 	await openApp(page, { seed: "accepted" });
 	await expect(page.getByText("Compact hatchback · 4.28 m")).toBeVisible();
@@ -45,4 +56,18 @@ test("after Erase all data and a restart, nothing remains and the disclaimer sho
 	await expect(page.getByText("Compact hatchback · 4.28 m")).toBeVisible();
 	await getButton(page, "Progress").tap();
 	await expect(page.getByText("No attempts yet")).toBeVisible();
+});
+
+test("a sheet slides over a motionless backdrop, and a tap above it closes it", async ({
+	page,
+}) => {
+	await openApp(page, { seed: "accepted", screen: "Settings" });
+
+	const { backdropTop, titleTop } = await getButton(page, /^Units/).evaluate(openAndMeasureSheet);
+	expect(backdropTop).toBe(0);
+	expect(titleTop).toBeGreaterThan(page.viewportSize().height);
+
+	await expect(page.getByRole("radio").last()).toBeInViewport({ ratio: 1 });
+	await page.touchscreen.tap(200, 100);
+	await expect(page.getByRole("radio")).toHaveCount(0);
 });
