@@ -82,9 +82,9 @@ const NATIVE_FAULTS = {
 	"aria-live on Text": ({ type, props }) => type === "Text" && props["aria-live"],
 	"adjustsFontSizeToFit with lineHeight": ({ props }) =>
 		props.adjustsFontSizeToFit && StyleSheet.flatten(props.style).lineHeight,
-	"flex ratio with minWidth": ({ props }) => {
+	"flex with minWidth, which Yoga adds to the share": ({ props }) => {
 		const style = StyleSheet.flatten(props.style);
-		return style?.flex > 1 && style.minWidth;
+		return style?.flex && style.minWidth;
 	},
 };
 
