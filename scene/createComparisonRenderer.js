@@ -1,6 +1,6 @@
-import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../simulation/vehicle";
+import { MIRROR_GAZES } from "../simulation/body";
+import { toWheelRad } from "../simulation/vehicle";
 import { createHeadAimer, createHeadPose } from "./cameras/createHeadAimer";
-import { MIRROR_GAZES } from "./cameras/mirrorAspects";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createPicture, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/pictures";
 
@@ -12,7 +12,7 @@ const createStillState = (pose, { steerRad, gear }) => ({
 	pose,
 	renderPose: pose,
 	steerRad,
-	wheelRad: (steerRad * MAX_WHEEL_RAD) / MAX_STEER_RAD,
+	wheelRad: toWheelRad(steerRad),
 	speedMps: 0,
 	travelledM: 0,
 	gear,

@@ -1,6 +1,6 @@
+import { MIRROR_GAZES } from "../simulation/body";
 import { createHeadAimer } from "./cameras/createHeadAimer";
 import { createHeadTurner } from "./cameras/createHeadTurner";
-import { MIRROR_GAZES } from "./cameras/mirrorAspects";
 import { getPlanRegion } from "./cameras/overheadCameras";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createResolutionGovernor } from "./passes/createResolutionGovernor";

@@ -1,6 +1,6 @@
 import { Group, Scene } from "three";
+import { getLayoutDriverView } from "../simulation/body";
 import { createOwnCar } from "./cabin";
-import { getLayoutDriverView } from "./cameras/mirrorAspects";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
 import { disposeMesh } from "./overlays/createOverlayMesh";

@@ -1,9 +1,11 @@
+import { createEmitter } from "../simulation/emitter";
+
 /**
  * Returns the mutable state of the driver's head and of the display, with the actions that change
  * it. It lives outside React and outlasts the GL context; every action requests a frame.
  */
 export const createSceneView = () => {
-	const listeners = new Set();
+	const { emit: requestFrame, subscribe } = createEmitter();
 	const state = {
 		/** Where the head turns to: "gaze", the cue of "step", or "free" after a drag. */
 		headTarget: "gaze",
@@ -19,9 +21,6 @@ export const createSceneView = () => {
 		isPaused: false,
 	};
 
-	const notifyListener = (listener) => listener();
-	const requestFrame = () => listeners.forEach(notifyListener);
-
 	const changeState = (changes) => {
 		Object.assign(state, changes);
 		requestFrame();
@@ -32,10 +31,7 @@ export const createSceneView = () => {
 	return {
 		state,
 		requestFrame,
-		subscribe: (listener) => {
-			listeners.add(listener);
-			return () => listeners.delete(listener);
-		},
+		subscribe,
 		isLookingAhead: () =>
 			state.headTarget === "step"
 				? state.step.gaze === "windshield"

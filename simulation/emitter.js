@@ -3,7 +3,9 @@ export const createEmitter = () => {
 	const listeners = new Set();
 
 	return {
-		emit: (event) => listeners.forEach((listener) => listener(event)),
+		emit: (event) => {
+			for (const listener of listeners) listener(event);
+		},
 		subscribe: (listener) => {
 			listeners.add(listener);
 			return () => {

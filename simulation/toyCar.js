@@ -4,6 +4,7 @@ import { normalizeAngle, toRadians } from "./geometry/angles";
 import { getPointClearanceM } from "./geometry/boxes";
 import { toLocalPoint } from "./geometry/frames";
 import { clamp } from "./geometry/scalars";
+import { getHorizontalDistanceM } from "./geometry/vectors";
 import { advancePose } from "./kinematics";
 import { getCenterOffsetM, getVehicleBox, MAX_STEER_RAD } from "./vehicle";
 
@@ -15,8 +16,6 @@ const CONTACT_RELEASE_M = 0.04;
 const TRAIL_SPACING_M = 0.15;
 export const MAX_TRAIL_LENGTH = 200;
 const GOAL_TOLERANCES = { alongM: 0.6, acrossM: 0.25, headingRad: toRadians(6) };
-
-const getDistanceM = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
 
 const isNearPose = (pose, goalPose) => {
 	const { x, y } = toLocalPoint(goalPose, pose);
@@ -97,7 +96,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 			pose = nextPose;
 			rolledM += Math.abs(stepM);
 			if (steerRad !== 0) turnedM += Math.abs(stepM);
-			if (getDistanceM(pose, trail.at(-1)) >= TRAIL_SPACING_M) {
+			if (getHorizontalDistanceM(pose, trail.at(-1)) >= TRAIL_SPACING_M) {
 				trail = [...trail.slice(1 - MAX_TRAIL_LENGTH), pose];
 			}
 		}

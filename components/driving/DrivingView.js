@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PaletteContext } from "../../context/PaletteContext";
 import { DrivingScene } from "../../scene/DrivingScene";
+import { MIRROR_GAZES } from "../../simulation/body";
 import { hasAid } from "../../simulation/scenario";
 import { DRIVING_PALETTE } from "../../theme/driving";
 import { ScreenHeader } from "../ScreenHeader";
@@ -15,8 +16,6 @@ import { OverlayButton } from "./OverlayButton";
 import { SceneInset } from "./SceneInset";
 import { SensorInset } from "./SensorInset";
 import { StatusPill } from "./StatusPill";
-
-const MIRROR_GAZES = ["mirrorL", "interior", "mirrorR"];
 
 /**
  * What the Simulator and the Demo share: the 3D picture with its mirrors, insets and top bar. The

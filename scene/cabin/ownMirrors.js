@@ -1,5 +1,5 @@
 import { getPanelPoint } from "../../simulation/body/greenhouse";
-import { addScaled } from "../../simulation/body/vectors";
+import { addScaled } from "../../simulation/geometry/vectors";
 import { addMirrorHousing } from "../vehicles/mirrorHousing";
 import { toCoordinates } from "../vehicles/panelShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";

@@ -1,9 +1,14 @@
 import { MathUtils } from "three";
-import { getLength, subtractPoints } from "../../simulation/body/vectors";
+import { MIRROR_GAZES } from "../../simulation/body";
+import {
+	getHorizontalDistanceM,
+	getLength,
+	subtractPoints,
+} from "../../simulation/geometry/vectors";
 import { normalizeAngle, toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
-import { getApparentGlassSize, MIRROR_GAZES } from "./mirrorAspects";
+import { getApparentGlassSize } from "./mirrorAspects";
 import { getFocalLengthPt } from "./perspectiveCameras";
 
 /** The share of the focus, from its center, that the cue stays within. */
@@ -16,9 +21,6 @@ const NEAR_SEPARATION_RAD = toRadians(12);
 const FAR_SEPARATION_RAD = toRadians(55);
 
 const featurePoint = {};
-
-export const getHorizontalDistanceM = (eye, point) =>
-	Math.sqrt((point.x - eye.x) ** 2 + (point.y - eye.y) ** 2);
 
 const getPitchRad = (eye, point) => Math.atan2(point.z - eye.z, getHorizontalDistanceM(eye, point));
 

@@ -1,10 +1,5 @@
-import { getDriverView } from "../../simulation/body";
-import { getDotProduct, normalizeVector, subtractPoints } from "../../simulation/body/vectors";
-
-export const MIRROR_GAZES = ["mirrorL", "mirrorR", "interior"];
-
-export const getLayoutDriverView = ({ vehicle, seat, maneuver }) =>
-	getDriverView(vehicle, seat, maneuver.side);
+import { getLayoutDriverView, MIRROR_GAZES } from "../../simulation/body";
+import { getDotProduct, normalizeVector, subtractPoints } from "../../simulation/geometry/vectors";
 
 /** Returns the size in meters of the glass of `mirror`, foreshortened as `eye` sees it. */
 export const getApparentGlassSize = (mirror, eye) => {

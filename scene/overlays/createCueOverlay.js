@@ -2,7 +2,7 @@ import { Vector2, Vector3 } from "three";
 import { getViewpoint } from "../../simulation/body";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { clamp } from "../../simulation/geometry/scalars";
-import { getHorizontalDistanceM } from "../cameras/createHeadAimer";
+import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
 import { commitQuads, createOverlayMesh, QUAD_CORNERS } from "./createOverlayMesh";
 import { CUE_SHADER, CUE_SHAPES } from "./cueShader";
 

@@ -1,4 +1,5 @@
-import { getApparentGlassSize, MIRROR_GAZES } from "../cameras/mirrorAspects";
+import { MIRROR_GAZES } from "../../simulation/body";
+import { getApparentGlassSize } from "../cameras/mirrorAspects";
 import { disposeMesh } from "../overlays/createOverlayMesh";
 import { GLASS_CORNER_M } from "../vehicles/mirrorHousing";
 import { createPictureAtlas } from "./createPictureAtlas";

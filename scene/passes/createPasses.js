@@ -1,6 +1,6 @@
 import { Color, Group, PerspectiveCamera } from "three";
+import { MIRROR_GAZES } from "../../simulation/body";
 import { createMirrorCamera } from "../cameras/createMirrorCamera";
-import { MIRROR_GAZES } from "../cameras/mirrorAspects";
 import {
 	aimSurroundCamera,
 	aimTopDownCamera,

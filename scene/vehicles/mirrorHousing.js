@@ -1,4 +1,4 @@
-import { addScaled, createPoint } from "../../simulation/body/vectors";
+import { addScaled, createPoint } from "../../simulation/geometry/vectors";
 import { MIRROR_RIM_M } from "../../simulation/body/visibility";
 import { getCenteredRectangle, roundCorners } from "../geometry";
 import { toCoordinates } from "./panelShapes";

@@ -1,7 +1,7 @@
 import { getGreenhouse, getPanelOffset, getPanelPoint, REAR_PILLAR_RADII_M } from "./greenhouse";
 import { getCornerPoint, getEndLevel, LAMP_DEPTHS_M } from "./lowerBody";
 import { getProportions } from "./proportions";
-import { createPoint } from "./vectors";
+import { createPoint } from "../geometry/vectors";
 
 /** The angle on the corner arc of the middle of a lamp, which wraps from the end to the flank. */
 const LAMP_CENTER_RAD = Math.PI / 6;

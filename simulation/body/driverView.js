@@ -5,7 +5,8 @@ import { getPanelPoint } from "./greenhouse";
 import { getInterior } from "./interior";
 import { createMirrors } from "./mirrors";
 import { getParts, getWindowMiddle } from "./parts";
-import { addScaled, createDirection, createPoint, SIDES } from "./vectors";
+import { addScaled, createDirection, createPoint } from "../geometry/vectors";
+import { SIDES } from "./sides";
 import { getOccluders } from "./visibility";
 
 /** The head yaw at which the lean of a shoulder check starts and at which it is complete. */
@@ -80,3 +81,6 @@ export const getViewpoint = (view, gaze) =>
 	gaze === "camera"
 		? view.backupCamera.position
 		: (view.mirrors[gaze]?.virtualEye ?? view.getEye(gaze));
+
+export const getLayoutDriverView = ({ vehicle, seat, maneuver }) =>
+	getDriverView(vehicle, seat, maneuver.side);

@@ -2,7 +2,8 @@ import { clamp, interpolate } from "../geometry/scalars";
 import { CORNER_RADIUS_M } from "../vehicle";
 import { COWL_CROWN_M } from "./lowerBody";
 import { TOP_INSETS_M } from "./proportions";
-import { createPoint, SIDES } from "./vectors";
+import { createPoint } from "../geometry/vectors";
+import { SIDES } from "./sides";
 
 /*
  * The greenhouse is four flat panels. A point on a panel is (u, z), where u is x on a side panel

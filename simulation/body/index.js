@@ -1,5 +1,5 @@
 export { getCarBody } from "./carBody";
-export { getDriverView, getViewpoint } from "./driverView";
-export { getMirrorRay, projectToMirror } from "./mirrors";
+export { getDriverView, getLayoutDriverView, getViewpoint } from "./driverView";
+export { getMirrorRay, MIRROR_GAZES, projectToMirror } from "./mirrors";
 export { BODY_STYLES } from "./proportions";
 export { isPointVisible } from "./visibility";

@@ -1,5 +1,5 @@
 import { getPanelOffset } from "./greenhouse";
-import { createPoint } from "./vectors";
+import { createPoint } from "../geometry/vectors";
 
 const HEIGHT_STEP_M = 0.025;
 const POSITION_STEP_M = 0.035;

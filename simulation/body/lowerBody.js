@@ -1,7 +1,7 @@
 import { clamp, interpolate } from "../geometry/scalars";
 import { CORNER_RADIUS_M } from "../vehicle";
 import { TOP_INSETS_M } from "./proportions";
-import { createPoint } from "./vectors";
+import { createPoint } from "../geometry/vectors";
 
 /** The height of the middle of the hood above its edges, at the base of the windshield. */
 export const COWL_CROWN_M = 0.03;

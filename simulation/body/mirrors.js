@@ -7,9 +7,12 @@ import {
 	getDotProduct,
 	getLength,
 	normalizeVector,
-	SIDES,
 	subtractPoints,
-} from "./vectors";
+} from "../geometry/vectors";
+import { SIDES } from "./sides";
+
+/** From left to right. */
+export const MIRROR_GAZES = ["mirrorL", "interior", "mirrorR"];
 
 const DOOR_GLASS = { widthM: 0.22, heightM: 0.15 };
 const INTERIOR_GLASS = { widthM: 0.245, heightM: 0.074 };

@@ -2,7 +2,8 @@ import { CORNER_RADIUS_M } from "../vehicle";
 import { getPanelPoint, getWindowEdge, TRIM_MARGIN_M, WALL_THICKNESS_M } from "./greenhouse";
 import { getHoodZ } from "./lowerBody";
 import { FLANK_FRACTION, getMirrorRay } from "./mirrors";
-import { addScaled, createPoint, SIDES, subtractPoints } from "./vectors";
+import { addScaled, createPoint, subtractPoints } from "../geometry/vectors";
+import { SIDES } from "./sides";
 import { getHeadrestOccluder, getPanelFraction, isPointVisible } from "./visibility";
 
 /** Parts lie low in their window, where the lamps and handles of nearby cars appear. */

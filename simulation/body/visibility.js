@@ -9,7 +9,7 @@ import {
 import { getHoodZ } from "./lowerBody";
 import { projectToMirror } from "./mirrors";
 import { TOP_INSETS_M } from "./proportions";
-import { addScaled, createPoint, getDotProduct, subtractPoints } from "./vectors";
+import { addScaled, createPoint, getDotProduct, subtractPoints } from "../geometry/vectors";
 
 /* A sight line is the segment from `origin` to `origin + ray`. */
 

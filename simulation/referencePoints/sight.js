@@ -1,4 +1,5 @@
-import { getDriverView, getViewpoint } from "../body/driverView";
+import { getLayoutDriverView } from "../body";
+import { getViewpoint } from "../body/driverView";
 import { mirrorPose, toWorldPoint } from "../geometry/frames";
 import { mirrorName } from "../maneuvers";
 import { collectFeatures } from "./features";
@@ -14,7 +15,7 @@ const createSightLine = (view, part) => {
 
 /** Returns what the driver of `layout` can line up. `baseSight` shares its view of the same car. */
 export const createSight = (layout, baseSight) => {
-	const view = baseSight?.view ?? getDriverView(layout.vehicle, layout.seat, layout.maneuver.side);
+	const view = baseSight?.view ?? getLayoutDriverView(layout);
 	const isMirrored = layout.roadSign < 0;
 	return {
 		layout,

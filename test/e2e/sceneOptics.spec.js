@@ -1,12 +1,17 @@
-import { getLayoutDriverView, MIRROR_GAZES } from "../../scene/cameras/mirrorAspects";
 import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT, MANEUVERS } from "../../simulation";
-import { getViewpoint, isPointVisible, projectToMirror } from "../../simulation/body";
+import {
+	getLayoutDriverView,
+	getViewpoint,
+	isPointVisible,
+	MIRROR_GAZES,
+	projectToMirror,
+} from "../../simulation/body";
 import {
 	addScaled,
 	getLength,
 	normalizeVector,
 	subtractPoints,
-} from "../../simulation/body/vectors";
+} from "../../simulation/geometry/vectors";
 import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";

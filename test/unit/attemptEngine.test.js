@@ -3,6 +3,7 @@ import { LEVELS, SITUATIONS } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { toWorldPoint } from "../../simulation/geometry/frames";
+import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
 import {
 	getTirePoints,
 	getVehicleBox,
@@ -11,7 +12,6 @@ import {
 } from "../../simulation/vehicle";
 import {
 	createCompactLesson,
-	getDistanceM,
 	holdThrottleFor,
 	recordEvents,
 	releaseThrottle,
@@ -227,7 +227,7 @@ test("a resumed attempt starts just before the turn, is practice and can pass", 
 	const resumePoint = { stepIndex: step.index };
 	const simulation = createAttemptSimulation({ lesson, level: "cues", resumePoint });
 	const { pose, remainingM, steerRad } = simulation.state;
-	expect(getDistanceM(pose, step.triggerPose)).toBeCloseTo(1.2, 1);
+	expect(getHorizontalDistanceM(pose, step.triggerPose)).toBeCloseTo(1.2, 1);
 	expect(simulation.input).toMatchObject({ gear: "reverse", isThrottlePressed: false });
 
 	driveDistance(simulation, { distanceM: -remainingM, steerRad });

@@ -5,7 +5,7 @@ import { createSceneMaterials } from "../../scene/materials";
 import { addCar } from "../../scene/vehicles";
 import { createCarSurfaces, TRIM_SURFACES } from "../../scene/vehicles/surfaces";
 import { getCarBody, getMirrorRay, isPointVisible } from "../../simulation/body";
-import { addScaled, createDirection, subtractPoints } from "../../simulation/body/vectors";
+import { addScaled, createDirection, subtractPoints } from "../../simulation/geometry/vectors";
 import { toDegrees, toRadians } from "../../simulation/geometry/angles";
 import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { createRange } from "../../simulation/geometry/scalars";

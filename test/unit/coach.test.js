@@ -3,11 +3,11 @@ import { createLesson, planRecovery, SITUATIONS } from "../../simulation";
 import { createAttemptSimulation, createDemoSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { roundToMultiple } from "../../simulation/geometry/scalars";
+import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
 import { isParked } from "../../simulation/scoring/passChecks";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import {
 	createCompactLesson,
-	getDistanceM,
 	holdThrottleFor,
 	recordEvents,
 	releaseThrottle,
@@ -45,14 +45,18 @@ describe("Guided", () => {
 		expect(simulation.getSnapshot()).toMatchObject({ instruction: "prepare", needsGear: "drive" });
 
 		holdThrottleFor(simulation, "drive", 15);
-		expect(getDistanceM(simulation.state.pose, firstStep.triggerPose)).toBeLessThan(0.001);
+		expect(getHorizontalDistanceM(simulation.state.pose, firstStep.triggerPose)).toBeLessThan(
+			0.001,
+		);
 		expect(simulation.getSnapshot()).toMatchObject({ instruction: "release", stepNumber: 2 });
 		expect(simulation.isIdle()).toBe(true);
 
 		releaseThrottle(simulation);
 		holdThrottleFor(simulation, "reverse", 15);
 		releaseThrottle(simulation);
-		expect(getDistanceM(simulation.state.pose, secondStep.triggerPose)).toBeLessThan(0.001);
+		expect(getHorizontalDistanceM(simulation.state.pose, secondStep.triggerPose)).toBeLessThan(
+			0.001,
+		);
 		expect(simulation.getSnapshot()).toMatchObject({
 			instruction: "prepare",
 			needsGear: null,
@@ -75,10 +79,10 @@ describe("Guided", () => {
 			holdThrottleFor(simulation, gear, 5);
 			const { mistake, recovery, plan } = simulation.getSnapshot();
 
-			expect(getDistanceM(simulation.state.pose, turnPose)).toBeLessThan(0.6);
+			expect(getHorizontalDistanceM(simulation.state.pose, turnPose)).toBeLessThan(0.6);
 			expect(mistake).toBe(expectedMistake);
 			expect(recovery).not.toBeNull();
-			expect(getDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
+			expect(getHorizontalDistanceM(plan.startPose, simulation.state.pose)).toBeCloseTo(0, 6);
 			followCoach(simulation);
 			expect(simulation.finish()).toMatchObject({ passed: true, diagnosis: { cause } });
 		},
@@ -95,7 +99,7 @@ describe("Guided", () => {
 			const startPose = { ...simulation.state.pose };
 			holdThrottleFor(simulation, gear, 5);
 
-			expect(getDistanceM(simulation.state.pose, startPose)).toBeLessThan(0.6);
+			expect(getHorizontalDistanceM(simulation.state.pose, startPose)).toBeLessThan(0.6);
 			expect(simulation.getSnapshot()).toMatchObject({ mistake: "wrongGear", recovery: null });
 			followCoach(simulation);
 			expect(simulation.getSnapshot()).toMatchObject({
@@ -279,7 +283,7 @@ describe("demo", () => {
 		for (const step of lesson.plan.steps) {
 			playToPause(demo);
 			expect(demo.getSnapshot().step).toBe(step);
-			expect(getDistanceM(demo.state.pose, step.triggerPose)).toBeLessThan(0.005);
+			expect(getHorizontalDistanceM(demo.state.pose, step.triggerPose)).toBeLessThan(0.005);
 			demo.goToNextStep();
 		}
 
@@ -305,7 +309,7 @@ describe("demo", () => {
 		const expectAfter = (navigate, status, stepNumber, expectedPose) => {
 			navigate();
 			expect(demo.getSnapshot()).toMatchObject({ status, stepNumber });
-			expect(getDistanceM(demo.state.renderPose, expectedPose)).toBeCloseTo(0, 6);
+			expect(getHorizontalDistanceM(demo.state.renderPose, expectedPose)).toBeCloseTo(0, 6);
 		};
 
 		expectAfter(demo.goToNextStep, "paused", 1, firstStep.triggerPose);

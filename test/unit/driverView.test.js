@@ -6,7 +6,7 @@ import {
 	getDotProduct,
 	normalizeVector,
 	subtractPoints,
-} from "../../simulation/body/vectors";
+} from "../../simulation/geometry/vectors";
 import { toDegrees } from "../../simulation/geometry/angles";
 import { createSampleView, EXTREME_SEATS, SAMPLE_VEHICLES } from "./support/carBodies";
 

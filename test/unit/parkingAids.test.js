@@ -1,12 +1,8 @@
 import { getBeepIntervalS, getGuidelines } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toWorldPoint } from "../../simulation/geometry/frames";
-import {
-	createCompactLesson,
-	getDistanceM,
-	startAttempt,
-	startAttemptAt,
-} from "./support/attempts";
+import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
+import { createCompactLesson, startAttempt, startAttemptAt } from "./support/attempts";
 import { driveDistance } from "./support/driving";
 
 const NO_ECHOES = [Infinity, Infinity, Infinity, Infinity];
@@ -40,7 +36,9 @@ test.each([-35, -20, -3, 0, 11, 35])(
 			for (const [side, sign] of Object.entries({ left: 1, right: -1 })) {
 				const corner = { x: -vehicle.rearOverhangM, y: (sign * vehicle.widthM) / 2 };
 				const expectedPoint = toWorldPoint(startPose, guidelines[side][pointIndex]);
-				expect(getDistanceM(toWorldPoint(state.pose, corner), expectedPoint)).toBeLessThan(0.02);
+				expect(
+					getHorizontalDistanceM(toWorldPoint(state.pose, corner), expectedPoint),
+				).toBeLessThan(0.02);
 			}
 		}
 		expect(state.travelledM).toBeCloseTo(-3);

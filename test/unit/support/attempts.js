@@ -30,5 +30,3 @@ export const releaseThrottle = (simulation) => {
 	simulation.input.isThrottlePressed = false;
 	advanceFor(simulation, 1);
 };
-
-export const getDistanceM = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);

@@ -1,7 +1,12 @@
 // A driver who knows only what the captions state. It receives no pose, point or segment of the
 // plan: it looks up the named part and feature itself and watches them from the eye.
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { getCarBody, getDriverView, getViewpoint, isPointVisible } from "../../../simulation/body";
+import {
+	getCarBody,
+	getLayoutDriverView,
+	getViewpoint,
+	isPointVisible,
+} from "../../../simulation/body";
 import { normalizeAngle, toRadians } from "../../../simulation/geometry/angles";
 import { getBoxClearanceM } from "../../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../../simulation/geometry/frames";
@@ -131,7 +136,7 @@ const unwindWheel = (simulation) => {
 /** Drives `lesson` at Test level. Returns the result and the landmarks that were out of sight. */
 export const driveByCaptions = (lesson) => {
 	const { layout, plan } = lesson;
-	const view = getDriverView(layout.vehicle, layout.seat, layout.maneuver.side);
+	const view = getLayoutDriverView(layout);
 	const simulation = createAttemptSimulation({ lesson, level: "test" });
 	const { pose } = simulation.state;
 	const hiddenFeatureIds = [];

@@ -22,7 +22,4 @@ export const createDirection = (yawRad, pitchRad) =>
 		Math.sin(pitchRad),
 	);
 
-export const SIDES = [
-	{ side: "L", sideName: "left", ySign: 1 },
-	{ side: "R", sideName: "right", ySign: -1 },
-];
+export const getHorizontalDistanceM = (a, b) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
