@@ -22,12 +22,12 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 		<Panel
 			aria-label={`${title}, ${date}`}
 			onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id })}
-			style={styles.row}
+			style={[styles.panel, !isNarrow && styles.row]}
 		>
-			<CueImage photo={photo} style={styles.thumbnail} />
-			<View style={styles.texts}>
+			<CueImage photo={photo} style={isNarrow ? styles.wideThumbnail : styles.thumbnail} />
+			<View style={isNarrow ? styles.wideTexts : styles.texts}>
 				<ListRow title={title} description={date}>
-					{!isNarrow && <DisclosureIcon />}
+					<DisclosureIcon />
 				</ListRow>
 			</View>
 		</Panel>
@@ -35,7 +35,10 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 });
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: 12, marginTop: ITEM_GAP, padding: 6 },
+	panel: { gap: 12, marginTop: ITEM_GAP, padding: 6 },
+	row: { flexDirection: "row", alignItems: "center" },
 	thumbnail: { width: 96, height: 80 },
+	wideThumbnail: { height: 140 },
 	texts: { flex: 1, paddingRight: 6 },
+	wideTexts: { paddingHorizontal: 6 },
 });

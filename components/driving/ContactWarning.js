@@ -26,6 +26,7 @@ export const ContactWarning = ({ simulation, snapshot: { contact, status }, fram
 	return (
 		<View style={[styles.overlay, { left: frame.x, top: frame.y, width: frame.width }]}>
 			<Notice
+				maxFontSizeMultiplier={1.3}
 				tone={contact.isCollision ? "error" : "warning"}
 				message={message}
 				style={styles.notice}

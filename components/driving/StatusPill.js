@@ -25,5 +25,5 @@ export const StatusPill = ({ modeName, layout: { siteType, spot }, frame }) => {
 const styles = StyleSheet.create({
 	frame: { flexDirection: "row", pointerEvents: "box-none" },
 	pill: { ...OVERLAY_STYLE, flexShrink: 1, justifyContent: "center", paddingHorizontal: 10 },
-	narrowPill: { paddingHorizontal: 6, borderWidth: 0 },
+	narrowPill: { paddingHorizontal: 6 },
 });

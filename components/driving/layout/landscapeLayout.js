@@ -18,6 +18,7 @@ import {
 } from "./sharedFrames";
 
 const STATUS_HEIGHT = 28;
+const MIN_STATUS_WIDTH = 152;
 const GEAR_INDICATOR_HEIGHT = 32;
 const MIN_INSET_HEIGHT = 56;
 const MIN_CAPTION_HEIGHT = 56;
@@ -95,7 +96,7 @@ export const getLandscapeLayout = (options) => {
 	const status = createRectangle(
 		area.x,
 		getBottom(mirrorL) + gap,
-		Math.max(BUTTON_GROUP_LENGTH, wheelRow.width, mirrorL.width),
+		Math.max(MIN_STATUS_WIDTH, wheelRow.width, mirrorL.width),
 		STATUS_HEIGHT,
 	);
 
