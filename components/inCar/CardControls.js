@@ -17,7 +17,7 @@ const ControlTile = ({ icon, label, disabled, isCompact, onPress }) => (
 		aria-label={label}
 		disabled={disabled}
 		onPress={onPress}
-		style={[styles.tile, !isCompact && styles.fill]}
+		style={[styles.tile, isCompact ? styles.compactTile : styles.fill]}
 	>
 		<Icon name={icon} size={24} color={disabled ? "controlBorder" : "actionText"} />
 		{!isCompact && (
@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
 	microphoneText: { flexShrink: 1 },
 	tileRow: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	fill: { flex: 1 },
+	compactTile: { minWidth: 52 },
 	tile: {
-		minWidth: 52,
 		minHeight: 58,
 		alignItems: "center",
 		justifyContent: "center",

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useFonts } from "expo-font";
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, Switch } from "react-native";
+import { AccessibilityInfo, ActivityIndicator, Dimensions, StyleSheet, Switch } from "react-native";
 import { DEFAULT_SCENARIO } from "../../simulation";
 import { finishAttempt } from "../../store/attemptThunks";
 import { saveCuePhoto } from "../../store/cuePhotoThunks";
@@ -88,7 +88,16 @@ const NATIVE_FAULTS = {
 	},
 };
 
-beforeEach(() => useFonts.mockReturnValue([true]));
+const findNativeFaults = () =>
+	Object.keys(NATIVE_FAULTS).filter((name) => findHostElements(NATIVE_FAULTS[name]).length > 0);
+
+const setWindowSize = (width, height) =>
+	Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
+
+beforeEach(() => {
+	useFonts.mockReturnValue([true]);
+	setWindowSize(390, 844);
+});
 
 test.each(SCREEN_NAMES)("%s mounts without an error or a browser-only prop", async (screenName) => {
 	const logError = jest.spyOn(console, "error").mockClear();
@@ -98,15 +107,27 @@ test.each(SCREEN_NAMES)("%s mounts without an error or a browser-only prop", asy
 	expect(services.crashReporter.errors).toEqual([]);
 	expect(logError).not.toHaveBeenCalled();
 	expect(screen.UNSAFE_queryAllByType(Screen)).toHaveLength(1);
-	expect(
-		Object.keys(NATIVE_FAULTS).filter((name) => findHostElements(NATIVE_FAULTS[name]).length > 0),
-	).toEqual([]);
+	expect(findNativeFaults()).toEqual([]);
 	// Unlike View, these components do not convert aria-label.
 	for (const Component of [Switch, ActivityIndicator]) {
 		for (const { props } of screen.UNSAFE_queryAllByType(Component)) {
 			expect(props.accessibilityLabel).toEqual(expect.any(String));
 		}
 	}
+});
+
+test("InCar has no browser-only prop in its landscape layout", async () => {
+	setWindowSize(844, 390);
+	await renderScreen("InCar");
+
+	expect(findNativeFaults()).toEqual([]);
+});
+
+test("MyCar's result count is a live region", async () => {
+	await renderScreen("MyCar");
+	fireEvent.changeText(screen.getByRole("searchbox"), "golf");
+
+	expect(findHostElements(({ props }) => props.accessibilityLiveRegion)).toHaveLength(1);
 });
 
 test("a field's error is announced with the field's label", async () => {
