@@ -16,10 +16,10 @@ const SEARCH_PASSES = [
 /** The cost of a turn that has no landmark, above that of any landmarks together. */
 const UNMARKED_COST = 30;
 const DEVIATION_COST_PER_METER = 1;
-/** An entry that serves two spots has less slack, so more of the beam is lost at each turn. */
+/** An entry that serves two spots has less slack, so it needs a wider beam. */
 const SHARED_SEARCH_PASSES = [
-	{ beamWidth: 40, includesReserve: false },
-	{ beamWidth: 60, includesReserve: true },
+	{ entryCount: 80, includesReserve: false },
+	{ entryCount: 120, includesReserve: true },
 ];
 
 const compareCosts = (first, second) => first.cost - second.cost;
@@ -135,7 +135,8 @@ export const fitSharedRoutes = (shorterSite, longerSite) => {
 		return longerRoute && { shorterRoute, longerRoute };
 	};
 
-	return findFirstResult(SHARED_SEARCH_PASSES, (pass) => {
+	return findFirstResult(SHARED_SEARCH_PASSES, ({ entryCount, includesReserve }) => {
+		const pass = { beamWidth: entryCount / (template.stages.length - 1), includesReserve };
 		const entries = searchEntries(searchSite, pass).filter(hasAllLandmarks);
 		return findFirstResult(
 			new Set([template.clearanceM, getFitClearanceM(template.clearanceM)]),
