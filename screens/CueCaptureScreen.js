@@ -7,9 +7,9 @@ import { useSnackbar } from "../context/SnackbarContext";
 import { useCameraPermission } from "../hooks/useCameraPermission";
 import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
-/** Retakes the photo `photoId`, or else adds one named `label` while showing the step's `caption`. */
+/** Retakes the photo `photoId`, or else adds one of `subject`, while showing the step's `caption`. */
 export const CueCaptureScreen = ({ navigation, route }) => {
-	const { maneuverId, stepIndex, photoId, label, caption } = route.params;
+	const { subject, photoId, caption } = route.params;
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const showSnackbar = useSnackbar();
@@ -18,9 +18,7 @@ export const CueCaptureScreen = ({ navigation, route }) => {
 
 	const handleCapture = async (sourceUri) => {
 		const isSaved = await dispatch(
-			photoId
-				? retakeCuePhoto({ photoId, sourceUri })
-				: saveCuePhoto({ maneuverId, stepIndex, sourceUri, label }),
+			photoId ? retakeCuePhoto({ photoId, sourceUri }) : saveCuePhoto({ ...subject, sourceUri }),
 		);
 		if (!isSaved) return;
 		showSnackbar(t("cues.saved"));
@@ -28,7 +26,7 @@ export const CueCaptureScreen = ({ navigation, route }) => {
 	};
 
 	return (
-		<CueScreenLayout maneuverId={maneuverId} stepIndex={stepIndex}>
+		<CueScreenLayout subject={subject}>
 			{isGranted && <Viewfinder caption={caption} onCapture={handleCapture} />}
 			{permission.status && !isGranted && <CameraPermissionPrompt permission={permission} />}
 		</CueScreenLayout>

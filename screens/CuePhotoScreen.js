@@ -10,36 +10,29 @@ import { CueImage } from "../components/cues/CueImage";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { RenameCueForm } from "../components/cues/RenameCueForm";
 import { IconButton } from "../components/IconButton";
+import { Notice } from "../components/Notice";
+import { useCuePhotoCaption } from "../hooks/useCuePhotoCaption";
 import { deleteCuePhoto } from "../store/cuePhotoThunks";
 import { selectCuePhoto } from "../store/selectors";
 import { PANEL_RADIUS } from "../theme/metrics";
 import { getCueTitle } from "../utils/cuePhotos";
 
-export const CuePhotoScreen = ({ navigation, route }) => {
-	const { photoId } = route.params;
+const CuePhotoDetail = ({ navigation, photo }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const photo = useSelector((state) => selectCuePhoto(state, photoId));
+	const caption = useCuePhotoCaption(photo);
 	const [dialogName, setDialogName] = useState(null);
 
-	useEffect(() => {
-		if (!photo) navigation.goBack();
-	}, [photo, navigation]);
-
-	if (!photo) return null;
-
-	const { maneuverId, stepIndex } = photo;
 	const closeDialog = () => setDialogName(null);
 
 	const handleDelete = () => {
 		closeDialog();
-		dispatch(deleteCuePhoto(photoId));
+		dispatch(deleteCuePhoto(photo.id));
 	};
 
 	return (
 		<CueScreenLayout
-			maneuverId={maneuverId}
-			stepIndex={stepIndex}
+			subject={photo}
 			action={
 				<IconButton
 					icon="trash-outline"
@@ -53,6 +46,13 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 			<AppText variant="section" style={styles.label}>
 				{getCueTitle(t, photo)}
 			</AppText>
+			{caption ? (
+				<AppText variant="secondary" style={styles.label}>
+					{caption}
+				</AppText>
+			) : (
+				<Notice message={t("cues.outdated")} />
+			)}
 			<ButtonRow>
 				<ActionButton
 					variant="secondary"
@@ -64,7 +64,9 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 					variant="secondary"
 					icon="camera"
 					label={t("cues.retake")}
-					onPress={() => navigation.navigate("CueCapture", { maneuverId, stepIndex, photoId })}
+					onPress={() =>
+						navigation.navigate("CueCapture", { subject: photo, photoId: photo.id, caption })
+					}
 				/>
 			</ButtonRow>
 			{dialogName === "rename" && <RenameCueForm photo={photo} onClose={closeDialog} />}
@@ -79,6 +81,16 @@ export const CuePhotoScreen = ({ navigation, route }) => {
 			)}
 		</CueScreenLayout>
 	);
+};
+
+export const CuePhotoScreen = ({ navigation, route }) => {
+	const photo = useSelector((state) => selectCuePhoto(state, route.params.photoId));
+
+	useEffect(() => {
+		if (!photo) navigation.goBack();
+	}, [photo, navigation]);
+
+	return photo ? <CuePhotoDetail navigation={navigation} photo={photo} /> : null;
 };
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ import { useLesson } from "../hooks/useLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useStepDescription } from "../hooks/useStepDescription";
 import { DEFAULT_SCENARIO } from "../simulation";
+import { createPhotoSubject } from "../utils/cuePhotos";
 import { joinSentences } from "../utils/text";
 
 export const InCarScreen = ({ navigation, route }) => {
@@ -42,9 +43,7 @@ export const InCarScreen = ({ navigation, route }) => {
 
 	const handlePhoto = () =>
 		navigation.navigate("CueCapture", {
-			maneuverId,
-			stepIndex: step.index,
-			label: description.title,
+			subject: createPhotoSubject(lesson, step),
 			caption: description.caption,
 		});
 

@@ -12,9 +12,9 @@ import { useCameraPermission } from "../hooks/useCameraPermission";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { selectCuePhotos } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
-import { groupCuePhotos } from "../utils/cuePhotos";
+import { getCueStepName, groupCuePhotos } from "../utils/cuePhotos";
 
-const StepHeading = ({ photo: { maneuverId, stepIndex }, isFirstOfManeuver }) => {
+const StepHeading = ({ photo, isFirstOfManeuver }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
 
@@ -22,11 +22,11 @@ const StepHeading = ({ photo: { maneuverId, stepIndex }, isFirstOfManeuver }) =>
 		<View style={[styles.block, isFirstOfManeuver && styles.maneuverBlock]}>
 			{isFirstOfManeuver && (
 				<AppText variant="section" role="heading" aria-level={2}>
-					{getVariantName(maneuverId)}
+					{getVariantName(photo.maneuverId)}
 				</AppText>
 			)}
 			<AppText variant="label" role="heading" aria-level={3}>
-				{t("cues.step", { number: stepIndex + 1 })}
+				{getCueStepName(t, photo)}
 			</AppText>
 		</View>
 	);

@@ -8,22 +8,26 @@ import {
 import { selectCuePhoto, selectCuePhotos } from "./selectors";
 import { DIRECTORIES } from "./storage/directories";
 
-/** A file name holds every field of its record but the label: time, maneuver, step and id. */
-const FILE_NAME_PATTERN = /^(\d+)_([^_]+)_(\d+)_([^_]+)\.jpg$/;
+/** A file name holds every field of its record but the label. */
+const FILE_NAME_PATTERN = /^(\d+)_([^_]+)_([^_]+)_(\d+)_([^_]+)_([^_]+)_([^_]+)\.jpg$/;
 
 const parseFileName = (fileName) => {
-	const [, timeMs, maneuverId, stepIndex, id] = FILE_NAME_PATTERN.exec(fileName);
+	const [, timeMs, maneuverId, spotSize, stepIndex, textKey, cueHash, id] =
+		FILE_NAME_PATTERN.exec(fileName);
 	return {
 		id,
 		maneuverId,
+		spotSize,
 		stepIndex: Number(stepIndex),
+		textKey,
+		cueHash,
 		fileUri: `${DIRECTORIES.cuePhotos}/${fileName}`,
 		createdAt: new Date(Number(timeMs)).toISOString(),
 	};
 };
 
-const createPhotoFields = ({ id, maneuverId, stepIndex }, timeMs) =>
-	parseFileName(`${timeMs}_${maneuverId}_${stepIndex}_${id}.jpg`);
+const createPhotoFields = ({ id, maneuverId, spotSize, stepIndex, textKey, cueHash }, timeMs) =>
+	parseFileName(`${timeMs}_${maneuverId}_${spotSize}_${stepIndex}_${textKey}_${cueHash}_${id}.jpg`);
 
 /** Resolves to the fields of every photo file, oldest first. */
 const listPhotoFiles = async (fileStore) =>
@@ -32,11 +36,12 @@ const listPhotoFiles = async (fileStore) =>
 		.sort()
 		.map(parseFileName);
 
+/** `subject` is the result of createPhotoSubject. */
 export const saveCuePhoto = createStorageThunk(
 	"writeFailed",
-	async ({ maneuverId, stepIndex, sourceUri, label = "" }, { dispatch, services }) => {
+	async ({ sourceUri, label = "", ...subject }, { dispatch, services }) => {
 		const id = services.ids.createId();
-		const fields = createPhotoFields({ id, maneuverId, stepIndex }, Date.now());
+		const fields = createPhotoFields({ ...subject, id }, Date.now());
 		await services.fileStore.importFile(sourceUri, fields.fileUri);
 		dispatch(cuePhotoAdded({ ...fields, label }));
 	},

@@ -3,15 +3,16 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
+import { getCueStepName } from "../../utils/cuePhotos";
 import { ContentColumn } from "../ContentColumn";
 import { ScreenLayout } from "../ScreenLayout";
 
 /** A screen that one step's photo, or the viewfinder for it, fills. */
-export const CueScreenLayout = ({ maneuverId, stepIndex, action, children }) => {
+export const CueScreenLayout = ({ subject, action, children }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
 	const insets = useSafeAreaInsets();
-	const subtitle = `${t("cues.step", { number: stepIndex + 1 })} · ${getVariantName(maneuverId)}`;
+	const subtitle = `${getCueStepName(t, subject)} · ${getVariantName(subject.maneuverId)}`;
 
 	return (
 		<ScreenLayout

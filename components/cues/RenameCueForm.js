@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { renameCuePhoto } from "../../store/cuePhotoThunks";
-import { MAX_LABEL_LENGTH, parseCueLabel } from "../../utils/cuePhotos";
+import { getCueTitle, MAX_LABEL_LENGTH, parseCueLabel } from "../../utils/cuePhotos";
 import { ActionButton } from "../ActionButton";
 import { FormSheet } from "../FormSheet";
 import { TextField } from "../TextField";
@@ -10,7 +10,8 @@ import { TextField } from "../TextField";
 export const RenameCueForm = ({ photo, onClose }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const [text, setText] = useState(photo.label);
+	const title = getCueTitle(t, photo);
+	const [text, setText] = useState(title);
 	const [wasSubmitted, setWasSubmitted] = useState(false);
 	const label = parseCueLabel(text);
 	const hint = t("cues.nameHint", { max: MAX_LABEL_LENGTH });
@@ -23,7 +24,7 @@ export const RenameCueForm = ({ photo, onClose }) => {
 	};
 
 	return (
-		<FormSheet title={t("cues.rename")} isDirty={text !== photo.label} onClose={onClose}>
+		<FormSheet title={t("cues.rename")} isDirty={text !== title} onClose={onClose}>
 			<TextField
 				autoFocus
 				label={t("common.name")}

@@ -27,14 +27,14 @@ const getStepGeometry = (layout, { startPose, segments, cue }) => {
 	};
 };
 
-/** The car at the reference point of `step`, its outline at the start, and a ring where to look. */
+/** The car at the reference point of `step`, its outline where it parks, and a ring where to look. */
 export const StepDiagram = ({ layout, step, style }) => {
 	const { t } = useTranslation();
 	const { centerPath, region } = useMemo(() => getStepGeometry(layout, step), [layout, step]);
 
 	return (
 		<LayoutDiagram layout={layout} region={region} label={t("inCar.diagram")} style={style}>
-			<DiagramCar vehicle={layout.vehicle} pose={step.startPose} isGhost />
+			<DiagramCar vehicle={layout.vehicle} pose={layout.targetPose} isGhost />
 			<DiagramPath points={centerPath} isDashed />
 			<DiagramCar vehicle={layout.vehicle} pose={step.triggerPose} steerRad={step.steerRad} />
 			<DiagramMarker point={step.cue.featurePoint} isRing />

@@ -17,8 +17,7 @@ export const StepPictures = ({ lesson, step }) => {
 	const navigation = useNavigation();
 	const { isWide, isShort } = useWindowClass();
 	const photo = useSelector(
-		(state) =>
-			step && findNewestPhoto(selectCuePhotos(state), lesson.scenario.maneuverId, step.index),
+		(state) => step && findNewestPhoto(selectCuePhotos(state), lesson, step),
 	);
 
 	return (

@@ -1,5 +1,7 @@
-import { MANEUVERS } from "../../simulation/maneuvers";
+import { createLesson, DEFAULT_SCENARIO, MANEUVERS } from "../../simulation";
 import { saveCuePhoto } from "../../store/cuePhotoThunks";
+import { selectActiveCar, selectSeat } from "../../store/selectors";
+import { createPhotoSubject } from "../../utils/cuePhotos";
 
 const PHOTO_SIZE = { width: 1280, height: 960 };
 
@@ -21,12 +23,15 @@ const drawPhoto = (photoIndex) => {
 };
 
 export const seedPhotos = async (store, count = 6) => {
-	const steps = MANEUVERS.flatMap((maneuver) =>
-		maneuver.steps.map((_, stepIndex) => ({ maneuverId: maneuver.id, stepIndex })),
-	);
+	const state = store.getState();
+	const subjects = MANEUVERS.flatMap(({ id: maneuverId }) => {
+		const scenario = { ...DEFAULT_SCENARIO, maneuverId };
+		const lesson = createLesson(scenario, selectActiveCar(state), selectSeat(state));
+		return lesson.plan.steps.map((step) => createPhotoSubject(lesson, step));
+	});
 	for (let index = 0; index < count; index += 1) {
 		await store.dispatch(
-			saveCuePhoto({ ...steps[index % steps.length], sourceUri: drawPhoto(index) }),
+			saveCuePhoto({ ...subjects[index % subjects.length], sourceUri: drawPhoto(index) }),
 		);
 	}
 };

@@ -87,7 +87,10 @@ const LevelProgress = v.object({
 const CuePhoto = v.object({
 	id: v.string(),
 	maneuverId: v.string(),
+	spotSize: v.picklist(SPOT_SIZES),
 	stepIndex: Count,
+	textKey: v.string(),
+	cueHash: v.string(),
 	fileUri: v.string(),
 	label: v.string(),
 	createdAt: Timestamp,

@@ -8,6 +8,7 @@ import { describeStep } from "../../utils/stepCaptions";
 import { createUnitFormat } from "../../utils/unitFormat";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { readStoredState, renderApp } from "../fakes/renderApp";
+import { PHOTO_SUBJECT } from "../unit/support/cases";
 
 const MANEUVER_ID = "parallel-right-three";
 const SPEED_WARNING = "Stop and park before using this mode";
@@ -138,8 +139,7 @@ describe("My Cues", () => {
 	const savePhotos = (photos) => async (store) => {
 		for (const photo of photos) {
 			const defaults = {
-				maneuverId: MANEUVER_ID,
-				stepIndex: 0,
+				...PHOTO_SUBJECT,
 				sourceUri: "file:///cache/old.jpg",
 			};
 			await store.dispatch(saveCuePhoto({ ...defaults, ...photo }));
@@ -168,9 +168,15 @@ describe("My Cues", () => {
 			.getAllByText(/^(Label|Step|Parallel,|Angled,) /)
 			.map(({ props }) => props.children);
 		expect(texts.slice(0, 8).join(" | ")).toBe(
-			"Parallel, right, three moves | Step 1 | Label A | Step 3 | Label B | Angled, left | Step 1 | Label C",
+			"Parallel, right, three moves | Step 1 · Roomy spot | Label A | Step 3 · Roomy spot | Label B | Angled, left | Step 1 · Roomy spot | Label C",
 		);
 		expect(texts.length).toBeLessThan(30);
+	});
+
+	test("a photo of a reference point that the lesson no longer has says so", async () => {
+		await openPhoto();
+
+		expect(screen.getByText(/^You took this with another car or seat/)).toBeOnTheScreen();
 	});
 
 	test("a label takes any script up to 60 characters", async () => {

@@ -8,6 +8,7 @@ import { saveCuePhoto } from "../../store/cuePhotoThunks";
 import { eraseAllData } from "../../store/eraseAllData";
 import { selectCuePhotos, selectStorageFault } from "../../store/selectors";
 import { openTestStore } from "../unit/support/store";
+import { PHOTO_SUBJECT } from "../unit/support/cases";
 
 // expo-file-system runs its own JavaScript over the in-memory native module that it ships for Jest.
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -83,9 +84,7 @@ test("the store saves, reloads and erases through AsyncStorage and expo-file-sys
 	const app = await openTestStore(services);
 	const attemptId = await app.addAttempt();
 	const sourceUri = createCameraFile().uri;
-	await app.dispatch(
-		saveCuePhoto({ maneuverId: "angled-left", stepIndex: 1, sourceUri, label: "Line" }),
-	);
+	await app.dispatch(saveCuePhoto({ ...PHOTO_SUBJECT, sourceUri, label: "Line" }));
 	await app.restart();
 
 	expect(await app.dispatch(loadAttempt(attemptId))).toMatchObject({ id: attemptId });

@@ -6,8 +6,8 @@ import {
 } from "../../store/cuePhotoThunks";
 import { selectCuePhotos, selectStorageFault } from "../../store/selectors";
 import { injectFailure, openTestStore } from "./support/store";
+import { PHOTO_SUBJECT } from "./support/cases";
 
-const STEP = { maneuverId: "parallel-right-three", stepIndex: 2 };
 const FIRST_URI = "file:///cache/first.jpg";
 const SECOND_URI = "file:///cache/second.jpg";
 
@@ -20,7 +20,7 @@ const retakePhoto = () =>
 
 beforeEach(async () => {
 	app = await openTestStore();
-	await app.dispatch(saveCuePhoto({ ...STEP, sourceUri: FIRST_URI, label: "Mirror" }));
+	await app.dispatch(saveCuePhoto({ ...PHOTO_SUBJECT, sourceUri: FIRST_URI, label: "Mirror" }));
 	[photo] = app.select(selectCuePhotos);
 });
 
@@ -28,7 +28,7 @@ test("a photo has a relative fileUri, and its label survives a restart", async (
 	app.dispatch(renameCuePhoto({ photoId: photo.id, label: "後輪 🚗" }));
 	await app.restart();
 
-	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, ...STEP, label: "後輪 🚗" }]);
+	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, ...PHOTO_SUBJECT, label: "後輪 🚗" }]);
 	expect(photo.fileUri).toMatch(/^cues\/[^/]+\.jpg$/);
 	expect(app.fileStore.files.get(photo.fileUri)).toBe(FIRST_URI);
 });
@@ -46,7 +46,7 @@ test.each([
 		"save",
 		"importFile",
 		"writeFailed",
-		() => app.dispatch(saveCuePhoto({ ...STEP, sourceUri: SECOND_URI })),
+		() => app.dispatch(saveCuePhoto({ ...PHOTO_SUBJECT, sourceUri: SECOND_URI })),
 	],
 	["retake", "importFile", "writeFailed", retakePhoto],
 	["delete", "deleteFile", "deleteFailed", () => app.dispatch(deleteCuePhoto(photo.id))],

@@ -10,6 +10,7 @@ import {
 	selectUnlockedLevels,
 } from "../../store/selectors";
 import { createResult, injectFailure, openTestStore } from "./support/store";
+import { PHOTO_SUBJECT } from "./support/cases";
 
 const MANEUVER_ID = "parallel-right-three";
 const PROFILE = { disclaimerAccepted: true, language: "de" };
@@ -198,7 +199,7 @@ describe("eraseAllData", () => {
 	const selectState = (state) => state;
 
 	test("leaves no file and no value, and a later change writes none of the old state", async () => {
-		await app.dispatch(saveCuePhoto({ maneuverId: MANEUVER_ID, stepIndex: 0, sourceUri: "a.jpg" }));
+		await app.dispatch(saveCuePhoto({ ...PHOTO_SUBJECT, sourceUri: "a.jpg" }));
 		await app.restart(() => app.keyValueStorage.values.set("attempts", "{"));
 
 		expect(await app.dispatch(eraseAllData())).toBe(true);

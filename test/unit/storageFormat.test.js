@@ -1,13 +1,16 @@
+import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
 import { loadAttempt } from "../../store/attemptThunks";
 import {
 	selectActiveCar,
 	selectCuePhotos,
 	selectLevelProgress,
 	selectProfile,
+	selectSeat,
 	selectStorageFault,
 	selectUnlockedLevels,
 } from "../../store/selectors";
 import { migrateRecord } from "../../store/storage/records";
+import { findPhotoStep } from "../../utils/cuePhotos";
 import { createFakeStorageServices } from "../fakes/storageServices";
 import FORMAT_1 from "./support/storageFormat1.json";
 import { openTestStore } from "./support/store";
@@ -28,7 +31,7 @@ describe("data of format version 1", () => {
 			customSpots: [{ lengthMm: 5600 }, { widthMm: 2500, aisleMm: 6000 }],
 		});
 		expect(app.select(selectActiveCar)).toMatchObject({ model: "CX-30", lengthMm: 4400 });
-		expect(app.select(selectCuePhotos)).toMatchObject([{ label: "Left mirror", stepIndex: 1 }]);
+		expect(app.select(selectCuePhotos)).toMatchObject([{ label: "Left mirror", stepIndex: 0 }]);
 		expect(app.select(selectUnlockedLevels, "perpendicular-right-reverse")).toEqual([
 			"guided",
 			"cues",
@@ -39,6 +42,17 @@ describe("data of format version 1", () => {
 			car: { model: "CX-30" },
 		});
 		expect(app.select(selectStorageFault)).toBeNull();
+	});
+
+	test("has a photo that still matches its step", async () => {
+		const app = await openTestStore(createFakeStorageServices(FORMAT_1));
+		const lesson = createLesson(
+			DEFAULT_SCENARIO,
+			app.select(selectActiveCar),
+			app.select(selectSeat),
+		);
+
+		expect(findPhotoStep(lesson, app.select(selectCuePhotos)[0])).toBe(lesson.plan.steps[0]);
 	});
 
 	test("gives the same progress from its files alone", async () => {

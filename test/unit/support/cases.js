@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DEFAULT_SCENARIO, MANEUVERS, SPOT_SIZES } from "../../../simulation";
 
 export const MANEUVER_IDS = MANEUVERS.map(({ id }) => id);
@@ -34,3 +34,11 @@ export const getLessonLabel = ({ scenario, car, seat }) =>
 	[scenario.maneuverId, scenario.spotSize, scenario.obstacle, car.id, ...Object.values(seat)].join(
 		" ",
 	);
+
+export const PHOTO_SUBJECT = {
+	maneuverId: "parallel-right-three",
+	spotSize: "roomy",
+	stepIndex: 0,
+	textKey: "pullAlongside",
+	cueHash: "hash",
+};
