@@ -30,6 +30,12 @@ const findResumePoint = (diagnosis, turnTimings) => {
 	return stepIndex === undefined ? null : { stepIndex };
 };
 
+/** Lining up, which is everything before the car first turns, takes no moves. */
+const countDrivenMoves = (maneuver, segments) => {
+	const turnIndex = segments.findIndex(({ distanceM, steerRad }) => distanceM * steerRad !== 0);
+	return turnIndex < 0 ? 0 : countMoves(maneuver, segments.slice(turnIndex));
+};
+
 /** Returns the result record of the drive in `trace`, which began at `start`. */
 export const scoreAttempt = ({
 	lesson,
@@ -42,7 +48,7 @@ export const scoreAttempt = ({
 }) => {
 	const { scenario, car, seat, layout, plan } = lesson;
 	const { failedChecks, ...metrics } = checkFinalPose(layout, trace.at(-1));
-	const moves = countMoves(layout.maneuver, [...start.skippedSegments, ...trace]);
+	const moves = countDrivenMoves(layout.maneuver, [...start.skippedSegments, ...trace]);
 	const maxMoves = getMaxMoves(layout, plan.moveCount);
 	const collided = contacts.some(({ isCollision }) => isCollision);
 	if (maxMoves !== null && moves > maxMoves) failedChecks.push("moves");

@@ -107,3 +107,18 @@ describe("turn timing", () => {
 		]);
 	});
 });
+
+test.each(["parallel-right-three", "angled-left", "pullOut-right"])(
+	"in %s, lining up straight back and forth takes no moves",
+	(maneuverId) => {
+		const lesson = createCompactLesson({ maneuverId });
+		const { segments, moveCount } = lesson.plan;
+		const adjustments = [-0.3, 0.3, -0.3, 0.3].map((distanceM) => ({ distanceM, steerRad: 0 }));
+
+		expect(drivePlan(lesson, adjustments).moves).toBe(0);
+		expect(drivePlan(lesson, [...adjustments, ...segments])).toMatchObject({
+			moves: moveCount,
+			passed: true,
+		});
+	},
+);
