@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 import { Provider } from "react-redux";
 import { flushStore, openStore } from "../store/openStore";
 import { deviceLocaleRead } from "../store/sessionSlice";
+import { subscribeToAppState } from "../utils/appState";
 import { useServices } from "./ServicesContext";
 
 /** Renders `children` once the stored state is loaded; the splash screen covers the wait. */
@@ -17,12 +17,11 @@ export const StoreProvider = ({ children }) => {
 	useEffect(() => {
 		if (!store) return undefined;
 		// Android suspends timers in the background, and redux-persist writes from a timer.
-		const subscription = AppState.addEventListener("change", (appState) =>
+		return subscribeToAppState((appState) =>
 			store.dispatch(
 				appState === "active" ? deviceLocaleRead(services.deviceLocale.getLocale()) : flushStore(),
 			),
 		);
-		return () => subscription.remove();
 	}, [services, store]);
 
 	return store && <Provider store={store}>{children}</Provider>;

@@ -1,9 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
-import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { profileChanged } from "../store/profileSlice";
 import { selectProfile } from "../store/selectors";
+import { subscribeToAppState } from "../utils/appState";
 
 /**
  * Pauses the attempt while `dialog` is set: { page: "menu" | "help" | "restart" | "leave" }, with the
@@ -26,10 +26,9 @@ export const useAttemptPause = ({ view, controls, hasProgress }) => {
 	usePreventRemove(hasProgress, ({ data }) => setDialog({ page: "leave", action: data.action }));
 
 	useEffect(() => {
-		const subscription = AppState.addEventListener("change", (appState) => {
+		return subscribeToAppState((appState) => {
 			if (appState !== "active") pause();
 		});
-		return () => subscription.remove();
 	}, [pause]);
 
 	useEffect(() => {

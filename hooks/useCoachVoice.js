@@ -3,7 +3,8 @@ import { useLayoutEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { selectLanguage, selectProfile } from "../store/selectors";
-import { isAppActive, useIsScreenActive } from "./useIsScreenActive";
+import { isAppActive } from "../utils/appState";
+import { useIsScreenActive } from "./useIsScreenActive";
 
 /**
  * Returns `{ speak(text), stop() }` for the profile's language. `speak` resolves with the outcome of

@@ -1,6 +1,6 @@
 import { useFrame, useThree } from "@react-three/fiber";
 import { useCallback, useEffect, useRef } from "react";
-import { isAppActive } from "../hooks/useIsScreenActive";
+import { isAppActive } from "../utils/appState";
 
 /** The delta of a frame that follows a pause in drawing, however long the pause was. */
 const FIRST_DELTA_S = 1 / 60;

@@ -1,13 +1,8 @@
-import {
-	buildScenarioLayout,
-	DEFAULT_SCENARIO,
-	MANEUVERS,
-	planManeuver,
-	SPOT_SIZES,
-} from "../../simulation";
+import { buildScenarioLayout, MANEUVERS, planManeuver } from "../../simulation";
 import { BODY_STYLES } from "../../simulation/body";
 import { CAR_MODELS } from "../../utils/carCatalog";
 import { getDimensionLimits, getWheelbaseMm } from "../../utils/cars";
+import { createSizedScenarios } from "./support/cases";
 
 const SIZE_MEASURES = [
 	({ lengthMm }) => lengthMm,
@@ -58,7 +53,7 @@ test.each([
 // A left-side plan is the mirror image of the right-side one.
 test.each([...EXTREME_CARS])("$id has a plan for every maneuver and spot size", (car) => {
 	const scenarios = MANEUVERS.filter(({ side }) => side === "right").flatMap(({ id }) =>
-		SPOT_SIZES.map((spotSize) => ({ ...DEFAULT_SCENARIO, maneuverId: id, spotSize })),
+		createSizedScenarios({ maneuverId: id }),
 	);
 	const impossibleNames = scenarios
 		.filter((scenario) => !planManeuver(buildScenarioLayout(scenario, car)))

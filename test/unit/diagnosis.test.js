@@ -1,12 +1,12 @@
 import * as fc from "fast-check";
-import { createI18n, LANGUAGES } from "../../locales";
+import { LANGUAGES } from "../../locales";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { describeDiagnosis } from "../../utils/diagnosisText";
-import { createUnitFormat } from "../../utils/unitFormat";
 import { createCompactLesson } from "./support/attempts";
 import { MANEUVER_IDS } from "./support/cases";
 import { drivePlan } from "./support/driving";
+import { createFormat } from "./support/format";
 import { driveWithMistakes } from "./support/mistakes";
 
 const getTurnSteps = ({ plan }) => plan.steps.filter(({ isTurn }) => isTurn);
@@ -193,11 +193,11 @@ describe("describeDiagnosis", () => {
 	const attempt = drivePlan(lesson);
 	const stepIndex = getTurnSteps(lesson)[1].index;
 	const describeIn = (language, diagnosis) => {
-		const { t } = createI18n(language);
+		const format = createFormat(language);
 		const stepDescription = { caption: "Caption.", nextAction: "Action." };
 		return describeDiagnosis(
-			t,
-			createUnitFormat(t, "metric"),
+			format.t,
+			format,
 			{ ...attempt, diagnosis: { stepIndex, amount: 0.4, ...diagnosis } },
 			stepDescription,
 		);

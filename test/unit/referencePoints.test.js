@@ -1,5 +1,6 @@
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
 import { driveByCaptions } from "./support/captionDriver";
+import { EXTREME_SEATS } from "./support/carBodies";
 import {
 	COMPACT_CAR,
 	CORNER_CARS,
@@ -15,16 +16,10 @@ const CARS = [COMPACT_CAR, ...CORNER_CARS, ...sampleCars(25, 3)];
 const SCENARIOS = MANEUVER_IDS.flatMap((maneuverId) => createSizedScenarios({ maneuverId }));
 const SEATS = [
 	{ ...DEFAULT_SEAT, wheelSide: "right" },
-	...["left", "right"].flatMap((wheelSide) =>
-		[-2, 2].flatMap((heightStep) =>
-			[-2, 2].map((positionStep) => ({
-				wheelSide,
-				heightStep,
-				positionStep,
-				isCurbMirrorTilted: heightStep === positionStep,
-			})),
-		),
-	),
+	...EXTREME_SEATS.map((seat) => ({
+		...seat,
+		isCurbMirrorTilted: seat.heightStep === seat.positionStep,
+	})),
 ];
 
 const lessons = SCENARIOS.flatMap((scenario) => CARS.map((car) => createLesson(scenario, car)));

@@ -1,17 +1,12 @@
 import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
-import { createI18n, LANGUAGES } from "../../locales";
+import { LANGUAGES } from "../../locales";
 import { createLesson, planRecovery, SITUATIONS } from "../../simulation";
 import { mirrorName } from "../../simulation/maneuvers";
 import { describeStep } from "../../utils/stepCaptions";
-import { createUnitFormat } from "../../utils/unitFormat";
 import { COMPACT_CAR, createScenario, MANEUVER_IDS } from "./support/cases";
+import { createFormat } from "./support/format";
 
 const UNRESOLVED_PATTERN = /lesson\.|\{\{|undefined|null|NaN/;
-
-const createFormat = (language, units = "metric") => {
-	const { t } = createI18n(language);
-	return { t, ...createUnitFormat(t, units) };
-};
 
 const { layout, plan } = createLesson(createScenario(), COMPACT_CAR);
 

@@ -1,9 +1,7 @@
 import * as fc from "fast-check";
-import { createI18n, LANGUAGES } from "../../locales";
-import { createUnitFormat } from "../../utils/unitFormat";
+import { LANGUAGES } from "../../locales";
 import { parseLengthMm, UNIT_SYSTEMS, validateLength } from "../../utils/units";
-
-const createFormat = (language, units) => createUnitFormat(createI18n(language).t, units);
+import { createFormat } from "./support/format";
 
 describe.each(UNIT_SYSTEMS)("in %s units", (units) => {
 	test.each([
