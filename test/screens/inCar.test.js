@@ -9,13 +9,13 @@ import { createUnitFormat } from "../../utils/unitFormat";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { readStoredState, renderApp } from "../fakes/renderApp";
 import { PHOTO_SUBJECT } from "../unit/support/cases";
+import { pressLabel, setAppState } from "./support/actions";
 
 const MANEUVER_ID = "parallel-right-three";
 const SPEED_WARNING = "Stop and park before using this mode";
 
 const runInAct = (callback) => act(async () => callback());
-const pressButton = (label) =>
-	runInAct(() => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
+const pressAndFlush = (label) => runInAct(() => pressLabel(label));
 
 const renderScreen = async (options) => {
 	const { services } = await renderApp(options);
@@ -26,12 +26,6 @@ const renderScreen = async (options) => {
 const renderCards = (profile, params) =>
 	renderScreen({ screen: "InCar", params: { maneuverId: MANEUVER_ID, ...params }, profile });
 
-const setAppState = (appState) =>
-	runInAct(() => {
-		AppState.currentState = appState;
-		for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState);
-	});
-
 beforeEach(() => AppState.addEventListener.mockClear());
 
 describe("In-car mode", () => {
@@ -39,11 +33,11 @@ describe("In-car mode", () => {
 		await renderScreen({ screen: "InCarSetup" });
 		expect(screen.getByLabelText("Start")).toBeDisabled();
 
-		await pressButton(/My car is parked/);
-		await pressButton("Start");
+		await pressAndFlush(/My car is parked/);
+		await pressAndFlush("Start");
 		expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
 
-		await pressButton("Back");
+		await pressAndFlush("Back");
 		expect(screen.getByLabelText("Start")).toBeDisabled();
 	});
 
@@ -62,9 +56,9 @@ describe("In-car mode", () => {
 				text: expect.stringContaining(expected.spokenText),
 				language: "de",
 			});
-			await pressButton("Weiter");
+			await pressAndFlush("Weiter");
 		}
-		await pressButton("Von vorn beginnen");
+		await pressAndFlush("Von vorn beginnen");
 		expect(screen.getByText(`Schritt 1 von ${plan.steps.length}`)).toBeOnTheScreen();
 		expect(services.voiceInput.requestPermission).not.toHaveBeenCalled();
 	});
@@ -89,7 +83,7 @@ describe("In-car mode", () => {
 		await runInAct(() => speech.finish("noVoice"));
 		await runInAct(() => voiceInput.emitError("refused"));
 		await runInAct(() => motion.emit("unknown"));
-		await pressButton("Next");
+		await pressAndFlush("Next");
 
 		for (const text of [
 			/no English voice/,
@@ -100,8 +94,8 @@ describe("In-car mode", () => {
 			expect(screen.getByText(text)).toBeOnTheScreen();
 		}
 
-		await pressButton("Close");
-		await pressButton("Next");
+		await pressAndFlush("Close");
+		await pressAndFlush("Next");
 		expect(screen.queryByText(/speed is unknown/)).toBeNull();
 	});
 
@@ -114,7 +108,7 @@ describe("In-car mode", () => {
 		expect(screen.getByText(SPEED_WARNING)).toBeOnTheScreen();
 		expect([speech.isSpeaking(), voiceInput.isListening()]).toEqual([false, false]);
 
-		await pressButton("I am parked");
+		await pressAndFlush("I am parked");
 		expect(screen.queryByText(SPEED_WARNING)).toBeNull();
 		expect(speech.utterances).toEqual([speech.utterances[0], speech.utterances[0]]);
 	});
@@ -130,7 +124,7 @@ describe("In-car mode", () => {
 		expect(getUsage()).toEqual([false, false, false]);
 		await setAppState("active");
 		expect(getUsage()).toEqual([true, true, true]);
-		await pressButton("Photo");
+		await pressAndFlush("Photo");
 		expect(getUsage()).toEqual([false, false, false]);
 	});
 });
@@ -149,7 +143,7 @@ describe("My Cues", () => {
 	const openPhoto = async () => {
 		const prepareStore = savePhotos([{ label: "Mirror" }]);
 		const services = await renderScreen({ screen: "MyCues", prepareStore });
-		await pressButton(/^Mirror,/);
+		await pressAndFlush(/^Mirror,/);
 		return services;
 	};
 
@@ -181,16 +175,16 @@ describe("My Cues", () => {
 
 	test("a label takes any script up to 60 characters", async () => {
 		await openPhoto();
-		await pressButton("Rename");
+		await pressAndFlush("Rename");
 		for (const text of ["  ", "🚗".repeat(61)]) {
 			fireEvent.changeText(screen.getByLabelText("Name"), text);
-			await pressButton("Save");
+			await pressAndFlush("Save");
 			expect(screen.getByRole("alert")).toHaveTextContent("Use 1 to 60 characters.");
 		}
 
 		const label = `鏡 مرآة ${"🚗".repeat(53)}`;
 		fireEvent.changeText(screen.getByLabelText("Name"), label);
-		await pressButton("Save");
+		await pressAndFlush("Save");
 		expect(screen.getByText(label)).toBeOnTheScreen();
 	});
 
@@ -198,24 +192,24 @@ describe("My Cues", () => {
 		const { camera, fileStore } = await openPhoto();
 		camera.takePhoto.mockRejectedValueOnce(new Error("capture failed"));
 		jest.spyOn(fileStore, "importFile").mockRejectedValueOnce(new Error("disk is full"));
-		await pressButton("Retake");
+		await pressAndFlush("Retake");
 
-		await pressButton("Take photo");
+		await pressAndFlush("Take photo");
 		expect(screen.getByText("The camera took no photo. Try again.")).toBeOnTheScreen();
-		await pressButton("Take photo");
+		await pressAndFlush("Take photo");
 		expect(getPhotoContents(fileStore)).toEqual(["file:///cache/old.jpg"]);
-		await pressButton("Take photo");
+		await pressAndFlush("Take photo");
 		expect(getPhotoContents(fileStore)).toEqual(["file:///cache/photo.jpg"]);
 
-		await pressButton("Delete");
-		await pressButton("Delete");
+		await pressAndFlush("Delete");
+		await pressAndFlush("Delete");
 		expect(getPhotoContents(fileStore)).toEqual([]);
 	});
 
 	test("a blocked camera links to the system settings and is checked again on return", async () => {
 		const camera = Object.assign(createFakeServices().camera, { permission: "blocked" });
 		const { systemSettings } = await renderScreen({ screen: "MyCues", services: { camera } });
-		await pressButton("Open settings");
+		await pressAndFlush("Open settings");
 		expect(systemSettings.open).toHaveBeenCalledTimes(1);
 
 		await setAppState("background");
@@ -231,6 +225,6 @@ test("the error boundary reports a render error and leads back to Home", async (
 	consoleError.mockRestore();
 	expect(crashReporter.errors).toEqual([expect.any(RangeError)]);
 
-	await pressButton("Back to Home");
+	await pressAndFlush("Back to Home");
 	await waitFor(() => expect(screen.getByLabelText("My Cues")).toBeOnTheScreen());
 });

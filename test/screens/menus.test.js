@@ -2,14 +2,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import { LayoutDiagram } from "../../components/diagrams/LayoutDiagram";
 import { renderApp } from "../fakes/renderApp";
-
-const pressButton = (name) => fireEvent.press(screen.getAllByLabelText(name).at(-1));
+import { pressLabel, reportLayout } from "./support/actions";
 
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 const layOutTopDiagram = () =>
-	fireEvent(screen.UNSAFE_getAllByType(LayoutDiagram).at(-1).findByType(View), "layout", {
-		nativeEvent: { layout: { width: 390, height: 500 } },
+	reportLayout(screen.UNSAFE_getAllByType(LayoutDiagram).at(-1).findByType(View), {
+		width: 390,
+		height: 500,
 	});
 
 // On a phone, react-native-svg reports a transform that it cannot parse only through console.error.
@@ -23,7 +23,7 @@ test("a screen reader can steer and roll the toy car, and hears what it touches"
 	const adjustSlider = (actionName) =>
 		fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName } });
 
-	pressButton("Roll back");
+	pressLabel("Roll back");
 	expect(screen.getByText("You hit a parked car with the rear bumper.")).toBeOnTheScreen();
 
 	adjustSlider("decrement");
@@ -31,7 +31,7 @@ test("a screen reader can steer and roll the toy car, and hears what it touches"
 	adjustSlider("decrement");
 	expect(slider).toHaveAccessibilityValue({ text: "Full left" });
 
-	pressButton("Start again");
+	pressLabel("Start again");
 	expect(slider).toHaveAccessibilityValue({ text: "Straight" });
 	expect(screen.getByLabelText("Rear-axle pivot")).toBeOnTheScreen();
 	expect(console.error).not.toHaveBeenCalled();
@@ -50,7 +50,7 @@ test("a bay that is too small names a size in feet and inches that then fits", a
 	layOutTopDiagram();
 	expect(screen.queryByText("A gap at the curb")).toBeNull();
 
-	pressButton("Add my spot");
+	pressLabel("Add my spot");
 	typeText("Bay width", `5' 6"`);
 	typeText("Aisle width", "96");
 	expect(screen.getByText(`Read as 8' 0"`)).toBeOnTheScreen();

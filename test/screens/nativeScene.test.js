@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { AppState, PixelRatio, StyleSheet, View } from "react-native";
 import { ServicesContext } from "../../context/ServicesContext";
 import { createSceneView } from "../../scene/createSceneView";
@@ -7,6 +7,7 @@ import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
 import { createDemoSimulation } from "../../simulation/attempt";
 import { DEFAULT_CAR } from "../../utils/cars";
 import { createFakeGlContext } from "../fakes/glContext";
+import { reportLayout, setAppState } from "./support/actions";
 
 jest.mock("expo-gl", () => ({ GLView: "GLView" }));
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }));
@@ -43,20 +44,11 @@ const runFrame = async (context, deltaMs = 20) => {
 const getMeasuredViews = () =>
 	screen.UNSAFE_getAllByType(View).filter(({ props }) => props.onLayout);
 
-const reportLayout = (view, { width, height }) =>
-	fireEvent(view, "layout", { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-
 const createContext = async () => {
 	const context = createFakeGlContext();
 	await act(async () => screen.UNSAFE_getByType("GLView").props.onContextCreate(context));
 	return { context };
 };
-
-const setAppState = (appState) =>
-	act(async () => {
-		AppState.currentState = appState;
-		AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
-	});
 
 /** Renders the real scene in fiber's native Canvas, with a demo that keeps moving. */
 const renderScene = async () => {

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { readStoredState, renderApp } from "../fakes/renderApp";
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+import { pressButton } from "./support/actions";
 
 test("Settings shows the version and the speech disclosure, and stores the switches", async () => {
 	const { services } = await renderApp({ screen: "Settings" });

@@ -5,6 +5,7 @@ import { DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
 import { selectLastLesson } from "../../store/selectors";
 import { DEFAULT_CAR } from "../../utils/cars";
 import { readStoredState, renderApp } from "../fakes/renderApp";
+import { getButton, pressButton } from "./support/actions";
 
 const FRAME_DURATION_S = 1 / 20;
 const MAX_FRAME_COUNT = 2000;
@@ -35,8 +36,6 @@ jest.mock("../../screens/HomeScreen", () => ({ HomeScreen: () => null }));
 jest.mock("../../screens/ReviewScreen", () => ({ ReviewScreen: () => null }));
 
 const getState = () => mockScene.props.simulation.state;
-const getButton = (name) => screen.getByRole("button", { name });
-const pressButton = (name) => fireEvent.press(getButton(name));
 const selectGear = (name) => fireEvent.press(screen.getByRole("radio", { name }));
 
 const performAction = (element, actionName) =>
