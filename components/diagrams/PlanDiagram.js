@@ -6,7 +6,7 @@ import { DiagramPath } from "./DiagramPath";
 import { LayoutDiagram } from "./LayoutDiagram";
 import { LoopingCar } from "./LoopingCar";
 import { getEntryPoses } from "./planPoses";
-import { extendRegionBehindSpot, getPathRegion } from "./regions";
+import { extendRegionBehindSpot, getPathRegion } from "../../simulation/layout/regions";
 
 /** A still picture shows the car this far along its path, where it has visibly begun to turn. */
 const STILL_PATH_FRACTION = 0.14;

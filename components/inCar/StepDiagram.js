@@ -7,7 +7,7 @@ import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { DiagramPath } from "../diagrams/DiagramPath";
 import { LayoutDiagram } from "../diagrams/LayoutDiagram";
 import { POSE_SPACING_M } from "../diagrams/planPoses";
-import { getPathRegion } from "../diagrams/regions";
+import { getPathRegion } from "../../simulation/layout/regions";
 
 const MARKER_MARGIN_M = 0.8;
 

@@ -3,7 +3,7 @@ import { sampleSegments } from "../../simulation/kinematics";
 import { getTurnNumber } from "../../simulation/scoring/turnTimings";
 import { getVehicleBox } from "../../simulation/vehicle";
 import { interpolatePose } from "../diagrams/poses";
-import { getPathRegion } from "../diagrams/regions";
+import { getPathRegion } from "../../simulation/layout/regions";
 
 const POSE_SPACING_M = 0.05;
 const IDEAL_SPACING_M = 0.15;

@@ -1,6 +1,6 @@
 import { createToyCar } from "../../simulation/toyCar";
 import { getEntryPoses } from "../diagrams/planPoses";
-import { getPathRegion } from "../diagrams/regions";
+import { getPathRegion } from "../../simulation/layout/regions";
 
 /** The room to play around the planned path. */
 const REGION_MARGIN_M = 1.6;

@@ -1,5 +1,5 @@
 import { OrthographicCamera } from "three";
-import { getPathRegion } from "../../components/diagrams/regions";
+import { getPathRegion } from "../../simulation/layout/regions";
 import { sampleSegments } from "../../simulation/kinematics";
 import { getCenterOffsetM, getVehicleBox } from "../../simulation/vehicle";
 

@@ -5,7 +5,7 @@ import {
 	projectPoint,
 	unprojectPoint,
 } from "../../components/diagrams/projection";
-import { getPathRegion } from "../../components/diagrams/regions";
+import { getPathRegion } from "../../simulation/layout/regions";
 import { createLesson, DEFAULT_SCENARIO, MANEUVERS } from "../../simulation";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { isParked } from "../../simulation/scoring/passChecks";

@@ -1,5 +1,5 @@
-import { getBoxBounds } from "../../simulation/geometry/boxes";
-import { getVehicleBox } from "../../simulation/vehicle";
+import { getBoxBounds } from "../geometry/boxes";
+import { getVehicleBox } from "../vehicle";
 
 /** Returns the region that holds the spot of `layout` and the car's body at each of `poses`. */
 export const getPathRegion = (layout, poses, marginM = 0.6) => {
