@@ -123,12 +123,12 @@ const runUntilTextChanges = (element, oldText) =>
 		resolveIfChanged();
 	});
 
-/** Does only what the English Guided captions say, until they ask for Finish, and returns them. */
-export const followCoach = async (page) => {
+/** Does only what the English Guided captions say, until one matches `endPattern`, and returns them. */
+export const followCoach = async (page, endPattern = /Press Finish/) => {
 	const instructions = [];
 	let text = await getCaption(page).innerText();
 
-	while (!text.includes("Press Finish")) {
+	while (!endPattern.test(text)) {
 		const instruction = text.split("\n").at(-1);
 		if (instructions.push(instruction) > MAX_INSTRUCTION_COUNT) {
 			throw new Error(`The coach did not finish:\n${instructions.join("\n")}`);
