@@ -7,14 +7,15 @@ export const getCenter = async (locator) => {
 export const createTouchscreen = async (page) => {
 	const session = await page.context().newCDPSession(page);
 	const activePoints = new Map();
-	let nextId = 0;
 
 	const dispatchTouchEvent = (type, touchPoints) =>
 		session.send("Input.dispatchTouchEvent", { type, touchPoints });
 
 	/** Puts a finger on `target`, a locator or a point, and returns that finger. */
 	const press = async (target) => {
-		const id = nextId++;
+		// Like a real touchscreen, this reuses the id of a lifted finger.
+		let id = 0;
+		while (activePoints.has(id)) id++;
 		const setPoint = (type, { x, y }) => {
 			activePoints.set(id, { id, x, y });
 			return dispatchTouchEvent(type, [...activePoints.values()]);
