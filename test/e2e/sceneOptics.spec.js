@@ -1,4 +1,4 @@
-import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT, MANEUVERS } from "../../simulation";
+import { MANEUVERS } from "../../simulation";
 import {
 	getLayoutDriverView,
 	getViewpoint,
@@ -15,7 +15,7 @@ import {
 import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { createSampleLesson } from "../unit/support/cases";
 import { expect, test } from "./support/fixtures";
 import { getGlProbe, openScenePage } from "./support/scenePage";
 
@@ -40,9 +40,6 @@ const POINTS_BEHIND = {
 
 /** Half the width of a door mirror, the deepest landmark whose point is at its center. */
 const MARKER_OFFSET_M = 0.12;
-
-const createTestLesson = (scenario, seat) =>
-	createLesson({ ...DEFAULT_SCENARIO, ...scenario }, DEFAULT_CAR, { ...DEFAULT_SEAT, ...seat });
 
 /** Returns the scene page with `drawMarker`, which takes a point in the frame of the starting car. */
 const openScene = async (page, lesson) => {
@@ -73,7 +70,7 @@ for (const wheelSide of ["left", "right"]) {
 	test(`with the wheel on the ${wheelSide}, the mirrors keep left and right and have blind spots`, async ({
 		page,
 	}) => {
-		const lesson = createTestLesson({}, { wheelSide });
+		const lesson = createSampleLesson({}, { wheelSide });
 		const { mirrors } = getLayoutDriverView(lesson.layout);
 		const { drawMarker, findColor } = await openScene(page, lesson);
 
@@ -111,7 +108,7 @@ test("the backup camera is mirrored, comes on in reverse and bends its guideline
 }) => {
 	const { drawMarker, drawFrame, findColor } = await openScene(
 		page,
-		createTestLesson({ aid: "view360" }),
+		createSampleLesson({ aid: "view360" }),
 	);
 	const rearLeftPoint = { x: -1.9, y: 0.7, z: 0.15 };
 
@@ -140,7 +137,7 @@ test("every step of every variant highlights its landmark in the window or mirro
 	const { openLesson, drawFrame, findColor } = await openScenePage(page);
 
 	for (const maneuver of MANEUVERS) {
-		const lesson = createTestLesson({ maneuverId: maneuver.id });
+		const lesson = createSampleLesson({ maneuverId: maneuver.id });
 		const driverView = getLayoutDriverView(lesson.layout);
 		// Each family has a variant on either side, so each is seen in both orientations.
 		const windowSize = maneuver.side === "right" ? PORTRAIT : LANDSCAPE;
@@ -185,7 +182,12 @@ test("every step of every variant highlights its landmark in the window or mirro
 test("closing a lesson deletes every GL object that it created", async ({ page }) => {
 	const { openLesson, closeLesson, drawFrame } = await openScenePage(page);
 	const { liveResourceCounts } = await getGlProbe(page);
-	const lesson = createTestLesson({ obstacle: "traffic", night: true, rain: true, aid: "view360" });
+	const lesson = createSampleLesson({
+		obstacle: "traffic",
+		night: true,
+		rain: true,
+		aid: "view360",
+	});
 
 	await openLesson(lesson);
 	await drawFrame({

@@ -7,9 +7,8 @@ import { finishAttempt } from "../../store/attemptThunks";
 import { saveCuePhoto } from "../../store/cuePhotoThunks";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { renderApp } from "../fakes/renderApp";
-import { createCompactLesson } from "../unit/support/attempts";
 import { driveWithMistakes } from "../unit/support/mistakes";
-import { PHOTO_SUBJECT } from "../unit/support/cases";
+import { createSampleLesson, PHOTO_SUBJECT } from "../unit/support/cases";
 
 // nativeScene.test.js covers the Canvas.
 jest.mock("../../scene/SeatComparison", () => ({ SeatComparison: "SeatComparison" }));
@@ -45,7 +44,7 @@ const ROUTE_PARAMS = {
 };
 const SCREEN_NAMES = fs.readdirSync("screens").map((fileName) => fileName.replace("Screen.js", ""));
 
-const result = driveWithMistakes(createCompactLesson(), { errorsM: { 1: 0.6 } });
+const result = driveWithMistakes(createSampleLesson(), { errorsM: { 1: 0.6 } });
 
 const prepareStore = async ({ dispatch }) => {
 	for (const attemptId of ["earlier", RECORD_ID]) {

@@ -3,7 +3,8 @@ import { createAttemptSimulation } from "../../simulation/attempt";
 import { finishAttempt } from "../../store/attemptThunks";
 import { renderApp } from "../fakes/renderApp";
 import { createFakeStorageServices } from "../fakes/storageServices";
-import { createCompactLesson, startAttempt } from "../unit/support/attempts";
+import { startAttempt } from "../unit/support/attempts";
+import { createSampleLesson } from "../unit/support/cases";
 import { drivePlan, followCoach } from "../unit/support/driving";
 import FORMAT_1 from "../unit/support/storageFormat1.json";
 
@@ -20,7 +21,7 @@ const renderPassedReview = async (profile) => {
 	const view = await renderApp({
 		...REVIEW_ROUTE,
 		profile,
-		prepareStore: saveResult(drivePlan(createCompactLesson())),
+		prepareStore: saveResult(drivePlan(createSampleLesson())),
 	});
 	await screen.findByText("Well done", {}, { timeout: 30_000 });
 	return view;
@@ -62,7 +63,7 @@ test("the review says why the turns after a recovery have no timing", async () =
 
 test("the history marks an attempt from Retry from here as practice", async () => {
 	const simulation = createAttemptSimulation({
-		lesson: createCompactLesson(),
+		lesson: createSampleLesson(),
 		level: "guided",
 		resumePoint: { stepIndex: 2 },
 	});

@@ -11,14 +11,13 @@ import {
 	MAX_WHEEL_RAD,
 } from "../../simulation/vehicle";
 import {
-	createCompactLesson,
 	holdThrottleFor,
 	recordEvents,
 	releaseThrottle,
 	startAttempt,
 	startAttemptAt,
 } from "./support/attempts";
-import { MANEUVER_IDS } from "./support/cases";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { advanceFor, driveDistance, driveSegments } from "./support/driving";
 
 const getObstacleClearanceM = ({ lesson: { layout }, state }) =>
@@ -144,7 +143,7 @@ describe("throttle", () => {
 
 describe("contact", () => {
 	const reverseIntoCurb = (obstacle) => {
-		const lesson = createCompactLesson({ obstacle });
+		const lesson = createSampleLesson({ obstacle });
 		const simulation = startAttemptAt(lesson, { x: 3.2, y: 2, headingRad: 1 });
 		holdThrottleFor(simulation, "reverse", 6);
 		return simulation;
@@ -178,7 +177,7 @@ describe("contact", () => {
 	});
 
 	test("the car cannot tunnel through a post at full speed and 4 fps", () => {
-		const lesson = createCompactLesson({ obstacle: "post" });
+		const lesson = createSampleLesson({ obstacle: "post" });
 		const { x, y } = lesson.plan.startPose;
 		const post = { ...lesson.layout.obstacles.at(-1), x: x + 14, y: y + 0.85 };
 		const layout = { ...lesson.layout, obstacles: [post] };
@@ -221,7 +220,7 @@ describe("contact", () => {
 });
 
 test("a resumed attempt starts just before the turn, is practice and can pass", () => {
-	const lesson = createCompactLesson({ spotSize: "tight" });
+	const lesson = createSampleLesson({ spotSize: "tight" });
 	const { steps, moveCount } = lesson.plan;
 	const [, step, lastTurnStep] = steps.filter(({ isTurn }) => isTurn);
 	const resumePoint = { stepIndex: step.index };

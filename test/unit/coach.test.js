@@ -7,14 +7,18 @@ import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
 import { isParked } from "../../simulation/scoring/passChecks";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import {
-	createCompactLesson,
 	holdThrottleFor,
 	recordEvents,
 	releaseThrottle,
 	startAttempt,
 	startAttemptAt,
 } from "./support/attempts";
-import { createSizedScenarios, MANEUVER_IDS, sampleCars } from "./support/cases";
+import {
+	createSampleLesson,
+	createSizedScenarios,
+	MANEUVER_IDS,
+	sampleCars,
+} from "./support/cases";
 import {
 	advanceFor,
 	advanceUntil,
@@ -162,7 +166,7 @@ describe("Guided", () => {
 	});
 
 	test("after a tire touches the curb, the coach leads away from it", () => {
-		const lesson = createCompactLesson();
+		const lesson = createSampleLesson();
 		const simulation = startAttemptAt(lesson, { x: 2.4, y: 0.8, headingRad: 0.6 }, "guided");
 		holdThrottleFor(simulation, "reverse", 0.1);
 		driveDistance(simulation, { distanceM: -1, steerRad: 0 });
@@ -278,7 +282,7 @@ describe("demo", () => {
 	const playToPause = (demo) => advanceUntil(demo, demo.isIdle);
 
 	test.each(MANEUVER_IDS)("%s pauses on every reference point and ends parked", (maneuverId) => {
-		const lesson = createCompactLesson({ maneuverId, spotSize: "tight" });
+		const lesson = createSampleLesson({ maneuverId, spotSize: "tight" });
 		const demo = createDemoSimulation(lesson);
 		for (const step of lesson.plan.steps) {
 			playToPause(demo);
@@ -292,7 +296,7 @@ describe("demo", () => {
 	});
 
 	test("it turns the wheel gradually before the car moves", () => {
-		const demo = createDemoSimulation(createCompactLesson({ maneuverId: "angled-right" }));
+		const demo = createDemoSimulation(createSampleLesson({ maneuverId: "angled-right" }));
 		playToPause(demo);
 		demo.goToNextStep();
 		advanceFor(demo, 0.8);
@@ -303,7 +307,7 @@ describe("demo", () => {
 	});
 
 	test("next, previous, replay and restart move between the steps", () => {
-		const lesson = createCompactLesson();
+		const lesson = createSampleLesson();
 		const [firstStep, secondStep] = lesson.plan.steps;
 		const demo = createDemoSimulation(lesson);
 		const expectAfter = (navigate, status, stepNumber, expectedPose) => {

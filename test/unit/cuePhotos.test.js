@@ -1,5 +1,6 @@
 import { createI18n } from "../../locales";
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
+import { DEFAULT_CAR } from "../../utils/cars";
 import {
 	createPhotoSubject,
 	findNewestPhoto,
@@ -9,7 +10,7 @@ import {
 } from "../../utils/cuePhotos";
 import { describeStep } from "../../utils/stepCaptions";
 import { createUnitFormat } from "../../utils/unitFormat";
-import { COMPACT_CAR, createScenario, createSizedScenarios, PHOTO_SUBJECT } from "./support/cases";
+import { createScenario, createSizedScenarios, PHOTO_SUBJECT } from "./support/cases";
 
 const CREATED_AT = new Date(0).toISOString();
 
@@ -24,11 +25,11 @@ test.each(["parallel-right-three", "perpendicular-left-reverse"])(
 		// The angle beside a landmark is approximate.
 		const getCaption = ({ layout }, step) =>
 			describeStep(step, layout, format).caption.replace(/, at about.*/, "");
-		const photoLesson = createLesson(createScenario({ maneuverId }), COMPACT_CAR);
+		const photoLesson = createLesson(createScenario({ maneuverId }), DEFAULT_CAR);
 		const photos = createPhotos(photoLesson);
 		const seats = [DEFAULT_SEAT, { ...DEFAULT_SEAT, heightStep: -2, positionStep: 2 }];
 		const cards = createSizedScenarios({ maneuverId })
-			.flatMap((scenario) => seats.map((seat) => createLesson(scenario, COMPACT_CAR, seat)))
+			.flatMap((scenario) => seats.map((seat) => createLesson(scenario, DEFAULT_CAR, seat)))
 			.flatMap((lesson) =>
 				lesson.plan.steps.map((step) => ({
 					caption: getCaption(lesson, step),
@@ -45,10 +46,10 @@ test.each(["parallel-right-three", "perpendicular-left-reverse"])(
 );
 
 test.each([
-	["car", { ...COMPACT_CAR, id: "other" }, DEFAULT_SEAT],
-	["wheel side", COMPACT_CAR, { ...DEFAULT_SEAT, wheelSide: "right" }],
+	["car", { ...DEFAULT_CAR, id: "other" }, DEFAULT_SEAT],
+	["wheel side", DEFAULT_CAR, { ...DEFAULT_SEAT, wheelSide: "right" }],
 ])("no photo matches a step after a change of %s", (_, car, seat) => {
-	const photos = createPhotos(createLesson(createScenario(), COMPACT_CAR));
+	const photos = createPhotos(createLesson(createScenario(), DEFAULT_CAR));
 	const lesson = createLesson(createScenario(), car, seat);
 
 	expect(photos.filter((photo) => findPhotoStep(lesson, photo))).toEqual([]);

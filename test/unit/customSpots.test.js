@@ -1,6 +1,7 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createLesson, CUSTOM_SPOT_LIMITS, findSmallestSpot, SITUATIONS } from "../../simulation";
-import { carArbitrary, COMPACT_CAR, createScenario, MANEUVER_IDS } from "./support/cases";
+import { DEFAULT_CAR } from "../../utils/cars";
+import { carArbitrary, createScenario, MANEUVER_IDS } from "./support/cases";
 import { drivePlan } from "./support/driving";
 
 const createSizeArbitrary = ({ min, max }) => fc.noBias(fc.integer({ min, max }));
@@ -39,10 +40,10 @@ test.each(["parallel-right-three", "parallel-left-two", "pullOut-right", "forwar
 	"%s refuses a gap 5 cm below its smallest one and accepts every longer one",
 	(maneuverId) => {
 		const scenario = createScenario({ maneuverId });
-		const { lengthMm } = findSmallestSpot(scenario, COMPACT_CAR);
+		const { lengthMm } = findSmallestSpot(scenario, DEFAULT_CAR);
 		const isAccepted = (extraMm) =>
 			Boolean(
-				createLesson({ ...scenario, customSpot: { lengthMm: lengthMm + extraMm } }, COMPACT_CAR)
+				createLesson({ ...scenario, customSpot: { lengthMm: lengthMm + extraMm } }, DEFAULT_CAR)
 					.plan,
 			);
 

@@ -3,13 +3,10 @@ import { LANGUAGES } from "../../locales";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { describeDiagnosis } from "../../utils/diagnosisText";
-import { createCompactLesson } from "./support/attempts";
-import { MANEUVER_IDS } from "./support/cases";
-import { drivePlan } from "./support/driving";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { drivePlan, getTurnSteps } from "./support/driving";
 import { createFormat } from "./support/format";
 import { driveWithMistakes } from "./support/mistakes";
-
-const getTurnSteps = ({ plan }) => plan.steps.filter(({ isTurn }) => isTurn);
 
 const getTimingCause = (errorM) => (errorM < 0 ? "turnEarly" : "turnLate");
 
@@ -24,7 +21,7 @@ const driveWithStep = (lesson, textKey, getSegments) =>
 
 describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 	const lessons = ["roomy", "tight"].map((spotSize) =>
-		createCompactLesson({ maneuverId, spotSize }),
+		createSampleLesson({ maneuverId, spotSize }),
 	);
 
 	const expectDiagnosis = (lesson, mistakes, expectedDiagnosis) => {
@@ -68,7 +65,7 @@ test.each([
 	["perpendicular-right-forward", -0.4, "startClose"],
 	["angled-left", -0.4, "startClose"],
 ])("%s with a start offset of %p m is diagnosed as %s", (maneuverId, startOffsetM, cause) => {
-	const result = driveWithMistakes(createCompactLesson({ maneuverId }), { startOffsetM });
+	const result = driveWithMistakes(createSampleLesson({ maneuverId }), { startOffsetM });
 
 	expect(result).toMatchObject({
 		diagnosis: { cause, amount: Math.abs(startOffsetM) },
@@ -83,7 +80,7 @@ test("a failure with every turn within ±0.3 m is traced to one of those turns",
 	});
 	const failures = MANEUVER_IDS.flatMap((maneuverId) => Array(8).fill(maneuverId))
 		.map((maneuverId) => {
-			const lesson = createCompactLesson({ maneuverId, spotSize: "medium" });
+			const lesson = createSampleLesson({ maneuverId, spotSize: "medium" });
 			const errorsM = Object.fromEntries(
 				getTurnSteps(lesson).map(({ index }) => [index, errorsCm.pop() / 100]),
 			);
@@ -99,7 +96,7 @@ test("a failure with every turn within ±0.3 m is traced to one of those turns",
 });
 
 describe("other causes", () => {
-	const lesson = createCompactLesson();
+	const lesson = createSampleLesson();
 	const { steps, segments } = lesson.plan;
 	const [firstTurn, secondTurn, thirdTurn] = getTurnSteps(lesson);
 
@@ -150,7 +147,7 @@ describe("other causes", () => {
 	});
 
 	test("stopping short of the end of a bay", () => {
-		const bayLesson = createCompactLesson({ maneuverId: "angled-right" });
+		const bayLesson = createSampleLesson({ maneuverId: "angled-right" });
 		const { diagnosis } = driveWithStep(bayLesson, "enterBay", (step) => [
 			{ ...step, distanceM: step.distanceM - 1.2 },
 		]);
@@ -159,7 +156,7 @@ describe("other causes", () => {
 	});
 
 	test("holding the wheel through an unwind", () => {
-		const forwardLesson = createCompactLesson({ maneuverId: "forwardParallel-right" });
+		const forwardLesson = createSampleLesson({ maneuverId: "forwardParallel-right" });
 		const { diagnosis } = driveWithStep(forwardLesson, "unwind", (step) => [
 			{ ...step, distanceM: 2.7 },
 		]);
@@ -176,7 +173,7 @@ describe("other causes", () => {
 	test("a pass names its largest fault, or none", () => {
 		const mistakes = { errorsM: { 0: 0.5 }, isAiming: false };
 		const result = driveWithMistakes(
-			createCompactLesson({ maneuverId: "forwardParallel-right" }),
+			createSampleLesson({ maneuverId: "forwardParallel-right" }),
 			mistakes,
 		);
 
@@ -189,7 +186,7 @@ describe("other causes", () => {
 });
 
 describe("describeDiagnosis", () => {
-	const lesson = createCompactLesson();
+	const lesson = createSampleLesson();
 	const attempt = drivePlan(lesson);
 	const stepIndex = getTurnSteps(lesson)[1].index;
 	const describeIn = (language, diagnosis) => {

@@ -6,11 +6,11 @@ import {
 	unprojectPoint,
 } from "../../components/diagrams/projection";
 import { getPathRegion } from "../../simulation/layout/regions";
-import { createLesson, DEFAULT_SCENARIO, MANEUVERS } from "../../simulation";
+import { MANEUVERS } from "../../simulation";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { isParked } from "../../simulation/scoring/passChecks";
 import { getCornerCenters } from "../../simulation/vehicle";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { createSampleLesson } from "./support/cases";
 
 const REGION = { minX: 0, maxX: 10, minY: 0, maxY: 4 };
 const SIZE = { width: 200, height: 200 };
@@ -37,7 +37,7 @@ test("interpolatePose blends neighbors and clamps its index", () => {
 });
 
 test.each(MANEUVERS)("the diagram of $id keeps the car in view and ends parked", ({ id }) => {
-	const { layout, plan } = createLesson({ ...DEFAULT_SCENARIO, maneuverId: id }, DEFAULT_CAR);
+	const { layout, plan } = createSampleLesson({ maneuverId: id });
 	const poses = getEntryPoses(plan, layout.vehicle);
 	const projection = createProjection(getPathRegion(layout, poses), SIZE);
 	const coordinates = poses.flatMap((pose) =>

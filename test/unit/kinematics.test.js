@@ -1,7 +1,7 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { advancePose, createVehicle, sampleSegments } from "../../simulation";
 import { toRadians } from "../../simulation/geometry/angles";
-import { COMPACT_CAR } from "./support/cases";
+import { DEFAULT_CAR } from "../../utils/cars";
 
 const ORIGIN = { x: 0, y: 0, headingRad: 0 };
 const WHEELBASE_M = 2.6;
@@ -52,14 +52,14 @@ test("sampleSegments includes the end of each segment", () => {
 });
 
 test("createVehicle derives the turning radius from 35° and splits the overhang 52 to 48", () => {
-	const vehicle = createVehicle(COMPACT_CAR);
+	const vehicle = createVehicle(DEFAULT_CAR);
 	expect(vehicle.turningRadiusM).toBeCloseTo(3.756, 3);
 	expect(vehicle.frontOverhangM).toBeCloseTo(0.858, 3);
 	expect(vehicle.rearOverhangM).toBeCloseTo(0.792, 3);
 });
 
 test("createVehicle rejects a wheelbaseMm that is not less than lengthMm", () => {
-	expect(() => createVehicle({ ...COMPACT_CAR, wheelbaseMm: 4280 })).toThrow(
+	expect(() => createVehicle({ ...DEFAULT_CAR, wheelbaseMm: 4280 })).toThrow(
 		/wheelbaseMm \(4280\)/,
 	);
 });

@@ -2,8 +2,8 @@ import { buildScenarioLayout, getManeuver, MANEUVERS, SITUATIONS } from "../../s
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { mirrorLayout } from "../../simulation/layout/mirrorLayout";
 import { countMoves } from "../../simulation/moves";
+import { DEFAULT_CAR } from "../../utils/cars";
 import {
-	COMPACT_CAR,
 	CORNER_CARS,
 	createCar,
 	createScenario,
@@ -34,14 +34,14 @@ test("a parallel spot is at least the car's diagonal plus 0.2 m", () => {
 });
 
 test("the gap between the neighbors is the spot's length", () => {
-	const { obstacles, spot } = buildScenarioLayout(createScenario(), COMPACT_CAR);
+	const { obstacles, spot } = buildScenarioLayout(createScenario(), DEFAULT_CAR);
 	const neighbors = obstacles.filter(({ role }) => role === "frontCar" || role === "rearCar");
 	expect(getBoxClearanceM(...neighbors)).toBeCloseTo(spot.lengthM, 9);
 });
 
 test("a left layout is the mirror image of the right one", () => {
 	const [right, left] = ["angled-right", "angled-left"].map((maneuverId) =>
-		buildScenarioLayout(createScenario({ maneuverId, obstacle: "post" }), COMPACT_CAR),
+		buildScenarioLayout(createScenario({ maneuverId, obstacle: "post" }), DEFAULT_CAR),
 	);
 	expect(left.spot.y).toBe(-right.spot.y);
 	expect(mirrorLayout(left)).toEqual({

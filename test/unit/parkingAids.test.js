@@ -2,7 +2,8 @@ import { getBeepIntervalS, getGuidelines } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
-import { createCompactLesson, startAttempt, startAttemptAt } from "./support/attempts";
+import { startAttempt, startAttemptAt } from "./support/attempts";
+import { createSampleLesson } from "./support/cases";
 import { driveDistance } from "./support/driving";
 
 const NO_ECHOES = [Infinity, Infinity, Infinity, Infinity];
@@ -23,7 +24,7 @@ test("getBeepIntervalS is null beyond 1.5 m", () => {
 test.each([-35, -20, -3, 0, 11, 35])(
 	"the car follows its guidelines within 2 cm over 3 m at %p°",
 	(steerDeg) => {
-		const lesson = createCompactLesson();
+		const lesson = createSampleLesson();
 		const { vehicle } = lesson.layout;
 		const startPose = { x: 3, y: 5.8, headingRad: 0 };
 		const simulation = startAttemptAt(lesson, startPose);
@@ -66,13 +67,13 @@ describe("sensors", () => {
 	});
 
 	const readSensorsFacingRoad = (obstacle, x, aid = "beeps") => {
-		const lesson = createCompactLesson({ maneuverId: "forwardParallel-right", obstacle, aid });
+		const lesson = createSampleLesson({ maneuverId: "forwardParallel-right", obstacle, aid });
 		const y = lesson.layout.vehicle.rearOverhangM + 0.4;
 		return startAttemptAt(lesson, { x, y, headingRad: Math.PI / 2 }).state.sensors;
 	};
 
 	test("a post behind the left corner shows in the left sector and not in the right", () => {
-		const { layout } = createCompactLesson({
+		const { layout } = createSampleLesson({
 			maneuverId: "forwardParallel-right",
 			obstacle: "post",
 		});

@@ -1,8 +1,8 @@
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
+import { DEFAULT_CAR } from "../../utils/cars";
 import { driveByCaptions } from "./support/captionDriver";
 import { EXTREME_SEATS } from "./support/carBodies";
 import {
-	COMPACT_CAR,
 	CORNER_CARS,
 	createCar,
 	createScenario,
@@ -11,8 +11,9 @@ import {
 	MANEUVER_IDS,
 	sampleCars,
 } from "./support/cases";
+import { getTurnSteps } from "./support/driving";
 
-const CARS = [COMPACT_CAR, ...CORNER_CARS, ...sampleCars(25, 3)];
+const CARS = [DEFAULT_CAR, ...CORNER_CARS, ...sampleCars(25, 3)];
 const SCENARIOS = MANEUVER_IDS.flatMap((maneuverId) => createSizedScenarios({ maneuverId }));
 const SEATS = [
 	{ ...DEFAULT_SEAT, wheelSide: "right" },
@@ -32,9 +33,8 @@ const getFailedLabels = (candidateLessons) =>
 		})
 		.map(getLessonLabel);
 
-const getTurnCues = ({ plan }) =>
-	plan.steps
-		.filter(({ isTurn }) => isTurn)
+const getTurnCues = (lesson) =>
+	getTurnSteps(lesson)
 		.map(({ cue }) => `${cue.partId} ${cue.featureId}`)
 		.join();
 
@@ -60,7 +60,7 @@ test.each(SEATS)(
 
 test("at least 95% of the entry turns that are not a straightening have a landmark", () => {
 	const cueTypes = lessons
-		.flatMap(({ plan }) => plan.steps.filter(({ isTurn }) => isTurn).map(({ cue }) => cue.cueType))
+		.flatMap((lesson) => getTurnSteps(lesson).map(({ cue }) => cue.cueType))
 		.filter((cueType) => cueType !== "parallel");
 	const landmarkCount = cueTypes.filter((cueType) => cueType === "landmark").length;
 	expect(landmarkCount / cueTypes.length).toBeGreaterThanOrEqual(0.95);
@@ -80,7 +80,7 @@ test("a roomy and a medium parallel spot share their cues for at least 95% of th
 });
 
 test("the reference points of one car do not park a much longer one", () => {
-	const { plan } = createLesson(createScenario(), COMPACT_CAR);
+	const { plan } = createLesson(createScenario(), DEFAULT_CAR);
 	const longLesson = createLesson(createScenario(), createCar(5300, 1790));
 	const { result } = driveByCaptions({
 		...longLesson,

@@ -2,13 +2,14 @@ import { toRadians } from "../../simulation/geometry/angles";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getTimingVerdict } from "../../simulation/scoring/turnTimings";
 import { getCenterOffsetM } from "../../simulation/vehicle";
-import { createCompactLesson, startAttemptAt } from "./support/attempts";
-import { drivePlan } from "./support/driving";
+import { startAttemptAt } from "./support/attempts";
+import { createSampleLesson } from "./support/cases";
+import { drivePlan, getTurnSteps } from "./support/driving";
 import { driveWithMistakes } from "./support/mistakes";
 
 /** Returns the result for a car whose center is offset from the ideal one, in that car's frame. */
 const finishWithOffset = (maneuverId, { x = 0, y = 0, angleDeg = 0 }) => {
-	const lesson = createCompactLesson({ maneuverId });
+	const lesson = createSampleLesson({ maneuverId });
 	const { targetPose, vehicle } = lesson.layout;
 	const centerOffsetM = getCenterOffsetM(vehicle);
 	const headingRad = targetPose.headingRad + toRadians(angleDeg);
@@ -71,7 +72,7 @@ test.each([
 ])(
 	"%s with %p extra corrections of %p m gives %j",
 	(maneuverId, correctionCount, lengthM, expected) => {
-		const lesson = createCompactLesson({ maneuverId });
+		const lesson = createSampleLesson({ maneuverId });
 		const createStraight = (distanceM) => ({ distanceM, steerRad: 0 });
 		const corrections = Array(correctionCount).fill([-lengthM, lengthM]).flat();
 		const segments = [...lesson.plan.segments, ...[0.11, ...corrections].map(createStraight)];
@@ -81,8 +82,8 @@ test.each([
 );
 
 describe("turn timing", () => {
-	const lesson = createCompactLesson();
-	const turnIndexes = lesson.plan.steps.filter(({ isTurn }) => isTurn).map(({ index }) => index);
+	const lesson = createSampleLesson();
+	const turnIndexes = getTurnSteps(lesson).map(({ index }) => index);
 	const getDeltasM = ({ turnTimings }) => turnTimings.map(({ deltaM }) => deltaM);
 
 	test("deltaM is positive for a late turn and negative for an early one", () => {
@@ -111,7 +112,7 @@ describe("turn timing", () => {
 test.each(["parallel-right-three", "angled-left", "pullOut-right"])(
 	"in %s, lining up straight back and forth takes no moves",
 	(maneuverId) => {
-		const lesson = createCompactLesson({ maneuverId });
+		const lesson = createSampleLesson({ maneuverId });
 		const { segments, moveCount } = lesson.plan;
 		const adjustments = [-0.3, 0.3, -0.3, 0.3].map((distanceM) => ({ distanceM, steerRad: 0 }));
 

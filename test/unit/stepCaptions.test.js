@@ -1,14 +1,14 @@
 import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
 import { LANGUAGES } from "../../locales";
-import { createLesson, planRecovery, SITUATIONS } from "../../simulation";
+import { planRecovery, SITUATIONS } from "../../simulation";
 import { mirrorName } from "../../simulation/maneuvers";
 import { describeStep } from "../../utils/stepCaptions";
-import { COMPACT_CAR, createScenario, MANEUVER_IDS } from "./support/cases";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { createFormat } from "./support/format";
 
 const UNRESOLVED_PATTERN = /lesson\.|\{\{|undefined|null|NaN/;
 
-const { layout, plan } = createLesson(createScenario(), COMPACT_CAR);
+const { layout, plan } = createSampleLesson();
 
 const createStep = (cue) => ({ ...plan.steps[3], gaze: "mirrorL", cue: { angleDeg: 45, ...cue } });
 
@@ -68,10 +68,7 @@ describe.each(Object.keys(LANGUAGES))("in %s", (language) => {
 
 	test.each(MANEUVER_IDS)("every step of %s and of its recovery has words", (maneuverId) => {
 		for (const obstacle of SITUATIONS) {
-			const lesson = createLesson(
-				createScenario({ maneuverId, obstacle, spotSize: "veryTight" }),
-				COMPACT_CAR,
-			);
+			const lesson = createSampleLesson({ maneuverId, obstacle, spotSize: "veryTight" });
 			const { triggerPose } = lesson.plan.steps[0];
 			const recovery = planRecovery(lesson.layout, { ...triggerPose, x: triggerPose.x + 0.2 });
 			expect(getUnresolvedTexts([...lesson.plan.steps, ...recovery.steps], lesson.layout)).toEqual(

@@ -2,13 +2,8 @@ import { ACTOR_SIZES, createDemoSimulation } from "../../simulation/attempt";
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { isInPathZone } from "../../simulation/traffic/pathZone";
 import { getGear, getVehicleBox, toWheelRad } from "../../simulation/vehicle";
-import {
-	createCompactLesson,
-	holdThrottleFor,
-	startAttempt,
-	startAttemptAt,
-} from "./support/attempts";
-import { MANEUVER_IDS } from "./support/cases";
+import { holdThrottleFor, startAttempt, startAttemptAt } from "./support/attempts";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import {
 	advanceFor,
 	advanceUntil,
@@ -138,7 +133,7 @@ test("Guided says to wait for the pedestrian and holds the car until they have p
 });
 
 test("the demo waits for the cyclist and the pedestrian", () => {
-	const demo = createDemoSimulation(createCompactLesson(TRAFFIC));
+	const demo = createDemoSimulation(createSampleLesson(TRAFFIC));
 	const awaitedTypes = new Set();
 	advanceUntil(demo, () => {
 		const { status, hazard } = demo.getSnapshot();
@@ -175,7 +170,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 	});
 
 	test("road users give 3 s of notice, touch nothing and never block a standing car for long", () => {
-		const lesson = createCompactLesson({ ...TRAFFIC, maneuverId, spotSize: "veryTight" });
+		const lesson = createSampleLesson({ ...TRAFFIC, maneuverId, spotSize: "veryTight" });
 		for (const { triggerPose, gear } of lesson.plan.steps.filter(
 			({ isCorrection }) => !isCorrection,
 		)) {
@@ -191,7 +186,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 test.each(["pullOut-right", "pullOut-left"])(
 	"in %s, a passing car lets a learner leave its lane",
 	(maneuverId) => {
-		const lesson = createCompactLesson({ ...TRAFFIC, maneuverId });
+		const lesson = createSampleLesson({ ...TRAFFIC, maneuverId });
 		const { roadSign } = lesson.layout;
 		const simulation = startAttemptAt(
 			lesson,

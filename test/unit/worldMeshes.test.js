@@ -2,7 +2,8 @@ import { Box3, Frustum, Matrix4, Vector3 } from "three";
 import { LAMPS } from "../../scene/geometry";
 import { getInnerCorners, getPointClearanceM } from "../../simulation/geometry/boxes";
 import { createRange } from "../../simulation/geometry/scalars";
-import { COMPACT_CAR, CORNER_CARS } from "./support/cases";
+import { DEFAULT_CAR } from "../../utils/cars";
+import { CORNER_CARS } from "./support/cases";
 import {
 	createEyeCamera,
 	createSampleWorld,
@@ -35,7 +36,7 @@ const CASES = [
 	["seaside", "parallel-left-three", "highCurb", {}, CORNER_CARS[0]],
 	["seaside", "perpendicular-right-forward", "traffic", { night: true, rain: true }],
 	["seaside", "angled-left", "angledCar"],
-].map(([setting, maneuverId, obstacle, weather, car = COMPACT_CAR]) => ({
+].map(([setting, maneuverId, obstacle, weather, car = DEFAULT_CAR]) => ({
 	scenario: { setting, maneuverId, obstacle, ...weather },
 	car,
 }));

@@ -1,10 +1,6 @@
-import { createLesson } from "../../../simulation";
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { COMPACT_CAR, createScenario } from "./cases";
+import { createSampleLesson } from "./cases";
 import { advanceFor } from "./driving";
-
-export const createCompactLesson = (overrides) =>
-	createLesson(createScenario(overrides), COMPACT_CAR);
 
 /** Returns an array that receives every later event of `eventType`. */
 export const recordEvents = (simulation, eventType) => {
@@ -14,7 +10,7 @@ export const recordEvents = (simulation, eventType) => {
 };
 
 export const startAttempt = (level, scenarioOverrides) =>
-	createAttemptSimulation({ lesson: createCompactLesson(scenarioOverrides), level });
+	createAttemptSimulation({ lesson: createSampleLesson(scenarioOverrides), level });
 
 /** Starts an attempt at `lesson` with the car at `startPose`. */
 export const startAttemptAt = (lesson, startPose, level = "test") =>

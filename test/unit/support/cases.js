@@ -1,17 +1,21 @@
 import * as fc from "fast-check";
-import { DEFAULT_SCENARIO, MANEUVERS, SPOT_SIZES } from "../../../simulation";
+import {
+	createLesson,
+	DEFAULT_SCENARIO,
+	DEFAULT_SEAT,
+	MANEUVERS,
+	SPOT_SIZES,
+} from "../../../simulation";
+import { DEFAULT_CAR } from "../../../utils/cars";
 
 export const MANEUVER_IDS = MANEUVERS.map(({ id }) => id);
 
-export const createCar = (lengthMm, widthMm, details) => ({
+export const createCar = (lengthMm, widthMm) => ({
 	id: `${lengthMm}x${widthMm}`,
 	lengthMm,
 	widthMm,
 	wheelbaseMm: Math.round(0.6 * lengthMm),
-	...details,
 });
-
-export const COMPACT_CAR = createCar(4280, 1790, { wheelbaseMm: 2630 });
 
 /** The corners of the custom car range. */
 export const CORNER_CARS = [3000, 6000].flatMap((lengthMm) =>
@@ -25,6 +29,10 @@ export const carArbitrary = fc
 export const sampleCars = (carCount, seed) => fc.sample(carArbitrary, { numRuns: carCount, seed });
 
 export const createScenario = (overrides) => ({ ...DEFAULT_SCENARIO, ...overrides });
+
+/** Returns the lesson of the default car; both parameters override the defaults. */
+export const createSampleLesson = (scenario, seat) =>
+	createLesson(createScenario(scenario), DEFAULT_CAR, { ...DEFAULT_SEAT, ...seat });
 
 /** Returns the scenario at each spot size. */
 export const createSizedScenarios = (overrides) =>

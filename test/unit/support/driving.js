@@ -121,7 +121,7 @@ const mistimeTurn = (simulation, errorM) => {
  */
 export const followCoach = (simulation, { getTurnErrorM } = {}) => {
 	const { lesson, state } = simulation;
-	const turnCount = getTurnErrorM ? lesson.plan.steps.filter(({ isTurn }) => isTurn).length : 0;
+	const turnCount = getTurnErrorM ? getTurnSteps(lesson).length : 0;
 	const visitedSteps = new Set();
 
 	advanceUntil(simulation, () => {
@@ -135,3 +135,5 @@ export const followCoach = (simulation, { getTurnErrorM } = {}) => {
 		return simulation.getSnapshot().instruction === "finish" && state.speedMps === 0;
 	});
 };
+
+export const getTurnSteps = ({ plan }) => plan.steps.filter(({ isTurn }) => isTurn);

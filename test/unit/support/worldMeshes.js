@@ -2,12 +2,13 @@ import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
 import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
 import { createWorld } from "../../../scene/world";
 import { buildScenarioLayout } from "../../../simulation";
-import { COMPACT_CAR, createScenario } from "./cases";
+import { DEFAULT_CAR } from "../../../utils/cars";
+import { createScenario } from "./cases";
 
 export const SEAT_MASK = getLayerMask("world", "overhead", "seatDetail", "windowGlass");
 export const MIRROR_MASK = getLayerMask("world", "overhead");
 
-export const createSampleWorld = (scenarioOverrides, car = COMPACT_CAR) => {
+export const createSampleWorld = (scenarioOverrides, car = DEFAULT_CAR) => {
 	const layout = buildScenarioLayout(createScenario(scenarioOverrides), car);
 	const world = createWorld(layout);
 	return { layout, world, getMesh: (name) => world.group.getObjectByName(name) };
