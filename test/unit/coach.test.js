@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { createLesson, planRecovery, SITUATIONS } from "../../simulation";
-import { createAttemptSimulation, createDemoSimulation } from "../../simulation/attempt";
+import { createAttemptSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { roundToMultiple } from "../../simulation/geometry/scalars";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
@@ -276,52 +276,4 @@ test("Test level shows no step, mark or pulse", () => {
 	driveDistance(simulation, simulation.lesson.plan.steps[0]);
 
 	expect(simulation.state).toMatchObject({ step: null, targetWheelRad: null, cueIntensity: 0 });
-});
-
-describe("demo", () => {
-	const playToPause = (demo) => advanceUntil(demo, demo.isIdle);
-
-	test.each(MANEUVER_IDS)("%s pauses on every reference point and ends parked", (maneuverId) => {
-		const lesson = createSampleLesson({ maneuverId, spotSize: "tight" });
-		const demo = createDemoSimulation(lesson);
-		for (const step of lesson.plan.steps) {
-			playToPause(demo);
-			expect(demo.getSnapshot().step).toBe(step);
-			expect(getHorizontalDistanceM(demo.state.pose, step.triggerPose)).toBeLessThan(0.005);
-			demo.goToNextStep();
-		}
-
-		expect(demo.getSnapshot().status).toBe("finished");
-		expect(isParked(lesson.layout, demo.state.pose)).toBe(true);
-	});
-
-	test("it turns the wheel gradually before the car moves", () => {
-		const demo = createDemoSimulation(createSampleLesson({ maneuverId: "angled-right" }));
-		playToPause(demo);
-		demo.goToNextStep();
-		advanceFor(demo, 0.8);
-
-		expect(demo.state.wheelRad).toBeLessThan(0);
-		expect(demo.state.wheelRad).toBeGreaterThan(-MAX_WHEEL_RAD);
-		expect(demo.state.speedMps).toBe(0);
-	});
-
-	test("next, previous, replay and restart move between the steps", () => {
-		const lesson = createSampleLesson();
-		const [firstStep, secondStep] = lesson.plan.steps;
-		const demo = createDemoSimulation(lesson);
-		const expectAfter = (navigate, status, stepNumber, expectedPose) => {
-			navigate();
-			expect(demo.getSnapshot()).toMatchObject({ status, stepNumber });
-			expect(getHorizontalDistanceM(demo.state.renderPose, expectedPose)).toBeCloseTo(0, 6);
-		};
-
-		expectAfter(demo.goToNextStep, "paused", 1, firstStep.triggerPose);
-		expectAfter(demo.goToNextStep, "playing", 2, secondStep.startPose);
-		expectAfter(demo.goToNextStep, "paused", 2, secondStep.triggerPose);
-		expectAfter(demo.replayStep, "playing", 2, secondStep.startPose);
-		expectAfter(demo.goToPreviousStep, "playing", 1, firstStep.startPose);
-		playToPause(demo);
-		expectAfter(demo.restart, "playing", 1, firstStep.startPose);
-	});
 });

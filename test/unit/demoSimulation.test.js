@@ -1,0 +1,54 @@
+import { createDemoSimulation } from "../../simulation/attempt";
+import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
+import { isParked } from "../../simulation/scoring/passChecks";
+import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { advanceFor, advanceUntil } from "./support/driving";
+
+describe("demo", () => {
+	const playToPause = (demo) => advanceUntil(demo, demo.isIdle);
+
+	test.each(MANEUVER_IDS)("%s pauses on every reference point and ends parked", (maneuverId) => {
+		const lesson = createSampleLesson({ maneuverId, spotSize: "tight" });
+		const demo = createDemoSimulation(lesson);
+		for (const step of lesson.plan.steps) {
+			playToPause(demo);
+			expect(demo.getSnapshot().step).toBe(step);
+			expect(getHorizontalDistanceM(demo.state.pose, step.triggerPose)).toBeLessThan(0.005);
+			demo.goToNextStep();
+		}
+
+		expect(demo.getSnapshot().status).toBe("finished");
+		expect(isParked(lesson.layout, demo.state.pose)).toBe(true);
+	});
+
+	test("it turns the wheel gradually before the car moves", () => {
+		const demo = createDemoSimulation(createSampleLesson({ maneuverId: "angled-right" }));
+		playToPause(demo);
+		demo.goToNextStep();
+		advanceFor(demo, 0.8);
+
+		expect(demo.state.wheelRad).toBeLessThan(0);
+		expect(demo.state.wheelRad).toBeGreaterThan(-MAX_WHEEL_RAD);
+		expect(demo.state.speedMps).toBe(0);
+	});
+
+	test("next, previous, replay and restart move between the steps", () => {
+		const lesson = createSampleLesson();
+		const [firstStep, secondStep] = lesson.plan.steps;
+		const demo = createDemoSimulation(lesson);
+		const expectAfter = (navigate, status, stepNumber, expectedPose) => {
+			navigate();
+			expect(demo.getSnapshot()).toMatchObject({ status, stepNumber });
+			expect(getHorizontalDistanceM(demo.state.renderPose, expectedPose)).toBeCloseTo(0, 6);
+		};
+
+		expectAfter(demo.goToNextStep, "paused", 1, firstStep.triggerPose);
+		expectAfter(demo.goToNextStep, "playing", 2, secondStep.startPose);
+		expectAfter(demo.goToNextStep, "paused", 2, secondStep.triggerPose);
+		expectAfter(demo.replayStep, "playing", 2, secondStep.startPose);
+		expectAfter(demo.goToPreviousStep, "playing", 1, firstStep.startPose);
+		playToPause(demo);
+		expectAfter(demo.restart, "playing", 1, firstStep.startPose);
+	});
+});
