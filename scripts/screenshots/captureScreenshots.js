@@ -2,7 +2,6 @@ import path from "node:path";
 import {
 	advanceClock,
 	followCoach,
-	getButton,
 	holdThrottleFor,
 	openSimulator,
 	selectGear,
@@ -10,6 +9,7 @@ import {
 	waitForStandstill,
 } from "../../test/e2e/support/driving";
 import { openApp, test } from "../../test/e2e/support/fixtures";
+import { getButton } from "../../test/e2e/support/page";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../docs/images");
 const JPEG_QUALITY = 85;

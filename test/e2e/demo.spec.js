@@ -3,16 +3,16 @@ import { DEFAULT_CAR } from "../../utils/cars";
 import englishStrings from "../../locales/en.json";
 import {
 	DRIVING_PARAMETERS,
-	getButton,
 	getCaption,
 	openDemo,
 	stopClockAfter,
 	waitForSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, SMALL_VIEWPORT } from "./support/page";
 import { recordSpeech } from "./support/speech";
 
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 test("acceptance check 2: the Demo pauses at each step with a caption, a highlighted gaze and the top-down inset", async ({
 	page,
@@ -63,7 +63,7 @@ test("acceptance check 10: in German, the Demo's captions and voice are German",
 	await getButton(page, /^Language/).tap();
 	await page.getByRole("radio", { name: "Deutsch" }).tap();
 	await getButton(page, "Zurück").tap();
-	await page.getByRole("button", { name: /Demo/ }).tap();
+	await getButton(page, /Demo/).tap();
 
 	const caption = getCaption(page).getByText(/^Fahre? .*, bis /);
 	await expect(caption).toBeVisible();

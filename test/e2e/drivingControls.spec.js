@@ -1,6 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import {
-	getButton,
 	getCaption,
 	getGear,
 	getThrottle,
@@ -13,6 +12,7 @@ import {
 	turnWheel,
 } from "./support/driving";
 import { expect, test } from "./support/fixtures";
+import { getButton, setVisibility } from "./support/page";
 import { getCenter } from "./support/touch";
 
 const expectWheelPosition = (page, text) =>
@@ -20,12 +20,6 @@ const expectWheelPosition = (page, text) =>
 
 const expectThrottlePressed = (page, isPressed) =>
 	expect(getThrottle(page)).toHaveAttribute("aria-busy", String(isPressed));
-
-const setVisibility = (page, visibilityState) =>
-	page.evaluate((value) => {
-		Object.defineProperty(document, "visibilityState", { value, configurable: true });
-		document.dispatchEvent(new Event("visibilitychange"));
-	}, visibilityState);
 
 test("one thumb steers, looks around and shifts while the other holds the throttle", async ({
 	page,
@@ -117,5 +111,5 @@ test("an attempt survives rotation and backgrounding, and leaving it asks first"
 	await getButton(page, "Leave").tap();
 	await expect(page.getByRole("heading", { name: "Leave this attempt?" })).toBeVisible();
 	await getButton(page, "Leave").tap();
-	await expect(page.getByRole("button", { name: /^Continue: Parallel/ })).toBeVisible();
+	await expect(getButton(page, /^Continue: Parallel/)).toBeVisible();
 });

@@ -1,7 +1,8 @@
-import { DRIVING_PARAMETERS, getButton, waitForSimulator } from "./support/driving";
+import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, SMALL_VIEWPORT } from "./support/page";
 
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 test("acceptance check 1: a fresh install shows the disclaimer, and Home once it is accepted", async ({
 	page,
@@ -13,7 +14,7 @@ test("acceptance check 1: a fresh install shows the disclaimer, and Home once it
 
 	await getButton(page, "Accept").tap();
 	await expect(maneuversHeading).toBeVisible();
-	await expect(page.getByRole("button", { name: /, 0 of \d+ levels passed$/ })).toHaveCount(5);
+	await expect(getButton(page, /, 0 of \d+ levels passed$/)).toHaveCount(5);
 
 	await page.reload();
 	await expect(maneuversHeading).toBeVisible();
@@ -24,7 +25,7 @@ test("the start card opens a Demo, and Continue reopens the last lesson after a 
 	page,
 }) => {
 	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted" });
-	await page.getByRole("button", { name: /^Start here/ }).tap();
+	await getButton(page, /^Start here/).tap();
 	await expect(page.getByText(/Step 1 of/i)).toBeVisible();
 
 	await page.reload();

@@ -1,9 +1,8 @@
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton } from "./support/page";
 import { recordSpeech, simulateMicrophone } from "./support/speech";
 
 const EMPTY_MESSAGE = "No photos yet — take them in In-car mode";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 const expectHeading = (page, name) => expect(page.getByRole("heading", { name })).toBeVisible();
 

@@ -1,18 +1,16 @@
 import { PNG } from "pngjs";
 import { DEFAULT_SCENARIO } from "../../simulation/scenario";
-import { DRIVING_PARAMETERS, getButton, waitForSimulator } from "./support/driving";
+import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, getField } from "./support/page";
 
 const openMyCar = (page, parameters) =>
 	openApp(page, { seed: "accepted", screen: "MyCar", ...parameters });
 
-const getLengthField = (page) => page.getByRole("textbox", { name: "Length" });
-const getWidthField = (page) => page.getByRole("textbox", { name: "Width" });
-
 const submitCustomCar = async (page, lengthText, widthText) => {
 	await getButton(page, /^Enter a custom car/).tap();
-	await getLengthField(page).fill(lengthText);
-	await getWidthField(page).fill(widthText);
+	await getField(page, "Length").fill(lengthText);
+	await getField(page, "Width").fill(widthText);
 	await getButton(page, "Save and use").tap();
 };
 
@@ -39,7 +37,7 @@ test("acceptance check 6: a width of 2500 mm is rejected with the range", async 
 	await test.step("the typed text stays until the user discards it", async () => {
 		await getButton(page, "Close").tap();
 		await getButton(page, "Cancel").tap();
-		await expect(getWidthField(page)).toHaveValue("2500");
+		await expect(getField(page, "Width")).toHaveValue("2500");
 
 		await getButton(page, "Close").tap();
 		await getButton(page, "Discard").tap();
@@ -54,10 +52,10 @@ test("a car that is found, corrected and chosen is still active after a reload",
 	await openMyCar(page);
 	await page.getByRole("searchbox").pressSequentially("2021 mazda cx30");
 	await getButton(page, /^Mazda CX-30/).tap();
-	await expect(getLengthField(page)).toHaveValue("4400 mm");
+	await expect(getField(page, "Length")).toHaveValue("4400 mm");
 	await expect(page.getByRole("switch", { name: "Backup camera" })).toBeChecked();
 
-	await getLengthField(page).fill("445 cm");
+	await getField(page, "Length").fill("445 cm");
 	await page.getByText("Backup camera").tap();
 	await getButton(page, "Save and use").tap();
 	await page.waitForFunction(() => localStorage.getItem("profile").includes("CX-30"));
@@ -65,7 +63,7 @@ test("a car that is found, corrected and chosen is still active after a reload",
 
 	await getButton(page, "Edit").tap();
 	await expect(page.getByRole("heading", { name: "Mazda CX-30" })).toBeVisible();
-	await expect(getLengthField(page)).toHaveValue("4450 mm");
+	await expect(getField(page, "Length")).toHaveValue("4450 mm");
 	await expect(page.getByRole("switch", { name: "Backup camera" })).not.toBeChecked();
 
 	await test.step("deleting it returns to the default car", async () => {
@@ -84,7 +82,7 @@ test("a search without a match offers the custom form, which takes feet and inch
 
 	await submitCustomCar(page, `13' 9"`, "wide");
 	await expect(page.getByRole("alert")).toHaveText(`Enter a measurement between 4' 11" and 7' 3".`);
-	await getWidthField(page).fill("70.5 in");
+	await getField(page, "Width").fill("70.5 in");
 	await getButton(page, "Save and use").tap();
 
 	await expect(page.getByText(`13' 9"`, { exact: true })).toBeVisible();

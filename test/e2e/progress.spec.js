@@ -1,5 +1,5 @@
-import { getButton } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, getHeading } from "./support/page";
 
 /** More than the one page of attempts that is in memory at start-up. */
 const ATTEMPT_COUNT = 72;
@@ -15,7 +15,7 @@ test("Progress without attempts says so and leads back to the maneuvers", async 
 test("Progress shows best results and a paged history whose entries open their reviews", async ({
 	page,
 }) => {
-	const attemptCards = page.getByRole("button", { name: /, \d{4}, \d+:\d+ [AP]M$/ });
+	const attemptCards = getButton(page, /, \d{4}, \d+:\d+ [AP]M$/);
 	const failedCards = attemptCards.filter({ hasText: "Not passed" });
 	await openApp(page, { seed: "history", count: ATTEMPT_COUNT, screen: "Progress" });
 
@@ -48,5 +48,5 @@ test("Progress shows best results and a paged history whose entries open their r
 	await expect(attemptCards.filter({ hasNotText: "Not passed" })).toHaveCount(0);
 
 	await failedCards.last().tap();
-	await expect(page.getByRole("heading", { name: /^Not passed/ })).toBeVisible();
+	await expect(getHeading(page, /^Not passed/)).toBeVisible();
 });

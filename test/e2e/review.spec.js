@@ -3,12 +3,12 @@ import {
 	DRIVING_PARAMETERS,
 	finishAttempt,
 	followCoach,
-	getButton,
 	getGear,
 	holdThrottleFor,
 	openSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, getHeading, SMALL_VIEWPORT } from "./support/page";
 
 /** In the history seed, this attempt backs into a bay at Cues level and turns 70 cm late. */
 const LATE_TURN_REVIEW = {
@@ -20,9 +20,7 @@ const LATE_TURN_REVIEW = {
 };
 const SEAT_PICTURE_GAP = 8;
 
-test.use({ viewport: { width: 320, height: 568 } });
-
-const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
+test.use({ viewport: SMALL_VIEWPORT });
 
 /** Returns the number of colors in each picture, and the share of pixels in which they differ. */
 const compareSeatPictures = async (locator) => {
@@ -108,8 +106,7 @@ test("acceptance check 12: the rating prompt appears on the review after the fif
 
 	await getButton(page, "Back").first().tap();
 	await getButton(page, "Progress").tap();
-	await page
-		.getByRole("button", { name: /^Angled.*Guided.*Passed/ })
+	await getButton(page, /^Angled.*Guided.*Passed/)
 		.first()
 		.tap();
 	await expect(getButton(page, "Next level: Cues")).toBeVisible();

@@ -2,21 +2,19 @@ import {
 	DRIVING_PARAMETERS,
 	finishAttempt,
 	followCoach,
-	getButton,
 	waitForSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, getField, getHeading, SMALL_VIEWPORT } from "./support/page";
 
 const getChoice = (page, name) => page.getByRole("radio", { name: RegExp(`^${name}(,|$)`) });
-
-const getField = (page, name) => page.getByRole("textbox", { name });
 
 const openSetup = async (page, familyName) => {
 	await page.getByRole("button", { name: RegExp(`^${familyName},`) }).tap();
 	await getButton(page, "Take the Wheel").tap();
 };
 
-test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });
+test.use({ viewport: SMALL_VIEWPORT, contextOptions: { reducedMotion: "reduce" } });
 
 test("Scenario setup previews the chosen size and remembers every choice", async ({ page }) => {
 	const choiceNames = ["Tight", "Marked spot", "Seaside", "Night", "Beeps"];
@@ -90,7 +88,7 @@ test("My spot runs in the Demo and the simulator, enters the history and unlocks
 	await expect(page.getByText("Guided · Bay 2.95 m")).toBeVisible();
 	await followCoach(page);
 	await finishAttempt(page);
-	await expect(page.getByRole("heading", { name: "Passed", exact: true })).toBeVisible();
+	await expect(getHeading(page, "Passed")).toBeVisible();
 
 	await page.reload();
 	await getButton(page, "Progress").tap();

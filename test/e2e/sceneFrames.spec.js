@@ -1,6 +1,5 @@
 import { installGlProbe } from "../../scripts/bench/installGlProbe";
 import {
-	getButton,
 	holdThrottleFor,
 	openSimulator,
 	selectGear,
@@ -10,6 +9,7 @@ import {
 } from "./support/driving";
 import { DEFAULT_SCENARIO } from "../../simulation/scenario";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, setVisibility } from "./support/page";
 import { getGlProbe } from "./support/scenePage";
 
 const IDLE_FRAME_COUNT = 20;
@@ -32,15 +32,6 @@ const expectNewFrame = async (page, performAction) => {
 	await performAction();
 	await expect.poll(getFrameCount).toBeGreaterThan(initialCount);
 };
-
-const setVisibilityState = (page, value) =>
-	page.evaluate((visibilityState) => {
-		Object.defineProperty(document, "visibilityState", {
-			value: visibilityState,
-			configurable: true,
-		});
-		document.dispatchEvent(new Event("visibilitychange"));
-	}, value);
 
 /** Uses every pass, and checks that no frame exceeds `maxDrawCallCount` or links a program. */
 const expectFrameBudget = async (page, maxDrawCallCount) => {
@@ -73,9 +64,9 @@ test("the heaviest scenario draws at most 90 calls a frame, and nothing while hi
 		scenario: { setting: "downtown", night: true, rain: true, obstacle: "traffic", aid: "view360" },
 	});
 	await expectFrameBudget(page, 90);
-	await setVisibilityState(page, "hidden");
+	await setVisibility(page, "hidden");
 	expect(await countDrawnFrames(page)).toBe(0);
-	await expectNewFrame(page, () => setVisibilityState(page, "visible"));
+	await expectNewFrame(page, () => setVisibility(page, "visible"));
 });
 
 test("the scene survives a lost context and a rotation, and releases its context on Finish", async ({

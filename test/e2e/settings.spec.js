@@ -1,5 +1,5 @@
-import { getButton } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton } from "./support/page";
 
 const chooseSetting = async (page, rowPattern, optionName) => {
 	await getButton(page, rowPattern).tap();

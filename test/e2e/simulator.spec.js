@@ -7,7 +7,6 @@ import {
 	DRIVING_PARAMETERS,
 	finishAttempt,
 	followCoach,
-	getButton,
 	getCaption,
 	getTouchscreen,
 	holdThrottleFor,
@@ -19,18 +18,16 @@ import {
 	waitForStandstill,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { getButton, getHeading, SMALL_VIEWPORT } from "./support/page";
 import { findPressDurationMs } from "./support/throttlePresses";
 import { getCenter } from "./support/touch";
 
-const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
-
-// The smallest supported phone also has the cheapest frames.
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 test("acceptance check 3: a newcomer passes Guided by following the screen, which unlocks Cues for that variant only", async ({
 	page,
 }) => {
-	const parallelCard = page.getByRole("button", { name: /^Parallel,/ });
+	const parallelCard = getButton(page, /^Parallel,/);
 	const cuesLevel = page.getByRole("radio", { name: /^Cues/ });
 
 	await openApp(page, DRIVING_PARAMETERS);
@@ -46,7 +43,7 @@ test("acceptance check 3: a newcomer passes Guided by following the screen, whic
 
 	await page.reload();
 	await getButton(page, "Progress").tap();
-	await page.getByRole("button", { name: /^Parallel, right, three moves, Guided.*Passed/ }).tap();
+	await getButton(page, /^Parallel, right, three moves, Guided.*Passed/).tap();
 	await expect(getHeading(page, "Passed")).toBeVisible();
 	await getButton(page, "Back").first().tap();
 	await getButton(page, "Back").tap();

@@ -1,5 +1,6 @@
-import { finishAttempt, getButton, openSimulator } from "./support/driving";
+import { finishAttempt, openSimulator } from "./support/driving";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/page";
 
 test("on a full disk, Finish tells the user and still opens the review", async ({ page }) => {
 	await openSimulator(page, { level: "test" });

@@ -1,5 +1,6 @@
 import { DEFAULT_SCENARIO } from "../../../simulation/scenario";
 import { expect, openApp } from "./fixtures";
+import { getButton } from "./page";
 import { createTouchscreen, getCenter } from "./touch";
 
 /** Each frame advances the simulation by its largest catch-up step, whatever the frame rate. */
@@ -20,7 +21,6 @@ export const getTouchscreen = (page) => {
 	return touchscreensByPage.get(page);
 };
 
-export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 export const getThrottle = (page) => getButton(page, "Hold to drive");
 export const getWheel = (page) => page.getByRole("slider", { name: "Steering wheel" });
 export const getGear = (page, letter) => page.getByRole("radio", { name: RegExp(`^${letter},`) });
