@@ -23,6 +23,11 @@ jest.mock("../../scene/DrivingScene", () => {
 });
 jest.mock("expo-font", () => ({ useFonts: jest.fn() }));
 
+// A real timeout would let VirtualizedList update between two act scopes, which logs an error.
+jest.useFakeTimers({
+	doNotFake: ["setInterval", "clearInterval", "setImmediate", "nextTick", "queueMicrotask"],
+});
+
 const RECORD_ID = "record";
 const { maneuverId, spotSize } = DEFAULT_SCENARIO;
 const LESSON = { scenario: { ...DEFAULT_SCENARIO, aid: "view360" }, level: "guided" };
