@@ -37,7 +37,10 @@ const roundUnmarkedDistanceM = ({ vehicle }, { start, legs, pose }, steerRad, di
 	return radiusM * (headingRad - pose.headingRad);
 };
 
-const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve }) =>
+const searchEntries = (
+	{ space, sight, template },
+	{ beamWidth, unmarkedWidth = beamWidth / 2, includesReserve },
+) =>
 	template.stages
 		.reduce(
 			(entries, stage, stageIndex) => {
@@ -45,16 +48,10 @@ const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve 
 				const nextStage = template.stages[stageIndex + 1];
 				const markedOptions = [];
 				const unmarkedOptions = [];
-				for (const entry of entries) {
-					const range = entry.range ?? stage.getRange(entry.pose);
-					if (!range) continue;
-					for (const landmark of findLineUps(
-						sight,
-						candidates,
-						entry.pose,
-						stage.steerRad,
-						range,
-					)) {
+				const landmarkLists = findLineUps(sight, candidates, entries, stage.steerRad);
+				for (const [index, entry] of entries.entries()) {
+					const { range } = entry;
+					for (const landmark of landmarkLists[index]) {
 						const { distanceM, cost } = landmark;
 						const deviationCost = DEVIATION_COST_PER_METER * Math.abs(distanceM - range.nominalM);
 						markedOptions.push({
@@ -71,18 +68,20 @@ const searchEntries = ({ space, sight, template }, { beamWidth, includesReserve 
 				const takeBest = (options, maxCount) => {
 					const extendedEntries = [];
 					for (const { entry, landmark, distanceM, cost } of options.sort(compareCosts)) {
+						if (extendedEntries.length === maxCount) break;
 						if (landmark && !isLandmarkVisible(sight, landmark, entry.pose, stage.steerRad))
 							continue;
 						const extended = extendEntry(space, entry, stage, distanceM, landmark);
 						const range = nextStage?.getRange(extended.pose);
-						if (range === null) continue;
-						if (extendedEntries.push({ ...extended, cost, range }) === maxCount) break;
+						if (range !== null) extendedEntries.push({ ...extended, cost, range });
 					}
 					return extendedEntries;
 				};
-				return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, beamWidth / 2)];
+				return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, unmarkedWidth)];
 			},
-			((includesReserve && template.reserveStarts) || template.starts).map(startEntry),
+			((includesReserve && template.reserveStarts) || template.starts)
+				.map((start) => ({ ...startEntry(start), range: template.stages[0].getRange(start.pose) }))
+				.filter(({ range }) => range),
 		)
 		.sort(compareCosts);
 
@@ -136,8 +135,8 @@ export const fitSharedRoutes = (shorterSite, longerSite) => {
 	};
 
 	return findFirstResult(SHARED_SEARCH_PASSES, ({ entryCount, includesReserve }) => {
-		const pass = { beamWidth: entryCount / (template.stages.length - 1), includesReserve };
-		const entries = searchEntries(searchSite, pass).filter(hasAllLandmarks);
+		const beamWidth = entryCount / (template.stages.length - 1);
+		const entries = searchEntries(searchSite, { beamWidth, unmarkedWidth: 0, includesReserve });
 		return findFirstResult(
 			new Set([template.clearanceM, getFitClearanceM(template.clearanceM)]),
 			(clearanceM) => findFirstResult(entries, (entry) => completeBoth(entry, clearanceM)),

@@ -8,7 +8,7 @@ import { advancePose } from "../kinematics";
 import { isFeatureExposed } from "./features";
 import { getWorldViewpoint } from "./sight";
 
-const { abs, atan2, max, sqrt, tan } = Math;
+const { abs, atan2, max, min, sqrt, tan } = Math;
 
 /** A line-up that changes more slowly than this per meter driven is harder to time, and costs more. */
 const GOOD_BEARING_RATE = toRadians(10);
@@ -51,43 +51,64 @@ const solveArc = ({ origin, directionX, directionY }, point, radiusM, direction,
 	}
 };
 
-/** Returns the landmarks that line up within `range` of driving from `pose`, visible or not. */
-export const findLineUps = (sight, candidates, pose, steerRad, { minM, maxM }) => {
-	const { vehicle, roadSign } = sight.layout;
-	const actualPose = sight.orientPose(pose);
-	const [firstPose, lastPose] = [minM, maxM].map((distanceM) =>
-		sight.orientPose(advancePose(pose, steerRad, distanceM, vehicle.wheelbaseM)),
+/** Returns those of the ranked `sightLines` that pass through the bounding box of `points`. */
+const selectCrossingLines = (sightLines, points) => {
+	const xs = points.map(({ x }) => x);
+	const ys = points.map(({ y }) => y);
+	const [minX, maxX, minY, maxY] = [min(...xs), max(...xs), min(...ys), max(...ys)];
+	return sightLines.filter(
+		({ item: { directionX, directionY, offsetM } }) =>
+			abs(directionX * (minY + maxY) - directionY * (minX + maxX) - 2 * offsetM) <=
+			abs(directionX) * (maxY - minY) + abs(directionY) * (maxX - minX),
 	);
+};
+
+/**
+ * Returns, for each of `starts` ({ pose, range }), the landmarks that line up within `range` of
+ * driving from `pose`, visible or not.
+ */
+export const findLineUps = (sight, candidates, starts, steerRad) => {
+	const { vehicle, roadSign } = sight.layout;
+	const getPoses = (rangeKey) =>
+		starts.map(({ pose, range }) =>
+			sight.orientPose(advancePose(pose, steerRad, range[rangeKey], vehicle.wheelbaseM)),
+		);
+	const endPoses = [...getPoses("minM"), ...getPoses("maxM")];
+	const points = endPoses.map(() => ({}));
+	const startPoses = starts.map(({ pose }) => sight.orientPose(pose));
 	const radiusM = (roadSign * vehicle.wheelbaseM) / tan(steerRad);
-	const direction = Math.sign(maxM);
 	const solution = { distanceM: NaN, bearingRate: NaN };
-	const landmarks = [];
+	const landmarkLists = starts.map(() => []);
 
 	for (const { feature, cost, sightLines } of candidates) {
-		const { x: firstX, y: firstY } = toLocalPoint(firstPose, feature.point);
-		const { x: lastX, y: lastY } = toLocalPoint(lastPose, feature.point);
-		for (let index = 0; index < sightLines.length; index++) {
-			const sightLine = sightLines[index].item;
-			// Most features stay on one side of most lines, and this test is far cheaper than solving.
+		endPoses.forEach((pose, index) => toLocalPoint(pose, feature.point, points[index]));
+		// Most features stay on one side of most lines, and testing that is far cheaper than solving.
+		for (const { item: sightLine, cost: lineCost } of selectCrossingLines(sightLines, points)) {
 			const { directionX, directionY, offsetM } = sightLine;
-			const firstSideM = directionX * firstY - directionY * firstX - offsetM;
-			if (firstSideM * (directionX * lastY - directionY * lastX - offsetM) > 0) continue;
-			const point = toLocalPoint(actualPose, feature.point);
-			if (steerRad === 0) solveStraight(sightLine, point, solution);
-			else solveArc(sightLine, point, radiusM, direction, solution);
-			const { distanceM, bearingRate } = solution;
-			if (distanceM >= minM && distanceM <= maxM && bearingRate >= MIN_BEARING_RATE) {
-				const rateCost = max(0, GOOD_BEARING_RATE / bearingRate - 1);
-				landmarks.push({
-					feature,
-					sightLine,
-					distanceM,
-					cost: cost + sightLines[index].cost + rateCost,
-				});
+			for (let index = 0; index < starts.length; index++) {
+				const first = points[index];
+				const last = points[starts.length + index];
+				const firstSideM = directionX * first.y - directionY * first.x - offsetM;
+				if (firstSideM * (directionX * last.y - directionY * last.x - offsetM) > 0) continue;
+
+				const { minM, maxM } = starts[index].range;
+				const point = toLocalPoint(startPoses[index], feature.point);
+				if (steerRad === 0) solveStraight(sightLine, point, solution);
+				else solveArc(sightLine, point, radiusM, Math.sign(maxM), solution);
+				const { distanceM, bearingRate } = solution;
+				if (distanceM >= minM && distanceM <= maxM && bearingRate >= MIN_BEARING_RATE) {
+					const rateCost = max(0, GOOD_BEARING_RATE / bearingRate - 1);
+					landmarkLists[index].push({
+						feature,
+						sightLine,
+						distanceM,
+						cost: cost + lineCost + rateCost,
+					});
+				}
 			}
 		}
 	}
-	return landmarks;
+	return landmarkLists;
 };
 
 /** Tells whether the driver sees `landmark` on both sides of its line-up, driving from `startPose`. */
@@ -118,6 +139,6 @@ export const isLandmarkVisible = (
 
 /** Returns the best-ranked visible landmark within `range`, or undefined. */
 export const findBestLandmark = (sight, candidates, pose, steerRad, range) =>
-	findLineUps(sight, candidates, pose, steerRad, range)
+	findLineUps(sight, candidates, [{ pose, range }], steerRad)[0]
 		.sort((first, second) => first.cost - second.cost)
 		.find((landmark) => isLandmarkVisible(sight, landmark, pose, steerRad));
