@@ -1,10 +1,12 @@
 import { Group, Scene } from "three";
 import { getLayoutDriverView } from "../simulation/body";
 import { createOwnCar } from "./cabin";
+import { createCameras } from "./cameras/createCameras";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
 import { disposeMesh } from "./overlays/createOverlayMesh";
 import { createPathOverlay } from "./overlays/createPathOverlay";
+import { cullForFixedCameras } from "./passes/cullForFixedCameras";
 import { getLayerMask } from "./renderLayers";
 import { createWorld } from "./world";
 
@@ -15,7 +17,10 @@ const OWN_CAR_LAYERS = {
 	controls: ["cabin"],
 };
 
-/** Returns everything that is drawn for `layout`. Children of `carFrame` move with the own car. */
+/**
+ * Returns everything that is drawn for `layout`, in drawing order, and the cameras. Children of
+ * `carFrame` move with the own car. After `dispose()`, another GL context can draw the graph.
+ */
 export const createSceneGraph = (layout) => {
 	const driverView = getLayoutDriverView(layout);
 	const world = createWorld(layout);
@@ -33,6 +38,11 @@ export const createSceneGraph = (layout) => {
 	// Matrices are updated once for each frame, not once for each pass.
 	scene.matrixWorldAutoUpdate = false;
 	scene.matrixAutoUpdate = false;
+	scene.onBeforeRender = (renderer, renderedScene, camera) => world.materials.setCamera(camera);
+
+	const cameras = createCameras(driverView, carFrame);
+	cullForFixedCameras(ownCar.exterior, [cameras.mirrorL, cameras.mirrorR, cameras.camera]);
+	cullForFixedCameras(ownCar.interior, [cameras.interior]);
 
 	const update = (state, { step, isPathVisible }) => {
 		const { x, y, headingRad } = state.renderPose;
@@ -52,5 +62,5 @@ export const createSceneGraph = (layout) => {
 		world.dispose();
 	};
 
-	return { layout, driverView, scene, carFrame, ownCar, cue, update, dispose };
+	return { layout, driverView, scene, cameras, carFrame, cue, update, dispose };
 };

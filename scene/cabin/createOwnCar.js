@@ -1,5 +1,5 @@
-import { Group, Mesh } from "three";
-import { createSurface, MeshBuilder } from "../geometry";
+import { Group } from "three";
+import { createMesh, createSurface, MeshBuilder } from "../geometry";
 import { addCar } from "../vehicles";
 import { addWheel, TIRE_WIDTH_M } from "../vehicles/wheelMesh";
 import { addCabinShell } from "./cabinShell";
@@ -50,7 +50,7 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 			isInterior || partMatrices
 				? materials.createSolidMaterial({ isInterior, partMatrices })
 				: materials.exterior;
-		return new Mesh(builder.createGeometry(), material);
+		return createMesh("ownCar", builder.createGeometry(), material);
 	};
 
 	const exterior = createCarMesh(false, (builder) => {

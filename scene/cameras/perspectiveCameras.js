@@ -49,6 +49,8 @@ export const createBackupCamera = ({ position, pitchRad, verticalFovRad }) => {
 
 /** Keeps the vertical field of view, so that the bumper is in a `picture` of any aspect. */
 export const aimBackupCamera = (camera, picture) => {
-	camera.aspect = picture.width / picture.height;
+	const aspect = picture.width / picture.height;
+	if (aspect === camera.aspect) return;
+	camera.aspect = aspect;
 	camera.updateProjectionMatrix();
 };

@@ -1,4 +1,4 @@
-import { BufferAttribute, BufferGeometry, Euler, Matrix4, Sphere, Vector3 } from "three";
+import { BufferAttribute, BufferGeometry, Euler, Matrix4, Vector3 } from "three";
 
 const INITIAL_VERTEX_CAPACITY = 1024;
 const MAX_UINT16_VERTEX_COUNT = 65535;
@@ -122,14 +122,11 @@ export class VertexWriter {
 		const createByteAttribute = (words, isNormalized) =>
 			new BufferAttribute(new Uint8Array(words.slice(0, vertexCount).buffer), 4, isNormalized);
 		const IndexArray = vertexCount > MAX_UINT16_VERTEX_COUNT ? Uint32Array : Uint16Array;
-		const geometry = new BufferGeometry()
+		return new BufferGeometry()
 			.setAttribute("position", createVectorAttribute(this.positions))
 			.setAttribute("normal", createVectorAttribute(this.normals))
 			.setAttribute("color", createByteAttribute(this.colorWords, true))
 			.setAttribute("finish", createByteAttribute(this.finishWords, false))
 			.setIndex(new BufferAttribute(new IndexArray(this.indices.subarray(0, this.indexCount)), 1));
-		// Merged meshes surround the camera, so three's pass over every vertex would cull nothing.
-		geometry.boundingSphere = new Sphere(new Vector3(), Infinity);
-		return geometry;
 	}
 }

@@ -1,4 +1,4 @@
-import { GLSL3, RawShaderMaterial, Vector4 } from "three";
+import { GLSL3, Matrix4, RawShaderMaterial, Vector4 } from "three";
 import { LAMPS } from "../geometry";
 import { createAtmosphereDefines, VERTEX_PRELUDE } from "./shaderChunks";
 import { SOLID_SHADER } from "./solidShader";
@@ -13,6 +13,7 @@ const TAIL_LAMP_LEVEL = 0.45;
 export const createSceneMaterials = (layout) => {
 	const atmosphereDefines = createAtmosphereDefines(layout);
 	const headLampLevel = layout.scenario.night || layout.scenario.rain ? 1 : 0;
+	const viewProjectionMatrix = new Matrix4();
 	const streetLampRows = new Vector4();
 	const ownCarAxis = new Vector4(0, 0, 1, 0);
 	const lampLevels = new Float32Array(atmosphereDefines.LAMP_COUNT);
@@ -27,6 +28,7 @@ export const createSceneMaterials = (layout) => {
 			vertexShader: VERTEX_PRELUDE + vertexShader,
 			defines: { ...atmosphereDefines, ...defines, PART_COUNT: partMatrices?.length ?? false },
 			uniforms: {
+				viewProjectionMatrix: { value: viewProjectionMatrix },
 				lampLevels: { value: lampLevels },
 				streetLampRows: { value: streetLampRows },
 				ownCarAxis: { value: ownCarAxis },
@@ -48,6 +50,8 @@ export const createSceneMaterials = (layout) => {
 		ownCarAxis,
 		createMaterial,
 		createSolidMaterial,
+		setCamera: ({ projectionMatrix, matrixWorldInverse }) =>
+			viewProjectionMatrix.multiplyMatrices(projectionMatrix, matrixWorldInverse),
 		updateLamps: ({ timeS, gear, isBraking, signal }) => {
 			const signalLevel = timeS % SIGNAL_PERIOD_S < SIGNAL_PERIOD_S / 2 ? 1 : 0;
 			lampLevels[LAMPS.tail] = isBraking ? 1 : headLampLevel * TAIL_LAMP_LEVEL;

@@ -4,9 +4,8 @@ export {
 	STREET_LAMP_SPACING_M,
 	SUN_DIRECTION,
 } from "./atmosphere";
+export { BACKDROP_SHADER, SKY_PART_INDEX } from "./backdropShader";
 export { createSceneMaterials } from "./createSceneMaterials";
 export { GLOW_SHADER, GROUND_LIGHT_SHADER } from "./lightShaders";
-export { GROUND_SHADER } from "./groundShader";
 export { createGroundTexture, GROUND_PATTERNS } from "./groundTexture";
 export { BLENDED_FRAGMENT_SHADER } from "./shaderChunks";
-export { SKY_SHADER } from "./skyShader";

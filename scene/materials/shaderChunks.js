@@ -38,8 +38,7 @@ export const createAtmosphereDefines = ({ scenario, roadSign }) => {
 export const VERTEX_PRELUDE = /* glsl */ `
 precision highp float;
 const vec3 STREET_LAMP_LIGHT = vec3(0.64, 0.48, 0.14);
-uniform mat4 projectionMatrix;
-uniform mat4 viewMatrix;
+uniform mat4 viewProjectionMatrix;
 uniform mat4 modelMatrix;
 uniform vec3 cameraPosition;
 uniform float lampLevels[LAMP_COUNT];
@@ -65,7 +64,7 @@ mat4 getWorldMatrix() {
 }
 
 vec4 projectPoint(vec3 worldPoint) {
-	return projectionMatrix * (viewMatrix * vec4(worldPoint, 1.0));
+	return viewProjectionMatrix * vec4(worldPoint, 1.0);
 }
 
 // Returns the distances forward and left from the center of the own car.

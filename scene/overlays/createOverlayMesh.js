@@ -4,15 +4,9 @@ import {
 	DoubleSide,
 	DynamicDrawUsage,
 	GLSL3,
-	Mesh,
 	RawShaderMaterial,
-	Sphere,
 } from "three";
-import { getLayerMask } from "../renderLayers";
-
-/** Each is drawn after everything in the world and after the ones before it. */
-const OVERLAY_LAYERS = ["cabin", "path", "guidelines", "cue", "insets"];
-const FIRST_RENDER_ORDER = 100;
+import { createMesh } from "../geometry";
 
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 
@@ -50,8 +44,6 @@ export const createOverlayMesh = ({
 				4 * Math.floor(index / QUAD_INDICES.length) + QUAD_INDICES[index % QUAD_INDICES.length],
 		),
 	);
-	// three would compute a sphere for sorting, which `renderOrder` makes unnecessary.
-	geometry.boundingSphere = new Sphere();
 
 	const material = new RawShaderMaterial({
 		glslVersion: GLSL3,
@@ -65,12 +57,7 @@ export const createOverlayMesh = ({
 		...materialParameters,
 	});
 
-	const mesh = new Mesh(geometry, material);
-	mesh.layers.mask = getLayerMask(layerName);
-	mesh.renderOrder = FIRST_RENDER_ORDER + OVERLAY_LAYERS.indexOf(layerName);
-	mesh.frustumCulled = false;
-	mesh.matrixAutoUpdate = false;
-	return mesh;
+	return createMesh(layerName, geometry, material, layerName);
 };
 
 /** Uploads the attributes of `mesh` and draws its first `quadCount` quads. */

@@ -56,7 +56,6 @@ const getInsetQuad = (picture, canvasSize) => {
  */
 export const createPictureAtlas = (renderer, passes) => {
 	const renderTarget = new WebGLRenderTarget();
-	renderTarget.scissorTest = true;
 	const { mesh, setQuads } = createPictureQuads(renderTarget.texture, "insets");
 	let arrangedPictures = [];
 
@@ -91,11 +90,12 @@ export const createPictureAtlas = (renderer, passes) => {
 		return arrangedPictures;
 	};
 
+	/** The first picture clears the whole target, so pictures are drawn in order. */
 	const drawPicture = (index, state, viewState) => {
 		const picture = arrangedPictures[index];
 		renderTarget.viewport.copy(picture.viewport);
-		renderTarget.scissor.copy(picture.viewport);
-		passes.clearTarget(renderTarget);
+		if (index === 0) passes.clearTarget(renderTarget);
+		else renderer.setRenderTarget(renderTarget);
 		passes.drawPicture(picture, state, viewState);
 	};
 

@@ -5,22 +5,17 @@ import {
 	createSceneMaterials,
 	GLOW_SHADER,
 	GROUND_LIGHT_SHADER,
-	GROUND_SHADER,
-	SKY_SHADER,
 } from "../materials";
 import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
+import { createBackdrop } from "./createBackdrop";
 import { createOwnCarLight } from "./createOwnCarLight";
 import { buildGlows } from "./glows";
 import { addPuddles } from "./groundLight";
 import { addObstacles } from "./obstacles";
 import { createSite } from "./site";
-import { buildSky } from "./sky";
 import { addSurroundings, getStreetLampRows } from "./surroundings";
-
-/** The own car has a lower order, so that it is drawn first and the depth test skips what it hides. */
-const FIRST_RENDER_ORDER = 10;
 
 /** Returns everything around the own car for `layout`. `update` takes the simulation's state. */
 export const createWorld = (layout) => {
@@ -39,15 +34,11 @@ export const createWorld = (layout) => {
 
 	const createShaderMesh = (name, builder, shader, layerName) =>
 		createMesh(name, builder.createGeometry(), materials.createMaterial(shader), layerName);
-	// In drawing order: the sky, the ground and its light write no depth, and cover each other.
+	// In drawing order: the backdrop and the light on the ground write no depth, and cover each other.
 	const meshes = [
 		traffic?.mesh,
 		createSceneryMesh(site, materials.exterior),
-		createShaderMesh("sky", buildSky(layout), SKY_SHADER, "overhead"),
-		createShaderMesh("ground", site.ground, {
-			...GROUND_SHADER,
-			uniforms: { patternTexture: { value: groundTexture } },
-		}),
+		createBackdrop(site, layout, materials, groundTexture),
 		createShaderMesh("groundLight", site.groundLight, {
 			...GROUND_LIGHT_SHADER,
 			partMatrices: site.lightMatrices,
@@ -56,9 +47,6 @@ export const createWorld = (layout) => {
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
-	meshes.forEach((mesh, index) => {
-		mesh.renderOrder = FIRST_RENDER_ORDER + index;
-	});
 
 	return {
 		group: Object.assign(new Group().add(...meshes), { matrixAutoUpdate: false }),

@@ -1,11 +1,5 @@
 import { toRadians } from "../../simulation/geometry/angles";
-import {
-	createRandom,
-	createSurface,
-	getEllipseOutline,
-	MeshBuilder,
-	mixColors,
-} from "../geometry";
+import { createRandom, createSurface, getEllipseOutline, mixColors } from "../geometry";
 import { getAtmosphere } from "../materials";
 
 // Shapes are drawn in [azimuthDeg, elevationDeg] and cover each other in the order of their addition.
@@ -156,9 +150,8 @@ const HORIZONS = {
 	},
 };
 
-/** Returns a builder with the dome, the clouds or stars and the horizon of the setting. */
-export const buildSky = ({ scenario, roadSign }) => {
-	const builder = new MeshBuilder();
+/** Adds the dome, the clouds or stars and the horizon of the setting. */
+export const addSky = (builder, { scenario, roadSign }) => {
 	const sky = { builder, random: createRandom(11), scenario, roadSign };
 	DOME_ELEVATIONS_DEG.slice(1).forEach((topDeg, index) =>
 		addRing(builder, DOME_ELEVATIONS_DEG[index], topDeg, CLEAR_SKY),
@@ -166,5 +159,4 @@ export const buildSky = ({ scenario, roadSign }) => {
 	if (scenario.night && !scenario.rain) addStarsAndMoon(sky);
 	else addClouds(sky);
 	HORIZONS[scenario.setting](sky);
-	return builder;
 };

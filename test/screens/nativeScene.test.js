@@ -79,8 +79,8 @@ test("a native frame has a bounded size, blocks once and is presented once, afte
 	const callNames = await runFrame(context);
 	expectOnePresent(callNames);
 	expect(callNames.filter((name) => /^(get|is|check|read|flush)/.test(name))).toEqual(["flushEXP"]);
-	// Three mirrors and the screen.
-	expect(callNames.filter((name) => name === "clear")).toHaveLength(4);
+	// The mirror atlas and the screen.
+	expect(callNames.filter((name) => name === "clear")).toHaveLength(2);
 });
 
 test("an inactive app makes no GL call, and its time away does not reach the simulation", async () => {

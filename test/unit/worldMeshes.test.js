@@ -91,7 +91,7 @@ describe.each(CASES)(
 	"$scenario.setting, $scenario.maneuverId, $scenario.obstacle",
 	({ scenario, car }) => {
 		const { layout, world, getMesh } = createSampleWorld(scenario, car);
-		const probeGround = createGroundProbe(getMesh("ground"));
+		const probeGround = createGroundProbe(getMesh("backdrop"));
 
 		test.each([
 			["the seat", SEAT_MASK, 0.015],
@@ -150,8 +150,8 @@ describe.each(CASES)(
 		});
 
 		test.each([
-			["ahead from the seat", SEAT_MASK, 0, 8, 23_000],
-			["in a mirror", MIRROR_MASK, Math.PI, 5, 9_000],
+			["ahead from the seat", SEAT_MASK, 0, 7, 23_000],
+			["in a mirror", MIRROR_MASK, Math.PI, 4, 9_000],
 		])("stays within the budget %s", (_, layerMask, yawRad, maxCallCount, maxTriangleCount) => {
 			world.update({ timeS: 0, renderPose: layout.startPose, actors: [] });
 			const camera = createEyeCamera(layerMask, layout.startPose, yawRad);

@@ -1,3 +1,5 @@
+export const SKY_PART_INDEX = 1;
+
 const vertexShader = /* glsl */ `
 // Repeats per meter of the asphalt, paving, soil and curb patterns.
 const vec4 PATTERN_FREQUENCIES = vec4(0.45, 0.38, 0.2, 0.25);
@@ -9,7 +11,20 @@ out vec3 lampLitColor;
 out vec4 lampOffsets;
 #endif
 
-void main() {
+// A sky vertex is a unit direction at the far plane. Its alpha is the opacity over the gradient.
+void shadeSky() {
+	shadedColor = mix(getSkyColor(position.z), color.rgb, color.a);
+	patternPoint = vec2(0.0);
+	patternWeights = vec4(0.0);
+#ifdef IS_NIGHT
+	lampLitColor = vec3(0.0);
+	lampOffsets = vec4(0.0);
+#endif
+	gl_Position = viewProjectionMatrix * vec4(position, 0.0);
+	gl_Position.z = 0.99999 * gl_Position.w;
+}
+
+void shadeGround() {
 	float hazeRatio = getHazeRatio(position);
 	vec3 albedo = color.rgb;
 #ifdef IS_RAINING
@@ -28,6 +43,11 @@ void main() {
 	lampOffsets = (streetLampRows.xzyw - position.xxyy) / STREET_LAMP_SPACING_M;
 #endif
 	gl_Position = projectPoint(position);
+}
+
+void main() {
+	if (int(finish.w) == SKY_PART_INDEX) shadeSky();
+	else shadeGround();
 }
 `;
 
@@ -50,11 +70,19 @@ void main() {
 	vec2 falloff = max(1.0 - 4.0 * along * along - 3.0 * lampOffsets.zw * lampOffsets.zw, 0.0);
 	litColor += lampLitColor * dot(falloff, falloff);
 #endif
-	// The negative bias keeps joints visible at a low angle without anisotropic filtering.
-	vec4 patterns = texture(patternTexture, patternPoint, -0.9);
-	outputColor = vec4(litColor * (1.0 + dot(patterns - 0.5, patternWeights)), 1.0);
+	// The condition is constant over a triangle, so the derivatives of the lookup are defined.
+	if (patternWeights != vec4(0.0)) {
+		// The negative bias keeps joints visible at a low angle without anisotropic filtering.
+		litColor *= 1.0 + dot(texture(patternTexture, patternPoint, -0.9) - 0.5, patternWeights);
+	}
+	outputColor = vec4(litColor, 1.0);
 }
 `;
 
-/** The ground writes no depth: its faces cover each other in index order, so they cannot z-fight. */
-export const GROUND_SHADER = { vertexShader, fragmentShader, depthWrite: false };
+/** The sky and the ground write no depth: faces cover each other in index order and cannot z-fight. */
+export const BACKDROP_SHADER = {
+	vertexShader,
+	fragmentShader,
+	defines: { SKY_PART_INDEX },
+	depthWrite: false,
+};
