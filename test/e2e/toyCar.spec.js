@@ -1,18 +1,8 @@
+import { installUpdateCounters } from "../../scripts/bench/installUpdateCounters";
 import { expect, openApp, test } from "./support/fixtures";
 import { createTouchscreen, getCenter } from "./support/touch";
 
 const MOVE_COUNT = 8;
-
-/** React reports every commit to the DevTools hook, in production builds too. */
-const installCommitCounter = () => {
-	window.commitCount = 0;
-	window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-		supportsFiber: true,
-		renderers: new Map(),
-		inject: () => 1,
-		onCommitFiberRoot: () => window.commitCount++,
-	};
-};
 
 const dragFinger = async (finger, start, deltaX, deltaY) => {
 	for (let index = 1; index <= MOVE_COUNT; index++) {
@@ -28,7 +18,7 @@ const expectSteering = (page, text) =>
 	expect(page.getByRole("slider", { name: "Steering" })).toHaveAttribute("aria-valuetext", text);
 
 test.beforeEach(async ({ page }) => {
-	await page.addInitScript(installCommitCounter);
+	await page.addInitScript(installUpdateCounters);
 	await openApp(page, {
 		seed: "accepted",
 		screen: "ToyCar",
@@ -53,11 +43,11 @@ test("one finger pushes the toy car and a second steers it, without a commit per
 	await expectSteering(page, "Full left");
 	expect((await getPivot(page)).y).toBeCloseTo(start.y + 50, 0);
 
-	const commitCount = await page.evaluate(() => window.commitCount);
+	const commitCount = await page.evaluate(() => window.updateCounts.commitCount);
 	expect(commitCount).toBeGreaterThan(0);
 	pushPoint = await dragFinger(pushFinger, pushPoint, 0, -100);
 	await expect.poll(async () => (await getPivot(page)).x).toBeLessThan(start.x - 15);
-	expect(await page.evaluate(() => window.commitCount)).toBe(commitCount);
+	expect(await page.evaluate(() => window.updateCounts.commitCount)).toBe(commitCount);
 
 	// After a cancelled gesture, the next finger must push and not steer.
 	await touchscreen.cancelTouches();
