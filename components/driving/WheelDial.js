@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
@@ -32,18 +33,15 @@ const RotatingLayer = ({ angleRad, ratio, children }) => {
 	);
 };
 
-/**
- * The picture of the steering wheel, with its position as an arc and as `positionText`. `wheelRad`
- * and the optional `targetWheelRad` are shared values.
- */
-export const WheelDial = ({ size, wheelRad, targetWheelRad, positionText }) => {
+/** Memoized, so that a new position text does not render the SVGs again while the learner steers. */
+const WheelPicture = memo(function WheelPicture({ wheelRad, targetWheelRad }) {
 	const arcProps = useAnimatedProps(() => ({
 		d: getArcPath(0, 0, ARC_RADIUS, 0, wheelRad.get() * ARC_RAD_PER_WHEEL_RAD),
 	}));
 	const { overlayBackground, overlayBorder, actionText, wheelRim, wheelSpoke } = DRIVING_PALETTE;
 
 	return (
-		<View aria-hidden style={styles.dial}>
+		<>
 			<Svg viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
 				<Circle r={50} fill={overlayBackground} />
 				<Path d={TRACK_PATH} stroke={overlayBorder} {...ARC_PROPS} />
@@ -60,12 +58,22 @@ export const WheelDial = ({ size, wheelRad, targetWheelRad, positionText }) => {
 					<Circle cy={-ARC_RADIUS} r={4.4} fill={DRIVING_PALETTE.warningColor} />
 				</RotatingLayer>
 			)}
-			<ControlText isSmall={size < 140} numberOfLines={2}>
-				{positionText}
-			</ControlText>
-		</View>
+		</>
 	);
-};
+});
+
+/**
+ * The picture of the steering wheel, with its position as an arc and as `positionText`. `wheelRad`
+ * and the optional `targetWheelRad` are shared values.
+ */
+export const WheelDial = ({ size, wheelRad, targetWheelRad, positionText }) => (
+	<View aria-hidden style={styles.dial}>
+		<WheelPicture wheelRad={wheelRad} targetWheelRad={targetWheelRad} />
+		<ControlText isSmall={size < 140} numberOfLines={2}>
+			{positionText}
+		</ControlText>
+	</View>
+);
 
 const styles = StyleSheet.create({
 	dial: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
