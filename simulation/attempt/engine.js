@@ -14,6 +14,8 @@ const MAX_CATCH_UP_S = 0.25;
 const TIME_TOLERANCE_S = 1e-9;
 const WHEEL_RATE_RAD_PER_S = toRadians(1080);
 const CONTACT_TOLERANCE_M = 0.0005;
+/** Below the range from which colliders report Infinity. */
+const MAX_CLEARANCE_BOUND_M = 0.5;
 const EASE_DECELERATION_MPS2 = 1;
 
 /**
@@ -53,6 +55,10 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const trialPose = copyPose(startPose);
 	const appliedInput = { ...input };
 	const limits = { stopDistanceM: Infinity, speedMps: Infinity };
+	const { lengthM, widthM, turningRadiusM } = vehicle;
+	/** No point of the car moves faster than this multiple of the rear axle's speed. */
+	const maxSpeedRatio = Math.hypot(turningRadiusM + widthM / 2, lengthM) / turningRadiusM;
+	let clearanceBoundM = 0;
 	let accumulatorS = 0;
 	let holdDurationS = 0;
 	let isSettled = true;
@@ -60,8 +66,17 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const moveTrialPose = (distanceM) =>
 		advancePose(state.pose, state.steerRad, distanceM, vehicle.wheelbaseM, trialPose);
 
-	const isClearAfter = (distanceM) =>
-		getClearanceM(colliders, vehicle, moveTrialPose(distanceM)) >= 0;
+	const getClearanceAfterM = (distanceM) =>
+		getClearanceM(colliders, vehicle, moveTrialPose(distanceM));
+
+	/** Without traffic, it measures again only when the car may have used up its last clearance. */
+	const isStepClear = (distanceM) => {
+		clearanceBoundM -= maxSpeedRatio * Math.abs(distanceM);
+		if (clearanceBoundM < 0 || traffic.bodies.length > 0) {
+			clearanceBoundM = Math.min(getClearanceAfterM(distanceM), MAX_CLEARANCE_BOUND_M);
+		}
+		return clearanceBoundM >= 0;
+	};
 
 	const halt = () => {
 		state.speedMps = 0;
@@ -94,13 +109,13 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const findObstruction = (distanceM) => {
 		const bodyIndex = traffic.findBodyInPath(Math.sign(distanceM));
 		if (bodyIndex >= 0) return { clearM: 0, colliderIndex: siteColliders.length + bodyIndex };
-		if (isClearAfter(distanceM)) return null;
+		if (isStepClear(distanceM)) return null;
 
 		let clearM = 0;
 		let blockedM = distanceM;
 		while (Math.abs(blockedM - clearM) > CONTACT_TOLERANCE_M) {
 			const middleM = (clearM + blockedM) / 2;
-			if (isClearAfter(middleM)) clearM = middleM;
+			if (getClearanceAfterM(middleM) >= 0) clearM = middleM;
 			else blockedM = middleM;
 		}
 		moveTrialPose(blockedM);
@@ -174,6 +189,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		stop();
 		copyPose(pose, state.pose);
 		copyPose(pose, previousPose);
+		clearanceBoundM = 0;
 		state.wheelRad = input.wheelRad;
 		state.steerRad = toSteerRad(input.wheelRad);
 		state.gear = input.gear;
