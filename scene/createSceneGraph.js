@@ -34,7 +34,8 @@ export const createSceneGraph = (layout) => {
 	const cue = createCueOverlay(driverView);
 
 	const carFrame = new Group().add(ownCar.group, guidelines.mesh, cue.mesh);
-	const scene = new Scene().add(world.group, path.mesh, carFrame);
+	// The own car precedes the world, whose program it shares. three draws the overlays last.
+	const scene = new Scene().add(path.mesh, carFrame, world.group);
 	// Matrices are updated once for each frame, not once for each pass.
 	scene.matrixWorldAutoUpdate = false;
 	scene.matrixAutoUpdate = false;

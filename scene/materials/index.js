@@ -6,6 +6,5 @@ export {
 } from "./atmosphere";
 export { BACKDROP_SHADER, SKY_PART_INDEX } from "./backdropShader";
 export { createSceneMaterials } from "./createSceneMaterials";
-export { GLOW_SHADER, GROUND_LIGHT_SHADER } from "./lightShaders";
+export { COLOR_ONLY_BLENDING, GLOW_SHADER, GROUND_LIGHT_SHADER } from "./lightShaders";
 export { createGroundTexture, GROUND_PATTERNS } from "./groundTexture";
-export { BLENDED_FRAGMENT_SHADER } from "./shaderChunks";

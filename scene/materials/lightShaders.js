@@ -8,7 +8,8 @@ import {
 } from "three";
 import { BLENDED_FRAGMENT_SHADER } from "./shaderChunks";
 
-const COLOR_ONLY_BLENDING = {
+/** Alpha blending that, unlike `transparent`, keeps a mesh at its position in the drawing order. */
+export const COLOR_ONLY_BLENDING = {
 	fragmentShader: BLENDED_FRAGMENT_SHADER,
 	depthWrite: false,
 	blending: CustomBlending,

@@ -1,5 +1,5 @@
 import { createMesh, createRandom, createSurface, MeshBuilder } from "../geometry";
-import { BLENDED_FRAGMENT_SHADER } from "../materials";
+import { COLOR_ONLY_BLENDING } from "../materials";
 
 const STREAK_COUNT = 1100;
 
@@ -48,11 +48,9 @@ export const createRainStreaks = ({ scenario, vehicle }, materials, timeUniform)
 		builder.addFace(indices[0], indices[1], indices[2]);
 	}
 	const material = materials.createMaterial({
+		...COLOR_ONLY_BLENDING,
 		vertexShader,
-		fragmentShader: BLENDED_FRAGMENT_SHADER,
 		uniforms: { timeS: timeUniform, carHalfWidthM: { value: vehicle.widthM / 2 } },
-		transparent: true,
-		depthWrite: false,
 	});
 	return createMesh("rainStreaks", builder.createGeometry(), material, "seatDetail");
 };

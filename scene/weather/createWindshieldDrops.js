@@ -10,7 +10,7 @@ import {
 	MeshBuilder,
 	mixColors,
 } from "../geometry";
-import { BLENDED_FRAGMENT_SHADER } from "../materials";
+import { COLOR_ONLY_BLENDING } from "../materials";
 
 const DROP_COUNT = 110;
 const DROP_OUTLINE = getEllipseOutline(0, 0, 1, 1.15, 6);
@@ -64,12 +64,10 @@ export const createWindshieldDrops = ({ scenario, vehicle }, materials, timeUnif
 		});
 	}
 	const material = materials.createMaterial({
+		...COLOR_ONLY_BLENDING,
 		vertexShader,
-		fragmentShader: BLENDED_FRAGMENT_SHADER,
 		defines: { WIPE_PERIOD_S: WIPE_PERIOD_S.toFixed(2) },
 		uniforms: { timeS: timeUniform },
-		transparent: true,
-		depthWrite: false,
 	});
 	return createMesh("windshieldDrops", builder.createGeometry(), material, "windowGlass");
 };
