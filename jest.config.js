@@ -18,6 +18,7 @@ const createNativeProject = (platform, testMatch) => ({
 
 module.exports = {
 	maxWorkers: 2,
+	testSequencer: "./test/sequencer.js",
 	// On a cold cache, the first test of a native project also transforms React Native.
 	testTimeout: 180_000,
 	projects: [
