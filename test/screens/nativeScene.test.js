@@ -1,6 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, PixelRatio, StyleSheet, View } from "react-native";
 import { ServicesContext } from "../../context/ServicesContext";
+import { createSceneGraph } from "../../scene/createSceneGraph";
 import { createSceneView } from "../../scene/createSceneView";
 import { DrivingScene } from "../../scene/DrivingScene";
 import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
@@ -12,6 +13,9 @@ import { reportLayout, setAppState } from "./support/actions";
 jest.mock("expo-gl", () => ({ GLView: "GLView" }));
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }));
 jest.mock("react-i18next", () => ({ useTranslation: () => ({}) }));
+jest.mock("../../scene/createSceneGraph", () => ({
+	createSceneGraph: jest.fn(jest.requireActual("../../scene/createSceneGraph").createSceneGraph),
+}));
 
 const SIZE = { width: 844, height: 390 };
 const VIEWPORTS = {
@@ -50,6 +54,14 @@ const createContext = async () => {
 	return { context };
 };
 
+const layOutCanvas = (size) => {
+	reportLayout(getMeasuredViews()[0], size);
+	const canvasView = getMeasuredViews()[1];
+	const canvasSize = StyleSheet.flatten(canvasView.props.style);
+	reportLayout(canvasView, canvasSize);
+	return canvasSize;
+};
+
 /** Renders the real scene in fiber's native Canvas, with a demo that keeps moving. */
 const renderScene = async () => {
 	const simulation = createDemoSimulation(createLesson(DEFAULT_SCENARIO, DEFAULT_CAR));
@@ -59,10 +71,7 @@ const renderScene = async () => {
 			<DrivingScene simulation={simulation} view={createSceneView()} viewports={VIEWPORTS} />
 		</ServicesContext>,
 	);
-	reportLayout(getMeasuredViews()[0], SIZE);
-	const canvasView = getMeasuredViews()[1];
-	const canvasSize = StyleSheet.flatten(canvasView.props.style);
-	reportLayout(canvasView, canvasSize);
+	const canvasSize = layOutCanvas(SIZE);
 	return { ...(await createContext()), advance, canvasSize };
 };
 
@@ -105,4 +114,15 @@ test("the scene moves to the context that Android creates for a new surface", as
 	oldContext.callNames.length = 0;
 	expectOnePresent(await runFrame(context));
 	expect(oldContext.callNames).toEqual([]);
+});
+
+test("a rotation uploads the meshes to a new context without building them again", async () => {
+	await runFrame((await renderScene()).context);
+	createSceneGraph.mockClear();
+
+	layOutCanvas({ width: SIZE.height, height: SIZE.width });
+	const { context } = await createContext();
+	expect(context.callNames).toContain("bufferData");
+	expectOnePresent(await runFrame(context));
+	expect(createSceneGraph).not.toHaveBeenCalled();
 });
