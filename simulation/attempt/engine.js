@@ -28,10 +28,8 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const traffic = createTraffic(layout, startPose);
 	const sensors = createSensors(layout, traffic.bodies);
 	const siteColliders = createSiteColliders(layout);
-	const colliders = [
-		...siteColliders,
-		...traffic.bodies.map((body) => createBoxCollider(body.target, body)),
-	];
+	const bodyColliders = traffic.bodies.map((body) => createBoxCollider(body.target, body));
+	const colliders = [...siteColliders, ...bodyColliders];
 	const state = {
 		timeS: 0,
 		pose: copyPose(startPose),
@@ -66,14 +64,16 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const moveTrialPose = (distanceM) =>
 		advancePose(state.pose, state.steerRad, distanceM, vehicle.wheelbaseM, trialPose);
 
-	const getClearanceAfterM = (distanceM) =>
-		getClearanceM(colliders, vehicle, moveTrialPose(distanceM));
+	const getClearanceAfterM = (distanceM, testedColliders) =>
+		getClearanceM(testedColliders, vehicle, moveTrialPose(distanceM));
 
-	/** Without traffic, it measures again only when the car may have used up its last clearance. */
+	/** Measures the site again only when the car may have used up its last clearance. */
 	const isStepClear = (distanceM) => {
 		clearanceBoundM -= maxSpeedRatio * Math.abs(distanceM);
-		if (clearanceBoundM < 0 || traffic.bodies.length > 0) {
-			clearanceBoundM = Math.min(getClearanceAfterM(distanceM), MAX_CLEARANCE_BOUND_M);
+		if (bodyColliders.length > 0 && getClearanceAfterM(distanceM, bodyColliders) < 0) return false;
+		if (clearanceBoundM < 0) {
+			const clearanceM = getClearanceAfterM(distanceM, siteColliders);
+			clearanceBoundM = Math.min(clearanceM, MAX_CLEARANCE_BOUND_M);
 		}
 		return clearanceBoundM >= 0;
 	};
@@ -115,7 +115,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		let blockedM = distanceM;
 		while (Math.abs(blockedM - clearM) > CONTACT_TOLERANCE_M) {
 			const middleM = (clearM + blockedM) / 2;
-			if (getClearanceAfterM(middleM) >= 0) clearM = middleM;
+			if (getClearanceAfterM(middleM, colliders) >= 0) clearM = middleM;
 			else blockedM = middleM;
 		}
 		moveTrialPose(blockedM);
