@@ -10,7 +10,7 @@ const appUrl = process.env.APP_URL;
 module.exports = defineConfig({
 	testDir: "test/e2e",
 	fullyParallel: true,
-	workers: 2,
+	workers: 3,
 	timeout: 180_000,
 	expect: { timeout: 30_000 },
 	reporter: "list",

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { DRIVING_PARAMETERS } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { SMALL_SCREEN } from "./support/page";
 
 const SERIOUS_IMPACTS = ["serious", "critical"];
 
@@ -30,7 +31,7 @@ const SCREEN_SEQUENCE = [
 	{ labels: ["Pause"], text: "Resume" },
 ];
 
-test.use({ viewport: { width: 320, height: 568 }, permissions: ["camera"] });
+test.use({ ...SMALL_SCREEN, permissions: ["camera"] });
 
 const findSeriousViolations = async (page, colorScheme, axeOptions) => {
 	await page.emulateMedia({ colorScheme });

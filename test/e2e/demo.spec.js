@@ -9,10 +9,10 @@ import {
 	waitForSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, SMALL_VIEWPORT } from "./support/page";
+import { getButton, SMALL_SCREEN } from "./support/page";
 import { recordSpeech } from "./support/speech";
 
-test.use({ viewport: SMALL_VIEWPORT });
+test.use(SMALL_SCREEN);
 
 test("acceptance check 2: the Demo pauses at each step with a caption, a highlighted gaze and the top-down inset", async ({
 	page,

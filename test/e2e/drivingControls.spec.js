@@ -78,7 +78,10 @@ test("the keyboard selects a gear, drives, steers and pauses", async ({ page }) 
 	await getButton(page, "Turn the wheel full left").press("Enter");
 	await expectWheelPosition(page, "Full left");
 
-	const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
+	const { violations } = await new AxeBuilder({ page })
+		.setLegacyMode()
+		.withTags(["wcag2a", "wcag2aa"])
+		.analyze();
 	expect(violations).toEqual([]);
 
 	await page.keyboard.press("p");

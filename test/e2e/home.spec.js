@@ -1,8 +1,8 @@
 import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, SMALL_VIEWPORT } from "./support/page";
+import { getButton, SMALL_SCREEN } from "./support/page";
 
-test.use({ viewport: SMALL_VIEWPORT });
+test.use(SMALL_SCREEN);
 
 test("acceptance check 1: a fresh install shows the disclaimer, and Home once it is accepted", async ({
 	page,

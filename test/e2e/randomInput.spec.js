@@ -2,6 +2,7 @@ import { LANGUAGES } from "../../locales";
 import { DEFAULT_SCENARIO } from "../../simulation/scenario";
 import { DRIVING_PARAMETERS } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
+import { SMALL_SCREEN } from "./support/page";
 import { createRandomActions, performAction } from "./support/randomActions";
 import { recordSpeech, simulateMicrophone } from "./support/speech";
 
@@ -34,7 +35,7 @@ const START_SCREENS = [
 	{ screen: "Settings", text: "Coach voice" },
 ];
 
-test.use({ viewport: { width: 320, height: 568 }, permissions: ["camera"] });
+test.use({ ...SMALL_SCREEN, permissions: ["camera"] });
 
 START_SCREENS.forEach(({ text, ...parameters }, screenIndex) => {
 	test(`random input from ${parameters.screen} causes no error (seed ${SEED})`, async ({

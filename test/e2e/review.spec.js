@@ -8,7 +8,7 @@ import {
 	openSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, getHeading, SMALL_VIEWPORT } from "./support/page";
+import { getButton, getHeading, SMALL_SCREEN } from "./support/page";
 
 /** In the history seed, this attempt backs into a bay at Cues level and turns 70 cm late. */
 const LATE_TURN_REVIEW = {
@@ -20,7 +20,7 @@ const LATE_TURN_REVIEW = {
 };
 const SEAT_PICTURE_GAP = 8;
 
-test.use({ viewport: SMALL_VIEWPORT });
+test.use(SMALL_SCREEN);
 
 /** Returns the number of colors in each picture, and the share of pixels in which they differ. */
 const compareSeatPictures = async (locator) => {

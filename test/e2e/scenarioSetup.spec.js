@@ -5,7 +5,7 @@ import {
 	waitForSimulator,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, getField, getHeading, SMALL_VIEWPORT } from "./support/page";
+import { getButton, getField, getHeading, SMALL_SCREEN } from "./support/page";
 
 const getChoice = (page, name) => page.getByRole("radio", { name: RegExp(`^${name}(,|$)`) });
 
@@ -14,7 +14,7 @@ const openSetup = async (page, familyName) => {
 	await getButton(page, "Take the Wheel").tap();
 };
 
-test.use({ viewport: SMALL_VIEWPORT, contextOptions: { reducedMotion: "reduce" } });
+test.use({ ...SMALL_SCREEN, contextOptions: { reducedMotion: "reduce" } });
 
 test("Scenario setup previews the chosen size and remembers every choice", async ({ page }) => {
 	const choiceNames = ["Tight", "Marked spot", "Seaside", "Night", "Beeps"];

@@ -18,11 +18,11 @@ import {
 	waitForStandstill,
 } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, getHeading, SMALL_VIEWPORT } from "./support/page";
+import { getButton, getHeading, SMALL_SCREEN } from "./support/page";
 import { findPressDurationMs } from "./support/throttlePresses";
 import { getCenter } from "./support/touch";
 
-test.use({ viewport: SMALL_VIEWPORT });
+test.use(SMALL_SCREEN);
 
 test("acceptance check 3: a newcomer passes Guided by following the screen, which unlocks Cues for that variant only", async ({
 	page,

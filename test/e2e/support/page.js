@@ -1,5 +1,5 @@
-/** The smallest supported phone, which also has the cheapest frames. */
-export const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** The smallest supported phone, with few pixels: software rendering dominates a long flow. */
+export const SMALL_SCREEN = { viewport: { width: 320, height: 568 }, deviceScaleFactor: 0.5 };
 
 export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
