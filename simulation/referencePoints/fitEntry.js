@@ -134,7 +134,11 @@ export const fitSharedRoutes = (shorterSite, longerSite) => {
 		return longerRoute && { shorterRoute, longerRoute };
 	};
 
-	return findFirstResult(SHARED_SEARCH_PASSES, ({ entryCount, includesReserve }) => {
+	// A van or a high curb leaves so little slack that the wide pass would double the planning time.
+	const isPlainSpot = ["none", "traffic"].includes(sight.layout.scenario.obstacle);
+	const passes = isPlainSpot ? SHARED_SEARCH_PASSES : SHARED_SEARCH_PASSES.slice(0, 1);
+
+	return findFirstResult(passes, ({ entryCount, includesReserve }) => {
 		const beamWidth = entryCount / (template.stages.length - 1);
 		const entries = searchEntries(searchSite, { beamWidth, unmarkedWidth: 0, includesReserve });
 		return findFirstResult(
