@@ -38,7 +38,8 @@ export const appendCentering = (space, route, clearanceM) => {
 const endsGrazing = (space, { pose, legs }) => {
 	const { steerRad, distanceM, limit } = legs.at(-1);
 	const overrun = { steerRad, distanceM: Math.sign(distanceM) * OVERRUN_M };
-	return !sweepSegment(space, pose, overrun, 0.75 * limit.gapM).limit;
+	const limitSpace = limit.curbIndex === 0 ? { ...space, shapes: [] } : space;
+	return !sweepSegment(limitSpace, pose, overrun, 0.75 * limit.gapM).limit;
 };
 
 /**

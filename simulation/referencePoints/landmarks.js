@@ -10,6 +10,9 @@ import { getWorldViewpoint } from "./sight";
 
 const { abs, atan2, max, min, sqrt, tan } = Math;
 
+/** A pair that lines up this close to the start of an arc is no cue for a later point on it. */
+const START_MARGIN_M = 0.15;
+
 /** A line-up that changes more slowly than this per meter driven is harder to time, and costs more. */
 const GOOD_BEARING_RATE = toRadians(10);
 const MIN_BEARING_RATE = toRadians(1.5);
@@ -44,7 +47,7 @@ const solveArc = ({ origin, directionX, directionY }, point, radiusM, direction,
 		const x = origin.x + rangeM * directionX;
 		const y = originY + rangeM * directionY;
 		const distanceM = radiusM * atan2(x * pointY - y * point.x, x * point.x + y * pointY);
-		if (distanceM * direction > 0 && abs(distanceM) < abs(result.distanceM)) {
+		if (distanceM * direction > -START_MARGIN_M && abs(distanceM) < abs(result.distanceM)) {
 			result.distanceM = distanceM;
 			result.bearingRate = halfChordM / abs(rangeM * radiusM);
 		}

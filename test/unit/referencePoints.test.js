@@ -88,3 +88,11 @@ test("the reference points of one car do not park a much longer one", () => {
 	});
 	expect(result.passed).toBe(false);
 });
+
+test.each([
+	["a pair lines up twice on one arc", "parallel-left-three", "van", createCar(3000, 2145)],
+	["the tail only grazes a high curb", "parallel-left-two", "highCurb", createCar(6000, 2200)],
+])("the captions are unambiguous where %s", (_, maneuverId, obstacle, car) => {
+	const lesson = createLesson(createScenario({ maneuverId, obstacle, spotSize: "medium" }), car);
+	expect(getFailedLabels([lesson])).toEqual([]);
+});
