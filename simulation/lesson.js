@@ -1,5 +1,5 @@
 import { buildScenarioLayout } from "./layout";
-import { planManeuver } from "./plans";
+import { planManeuver, reuseFit } from "./plans";
 import { DEFAULT_SEAT } from "./scenario";
 
 const MAX_CACHED_PLAN_COUNT = 24;
@@ -14,7 +14,10 @@ export const createLesson = (scenario, car, seat = DEFAULT_SEAT) => {
 	if (!plansByKey.has(key)) {
 		if (plansByKey.size === MAX_CACHED_PLAN_COUNT)
 			plansByKey.delete(plansByKey.keys().next().value);
-		plansByKey.set(key, planManeuver(layout));
+		plansByKey.set(key, { plannedLayout: layout, plan: planManeuver(layout) });
 	}
-	return { scenario, car, seat, layout, plan: plansByKey.get(key) };
+	const { plannedLayout, plan } = plansByKey.get(key);
+	// Otherwise the first recovery would fit the plan again in the middle of a drive.
+	reuseFit(plannedLayout, layout);
+	return { scenario, car, seat, layout, plan };
 };

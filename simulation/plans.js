@@ -44,6 +44,11 @@ const getFittedSite = (layout) => {
 	return fittedSites.get(layout);
 };
 
+/** Lets `layout` use the fit of `plannedLayout`, which must have the same geometry and seat. */
+export const reuseFit = (plannedLayout, layout) => {
+	fittedSites.set(layout, getFittedSite(plannedLayout));
+};
+
 /** Returns the plan for `layout` with its reference points, or null when the spot is impossible. */
 export const planManeuver = (layout) => {
 	const site = getFittedSite(layout);
