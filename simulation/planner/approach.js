@@ -16,6 +16,9 @@ export const createApproach = (space, edgeY, sideGapM, preferredGapM) => ({
 	legs: [],
 });
 
+/** Returns the room at each end of a car that is centered in the spot. */
+export const getFreeLengthM = ({ layout, vehicle }) => (layout.spot.lengthM - vehicle.lengthM) / 2;
+
 export const getLaneEdgeY = (space, role) => getBoxBounds(getObstacle(space, role)).maxY;
 
 /** Returns the range of a stage between two signed distances, with its nominal distance. */

@@ -7,7 +7,7 @@ import { getTurnCenter } from "../kinematics";
 import { countCorrections } from "../moves";
 import { measurePose } from "../passLimits";
 import { findFirstResult } from "../search";
-import { createApproach, getLaneEdgeY, getObstacle } from "./approach";
+import { createApproach, getFreeLengthM, getLaneEdgeY, getObstacle } from "./approach";
 import { appendAlignment, appendCentering, getTargetCurbDistanceM } from "./parallelFinish";
 import { STAGE_FACTORIES } from "./parallelStages";
 import {
@@ -42,9 +42,9 @@ const MAX_CURB_DISTANCE_M = 0.28;
 
 /** Drives out of the spot in `legCount` full-lock arcs; returns the center of the arc after them. */
 const findEntryCenter = (space, { legCount, runFraction }, clearanceM) => {
-	const { targetPose, spot } = space.layout;
+	const { targetPose } = space.layout;
 	const firstDirection = legCount % 2 === 0 ? 1 : -1;
-	const freeLengthM = (spot.lengthM - space.vehicle.lengthM) / 2;
+	const freeLengthM = getFreeLengthM(space);
 	if (freeLengthM < clearanceM) return null;
 	const straight = {
 		steerRad: 0,

@@ -1,6 +1,7 @@
 import { toRadians } from "../geometry/angles";
 import { countCorrections } from "../moves";
 import { measurePose } from "../passLimits";
+import { getFreeLengthM } from "./approach";
 import {
 	appendClearLegs,
 	appendLegToLimit,
@@ -28,7 +29,7 @@ export const getTargetCurbDistanceM = ({ layout }) =>
 /** Appends the straight toward the middle of the spot, unless it would count as another move. */
 export const appendCentering = (space, route, clearanceM) => {
 	const offsetM = space.layout.targetPose.x - route.pose.x;
-	const freeLengthM = (space.layout.spot.lengthM - space.vehicle.lengthM) / 2;
+	const freeLengthM = getFreeLengthM(space);
 	const isInsideSpot = Math.abs(offsetM) <= freeLengthM - SPOT_MARGIN_M;
 	if (isInsideSpot && offsetM < MIN_CENTERING_M) return route;
 	const distanceM = isInsideSpot ? Math.min(offsetM, MAX_CENTERING_M) : offsetM;

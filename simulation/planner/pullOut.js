@@ -1,7 +1,7 @@
 import { toRadians } from "../geometry/angles";
 import { createRange } from "../geometry/scalars";
 import { findMinimum } from "../search";
-import { createStageRange } from "./approach";
+import { createStageRange, getFreeLengthM } from "./approach";
 import {
 	appendClearLegs,
 	appendLegToLimit,
@@ -84,8 +84,8 @@ const createTemplate = (space, route, clearanceM) => {
 };
 
 export const planPullOut = (space) => {
-	const { startPose, spot } = space.layout;
-	const freeLengthM = (spot.lengthM - space.vehicle.lengthM) / 2;
+	const { startPose } = space.layout;
+	const freeLengthM = getFreeLengthM(space);
 	const reverse = { textKey: "makeRoom", steerRad: 0, distanceM: -MAX_REVERSE_M };
 	const options = CLEARANCES_M.filter((clearanceM) => freeLengthM - clearanceM >= MIN_LEG_M)
 		.map((clearanceM) => {

@@ -37,53 +37,54 @@ const roundUnmarkedDistanceM = ({ vehicle }, { start, legs, pose }, steerRad, di
 	return radiusM * (headingRad - pose.headingRad);
 };
 
-const searchEntries = (
-	{ space, sight, template },
-	{ beamWidth, unmarkedWidth = beamWidth / 2, includesReserve },
-) =>
-	template.stages
-		.reduce(
-			(entries, stage, stageIndex) => {
-				const candidates = getCandidates(sight, stage.textKey, includesReserve);
-				const nextStage = template.stages[stageIndex + 1];
-				const markedOptions = [];
-				const unmarkedOptions = [];
-				const landmarkLists = findLineUps(sight, candidates, entries, stage.steerRad);
-				for (const [index, entry] of entries.entries()) {
-					const { range } = entry;
-					for (const landmark of landmarkLists[index]) {
-						const { distanceM, cost } = landmark;
-						const deviationCost = DEVIATION_COST_PER_METER * Math.abs(distanceM - range.nominalM);
-						markedOptions.push({
-							entry,
-							landmark,
-							distanceM,
-							cost: entry.cost + cost + deviationCost,
-						});
-					}
-					const distanceM = roundUnmarkedDistanceM(space, entry, stage.steerRad, range.nominalM);
-					unmarkedOptions.push({ entry, distanceM, cost: entry.cost + UNMARKED_COST });
-				}
+/** Returns the best entries that add the stage `stageIndex` to one of `entries`. */
+const extendBeam = ({ space, sight, template }, pass, entries, stageIndex) => {
+	const { beamWidth, unmarkedWidth = beamWidth / 2, includesReserve } = pass;
+	const stage = template.stages[stageIndex];
+	const candidates = getCandidates(sight, stage.textKey, includesReserve);
+	const nextStage = template.stages[stageIndex + 1];
+	const markedOptions = [];
+	const unmarkedOptions = [];
+	const landmarkLists = findLineUps(sight, candidates, entries, stage.steerRad);
+	for (const [index, entry] of entries.entries()) {
+		const { range } = entry;
+		for (const landmark of landmarkLists[index]) {
+			const { distanceM, cost } = landmark;
+			const deviationCost = DEVIATION_COST_PER_METER * Math.abs(distanceM - range.nominalM);
+			markedOptions.push({
+				entry,
+				landmark,
+				distanceM,
+				cost: entry.cost + cost + deviationCost,
+			});
+		}
+		const distanceM = roundUnmarkedDistanceM(space, entry, stage.steerRad, range.nominalM);
+		unmarkedOptions.push({ entry, distanceM, cost: entry.cost + UNMARKED_COST });
+	}
 
-				const takeBest = (options, maxCount) => {
-					const extendedEntries = [];
-					for (const { entry, landmark, distanceM, cost } of options.sort(compareCosts)) {
-						if (extendedEntries.length === maxCount) break;
-						if (landmark && !isLandmarkVisible(sight, landmark, entry.pose, stage.steerRad))
-							continue;
-						const extended = extendEntry(space, entry, stage, distanceM, landmark);
-						const range = nextStage?.getRange(extended.pose);
-						if (range !== null) extendedEntries.push({ ...extended, cost, range });
-					}
-					return extendedEntries;
-				};
-				return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, unmarkedWidth)];
-			},
-			((includesReserve && template.reserveStarts) || template.starts)
-				.map((start) => ({ ...startEntry(start), range: template.stages[0].getRange(start.pose) }))
-				.filter(({ range }) => range),
-		)
+	const takeBest = (options, maxCount) => {
+		const extendedEntries = [];
+		for (const { entry, landmark, distanceM, cost } of options.sort(compareCosts)) {
+			if (extendedEntries.length === maxCount) break;
+			if (landmark && !isLandmarkVisible(sight, landmark, entry.pose, stage.steerRad)) continue;
+			const extended = extendEntry(space, entry, stage, distanceM, landmark);
+			const range = nextStage?.getRange(extended.pose);
+			if (range !== null) extendedEntries.push({ ...extended, cost, range });
+		}
+		return extendedEntries;
+	};
+	return [...takeBest(markedOptions, beamWidth), ...takeBest(unmarkedOptions, unmarkedWidth)];
+};
+
+const searchEntries = (site, pass) => {
+	const { stages, starts, reserveStarts } = site.template;
+	const startEntries = ((pass.includesReserve && reserveStarts) || starts)
+		.map((start) => ({ ...startEntry(start), range: stages[0].getRange(start.pose) }))
+		.filter(({ range }) => range);
+	return stages
+		.reduce((entries, _, stageIndex) => extendBeam(site, pass, entries, stageIndex), startEntries)
 		.sort(compareCosts);
+};
 
 /** `site` is { space, sight, template }. Returns the best route that keeps the fit's clearance. */
 export const fitRoute = (site) => {
