@@ -4,13 +4,13 @@ const { version } = require("./package.json");
 
 const LOCALES_DIRECTORY = path.join(__dirname, "locales");
 
-/** The iOS permission prompts by language code, from every file in locales/. */
+/** The iOS permission prompts by language code, from every directory in locales/. */
 const PERMISSION_PROMPTS = Object.fromEntries(
 	fs
-		.readdirSync(LOCALES_DIRECTORY)
-		.filter((fileName) => fileName.endsWith(".json"))
-		.map((fileName) => {
-			const { permissions } = require(path.join(LOCALES_DIRECTORY, fileName));
+		.readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
+		.filter((entry) => entry.isDirectory())
+		.map(({ name: language }) => {
+			const { permissions } = require(path.join(LOCALES_DIRECTORY, language, "app.json"));
 			const prompts = {
 				NSCameraUsageDescription: permissions.camera,
 				NSMicrophoneUsageDescription: permissions.microphone,
@@ -18,7 +18,7 @@ const PERMISSION_PROMPTS = Object.fromEntries(
 				NSLocationWhenInUseUsageDescription: permissions.location,
 				NSMotionUsageDescription: permissions.motion,
 			};
-			return [path.basename(fileName, ".json"), prompts];
+			return [language, prompts];
 		}),
 );
 

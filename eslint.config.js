@@ -9,6 +9,7 @@ const LAYERS = [
 	["screens"],
 	["components", "hooks", "scene"],
 	["store", "context"],
+	["captions", "catalog"],
 	["simulation", "theme", "utils", "locales"],
 ];
 const PRODUCT_DIRECTORIES = LAYERS.slice(1).flat();

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { describeStep } from "../utils/stepCaptions";
+import { describeStep } from "../captions/stepCaptions";
 import { useUnitFormat } from "./useUnitFormat";
 
 /** Returns the words of `step` in the user's language and units, or null without a step. */

@@ -3,9 +3,9 @@ import { de as deDateLocale } from "date-fns/locale/de";
 import { enUS as enDateLocale } from "date-fns/locale/en-US";
 import { es as esDateLocale } from "date-fns/locale/es";
 import { createInstance } from "i18next";
-import de from "./de.json";
-import en from "./en.json";
-import es from "./es.json";
+import de from "./de";
+import en from "./en";
+import es from "./es";
 
 export const DEFAULT_LANGUAGE = "en";
 

@@ -4,7 +4,7 @@ import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPromp
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { Viewfinder } from "../components/cues/Viewfinder";
 import { useSnackbar } from "../context/SnackbarContext";
-import { useCameraPermission } from "../hooks/useCameraPermission";
+import { useCameraPermission } from "../components/cues/useCameraPermission";
 import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
 /** Retakes the photo `photoId`, or else adds one of `subject`, while showing the step's `caption`. */

@@ -11,7 +11,7 @@ import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { RenameCueForm } from "../components/cues/RenameCueForm";
 import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
-import { useCuePhotoCaption } from "../hooks/useCuePhotoCaption";
+import { useCuePhotoCaption } from "../components/cues/useCuePhotoCaption";
 import { deleteCuePhoto } from "../store/cuePhotoThunks";
 import { selectCuePhoto } from "../store/selectors";
 import { PANEL_RADIUS } from "../theme/metrics";

@@ -15,8 +15,8 @@ import { useServices } from "../context/ServicesContext";
 import { carDeleted, carSaved } from "../store/profileSlice";
 import { selectSavedCars } from "../store/selectors";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
-import { createCustomCarDraft } from "../utils/cars";
-import { searchCarModels } from "../utils/carSearch";
+import { createCustomCarDraft } from "../catalog/cars";
+import { searchCarModels } from "../catalog/carSearch";
 
 export const MyCarScreen = () => {
 	const { t } = useTranslation();

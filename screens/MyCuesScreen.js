@@ -8,7 +8,7 @@ import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPromp
 import { CuePhotoRow } from "../components/cues/CuePhotoRow";
 import { EmptyState } from "../components/EmptyState";
 import { ScreenLayout } from "../components/ScreenLayout";
-import { useCameraPermission } from "../hooks/useCameraPermission";
+import { useCameraPermission } from "../components/cues/useCameraPermission";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { selectCuePhotos } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";

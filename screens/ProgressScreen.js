@@ -10,7 +10,7 @@ import { StatisticsBanner } from "../components/progress/StatisticsBanner";
 import { TrendPanel } from "../components/progress/TrendPanel";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
-import { useAttemptHistory } from "../hooks/useAttemptHistory";
+import { useAttemptHistory } from "../components/progress/useAttemptHistory";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
 
 const FILTERS = {

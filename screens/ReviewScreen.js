@@ -10,7 +10,7 @@ import { AttemptReview } from "../components/review/AttemptReview";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { usePalette } from "../context/PaletteContext";
 import { useLessonNames } from "../hooks/useLessonNames";
-import { useStoredAttempt } from "../hooks/useStoredAttempt";
+import { useStoredAttempt } from "../components/review/useStoredAttempt";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { getUnlockedLevel } from "../store/attemptRanking";
 import { requestRatingIfDue } from "../store/attemptThunks";

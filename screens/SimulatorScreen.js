@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { AttemptView } from "../components/driving/AttemptView";
 import { ImpossibleSpot } from "../components/driving/ImpossibleSpot";
-import { useOpenedLesson } from "../hooks/useOpenedLesson";
+import { useOpenedLesson } from "../components/driving/useOpenedLesson";
 
 export const SimulatorScreen = ({ route }) => {
 	const { scenario, level, practice } = route.params;

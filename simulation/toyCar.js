@@ -1,4 +1,4 @@
-import { createContact, createSiteColliders, getClearanceM } from "./attempt/colliders";
+import { createContact, createSiteColliders, getClearanceM } from "./physics/colliders";
 import { createEmitter } from "./emitter";
 import { normalizeAngle, toRadians } from "./geometry/angles";
 import { getPointClearanceM } from "./geometry/boxes";

@@ -5,7 +5,7 @@ import { profileChanged } from "./profileSlice";
 import { selectAttemptTotals, selectFirstLoadedSequence, selectProfile } from "./selectors";
 import { olderAttemptsLoaded } from "./sessionSlice";
 import { getPageIndex, PAGE_SIZE } from "./storage/attemptFiles";
-import { summarizeAttempt } from "./storage/schemas";
+import { summarizeAttempt } from "./storage/formats/attempts";
 
 const RATING_PARK_COUNT = 5;
 

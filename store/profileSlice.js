@@ -1,5 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { DEFAULT_CAR } from "../utils/cars";
+import { DEFAULT_CAR } from "../catalog/cars";
 import { attemptFinished, dataErased } from "./events";
 
 const initialState = {
@@ -15,11 +15,13 @@ const initialState = {
 	voiceCommandsOn: false,
 	disclaimerAccepted: false,
 	controlsHelpSeen: false,
+	cuePulseHelpSeen: false,
 	successfulParks: 0,
 	ratingAsked: false,
 	lastLesson: null,
 	scenarioChoices: {},
 	customSpots: [],
+	inCarChoices: {},
 };
 
 const upsertById = (items, item) => {

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { DEFAULT_SCENARIO, DEFAULT_SEAT, LEVELS } from "../simulation/scenario";
-import { DEFAULT_CAR } from "../utils/cars";
+import { DEFAULT_CAR } from "../catalog/cars";
 import { getDefaultLanguage, getDefaultUnits, getDefaultWheelSide } from "../utils/localeDefaults";
 
 /** Constant arrays, so that selectUnlockedLevels returns a stable reference. */

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
-import { useFileUri } from "../../hooks/useFileUri";
+import { useFileUri } from "./useFileUri";
 import { getCueTitle } from "../../utils/cuePhotos";
 import { Icon } from "../Icon";
 

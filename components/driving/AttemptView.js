@@ -1,11 +1,11 @@
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { useAttemptPause } from "../../hooks/useAttemptPause";
-import { useDrivingKeys } from "../../hooks/useDrivingKeys";
-import { useDrivingLayout } from "../../hooks/useDrivingLayout";
-import { useFinishAttempt } from "../../hooks/useFinishAttempt";
-import { useGuidance } from "../../hooks/useGuidance";
-import { useSensorBeeps } from "../../hooks/useSensorBeeps";
+import { useAttemptPause } from "./useAttemptPause";
+import { useDrivingKeys } from "./useDrivingKeys";
+import { useDrivingLayout } from "./useDrivingLayout";
+import { useFinishAttempt } from "./useFinishAttempt";
+import { useGuidance } from "./useGuidance";
+import { useSensorBeeps } from "./useSensorBeeps";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { CoachCaption } from "./CoachCaption";
 import { ContactWarning } from "./ContactWarning";

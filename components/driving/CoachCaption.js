@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useNarration } from "../../hooks/useNarration";
+import { useNarration } from "./useNarration";
 import { DRIVING_PALETTE, OVERLAY_STYLE } from "../../theme/driving";
 import { TONES } from "../../theme/palettes";
 import { AppText } from "../AppText";
@@ -47,7 +47,7 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 	return (
 		<View
 			role="status"
-			aria-label={t("driving.coach.label")}
+			aria-label={t("coach.label")}
 			style={[getFrameStyle(frames.caption), styles.frame]}
 		>
 			<ScrollView

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useSimulationEvent } from "../../hooks/useSimulationEvent";
-import { describeContact, describeContactExit } from "../../utils/contactText";
+import { useSimulationEvent } from "./useSimulationEvent";
+import { describeContact, describeContactExit } from "../../captions/contactText";
 import { Notice } from "../Notice";
 
 const MIN_WIDTH = 250;

@@ -9,9 +9,9 @@ import Animated, {
 	withTiming,
 } from "react-native-reanimated";
 import { useServices } from "../../context/ServicesContext";
-import { useFrameChange } from "../../hooks/useFrameChange";
-import { useFrameValue } from "../../hooks/useFrameValue";
-import { useSimulationEvent } from "../../hooks/useSimulationEvent";
+import { useFrameChange } from "./useFrameChange";
+import { useFrameValue } from "./useFrameValue";
+import { useSimulationEvent } from "./useSimulationEvent";
 import { DRIVING_PALETTE, HIGHLIGHT_STYLE } from "../../theme/driving";
 import { PANEL_RADIUS } from "../../theme/metrics";
 import { getFrameStyle } from "./layout/rectangles";
@@ -38,7 +38,7 @@ export const CuePulse = ({ drivingModel, frame }) => {
 
 	useSimulationEvent(drivingModel.simulation, "stepReached", () => {
 		haptics.playEffect("heavyImpact");
-		AccessibilityInfo.announceForAccessibility(t("driving.coach.reachedHeading"));
+		AccessibilityInfo.announceForAccessibility(t("coach.reachedHeading"));
 		flashIntensity.set(1);
 		flashIntensity.set(withTiming(0, FADE_CONFIG));
 	});

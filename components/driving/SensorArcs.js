@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Path, Rect } from "react-native-svg";
-import { useFrameValue } from "../../hooks/useFrameValue";
+import { useFrameValue } from "./useFrameValue";
 import { CONTINUOUS_TONE_M, SENSOR_RANGE_M, SENSOR_SECTOR_COUNT } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { DRIVING_PALETTE } from "../../theme/driving";

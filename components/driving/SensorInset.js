@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useFrameChange } from "../../hooks/useFrameChange";
+import { useFrameChange } from "./useFrameChange";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { SceneInset } from "./SceneInset";
 import { SENSOR_BANDS, SensorArcs } from "./SensorArcs";

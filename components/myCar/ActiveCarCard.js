@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useCarDescription } from "../../hooks/useCarDescription";
+import { useCarDescription } from "./useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { useWindowClass } from "../../hooks/useWindowClass";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
 import { Panel } from "../Panel";

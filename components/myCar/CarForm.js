@@ -1,16 +1,16 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCarDescription } from "../../hooks/useCarDescription";
+import { useCarDescription } from "./useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
 import { useLengthField } from "../../hooks/useLengthField";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
-import { findCarModel } from "../../utils/carCatalog";
+import { findCarModel } from "../../catalog/carCatalog";
 import {
 	DEFAULT_CAR,
 	getDimensionLimits,
 	getWheelbaseMm,
 	MAX_CAR_NAME_LENGTH,
-} from "../../utils/cars";
+} from "../../catalog/cars";
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
 import { ButtonRow } from "../ButtonRow";

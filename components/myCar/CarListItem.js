@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { useCarDescription } from "../../hooks/useCarDescription";
+import { useCarDescription } from "./useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
 import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";

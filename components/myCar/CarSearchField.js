@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ITEM_GAP } from "../../theme/metrics";
-import { getSearchIndex } from "../../utils/carSearchIndex";
+import { getSearchIndex } from "../../catalog/carSearchIndex";
 import { IconButton } from "../IconButton";
 import { TextField } from "../TextField";
 

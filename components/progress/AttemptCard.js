@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { useDateText } from "../../hooks/useDateText";
 import { useLessonNames } from "../../hooks/useLessonNames";
-import { useResultText } from "../../hooks/useResultText";
+import { useResultText } from "./useResultText";
 import { LEVEL_ICONS, MY_SPOT_ICON } from "../../theme/lessonIcons";
 import { ITEM_GAP } from "../../theme/metrics";
 import { AppText } from "../AppText";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLessonNames } from "../../hooks/useLessonNames";
-import { useResultText } from "../../hooks/useResultText";
+import { useResultText } from "./useResultText";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { DisclosureIcon } from "../DisclosureIcon";

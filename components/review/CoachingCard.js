@@ -4,7 +4,7 @@ import { usePalette } from "../../context/PaletteContext";
 import { useStepDescription } from "../../hooks/useStepDescription";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { ITEM_GAP } from "../../theme/metrics";
-import { describeDiagnosis } from "../../utils/diagnosisText";
+import { describeDiagnosis } from "../../captions/diagnosisText";
 import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { Panel } from "../Panel";

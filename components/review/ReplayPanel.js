@@ -2,7 +2,7 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
-import { usePlayback } from "../../hooks/usePlayback";
+import { usePlayback } from "./usePlayback";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { clamp } from "../../simulation/geometry/scalars";
 import { DiagramCar } from "../diagrams/DiagramCar";

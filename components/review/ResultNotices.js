@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { describeContact } from "../../utils/contactText";
+import { describeContact } from "../../captions/contactText";
 import { Notice } from "../Notice";
 
 /** What the metric tiles do not show: contacts, a car outside its spot, and practice. */

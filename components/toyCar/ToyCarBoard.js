@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useToyCarValue } from "../../hooks/useToyCarValue";
+import { useToyCarValue } from "./useToyCarValue";
 import { DiagramCar } from "../diagrams/DiagramCar";
 import { LayoutDiagram } from "../diagrams/LayoutDiagram";
 import { MovingCar } from "../diagrams/MovingCar";

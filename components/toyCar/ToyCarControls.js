@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useToyCarValue } from "../../hooks/useToyCarValue";
+import { useToyCarValue } from "./useToyCarValue";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";

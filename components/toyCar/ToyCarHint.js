@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { describeContact } from "../../utils/contactText";
+import { describeContact } from "../../captions/contactText";
 import { Notice } from "../Notice";
 
 const MIN_ROLLED_M = 1;

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
-import { useToyCarValue } from "../../hooks/useToyCarValue";
+import { useToyCarValue } from "./useToyCarValue";
 import { useProjection } from "../diagrams/ProjectionContext";
 import { WorldSvg } from "../diagrams/WorldSvg";
 import {

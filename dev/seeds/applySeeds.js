@@ -1,6 +1,6 @@
 import { flushStore, openStore } from "../../store/openStore";
 import { carSaved, profileChanged, profileSlice } from "../../store/profileSlice";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { getJsonParameter, getParameter } from "../urlParameters";
 
 // A seed's module is evaluated on use, so an unseeded start loads what a phone would.

@@ -4,10 +4,15 @@ import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { createTraffic } from "../traffic";
 import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad } from "../vehicle";
-import { createBoxCollider, createContact, createSiteColliders, getClearanceM } from "./colliders";
-import { getNextSpeedMps, getThrottleSpeedMps } from "./controls";
+import {
+	createBoxCollider,
+	createContact,
+	createSiteColliders,
+	getClearanceM,
+} from "../physics/colliders";
+import { getNextSpeedMps, getThrottleSpeedMps } from "../physics/controls";
 import { blendPoses, copyPose } from "../geometry/poses";
-import { stepToward, TIME_STEP_S } from "./timeStep";
+import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 
 const MAX_CATCH_UP_S = 0.25;
 /** Absorbs the rounding of summed frame times, so that every frame rate runs the same steps. */

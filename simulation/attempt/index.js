@@ -5,6 +5,6 @@ export {
 	SENSOR_RANGE_M,
 	SENSOR_SECTOR_COUNT,
 } from "../aids/sensors";
-export { createDemoSimulation } from "../coach/demoSimulation";
+export { createDemoSimulation } from "./demoSimulation";
 export { ACTOR_SIZES } from "../traffic/bodies";
 export { createAttemptSimulation } from "./attemptSimulation";

@@ -1,6 +1,6 @@
 import { findMinimum } from "../search";
 import { GEAR_DIRECTIONS, MAX_STEER_RAD } from "../vehicle";
-import { measureStepProgress, trackStep } from "./stepProgress";
+import { measureStepProgress, trackStep } from "../planner/stepProgress";
 
 // The cost of a match between the car and a step is in meters.
 const HEADING_COST_PER_RAD = 3;

@@ -2,9 +2,9 @@ import { GEAR_DIRECTIONS, getGear } from "../vehicle";
 import { planRecovery } from "..";
 import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
-import { isParked } from "../scoring/passChecks";
+import { isParked } from "../rules/passChecks";
 import { canCompleteSteps, isOffPath, MAX_BACKTRACK_M } from "./planCheck";
-import { ARRIVAL_TOLERANCE_M, guideStep } from "./stepProgress";
+import { ARRIVAL_TOLERANCE_M, guideStep } from "../planner/stepProgress";
 
 /** The dry run assumes exact steering, and every control reaches straight and full lock exactly. */
 const WHEEL_TOLERANCE_RAD = toRadians(1);

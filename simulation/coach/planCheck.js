@@ -1,9 +1,9 @@
-import { getClearanceM } from "../attempt/colliders";
+import { getClearanceM } from "../physics/colliders";
 import { copyPose } from "../geometry/poses";
 import { toRadians } from "../geometry/angles";
 import { advancePose } from "../kinematics";
-import { isParked } from "../scoring/passChecks";
-import { ARRIVAL_TOLERANCE_M, measureStepProgress } from "./stepProgress";
+import { isParked } from "../rules/passChecks";
+import { ARRIVAL_TOLERANCE_M, measureStepProgress } from "../planner/stepProgress";
 
 const MAX_DEVIATION_M = 0.2;
 const MAX_HEADING_ERROR_RAD = toRadians(4);

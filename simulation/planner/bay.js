@@ -4,8 +4,8 @@
 import { toRadians } from "../geometry/angles";
 import { toLocalPoint } from "../geometry/frames";
 import { createRange } from "../geometry/scalars";
-import { getEntryDirection } from "../moves";
-import { measurePose } from "../passLimits";
+import { getEntryDirection } from "../rules/moves";
+import { measurePose } from "../rules/passLimits";
 import { findFirstResult } from "../search";
 import { createApproach, createStageRange } from "./approach";
 import { connectArcsToLine } from "./connections";

@@ -4,7 +4,7 @@ import { toRadians } from "../geometry/angles";
 import { getInnerCorners } from "../geometry/boxes";
 import { getEndPose } from "../kinematics";
 import { getNoseLeadM, isOverhangBlocked } from "../layout/street";
-import { measurePose } from "../passLimits";
+import { measurePose } from "../rules/passLimits";
 import { findFirstResult } from "../search";
 import { createApproach, createStageRange, getLaneEdgeY, getObstacle } from "./approach";
 import { appendClearLegs, FULL_RIGHT } from "./routes";

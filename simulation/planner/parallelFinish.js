@@ -1,6 +1,6 @@
 import { toRadians } from "../geometry/angles";
-import { countCorrections } from "../moves";
-import { measurePose } from "../passLimits";
+import { countCorrections } from "../rules/moves";
+import { measurePose } from "../rules/passLimits";
 import { getFreeLengthM } from "./approach";
 import {
 	appendClearLegs,

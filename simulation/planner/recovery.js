@@ -4,7 +4,7 @@ import { normalizeAngle, toRadians } from "../geometry/angles";
 import { getBoxBounds } from "../geometry/boxes";
 import { toLocalPoint } from "../geometry/frames";
 import { getEndPose } from "../kinematics";
-import { isParked } from "../scoring/passChecks";
+import { isParked } from "../rules/passChecks";
 import { findFirstResult } from "../search";
 import { getVehicleBox } from "../vehicle";
 import { appendSpotExit } from "./pullOut";

@@ -1,6 +1,6 @@
 import { getEndPose } from "../kinematics";
 import { getManeuver } from "../maneuvers";
-import { countCorrections, countMoves } from "../moves";
+import { countCorrections, countMoves } from "../rules/moves";
 import { getLegSegments } from "../planner/routes";
 import { getGear } from "../vehicle";
 import { createCue } from "./cues";

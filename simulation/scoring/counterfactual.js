@@ -1,4 +1,4 @@
-import { measureStepProgress } from "../coach/stepProgress";
+import { measureStepProgress } from "../planner/stepProgress";
 import { sampleSegments } from "../kinematics";
 import { findMinimum } from "../search";
 

@@ -1,6 +1,6 @@
-import { measureStepProgress } from "../coach/stepProgress";
+import { measureStepProgress } from "../planner/stepProgress";
 import { roundToDigits } from "../geometry/scalars";
-import { MIN_ENGAGEMENT_M } from "../moves";
+import { MIN_ENGAGEMENT_M } from "../rules/moves";
 import { findMinimum } from "../search";
 import { findCausingFault } from "./counterfactual";
 import { measureFaults } from "./faults";

@@ -1,7 +1,7 @@
 // A fault is one measured difference between the drive and the plan: { cause, stepIndex, amount,
 // severity (1 is the limit of good driving), pathIndex (where it began), startPose, segments,
 // laterSteps }. The last three are the counterfactual drive: the plan with this fault alone.
-import { measureStepProgress } from "../coach/stepProgress";
+import { measureStepProgress } from "../planner/stepProgress";
 import { toDegrees } from "../geometry/angles";
 import { toWorldPoint } from "../geometry/frames";
 import { advancePose } from "../kinematics";

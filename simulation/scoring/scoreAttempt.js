@@ -1,9 +1,9 @@
 import { toDegrees } from "../geometry/angles";
 import { roundToDigits } from "../geometry/scalars";
-import { countMoves } from "../moves";
+import { countMoves } from "../rules/moves";
 import { findMinimum } from "../search";
 import { diagnoseAttempt } from "./diagnosis";
-import { checkFinalPose, getMaxMoves } from "./passChecks";
+import { checkFinalPose, getMaxMoves } from "../rules/passChecks";
 import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
 
 /** These go wrong on the approach, which a plain retry repeats. */

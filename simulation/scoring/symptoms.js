@@ -1,8 +1,8 @@
 // A symptom is one thing wrong with a result: { outcome, pathIndex (when it showed), measure,
 // observed }. `measure(poses)` gives a number for any drive, and `observed` is the learner's.
-import { createSiteColliders, getClearanceM } from "../attempt/colliders";
+import { createSiteColliders, getClearanceM } from "../physics/colliders";
 import { toLocalPoint } from "../geometry/frames";
-import { measurePose, PASS_LIMITS } from "../passLimits";
+import { measurePose, PASS_LIMITS } from "../rules/passLimits";
 import { getVehicleBox } from "../vehicle";
 
 const MAX_CLEARANCE_M = 1;

@@ -1,4 +1,4 @@
-import { measureStepProgress } from "../coach/stepProgress";
+import { measureStepProgress } from "../planner/stepProgress";
 import { roundToDigits } from "../geometry/scalars";
 import { MAX_STEER_RAD } from "../vehicle";
 

@@ -1,4 +1,4 @@
-import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
+import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 import { getPointClearanceM } from "../geometry/boxes";
 import { clamp } from "../geometry/scalars";
 import { BLOCKED_TIMEOUT_S, createBody, getHeadwayM, getLeadM, tryMoveBody } from "./bodies";

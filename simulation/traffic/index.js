@@ -1,5 +1,5 @@
 import { blendPoses, copyPose } from "../geometry/poses";
-import { TIME_STEP_S } from "../attempt/timeStep";
+import { TIME_STEP_S } from "../physics/timeStep";
 import { getBoxBounds } from "../geometry/boxes";
 import { GEAR_DIRECTIONS, getVehicleBox } from "../vehicle";
 import { createCyclist } from "./cyclist";

@@ -1,4 +1,4 @@
-import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
+import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 import { createBody, getHeadwayM, getLeadM, tryMoveBody } from "./bodies";
 
 const CRUISING_SPEED_MPS = 8;

@@ -1,4 +1,4 @@
-import { BRAKE_DECELERATION_MPS2 } from "../attempt/controls";
+import { BRAKE_DECELERATION_MPS2 } from "../physics/controls";
 import { toLocalPoint } from "../geometry/frames";
 
 const ZONE_REACH_M = 2.5;

@@ -1,4 +1,4 @@
-import { stepToward, TIME_STEP_S } from "../attempt/timeStep";
+import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 import { getLocalBounds } from "../geometry/boxes";
 import { toLocalPoint } from "../geometry/frames";
 import { createRange } from "../geometry/scalars";

@@ -1,6 +1,6 @@
 import { DIRECTORIES, getQuarantinePath } from "./directories";
 import { parseRecord, serializeRecord } from "./records";
-import { summarizeAttempt } from "./schemas";
+import { summarizeAttempt } from "./formats/attempts";
 
 /** Attempts per directory. Start-up lists only the last page, however long the history is. */
 export const PAGE_SIZE = 50;

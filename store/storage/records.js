@@ -1,20 +1,24 @@
 import * as v from "valibot";
-import { RECORD_SCHEMAS } from "./schemas";
+import { ATTEMPT_FORMATS } from "./formats/attempts";
+import { CUE_PHOTO_FORMATS } from "./formats/cuePhotos";
+import { PROFILE_FORMATS } from "./formats/profile";
 
-/** MIGRATIONS[n - 1] maps each changed record type to its conversion from version n to n + 1. */
-const MIGRATIONS = [];
+const FORMAT_VERSION = 2;
 
-const FORMAT_VERSION = MIGRATIONS.length + 1;
+/** Each record type's current `schema`; `migrations[n]` converts it from version n to n + 1. */
+const RECORD_FORMATS = { ...PROFILE_FORMATS, ...ATTEMPT_FORMATS, ...CUE_PHOTO_FORMATS };
 
-/** Returns the fields of `record`, converted from its `formatVersion` to the latest. */
-export const migrateRecord = (recordType, record, migrations = MIGRATIONS) => {
-	const { formatVersion, ...fields } = record;
-	if (!(formatVersion >= 1 && formatVersion <= migrations.length + 1)) {
-		throw new RangeError(`formatVersion (${formatVersion}) of ${recordType} is not supported`);
+/** Returns the fields of `record`, converted from its `formatVersion` to `targetVersion`. */
+export const migrateRecord = (record, migrations, targetVersion = FORMAT_VERSION) => {
+	const { formatVersion, ...storedFields } = record;
+	if (!(formatVersion >= 1 && formatVersion <= targetVersion)) {
+		throw new RangeError(`formatVersion (${formatVersion}) is not in 1..${targetVersion}`);
 	}
-	return migrations
-		.slice(formatVersion - 1)
-		.reduce((current, migration) => migration[recordType]?.(current) ?? current, fields);
+	let fields = storedFields;
+	for (let version = formatVersion; version < targetVersion; version++) {
+		fields = migrations[version]?.(fields) ?? fields;
+	}
+	return fields;
 };
 
 export const serializeRecord = (fields) =>
@@ -25,9 +29,9 @@ export const serializeRecord = (fields) =>
  * accepts the record without the others, and is otherwise null.
  */
 export const parseRecord = (recordType, text) => {
-	const schema = RECORD_SCHEMAS[recordType];
+	const { schema, migrations } = RECORD_FORMATS[recordType];
 	try {
-		const fields = migrateRecord(recordType, JSON.parse(text));
+		const fields = migrateRecord(JSON.parse(text), migrations);
 		const { success, output, issues } = v.safeParse(schema, fields);
 		if (success) return { isValid: true, fields: output };
 

@@ -1,6 +1,6 @@
 import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
-import { DEFAULT_CAR } from "../../utils/cars";
-import englishStrings from "../../locales/en.json";
+import { DEFAULT_CAR } from "../../catalog/cars";
+import englishStrings from "../../locales/en";
 import {
 	DRIVING_PARAMETERS,
 	getCaption,

@@ -1,6 +1,6 @@
 import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
 import { toRadians } from "../../simulation/geometry/angles";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import {
 	advanceClock,
 	dismissControlsHelp,

@@ -4,7 +4,7 @@ import { createI18n } from "../../locales";
 import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
 import { saveCuePhoto } from "../../store/cuePhotoThunks";
 import { selectActiveCar } from "../../store/selectors";
-import { describeStep } from "../../utils/stepCaptions";
+import { describeStep } from "../../captions/stepCaptions";
 import { createUnitFormat } from "../../utils/unitFormat";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { readStoredState, renderApp } from "../fakes/renderApp";

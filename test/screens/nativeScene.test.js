@@ -6,7 +6,7 @@ import { createSceneView } from "../../scene/createSceneView";
 import { DrivingScene } from "../../scene/DrivingScene";
 import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
 import { createDemoSimulation } from "../../simulation/attempt";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { createFakeGlContext } from "../fakes/glContext";
 import { reportLayout, setAppState } from "./support/actions";
 

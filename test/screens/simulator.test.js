@@ -3,7 +3,7 @@ import { AccessibilityInfo, AppState, BackHandler } from "react-native";
 import { createDrivingControls } from "../../components/driving/createDrivingControls";
 import { DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../simulation";
 import { selectLastLesson } from "../../store/selectors";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { readStoredState, renderApp } from "../fakes/renderApp";
 import { getButton, pressButton } from "./support/actions";
 

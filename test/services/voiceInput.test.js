@@ -1,6 +1,6 @@
 import { createPermissionResponse, nativeMethods, nativeModules } from "../fakes/nativeModules";
-import de from "../../locales/de.json";
-import en from "../../locales/en.json";
+import de from "../../locales/de";
+import en from "../../locales/en";
 import { createVoiceInput } from "../../services/voiceInput";
 
 const { ExpoAudio, ExpoSpeechRecognition: recognizer } = nativeMethods;

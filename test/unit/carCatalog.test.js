@@ -1,7 +1,7 @@
 import { buildScenarioLayout, MANEUVERS, planManeuver } from "../../simulation";
 import { BODY_STYLES } from "../../simulation/body";
-import { CAR_MODELS } from "../../utils/carCatalog";
-import { getDimensionLimits, getWheelbaseMm } from "../../utils/cars";
+import { CAR_MODELS } from "../../catalog/carCatalog";
+import { getDimensionLimits, getWheelbaseMm } from "../../catalog/cars";
 import { createSizedScenarios } from "./support/cases";
 
 const SIZE_MEASURES = [

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
-import { CAR_MODELS } from "../../utils/carCatalog";
-import { searchCarModels } from "../../utils/carSearch";
+import { CAR_MODELS } from "../../catalog/carCatalog";
+import { searchCarModels } from "../../catalog/carSearch";
 
 const getName = ({ make, model }) => `${make} ${model}`;
 

@@ -4,7 +4,7 @@ import { createAttemptSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { roundToMultiple } from "../../simulation/geometry/scalars";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
-import { isParked } from "../../simulation/scoring/passChecks";
+import { isParked } from "../../simulation/rules/passChecks";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import {
 	holdThrottleFor,

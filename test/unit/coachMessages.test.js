@@ -1,6 +1,6 @@
-import { getGuidedMessage } from "../../components/driving/coachMessages";
+import { getGuidedMessage } from "../../captions/coachMessages";
 import { createI18n } from "../../locales";
-import { describeContactExit } from "../../utils/contactText";
+import { describeContactExit } from "../../captions/contactText";
 
 const { t } = createI18n("en");
 

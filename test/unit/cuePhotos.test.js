@@ -1,6 +1,6 @@
 import { createI18n } from "../../locales";
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import {
 	createPhotoSubject,
 	findNewestPhoto,
@@ -8,7 +8,7 @@ import {
 	getCueTitle,
 	groupCuePhotos,
 } from "../../utils/cuePhotos";
-import { describeStep } from "../../utils/stepCaptions";
+import { describeStep } from "../../captions/stepCaptions";
 import { createUnitFormat } from "../../utils/unitFormat";
 import { createScenario, createSizedScenarios, PHOTO_SUBJECT } from "./support/cases";
 

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { createLesson, CUSTOM_SPOT_LIMITS, findSmallestSpot, SITUATIONS } from "../../simulation";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { carArbitrary, createScenario, MANEUVER_IDS } from "./support/cases";
 import { drivePlan } from "./support/driving";
 

@@ -1,6 +1,6 @@
 import { createDemoSimulation } from "../../simulation/attempt";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
-import { isParked } from "../../simulation/scoring/passChecks";
+import { isParked } from "../../simulation/rules/passChecks";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { advanceFor, advanceUntil } from "./support/driving";

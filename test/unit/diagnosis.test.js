@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { LANGUAGES } from "../../locales";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
-import { describeDiagnosis } from "../../utils/diagnosisText";
+import { describeDiagnosis } from "../../captions/diagnosisText";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { drivePlan, getTurnSteps } from "./support/driving";
 import { createFormat } from "./support/format";

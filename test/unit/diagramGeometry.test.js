@@ -8,7 +8,7 @@ import {
 import { getPathRegion } from "../../simulation/layout/regions";
 import { MANEUVERS } from "../../simulation";
 import { toWorldPoint } from "../../simulation/geometry/frames";
-import { isParked } from "../../simulation/scoring/passChecks";
+import { isParked } from "../../simulation/rules/passChecks";
 import { getCornerCenters } from "../../simulation/vehicle";
 import { createSampleLesson } from "./support/cases";
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { advancePose, createVehicle, sampleSegments } from "../../simulation";
 import { toRadians } from "../../simulation/geometry/angles";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 
 const ORIGIN = { x: 0, y: 0, headingRad: 0 };
 const WHEELBASE_M = 2.6;

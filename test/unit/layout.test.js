@@ -1,8 +1,8 @@
 import { buildScenarioLayout, getManeuver, MANEUVERS, SITUATIONS } from "../../simulation";
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { mirrorLayout } from "../../simulation/layout/mirrorLayout";
-import { countMoves } from "../../simulation/moves";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { countMoves } from "../../simulation/rules/moves";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import {
 	CORNER_CARS,
 	createCar,

@@ -1,6 +1,6 @@
 import { createLesson, planRecovery } from "../../simulation";
 import * as planner from "../../simulation/planner";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { createScenario } from "./support/cases";
 
 test("a recovery in a cached lesson does not plan the lesson again", () => {

@@ -19,7 +19,7 @@ import {
 	selectUnits,
 } from "../../store/selectors";
 import { deviceLocaleRead } from "../../store/sessionSlice";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { openTestStore } from "./support/store";
 
 const CAR_WITHOUT_CAMERA = { ...DEFAULT_CAR, id: "custom", isCustom: true, hasCamera: false };

@@ -1,5 +1,5 @@
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { driveByCaptions } from "./support/captionDriver";
 import { EXTREME_SEATS } from "./support/carBodies";
 import {

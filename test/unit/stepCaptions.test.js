@@ -2,7 +2,7 @@ import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
 import { LANGUAGES } from "../../locales";
 import { planRecovery, SITUATIONS } from "../../simulation";
 import { mirrorName } from "../../simulation/maneuvers";
-import { describeStep } from "../../utils/stepCaptions";
+import { describeStep } from "../../captions/stepCaptions";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { createFormat } from "./support/format";
 

@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
 import { buildScenarioLayout, DEFAULT_SCENARIO } from "../../simulation";
-import { createSiteColliders, getClearanceM } from "../../simulation/attempt/colliders";
+import { createSiteColliders, getClearanceM } from "../../simulation/physics/colliders";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { createToyCar, MAX_TRAIL_LENGTH } from "../../simulation/toyCar";
 import { getVehicleBox, MAX_STEER_RAD } from "../../simulation/vehicle";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 
 const layout = buildScenarioLayout(DEFAULT_SCENARIO, DEFAULT_CAR);
 const { vehicle } = layout;

@@ -4,6 +4,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from "../../locales";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const SOURCE_DIRECTORIES = [
+	"captions",
 	"components",
 	"context",
 	"hooks",
@@ -28,14 +29,10 @@ const getPlaceholders = (text) =>
 
 const defaultStrings = new Map(flattenStrings(LANGUAGES[DEFAULT_LANGUAGE].translation));
 
-test("every language file is registered", () => {
-	const fileNames = readdirSync(path.join(ROOT_DIRECTORY, "locales"));
+test("every language directory is registered", () => {
+	const entryNames = readdirSync(path.join(ROOT_DIRECTORY, "locales"));
 
-	expect(fileNames.filter((name) => name.endsWith(".json"))).toEqual(
-		Object.keys(LANGUAGES)
-			.map((language) => `${language}.json`)
-			.sort(),
-	);
+	expect(entryNames.filter((name) => name !== "index.js")).toEqual(Object.keys(LANGUAGES).sort());
 });
 
 describe.each(Object.entries(LANGUAGES))("%s", (language, { translation }) => {

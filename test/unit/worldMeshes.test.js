@@ -2,7 +2,7 @@ import { Box3, Frustum, Matrix4, Vector3 } from "three";
 import { LAMPS } from "../../scene/geometry";
 import { getInnerCorners, getPointClearanceM } from "../../simulation/geometry/boxes";
 import { createRange } from "../../simulation/geometry/scalars";
-import { DEFAULT_CAR } from "../../utils/cars";
+import { DEFAULT_CAR } from "../../catalog/cars";
 import { CORNER_CARS } from "./support/cases";
 import {
 	createEyeCamera,

@@ -1,5 +1,5 @@
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { TIME_STEP_S } from "../../../simulation/attempt/timeStep";
+import { TIME_STEP_S } from "../../../simulation/physics/timeStep";
 import { toWheelRad } from "../../../simulation/vehicle";
 
 /** The scene gives the first frame after a standstill one time step without reading the clock. */

@@ -13,7 +13,7 @@ import { toLocalPoint, toWorldPoint } from "../../../simulation/geometry/frames"
 import { roundToMultiple } from "../../../simulation/geometry/scalars";
 import { advancePose } from "../../../simulation/kinematics";
 import { getNoseLeadM, isOverhangBlocked } from "../../../simulation/layout/street";
-import { measurePose } from "../../../simulation/passLimits";
+import { measurePose } from "../../../simulation/rules/passLimits";
 import { getCurbProbe, getVehicleBox, MAX_STEER_RAD } from "../../../simulation/vehicle";
 import { driveDistance } from "./driving";
 

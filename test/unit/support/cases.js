@@ -6,7 +6,7 @@ import {
 	MANEUVERS,
 	SPOT_SIZES,
 } from "../../../simulation";
-import { DEFAULT_CAR } from "../../../utils/cars";
+import { DEFAULT_CAR } from "../../../catalog/cars";
 
 export const MANEUVER_IDS = MANEUVERS.map(({ id }) => id);
 

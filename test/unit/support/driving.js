@@ -1,7 +1,7 @@
 // Scripted drivers. They touch a simulation only as the driving screen does: `input`, `advance`,
 // `stop`, and what `state` and the snapshot show.
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { TIME_STEP_S } from "../../../simulation/attempt/timeStep";
+import { TIME_STEP_S } from "../../../simulation/physics/timeStep";
 import { getPointClearanceM } from "../../../simulation/geometry/boxes";
 import { getGear, getVehicleBox, toWheelRad } from "../../../simulation/vehicle";
 

@@ -1,5 +1,5 @@
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { measureStepProgress } from "../../../simulation/coach/stepProgress";
+import { measureStepProgress } from "../../../simulation/planner/stepProgress";
 import { driveDistance, driveSegments } from "./driving";
 
 const SIDESTEP_RADIUS_M = 25;

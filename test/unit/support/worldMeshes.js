@@ -2,7 +2,7 @@ import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
 import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
 import { createWorld } from "../../../scene/world";
 import { buildScenarioLayout } from "../../../simulation";
-import { DEFAULT_CAR } from "../../../utils/cars";
+import { DEFAULT_CAR } from "../../../catalog/cars";
 import { createScenario } from "./cases";
 
 export const SEAT_MASK = getLayerMask("world", "overhead", "seatDetail", "windowGlass");

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useDispatch } from "react-redux";
+import { useServices } from "../../context/ServicesContext";
+import { finishAttempt } from "../../store/attemptThunks";
+
+/** The time to read what was hit, before the review replaces a Test that a collision has ended. */
+const COLLISION_DISPLAY_MS = 2000;
+
+/**
+ * Returns `finish()`, which saves the attempt once however often it is called and opens the review.
+ * An attempt that `hasEnded` finishes by itself.
+ */
+export const useFinishAttempt = (simulation, hasEnded) => {
+	const dispatch = useDispatch();
+	const navigation = useNavigation();
+	const { ids } = useServices();
+	const [attemptId] = useState(() => ids.createId());
+	const [startedAt] = useState(() => new Date().toISOString());
+	const [isFinishing, setIsFinishing] = useState(false);
+
+	useEffect(() => {
+		if (!hasEnded || isFinishing) return undefined;
+		const timeoutId = setTimeout(() => setIsFinishing(true), COLLISION_DISPLAY_MS);
+		return () => clearTimeout(timeoutId);
+	}, [hasEnded, isFinishing]);
+
+	useEffect(() => {
+		if (!isFinishing) return;
+		dispatch(finishAttempt({ attemptId, startedAt, result: simulation.finish() })).then(() => {
+			if (navigation.isFocused()) navigation.replace("Review", { attemptId });
+		});
+	}, [isFinishing, dispatch, navigation, simulation, attemptId, startedAt]);
+
+	return { isFinishing, finish: () => setIsFinishing(true) };
+};

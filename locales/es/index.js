@@ -1,0 +1,10 @@
+import app from "./app.json";
+import driving from "./driving.json";
+import home from "./home.json";
+import inCar from "./inCar.json";
+import lesson from "./lesson.json";
+import myCar from "./myCar.json";
+import results from "./results.json";
+import setup from "./setup.json";
+
+export default { ...app, ...driving, ...home, ...inCar, ...lesson, ...myCar, ...results, ...setup };
