@@ -24,7 +24,7 @@ export const DEFAULT_SEAT = {
 	wheelSide: "left",
 	heightStep: 0,
 	positionStep: 0,
-	isCurbMirrorTilted: false,
+	isCurbMirrorTilted: true,
 };
 
 /** The accepted range of each field of `scenario.customSpot`. */
