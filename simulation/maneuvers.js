@@ -1,4 +1,5 @@
 import RIGHT_SIDE_METHODS from "../assets/data/maneuvers.json";
+import { FAMILY_RECORDS } from "./families";
 
 const OPPOSITE_NAMES = {
 	left: "right",
@@ -14,6 +15,7 @@ export const mirrorName = (name) =>
 const createManeuver = (method, side) => {
 	const orientName = side === "left" ? mirrorName : (name) => name;
 	return {
+		...FAMILY_RECORDS[method.family],
 		...method,
 		id: method.id.replace("{side}", side),
 		side,

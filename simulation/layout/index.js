@@ -1,4 +1,4 @@
-import { getManeuver, getSiteType } from "../maneuvers";
+import { getManeuver } from "../maneuvers";
 import { DEFAULT_SEAT } from "../scenario";
 import { createVehicle } from "../vehicle";
 import { mirrorLayout } from "./mirrorLayout";
@@ -8,9 +8,8 @@ import { buildStreet } from "./street";
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
 export const buildScenarioLayoutForVehicle = (scenario, vehicle, seat) => {
-	const { id, family, side, moves, entry } = getManeuver(scenario.maneuverId);
-	const maneuver = { id, family, side, moves, entry };
-	const siteType = getSiteType(maneuver);
+	const { steps, ...maneuver } = getManeuver(scenario.maneuverId);
+	const { side, siteType } = maneuver;
 	const rightSideLayout = {
 		scenario,
 		maneuver,
