@@ -2,19 +2,17 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { APP_NAME } from "../components/home/BrandHeader";
 import { FamilyCard } from "../components/home/FamilyCard";
-import { LessonCard } from "../components/home/LessonCard";
+import { NextLessonCard } from "../components/home/NextLessonCard";
 import { IconButton } from "../components/IconButton";
 import { MenuTile } from "../components/MenuTile";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
 import { TileGrid } from "../components/TileGrid";
-import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useCarName } from "../hooks/useCarName";
-import { useLessonNames } from "../hooks/useLessonNames";
 import { useUnitFormat } from "../hooks/useUnitFormat";
 import { useWindowClass } from "../hooks/useWindowClass";
-import { DEFAULT_SCENARIO, FAMILIES, LEVELS } from "../simulation";
-import { selectActiveCar, selectLastLesson } from "../store/selectors";
+import { FAMILIES } from "../simulation";
+import { selectActiveCar } from "../store/selectors";
 
 const ENTRIES = [
 	{ screenName: "MyCar", labelKey: "home.myCar", icon: "car-outline" },
@@ -28,13 +26,10 @@ const MIN_FOUR_ENTRY_WIDTH = 375;
 
 export const HomeScreen = ({ navigation }) => {
 	const { t } = useTranslation();
-	const { getVariantName, getLessonSummary } = useLessonNames();
 	const { formatLength } = useUnitFormat();
 	const { scaledWidth, isWide } = useWindowClass();
 	const car = useSelector(selectActiveCar);
 	const carName = useCarName(car);
-	const lastLesson = useSelector(selectLastLesson);
-	const firstScenario = useBasicScenario(DEFAULT_SCENARIO);
 
 	const phoneColumnCount = scaledWidth < MIN_TWO_FAMILY_WIDTH ? 1 : 2;
 	const columnCount = isWide ? 3 : phoneColumnCount;
@@ -52,21 +47,7 @@ export const HomeScreen = ({ navigation }) => {
 				/>
 			}
 		>
-			{lastLesson ? (
-				<LessonCard
-					label={t("home.continue")}
-					title={getVariantName(lastLesson.scenario.maneuverId)}
-					description={getLessonSummary(lastLesson.scenario, lastLesson.level)}
-					onPress={() => navigation.navigate("Simulator", lastLesson)}
-				/>
-			) : (
-				<LessonCard
-					label={t("home.start")}
-					title={getVariantName(firstScenario.maneuverId)}
-					description={t("home.startDescription")}
-					onPress={() => navigation.navigate("Demo", { scenario: firstScenario, level: LEVELS[0] })}
-				/>
-			)}
+			<NextLessonCard />
 			<Section title={t("home.maneuvers")}>
 				<TileGrid columnCount={columnCount}>
 					{FAMILIES.map((family, index) => (

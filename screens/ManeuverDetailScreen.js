@@ -13,8 +13,12 @@ import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { scenarioChosen } from "../store/profileSlice";
-import { selectScenarioDefaults, selectUnlockedLevels } from "../store/selectors";
-import { getVariants } from "../utils/variants";
+import {
+	selectDefaultSide,
+	selectScenarioDefaults,
+	selectUnlockedLevels,
+} from "../store/selectors";
+import { getFirstVariant, getVariants } from "../utils/variants";
 
 export const ManeuverDetailScreen = ({ navigation, route }) => {
 	const { family } = route.params;
@@ -23,8 +27,10 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 	const { getFamilyTitle } = useLessonNames();
 	const { isWide, isLandscapePhone } = useWindowClass();
 	const { maneuverId: lastManeuverId, spotSize } = useSelector(selectScenarioDefaults);
-	const variants = getVariants(family);
-	const defaultVariant = variants.find(({ id }) => id === lastManeuverId) ?? variants[0];
+	const defaultSide = useSelector(selectDefaultSide);
+	const defaultVariant =
+		getVariants(family).find(({ id }) => id === lastManeuverId) ??
+		getFirstVariant(family, defaultSide);
 	const [maneuverId, setManeuverId] = useState(route.params.maneuverId ?? defaultVariant.id);
 	const [chosenLevel, setChosenLevel] = useState(null);
 	const unlockedLevels = useSelector((state) => selectUnlockedLevels(state, maneuverId));

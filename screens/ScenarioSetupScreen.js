@@ -12,7 +12,7 @@ import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { scenarioChosen } from "../store/profileSlice";
-import { selectCustomSpots, selectScenarioDefaults } from "../store/selectors";
+import { selectCustomSpot, selectScenarioDefaults } from "../store/selectors";
 
 export const ScenarioSetupScreen = ({ navigation, route }) => {
 	const { maneuverId, level } = route.params;
@@ -22,9 +22,7 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 	const lastChoices = useSelector(selectScenarioDefaults);
 	const [spotSize, setSpotSize] = useState(route.params.spotSize);
 	const [customSpotId, setCustomSpotId] = useState(null);
-	const customSpot = useSelector((state) =>
-		selectCustomSpots(state).find(({ id }) => id === customSpotId),
-	);
+	const customSpot = useSelector((state) => selectCustomSpot(state, customSpotId));
 	const scenario = useMemo(
 		() => ({ ...lastChoices, maneuverId, spotSize, ...(customSpot && { customSpot }) }),
 		[lastChoices, maneuverId, spotSize, customSpot],

@@ -3,18 +3,29 @@ import { AttemptView } from "../components/driving/AttemptView";
 import { ImpossibleSpot } from "../components/driving/ImpossibleSpot";
 import { useOpenedLesson } from "../components/driving/useOpenedLesson";
 
-export const SimulatorScreen = ({ route }) => {
-	const { scenario, level, practice } = route.params;
-	const lesson = useOpenedLesson(route.params);
-	const [restartCount, setRestartCount] = useState(0);
+const LessonAttempt = ({ request, onRestart }) => {
+	const { level, practice } = request;
+	const lesson = useOpenedLesson(request);
 
-	if (!lesson.plan) return <ImpossibleSpot scenario={scenario} level={level} />;
+	if (!lesson.plan) return <ImpossibleSpot scenario={lesson.scenario} level={level} />;
 	return (
 		<AttemptView
-			key={restartCount}
 			lesson={lesson}
 			level={level}
 			resumePoint={practice?.resumePoint}
+			onRestart={onRestart}
+		/>
+	);
+};
+
+/** Restart remounts the attempt, which opens the lesson again and so draws a new street. */
+export const SimulatorScreen = ({ route }) => {
+	const [restartCount, setRestartCount] = useState(0);
+
+	return (
+		<LessonAttempt
+			key={restartCount}
+			request={route.params}
 			onRestart={() => setRestartCount(restartCount + 1)}
 		/>
 	);

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
-import { randomUUID } from "expo-crypto";
+import { getRandomValues, randomUUID } from "expo-crypto";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { createDeviceLocale } from "./deviceLocale";
 import { createFileStore } from "./fileStore";
@@ -16,6 +16,7 @@ export const createStorageServices = () => ({
 	keyValueStorage: AsyncStorage,
 	fileStore: createFileStore(),
 	ids: { createId: randomUUID },
+	random: { createSeed: () => getRandomValues(new Uint32Array(1))[0] },
 	deviceLocale: createDeviceLocale(),
 	ratingPrompt: createRatingPrompt(),
 	splashScreen: createSplashScreen(),

@@ -29,10 +29,24 @@ const upsertById = (items, item) => {
 	items[index < 0 ? items.length : index] = item;
 };
 
-const activateCar = (profile, carId) => {
-	profile.activeCarId = carId;
+export const getActiveCar = ({ cars, activeCarId }) =>
+	cars.find(({ id }) => id === activeCarId) ?? DEFAULT_CAR;
+
+/** Makes the last lesson's custom spot the saved one, or removes it when it is no longer saved. */
+const syncLastLessonSpot = ({ lastLesson, customSpots }) => {
+	if (!lastLesson) return;
+	const { scenario } = lastLesson;
+	const savedSpot = customSpots.find(({ id }) => id === scenario.customSpot?.id);
+	if (savedSpot) scenario.customSpot = savedSpot;
+	else delete scenario.customSpot;
+};
+
+/** Call it before `profile.cars` changes, since it compares `car` with the active car. */
+const activateCar = (profile, car) => {
+	const { id, hasCamera } = getActiveCar(profile);
 	// The aid follows the new car's camera until the user chooses one again.
-	delete profile.scenarioChoices.aid;
+	if (car.id !== id || car.hasCamera !== hasCamera) delete profile.scenarioChoices.aid;
+	profile.activeCarId = car.id;
 };
 
 export const profileSlice = createSlice({
@@ -44,28 +58,29 @@ export const profileSlice = createSlice({
 			Object.assign(profile.seat, payload);
 		},
 		carSaved: (profile, { payload: car }) => {
+			activateCar(profile, car);
 			upsertById(profile.cars, car);
-			activateCar(profile, car.id);
 		},
 		carDeleted: (profile, { payload: carId }) => {
-			profile.cars = profile.cars.filter(({ id }) => id !== carId);
-			if (profile.activeCarId === carId) activateCar(profile, (profile.cars[0] ?? DEFAULT_CAR).id);
+			const remainingCars = profile.cars.filter(({ id }) => id !== carId);
+			if (profile.activeCarId === carId) activateCar(profile, remainingCars[0] ?? DEFAULT_CAR);
+			profile.cars = remainingCars;
 		},
-		lessonOpened: (profile, { payload: { scenario, level } }) => {
-			profile.lastLesson = { scenario, level };
+		lessonOpened: (profile, { payload: { scenario, level, isDemo } }) => {
+			const { aid, seed, ...choices } = scenario;
+			profile.lastLesson = { scenario: choices, level, isDemo };
+			syncLastLessonSpot(profile);
 		},
-		scenarioChosen: (profile, { payload: { customSpot, ...choices } }) => {
+		scenarioChosen: (profile, { payload: { customSpot, seed, ...choices } }) => {
 			Object.assign(profile.scenarioChoices, choices);
 		},
 		customSpotSaved: (profile, { payload: spot }) => {
 			upsertById(profile.customSpots, spot);
-			const scenario = profile.lastLesson?.scenario;
-			if (scenario?.customSpot?.id === spot.id) scenario.customSpot = spot;
+			syncLastLessonSpot(profile);
 		},
 		customSpotDeleted: (profile, { payload: spotId }) => {
 			profile.customSpots = profile.customSpots.filter(({ id }) => id !== spotId);
-			const scenario = profile.lastLesson?.scenario;
-			if (scenario?.customSpot?.id === spotId) delete scenario.customSpot;
+			syncLastLessonSpot(profile);
 		},
 	},
 	extraReducers: (builder) =>

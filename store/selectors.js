@@ -1,7 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { FAMILIES } from "../simulation/maneuvers";
 import { DEFAULT_SCENARIO, DEFAULT_SEAT, LEVELS } from "../simulation/scenario";
-import { DEFAULT_CAR } from "../catalog/cars";
-import { getDefaultLanguage, getDefaultUnits, getDefaultWheelSide } from "../utils/localeDefaults";
+import {
+	getDefaultLanguage,
+	getDefaultUnits,
+	getDefaultWheelSide,
+	getTrafficSide,
+} from "../utils/localeDefaults";
+import { getFirstVariant } from "../utils/variants";
+import { getActiveCar } from "./profileSlice";
 
 /** Constant arrays, so that selectUnlockedLevels returns a stable reference. */
 const LEVEL_PREFIXES = LEVELS.map((_, index) => LEVELS.slice(0, index + 1));
@@ -16,26 +23,40 @@ export const selectUnits = (state) =>
 
 export const selectSavedCars = (state) => state.profile.cars;
 
-export const selectActiveCar = ({ profile }) =>
-	profile.cars.find(({ id }) => id === profile.activeCarId) ?? DEFAULT_CAR;
+export const selectActiveCar = (state) => getActiveCar(state.profile);
 
 export const selectSeat = createSelector(
 	[(state) => state.profile.seat, (state) => getDefaultWheelSide(state.session.deviceLocale)],
 	(seat, wheelSide) => ({ ...DEFAULT_SEAT, wheelSide, ...seat }),
 );
 
+/** A right-hand-drive car implies left-hand traffic, since many phones keep a foreign region. */
+export const selectDefaultSide = (state) =>
+	selectSeat(state).wheelSide === "right" ? "left" : getTrafficSide(state.session.deviceLocale);
+
+export const selectFirstManeuverId = (state) =>
+	getFirstVariant(FAMILIES[0], selectDefaultSide(state)).id;
+
 export const selectLastLesson = (state) => state.profile.lastLesson;
 
 export const selectScenarioDefaults = createSelector(
-	[(state) => state.profile.scenarioChoices, (state) => selectActiveCar(state).hasCamera],
-	(choices, hasCamera) => ({
+	[
+		(state) => state.profile.scenarioChoices,
+		(state) => selectActiveCar(state).hasCamera,
+		selectFirstManeuverId,
+	],
+	(choices, hasCamera, maneuverId) => ({
 		...DEFAULT_SCENARIO,
+		maneuverId,
 		aid: hasCamera ? "guidelines" : "none",
 		...choices,
 	}),
 );
 
 export const selectCustomSpots = (state) => state.profile.customSpots;
+
+export const selectCustomSpot = (state, spotId) =>
+	selectCustomSpots(state).find(({ id }) => id === spotId);
 
 export const selectLevelProgress = (state) => state.attempts.levelProgress;
 

@@ -7,6 +7,9 @@ const RIGHT_HAND_DRIVE_REGIONS = (
 	"TZ UG VC WS ZA ZM ZW"
 ).split(" ");
 
+/** The last four drive on the left in cars that mostly have the steering wheel on the left. */
+const LEFT_HAND_TRAFFIC_REGIONS = [...RIGHT_HAND_DRIVE_REGIONS, "BS", "TC", "VG", "VI"];
+
 export const getDefaultLanguage = ({ languageCodes }) =>
 	languageCodes.find((code) => code in LANGUAGES) ?? DEFAULT_LANGUAGE;
 
@@ -16,3 +19,6 @@ export const getDefaultUnits = ({ measurementSystem }) =>
 
 export const getDefaultWheelSide = ({ regionCode }) =>
 	RIGHT_HAND_DRIVE_REGIONS.includes(regionCode) ? "right" : "left";
+
+export const getTrafficSide = ({ regionCode }) =>
+	LEFT_HAND_TRAFFIC_REGIONS.includes(regionCode) ? "left" : "right";

@@ -1,24 +1,24 @@
 import { useEffect, useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import { createLesson } from "../../simulation";
+import { resolveLessonInputs } from "../../store/lessonInputs";
 import { lessonOpened } from "../../store/profileSlice";
-import { selectActiveCar, selectSeat } from "../../store/selectors";
 
 /**
- * Returns the lesson of a driving route's parameters and records it for Home's Continue card. A
- * `practice` run repeats a stored attempt, so it has that attempt's car and seat.
+ * Returns the lesson of `request`, which is a driving route's parameters and `isDemo`, and records
+ * it for Home's Continue card. The lesson stays the same until the component unmounts.
  */
-export const useOpenedLesson = ({ scenario, level, practice }) => {
+export const useOpenedLesson = (request) => {
+	const { level, practice, isDemo = false } = request;
 	const dispatch = useDispatch();
-	const activeCar = useSelector(selectActiveCar);
-	const activeSeat = useSelector(selectSeat);
-	const [lesson] = useState(() =>
-		createLesson(scenario, practice?.car ?? activeCar, practice?.seat ?? activeSeat),
-	);
+	const [lesson] = useState(() => {
+		const { scenario, car, seat } = dispatch(resolveLessonInputs(request));
+		return createLesson(scenario, car, seat);
+	});
 
 	useEffect(() => {
-		if (!practice) dispatch(lessonOpened({ scenario, level }));
-	}, [dispatch, scenario, level, practice]);
+		if (!practice) dispatch(lessonOpened({ scenario: lesson.scenario, level, isDemo }));
+	}, [dispatch, lesson, level, practice, isDemo]);
 
 	return lesson;
 };

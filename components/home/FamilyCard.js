@@ -4,9 +4,9 @@ import { useSelector } from "react-redux";
 import { usePalette } from "../../context/PaletteContext";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { LEVELS } from "../../simulation/scenario";
-import { selectLevelProgress } from "../../store/selectors";
+import { selectDefaultSide, selectLevelProgress } from "../../store/selectors";
 import { countLevels, countPassedVariants } from "../../utils/progress";
-import { getVariants } from "../../utils/variants";
+import { getFirstVariant, getVariants } from "../../utils/variants";
 import { AppText } from "../AppText";
 import { FamilyDiagram } from "../diagrams/FamilyDiagram";
 import { Panel } from "../Panel";
@@ -17,6 +17,7 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const palette = usePalette();
 	const familyName = useLessonNames().getFamilyName(family);
 	const levelProgress = useSelector(selectLevelProgress);
+	const defaultSide = useSelector(selectDefaultSide);
 	const variants = getVariants(family);
 
 	const getFillStyle = (level) => ({
@@ -31,7 +32,7 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 			style={[styles.card, isHorizontal && styles.horizontalCard]}
 		>
 			<FamilyDiagram
-				maneuverId={variants[0].id}
+				maneuverId={getFirstVariant(family, defaultSide).id}
 				style={[styles.diagram, isHorizontal && styles.horizontalDiagram]}
 			/>
 			<View style={styles.details}>

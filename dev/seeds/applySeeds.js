@@ -1,5 +1,5 @@
 import { flushStore, openStore } from "../../store/openStore";
-import { carSaved, profileChanged, profileSlice } from "../../store/profileSlice";
+import { carSaved, profileChanged, profileSlice, scenarioChosen } from "../../store/profileSlice";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { getJsonParameter, getParameter } from "../urlParameters";
 
@@ -17,7 +17,8 @@ export const applySeeds = async (services) => {
 	const seedNames = (isStorageEmpty && getParameter("seed")?.split(",")) || [];
 	const profile = getJsonParameter("profile");
 	const car = getJsonParameter("car");
-	if (seedNames.length === 0 && !profile && !car) return;
+	const aid = getJsonParameter("params")?.scenario?.aid;
+	if (seedNames.length === 0 && !profile && !car && !aid) return;
 
 	const store = await openStore(services);
 	for (const seedName of seedNames) {
@@ -30,5 +31,7 @@ export const applySeeds = async (services) => {
 	}
 	if (car) store.dispatch(carSaved({ ...DEFAULT_CAR, id: "seed", isCustom: true, ...car }));
 	if (profile) store.dispatch(profileChanged(profile));
+	// Scenario setup stores the aid before it opens a lesson.
+	if (aid) store.dispatch(scenarioChosen({ aid }));
 	await store.dispatch(flushStore());
 };

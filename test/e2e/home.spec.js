@@ -21,12 +21,17 @@ test("acceptance check 1: a fresh install shows the disclaimer, and Home once it
 	await expect(getButton(page, "Accept")).toHaveCount(0);
 });
 
-test("the start card opens a Demo, and Continue reopens the last lesson after a restart", async ({
+test("the start card opens a Demo, and Continue reopens the last Demo or drive after a restart", async ({
 	page,
 }) => {
 	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted" });
 	await getButton(page, /^Start here/).tap();
 	await expect(page.getByText(/Step 1 of/i)).toBeVisible();
+
+	await page.reload();
+	await getButton(page, "Continue: Parallel, right, three moves, Demo · Roomy spot").tap();
+	await getButton(page, "Take the Wheel").tap();
+	await waitForSimulator(page);
 
 	await page.reload();
 	await getButton(page, "Continue: Parallel, right, three moves, Guided · Roomy spot").tap();

@@ -94,7 +94,7 @@ test("My seat changes the view from the driver's seat in the next lesson", async
 		await waitForSimulator(page);
 		return PNG.sync.read(await page.screenshot()).data;
 	};
-	const lastLesson = { scenario: DEFAULT_SCENARIO, level: "test" };
+	const lastLesson = { scenario: DEFAULT_SCENARIO, level: "guided" };
 	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted", profile: { lastLesson } });
 	const defaultPixels = await captureLesson();
 

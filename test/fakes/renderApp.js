@@ -1,7 +1,7 @@
 import { act, configure, render, waitFor } from "@testing-library/react-native";
 import { App } from "../../App";
 import { flushStore, openStore } from "../../store/openStore";
-import { profileChanged } from "../../store/profileSlice";
+import { profileChanged, scenarioChosen } from "../../store/profileSlice";
 import { createFakeServices } from "./createFakeServices";
 
 jest.mock(
@@ -20,6 +20,8 @@ export const renderApp = async ({ screen, params, profile, prepareStore, ...opti
 	const services = { ...createFakeServices(), ...options.services };
 	const store = await openStore(services);
 	store.dispatch(profileChanged({ disclaimerAccepted: true, ...profile }));
+	// Scenario setup stores the aid before it opens a lesson.
+	if (params?.scenario) store.dispatch(scenarioChosen({ aid: params.scenario.aid }));
 	await prepareStore?.(store);
 	await store.dispatch(flushStore());
 

@@ -36,10 +36,17 @@ const createFakeFileStore = (initialFiles) => {
 	};
 };
 
+/** Its seeds are 1, 2, 3 and so on. */
+const createFakeRandom = () => {
+	let seed = 0;
+	return { createSeed: () => ++seed };
+};
+
 export const createFakeStorageServices = ({ values = {}, files = {} } = {}) => ({
 	keyValueStorage: createFakeKeyValueStorage(values),
 	fileStore: createFakeFileStore(files),
 	ids: { createId: () => randomUUID() },
+	random: createFakeRandom(),
 	deviceLocale: {
 		getLocale: jest.fn(() => ({
 			languageCodes: ["en"],

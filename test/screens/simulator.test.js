@@ -62,7 +62,7 @@ const drawFramesUntilIdle = () => drawFramesUntil(mockScene.props.simulation.isI
 const renderSimulator = async ({ scenario, profile, ...params }) => {
 	const { services } = await renderApp({
 		screen: "Simulator",
-		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, ...params },
+		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, seed: null, ...params },
 		profile,
 	});
 	act(() => mockScene.props.onReady());

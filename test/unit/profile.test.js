@@ -68,6 +68,33 @@ test("the default aid follows the car's camera until the user chooses one for th
 	expect(app.select(selectScenarioDefaults)).toMatchObject({ aid: "none", night: true });
 });
 
+test.each([
+	["a new name", { model: "Renamed" }, "view360"],
+	["a new length", { lengthMm: 4500 }, "view360"],
+	["a camera", { hasCamera: true }, "guidelines"],
+])("saving the active car with %s (%j) leaves the aid %s", (_, changes, expectedAid) => {
+	app.dispatch(carSaved(CAR_WITHOUT_CAMERA));
+	app.dispatch(scenarioChosen({ aid: "view360" }));
+	app.dispatch(carSaved({ ...CAR_WITHOUT_CAMERA, ...changes }));
+
+	expect(app.select(selectActiveCar)).toMatchObject(changes);
+	expect(app.select(selectScenarioDefaults).aid).toBe(expectedAid);
+});
+
+test.each([
+	["DE", {}, "parallel-right-three"],
+	[null, {}, "parallel-right-three"],
+	["GB", {}, "parallel-left-three"],
+	["BS", {}, "parallel-left-three"],
+	["GB", { wheelSide: "left" }, "parallel-left-three"],
+	["US", { wheelSide: "right" }, "parallel-left-three"],
+])("the region %s with the seat %j has the default maneuver %s", (regionCode, seat, expectedId) => {
+	app.dispatch(deviceLocaleRead({ languageCodes: ["en"], regionCode }));
+	app.dispatch(seatChanged(seat));
+
+	expect(app.select(selectScenarioDefaults).maneuverId).toBe(expectedId);
+});
+
 test("deleting the active car activates another saved car, and then the default", () => {
 	app.dispatch(carSaved(CAR_WITHOUT_CAMERA));
 	app.dispatch(carSaved({ ...CAR_WITHOUT_CAMERA, id: "second" }));
@@ -91,5 +118,6 @@ test("the last lesson follows an edit and a deletion of its custom spot", () => 
 	expect(app.select(selectLastLesson).scenario.customSpot).toEqual(editedSpot);
 
 	app.dispatch(customSpotDeleted(spot.id));
-	expect(app.select(selectLastLesson)).toEqual({ scenario: DEFAULT_SCENARIO, level: "cues" });
+	const { aid, ...expectedScenario } = DEFAULT_SCENARIO;
+	expect(app.select(selectLastLesson)).toEqual({ scenario: expectedScenario, level: "cues" });
 });

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { BODY_STYLES } from "../../../simulation/body";
+import { MANEUVERS } from "../../../simulation/maneuvers";
 import {
 	AIDS,
 	LEVELS,
@@ -14,6 +15,9 @@ export const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
 export const LengthMm = v.pipe(v.number(), v.minValue(1));
 export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 export const Level = v.picklist(LEVELS);
+export const ManeuverId = v.picklist(MANEUVERS.map(({ id }) => id));
+
+const Uint32 = v.pipe(Count, v.maxValue(2 ** 32 - 1));
 
 export const Car = v.object({
 	id: v.string(),
@@ -43,7 +47,7 @@ export const CustomSpot = v.union([
 ]);
 
 export const Scenario = v.object({
-	maneuverId: v.string(),
+	maneuverId: ManeuverId,
 	spotSize: v.picklist(SPOT_SIZES),
 	obstacle: v.picklist(SITUATIONS),
 	setting: v.picklist(SETTINGS),
@@ -51,4 +55,5 @@ export const Scenario = v.object({
 	rain: v.boolean(),
 	aid: v.picklist(AIDS),
 	customSpot: v.nullish(CustomSpot),
+	seed: v.optional(Uint32),
 });

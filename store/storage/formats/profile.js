@@ -4,6 +4,13 @@ import { APPEARANCES } from "../../../theme/palettes";
 import { UNIT_SYSTEMS } from "../../../utils/units";
 import { Car, Count, CustomSpot, Level, Scenario, Seat } from "./fields";
 
+/** The aid and the seed are resolved each time that the lesson opens. */
+const LastLesson = v.object({
+	scenario: v.omit(Scenario, ["aid", "seed"]),
+	level: Level,
+	isDemo: v.optional(v.boolean(), false),
+});
+
 /** An absent field takes its initial value, so a new setting needs no migration. */
 const Profile = v.partial(
 	v.object({
@@ -20,8 +27,8 @@ const Profile = v.partial(
 		cuePulseHelpSeen: v.boolean(),
 		successfulParks: Count,
 		ratingAsked: v.boolean(),
-		lastLesson: v.nullable(v.object({ scenario: Scenario, level: Level })),
-		scenarioChoices: v.partial(Scenario),
+		lastLesson: v.nullable(LastLesson),
+		scenarioChoices: v.partial(v.omit(Scenario, ["customSpot", "seed"])),
 		customSpots: v.array(CustomSpot),
 		inCarChoices: v.partial(v.pick(Scenario, ["maneuverId", "spotSize"])),
 	}),

@@ -30,7 +30,7 @@ const openDrivingScreen = (page, screen, { scenario, level = "guided", profile, 
 	openApp(page, {
 		...DRIVING_PARAMETERS,
 		screen,
-		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, level },
+		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, level, seed: null },
 		profile: { disclaimerAccepted: true, controlsHelpSeen: true, ...profile },
 		...parameters,
 	});

@@ -1,0 +1,32 @@
+import { selectActiveCar, selectCustomSpot, selectScenarioDefaults, selectSeat } from "./selectors";
+
+const VARIED_STREET_LEVELS = ["cues", "test"];
+
+/** Returns the seed of the street, or null for the typical one. */
+const resolveSeed = ({ level, isDemo, seed: pinnedSeed }, random) => {
+	if (pinnedSeed !== undefined) return pinnedSeed;
+	return !isDemo && VARIED_STREET_LEVELS.includes(level) ? random.createSeed() : null;
+};
+
+/**
+ * Returns the `{ scenario, car, seat }` with which a lesson opens now. `request.scenario` can be a
+ * stored one, so its aid, its seed and a custom spot that is still saved are replaced. A `practice`
+ * run resumes a stored attempt and keeps that attempt's scenario, car and seat.
+ */
+export const resolveLessonInputs =
+	(request) =>
+	(dispatch, getState, { services }) => {
+		const { practice } = request;
+		if (practice) return { scenario: request.scenario, car: practice.car, seat: practice.seat };
+
+		const state = getState();
+		const { seed: _seed, customSpot, ...choices } = request.scenario;
+		const seed = resolveSeed(request, services.random);
+		const scenario = {
+			...choices,
+			aid: selectScenarioDefaults(state).aid,
+			...(customSpot && { customSpot: selectCustomSpot(state, customSpot.id) ?? customSpot }),
+			...(seed !== null && { seed }),
+		};
+		return { scenario, car: selectActiveCar(state), seat: selectSeat(state) };
+	};
