@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useSelector } from "react-redux";
+import { SpeedCheckProvider } from "../components/inCar/SpeedCheckProvider";
 import { usePalette } from "../context/PaletteContext";
 import { DisclaimerScreen } from "../screens/DisclaimerScreen";
 import { selectProfile } from "../store/selectors";
@@ -44,20 +45,22 @@ export const AppNavigator = ({ initialState }) => {
 			theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.pageBackground } }}
 		>
 			<StatusBar style={palette.isDark ? "light" : "dark"} />
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
-				{disclaimerAccepted ? (
-					Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
-						<Stack.Screen
-							key={name}
-							name={name}
-							getComponent={loadScreen}
-							options={{ gestureEnabled: !DRAG_SCREEN_NAMES.includes(name) }}
-						/>
-					))
-				) : (
-					<Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-				)}
-			</Stack.Navigator>
+			<SpeedCheckProvider>
+				<Stack.Navigator screenOptions={{ headerShown: false }}>
+					{disclaimerAccepted ? (
+						Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+							<Stack.Screen
+								key={name}
+								name={name}
+								getComponent={loadScreen}
+								options={{ gestureEnabled: !DRAG_SCREEN_NAMES.includes(name) }}
+							/>
+						))
+					) : (
+						<Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+					)}
+				</Stack.Navigator>
+			</SpeedCheckProvider>
 		</NavigationContainer>
 	);
 };
