@@ -29,7 +29,9 @@ export const createDrivingControls = ({ simulation, view }) => {
 	};
 
 	const applyPendingRelease = () => {
-		if (!isReleasePending || state.timeS <= minReleaseTimeS) return;
+		if (!isReleasePending) return;
+		// An idle simulation gets no more frames, so its time would never reach minReleaseTimeS.
+		if (state.timeS <= minReleaseTimeS && !simulation.isIdle()) return;
 		isReleasePending = false;
 		input.isThrottlePressed = false;
 		view.requestFrame();
@@ -57,7 +59,7 @@ export const createDrivingControls = ({ simulation, view }) => {
 		},
 
 		/**
-		 * The press outlasts `minDurationS` of simulation time even when it is released sooner, so a
+		 * A press that moves the car outlasts `minDurationS` even when it is released sooner, so a
 		 * tap that falls between two frames still moves the car.
 		 */
 		pressThrottle: (minDurationS = MIN_PRESS_DURATION_S) => {
