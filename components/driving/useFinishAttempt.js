@@ -9,7 +9,7 @@ const COLLISION_DISPLAY_MS = 2000;
 
 /**
  * Returns `finish()`, which saves the attempt once however often it is called and opens the review.
- * An attempt that `hasEnded` finishes by itself.
+ * An attempt that `hasEnded` finishes by itself. One in which nothing happened leaves no record.
  */
 export const useFinishAttempt = (simulation, hasEnded) => {
 	const dispatch = useDispatch();
@@ -27,6 +27,11 @@ export const useFinishAttempt = (simulation, hasEnded) => {
 
 	useEffect(() => {
 		if (!isFinishing) return;
+		const { hasMoved, status } = simulation.getSnapshot();
+		if (!hasMoved && status !== "ended") {
+			navigation.goBack();
+			return;
+		}
 		dispatch(finishAttempt({ attemptId, startedAt, result: simulation.finish() })).then(() => {
 			if (navigation.isFocused()) navigation.replace("Review", { attemptId });
 		});

@@ -108,6 +108,12 @@ export const holdThrottleFor = async (page, durationMs) => {
 	await stopClockAfter(page, Infinity);
 };
 
+/** Moves the car a few centimeters, without which Finish saves no attempt. */
+export const moveOff = async (page) => {
+	await selectGear(page, "D");
+	await holdThrottleFor(page, 500);
+};
+
 /** Runs in the page. The clock stops on the change, so the test's reaction takes no simulated time. */
 const runUntilTextChanges = (element, oldText) =>
 	new Promise((resolve) => {
