@@ -1,5 +1,10 @@
 import { normalizeAngle, toRadians } from "../geometry/angles";
-import { areBoxesNear, getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
+import {
+	areBoxesNear,
+	getBoxClearanceM,
+	getInnerHalfLengthM,
+	getInnerHalfWidthM,
+} from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { clamp } from "../geometry/scalars";
 import { hasAid } from "../scenario";
@@ -8,14 +13,16 @@ import { getVehicleBox } from "../vehicle";
 export const SENSOR_RANGE_M = 1.5;
 export const CONTINUOUS_TONE_M = 0.3;
 
-/** From left to right: the lateral position as a share of the half width, and the outward yaw. */
+/** From left to right: the lateral position as a fraction of the half width, and the outward yaw. */
 const SECTORS = [
-	{ share: 1, yawRad: toRadians(25) },
-	{ share: 1 / 3, yawRad: 0 },
-	{ share: -1 / 3, yawRad: 0 },
-	{ share: -1, yawRad: toRadians(-25) },
+	{ lateralFraction: 1, yawRad: toRadians(25) },
+	{ lateralFraction: 1 / 3, yawRad: 0 },
+	{ lateralFraction: -1 / 3, yawRad: 0 },
+	{ lateralFraction: -1, yawRad: toRadians(-25) },
 ];
 const BEAM_HALF_ANGLE_RAD = toRadians(45);
+/** Below the smallest passing curb distance, so that a well-parked car shows no warning. */
+const FLANK_RANGE_M = 0.09;
 
 export const SENSOR_SECTOR_COUNT = SECTORS.length;
 
@@ -27,7 +34,8 @@ export const getBeepIntervalS = (distanceM) =>
 
 /**
  * Returns the parking sensors of `layout.vehicle`; `update(state)` rewrites `readings`. They detect
- * obstacles, high curbs and the active ones of `movingBodies`, but not a normal curb.
+ * obstacles, high curbs and the active ones of `movingBodies`, but not a normal curb. No beam covers
+ * the flanks, so whatever is about to touch one shows in the nearest corner's sector, without a tone.
  */
 export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBodies) => {
 	const readings = {
@@ -37,9 +45,9 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 	};
 	// A sensor sits one corner radius inside the outline, so its range less that radius is the gap.
 	const createBumperSensors = (gear, endSign, distancesM) =>
-		SECTORS.map(({ share, yawRad }, sectorIndex) => ({
+		SECTORS.map(({ lateralFraction, yawRad }, sectorIndex) => ({
 			x: endSign * getInnerHalfLengthM(vehicle),
-			y: share * getInnerHalfWidthM(vehicle),
+			y: lateralFraction * getInnerHalfWidthM(vehicle),
 			axisRad: endSign > 0 ? yawRad : Math.PI - yawRad,
 			gear,
 			distancesM,
@@ -56,6 +64,7 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 	const carBox = {};
 	const origin = { x: 0, y: 0, z: 0 };
 	const localOrigin = { x: 0, y: 0, z: 0 };
+	const flankPoint = { x: 0, y: 0, z: 0 };
 
 	const getEchoM = (axisRad, bearingRad, rangeM) => {
 		const gapM = Math.max(0, rangeM - vehicle.cornerRadiusM);
@@ -90,6 +99,29 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 		return distanceM;
 	};
 
+	/** Records `gapM`, which was measured at the world point `flankPoint`. */
+	const recordFlankGap = (gapM) => {
+		if (gapM > FLANK_RANGE_M) return;
+		const { x, y } = toLocalPoint(carBox, flankPoint, localOrigin);
+		if (Math.abs(y) < getInnerHalfWidthM(vehicle) - FLANK_RANGE_M) return;
+		const distancesM = x > 0 ? readings.front : readings.rear;
+		const sectorIndex = y > 0 ? 0 : SENSOR_SECTOR_COUNT - 1;
+		distancesM[sectorIndex] = clamp(gapM, 0, distancesM[sectorIndex]);
+	};
+
+	const measureFlanks = () => {
+		for (let index = 0; index < nearBoxes.length; index++) {
+			recordFlankGap(getBoxClearanceM(carBox, nearBoxes[index], flankPoint));
+		}
+		for (let curbIndex = 0; curbIndex < highCurbs.length; curbIndex++) {
+			const { y, roadSign } = highCurbs[curbIndex];
+			for (let index = 0; index < sensors.length; index++) {
+				toWorldPoint(carBox, sensors[index], flankPoint);
+				recordFlankGap(roadSign * (flankPoint.y - y) - vehicle.cornerRadiusM);
+			}
+		}
+	};
+
 	const collectIfNear = (box) => {
 		if (box.isActive !== false && areBoxesNear(carBox, box, SENSOR_RANGE_M)) nearBoxes.push(box);
 	};
@@ -106,6 +138,7 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 			sensor.distancesM[sensor.sectorIndex] = distanceM;
 			if (sensor.gear === gear) readings.nearestM = Math.min(readings.nearestM, distanceM);
 		}
+		measureFlanks();
 	};
 
 	return { readings, update };

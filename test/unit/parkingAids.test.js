@@ -2,7 +2,8 @@ import { getBeepIntervalS, getGuidelines } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
-import { startAttempt, startAttemptAt } from "./support/attempts";
+import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
+import { holdThrottleFor, startAttempt, startAttemptAt } from "./support/attempts";
 import { createSampleLesson } from "./support/cases";
 import { driveDistance } from "./support/driving";
 
@@ -66,6 +67,38 @@ describe("sensors", () => {
 		expect(sensors.nearestM).toBe(Infinity);
 	});
 
+	test.each([
+		[
+			"a parked car",
+			"none",
+			({ obstacles, spot }) => {
+				const { x, y, widthM } = obstacles.find((box) => box.x > spot.x && box.y < spot.widthM);
+				return { x: x - 2, y: y + widthM / 2 };
+			},
+		],
+		["a high curb", "highCurb", ({ spot }) => ({ x: spot.x, y: 0 })],
+	])(
+		"a front corner that swings into %s in reverse shows in its sector",
+		(_, obstacle, getEdge) => {
+			const lesson = createSampleLesson({
+				maneuverId: "forwardParallel-right",
+				obstacle,
+				aid: "beeps",
+			});
+			const { x, y } = getEdge(lesson.layout);
+			const startPose = { x, y: y + lesson.layout.vehicle.widthM / 2 + 0.15, headingRad: 0 };
+			const simulation = startAttemptAt(lesson, startPose);
+			const { front } = simulation.state.sensors;
+			expect(front[3]).toBeGreaterThan(0.3);
+
+			simulation.input.wheelRad = MAX_WHEEL_RAD;
+			holdThrottleFor(simulation, "reverse", 4);
+			expect(simulation.getSnapshot().contact.isCollision).toBe(true);
+			expect(front[3]).toBeCloseTo(0);
+			expect(front[0]).toBe(Infinity);
+		},
+	);
+
 	const readSensorsFacingRoad = (obstacle, x, aid = "beeps") => {
 		const lesson = createSampleLesson({ maneuverId: "forwardParallel-right", obstacle, aid });
 		const y = lesson.layout.vehicle.rearOverhangM + 0.4;
@@ -85,7 +118,7 @@ describe("sensors", () => {
 		expect(front).toEqual(NO_ECHOES);
 	});
 
-	test("they detect a high curb, but not a normal curb, and nothing without the aid", () => {
+	test("readings include a high curb, exclude a normal curb and stay empty without the aid", () => {
 		expect(readSensorsFacingRoad("highCurb", 6).rear).toEqual(Array(4).fill(expect.closeTo(0.4)));
 		expect(readSensorsFacingRoad("none", 6).rear).toEqual(NO_ECHOES);
 		expect(readSensorsFacingRoad("highCurb", 6, "none").rear).toEqual(NO_ECHOES);
