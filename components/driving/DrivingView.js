@@ -14,6 +14,7 @@ import { getFrameStyle } from "./layout/rectangles";
 import { LookButton, LookSurface } from "./LookControls";
 import { OverlayButton } from "./OverlayButton";
 import { SceneInset } from "./SceneInset";
+import { SceneUnavailable } from "./SceneUnavailable";
 import { SensorInset } from "./SensorInset";
 import { StatusPill } from "./StatusPill";
 
@@ -76,15 +77,19 @@ export const DrivingView = ({
 				<StatusBar style="light" />
 				{hasFailed && <ScreenHeader title={modeName} />}
 				<View collapsable={false} style={hasFailed ? styles.screen : { height: sceneHeight }}>
-					<DrivingScene
-						simulation={simulation}
-						view={view}
-						viewports={viewports}
-						onFrame={drivingModel.notifyFrameListeners}
-						onReady={() => setSceneStatus("ready")}
-						onError={() => setSceneStatus("failed")}
-						style={StyleSheet.absoluteFill}
-					/>
+					{hasFailed ? (
+						<SceneUnavailable onRetry={() => setSceneStatus("loading")} />
+					) : (
+						<DrivingScene
+							simulation={simulation}
+							view={view}
+							viewports={viewports}
+							onFrame={drivingModel.notifyFrameListeners}
+							onReady={() => setSceneStatus("ready")}
+							onError={() => setSceneStatus("failed")}
+							style={StyleSheet.absoluteFill}
+						/>
+					)}
 					{sceneStatus === "ready" && <LookSurface view={view} />}
 				</View>
 				{sceneStatus === "loading" && (
