@@ -35,6 +35,7 @@ export const LIGHT_DIAGRAM_COLORS = {
 	frontTrack: "#E8590C",
 	rearTrack: "#0CA678",
 	pivot: "#B5179E",
+	turningCenter: "#3A342D",
 };
 
 export const DARK_DIAGRAM_COLORS = {
@@ -64,4 +65,5 @@ export const DARK_DIAGRAM_COLORS = {
 	frontTrack: "#FF9A52",
 	rearTrack: "#34D399",
 	pivot: "#F472D0",
+	turningCenter: "#E8EDF6",
 };

@@ -3,7 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { AppText } from "../AppText";
 
-const SWATCH_STYLES = { frontTrack: "line", rearTrack: "line", pivot: "dot", path: "ring" };
+const SWATCH_STYLES = {
+	frontTrack: "line",
+	rearTrack: "line",
+	pivot: "dot",
+	turningCenter: "dot",
+	path: "ring",
+};
 
 export const ToyCarLegend = () => {
 	const { t } = useTranslation();

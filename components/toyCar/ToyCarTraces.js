@@ -17,7 +17,13 @@ const TRACES = [
 	{ color: "frontTrack", stateKey: "trail", format: formatFrontTracks, widthPt: 6, opacity: 0.6 },
 	{ color: "rearTrack", stateKey: "trail", format: formatRearTracks, widthPt: 3.5, opacity: 0.9 },
 	{ color: "path", stateKey: "pose", format: formatTurningCircle, widthPt: 2, isDashed: true },
-	{ color: "pivot", stateKey: "pose", format: formatTurningRadius, widthPt: 1.5, isFilled: true },
+	{
+		color: "turningCenter",
+		stateKey: "pose",
+		format: formatTurningRadius,
+		widthPt: 1.5,
+		isFilled: true,
+	},
 ];
 
 const Trace = ({ toyCar, color, stateKey, format, widthPt, opacity, isDashed, isFilled }) => {
@@ -39,7 +45,7 @@ const Trace = ({ toyCar, color, stateKey, format, widthPt, opacity, isDashed, is
 	);
 };
 
-/** The wheel tracks and the turning circle, in their own SVG so that the site is not redrawn. */
+/** The wheel tracks and the turning circle, in their own SVG so that the street is not redrawn. */
 export const ToyCarTraces = ({ toyCar }) => (
 	<WorldSvg>
 		{TRACES.map((trace) => (
