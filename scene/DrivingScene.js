@@ -6,7 +6,7 @@ import { SceneCanvas } from "./SceneCanvas";
 /**
  * Advances and draws `simulation` as `view` (from createSceneView) directs, and calls
  * `onFrame(simulation.state)` after each frame. `viewports` holds rectangles in points: one for each
- * inset to show, and `main`, the part of the main picture that nothing covers.
+ * inset to show, and `main`, the part of the main view that nothing covers.
  */
 export const DrivingScene = ({ simulation, view, viewports, onFrame, onReady, onError, style }) => {
 	const isMotionReduced = useReducedMotion();

@@ -1,6 +1,6 @@
 import { PixelRatio, Platform } from "react-native";
 import { WebGLRenderer } from "three";
-import { SUPERSAMPLING_FACTOR } from "./passes/pictures";
+import { SUPERSAMPLING_FACTOR } from "./passes/renderViews";
 
 /** About two pixels per point on a phone in landscape. */
 const MAX_PIXEL_COUNT = 1_400_000;

@@ -2,9 +2,9 @@ import { MIRROR_GAZES } from "../simulation/body";
 import { toWheelRad } from "../simulation/vehicle";
 import { createHeadAimer, createHeadPose } from "./cameras/createHeadAimer";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
-import { createPicture, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/pictures";
+import { createRenderView, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/renderViews";
 
-/** The pictures are small, so they show less of the cabin than the driving view does. */
+/** The views are small, so they show less of the cabin than the driving view does. */
 const GLASS_FRACTION = 0.88;
 
 const createStillState = (pose, { steerRad, gear }) => ({
@@ -30,26 +30,26 @@ export const createComparisonRenderer = (renderer, layout) => {
 	const drawFrame = ({ step, actualPose, viewports, backgroundColor }, canvasSize) => {
 		const { gaze } = step;
 		const pixelsPerPoint = SUPERSAMPLING_FACTOR * getPixelsPerPoint(renderer, canvasSize);
-		const [picture] = insets.arrangePictures(
+		const [renderView] = insets.arrangeViews(
 			[viewports.actual, viewports.expected].map((inset) =>
-				createPicture(gaze === "camera" ? "camera" : "seat", inset, { inset, pixelsPerPoint }),
+				createRenderView(gaze === "camera" ? "camera" : "seat", inset, { inset, pixelsPerPoint }),
 			),
 			canvasSize,
 		);
 		const glassWidthsPt = MIRROR_GAZES.includes(gaze)
-			? { [gaze]: headAimer.getGlassWidthPt(gaze, picture) }
+			? { [gaze]: headAimer.getGlassWidthPt(gaze, renderView) }
 			: {};
-		mirrors.arrangePictures({ insets: {}, glassWidthsPt, pixelsPerPoint, canvasSize });
+		mirrors.arrangeViews({ insets: {}, glassWidthsPt, pixelsPerPoint, canvasSize });
 
-		// With one head pose, the cabin is the same in both pictures and only the street differs.
+		// With one head pose, the cabin is the same in both views and only the street differs.
 		const viewState = { head: createHeadPose(), step, isPathVisible: false };
-		headAimer.aimAtStep(viewState.head, step, actualPose, picture);
+		headAimer.aimAtStep(viewState.head, step, actualPose, renderView);
 
 		[actualPose, step.triggerPose].forEach((pose, index) => {
 			const state = createStillState(pose, step);
 			sceneGraph.update(state, viewState);
-			mirrors.drawPictures(state, viewState);
-			insets.drawPicture(index, state, viewState);
+			mirrors.drawViews(state, viewState);
+			insets.drawView(index, state, viewState);
 		});
 		passes.clearTarget(null, backgroundColor);
 		passes.drawInsets();

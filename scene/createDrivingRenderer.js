@@ -4,13 +4,13 @@ import { createHeadTurner } from "./cameras/createHeadTurner";
 import { getPlanRegion } from "./cameras/overheadCameras";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createResolutionGovernor } from "./passes/createResolutionGovernor";
-import { createPicture, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/pictures";
+import { createRenderView, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/renderViews";
 
-/** The share of the uncovered picture that a mirror or a window fills at a reference point. */
+/** The fraction of the uncovered view that a mirror or a window fills at a reference point. */
 const GLASS_FRACTION = 0.75;
 
-const getMagnifiedGaze = ({ mainView, headTarget, gaze, step }) => {
-	if (mainView !== "seat" || headTarget === "free") return null;
+const getMagnifiedGaze = ({ mainViewName, headTarget, gaze, step }) => {
+	if (mainViewName !== "seat" || headTarget === "free") return null;
 	const targetGaze = headTarget === "step" ? step.gaze : gaze;
 	return MIRROR_GAZES.includes(targetGaze) ? targetGaze : null;
 };
@@ -24,34 +24,34 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 	const planRegion = getPlanRegion(layout, plan);
 	const isRainAnimated = layout.scenario.rain && !isMotionReduced;
 
-	/** The values that the pictures' sizes and positions depend on. */
+	/** The values that the views' sizes and positions depend on. */
 	const parameters = { resolutionScale: 1 };
 	let isArrangementStale = true;
-	let mainPicture;
-	let seatPicture;
+	let mainView;
+	let seatView;
 
 	const setParameter = (name, value) => {
 		isArrangementStale ||= parameters[name] !== value;
 		parameters[name] = value;
 	};
 
-	const arrangePictures = () => {
-		const { canvasSize, viewports, mainView, magnifiedGaze: gaze, isReversing } = parameters;
+	const arrangeViews = () => {
+		const { canvasSize, viewports, mainViewName, magnifiedGaze: gaze, isReversing } = parameters;
 		const pixelsPerPoint = parameters.resolutionScale * getPixelsPerPoint(renderer, canvasSize);
-		const insetPictures = [
-			[mainView === "seat" ? "topDown" : "seat", viewports.topDown],
+		const insetViews = [
+			[mainViewName === "seat" ? "topDown" : "seat", viewports.topDown],
 			["camera", isReversing && viewports.camera],
 			["view360", viewports.view360],
 		]
 			.filter(([, inset]) => inset)
-			.map(([name, inset]) => createPicture(name, inset, { inset, pixelsPerPoint, planRegion }));
+			.map(([name, inset]) => createRenderView(name, inset, { inset, pixelsPerPoint, planRegion }));
 		const mainOptions = { focus: viewports.main, hasInsets: true, planRegion };
-		mainPicture = createPicture(mainView, canvasSize, mainOptions);
-		seatPicture = insetPictures.find(({ name }) => name === "seat") ?? mainPicture;
+		mainView = createRenderView(mainViewName, canvasSize, mainOptions);
+		seatView = insetViews.find(({ name }) => name === "seat") ?? mainView;
 
-		const glassWidthsPt = gaze ? { [gaze]: headAimer.getGlassWidthPt(gaze, seatPicture) } : {};
-		mirrors.arrangePictures({ insets: viewports, glassWidthsPt, pixelsPerPoint, canvasSize });
-		insets.arrangePictures(insetPictures, canvasSize);
+		const glassWidthsPt = gaze ? { [gaze]: headAimer.getGlassWidthPt(gaze, seatView) } : {};
+		mirrors.arrangeViews({ insets: viewports, glassWidthsPt, pixelsPerPoint, canvasSize });
+		insets.arrangeViews(insetViews, canvasSize);
 		isArrangementStale = false;
 	};
 
@@ -62,25 +62,25 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 
 		setParameter("canvasSize", canvasSize);
 		setParameter("viewports", viewports);
-		setParameter("mainView", viewState.mainView);
+		setParameter("mainViewName", viewState.mainViewName);
 		setParameter("magnifiedGaze", getMagnifiedGaze(viewState));
 		setParameter("isReversing", state.gear === "reverse");
-		if (isArrangementStale) arrangePictures();
+		if (isArrangementStale) arrangeViews();
 
-		const isHeadTurning = turnHead(viewState, state.renderPose, seatPicture, deltaS);
+		const isHeadTurning = turnHead(viewState, state.renderPose, seatView, deltaS);
 		const isAnimating =
 			isHeadTurning || (!viewState.isPaused && (isRainAnimated || !simulation.isIdle()));
 
 		governor.recordFrame(deltaS);
 		// The last frame stays on the screen, so its mirrors are supersampled whatever it costs.
 		setParameter("resolutionScale", isAnimating ? governor.getScale() : SUPERSAMPLING_FACTOR);
-		if (isArrangementStale) arrangePictures();
+		if (isArrangementStale) arrangeViews();
 
 		sceneGraph.update(state, viewState);
-		mirrors.drawPictures(state, viewState);
-		insets.drawPictures(state, viewState);
+		mirrors.drawViews(state, viewState);
+		insets.drawViews(state, viewState);
 		passes.clearTarget(null);
-		passes.drawPicture(mainPicture, state, viewState);
+		passes.drawView(mainView, state, viewState);
 		return isAnimating;
 	};
 

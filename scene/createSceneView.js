@@ -16,7 +16,7 @@ export const createSceneView = () => {
 		dragYPt: 0,
 		/** The current head pose, which the seat camera writes; null before the first frame. */
 		head: null,
-		mainView: "seat",
+		mainViewName: "seat",
 		isPathVisible: false,
 		isPaused: false,
 	};
@@ -49,7 +49,7 @@ export const createSceneView = () => {
 			if (step) changeState({ step, headTarget: "step" });
 			else changeState({ step, headTarget: state.headTarget === "gaze" ? "gaze" : "free" });
 		},
-		setMainView: (mainView) => changeState({ mainView }),
+		setMainView: (mainViewName) => changeState({ mainViewName }),
 		setPathVisible: (isPathVisible) => changeState({ isPathVisible }),
 		setPaused: (isPaused) => changeState({ isPaused }),
 	};

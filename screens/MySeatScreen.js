@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { AppText } from "../components/AppText";
 import { ChoiceChips } from "../components/ChoiceChips";
-import { SeatPicture } from "../components/mySeat/SeatPicture";
+import { SeatDiagram } from "../components/mySeat/SeatDiagram";
 import { StepSelector } from "../components/mySeat/StepSelector";
 import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
@@ -29,8 +29,8 @@ export const MySeatScreen = () => {
 	return (
 		<ScreenLayout title={t("mySeat.title")} subtitle={t("mySeat.subtitle")}>
 			<View style={[styles.columns, isWide && styles.wideColumns]}>
-				<View style={[styles.picture, isWide && styles.column]}>
-					<SeatPicture car={car} seat={seat} />
+				<View style={[styles.diagram, isWide && styles.column]}>
+					<SeatDiagram car={car} seat={seat} />
 					<AppText variant="secondary">{t("mySeat.explanation")}</AppText>
 				</View>
 				<View style={isWide && styles.column}>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
 	columns: { gap: GUTTER },
 	wideColumns: { flexDirection: "row" },
 	column: { flex: 1 },
-	picture: { gap: ITEM_GAP },
+	diagram: { gap: ITEM_GAP },
 	wheelRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",

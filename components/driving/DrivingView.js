@@ -19,13 +19,13 @@ import { SensorInset } from "./SensorInset";
 import { StatusPill } from "./StatusPill";
 
 /**
- * What the Simulator and the Demo share: the 3D picture with its mirrors, insets and top bar. The
+ * What the Simulator and the Demo share: the 3D view with its mirrors, insets and top bar. The
  * head turns to `step` and its gaze is highlighted. `children` are the controls; they appear with
  * the first frame. `onSwapViews` makes the top-down inset a button.
  */
 export const DrivingView = ({
 	drivingModel,
-	screenLayout: { frames, sceneHeight, deckTop },
+	screenLayout: { frames, sceneHeight, controlPanelTop },
 	modeName,
 	onPause,
 	gear,
@@ -108,7 +108,7 @@ export const DrivingView = ({
 				)}
 				{sceneStatus === "ready" && (
 					<>
-						<View style={[styles.deck, { top: deckTop }]} />
+						<View style={[styles.controlPanel, { top: controlPanelTop }]} />
 						<LookButton drivingModel={drivingModel} step={step} frame={frames.lookButton} />
 						<StatusPill modeName={modeName} layout={layout} frame={frames.status} />
 						{MIRROR_GAZES.map((gaze) => (
@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
 		width: "100%",
 		backgroundColor: DRIVING_PALETTE.statusBarScrim,
 	},
-	deck: {
+	controlPanel: {
 		position: "absolute",
 		bottom: 0,
 		width: "100%",

@@ -9,7 +9,7 @@ import { getFrameStyle } from "./layout/rectangles";
 
 const MIN_DRAG_DISTANCE = 8;
 
-/** Covers the 3D picture: a drag turns the head and a tap looks ahead. */
+/** Covers the 3D view: a drag turns the head and a tap looks ahead. */
 export const LookSurface = ({ view }) => {
 	const { t } = useTranslation();
 	const gesture = useMemo(

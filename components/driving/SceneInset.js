@@ -5,7 +5,7 @@ import { Icon } from "../Icon";
 import { GestureButton } from "./GestureButton";
 import { getFrameStyle } from "./layout/rectangles";
 
-/** The border, badge and touch target above one of the pictures that DrivingScene draws. */
+/** The border, badge and touch target above one of the views that DrivingScene draws. */
 export const SceneInset = ({
 	frame,
 	label,

@@ -56,7 +56,7 @@ const SensorBand = ({ drivingModel, band: { color, sectorPaths, selectMask } }) 
 	return <AnimatedPath animatedProps={pathProps} stroke={DRIVING_PALETTE[color]} />;
 };
 
-/** The parking sensors' distances. `hasSymbol` adds a car symbol, where no 360° picture shows one. */
+/** The parking sensors' distances. `hasSymbol` adds a car symbol, where no 360° view shows one. */
 export const SensorArcs = ({ drivingModel, hasSymbol }) => (
 	<Svg viewBox="-35 -50 70 100" fill="none" strokeWidth={5} style={StyleSheet.absoluteFill}>
 		{hasSymbol && (

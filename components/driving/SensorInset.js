@@ -7,7 +7,7 @@ import { SENSOR_BANDS, SensorArcs } from "./SensorArcs";
 
 const selectStandstillDistanceM = (state) => (state.speedMps === 0 ? state.sensors.nearestM : null);
 
-/** The distance arcs, around the car in the 360° picture or around a symbol. */
+/** The distance arcs, around the car in the 360° view or around a symbol. */
 export const SensorInset = ({ drivingModel, frame, hasView360 }) => {
 	const { t } = useTranslation();
 	const { formatSpokenDistance } = useUnitFormat();

@@ -30,7 +30,7 @@ export const SteeringWheel = ({ drivingModel, controls, frame, hasTarget, isHigh
 	);
 	const targetWheelRad = useFrameValue(drivingModel, selectTargetWheelRad);
 	const drag = useSharedValue(null);
-	// Under a finger, the picture follows on the UI thread and does not wait for the simulation.
+	// Under a finger, the graphic follows on the UI thread and does not wait for the simulation.
 	const displayedWheelRad = useDerivedValue(() =>
 		drag.get() ? applyDetents(drag.get().wheelRad) : wheelRad.get(),
 	);

@@ -34,7 +34,7 @@ const RotatingLayer = ({ angleRad, ratio, children }) => {
 };
 
 /** Memoized, so that a new position text does not render the SVGs again while the learner steers. */
-const WheelPicture = memo(function WheelPicture({ wheelRad, targetWheelRad }) {
+const WheelGraphic = memo(function WheelGraphic({ wheelRad, targetWheelRad }) {
 	const arcProps = useAnimatedProps(() => ({
 		d: getArcPath(0, 0, ARC_RADIUS, 0, wheelRad.get() * ARC_RAD_PER_WHEEL_RAD),
 	}));
@@ -63,12 +63,12 @@ const WheelPicture = memo(function WheelPicture({ wheelRad, targetWheelRad }) {
 });
 
 /**
- * The picture of the steering wheel, with its position as an arc and as `positionText`. `wheelRad`
+ * The graphic of the steering wheel, with its position as an arc and as `positionText`. `wheelRad`
  * and the optional `targetWheelRad` are shared values.
  */
 export const WheelDial = ({ size, wheelRad, targetWheelRad, positionText }) => (
 	<View aria-hidden style={styles.dial}>
-		<WheelPicture wheelRad={wheelRad} targetWheelRad={targetWheelRad} />
+		<WheelGraphic wheelRad={wheelRad} targetWheelRad={targetWheelRad} />
 		<ControlText isSmall={size < 140} numberOfLines={2}>
 			{positionText}
 		</ControlText>

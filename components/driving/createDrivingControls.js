@@ -74,7 +74,7 @@ export const createDrivingControls = ({ simulation, view }) => {
 			applyPendingRelease();
 		},
 
-		/** Halts the car and drops every held input; a finger that is still down must press again. */
+		/** Stops the car and drops every held input; a finger that is still down must press again. */
 		releaseAll: () => {
 			turnDirection = 0;
 			simulation.stop();

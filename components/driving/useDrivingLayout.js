@@ -12,7 +12,7 @@ import { hasAid } from "../../simulation/scenario";
 export const useDrivingLayout = (lesson, mode) => {
 	const { width, height } = useWindowDimensions();
 	const safeInsets = useSafeAreaInsets();
-	// The tallest caption so far sets the height, so the picture does not shift with every message.
+	// The tallest caption so far sets the height, so the view does not shift with every message.
 	const [captionHeightsByWidth, setCaptionHeightsByWidth] = useState({});
 	const captionHeight = captionHeightsByWidth[width] ?? 0;
 

@@ -11,7 +11,7 @@ import { clamp, interpolate } from "../../simulation/geometry/scalars";
 import { getApparentGlassSize } from "./mirrorAspects";
 import { getFocalLengthPt } from "./perspectiveCameras";
 
-/** The share of the focus, from its center, that the cue stays within. */
+/** The fraction of the focus, from its center, that the cue stays within. */
 const CUE_WIDTH_FRACTION = 0.8;
 const CUE_HEIGHT_FRACTION = 0.55;
 
@@ -40,7 +40,7 @@ export const moveEye = (head, { x, y, z }) => {
 };
 
 /**
- * Returns functions that write into `head` the pose that shows a gaze or a step in `picture.focus`.
+ * Returns functions that write into `head` the pose that shows a gaze or a step in `renderView.focus`.
  * A mirror or a side window is magnified until its glass fills `glassFraction` of the focus.
  */
 export const createHeadAimer = (driverView, glassFraction) => {
@@ -59,22 +59,26 @@ export const createHeadAimer = (driverView, glassFraction) => {
 		return glassFraction * Math.min(focus.width, (focus.height * widthRad) / heightRad);
 	};
 
-	const aimAtGaze = (head, gaze, picture) => {
+	const aimAtGaze = (head, gaze, renderView) => {
 		moveEye(head, driverView.getEye(gaze));
 		head.yawRad = getYawRad(head, driverView.gazeTargets[gaze], 0);
 		head.pitchRad = getPitchRad(head, driverView.gazeTargets[gaze]);
 		head.fieldScale = 1;
 		if (!glassAngles[gaze]) return;
-		const naturalWidthPt = glassAngles[gaze].widthRad * getFocalLengthPt(picture);
-		head.fieldScale = Math.min(1, naturalWidthPt / getGlassWidthPt(gaze, picture));
+		const naturalWidthPt = glassAngles[gaze].widthRad * getFocalLengthPt(renderView);
+		head.fieldScale = Math.min(1, naturalWidthPt / getGlassWidthPt(gaze, renderView));
 	};
 
-	const getWindowFieldScale = (head, gaze, separationRad, picture) => {
+	const getWindowFieldScale = (head, gaze, separationRad, renderView) => {
 		if (gaze === "windshield") return 1;
 		const distanceM = getHorizontalDistanceM(head, driverView.gazeTargets[gaze]);
 		const { widthM, heightM } = SIDE_WINDOW_SIZE;
-		const metersPerPoint = Math.max(widthM / picture.focus.width, heightM / picture.focus.height);
-		const fieldScale = (metersPerPoint * getFocalLengthPt(picture)) / (glassFraction * distanceM);
+		const metersPerPoint = Math.max(
+			widthM / renderView.focus.width,
+			heightM / renderView.focus.height,
+		);
+		const fieldScale =
+			(metersPerPoint * getFocalLengthPt(renderView)) / (glassFraction * distanceM);
 		return interpolate(
 			Math.min(1, fieldScale),
 			1,
@@ -86,8 +90,8 @@ export const createHeadAimer = (driverView, glassFraction) => {
 	 * Faces the point where the cue will line up, and turns from there toward the feature only as far
 	 * as it takes to show both from the car's `pose`.
 	 */
-	const aimAtStep = (head, { gaze, cue, triggerPose }, pose, picture) => {
-		aimAtGaze(head, gaze, picture);
+	const aimAtStep = (head, { gaze, cue, triggerPose }, pose, renderView) => {
+		aimAtGaze(head, gaze, renderView);
 		if (glassAngles[gaze] || gaze === "camera") return;
 
 		toLocalPoint(triggerPose, cue.featurePoint, featurePoint);
@@ -96,10 +100,10 @@ export const createHeadAimer = (driverView, glassFraction) => {
 		toLocalPoint(pose, cue.featurePoint, featurePoint);
 		const featureYawRad = getYawRad(head, featurePoint, alignedYawRad);
 		const separationRad = Math.abs(featureYawRad - alignedYawRad);
-		head.fieldScale = getWindowFieldScale(head, gaze, separationRad, picture);
+		head.fieldScale = getWindowFieldScale(head, gaze, separationRad, renderView);
 
-		const focalLengthPt = getFocalLengthPt(picture) / head.fieldScale;
-		const { width, height } = picture.focus;
+		const focalLengthPt = getFocalLengthPt(renderView) / head.fieldScale;
+		const { width, height } = renderView.focus;
 		const yawRangeRad = Math.atan((CUE_WIDTH_FRACTION * width) / (2 * focalLengthPt));
 		const pitchRangeRad = Math.atan((CUE_HEIGHT_FRACTION * height) / (2 * focalLengthPt));
 		if (cue.partPoint) {

@@ -33,7 +33,7 @@ const approachTarget = (head, target, fraction) => {
 };
 
 /**
- * Returns `turnHead(viewState, pose, picture, deltaS)`, which advances `viewState.head` and returns
+ * Returns `turnHead(viewState, pose, view, deltaS)`, which advances `viewState.head` and returns
  * true while it is still turning. With `isMotionReduced`, the head cuts to its target.
  */
 export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
@@ -41,8 +41,8 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 	let isTargetFree = false;
 	let turnTimeS = 0;
 
-	const applyDrag = ({ head, dragXPt, dragYPt }, picture) => {
-		const radiansPerPoint = (DRAG_GAIN * head.fieldScale) / getFocalLengthPt(picture);
+	const applyDrag = ({ head, dragXPt, dragYPt }, renderView) => {
+		const radiansPerPoint = (DRAG_GAIN * head.fieldScale) / getFocalLengthPt(renderView);
 		head.yawRad = clamp(head.yawRad + dragXPt * radiansPerPoint, -MAX_YAW_RAD, MAX_YAW_RAD);
 		head.pitchRad = clamp(head.pitchRad + dragYPt * radiansPerPoint, MIN_PITCH_RAD, MAX_PITCH_RAD);
 		Object.assign(target, head);
@@ -50,17 +50,17 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 		moveEye(target, driverView.getEyeAtYaw(head.yawRad));
 	};
 
-	return (viewState, pose, picture, deltaS) => {
+	return (viewState, pose, renderView, deltaS) => {
 		if (!viewState.head) {
 			viewState.head = createHeadPose();
-			headAimer.aimAtGaze(viewState.head, "windshield", picture);
+			headAimer.aimAtGaze(viewState.head, "windshield", renderView);
 		}
 
 		const { headTarget, step, gaze } = viewState;
 		const isDragging = viewState.dragXPt !== 0 || viewState.dragYPt !== 0;
-		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, picture);
-		else if (headTarget === "gaze") headAimer.aimAtGaze(target, gaze, picture);
-		else if (isDragging || !isTargetFree) applyDrag(viewState, picture);
+		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, renderView);
+		else if (headTarget === "gaze") headAimer.aimAtGaze(target, gaze, renderView);
+		else if (isDragging || !isTargetFree) applyDrag(viewState, renderView);
 		isTargetFree = headTarget === "free";
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;

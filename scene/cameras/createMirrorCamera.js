@@ -7,7 +7,7 @@ const RIM_CLEARANCE_M = 0.02;
 
 /**
  * Returns the car-frame camera that looks from the eye's image through the glass of `mirror`. It
- * sees the glass from behind, so its picture must be flipped horizontally.
+ * sees the glass from behind, so its view must be flipped horizontally.
  */
 export const createMirrorCamera = ({ virtualEye, corners, center, normal }) => {
 	const camera = new PerspectiveCamera();

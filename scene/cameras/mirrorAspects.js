@@ -11,7 +11,7 @@ export const getApparentGlassSize = (mirror, eye) => {
 	};
 };
 
-/** Returns the ratio of width to height at which each mirror's picture is undistorted, by gaze. */
+/** Returns the ratio of width to height at which each mirror's view is undistorted, by gaze. */
 export const getMirrorAspects = (layout) => {
 	const { mirrors, eye } = getLayoutDriverView(layout);
 	return Object.fromEntries(

@@ -15,7 +15,7 @@ const region = {};
 export const createOverheadCamera = () =>
 	new OrthographicCamera(-1, 1, 1, -1, 0, CAMERA_HEIGHT_M + 5);
 
-/** Fits `region` into `picture.focus`. With `isUpright`, x points up instead of right. */
+/** Fits `region` into `renderView.focus`. With `isUpright`, x points up instead of right. */
 const fitRegion = (camera, { width, height, focus }, isUpright) => {
 	const spanXM = region.maxX - region.minX;
 	const spanYM = region.maxY - region.minY;
@@ -41,7 +41,7 @@ export const getPlanRegion = (layout, { startPose, segments }) =>
 	);
 
 /** Shows `planRegion`, and widens it when the car at `pose` leaves it. */
-export const aimTopDownCamera = (camera, picture, planRegion, vehicle, pose) => {
+export const aimTopDownCamera = (camera, renderView, planRegion, vehicle, pose) => {
 	const { x, y, lengthM, widthM } = getVehicleBox(vehicle, pose, carBox);
 	const cos = Math.abs(Math.cos(pose.headingRad));
 	const sin = Math.abs(Math.sin(pose.headingRad));
@@ -51,15 +51,15 @@ export const aimTopDownCamera = (camera, picture, planRegion, vehicle, pose) => 
 	region.maxX = Math.max(planRegion.maxX, x + extentXM);
 	region.minY = Math.min(planRegion.minY, y - extentYM);
 	region.maxY = Math.max(planRegion.maxY, y + extentYM);
-	fitRegion(camera, picture, false);
+	fitRegion(camera, renderView, false);
 };
 
 /** Shows the ground around `vehicle`, nose up; `camera` is in the car frame. */
-export const aimSurroundCamera = (camera, picture, vehicle) => {
+export const aimSurroundCamera = (camera, renderView, vehicle) => {
 	const extentXM = vehicle.lengthM / 2 + SURROUND_MARGIN_M;
 	region.minX = getCenterOffsetM(vehicle) - extentXM;
 	region.maxX = getCenterOffsetM(vehicle) + extentXM;
 	region.maxY = vehicle.widthM / 2 + SURROUND_MARGIN_M;
 	region.minY = -region.maxY;
-	fitRegion(camera, picture, true);
+	fitRegion(camera, renderView, true);
 };

@@ -8,7 +8,7 @@ const TAIL_LAMP_LEVEL = 0.45;
 
 /**
  * Returns the materials of one lesson. They are raw shaders that write display-space colors, so one
- * program gives the same picture on the screen and in a render target.
+ * program gives the same view on the screen and in a render target.
  */
 export const createSceneMaterials = (layout) => {
 	const atmosphereDefines = createAtmosphereDefines(layout);

@@ -35,7 +35,7 @@ void main() {
 `,
 };
 
-/** Screens camera-facing halos over the picture. `normal` holds the offset from the lamp, in meters. */
+/** Screens camera-facing halos over the view. `normal` holds the offset from the lamp, in meters. */
 export const GLOW_SHADER = {
 	...COLOR_ONLY_BLENDING,
 	blendSrc: OneFactor,

@@ -26,8 +26,8 @@ const PASS_MASKS = {
 };
 
 /**
- * Returns the passes over a scene graph. `drawPicture` draws the view that `picture.name` selects
- * into the current target. `picture.hasInsets` adds the insets, and is only valid on the screen.
+ * Returns the passes over a scene graph. `drawView` draws the view that `renderView.name` selects
+ * into the current target. `renderView.hasInsets` adds the insets, and is only valid on the screen.
  */
 export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 	const context = renderer.getContext();
@@ -48,41 +48,47 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		renderer.render(scene, camera);
 	};
 
-	const prepareCueMask = (picture, hasCue) => {
-		if (hasCue) cue.fitPicture(picture);
+	const prepareCueMask = (renderView, hasCue) => {
+		if (hasCue) cue.fitPicture(renderView);
 		return hasCue ? CUE_MASK : 0;
 	};
 
-	const drawMirror = (picture, state, { step }) => {
-		const cueMask = prepareCueMask(picture, step?.gaze === picture.name);
-		drawLayers(cameras[picture.name], PASS_MASKS[picture.name] | cueMask);
+	const drawMirror = (renderView, state, { step }) => {
+		const cueMask = prepareCueMask(renderView, step?.gaze === renderView.name);
+		drawLayers(cameras[renderView.name], PASS_MASKS[renderView.name] | cueMask);
 	};
 
-	const drawBackupCamera = (picture, state, { step }) => {
-		aimBackupCamera(cameras.camera, picture);
+	const drawBackupCamera = (renderView, state, { step }) => {
+		aimBackupCamera(cameras.camera, renderView);
 		drawLayers(
 			cameras.camera,
-			PASS_MASKS.camera | prepareCueMask(picture, step?.gaze === "camera"),
+			PASS_MASKS.camera | prepareCueMask(renderView, step?.gaze === "camera"),
 		);
 	};
 
-	const drawSurroundView = (picture) => {
-		aimSurroundCamera(cameras.view360, picture, layout.vehicle);
+	const drawSurroundView = (renderView) => {
+		aimSurroundCamera(cameras.view360, renderView, layout.vehicle);
 		drawLayers(cameras.view360, PASS_MASKS.view360);
 	};
 
-	const drawTopDownView = (picture, { renderPose }) => {
-		aimTopDownCamera(cameras.topDown, picture, picture.planRegion, layout.vehicle, renderPose);
-		drawLayers(cameras.topDown, PASS_MASKS.topDown | (picture.hasInsets ? INSETS_MASK : 0));
+	const drawTopDownView = (renderView, { renderPose }) => {
+		aimTopDownCamera(
+			cameras.topDown,
+			renderView,
+			renderView.planRegion,
+			layout.vehicle,
+			renderPose,
+		);
+		drawLayers(cameras.topDown, PASS_MASKS.topDown | (renderView.hasInsets ? INSETS_MASK : 0));
 	};
 
-	const drawSeatView = (picture, state, { head, step }) => {
+	const drawSeatView = (renderView, state, { head, step }) => {
 		const isCueInWindow =
 			step !== null && step.gaze !== "camera" && !MIRROR_GAZES.includes(step.gaze);
 		const overlayMask =
-			prepareCueMask(picture, isCueInWindow) | (picture.hasInsets ? INSETS_MASK : 0);
-		aimSeatCamera(cameras.cabin, head, picture);
-		aimSeatCamera(cameras.seatWorld, head, picture);
+			prepareCueMask(renderView, isCueInWindow) | (renderView.hasInsets ? INSETS_MASK : 0);
+		aimSeatCamera(cameras.cabin, head, renderView);
+		aimSeatCamera(cameras.seatWorld, head, renderView);
 		context.depthRange(0, CABIN_MAX_DEPTH);
 		drawLayers(cameras.cabin, PASS_MASKS.cabin);
 		context.depthRange(CABIN_MAX_DEPTH, 1);
@@ -100,8 +106,8 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		topDown: drawTopDownView,
 	};
 
-	const drawPicture = (picture, state, viewState) =>
-		drawFunctions[picture.name](picture, state, viewState);
+	const drawView = (renderView, state, viewState) =>
+		drawFunctions[renderView.name](renderView, state, viewState);
 
 	const drawInsets = () => drawLayers(cameras.topDown, INSETS_MASK);
 
@@ -120,5 +126,5 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		for (const mesh of hiddenMeshes) mesh.visible = false;
 	};
 
-	return { clearTarget, drawPicture, drawInsets, precompileShaders };
+	return { clearTarget, drawView, drawInsets, precompileShaders };
 };

@@ -1,7 +1,7 @@
 import { createSceneGraph } from "../createSceneGraph";
-import { createMirrorPictures } from "./createMirrorPictures";
+import { createMirrorViews } from "./createMirrorViews";
 import { createPasses } from "./createPasses";
-import { createPictureAtlas } from "./createPictureAtlas";
+import { createViewAtlas } from "./createViewAtlas";
 
 /**
  * The scene graph of the last disposed pipeline. A rotation, a restart, the review and a retry each
@@ -18,8 +18,8 @@ export const createRenderPipeline = (renderer, layout) => {
 	const sceneGraph = idleSceneGraphs.get(layoutKey) ?? createSceneGraph(layout);
 	idleSceneGraphs.clear();
 	const passes = createPasses(renderer, sceneGraph);
-	const mirrors = createMirrorPictures(renderer, passes, sceneGraph.driverView);
-	const insets = createPictureAtlas(renderer, passes);
+	const mirrors = createMirrorViews(renderer, passes, sceneGraph.driverView);
+	const insets = createViewAtlas(renderer, passes);
 	sceneGraph.carFrame.add(mirrors.glassMesh);
 	sceneGraph.scene.add(mirrors.insetMesh, insets.mesh);
 	passes.precompileShaders();

@@ -1,7 +1,7 @@
 const RESOLUTION_SCALES = [1, 0.75, 0.55];
 const WINDOW_FRAME_COUNT = 45;
-/** A window counts as slow or fast when this share of its frames is, so that one stall does not. */
-const DECISIVE_SHARE = 0.8;
+/** A window counts as slow or fast when this fraction of its frames is, so that one stall does not. */
+const DECISIVE_FRACTION = 0.8;
 const SLOW_FRAME_S = 1 / 35;
 const FAST_FRAME_S = 1 / 55;
 /** Raising the resolution may make the frames slow again, so it waits much longer. */
@@ -16,7 +16,7 @@ export const createResolutionGovernor = () => {
 	let fastWindowCount = 0;
 
 	const closeWindow = () => {
-		const decisiveCount = DECISIVE_SHARE * WINDOW_FRAME_COUNT;
+		const decisiveCount = DECISIVE_FRACTION * WINDOW_FRAME_COUNT;
 		fastWindowCount = fastFrameCount >= decisiveCount ? fastWindowCount + 1 : 0;
 		if (slowFrameCount >= decisiveCount) {
 			scaleIndex = Math.min(scaleIndex + 1, RESOLUTION_SCALES.length - 1);

@@ -39,17 +39,17 @@ const findActiveActor = (actors, actorType) => {
 	return null;
 };
 
-/** Returns one mesh of all road users and its `update(state)`, and adds their shadows to `site`. */
-export const createTrafficActors = (site, { scenario, curbs }, materials) => {
+/** Returns one mesh of all road users and its `update(state)`, and adds their shadows to `scenery`. */
+export const createTrafficActors = (scenery, { scenario, curbs }, materials) => {
 	const builder = new MeshBuilder();
 	const skeleton = createSkeleton(builder);
 	const models = Object.entries(ACTOR_BUILDERS).map(([actorType, addActor]) => {
 		const startOffset = builder.indexCount;
 		const model = addActor(skeleton, scenario);
 		const box = getActorBox(actorType);
-		site.withMovingLight(model.matrix, () => {
-			addContactShadow(site, actorType === "car" ? box : { ...box, widthM: 0.4 });
-			if (actorType === "car") addHeadlightBeams(site, box.lengthM / 2);
+		scenery.withMovingLight(model.matrix, () => {
+			addContactShadow(scenery, actorType === "car" ? box : { ...box, widthM: 0.4 });
+			if (actorType === "car") addHeadlightBeams(scenery, box.lengthM / 2);
 		});
 		return { ...model, actorType, startOffset, endOffset: builder.indexCount };
 	});

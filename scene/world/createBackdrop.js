@@ -3,12 +3,12 @@ import { BACKDROP_SHADER, SKY_PART_INDEX } from "../materials";
 import { RENDER_LAYERS } from "../renderLayers";
 import { addSky } from "./sky";
 
-/** Returns the sky and the ground of `site` as one mesh. Only the overhead layer includes the sky. */
-export const createBackdrop = (site, layout, materials, groundTexture) => {
+/** Returns the sky and the ground of `scenery` as one mesh. Only the overhead layer includes the sky. */
+export const createBackdrop = (scenery, layout, materials, groundTexture) => {
 	const builder = new MeshBuilder();
 	builder.withPart(SKY_PART_INDEX, () => addSky(builder, layout));
 	const skyIndexCount = builder.indexCount;
-	builder.append(site.ground);
+	builder.append(scenery.ground);
 
 	const geometry = builder.createGeometry();
 	const uniforms = { patternTexture: { value: groundTexture } };

@@ -9,18 +9,18 @@ import {
 } from "./groundLight";
 
 /** Adds the shadows and the lamp light of the own car. Returns a function that moves them to a pose. */
-export const createOwnCarLight = (site, vehicle, { ownCarAxis }) => {
+export const createOwnCarLight = (scenery, vehicle, { ownCarAxis }) => {
 	const halfLengthM = vehicle.lengthM / 2;
 	const box = { ...vehicle, x: 0, y: 0, headingRad: 0 };
-	const sunOffset = getVehicleShadowOffset(site);
+	const sunOffset = getVehicleShadowOffset(scenery);
 	const carMatrix = new Matrix4();
 	const sunShadowMatrix = new Matrix4();
-	site.withMovingLight(carMatrix, () => {
-		addContactShadow(site, box);
-		addHeadlightBeams(site, halfLengthM);
-		addRearLight(site, -halfLengthM);
+	scenery.withMovingLight(carMatrix, () => {
+		addContactShadow(scenery, box);
+		addHeadlightBeams(scenery, halfLengthM);
+		addRearLight(scenery, -halfLengthM);
 	});
-	site.withMovingLight(sunShadowMatrix, () => addVehicleSunShadow(site, box, { x: 0, y: 0 }));
+	scenery.withMovingLight(sunShadowMatrix, () => addVehicleSunShadow(scenery, box, { x: 0, y: 0 }));
 
 	return (pose) => {
 		const { x, y, headingRad } = getVehicleBox(vehicle, pose, box);

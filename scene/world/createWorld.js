@@ -14,7 +14,7 @@ import { createOwnCarLight } from "./createOwnCarLight";
 import { buildGlows } from "./glows";
 import { addPuddles } from "./groundLight";
 import { addObstacles } from "./obstacles";
-import { createSite } from "./site";
+import { createScenery } from "./scenery";
 import { addSurroundings, getStreetLampRows } from "./surroundings";
 
 /** Returns everything around the own car for `layout`. `update` takes the simulation's state. */
@@ -25,25 +25,25 @@ export const createWorld = (layout) => {
 	const timeUniform = { value: 0 };
 	materials.streetLampRows.fromArray(getStreetLampRows(layout));
 
-	const site = createSite(layout);
-	addSurroundings(site, layout);
-	addObstacles(site, layout.obstacles);
-	if (rain) addPuddles(site, layout);
-	const moveOwnCarLight = createOwnCarLight(site, layout.vehicle, materials);
-	const traffic = obstacle === "traffic" ? createTrafficActors(site, layout, materials) : null;
+	const scenery = createScenery(layout);
+	addSurroundings(scenery, layout);
+	addObstacles(scenery, layout.obstacles);
+	if (rain) addPuddles(scenery, layout);
+	const moveOwnCarLight = createOwnCarLight(scenery, layout.vehicle, materials);
+	const traffic = obstacle === "traffic" ? createTrafficActors(scenery, layout, materials) : null;
 
 	const createShaderMesh = (name, builder, shader, layerName) =>
 		createMesh(name, builder.createGeometry(), materials.createMaterial(shader), layerName);
 	// In drawing order: the backdrop and the light on the ground write no depth, and cover each other.
 	const meshes = [
 		traffic?.mesh,
-		createSceneryMesh(site, materials.exterior),
-		createBackdrop(site, layout, materials, groundTexture),
-		createShaderMesh("groundLight", site.groundLight, {
+		createSceneryMesh(scenery, materials.exterior),
+		createBackdrop(scenery, layout, materials, groundTexture),
+		createShaderMesh("groundLight", scenery.groundLight, {
 			...GROUND_LIGHT_SHADER,
-			partMatrices: site.lightMatrices,
+			partMatrices: scenery.lightMatrices,
 		}),
-		night && createShaderMesh("glows", buildGlows(site), GLOW_SHADER, "seatDetail"),
+		night && createShaderMesh("glows", buildGlows(scenery), GLOW_SHADER, "seatDetail"),
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);

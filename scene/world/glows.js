@@ -5,10 +5,10 @@ const UNIT_CIRCLE = getEllipseOutline(0, 0, 1, 1, 8);
 const CORE_RADIUS_RATIO = 0.35;
 
 /** Records a light source ({ color, radiusM, hasHalo }) at `point` of the current frame. */
-export const addGlow = (site, point, glow) => {
+export const addGlow = (scenery, point, glow) => {
 	const center = new Vector3().fromArray(point);
-	if (site.structures.matrix) center.applyMatrix4(site.structures.matrix);
-	site.glows.push({ ...glow, center });
+	if (scenery.structures.matrix) center.applyMatrix4(scenery.structures.matrix);
+	scenery.glows.push({ ...glow, center });
 };
 
 const addBillboard = (builder, { x, y, z }, { radiusX, radiusZ, color, alpha }) => {

@@ -1,7 +1,7 @@
 import { clamp } from "../../simulation/geometry/scalars";
 import { createSurface, getEllipseOutline, getRectangleOutline, getRing } from "../geometry";
 import { GROUND_PATTERNS } from "../materials";
-import { DETAIL_RANGE, getRowPositions } from "./site";
+import { DETAIL_RANGE, getRowPositions } from "./scenery";
 
 /** Includes the dark joint that separates the curb stones from the paving in a small mirror. */
 export const CURB_WIDTH_M = 0.21;
@@ -42,11 +42,11 @@ export const getGroundZ = (curbs, y) => {
 	return z;
 };
 
-export const addGroundPatch = (site, outline, surface) =>
-	site.ground.addPolygon(getRing(outline, 0), surface);
+export const addGroundPatch = (scenery, outline, surface) =>
+	scenery.ground.addPolygon(getRing(outline, 0), surface);
 
-export const addGroundRectangle = (site, minX, minY, maxX, maxY, surface) =>
-	addGroundPatch(site, getRectangleOutline(minX, minY, maxX, maxY), surface);
+export const addGroundRectangle = (scenery, minX, minY, maxX, maxY, surface) =>
+	addGroundPatch(scenery, getRectangleOutline(minX, minY, maxX, maxY), surface);
 
 /** Extrudes the line from `start` to `end` (each { y, z, surface }) along the whole street. */
 const addExtrusion = ({ ground }, start, end) => {
@@ -62,19 +62,23 @@ const addExtrusion = ({ ground }, start, end) => {
 };
 
 /** Adds adjoining `strips` ({ endY, surface, endSurface? }) along the whole street. */
-export const addGroundStrips = (site, startY, strips) =>
+export const addGroundStrips = (scenery, startY, strips) =>
 	strips.forEach(({ endY, surface, endSurface = surface }, index) =>
 		addExtrusion(
-			site,
+			scenery,
 			{ y: index === 0 ? startY : strips[index - 1].endY, z: 0, surface },
 			{ y: endY, z: 0, surface: endSurface },
 		),
 	);
 
 /** Adds a curb whose face is at y = 0 and whose top is at z = 0. */
-export const addCurb = (site, heightM) => {
-	addExtrusion(site, { y: 0, z: -heightM, surface: CURB_FACE }, { y: 0, z: 0, surface: CURB_FACE });
-	addGroundStrips(site, 0, [
+export const addCurb = (scenery, heightM) => {
+	addExtrusion(
+		scenery,
+		{ y: 0, z: -heightM, surface: CURB_FACE },
+		{ y: 0, z: 0, surface: CURB_FACE },
+	);
+	addGroundStrips(scenery, 0, [
 		{ endY: CURB_STONE_WIDTH_M, surface: CURB_TOP },
 		{ endY: CURB_WIDTH_M, surface: CURB_JOINT },
 	]);
@@ -95,7 +99,7 @@ export const addCurbStripes = ({ ground }, heightM) => {
 	}
 };
 
-export const addMarking = (site, { x1, y1, x2, y2, widthM }) => {
+export const addMarking = (scenery, { x1, y1, x2, y2, widthM }) => {
 	const scale = widthM / 2 / Math.hypot(x2 - x1, y2 - y1);
 	const leftX = (y1 - y2) * scale;
 	const leftY = (x2 - x1) * scale;
@@ -105,12 +109,12 @@ export const addMarking = (site, { x1, y1, x2, y2, widthM }) => {
 		[x2 + leftX, y2 + leftY],
 		[x1 + leftX, y1 + leftY],
 	];
-	addGroundPatch(site, outline, ROAD_PAINT);
+	addGroundPatch(scenery, outline, ROAD_PAINT);
 };
 
 /** Adds the asphalt between two curbs at `minY` and `maxY`. */
-export const addRoadway = (site, minY, maxY) =>
-	addGroundStrips(site, minY - 0.05, [
+export const addRoadway = (scenery, minY, maxY) =>
+	addGroundStrips(scenery, minY - 0.05, [
 		{ endY: minY + 0.4, surface: GUTTER_ASPHALT, endSurface: ASPHALT },
 		{ endY: (minY + maxY) / 2, surface: ASPHALT, endSurface: WORN_ASPHALT },
 		{ endY: maxY - 0.4, surface: WORN_ASPHALT, endSurface: ASPHALT },
@@ -118,27 +122,27 @@ export const addRoadway = (site, minY, maxY) =>
 	]);
 
 /** Adds manhole covers, which show the car's movement on otherwise even asphalt. */
-export const addManholes = (site, { bounds, lane, roadSign }) => {
+export const addManholes = (scenery, { bounds, lane, roadSign }) => {
 	const laneY = (lane.minY + lane.maxY) / 2;
 	for (const x of getRowPositions(bounds, 21, 14)) {
 		const y = laneY + 0.7 * roadSign;
-		addGroundPatch(site, getEllipseOutline(x, y, 0.38, 0.38, 12), IRON_FRAME);
-		addGroundPatch(site, getEllipseOutline(x, y, 0.31, 0.31, 12), IRON_COVER);
+		addGroundPatch(scenery, getEllipseOutline(x, y, 0.38, 0.38, 12), IRON_FRAME);
+		addGroundPatch(scenery, getEllipseOutline(x, y, 0.31, 0.31, 12), IRON_COVER);
 	}
 };
 
 /** Adds the center line over `range`, and a crosswalk beyond each end of the drivable area. */
-export const addStreetMarkings = (site, { bounds, lane, roadSign, roadWidthM }, range) => {
+export const addStreetMarkings = (scenery, { bounds, lane, roadSign, roadWidthM }, range) => {
 	const centerY = roadSign > 0 ? lane.maxY : lane.minY;
 	const crosswalkXs = [bounds.minX - 3, bounds.maxX + 3];
 	for (const x of getRowPositions(range, 6)) {
 		if (crosswalkXs.some((crosswalkX) => Math.abs(x - crosswalkX) < 4)) continue;
-		addMarking(site, { x1: x - 1.4, y1: centerY, x2: x + 1.4, y2: centerY, widthM: 0.12 });
+		addMarking(scenery, { x1: x - 1.4, y1: centerY, x2: x + 1.4, y2: centerY, widthM: 0.12 });
 	}
 	for (const x of crosswalkXs) {
 		for (let offsetM = 0.75; offsetM < roadWidthM - 0.5; offsetM += 1) {
 			const y = roadSign * offsetM;
-			addMarking(site, { x1: x - 1.7, y1: y, x2: x + 1.7, y2: y, widthM: 0.5 });
+			addMarking(scenery, { x1: x - 1.7, y1: y, x2: x + 1.7, y2: y, widthM: 0.5 });
 		}
 	}
 };

@@ -43,8 +43,8 @@ const addSoftBox = (builder, box, blurM, falloff) => {
 	addSoftPatch(builder, getOutline(-Math.min(blurM, box.widthM / 3)), getOutline(blurM), falloff);
 };
 
-export const addContactShadow = (site, box) =>
-	addSoftBox(site.groundLight, box, Math.min(0.2, box.widthM / 2), CONTACT_SHADOW);
+export const addContactShadow = (scenery, box) =>
+	addSoftBox(scenery.groundLight, box, Math.min(0.2, box.widthM / 2), CONTACT_SHADOW);
 
 /** Returns the offset from a vehicle to its sun shadow. */
 export const getVehicleShadowOffset = ({ shadowSlope }) => ({
@@ -52,10 +52,10 @@ export const getVehicleShadowOffset = ({ shadowSlope }) => ({
 	y: 0.6 * shadowSlope.y,
 });
 
-export const addVehicleSunShadow = (site, box, offset = getVehicleShadowOffset(site)) => {
-	if (!isSunny(site.scenario)) return;
+export const addVehicleSunShadow = (scenery, box, offset = getVehicleShadowOffset(scenery)) => {
+	if (!isSunny(scenery.scenario)) return;
 	addSoftBox(
-		site.groundLight,
+		scenery.groundLight,
 		{ ...box, x: box.x + offset.x, y: box.y + offset.y },
 		0.14,
 		SUN_SHADOW,
@@ -63,24 +63,24 @@ export const addVehicleSunShadow = (site, box, offset = getVehicleShadowOffset(s
 };
 
 /** Adds the shadow of a tree crown or a parasol whose center is `heightM` above (x, y). */
-export const addCanopyShadow = (site, x, y, heightM, radiusM) => {
-	const hasSun = isSunny(site.scenario);
-	const centerX = x + (hasSun ? site.shadowSlope.x * heightM : 0);
-	const centerY = y + (hasSun ? site.shadowSlope.y * heightM : 0);
+export const addCanopyShadow = (scenery, x, y, heightM, radiusM) => {
+	const hasSun = isSunny(scenery.scenario);
+	const centerX = x + (hasSun ? scenery.shadowSlope.x * heightM : 0);
+	const centerY = y + (hasSun ? scenery.shadowSlope.y * heightM : 0);
 	const getOutline = (scale) =>
 		getEllipseOutline(centerX, centerY, radiusM * scale, radiusM * scale, 8);
 	const falloff = hasSun ? SUN_SHADOW : OVERCAST_SHADOW;
-	addSoftPatch(site.groundLight, getOutline(hasSun ? 0.7 : 0.2), getOutline(1.2), falloff);
+	addSoftPatch(scenery.groundLight, getOutline(hasSun ? 0.7 : 0.2), getOutline(1.2), falloff);
 };
 
 /** Adds the sun shadow of a vertical wall between the [x, y] points `start` and `end`. */
-const addWallShadow = (site, start, end, heightM) => {
-	if (!isSunny(site.scenario)) return;
-	const { x, y } = site.shadowSlope;
+const addWallShadow = (scenery, start, end, heightM) => {
+	if (!isSunny(scenery.scenario)) return;
+	const { x, y } = scenery.shadowSlope;
 	// A wall that faces the sun casts its shadow into its own building.
 	if (x * (end[1] - start[1]) - y * (end[0] - start[0]) <= 0) return;
 	const projectPoint = (point, z) => [point[0] + x * z, point[1] + y * z, 0];
-	site.groundLight.addPolygon(
+	scenery.groundLight.addPolygon(
 		[
 			projectPoint(start, 0),
 			projectPoint(start, heightM),
@@ -92,18 +92,18 @@ const addWallShadow = (site, start, end, heightM) => {
 };
 
 /** Adds the sun shadow of a prism with the counterclockwise `outline`. */
-export const addPrismShadow = (site, outline, heightM) =>
+export const addPrismShadow = (scenery, outline, heightM) =>
 	outline.forEach((point, index) =>
-		addWallShadow(site, point, outline[(index + 1) % outline.length], heightM),
+		addWallShadow(scenery, point, outline[(index + 1) % outline.length], heightM),
 	);
 
-export const addPoleShadow = (site, x, y, radiusM, heightM) =>
-	addPrismShadow(site, getEllipseOutline(x, y, radiusM, radiusM, 3), heightM);
+export const addPoleShadow = (scenery, x, y, radiusM, heightM) =>
+	addPrismShadow(scenery, getEllipseOutline(x, y, radiusM, radiusM, 3), heightM);
 
-const addBeam = (site, originX, y, reachM, halfWidthM, falloff) => {
+const addBeam = (scenery, originX, y, reachM, halfWidthM, falloff) => {
 	const lengthM = Math.abs(reachM);
 	addSoftPatch(
-		site.groundLight,
+		scenery.groundLight,
 		getEllipseOutline(originX + 0.3 * reachM, y, 0.22 * lengthM, 0.3 * halfWidthM, 12),
 		getEllipseOutline(originX + 0.48 * reachM, y, 0.52 * lengthM, halfWidthM, 12),
 		falloff,
@@ -111,21 +111,21 @@ const addBeam = (site, originX, y, reachM, halfWidthM, falloff) => {
 };
 
 /** Adds the headlight beams of a car whose front bumper is at `frontX`. */
-export const addHeadlightBeams = (site, frontX) => {
-	if (!site.scenario.night) return;
-	for (const y of [-0.65, 0.65]) addBeam(site, frontX, y, 14, 2.4, HEADLIGHT_BEAM);
+export const addHeadlightBeams = (scenery, frontX) => {
+	if (!scenery.scenario.night) return;
+	for (const y of [-0.65, 0.65]) addBeam(scenery, frontX, y, 14, 2.4, HEADLIGHT_BEAM);
 };
 
 /** Adds the light of the own car's tail and reversing lamps behind its bumper at `rearX`. */
-export const addRearLight = (site, rearX) => {
-	if (!site.scenario.night) return;
-	addBeam(site, rearX + 0.3, 0, -2.8, 1.7, TAIL_LIGHT_POOL);
-	addBeam(site, rearX + 0.3, 0, -6, 2.4, REVERSE_LIGHT_POOL);
+export const addRearLight = (scenery, rearX) => {
+	if (!scenery.scenario.night) return;
+	addBeam(scenery, rearX + 0.3, 0, -2.8, 1.7, TAIL_LIGHT_POOL);
+	addBeam(scenery, rearX + 0.3, 0, -6, 2.4, REVERSE_LIGHT_POOL);
 };
 
 /** Adds puddles to the lane, away from the curb and the lines that the learner has to read. */
-export const addPuddles = (site, { bounds, lane }) => {
-	const { random } = site;
+export const addPuddles = (scenery, { bounds, lane }) => {
+	const { random } = scenery;
 	for (let x = bounds.minX; x < bounds.maxX + 12; x += random.getNumber(3.5, 6.5)) {
 		const y = random.getNumber(lane.minY + 0.8, lane.maxY - 0.8);
 		const shore = getEllipseOutline(0, 0, random.getNumber(0.8, 1.6), 0.5, 9).map((point) => {
@@ -134,6 +134,6 @@ export const addPuddles = (site, { bounds, lane }) => {
 		});
 		const getOutline = (scale) =>
 			shore.map((point) => [x + point[0] * scale, y + point[1] * scale]);
-		addSoftPatch(site.groundLight, getOutline(0.65), getOutline(1.1), PUDDLE);
+		addSoftPatch(scenery.groundLight, getOutline(0.65), getOutline(1.1), PUDDLE);
 	}
 };

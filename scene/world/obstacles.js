@@ -37,13 +37,13 @@ export const addCarAtBox = (builder, box, options) => {
 	builder.withTransform(getCenteredPose(body, box), () => addCar(builder, { ...options, body }));
 };
 
-export const addParkedCar = (site, builder, box, options) => {
+export const addParkedCar = (scenery, builder, box, options) => {
 	addCarAtBox(builder, box, options);
-	addContactShadow(site, box);
-	if (options.detail === "near") addVehicleSunShadow(site, box);
+	addContactShadow(scenery, box);
+	if (options.detail === "near") addVehicleSunShadow(scenery, box);
 };
 
-const addVehicle = (site, obstacle, obstacleIndex) => {
+const addVehicle = (scenery, obstacle, obstacleIndex) => {
 	const isPanelVan = obstacle.obstacleType === "van";
 	const isNeighbor = obstacle.role in NEIGHBOR_PAINT_INDICES;
 	const paintIndex =
@@ -53,35 +53,35 @@ const addVehicle = (site, obstacle, obstacleIndex) => {
 		paintColor: CAR_PAINT_COLORS[isPanelVan ? VAN_PAINT_INDEX : paintIndex],
 		isPanelVan,
 	};
-	addParkedCar(site, isNeighbor ? site.structures : site.details, obstacle, {
+	addParkedCar(scenery, isNeighbor ? scenery.structures : scenery.details, obstacle, {
 		...options,
 		detail: "near",
 	});
-	if (!isNeighbor) addCarAtBox(site.proxies, obstacle, { ...options, detail: "far" });
+	if (!isNeighbor) addCarAtBox(scenery.proxies, obstacle, { ...options, detail: "far" });
 };
 
 /** Extrudes the collision outline of `obstacle`, with one of `bandSurfaces` per equal band. */
-const addColumn = (site, obstacle, bandSurfaces, topSurface) => {
+const addColumn = (scenery, obstacle, bandSurfaces, topSurface) => {
 	const isRound = obstacle.widthM <= 2 * obstacle.cornerRadiusM;
 	const outline = getBoxOutline(obstacle, isRound ? 4 : 3);
 	const rings = Array.from({ length: bandSurfaces.length + 1 }, (_, band) =>
 		getRing(outline, (obstacle.heightM * band) / bandSurfaces.length),
 	);
-	site.structures.addLoft(rings, (band) => bandSurfaces[band], {
+	scenery.structures.addLoft(rings, (band) => bandSurfaces[band], {
 		isClosed: true,
 		isSmooth: isRound,
 	});
-	site.structures.addPolygon(rings[bandSurfaces.length], topSurface);
-	site.withFrame({ z: getGroundZ(site.curbs, obstacle.y) }, () => {
-		addContactShadow(site, { ...obstacle, ...COLUMN_SHADOW_SIZE });
-		addPrismShadow(site, outline, obstacle.heightM);
+	scenery.structures.addPolygon(rings[bandSurfaces.length], topSurface);
+	scenery.withFrame({ z: getGroundZ(scenery.curbs, obstacle.y) }, () => {
+		addContactShadow(scenery, { ...obstacle, ...COLUMN_SHADOW_SIZE });
+		addPrismShadow(scenery, outline, obstacle.heightM);
 	});
 };
 
 /** A pillar in an open lot carries a parking sign on each face. */
-const addPillar = (site, obstacle) => {
-	const { structures } = site;
-	addColumn(site, obstacle, PILLAR_BANDS, HAZARD_STRIPES[1]);
+const addPillar = (scenery, obstacle) => {
+	const { structures } = scenery;
+	addColumn(scenery, obstacle, PILLAR_BANDS, HAZARD_STRIPES[1]);
 	for (let face = 0; face < 4; face++) {
 		structures.withTransform(
 			{ ...obstacle, headingRad: obstacle.headingRad + (face * Math.PI) / 2 },
@@ -98,11 +98,11 @@ const addPillar = (site, obstacle) => {
 const OBSTACLE_BUILDERS = {
 	car: addVehicle,
 	van: addVehicle,
-	post: (site, obstacle) => addColumn(site, obstacle, POST_BANDS, POST_CAP),
+	post: (scenery, obstacle) => addColumn(scenery, obstacle, POST_BANDS, POST_CAP),
 	pillar: addPillar,
 };
 
-export const addObstacles = (site, obstacles) =>
+export const addObstacles = (scenery, obstacles) =>
 	obstacles.forEach((obstacle, index) =>
-		OBSTACLE_BUILDERS[obstacle.obstacleType](site, obstacle, index),
+		OBSTACLE_BUILDERS[obstacle.obstacleType](scenery, obstacle, index),
 	);

@@ -4,7 +4,7 @@ import { CAR_PAINT_COLORS } from "../vehicles";
 import { addGroundStrips, addMarking, ASPHALT, CURB_WIDTH_M, GRASS } from "./ground";
 import { addParkedCar } from "./obstacles";
 import { addShrub, FOLIAGE } from "./props/plants";
-import { createCycle, DETAIL_RANGE, getRowPositions } from "./site";
+import { createCycle, DETAIL_RANGE, getRowPositions } from "./scenery";
 
 const FOOTPATH_END_Y = 2.1;
 const PLANTER_END_Y = 3.5;
@@ -19,21 +19,21 @@ const ISLAND_GRASS = createSurface(0x74a648, { decalLayer: 1 });
 /** The depth of the footpath, the planter, the row of bays and their aisle behind a lot's curb. */
 export const OUTER_ROW_DEPTH_M = 14;
 
-const addDecorativeCar = (site, builder, placement, paintColor) => {
-	const box = createParkedVehicle("decoration", site.random.getItem(BODY_STYLES), placement);
-	addParkedCar(site, builder, box, { paintColor, detail: "far" });
+const addDecorativeCar = (scenery, builder, placement, paintColor) => {
+	const box = createParkedVehicle("decoration", scenery.random.getItem(BODY_STYLES), placement);
+	addParkedCar(scenery, builder, box, { paintColor, detail: "far" });
 };
 
 /** Continues a parking lot behind the curb of the current frame. */
-export const addOuterRow = (site, frontage) => {
-	const { random } = site;
-	addGroundStrips(site, CURB_WIDTH_M, [
+export const addOuterRow = (scenery, frontage) => {
+	const { random } = scenery;
+	addGroundStrips(scenery, CURB_WIDTH_M, [
 		{ endY: FOOTPATH_END_Y, surface: frontage.strips[0].surface },
 		{ endY: PLANTER_END_Y, surface: GRASS },
 		{ endY: OUTER_ROW_DEPTH_M + 0.1, surface: ASPHALT },
 	]);
 	for (const x of getRowPositions(DETAIL_RANGE, BAY_WIDTH_M, BAY_WIDTH_M / 2)) {
-		addMarking(site, {
+		addMarking(scenery, {
 			x1: x,
 			y1: PLANTER_END_Y,
 			x2: x,
@@ -48,21 +48,27 @@ export const addOuterRow = (site, frontage) => {
 			y: PLANTER_END_Y + BAY_DEPTH_M / 2 + random.getNumber(0, 0.3),
 			headingRad: random.getItem([-1, -1, 1]) * (Math.PI / 2),
 		};
-		addDecorativeCar(site, site.structures, placement, getPaintColor());
+		addDecorativeCar(scenery, scenery.structures, placement, getPaintColor());
 	}
 	const planterY = (FOOTPATH_END_Y + PLANTER_END_Y) / 2;
 	for (const x of getRowPositions(DETAIL_RANGE, 16, 4)) {
-		frontage.addTree(site, x, planterY, true);
+		frontage.addTree(scenery, x, planterY, true);
 		for (const offsetM of [-1.8, 2, 8]) {
-			addShrub(site, x + offsetM, planterY, 0.55, random.getItem([FOLIAGE.green, FOLIAGE.magenta]));
+			addShrub(
+				scenery,
+				x + offsetM,
+				planterY,
+				0.55,
+				random.getItem([FOLIAGE.green, FOLIAGE.magenta]),
+			);
 		}
 	}
 };
 
 /** Ends the learner's row of bays with a planted island and more cars beyond each bound. */
-export const addRowEnds = (site, { bounds, curbs, spot }, frontage) => {
+export const addRowEnds = (scenery, { bounds, curbs, spot }, frontage) => {
 	const y = curbs[0].y / 2;
-	const getPaintColor = createCycle(site.random, CAR_PAINT_COLORS);
+	const getPaintColor = createCycle(scenery.random, CAR_PAINT_COLORS);
 	for (const [boundX, direction] of [
 		[bounds.minX, -1],
 		[bounds.maxX, 1],
@@ -80,12 +86,12 @@ export const addRowEnds = (site, { bounds, curbs, spot }, frontage) => {
 				},
 				3,
 			);
-		site.structures.addPrism(getOutline(0), 0, 0.12, ISLAND_CURB);
-		site.structures.addPrism(getOutline(CURB_WIDTH_M), 0.12, 0.16, ISLAND_GRASS);
-		frontage.addTree(site, islandX + direction, y, true);
+		scenery.structures.addPrism(getOutline(0), 0, 0.12, ISLAND_CURB);
+		scenery.structures.addPrism(getOutline(CURB_WIDTH_M), 0.12, 0.16, ISLAND_GRASS);
+		frontage.addTree(scenery, islandX + direction, y, true);
 		for (const offsetM of [4.4, 7.6]) {
 			const placement = { x: islandX + direction * offsetM, y, headingRad: spot.headingRad };
-			addDecorativeCar(site, site.structures, placement, getPaintColor());
+			addDecorativeCar(scenery, scenery.structures, placement, getPaintColor());
 		}
 	}
 };

@@ -15,12 +15,12 @@ import {
 } from "./ground";
 import { addOuterRow, addRowEnds, OUTER_ROW_DEPTH_M } from "./parkingRows";
 import { addParkingSign, addStreetLamp } from "./props/furniture";
-import { getRowPositions, isInDetailRange } from "./site";
+import { getRowPositions, isInDetailRange } from "./scenery";
 
 /*
  * A frontage is what stands behind one curb: { lampColor, strips, addBuildings, addTree,
  * addFurniture?, isOpen? }. It is built in a frame whose origin is on top of the curb, level with the
- * middle of the site, and whose y axis points away from the road.
+ * middle of the scenery, and whose y axis points away from the road.
  */
 
 const HALF_LENGTH_M = 64;
@@ -48,7 +48,7 @@ const getLampPhaseM = (curbIndex) => (curbIndex * STREET_LAMP_SPACING_M) / 2;
 export const getStreetLampRows = (layout) =>
 	layout.curbs.flatMap((curb, index) => [getCenterX(layout) + getLampPhaseM(index), curb.y]);
 
-const addSide = (site, layout, curbIndex) => {
+const addSide = (scenery, layout, curbIndex) => {
 	const { frontages, outerRowIndex, outerRowFrontage } = SETTINGS[layout.scenario.setting];
 	const curb = layout.curbs[curbIndex];
 	const hasOuterRow = layout.siteType === "lot" && curbIndex === outerRowIndex;
@@ -56,8 +56,8 @@ const addSide = (site, layout, curbIndex) => {
 	const range = { minX: -HALF_LENGTH_M, maxX: HALF_LENGTH_M, aheadSign: -curb.roadSign };
 	const lampPhaseM = getLampPhaseM(curbIndex);
 	const addFrontage = (startY) => {
-		addGroundStrips(site, startY, frontage.strips);
-		frontage.addBuildings(site, range);
+		addGroundStrips(scenery, startY, frontage.strips);
+		frontage.addBuildings(scenery, range);
 	};
 	const frame = {
 		x: getCenterX(layout),
@@ -66,25 +66,25 @@ const addSide = (site, layout, curbIndex) => {
 		headingRad: curb.roadSign > 0 ? Math.PI : 0,
 	};
 
-	site.withFrame(frame, () => {
-		addCurb(site, curb.heightM);
-		if (curbIndex === 0 && curb.isHigh) addCurbStripes(site, curb.heightM);
+	scenery.withFrame(frame, () => {
+		addCurb(scenery, curb.heightM);
+		if (curbIndex === 0 && curb.isHigh) addCurbStripes(scenery, curb.heightM);
 		if (hasOuterRow) {
-			addOuterRow(site, frontage);
-			site.withFrame({ y: OUTER_ROW_DEPTH_M }, () => addFrontage(0));
+			addOuterRow(scenery, frontage);
+			scenery.withFrame({ y: OUTER_ROW_DEPTH_M }, () => addFrontage(0));
 		} else {
 			addFrontage(CURB_WIDTH_M);
-			frontage.addFurniture?.(site, range, lampPhaseM);
+			frontage.addFurniture?.(scenery, range, lampPhaseM);
 		}
 		for (const x of getRowPositions(range, STREET_LAMP_SPACING_M, lampPhaseM)) {
-			addStreetLamp(site, x, frontage.lampColor, isInDetailRange(x));
+			addStreetLamp(scenery, x, frontage.lampColor, isInDetailRange(x));
 		}
-		if (curbIndex === 0) addParkingSign(site, 14.7 * range.aheadSign);
+		if (curbIndex === 0) addParkingSign(scenery, 14.7 * range.aheadSign);
 	});
 };
 
 /** Closes the view along the road in `direction`, except toward an open frontage. */
-const addEnd = (site, layout, direction) => {
+const addEnd = (scenery, layout, direction) => {
 	const { frontages } = SETTINGS[layout.scenario.setting];
 	const { curbs, roadSign, siteType } = layout;
 	const overlapM = END_OVERLAP_M + (siteType === "lot" ? OUTER_ROW_DEPTH_M : 0);
@@ -96,8 +96,8 @@ const addEnd = (site, layout, direction) => {
 		x: getCenterX(layout) + direction * END_DISTANCE_M,
 		headingRad: (-direction * Math.PI) / 2,
 	};
-	site.withFrame(frame, () =>
-		frontages[0].addBuildings(site, {
+	scenery.withFrame(frame, () =>
+		frontages[0].addBuildings(scenery, {
 			minX: Math.min(...endXs),
 			maxX: Math.max(...endXs),
 			isDistant: true,
@@ -106,16 +106,16 @@ const addEnd = (site, layout, direction) => {
 };
 
 /** Adds the road with its markings and everything behind its curbs and beyond its bounds. */
-export const addSurroundings = (site, layout) => {
+export const addSurroundings = (scenery, layout) => {
 	const curbYs = layout.curbs.map((curb) => curb.y);
-	addRoadway(site, Math.min(...curbYs), Math.max(...curbYs));
-	addManholes(site, layout);
-	layout.markings.forEach((marking) => addMarking(site, marking));
+	addRoadway(scenery, Math.min(...curbYs), Math.max(...curbYs));
+	addManholes(scenery, layout);
+	layout.markings.forEach((marking) => addMarking(scenery, marking));
 	if (layout.siteType === "street") {
-		addStreetMarkings(site, layout, { minX: -HALF_LENGTH_M, maxX: HALF_LENGTH_M });
+		addStreetMarkings(scenery, layout, { minX: -HALF_LENGTH_M, maxX: HALF_LENGTH_M });
 	} else {
-		addRowEnds(site, layout, SETTINGS[layout.scenario.setting].frontages[0]);
+		addRowEnds(scenery, layout, SETTINGS[layout.scenario.setting].frontages[0]);
 	}
-	layout.curbs.forEach((_, curbIndex) => addSide(site, layout, curbIndex));
-	for (const direction of [-1, 1]) addEnd(site, layout, direction);
+	layout.curbs.forEach((_, curbIndex) => addSide(scenery, layout, curbIndex));
+	for (const direction of [-1, 1]) addEnd(scenery, layout, direction);
 };

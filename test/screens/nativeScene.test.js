@@ -92,7 +92,7 @@ test("a native frame has a bounded size, blocks once and is presented once, afte
 	expect(callNames.filter((name) => name === "clear")).toHaveLength(2);
 });
 
-test("an inactive app makes no GL call, and its time away does not reach the simulation", async () => {
+test("an inactive app makes no GL call, and the inactive time does not advance the simulation", async () => {
 	const { context, advance } = await renderScene();
 	await runFrame(context);
 	await runFrame(context, 20);

@@ -183,7 +183,7 @@ describe("createOwnCar", () => {
 		expect(wiperMatrix.equals(restMatrix)).toBe(!rain);
 	});
 
-	test.each([0, 5, 7])("leaves every mirror's glass in plain sight in sample car %i", (index) => {
+	test.each([0, 5, 7])("occludes no mirror glass in sample car %i", (index) => {
 		const sampleView = createSampleView(SAMPLE_VEHICLES[index], EXTREME_SEATS[index]);
 		const { group } = createSampleOwnCar(sampleView);
 		const eye = new Vector3().copy(sampleView.eye);
@@ -196,7 +196,7 @@ describe("createOwnCar", () => {
 		}
 	});
 
-	test("shows the bumper along the bottom of the backup camera's picture", () => {
+	test("shows the bumper along the bottom of the backup camera's view", () => {
 		const { position, pitchRad, verticalFovRad } = view.backupCamera;
 		const meshes = [createSampleOwnCar(view).exterior];
 		const isClearAt = (fovFraction) =>

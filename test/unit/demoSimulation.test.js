@@ -5,7 +5,7 @@ import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { advanceFor, advanceUntil } from "./support/driving";
 
-describe("demo", () => {
+describe("createDemoSimulation", () => {
 	const playToPause = (demo) => advanceUntil(demo, demo.isIdle);
 
 	test.each(MANEUVER_IDS)("%s pauses on every reference point and ends parked", (maneuverId) => {
@@ -22,7 +22,7 @@ describe("demo", () => {
 		expect(isParked(lesson.layout, demo.state.pose)).toBe(true);
 	});
 
-	test("it turns the wheel gradually before the car moves", () => {
+	test("turns the wheel gradually before the car moves", () => {
 		const demo = createDemoSimulation(createSampleLesson({ maneuverId: "angled-right" }));
 		playToPause(demo);
 		demo.goToNextStep();

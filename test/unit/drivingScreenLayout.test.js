@@ -54,7 +54,7 @@ test("getScreenLayout keeps all frames disjoint and inside the safe area of any 
 	fc.assert(
 		fc.property(optionsArbitrary, (options) => {
 			const { width, height, safeInsets } = options;
-			const { frames, sceneHeight, deckTop } = getScreenLayout(options);
+			const { frames, sceneHeight, controlPanelTop } = getScreenLayout(options);
 			const invalidFrames = Object.entries(frames).filter(
 				([, frame]) =>
 					Math.min(frame.width, frame.height) <= 0 ||
@@ -64,7 +64,7 @@ test("getScreenLayout keeps all frames disjoint and inside the safe area of any 
 					getBottom(frame) > height - safeInsets.bottom,
 			);
 			expect([...findOverlappingPairs(frames), ...invalidFrames]).toEqual([]);
-			expect(sceneHeight).toBeGreaterThanOrEqual(deckTop);
+			expect(sceneHeight).toBeGreaterThanOrEqual(controlPanelTop);
 		}),
 		{ seed: 1, numRuns: 2000 },
 	);

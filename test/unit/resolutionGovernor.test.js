@@ -4,7 +4,7 @@ const recordFrames = (governor, frameCount, framesPerSecond) => {
 	for (let index = 0; index < frameCount; index++) governor.recordFrame(1 / framesPerSecond);
 };
 
-test("the resolution scale stays 1 through isolated stalls", () => {
+test("getScale stays 1 after isolated slow frames", () => {
 	const governor = createResolutionGovernor();
 	for (let stallIndex = 0; stallIndex < 20; stallIndex++) {
 		recordFrames(governor, 20, 60);
@@ -13,7 +13,7 @@ test("the resolution scale stays 1 through isolated stalls", () => {
 	expect(governor.getScale()).toBe(1);
 });
 
-test("the resolution scale falls to a floor while frames stay slow", () => {
+test("getScale falls to its minimum while frames stay slow", () => {
 	const governor = createResolutionGovernor();
 	recordFrames(governor, 60, 25);
 	expect(governor.getScale()).toBe(0.75);
@@ -21,7 +21,7 @@ test("the resolution scale falls to a floor while frames stay slow", () => {
 	expect(governor.getScale()).toBe(0.55);
 });
 
-test("the resolution scale recovers only after a long run of fast frames", () => {
+test("getScale recovers only after a long run of fast frames", () => {
 	const governor = createResolutionGovernor();
 	recordFrames(governor, 60, 25);
 	recordFrames(governor, 300, 60);

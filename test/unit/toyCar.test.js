@@ -63,7 +63,7 @@ test("any drags keep the rear axle on its turning circle and the body clear of o
 	);
 });
 
-test("a long push stops at the car behind and reports it until the toy backs off", () => {
+test("a long drag stops at the rear obstacle and reports the contact until it is cleared", () => {
 	const toyCar = createCarAt(layout.targetPose);
 
 	toyCar.roll(-15);

@@ -20,17 +20,17 @@ const dragAlongRim = (...anglesDeg) => {
 	return toDegrees(drag.wheelRad);
 };
 
-test("a drag along the rim accumulates across full turns, with clockwise to the right", () => {
+test("moveWheelDrag on the rim accumulates across full turns, with clockwise to the right", () => {
 	expect(dragAlongRim(450)).toBeCloseTo(-450);
 	expect(dragAlongRim(-450)).toBeCloseTo(450);
 });
 
-test("a drag stops at 540 degrees and turns back without slack", () => {
+test("moveWheelDrag clamps at 540 degrees and reverses without a dead zone", () => {
 	expect(dragAlongRim(900)).toBeCloseTo(-540);
 	expect(dragAlongRim(900, 870)).toBeCloseTo(-510);
 });
 
-test("a drag from the hub steers by sideways motion, also across the center", () => {
+test("moveWheelDrag from the hub steers by sideways motion, also across the center", () => {
 	const drag = startWheelDrag(0, -0.1, 0);
 
 	expect(toDegrees(moveWheelDrag(drag, 0.15, 0).wheelRad)).toBeCloseTo(-270);

@@ -219,7 +219,7 @@ describe("a world with night, rain and traffic", () => {
 		["cyclist", 5, 0],
 		["pedestrian", 3, 0],
 		["pedestrian", -1.3, layout.curbs[0].heightM],
-	])("stands the %s at y = %d on the ground at z = %d", (actorType, y, expectedZ) => {
+	])("positions the %s at y = %d on the ground at z = %d", (actorType, y, expectedZ) => {
 		const bounds = new Box3().setFromPoints(getActorVertices({ actorType, x: 12, y }));
 		const center = bounds.getCenter(new Vector3());
 

@@ -11,7 +11,7 @@ const MIN_LANDSCAPE_SIZE = { width: 560, height: 296 };
  *
  * `insetNames` is a subset of ["topDown", "sensors", "camera"], and `captionHeight` is the measured
  * height of the caption's text. Returns `frames`, disjoint rectangles inside the safe area, of which
- * `main` is the uncovered part of the 3D picture; the `sceneHeight` of that picture; and `deckTop`,
+ * `main` is the uncovered part of the 3D view; the `sceneHeight` of that view; and `controlPanelTop`,
  * below which the controls have an opaque background.
  */
 export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...content }) => {
@@ -24,7 +24,9 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 	const isCompact = (isLandscape ? safeWidth : safeHeight) < 700;
 	const gap = isCompact ? 6 : 8;
 
-	const { frames, sceneHeight, deckTop } = (isLandscape ? getLandscapeLayout : getPortraitLayout)({
+	const { frames, sceneHeight, controlPanelTop } = (
+		isLandscape ? getLandscapeLayout : getPortraitLayout
+	)({
 		...content,
 		area: createRectangle(
 			safeInsets.left / scale + gap,
@@ -41,7 +43,7 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 	return {
 		isLandscape,
 		sceneHeight: Math.round(sceneHeight * scale),
-		deckTop: Math.round(deckTop * scale),
+		controlPanelTop: Math.round(controlPanelTop * scale),
 		frames: Object.fromEntries(
 			Object.entries(frames).map(([name, frame]) => [name, scaleRectangle(frame, scale)]),
 		),

@@ -127,7 +127,7 @@ export const getLandscapeLayout = (options) => {
 
 	return {
 		sceneHeight: options.windowHeight,
-		deckTop: options.windowHeight,
+		controlPanelTop: options.windowHeight,
 		frames: {
 			...buttons,
 			status,

@@ -20,25 +20,29 @@ import {
 
 const MIN_CAPTION_HEIGHT = 72;
 
-const getDeckWheelFrame = (area, size) =>
-	createRectangle(area.x, getBottom(area) - size, size, size);
+const getWheelFrame = (area, size) => createRectangle(area.x, getBottom(area) - size, size, size);
 
-const getDemoDeckFrames = ({ area, gap, isCompact }) => {
-	const deck = limitWidth(area, MAX_CAPTION_WIDTH);
-	const wheel = getDeckWheelFrame(deck, isCompact ? 96 : 116);
+const getDemoControlFrames = ({ area, gap, isCompact }) => {
+	const controlPanel = limitWidth(area, MAX_CAPTION_WIDTH);
+	const wheel = getWheelFrame(controlPanel, isCompact ? 96 : 116);
 	const gearSelector = { ...wheel, x: getRight(wheel) + gap, width: isCompact ? 26 : 34 };
 	const playbackLeft = getRight(gearSelector) + gap;
 	return {
 		wheel,
 		gearSelector,
-		playback: createRectangleFromEdges(playbackLeft, wheel.y, getRight(deck), getBottom(deck)),
+		playback: createRectangleFromEdges(
+			playbackLeft,
+			wheel.y,
+			getRight(controlPanel),
+			getBottom(controlPanel),
+		),
 	};
 };
 
 /** One row: the wheel, its buttons above the gears, and the throttle. */
-const getCompactDeckFrames = ({ area, gap }) => {
+const getCompactControlFrames = ({ area, gap }) => {
 	const freeWidth = area.width - BUTTON_GROUP_LENGTH - 2 * gap;
-	const wheel = getDeckWheelFrame(area, Math.min(132, 0.64 * freeWidth, 0.2 * area.height));
+	const wheel = getWheelFrame(area, Math.min(132, 0.64 * freeWidth, 0.2 * area.height));
 	const throttleWidth = Math.min(110, freeWidth - wheel.width);
 	const throttle = { ...wheel, x: getRight(area) - throttleWidth, width: throttleWidth };
 	const rowHeight = (wheel.height - gap) / 2;
@@ -52,7 +56,7 @@ const getCompactDeckFrames = ({ area, gap }) => {
 	return { wheel, wheelButtons, gearSelector, throttle };
 };
 
-const getRegularDeckFrames = ({ area, gap }) => {
+const getRegularControlFrames = ({ area, gap }) => {
 	const size = Math.max(152, Math.min(220, 0.4 * area.width, 0.19 * area.height));
 	const wheelButtons = createRectangle(
 		area.x + gap,
@@ -73,9 +77,9 @@ const getRegularDeckFrames = ({ area, gap }) => {
 	return { wheel, wheelButtons, gearSelector, throttle };
 };
 
-const getDeckFrames = (options) => {
-	if (options.isDemo) return getDemoDeckFrames(options);
-	return options.isCompact ? getCompactDeckFrames(options) : getRegularDeckFrames(options);
+const getControlFrames = (options) => {
+	if (options.isDemo) return getDemoControlFrames(options);
+	return options.isCompact ? getCompactControlFrames(options) : getRegularControlFrames(options);
 };
 
 /** From the top: the button bar, the mirrors, the street, the insets, the caption, the controls. */
@@ -100,15 +104,15 @@ export const getPortraitLayout = (options) => {
 	);
 	const mainTop = getBottom(mirrorL) + gap;
 
-	const deck = getDeckFrames(options);
+	const controlPanel = getControlFrames(options);
 	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);
 	const insetRowHeight = insetNames.length > 0 ? insetHeight + gap : 0;
-	const captionBottom = deck.wheel.y - gap;
+	const captionBottom = controlPanel.wheel.y - gap;
 	const getInsetsWidth = (names) =>
 		names.reduce((width, name) => width + insetHeight * INSET_ASPECTS[name] + gap, 0);
 	const aidNames = insetNames.filter((insetName) => insetName !== "topDown");
 	const freeWidth = area.width - getInsetsWidth(insetNames);
-	// Where a long caption leaves too little above the insets, the main picture moves between them.
+	// Where a long caption leaves too little above the insets, the main view moves between them.
 	const minStreetHeight =
 		freeWidth >= area.width / 2
 			? Math.max(MIN_MAIN_HEIGHT, insetHeight)
@@ -117,16 +121,16 @@ export const getPortraitLayout = (options) => {
 	const captionTop =
 		captionBottom - Math.max(MIN_CAPTION_HEIGHT, Math.min(maxCaptionHeight, captionHeight));
 	const caption = createRectangleFromEdges(area.x, captionTop, getRight(area), captionBottom);
-	const deckTop = hasCaption ? captionTop - gap : captionBottom;
+	const controlPanelTop = hasCaption ? captionTop - gap : captionBottom;
 
-	const insetTop = deckTop - gap - insetHeight;
+	const insetTop = controlPanelTop - gap - insetHeight;
 	const aidFrames = getInsetFrames(aidNames, {
 		right: getRight(area),
 		top: insetTop,
 		height: insetHeight,
 		gap,
 	});
-	const street = createRectangleFromEdges(area.x, mainTop, getRight(area), deckTop - gap);
+	const street = createRectangleFromEdges(area.x, mainTop, getRight(area), controlPanelTop - gap);
 	const main =
 		street.height - insetRowHeight >= MIN_MAIN_HEIGHT
 			? { ...street, height: street.height - insetRowHeight }
@@ -141,7 +145,7 @@ export const getPortraitLayout = (options) => {
 	return {
 		// A taller caption covers the scene instead of resizing it, which would replace its GL context.
 		sceneHeight: hasCaption ? captionBottom - MIN_CAPTION_HEIGHT - gap : captionBottom,
-		deckTop,
+		controlPanelTop,
 		frames: {
 			...buttons,
 			status,
@@ -152,7 +156,7 @@ export const getPortraitLayout = (options) => {
 			...(insetNames.includes("topDown") && { topDown }),
 			...aidFrames,
 			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),
-			...deck,
+			...controlPanel,
 		},
 	};
 };

@@ -4,7 +4,7 @@ import { createRectangle, getRight, limitWidth } from "./rectangles";
 export const BUTTON_GAP = 4;
 /** The length of three touch targets in a row or a column. */
 export const BUTTON_GROUP_LENGTH = 3 * MIN_TOUCH_SIZE + 2 * BUTTON_GAP;
-/** A caption scrolls rather than reduce the uncovered picture below this height. */
+/** A caption scrolls rather than reduce the uncovered view below this height. */
 export const MIN_MAIN_HEIGHT = 72;
 export const MAX_CAPTION_WIDTH = 680;
 export const INSET_ASPECTS = { topDown: 1.3, sensors: 0.7, camera: 1.5 };

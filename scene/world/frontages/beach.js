@@ -4,7 +4,7 @@ import { addGroundPatch, addGroundRectangle, createSoil } from "../ground";
 import { addDoor, addWalls, TRIM_COLOR } from "../props/buildingParts";
 import { addBench, addFence, addParasol } from "../props/furniture";
 import { addGabledRoof } from "../props/roofs";
-import { createCycle, DETAIL_RANGE, getPlots, getRowPositions } from "../site";
+import { createCycle, DETAIL_RANGE, getPlots, getRowPositions } from "../scenery";
 import { addPalmRow, PROMENADE_PAVING, SAND, VILLA_FRONTAGE } from "./villas";
 
 const RAILING_Y = 3.5;
@@ -18,17 +18,17 @@ const SHALLOW_WATER = createSurface(0x56cfc8);
 const OPEN_WATER = createSurface(0x1b9ac8);
 const DEEP_WATER = createSurface(0x0a72bb);
 
-const addBeachHut = (site, x, color) => {
+const addBeachHut = (scenery, x, color) => {
 	const block = { minX: x - 0.95, maxX: x + 0.95, minY: 5, maxY: 7, heightM: 2.35 };
-	addWalls(site, block, color);
-	addGabledRoof(site, block, {
+	addWalls(scenery, block, color);
+	addGabledRoof(scenery, block, {
 		riseM: 0.7,
 		roofColor: TRIM_COLOR,
 		wallColor: color,
 		isGableInFront: true,
 		eaveM: 0.18,
 	});
-	addDoor(site, x, block.minY, TRIM_COLOR, 0.6);
+	addDoor(scenery, x, block.minY, TRIM_COLOR, 0.6);
 };
 
 const addSailboat = ({ structures, random }, x, y, color) =>
@@ -57,8 +57,8 @@ const addSailboat = ({ structures, random }, x, y, color) =>
 		},
 	);
 
-const addLighthouse = (site, x, y) => {
-	const { structures } = site;
+const addLighthouse = (scenery, x, y) => {
+	const { structures } = scenery;
 	const addSection = (startZ, endZ, radiusM, endRadiusM, surface, capSurface = null) =>
 		structures.addCylinder([x, y, startZ], [x, y, endZ], radiusM, surface, {
 			endRadiusM,
@@ -81,11 +81,11 @@ const addLighthouse = (site, x, y) => {
 	addSection(10, 10.35, 1.5, 1.5, RED, RED);
 	addSection(10.35, 11.6, 0.8, 0.8, BEACON);
 	addSection(11.6, 12.7, 1.2, 0, RED, RED);
-	addGlow(site, [x, y, 11], { color: 0xfff0c0, radiusM: 5, hasHalo: true });
+	addGlow(scenery, [x, y, 11], { color: 0xfff0c0, radiusM: 5, hasHalo: true });
 };
 
-const addWaves = (site) => {
-	const { random } = site;
+const addWaves = (scenery) => {
+	const { random } = scenery;
 	for (let index = 0; index < 46; index++) {
 		const x = random.getNumber(-70, 70);
 		const y = SHORE_Y + 1 + 24 * random.getFraction() ** 2;
@@ -93,7 +93,7 @@ const addWaves = (site) => {
 		// Farther crests are wider, so that they stay about a pixel high from the seat.
 		const halfWidthM = 0.0012 * y * y;
 		addGroundPatch(
-			site,
+			scenery,
 			[
 				[x - halfLengthM, y],
 				[x, y - halfWidthM],
@@ -117,18 +117,18 @@ export const BEACH_FRONTAGE = {
 		{ endY: 19, surface: SHALLOW_WATER, endSurface: OPEN_WATER },
 		{ endY: 60, surface: OPEN_WATER, endSurface: DEEP_WATER },
 	],
-	addBuildings: (site, { aheadSign }) => {
-		const { random } = site;
+	addBuildings: (scenery, { aheadSign }) => {
+		const { random } = scenery;
 		const getColor = createCycle(random, BEACH_COLORS);
-		addWaves(site);
-		addLighthouse(site, 62 * aheadSign, 20);
-		for (const x of [-22, -24.6, -27.2, -29.8]) addBeachHut(site, x * aheadSign, getColor());
+		addWaves(scenery);
+		addLighthouse(scenery, 62 * aheadSign, 20);
+		for (const x of [-22, -24.6, -27.2, -29.8]) addBeachHut(scenery, x * aheadSign, getColor());
 		for (const offsetM of [-15, -7, 4, 13, 24, 37]) {
 			const x = offsetM * aheadSign;
 			const y = random.getNumber(5.6, 7.2);
-			addParasol(site, x, y, getColor());
+			addParasol(scenery, x, y, getColor());
 			addGroundRectangle(
-				site,
+				scenery,
 				x + 0.6,
 				y - 0.7,
 				x + 1.4,
@@ -137,13 +137,13 @@ export const BEACH_FRONTAGE = {
 			);
 		}
 		for (const x of [-58, -24, 6, 34, 66])
-			addSailboat(site, x * aheadSign, random.getNumber(40, 56), getColor());
+			addSailboat(scenery, x * aheadSign, random.getNumber(40, 56), getColor());
 	},
-	addFurniture: (site, range, lampPhaseM) => {
-		addPalmRow(site, range, lampPhaseM);
+	addFurniture: (scenery, range, lampPhaseM) => {
+		addPalmRow(scenery, range, lampPhaseM);
 		for (const plot of getPlots(range, 8)) {
-			addFence(site, plot, RAILING_Y, { heightM: 0.85, postSpacingM: 2, railZs: [0.42, 0.8] });
+			addFence(scenery, plot, RAILING_Y, { heightM: 0.85, postSpacingM: 2, railZs: [0.42, 0.8] });
 		}
-		for (const x of getRowPositions(DETAIL_RANGE, 16, lampPhaseM + 8)) addBench(site, x, 2.6);
+		for (const x of getRowPositions(DETAIL_RANGE, 16, lampPhaseM + 8)) addBench(scenery, x, 2.6);
 	},
 };

@@ -11,7 +11,7 @@ import {
 import { addFence, addLitterBin, addMailbox } from "../props/furniture";
 import { addConifer, addHedge, addShrub, addTree, FOLIAGE } from "../props/plants";
 import { addGabledRoof } from "../props/roofs";
-import { createCycle, getPlots } from "../site";
+import { createCycle, getPlots } from "../scenery";
 
 const GARDEN_Y = 2.3;
 const PLOT_WIDTH_M = 14;
@@ -65,7 +65,7 @@ const HOUSE_STYLES = [
 	},
 ];
 
-const addHouse = (site, minX, y, style, isNear) => {
+const addHouse = (scenery, minX, y, style, isNear) => {
 	const { wallColor, accentColor, floorCount, isGableInFront } = style;
 	const block = {
 		minX,
@@ -76,27 +76,27 @@ const addHouse = (site, minX, y, style, isNear) => {
 	};
 	const centerX = minX + HOUSE_WIDTH_M / 2;
 	const riseM = floorCount === 1 ? 3.3 : 2.6;
-	addWalls(site, block, wallColor);
-	addGabledRoof(site, block, { ...style, riseM });
-	site.details.addBox(
+	addWalls(scenery, block, wallColor);
+	addGabledRoof(scenery, block, { ...style, riseM });
+	scenery.details.addBox(
 		[centerX + 1.2, y + 2.6, block.heightM],
 		[centerX + 1.9, y + 3.3, block.heightM + riseM + 0.7],
 		CHIMNEY,
 		{ hasBottom: false },
 	);
-	addDoor(site, centerX, y, accentColor);
+	addDoor(scenery, centerX, y, accentColor);
 
 	const sideWindow = { widthM: 1.15, heightM: 1.3, isNear };
 	const frontWindow = { ...sideWindow, shutterDecal: createDecal(1, accentColor) };
 	const sillZs = [0.95, 3.55].slice(0, floorCount);
 	for (const z of sillZs) {
-		for (const offsetM of [-2.4, 2.4]) addWindow(site, centerX + offsetM, y, z, frontWindow);
+		for (const offsetM of [-2.4, 2.4]) addWindow(scenery, centerX + offsetM, y, z, frontWindow);
 	}
 	if (isGableInFront || floorCount === 2)
-		addWindow(site, centerX, y, 3.75, { widthM: 0.85, heightM: 1.1, isNear });
-	withSideWalls(site, block, (halfWidthM) => {
+		addWindow(scenery, centerX, y, 3.75, { widthM: 0.85, heightM: 1.1, isNear });
+	withSideWalls(scenery, block, (halfWidthM) => {
 		for (const z of sillZs) {
-			for (const ratio of [-0.5, 0.5]) addWindow(site, ratio * halfWidthM, 0, z, sideWindow);
+			for (const ratio of [-0.5, 0.5]) addWindow(scenery, ratio * halfWidthM, 0, z, sideWindow);
 		}
 	});
 	if (!isNear) return;
@@ -107,52 +107,52 @@ const addHouse = (site, minX, y, style, isNear) => {
 		maxY: y,
 		heightM: 2.5,
 	};
-	addGabledRoof(site, porch, { ...style, riseM: 0.6, isGableInFront: true, eaveM: 0.2 });
+	addGabledRoof(scenery, porch, { ...style, riseM: 0.6, isGableInFront: true, eaveM: 0.2 });
 };
 
-const addGarage = (site, minX, y, style) => {
+const addGarage = (scenery, minX, y, style) => {
 	const block = { minX, maxX: minX + 3.5, minY: y, maxY: y + 5, heightM: 2.6 };
-	addWalls(site, block, style.wallColor);
-	addGabledRoof(site, block, { ...style, riseM: 1, isGableInFront: true, eaveM: 0.25 });
-	addDoor(site, minX + 1.75, y, style.accentColor, 2.6);
+	addWalls(scenery, block, style.wallColor);
+	addGabledRoof(scenery, block, { ...style, riseM: 1, isGableInFront: true, eaveM: 0.25 });
+	addDoor(scenery, minX + 1.75, y, style.accentColor, 2.6);
 };
 
-const addProperty = (site, { minX, maxX, isNear }, style, treeShades) => {
-	const { random } = site;
+const addProperty = (scenery, { minX, maxX, isNear }, style, treeShades) => {
+	const { random } = scenery;
 	const houseX = minX + 1.4;
 	const houseY = random.getNumber(7, 8.4);
 	const doorX = houseX + HOUSE_WIDTH_M / 2;
 	const drivewayX = houseX + HOUSE_WIDTH_M + 0.3;
-	addHouse(site, houseX, houseY, style, isNear);
-	addTree(site, minX + 0.6, 4.6, {
+	addHouse(scenery, houseX, houseY, style, isNear);
+	addTree(scenery, minX + 0.6, 4.6, {
 		radiusM: random.getNumber(1.6, 2.1),
 		shades: treeShades,
 		isNear,
 	});
-	addConifer(site, maxX, random.getNumber(16, 20), random.getNumber(8, 11));
+	addConifer(scenery, maxX, random.getNumber(16, 20), random.getNumber(8, 11));
 	for (const span of [
 		{ minX: minX - 1, maxX: doorX - 0.7, isNear },
 		{ minX: doorX + 0.7, maxX: drivewayX - 0.2, isNear },
 	]) {
 		if (isNear && !style.isGableInFront) {
-			addFence(site, span, GARDEN_Y + 0.2, {
+			addFence(scenery, span, GARDEN_Y + 0.2, {
 				heightM: 0.9,
 				postSpacingM: 0.28,
 				railZs: [0.3, 0.7],
 			});
 		} else {
-			addHedge(site, span.minX, span.maxX, GARDEN_Y + 0.2, style.floorCount === 1 ? 0.7 : 0.9);
+			addHedge(scenery, span.minX, span.maxX, GARDEN_Y + 0.2, style.floorCount === 1 ? 0.7 : 0.9);
 		}
 	}
 	if (!isNear) return;
-	addGarage(site, houseX + HOUSE_WIDTH_M, houseY + 3.5, style);
-	addGroundRectangle(site, drivewayX, GARDEN_Y, drivewayX + 2.9, houseY + 3.5, DRIVEWAY);
-	addGroundRectangle(site, doorX - 0.55, GARDEN_Y, doorX + 0.55, houseY, DRIVEWAY);
-	addMailbox(site, doorX + 0.9, GARDEN_Y - 0.15, style.accentColor);
-	addLitterBin(site, drivewayX + 0.4, houseY);
-	addShrub(site, doorX - 2.2, houseY - 0.7, 0.65, FOLIAGE.lime);
+	addGarage(scenery, houseX + HOUSE_WIDTH_M, houseY + 3.5, style);
+	addGroundRectangle(scenery, drivewayX, GARDEN_Y, drivewayX + 2.9, houseY + 3.5, DRIVEWAY);
+	addGroundRectangle(scenery, doorX - 0.55, GARDEN_Y, doorX + 0.55, houseY, DRIVEWAY);
+	addMailbox(scenery, doorX + 0.9, GARDEN_Y - 0.15, style.accentColor);
+	addLitterBin(scenery, drivewayX + 0.4, houseY);
+	addShrub(scenery, doorX - 2.2, houseY - 0.7, 0.65, FOLIAGE.lime);
 	addShrub(
-		site,
+		scenery,
 		doorX + 2.4,
 		houseY - 0.7,
 		0.6,
@@ -160,11 +160,11 @@ const addProperty = (site, { minX, maxX, isNear }, style, treeShades) => {
 	);
 };
 
-const addProperties = (site, range) => {
-	const getStyle = createCycle(site.random, HOUSE_STYLES);
-	const getTreeShades = createCycle(site.random, TREE_SHADES);
+const addProperties = (scenery, range) => {
+	const getStyle = createCycle(scenery.random, HOUSE_STYLES);
+	const getTreeShades = createCycle(scenery.random, TREE_SHADES);
 	for (const plot of getPlots(range, PLOT_WIDTH_M))
-		addProperty(site, plot, getStyle(), getTreeShades());
+		addProperty(scenery, plot, getStyle(), getTreeShades());
 };
 
 /** Residential: gabled houses with front gardens, hedges and driveways. */
@@ -176,24 +176,24 @@ export const HOUSE_FRONTAGE = {
 		{ endY: 50, surface: GRASS },
 	],
 	addBuildings: addProperties,
-	addTree: (site, x, y, isNear) =>
-		addTree(site, x, y, { radiusM: 1.5, shades: site.random.getItem(TREE_SHADES), isNear }),
+	addTree: (scenery, x, y, isNear) =>
+		addTree(scenery, x, y, { radiusM: 1.5, shades: scenery.random.getItem(TREE_SHADES), isNear }),
 };
 
 /** The neighborhood market that a residential parking lot belongs to, between houses. */
 export const MARKET_FRONTAGE = {
 	...HOUSE_FRONTAGE,
-	addBuildings: (site, range) => {
+	addBuildings: (scenery, range) => {
 		const block = { minX: -11, maxX: 11, minY: GARDEN_Y, maxY: 14, heightM: 4.6 };
 		const colors = { wallColor: 0xf1e4c8, roofColor: 0xb9553c };
-		addWalls(site, block, colors.wallColor);
-		addGabledRoof(site, block, { ...colors, riseM: 3.4 });
-		addShopFront(site, { ...block, centerX: 0, isNear: true }, GARDEN_Y, {
+		addWalls(scenery, block, colors.wallColor);
+		addGabledRoof(scenery, block, { ...colors, riseM: 3.4 });
+		addShopFront(scenery, { ...block, centerX: 0, isNear: true }, GARDEN_Y, {
 			name: "MARKET",
 			color: 0x2f6b4c,
 			awningColor: 0x3c9463,
 		});
-		addProperties(site, { minX: range.minX - 8, maxX: block.minX - 1, isDistant: true });
-		addProperties(site, { minX: block.maxX + 2, maxX: range.maxX + 9, isDistant: true });
+		addProperties(scenery, { minX: range.minX - 8, maxX: block.minX - 1, isDistant: true });
+		addProperties(scenery, { minX: block.maxX + 2, maxX: range.maxX + 9, isDistant: true });
 	},
 };

@@ -9,7 +9,7 @@ import {
 } from "../props/buildingParts";
 import { addBench, addLitterBin, addParkingMeter, FURNITURE_Y } from "../props/furniture";
 import { addTree, FOLIAGE } from "../props/plants";
-import { createCycle, DETAIL_RANGE, getPlots, getRowPositions, isInDetailRange } from "../site";
+import { createCycle, DETAIL_RANGE, getPlots, getRowPositions, isInDetailRange } from "../scenery";
 
 const FACADE_Y = 4.6;
 const FLOOR_HEIGHT_M = 3;
@@ -34,26 +34,30 @@ const SHOPS = [
 	{ name: "DELI", color: 0x2b4a7a, awningColor: 0x3d78b8 },
 ];
 
-const addBlock = (site, plot, wallColor, floorCount, shop) => {
+const addBlock = (scenery, plot, wallColor, floorCount, shop) => {
 	const { minX, maxX, isNear } = plot;
-	const y = FACADE_Y + site.random.getItem([0, 0.25, 0.5]);
+	const y = FACADE_Y + scenery.random.getItem([0, 0.25, 0.5]);
 	const heightM = SHOP_HEIGHT_M + floorCount * FLOOR_HEIGHT_M + 0.7;
 	const molding = createSurface(mixColors(wallColor, TRIM_COLOR, 0.65));
-	addWalls(site, { minX, maxX, minY: y, maxY: y + 11, heightM }, wallColor);
-	site.structures.addBox([minX, y - 0.45, heightM - 0.3], [maxX, y + 0.3, heightM + 0.15], molding);
-	site.details.addBox([minX, y - 0.2, SHOP_HEIGHT_M], [maxX, y, SHOP_HEIGHT_M + 0.22], molding);
-	addShopFront(site, plot, y, shop);
+	addWalls(scenery, { minX, maxX, minY: y, maxY: y + 11, heightM }, wallColor);
+	scenery.structures.addBox(
+		[minX, y - 0.45, heightM - 0.3],
+		[maxX, y + 0.3, heightM + 0.15],
+		molding,
+	);
+	scenery.details.addBox([minX, y - 0.2, SHOP_HEIGHT_M], [maxX, y, SHOP_HEIGHT_M + 0.22], molding);
+	addShopFront(scenery, plot, y, shop);
 	const columns = getPlots({ minX: minX + 0.4, maxX: maxX - 0.4 }, floorCount % 2 ? 2.7 : 2.1);
 	for (let floor = 0; floor < floorCount; floor++) {
 		const z = SHOP_HEIGHT_M + 0.95 + floor * FLOOR_HEIGHT_M;
 		for (const { centerX } of columns) {
-			addWindow(site, centerX, y, z, { widthM: 1.1, heightM: 1.7, isNear: isNear && floor < 2 });
+			addWindow(scenery, centerX, y, z, { widthM: 1.1, heightM: 1.7, isNear: isNear && floor < 2 });
 		}
 	}
 };
 
-const addStreetTree = (site, x, y, isNear) =>
-	addTree(site, x, y, { radiusM: 1.3, shades: FOLIAGE.lime, isNear });
+const addStreetTree = (scenery, x, y, isNear) =>
+	addTree(scenery, x, y, { radiusM: 1.3, shades: FOLIAGE.lime, isNear });
 
 /** Downtown: a terrace of tall facades with shops, behind a wide sidewalk with meters and trees. */
 export const SHOP_FRONTAGE = {
@@ -62,23 +66,23 @@ export const SHOP_FRONTAGE = {
 		{ endY: 6, surface: SIDEWALK },
 		{ endY: 50, surface: SIDEWALK },
 	],
-	addBuildings: (site, range) => {
-		const getWallColor = createCycle(site.random, WALL_COLORS);
-		const getFloorCount = createCycle(site.random, FLOOR_COUNTS);
-		const getShop = createCycle(site.random, SHOPS);
+	addBuildings: (scenery, range) => {
+		const getWallColor = createCycle(scenery.random, WALL_COLORS);
+		const getFloorCount = createCycle(scenery.random, FLOOR_COUNTS);
+		const getShop = createCycle(scenery.random, SHOPS);
 		for (const plot of getPlots(range, 9))
-			addBlock(site, plot, getWallColor(), getFloorCount(), getShop());
+			addBlock(scenery, plot, getWallColor(), getFloorCount(), getShop());
 	},
 	addTree: addStreetTree,
-	addFurniture: (site, range, lampPhaseM) => {
+	addFurniture: (scenery, range, lampPhaseM) => {
 		for (const x of getRowPositions(range, 16, lampPhaseM + 8)) {
-			addGroundRectangle(site, x - 0.55, TREE_Y - 0.55, x + 0.55, TREE_Y + 0.55, TREE_PIT);
-			addStreetTree(site, x, TREE_Y, isInDetailRange(x));
+			addGroundRectangle(scenery, x - 0.55, TREE_Y - 0.55, x + 0.55, TREE_Y + 0.55, TREE_PIT);
+			addStreetTree(scenery, x, TREE_Y, isInDetailRange(x));
 		}
-		for (const x of getRowPositions(DETAIL_RANGE, 8, lampPhaseM + 2.5)) addParkingMeter(site, x);
+		for (const x of getRowPositions(DETAIL_RANGE, 8, lampPhaseM + 2.5)) addParkingMeter(scenery, x);
 		for (const x of getRowPositions(DETAIL_RANGE, 32, lampPhaseM + 13)) {
-			addBench(site, x, FURNITURE_Y);
-			addLitterBin(site, x + 1.6, FURNITURE_Y + 0.2);
+			addBench(scenery, x, FURNITURE_Y);
+			addLitterBin(scenery, x + 1.6, FURNITURE_Y + 0.2);
 		}
 	},
 };

@@ -11,7 +11,7 @@ import {
 } from "../props/buildingParts";
 import { addPalm, addShrub, FOLIAGE } from "../props/plants";
 import { addHippedRoof } from "../props/roofs";
-import { createCycle, getPlots, getRowPositions, isInDetailRange } from "../site";
+import { createCycle, getPlots, getRowPositions, isInDetailRange } from "../scenery";
 
 const FACADE_Y = 5.4;
 const PALM_Y = 2.5;
@@ -44,7 +44,7 @@ const VILLA_STYLES = [
 	},
 ];
 
-const addVilla = (site, plot, { wallColor, accentColor, upperFloorCount, shop }) => {
+const addVilla = (scenery, plot, { wallColor, accentColor, upperFloorCount, shop }) => {
 	const { centerX, isNear } = plot;
 	const y = FACADE_Y + (shop ? 0 : 1.4);
 	const groundFloorM = shop ? 4.3 : 3.1;
@@ -53,43 +53,45 @@ const addVilla = (site, plot, { wallColor, accentColor, upperFloorCount, shop })
 	const sideWindow = { widthM: 1, heightM: 1.5, isNear };
 	const frontWindow = { ...sideWindow, shutterDecal: createDecal(1, accentColor) };
 	const floorZs = [groundFloorM, groundFloorM + FLOOR_HEIGHT_M].slice(0, upperFloorCount);
-	addWalls(site, block, wallColor);
-	addHippedRoof(site, block, 2.2, 0xd0724a);
+	addWalls(scenery, block, wallColor);
+	addHippedRoof(scenery, block, 2.2, 0xd0724a);
 	for (const z of floorZs) {
 		for (const offsetM of [-2.9, 0, 2.9])
-			addWindow(site, centerX + offsetM, y, z + 0.7, frontWindow);
-		site.details.addBox([centerX - 1.4, y - 0.8, z], [centerX + 1.4, y, z + 0.85], WHITEWASH);
+			addWindow(scenery, centerX + offsetM, y, z + 0.7, frontWindow);
+		scenery.details.addBox([centerX - 1.4, y - 0.8, z], [centerX + 1.4, y, z + 0.85], WHITEWASH);
 	}
-	withSideWalls(site, block, (halfWidthM) => {
+	withSideWalls(scenery, block, (halfWidthM) => {
 		for (const z of [0.2, ...floorZs]) {
 			for (const ratio of [-0.55, 0.55])
-				addWindow(site, ratio * halfWidthM, 0, z + 0.7, sideWindow);
+				addWindow(scenery, ratio * halfWidthM, 0, z + 0.7, sideWindow);
 		}
 	});
-	site.structures.addBox(
+	scenery.structures.addBox(
 		[plot.minX - 1.3, FACADE_Y + 3, 0],
 		[block.minX, FACADE_Y + 3.3, 1.9],
 		WHITEWASH,
 		{ hasBottom: false },
 	);
-	if (isNear) addShrub(site, plot.minX, FACADE_Y + 2, 1, FOLIAGE.magenta);
+	if (isNear) addShrub(scenery, plot.minX, FACADE_Y + 2, 1, FOLIAGE.magenta);
 	if (shop) {
-		addShopFront(site, { ...plot, ...block }, y, shop);
+		addShopFront(scenery, { ...plot, ...block }, y, shop);
 		return;
 	}
-	addDoor(site, centerX, y, accentColor);
+	addDoor(scenery, centerX, y, accentColor);
 	for (const offsetM of [-2.9, 2.9]) {
 		const x = centerX + offsetM;
-		addWindow(site, x, y, 0.9, frontWindow);
-		site.structures.addBox([x - 1.9, 4.4, 0], [x + 1.9, 4.7, 0.6], WHITEWASH, { hasBottom: false });
-		if (isNear) addShrub(site, x, 5.4, 0.75, FOLIAGE.lime);
+		addWindow(scenery, x, y, 0.9, frontWindow);
+		scenery.structures.addBox([x - 1.9, 4.4, 0], [x + 1.9, 4.7, 0.6], WHITEWASH, {
+			hasBottom: false,
+		});
+		if (isNear) addShrub(scenery, x, 5.4, 0.75, FOLIAGE.lime);
 	}
 };
 
-export const addPalmRow = (site, range, lampPhaseM) => {
+export const addPalmRow = (scenery, range, lampPhaseM) => {
 	for (const phaseM of [4.5, 11.5]) {
 		for (const x of getRowPositions(range, 16, lampPhaseM + phaseM)) {
-			if (phaseM < 8 || isInDetailRange(1.4 * x)) addPalm(site, x, PALM_Y, isInDetailRange(x));
+			if (phaseM < 8 || isInDetailRange(1.4 * x)) addPalm(scenery, x, PALM_Y, isInDetailRange(x));
 		}
 	}
 };
@@ -101,9 +103,9 @@ export const VILLA_FRONTAGE = {
 		{ endY: 7, surface: PROMENADE_PAVING },
 		{ endY: 50, surface: SAND },
 	],
-	addBuildings: (site, range) => {
-		const getStyle = createCycle(site.random, VILLA_STYLES);
-		for (const plot of getPlots(range, 11.6)) addVilla(site, plot, getStyle());
+	addBuildings: (scenery, range) => {
+		const getStyle = createCycle(scenery.random, VILLA_STYLES);
+		for (const plot of getPlots(range, 11.6)) addVilla(scenery, plot, getStyle());
 	},
 	addTree: addPalm,
 	addFurniture: addPalmRow,

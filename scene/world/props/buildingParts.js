@@ -6,7 +6,7 @@ import { addLettering } from "./lettering";
 // A facade faces -y, toward the road. Its parts stand out by DECAL_STEP_M per decal layer.
 
 const DECAL_STEP_M = 0.015;
-/** Walls start below the pavement, because the four sides of a site differ in height. */
+/** Walls start below the pavement, because the four sides of a scenery differ in height. */
 const FOUNDATION_Z = -0.3;
 /** The mirrors aim low, so they miss the upper floors even of distant buildings. */
 const MAX_MIRRORED_SILL_Z = 5.5;
@@ -54,12 +54,12 @@ export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, dec
 };
 
 /** Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. */
-export const addWalls = (site, block, color, roofColor = 0x8d8a88) => {
+export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
 	const outline = getRectangleOutline(block.minX, block.minY, block.maxX, block.maxY);
 	const surfaces = createGradient(scaleColor(color, 0.88), color);
 	outline.forEach((start, index) => {
 		const end = outline[(index + 1) % outline.length];
-		site.structures.addPolygon(
+		scenery.structures.addPolygon(
 			[
 				[start[0], start[1], FOUNDATION_Z],
 				[end[0], end[1], FOUNDATION_Z],
@@ -69,26 +69,27 @@ export const addWalls = (site, block, color, roofColor = 0x8d8a88) => {
 			surfaces,
 		);
 	});
-	site.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
-	addPrismShadow(site, outline, block.heightM);
+	scenery.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
+	addPrismShadow(scenery, outline, block.heightM);
 };
 
 /** Runs `addParts(halfWidthM)` with the facade at y = 0 on each side wall that faces the spot. */
-export const withSideWalls = (site, block, addParts) => {
+export const withSideWalls = (scenery, block, addParts) => {
 	const y = (block.minY + block.maxY) / 2;
 	const addWallParts = () => addParts((block.maxY - block.minY) / 2);
 	if (block.minX > -20)
-		site.withFrame({ x: block.minX, y, headingRad: -Math.PI / 2 }, addWallParts);
-	if (block.maxX < 20) site.withFrame({ x: block.maxX, y, headingRad: Math.PI / 2 }, addWallParts);
+		scenery.withFrame({ x: block.minX, y, headingRad: -Math.PI / 2 }, addWallParts);
+	if (block.maxX < 20)
+		scenery.withFrame({ x: block.maxX, y, headingRad: Math.PI / 2 }, addWallParts);
 };
 
 /** Adds a window whose sill is centered at (x, y, z). */
-export const addWindow = (site, x, y, z, { widthM, heightM, isNear, shutterDecal }) => {
-	const { structures, details, random } = site;
+export const addWindow = (scenery, x, y, z, { widthM, heightM, isNear, shutterDecal }) => {
+	const { structures, details, random } = scenery;
 	const minX = x - widthM / 2;
 	const maxX = x + widthM / 2;
 	const topZ = z + heightM;
-	const isLit = random.getFraction() < 0.5 && site.scenario.night;
+	const isLit = random.getFraction() < 0.5 && scenery.scenario.night;
 	addFacadeRectangle(
 		isNear || z < MAX_MIRRORED_SILL_Z ? structures : details,
 		minX,
@@ -150,10 +151,10 @@ const addAwning = ({ structures, details }, { minX, maxX, isNear }, y, z, color)
 export const SHOP_HEIGHT_M = 4.1;
 
 /** Adds display windows, a door and the sign `name` across `plot`, on the facade at `y`. */
-export const addShopFront = (site, plot, y, { name, color, awningColor }) => {
-	const { structures, details, random } = site;
+export const addShopFront = (scenery, plot, y, { name, color, awningColor }) => {
+	const { structures, details, random } = scenery;
 	const { minX, maxX, centerX, isNear } = plot;
-	const pane = site.scenario.night ? LIT_SHOP_PANE : SHOP_PANE;
+	const pane = scenery.scenario.night ? LIT_SHOP_PANE : SHOP_PANE;
 	const glazingBar = createDecal(3, color);
 	addFacadeRectangle(
 		structures,
@@ -191,8 +192,8 @@ export const addShopFront = (site, plot, y, { name, color, awningColor }) => {
 		}
 	}
 	if (awningColor)
-		addAwning(site, { minX: minX + 0.5, maxX: maxX - 0.5, isNear }, y, 3.15, awningColor);
+		addAwning(scenery, { minX: minX + 0.5, maxX: maxX - 0.5, isNear }, y, 3.15, awningColor);
 	if (!isNear) return;
 	addLettering(details, name, [centerX, y - 3 * DECAL_STEP_M, 3.64], 0.46, SIGN_LETTERS);
-	addGlow(site, [centerX, y, 2.2], { color: 0xffc878, radiusM: 3, hasHalo: false });
+	addGlow(scenery, [centerX, y, 2.2], { color: 0xffc878, radiusM: 3, hasHalo: false });
 };

@@ -27,8 +27,8 @@ const addPole = (builder, x, y, heightM, radiusM, surface) =>
 		capSurface: null,
 	});
 
-export const addStreetLamp = (site, x, color, isNear) => {
-	const { structures, details } = site;
+export const addStreetLamp = (scenery, x, color, isNear) => {
+	const { structures, details } = scenery;
 	const y = FURNITURE_Y;
 	const z = STREET_LAMP_HEIGHT_M;
 	const paint = createSurface(color);
@@ -41,29 +41,29 @@ export const addStreetLamp = (site, x, color, isNear) => {
 	addSection(structures, 0, z - 0.25, 0.065, 0.04, paint);
 	addSection(structures, z - 0.25, z + 0.22, 0.11, 0.25, LANTERN_GLASS);
 	addSection(structures, z + 0.2, z + 0.46, 0.32, 0, paint);
-	addGlow(site, [x, y, z], { color: 0xffcf80, radiusM: 1.5, hasHalo: true });
+	addGlow(scenery, [x, y, z], { color: 0xffcf80, radiusM: 1.5, hasHalo: true });
 	if (!isNear) return;
 	addSection(details, 0, 0.9, 0.13, 0.065, paint);
 	addSection(details, z - 0.42, z - 0.24, 0.04, 0.13, paint);
-	addPoleShadow(site, x, y, 0.07, z);
+	addPoleShadow(scenery, x, y, 0.07, z);
 };
 
-export const addParkingMeter = (site, x) => {
-	const { details } = site;
+export const addParkingMeter = (scenery, x) => {
+	const { details } = scenery;
 	const y = FURNITURE_Y;
 	addPole(details, x, y, 1.05, 0.04, STEEL);
 	details.addBox([x - 0.11, y - 0.07, 1.05], [x + 0.11, y + 0.07, 1.32], METER_HOUSING);
 	details.addCylinder([x, y - 0.07, 1.32], [x, y + 0.07, 1.32], 0.119, METER_HOUSING);
 	addFacadeRectangle(details, x - 0.07, x + 0.07, 1.26, 1.37, y - 0.07, METER_DISPLAY);
-	addPoleShadow(site, x, y, 0.06, 1.4);
+	addPoleShadow(scenery, x, y, 0.06, 1.4);
 };
 
 export const addParkingSymbol = (builder, center, heightM) =>
 	addLettering(builder, "P", center, heightM, SIGN_LETTER);
 
 /** Adds a blue "P" sign that can be read from both directions of the street. */
-export const addParkingSign = (site, x) => {
-	const { structures } = site;
+export const addParkingSign = (scenery, x) => {
+	const { structures } = scenery;
 	addPole(structures, x, FURNITURE_Y, 2.2, 0.04, STEEL);
 	for (const headingRad of [-Math.PI / 2, Math.PI / 2]) {
 		structures.withTransform({ x, y: FURNITURE_Y, headingRad }, () => {
@@ -72,7 +72,7 @@ export const addParkingSign = (site, x) => {
 			addParkingSymbol(structures, [0.01, -0.045, 2.54], 0.36);
 		});
 	}
-	addPoleShadow(site, x, FURNITURE_Y, 0.05, 2.8);
+	addPoleShadow(scenery, x, FURNITURE_Y, 0.05, 2.8);
 };
 
 /** Adds a bench whose seat faces the road. */
@@ -98,24 +98,24 @@ export const addMailbox = ({ details }, x, y, color) => {
 	});
 };
 
-export const addParasol = (site, x, y, color) => {
-	const { structures } = site;
+export const addParasol = (scenery, x, y, color) => {
+	const { structures } = scenery;
 	const surfaces = [createSurface(color), WHITE_PAINT];
 	const rim = getRing(getEllipseOutline(x, y, 1.15, 1.15, 8), 1.85);
-	addPole(site.details, x, y, 2.2, 0.035, WHITE_PAINT);
+	addPole(scenery.details, x, y, 2.2, 0.035, WHITE_PAINT);
 	rim.forEach((point, index) =>
 		structures.addTwoSidedPolygon(
 			[point, rim[(index + 1) % rim.length], [x, y, 2.35]],
 			surfaces[index % 2],
 		),
 	);
-	addCanopyShadow(site, x, y, 2, 1.05);
+	addCanopyShadow(scenery, x, y, 2, 1.05);
 };
 
 /** Adds a white fence along x: `railZs` are the heights of its rails. */
-export const addFence = (site, { minX, maxX, isNear }, y, { heightM, postSpacingM, railZs }) => {
+export const addFence = (scenery, { minX, maxX, isNear }, y, { heightM, postSpacingM, railZs }) => {
 	for (const z of railZs) {
-		site.structures.addCylinder([minX, y, z], [maxX, y, z], 0.035, WHITE_PAINT, {
+		scenery.structures.addCylinder([minX, y, z], [maxX, y, z], 0.035, WHITE_PAINT, {
 			sideCount: 3,
 			capSurface: null,
 		});
@@ -123,7 +123,7 @@ export const addFence = (site, { minX, maxX, isNear }, y, { heightM, postSpacing
 	const postCount = Math.round((maxX - minX) / postSpacingM / (isNear ? 1 : 2));
 	for (let index = 0; index <= postCount; index++) {
 		const x = minX + ((maxX - minX) * index) / postCount;
-		(index % 4 === 0 ? site.structures : site.details).addCylinder(
+		(index % 4 === 0 ? scenery.structures : scenery.details).addCylinder(
 			[x, y, 0],
 			[x, y, heightM],
 			0.06,

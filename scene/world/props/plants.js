@@ -56,8 +56,8 @@ const addFoliage = (builder, random, center, radiusM, shades, sideCount = 5) => 
 };
 
 /** The crown reaches 1.3 × `radiusM` from the trunk. */
-export const addTree = (site, x, y, { radiusM, shades, isNear }) => {
-	const { structures, details, random } = site;
+export const addTree = (scenery, x, y, { radiusM, shades, isNear }) => {
+	const { structures, details, random } = scenery;
 	const crownZ = 2.5 + radiusM;
 	structures.addCylinder([x, y, 0], [x, y, crownZ], 0.1 * radiusM, BARK, {
 		endRadiusM: 0.05 * radiusM,
@@ -70,8 +70,8 @@ export const addTree = (site, x, y, { radiusM, shades, isNear }) => {
 		const z = crownZ + radiusM * random.getNumber(-0.35, 0.55);
 		addFoliage(details, random, [point[0], point[1], z], 0.6 * radiusM, shades);
 	}
-	addPoleShadow(site, x, y, 0.1 * radiusM, crownZ - radiusM);
-	addCanopyShadow(site, x, y, crownZ, 1.1 * radiusM);
+	addPoleShadow(scenery, x, y, 0.1 * radiusM, crownZ - radiusM);
+	addCanopyShadow(scenery, x, y, crownZ, 1.1 * radiusM);
 };
 
 export const addConifer = ({ details }, x, y, heightM) => {
@@ -97,7 +97,7 @@ export const addShrub = ({ details, random }, x, y, radiusM, shades) => {
 	);
 };
 
-export const addHedge = (site, minX, maxX, y, heightM) => {
+export const addHedge = (scenery, minX, maxX, y, heightM) => {
 	const depthM = 0.8;
 	const getInsetRing = (insetM, z) =>
 		getRing(getRectangleOutline(minX + insetM, y + insetM, maxX - insetM, y + depthM - insetM), z);
@@ -107,10 +107,10 @@ export const addHedge = (site, minX, maxX, y, heightM) => {
 		getInsetRing(0, heightM - 0.14),
 		getInsetRing(0.14, heightM),
 	];
-	site.details.addLoft(rings, (row) => FOLIAGE.green[row], { isClosed: true, isSmooth: false });
-	site.details.addPolygon(rings[3], FOLIAGE.green[3]);
-	site.proxies.addPrism(rings[0], 0, heightM, FOLIAGE.green[1], FOLIAGE.green[3]);
-	addPrismShadow(site, rings[0], heightM);
+	scenery.details.addLoft(rings, (row) => FOLIAGE.green[row], { isClosed: true, isSmooth: false });
+	scenery.details.addPolygon(rings[3], FOLIAGE.green[3]);
+	scenery.proxies.addPrism(rings[0], 0, heightM, FOLIAGE.green[1], FOLIAGE.green[3]);
+	addPrismShadow(scenery, rings[0], heightM);
 };
 
 /** Adds a leaf that arcs out from `origin`, folded along its rib. */
@@ -141,8 +141,8 @@ const addPalmCrownProxy = (builder, x, y, z) => {
 };
 
 /** The crown reaches 2.1 m from the trunk across the street. */
-export const addPalm = (site, x, y, isNear) => {
-	const { structures, details, random } = site;
+export const addPalm = (scenery, x, y, isNear) => {
+	const { structures, details, random } = scenery;
 	const heightM = random.getNumber(4.6, 6.2);
 	const leanM = random.getNumber(-0.8, 0.8);
 	const ratios = isNear ? [0, 0.3, 0.55, 0.8, 1] : [0, 0.5, 1];
@@ -166,8 +166,8 @@ export const addPalm = (site, x, y, isNear) => {
 			isNear ? [0.04, 0.33, 0.3, 0.01] : [0.04, 0.4, 0.01],
 		);
 	}
-	addPalmCrownProxy(site.proxies, x + leanM, y, heightM);
+	addPalmCrownProxy(scenery.proxies, x + leanM, y, heightM);
 	if (!isNear) return;
-	addPoleShadow(site, x, y, 0.17, heightM - 1);
-	addCanopyShadow(site, x, y, heightM, 1.5);
+	addPoleShadow(scenery, x, y, 0.17, heightM - 1);
+	addCanopyShadow(scenery, x, y, heightM, 1.5);
 };

@@ -10,12 +10,12 @@ in vec3 position;
 in vec2 uv;
 // In corner radii: the offset from the quad's center, and the offset of a corner's center.
 in vec4 outline;
-out vec2 pictureUv;
-out vec4 pictureOutline;
+out vec2 atlasUv;
+out vec4 quadOutline;
 
 void main() {
-	pictureUv = uv;
-	pictureOutline = outline;
+	atlasUv = uv;
+	quadOutline = outline;
 #ifdef IS_INSET
 	gl_Position = vec4(position, 1.0);
 #else
@@ -26,14 +26,14 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 uniform sampler2D atlas;
-in vec2 pictureUv;
-in vec4 pictureOutline;
+in vec2 atlasUv;
+in vec4 quadOutline;
 out vec4 outputColor;
 
 void main() {
-	float cornerDistance = length(max(abs(pictureOutline.xy) - pictureOutline.zw, 0.0));
-	float coverage = clamp(0.5 + (1.0 - cornerDistance) / fwidth(pictureOutline.y), 0.0, 1.0);
-	outputColor = vec4(texture(atlas, pictureUv).rgb, coverage);
+	float cornerDistance = length(max(abs(quadOutline.xy) - quadOutline.zw, 0.0));
+	float coverage = clamp(0.5 + (1.0 - cornerDistance) / fwidth(quadOutline.y), 0.0, 1.0);
+	outputColor = vec4(texture(atlas, atlasUv).rgb, coverage);
 #ifndef IS_INSET
 	if (coverage == 0.0) discard;
 #endif
@@ -44,7 +44,7 @@ void main() {
  * Returns rounded rectangles that show regions of `texture`, in one draw call. On the "insets"
  * layer their corners are in normalized device coordinates, and on "cabin" in the car frame.
  */
-export const createPictureQuads = (texture, layerName) => {
+export const createAtlasQuads = (texture, layerName) => {
 	const isInset = layerName === "insets";
 	const mesh = createOverlayMesh({
 		layerName,

@@ -12,7 +12,7 @@ export const isInDetailRange = (x) => x > DETAIL_RANGE.minX && x < DETAIL_RANGE.
  * Returns the builders of the static world and the state that the scenery functions share.
  * `structures` is drawn in every pass, `details` only from the seat, and `proxies` in the others.
  */
-export const createSite = ({ scenario, curbs, roadSign }) => {
+export const createScenery = ({ scenario, curbs, roadSign }) => {
 	const builders = {
 		ground: new MeshBuilder(),
 		groundLight: new MeshBuilder(),
@@ -20,7 +20,7 @@ export const createSite = ({ scenario, curbs, roadSign }) => {
 		details: new MeshBuilder(),
 		proxies: new MeshBuilder(),
 	};
-	const site = {
+	const scenery = {
 		...builders,
 		scenario,
 		curbs,
@@ -36,11 +36,11 @@ export const createSite = ({ scenario, curbs, roadSign }) => {
 		lightMatrices: [new Matrix4()],
 		/** Makes the shadows and the light that `addShapes` adds follow `matrix`. */
 		withMovingLight: (matrix, addShapes) =>
-			site.groundLight.withPart(site.lightMatrices.push(matrix) - 1, addShapes),
+			scenery.groundLight.withPart(scenery.lightMatrices.push(matrix) - 1, addShapes),
 		/** Runs `addShapes` with every builder in `frame` ({ x, y, z, headingRad }). */
 		withFrame: (frame, addShapes) => {
-			const parentSlope = site.shadowSlope;
-			site.shadowSlope = toLocalPoint(
+			const parentSlope = scenery.shadowSlope;
+			scenery.shadowSlope = toLocalPoint(
 				{ x: 0, y: 0, headingRad: frame.headingRad ?? 0 },
 				parentSlope,
 			);
@@ -48,10 +48,10 @@ export const createSite = ({ scenario, curbs, roadSign }) => {
 				(addInner, builder) => () => builder.withTransform(frame, addInner),
 				addShapes,
 			)();
-			site.shadowSlope = parentSlope;
+			scenery.shadowSlope = parentSlope;
 		},
 	};
-	return site;
+	return scenery;
 };
 
 /** Returns each x = `phaseM` + n × `spacingM` within `range` ({ minX, maxX }). */

@@ -1,6 +1,6 @@
 import { Vector4, WebGLRenderTarget } from "three";
 import { disposeMesh, QUAD_CORNERS } from "../overlays/createOverlayMesh";
-import { createPictureQuads } from "./createPictureQuads";
+import { createAtlasQuads } from "./createAtlasQuads";
 
 /** The smallest MAX_TEXTURE_SIZE that OpenGL ES 3.0 allows. */
 const MAX_ATLAS_SIZE_PX = 2048;
@@ -12,9 +12,9 @@ const getRowSize = (sizes) => ({
 	height: Math.max(0, ...sizes.map(({ height }) => height)),
 });
 
-/** Returns the viewport in pixels of each of `pictures`, side by side in one row. */
-const packPictures = (pictures) => {
-	const sizes = pictures.map(({ width, height, pixelsPerPoint }) => ({
+/** Returns the viewport in pixels of each of `renderViews`, side by side in one row. */
+const packViews = (renderViews) => {
+	const sizes = renderViews.map(({ width, height, pixelsPerPoint }) => ({
 		width: width * pixelsPerPoint,
 		height: height * pixelsPerPoint,
 	}));
@@ -29,10 +29,10 @@ const packPictures = (pictures) => {
 	});
 };
 
-/** Returns the quad that covers `picture.inset`; a picture of another aspect is cropped. */
-const getInsetQuad = (picture, canvasSize) => {
-	const { x, y, width, height, radius = DEFAULT_INSET_RADIUS_PT } = picture.inset;
-	const aspectRatio = (width * picture.height) / (height * picture.width);
+/** Returns the quad that covers `renderView.inset`; a view of another aspect is cropped. */
+const getInsetQuad = (renderView, canvasSize) => {
+	const { x, y, width, height, radius = DEFAULT_INSET_RADIUS_PT } = renderView.inset;
+	const aspectRatio = (width * renderView.height) / (height * renderView.width);
 	return {
 		corners: QUAD_CORNERS.map(([signX, signY]) => ({
 			x: (2 * x + (1 + signX) * width) / canvasSize.width - 1,
@@ -40,9 +40,9 @@ const getInsetQuad = (picture, canvasSize) => {
 			z: 0,
 		})),
 		region: {
-			...picture.region,
-			extentU: picture.region.extentU * Math.min(1, aspectRatio),
-			extentV: picture.region.extentV / Math.max(1, aspectRatio),
+			...renderView.region,
+			extentU: renderView.region.extentU * Math.min(1, aspectRatio),
+			extentV: renderView.region.extentV / Math.max(1, aspectRatio),
 		},
 		width,
 		height,
@@ -51,13 +51,13 @@ const getInsetQuad = (picture, canvasSize) => {
 };
 
 /**
- * Returns one render target that holds several pictures, and the mesh that shows them as insets. Each
- * picture needs `pixelsPerPoint`, and appears on the screen in the rectangle `inset` if it has one.
+ * Returns one render target that holds several views, and the mesh that shows them as insets. Each
+ * view needs `pixelsPerPoint`, and appears on the screen in the rectangle `inset` if it has one.
  */
-export const createPictureAtlas = (renderer, passes) => {
+export const createViewAtlas = (renderer, passes) => {
 	const renderTarget = new WebGLRenderTarget();
-	const { mesh, setQuads } = createPictureQuads(renderTarget.texture, "insets");
-	let arrangedPictures = [];
+	const { mesh, setQuads } = createAtlasQuads(renderTarget.texture, "insets");
+	let arrangedViews = [];
 
 	/** The extent stops half a texel short, so that filtering reads nothing of a neighbor. */
 	const getRegion = ({ x, width, height }, isFlipped) => ({
@@ -67,9 +67,9 @@ export const createPictureAtlas = (renderer, passes) => {
 		extentV: (height - 1) / (2 * renderTarget.height),
 	});
 
-	/** Returns `pictures`, each with its `viewport` in pixels and its texture `region`. */
-	const arrangePictures = (pictures, canvasSize) => {
-		const viewports = packPictures(pictures);
+	/** Returns `renderViews`, each with its `viewport` in pixels and its texture `region`. */
+	const arrangeViews = (renderViews, canvasSize) => {
+		const viewports = packViews(renderViews);
 		const { width, height } = getRowSize(viewports);
 		// The target never shrinks, so changing the gear or the resolution allocates no texture.
 		renderTarget.setSize(
@@ -77,31 +77,31 @@ export const createPictureAtlas = (renderer, passes) => {
 			Math.max(height, renderTarget.height),
 		);
 
-		arrangedPictures = pictures.map((picture, index) => ({
-			...picture,
+		arrangedViews = renderViews.map((renderView, index) => ({
+			...renderView,
 			viewport: viewports[index],
-			region: getRegion(viewports[index], picture.isFlipped),
+			region: getRegion(viewports[index], renderView.isFlipped),
 		}));
 		setQuads(
-			arrangedPictures
+			arrangedViews
 				.filter(({ inset }) => inset)
-				.map((picture) => getInsetQuad(picture, canvasSize)),
+				.map((renderView) => getInsetQuad(renderView, canvasSize)),
 		);
-		return arrangedPictures;
+		return arrangedViews;
 	};
 
-	/** The first picture clears the whole target, so pictures are drawn in order. */
-	const drawPicture = (index, state, viewState) => {
-		const picture = arrangedPictures[index];
-		renderTarget.viewport.copy(picture.viewport);
+	/** The first view clears the whole target, so views are drawn in order. */
+	const drawView = (index, state, viewState) => {
+		const renderView = arrangedViews[index];
+		renderTarget.viewport.copy(renderView.viewport);
 		if (index === 0) passes.clearTarget(renderTarget);
 		else renderer.setRenderTarget(renderTarget);
-		passes.drawPicture(picture, state, viewState);
+		passes.drawView(renderView, state, viewState);
 	};
 
-	const drawPictures = (state, viewState) => {
-		for (let index = 0; index < arrangedPictures.length; index++) {
-			drawPicture(index, state, viewState);
+	const drawViews = (state, viewState) => {
+		for (let index = 0; index < arrangedViews.length; index++) {
+			drawView(index, state, viewState);
 		}
 	};
 
@@ -113,9 +113,9 @@ export const createPictureAtlas = (renderer, passes) => {
 	return {
 		mesh,
 		texture: renderTarget.texture,
-		arrangePictures,
-		drawPicture,
-		drawPictures,
+		arrangeViews,
+		drawView,
+		drawViews,
 		dispose,
 	};
 };

@@ -2,17 +2,17 @@ import { MIRROR_GAZES } from "../../simulation/body";
 import { getApparentGlassSize } from "../cameras/mirrorAspects";
 import { disposeMesh } from "../overlays/createOverlayMesh";
 import { GLASS_CORNER_M } from "../vehicles/mirrorHousing";
-import { createPictureAtlas } from "./createPictureAtlas";
-import { createPictureQuads } from "./createPictureQuads";
-import { createPicture } from "./pictures";
+import { createViewAtlas } from "./createViewAtlas";
+import { createAtlasQuads } from "./createAtlasQuads";
+import { createRenderView } from "./renderViews";
 
 /** The width of a mirror that has no inset and that the driver does not look at. */
-const MIN_PICTURE_WIDTH_PT = 64;
+const MIN_VIEW_WIDTH_PT = 64;
 
-/** Returns the three mirror pictures, which the cabin's glass and the insets share. */
-export const createMirrorPictures = (renderer, passes, { mirrors, eye }) => {
-	const atlas = createPictureAtlas(renderer, passes);
-	const glass = createPictureQuads(atlas.texture, "cabin");
+/** Returns the three mirror views, which the cabin's glass and the insets share. */
+export const createMirrorViews = (renderer, passes, { mirrors, eye }) => {
+	const atlas = createViewAtlas(renderer, passes);
+	const glass = createAtlasQuads(atlas.texture, "cabin");
 
 	const getGlassQuad = ({ name, region }) => {
 		const { corners, widthM, heightM } = mirrors[name];
@@ -26,16 +26,16 @@ export const createMirrorPictures = (renderer, passes, { mirrors, eye }) => {
 	};
 
 	/** `insets` and `glassWidthsPt`, the width on screen of a magnified glass, are keyed by gaze. */
-	const arrangePictures = ({ insets, glassWidthsPt, pixelsPerPoint, canvasSize }) => {
-		const createMirrorPicture = (gaze) => {
+	const arrangeViews = ({ insets, glassWidthsPt, pixelsPerPoint, canvasSize }) => {
+		const createMirrorView = (gaze) => {
 			const { widthM, heightM } = getApparentGlassSize(mirrors[gaze], eye);
 			const inset = insets[gaze];
-			const width = Math.max(MIN_PICTURE_WIDTH_PT, inset?.width ?? 0, glassWidthsPt[gaze] ?? 0);
+			const width = Math.max(MIN_VIEW_WIDTH_PT, inset?.width ?? 0, glassWidthsPt[gaze] ?? 0);
 			const size = { width, height: (width * heightM) / widthM };
-			return createPicture(gaze, size, { inset, pixelsPerPoint, isFlipped: true });
+			return createRenderView(gaze, size, { inset, pixelsPerPoint, isFlipped: true });
 		};
-		const pictures = atlas.arrangePictures(MIRROR_GAZES.map(createMirrorPicture), canvasSize);
-		glass.setQuads(pictures.map(getGlassQuad));
+		const renderViews = atlas.arrangeViews(MIRROR_GAZES.map(createMirrorView), canvasSize);
+		glass.setQuads(renderViews.map(getGlassQuad));
 	};
 
 	const dispose = () => {
@@ -46,8 +46,8 @@ export const createMirrorPictures = (renderer, passes, { mirrors, eye }) => {
 	return {
 		insetMesh: atlas.mesh,
 		glassMesh: glass.mesh,
-		arrangePictures,
-		drawPictures: atlas.drawPictures,
+		arrangeViews,
+		drawViews: atlas.drawViews,
 		dispose,
 	};
 };

@@ -6,7 +6,7 @@ export const SUPERSAMPLING_FACTOR = 1.5;
  * Returns the description of one view to draw, sized in points. `name` selects the pass, and `focus`
  * is the rectangle that the subject is centered in.
  */
-export const createPicture = (name, { width, height }, options) => ({
+export const createRenderView = (name, { width, height }, options) => ({
 	name,
 	width,
 	height,
@@ -17,7 +17,7 @@ export const createPicture = (name, { width, height }, options) => ({
 });
 
 /**
- * Returns the resolution of the pictures in a render target for a canvas of `canvasSize` points.
+ * Returns the resolution of the views in a render target for a canvas of `canvasSize` points.
  * expo-gl cannot multisample a render target, so on a coarse screen they are supersampled.
  */
 export const getPixelsPerPoint = (renderer, canvasSize) =>

@@ -13,7 +13,7 @@ const magnifySteps = (seat) => ({
 	positionStep: 2 * seat.positionStep,
 });
 
-export const SeatPicture = ({ car, seat }) => {
+export const SeatDiagram = ({ car, seat }) => {
 	const { actionTint, borderColor } = usePalette();
 	const frameStyle = [styles.frame, { backgroundColor: actionTint, borderColor }];
 	const vehicle = createVehicle(car);
