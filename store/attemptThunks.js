@@ -1,8 +1,7 @@
-import { attemptsRecovered } from "./attemptsSlice";
 import { createStorageThunk } from "./createStorageThunk";
 import { attemptFinished } from "./events";
 import { profileChanged } from "./profileSlice";
-import { selectAttemptTotals, selectFirstLoadedSequence, selectProfile } from "./selectors";
+import { selectAttemptSummaries, selectFirstLoadedSequence, selectProfile } from "./selectors";
 import { olderAttemptsLoaded } from "./sessionSlice";
 import { getPageIndex, PAGE_SIZE } from "./storage/attemptFiles";
 import { summarizeAttempt } from "./storage/formats/attempts";
@@ -47,41 +46,29 @@ export const loadAttempt =
 			.findAttempt(attemptId, getPageIndex(getState().attempts.nextSequence - 1))
 			.catch(() => null);
 
-/** Appends the next page of the history to selectAttemptSummaries. */
+/**
+ * Appends older pages of the history to selectAttemptSummaries. Every consumer traverses the whole
+ * list after each call, so a call doubles the list, which keeps the total work linear.
+ */
 export const loadOlderAttempts = createStorageThunk(
 	"readFailed",
 	async (_, { dispatch, getState, attemptFiles }) => {
 		const firstLoadedSequence = selectFirstLoadedSequence(getState());
 		if (firstLoadedSequence === 0) return;
 
-		const pageIndex = getPageIndex(firstLoadedSequence - 1);
-		const summaries = await attemptFiles.readPage(pageIndex);
+		const loadedCount = selectAttemptSummaries(getState()).length;
+		const firstPageIndex = getPageIndex(Math.max(0, firstLoadedSequence - loadedCount));
+		const lastPageIndex = getPageIndex(firstLoadedSequence - 1);
+		const summaries = [];
+		for (let pageIndex = lastPageIndex; pageIndex >= firstPageIndex; pageIndex -= 1) {
+			summaries.push(...(await attemptFiles.readPage(pageIndex)));
+		}
 		dispatch(
 			olderAttemptsLoaded({
 				summaries: summaries.filter(({ sequence }) => sequence < firstLoadedSequence),
-				firstSequence: pageIndex * PAGE_SIZE,
+				firstSequence: firstPageIndex * PAGE_SIZE,
 			}),
 		);
-	},
-);
-
-/** Indexes the files after the last indexed attempt: all of them when the index was lost. */
-export const recoverAttempts = createStorageThunk(
-	"readFailed",
-	async (_, { dispatch, getState, attemptFiles }) => {
-		const { nextSequence, recentSummaries } = getState().attempts;
-		const knownIds = recentSummaries.map(({ id }) => id);
-
-		for (const pageIndex of await attemptFiles.listPageIndexes()) {
-			if (pageIndex < getPageIndex(nextSequence)) continue;
-			const summaries = await attemptFiles.scanPage(pageIndex, knownIds);
-			if (summaries.length > 0) dispatch(attemptsRecovered(summaries));
-		}
-
-		const { passedCount } = selectAttemptTotals(getState());
-		if (passedCount > selectProfile(getState()).successfulParks) {
-			dispatch(profileChanged({ successfulParks: passedCount }));
-		}
 	},
 );
 

@@ -1,7 +1,7 @@
-import { createSlice, current } from "@reduxjs/toolkit";
+import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
 import { RECENT_ATTEMPT_COUNT } from "../utils/progress";
 import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
-import { attemptFinished, dataErased } from "./events";
+import { attemptFinished, dataErased, eraseFailed } from "./events";
 import { PAGE_SIZE } from "./storage/attemptFiles";
 
 /** The size of this state is bounded: older summaries are read from files, a page at a time. */
@@ -54,11 +54,15 @@ export const attemptsSlice = createSlice({
 	reducers: {
 		/** The payload is the summaries of files that the index lacks, oldest first. */
 		attemptsRecovered: (attempts, { payload }) => indexAttempts(attempts, payload),
+		/** Any sequence of the page can belong to an unread file, so new attempts start the next one. */
+		pageScanFailed: (attempts, { payload: pageIndex }) => {
+			attempts.nextSequence = (pageIndex + 1) * PAGE_SIZE;
+		},
 	},
 	extraReducers: (builder) =>
 		builder
 			.addCase(attemptFinished, (attempts, { payload }) => indexAttempts(attempts, [payload]))
-			.addCase(dataErased, () => initialState),
+			.addMatcher(isAnyOf(dataErased, eraseFailed), () => initialState),
 });
 
-export const { attemptsRecovered } = attemptsSlice.actions;
+export const { attemptsRecovered, pageScanFailed } = attemptsSlice.actions;

@@ -1,13 +1,21 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, persistReducer, persistStore, PURGE } from "redux-persist";
 import { attemptsSlice } from "./attemptsSlice";
-import { recoverAttempts } from "./attemptThunks";
 import { cuePhotosSlice } from "./cuePhotosSlice";
-import { reconcileCuePhotos } from "./cuePhotoThunks";
+import { completeInterruptedErase } from "./eraseAllData";
 import { profileSlice } from "./profileSlice";
-import { deviceLocaleRead, sessionSlice, storageFaultOccurred } from "./sessionSlice";
+import { reconcileWithFiles } from "./reconcileWithFiles";
+import {
+	deviceLocaleRead,
+	laterVersionFound,
+	olderAttemptsLoaded,
+	sessionSlice,
+	storageFaultOccurred,
+} from "./sessionSlice";
 import { createAttemptFiles } from "./storage/attemptFiles";
+import { createGuardedFileStore } from "./storage/guardedFileStore";
 import { createGuardedStorage } from "./storage/guardedStorage";
+import { createWriteGuard } from "./storage/writeGuard";
 
 /** Resolves when every state change so far has been handed to the key-value storage. */
 export const flushStore =
@@ -16,11 +24,14 @@ export const flushStore =
 		getPersistor().flush();
 
 /** Resolves to the Redux store once its state is loaded and agrees with the files. */
-export const openStore = async (services) => {
+export const openStore = async (deviceServices) => {
 	const reportFault = (faultType) => {
 		store.dispatch(storageFaultOccurred(faultType));
 	};
-	const storage = createGuardedStorage(services, reportFault);
+	const writeGuard = createWriteGuard(() => store.dispatch(laterVersionFound()));
+	const fileStore = createGuardedFileStore(deviceServices.fileStore, writeGuard);
+	const services = { ...deviceServices, fileStore };
+	const storage = createGuardedStorage(services, writeGuard, reportFault);
 
 	const persistSlice = ({ name, reducer }) =>
 		persistReducer(
@@ -41,7 +52,8 @@ export const openStore = async (services) => {
 	let lastOperation = Promise.resolve();
 	const extraArgument = {
 		services,
-		attemptFiles: createAttemptFiles(services.fileStore, reportFault),
+		writeGuard,
+		attemptFiles: createAttemptFiles(fileStore, writeGuard, reportFault),
 		unsavedAttempts: new Map(),
 		getPersistor: () => persistor,
 		enqueueOperation: (operation) => {
@@ -63,7 +75,7 @@ export const openStore = async (services) => {
 				// Immer freezes the state, and every attempt summary has passed its schema.
 				immutableCheck: false,
 				serializableCheck: {
-					ignoredActions: [FLUSH, PERSIST, PURGE],
+					ignoredActions: [FLUSH, PERSIST, PURGE, olderAttemptsLoaded.type],
 					ignoredPaths: ["attempts", "session.olderAttempts"],
 				},
 			}),
@@ -73,7 +85,7 @@ export const openStore = async (services) => {
 	await new Promise((resolve) => {
 		persistor = persistStore(store, null, resolve);
 	});
-	await store.dispatch(recoverAttempts());
-	await store.dispatch(reconcileCuePhotos());
+	await store.dispatch(completeInterruptedErase());
+	await store.dispatch(reconcileWithFiles());
 	return store;
 };

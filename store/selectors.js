@@ -82,3 +82,5 @@ export const selectCuePhoto = (state, photoId) =>
 	selectCuePhotos(state).find(({ id }) => id === photoId);
 
 export const selectStorageFault = (state) => state.session.storageFault;
+
+export const selectIsUpdateRequired = (state) => state.session.isUpdateRequired;

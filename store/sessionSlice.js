@@ -1,5 +1,5 @@
-import { createSlice } from "@reduxjs/toolkit";
-import { attemptFinished, dataErased } from "./events";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { attemptFinished, dataErased, eraseFailed } from "./events";
 
 /** State that lasts until the app exits. */
 export const sessionSlice = createSlice({
@@ -9,6 +9,8 @@ export const sessionSlice = createSlice({
 		// The history beyond attempts.recentSummaries: { summaries, firstSequence }.
 		olderAttempts: null,
 		storageFault: null,
+		// Storage is read-only, because it holds data of a later format version.
+		isUpdateRequired: false,
 	},
 	reducers: {
 		deviceLocaleRead: (session, { payload }) => {
@@ -21,20 +23,29 @@ export const sessionSlice = createSlice({
 		},
 		/** `faultType` is "readFailed", "dataCorrupt", "writeFailed" or "deleteFailed". */
 		storageFaultOccurred: (session, { payload: faultType }) => {
-			session.storageFault = faultType;
+			session.storageFault = session.isUpdateRequired ? "updateRequired" : faultType;
+		},
+		laterVersionFound: (session) => {
+			session.isUpdateRequired = true;
 		},
 		storageFaultShown: (session) => {
 			session.storageFault = null;
 		},
 	},
-	extraReducers: (builder) => {
-		for (const event of [attemptFinished, dataErased]) {
-			builder.addCase(event, (session) => {
+	extraReducers: (builder) =>
+		builder
+			.addCase(dataErased, (session) => {
+				session.isUpdateRequired = false;
+			})
+			.addMatcher(isAnyOf(attemptFinished, dataErased, eraseFailed), (session) => {
 				session.olderAttempts = null;
-			});
-		}
-	},
+			}),
 });
 
-export const { deviceLocaleRead, olderAttemptsLoaded, storageFaultOccurred, storageFaultShown } =
-	sessionSlice.actions;
+export const {
+	deviceLocaleRead,
+	laterVersionFound,
+	olderAttemptsLoaded,
+	storageFaultOccurred,
+	storageFaultShown,
+} = sessionSlice.actions;

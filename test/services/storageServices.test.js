@@ -14,7 +14,7 @@ import { PHOTO_SUBJECT } from "../unit/support/cases";
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-localization");
 jest.mock("expo-splash-screen");
 jest.mock("expo-store-review");
@@ -95,6 +95,13 @@ test("the store saves, reloads and erases through AsyncStorage and expo-file-sys
 	expect(app.select(selectStorageFault)).toBeNull();
 	expect(Paths.document.list()).toEqual([]);
 	expect(await services.keyValueStorage.getAllKeys()).toEqual([]);
+});
+
+test("random.createSeed gives varying unsigned 32-bit integers", () => {
+	const seeds = Array.from({ length: 64 }, services.random.createSeed);
+
+	expect(seeds).toEqual(seeds.map((seed) => seed >>> 0));
+	expect(new Set(seeds).size).toBeGreaterThan(60);
 });
 
 test("deviceLocale gives every preferred language and the first locale's region", () => {

@@ -1,5 +1,10 @@
-import { loadAttempt } from "../../store/attemptThunks";
-import { selectAttemptTotals, selectLevelProgress } from "../../store/selectors";
+import { loadAttempt, loadOlderAttempts } from "../../store/attemptThunks";
+import {
+	selectAttemptSummaries,
+	selectAttemptTotals,
+	selectFirstLoadedSequence,
+	selectLevelProgress,
+} from "../../store/selectors";
 import { MANEUVERS } from "../../simulation/maneuvers";
 import { LEVELS } from "../../simulation/scenario";
 import { openTestStore } from "./support/store";
@@ -47,6 +52,17 @@ describe("with 5,000 attempts", () => {
 		expect(app.select(selectAttemptTotals)).toEqual({ attemptCount: 5000, passedCount: 4000 });
 		expect(await app.loadHistoryIds()).toEqual(app.attemptIds);
 		expect(await app.dispatch(loadAttempt("attempt-0"))).toMatchObject({ id: "attempt-0" });
+	});
+
+	test("the lists that loading the whole history produces have a linear total length", async () => {
+		await app.restart();
+		let rowCount = 0;
+		while (app.select(selectFirstLoadedSequence) > 0) {
+			await app.dispatch(loadOlderAttempts());
+			rowCount += app.select(selectAttemptSummaries).length;
+		}
+
+		expect(rowCount).toBeLessThan(3 * 5000);
 	});
 
 	test("no AsyncStorage value exceeds 1.5 MB", () => {
@@ -99,3 +115,44 @@ test.each([49, 50, 51, 137])(
 		expect(await app.loadHistoryIds()).toEqual([newestId, ...app.attemptIds]);
 	},
 );
+
+test.each([
+	["listDirectory", "attempts"],
+	["listDirectory", "attempts/0"],
+	["listDirectory", "attempts/1"],
+	["listDirectory", "attempts/2"],
+	["readText", "attempts/0/attempt-7.json"],
+	["readText", "attempts/2/attempt-109.json"],
+])(
+	"a failure of %s(%s) during an index rebuild loses and reorders no attempt",
+	async (methodName, failingPath) => {
+		const app = await openStoreWithAttempts(110);
+		const method = app.fileStore[methodName];
+		const failure = jest
+			.spyOn(app.fileStore, methodName)
+			.mockImplementation((path) =>
+				path === failingPath ? Promise.reject(new Error("I/O error")) : method(path),
+			);
+		await app.restart(() => app.keyValueStorage.values.delete("attempts"));
+		const newestId = await app.addAttempt();
+		expect(await app.dispatch(loadAttempt(newestId))).toMatchObject({ id: newestId });
+
+		await app.restart(() => failure.mockRestore());
+		await app.restart();
+		expect(app.select(selectAttemptTotals).attemptCount).toBe(111);
+		expect(await app.loadHistoryIds()).toEqual([newestId, ...app.attemptIds]);
+	},
+);
+
+test("a pending attempt whose file cannot be deleted is counted once", async () => {
+	const app = await openStoreWithAttempts(2);
+	jest.spyOn(app.fileStore, "listDirectory").mockRejectedValueOnce(new Error("I/O error"));
+	await app.restart();
+	const pendingId = await app.addAttempt();
+
+	jest.spyOn(app.fileStore, "deleteFile").mockRejectedValueOnce(new Error("I/O error"));
+	await app.restart();
+	await app.restart();
+	expect(await app.loadHistoryIds()).toEqual([pendingId, ...app.attemptIds]);
+	expect(app.fileStore.files.size).toBe(3);
+});

@@ -3,6 +3,7 @@ import { BODY_STYLES } from "../../../simulation/body";
 import { MANEUVERS } from "../../../simulation/maneuvers";
 import {
 	AIDS,
+	CUSTOM_SPOT_LIMITS,
 	LEVELS,
 	SEAT_STEPS,
 	SETTINGS,
@@ -12,27 +13,32 @@ import {
 } from "../../../simulation/scenario";
 
 export const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
-export const LengthMm = v.pipe(v.number(), v.minValue(1));
 export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 export const Level = v.picklist(LEVELS);
 export const ManeuverId = v.picklist(MANEUVERS.map(({ id }) => id));
 
 const Uint32 = v.pipe(Count, v.maxValue(2 ** 32 - 1));
 
-export const Car = v.object({
-	id: v.string(),
-	make: v.string(),
-	model: v.string(),
-	yearFrom: v.nullable(Count),
-	yearTo: v.nullish(Count),
-	lengthMm: LengthMm,
-	widthMm: LengthMm,
-	wheelbaseMm: LengthMm,
-	hasCamera: v.boolean(),
-	isCustom: v.boolean(),
-	bodyType: v.optional(v.string()),
-	bodyStyle: v.optional(v.picklist(BODY_STYLES)),
-});
+const createRangeSchema = ({ min, max }) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+/** The ranges are wider than My Car's; they exclude only sizes that no lesson can be built for. */
+export const Car = v.pipe(
+	v.object({
+		id: v.string(),
+		make: v.string(),
+		model: v.string(),
+		yearFrom: v.nullable(Count),
+		yearTo: v.nullish(Count),
+		lengthMm: createRangeSchema({ min: 2000, max: 8000 }),
+		widthMm: createRangeSchema({ min: 1000, max: 3000 }),
+		wheelbaseMm: createRangeSchema({ min: 1000, max: 6000 }),
+		hasCamera: v.boolean(),
+		isCustom: v.boolean(),
+		bodyType: v.optional(v.string()),
+		bodyStyle: v.optional(v.picklist(BODY_STYLES)),
+	}),
+	v.check(({ wheelbaseMm, lengthMm }) => wheelbaseMm < lengthMm),
+);
 
 export const Seat = v.object({
 	wheelSide: v.picklist(WHEEL_SIDES),
@@ -41,9 +47,13 @@ export const Seat = v.object({
 	isCurbMirrorTilted: v.boolean(),
 });
 
+const SpotLength = createRangeSchema(CUSTOM_SPOT_LIMITS.lengthMm);
+const BayWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.widthMm);
+const AisleWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.aisleMm);
+
 export const CustomSpot = v.union([
-	v.object({ id: v.string(), name: v.string(), lengthMm: LengthMm }),
-	v.object({ id: v.string(), name: v.string(), widthMm: LengthMm, aisleMm: LengthMm }),
+	v.object({ id: v.string(), name: v.string(), lengthMm: SpotLength }),
+	v.object({ id: v.string(), name: v.string(), widthMm: BayWidth, aisleMm: AisleWidth }),
 ]);
 
 export const Scenario = v.object({

@@ -45,6 +45,12 @@ export const openTestStore = async (services = createFakeStorageServices()) => {
 			store = await openStore(services);
 		},
 
+		/** Returns a copy of everything stored, in the form that createFakeStorageServices takes. */
+		copyStorage: () => ({
+			values: Object.fromEntries(services.keyValueStorage.values),
+			files: Object.fromEntries(services.fileStore.files),
+		}),
+
 		/** Finishes an attempt and resolves to its id. */
 		addAttempt: async (fields) => {
 			const attemptId = `attempt-${attemptCount}`;
