@@ -1,6 +1,7 @@
 const fs = require("node:fs");
 const path = require("node:path");
 const { version } = require("./package.json");
+const withAndroidConfigChanges = require("./scripts/withAndroidConfigChanges");
 
 const LOCALES_DIRECTORY = path.join(__dirname, "locales");
 
@@ -28,6 +29,19 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 	"android.permission.READ_EXTERNAL_STORAGE",
 	"android.permission.WRITE_EXTERNAL_STORAGE",
 	"android.permission.SYSTEM_ALERT_WINDOW",
+];
+
+// Each would recreate the activity, and expo-speech never restarts the engine that it then shuts down.
+const HANDLED_ANDROID_CONFIG_CHANGES = [
+	"fontScale",
+	"fontWeightAdjustment",
+	"density",
+	"colorMode",
+	"grammaticalGender",
+	"mcc",
+	"mnc",
+	"navigation",
+	"touchscreen",
 ];
 
 // The plugin uploads source maps during a release build, which fails without a Sentry project.
@@ -58,7 +72,12 @@ module.exports = ({ projectRoot }) => {
 			buildNumber: "1",
 			supportsTablet: true,
 			config: { usesNonExemptEncryption: false },
-			infoPlist: { ...PERMISSION_PROMPTS.en, CFBundleAllowMixedLocalizations: true },
+			infoPlist: {
+				...PERMISSION_PROMPTS.en,
+				CFBundleAllowMixedLocalizations: true,
+				// A backup holds the attempt and photo files, so it needs the records that go with them.
+				RCTAsyncStorageExcludeFromBackup: false,
+			},
 		},
 		android: {
 			package: "app.parkmentor",
@@ -73,6 +92,9 @@ module.exports = ({ projectRoot }) => {
 		},
 		web: { favicon: getAssetPath("favicon.png") },
 		plugins: [
+			// A build with the iOS 27 SDK asserts at launch without the scene life cycle.
+			["expo-build-properties", { ios: { enableSceneSupport: true } }],
+			[withAndroidConfigChanges, HANDLED_ANDROID_CONFIG_CHANGES],
 			[
 				"expo-splash-screen",
 				{
@@ -84,6 +106,7 @@ module.exports = ({ projectRoot }) => {
 			],
 			["expo-localization", { supportedLocales: Object.keys(PERMISSION_PROMPTS) }],
 			["expo-audio", { enableBackgroundPlayback: false }],
+			// The prebuilt Android library links ML Kit regardless, so package.json builds it from source.
 			["expo-camera", { barcodeScannerEnabled: false }],
 			[
 				"expo-location",
