@@ -20,21 +20,21 @@ const BEEP_DURATION_MS = 80;
  */
 export const createBeeper = () => {
 	const playersBySource = new Map();
+	let consumerCount = 0;
 	let activeSource = null;
 	let activeIntervalS = null;
 	let lastBeepTimeMs = -Infinity;
 	let timeoutId = null;
 
-	const getPlayer = (source) => {
-		if (!playersBySource.has(source)) {
+	const createPlayers = async () => {
+		for (const source of Object.values(TONE_SOURCES).flatMap(Object.values)) {
 			// Without this option, iOS deactivates the session after each beep and cuts off the voice.
 			playersBySource.set(source, createAudioPlayer(source, { keepAudioSessionActive: true }));
 		}
-		return playersBySource.get(source);
 	};
 
 	const playSource = async (source, isLooping) => {
-		const player = getPlayer(source);
+		const player = playersBySource.get(source);
 		player.loop = isLooping;
 		if (isLooping) player.muted = false;
 		// A finished player stays at the end of its file.
@@ -80,5 +80,26 @@ export const createBeeper = () => {
 		else scheduleBeep();
 	};
 
-	return { start, stop };
+	const releasePlayers = () => {
+		stop();
+		for (const player of playersBySource.values()) {
+			// Android keeps a released player registered, and pauses it in the background, until remove().
+			player.remove();
+			player.release();
+		}
+		playersBySource.clear();
+	};
+
+	/**
+	 * Creates the players that `start` needs, and returns the function that releases them. Android
+	 * blocks while it creates one, so this belongs before the first frame.
+	 */
+	const loadTones = () => {
+		if (consumerCount++ === 0) createPlayers().catch(() => {});
+		return () => {
+			if (--consumerCount === 0) releasePlayers();
+		};
+	};
+
+	return { loadTones, start, stop };
 };

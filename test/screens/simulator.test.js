@@ -169,6 +169,15 @@ test("a collision is named and felt, and its warning ends when the car backs off
 	expect(beeper.start).toHaveBeenLastCalledWith("front", expect.any(Number));
 });
 
+test.each([
+	["beeps", 1],
+	["none", 0],
+])("the aid %s loads the tones %d times before the first frame", async (aid, expectedCount) => {
+	const { beeper } = await renderSimulator({ scenario: { aid }, level: "guided" });
+
+	expect(beeper.loadTones).toHaveBeenCalledTimes(expectedCount);
+});
+
 test("backgrounding pauses, silences the beeps and releases the throttle", async () => {
 	const { beeper } = await renderBeepingSimulator();
 	expect(isBeeping(beeper)).toBe(true);

@@ -9,12 +9,14 @@ jest.mock("../../assets/tones/rear-beep.wav", () => "rear-beep");
 jest.mock("../../assets/tones/rear-continuous.wav", () => "rear-continuous");
 
 let beeper;
+let unloadTones;
 let playbacks;
 
 /** Like the native player: `seekTo` is asynchronous, and a finished player is silent until rewound. */
 const createPlayer = (source) => {
 	let isAtEnd = false;
 	const player = {
+		source,
 		loop: false,
 		playing: false,
 		seekTo: (timeS) => Promise.resolve().then(() => (isAtEnd = timeS > 0)),
@@ -25,12 +27,17 @@ const createPlayer = (source) => {
 			player.playing = player.loop;
 		},
 		pause: () => (player.playing = false),
+		remove: jest.fn(),
+		release: jest.fn(),
 	};
 	return player;
 };
 
-const countPlayingPlayers = () =>
-	createAudioPlayer.mock.results.filter(({ value }) => value.playing).length;
+const getPlayers = () => createAudioPlayer.mock.results.map(({ value }) => value);
+
+const getPlayer = (source) => getPlayers().find((player) => player.source === source);
+
+const countPlayingPlayers = () => getPlayers().filter(({ playing }) => playing).length;
 
 beforeEach(() => {
 	jest.useFakeTimers();
@@ -38,16 +45,41 @@ beforeEach(() => {
 	setAudioModeAsync.mockReset().mockResolvedValue();
 	playbacks = [];
 	beeper = createBeeper();
+	unloadTones = beeper.loadTones();
 });
 
 afterEach(() => jest.useRealTimers());
 
-test("start repeats the beep on one player that keeps the audio session active", async () => {
+test("loadTones creates one player for each tone, which keeps the audio session active", () => {
+	expect(createAudioPlayer.mock.calls).toEqual(
+		["front-beep", "front-continuous", "rear-beep", "rear-continuous"].map((source) => [
+			source,
+			{ keepAudioSessionActive: true },
+		]),
+	);
+});
+
+test("the players are released when the last screen unloads the tones", async () => {
+	const countCalls = (name) => getPlayers().map((player) => player[name].mock.calls.length);
+	const unloadSecondScreen = beeper.loadTones();
+	unloadTones();
+	expect(countCalls("release")).toEqual([0, 0, 0, 0]);
+
+	beeper.start("rear", 1);
+	unloadSecondScreen();
+	await jest.advanceTimersByTimeAsync(2000);
+	expect(countCalls("remove")).toEqual([1, 1, 1, 1]);
+	expect(countCalls("release")).toEqual([1, 1, 1, 1]);
+	expect(playbacks).toEqual([]);
+});
+
+test("start repeats the beep without creating a player", async () => {
+	createAudioPlayer.mockClear();
 	beeper.start("rear", 1);
 	await jest.advanceTimersByTimeAsync(2500);
 
 	expect(playbacks).toEqual([0, 1080, 2160].map((timeMs) => ({ source: "rear-beep", timeMs })));
-	expect(createAudioPlayer.mock.calls).toEqual([["rear-beep", { keepAudioSessionActive: true }]]);
+	expect(createAudioPlayer).not.toHaveBeenCalled();
 	expect(setAudioModeAsync.mock.calls).toEqual([
 		[expect.objectContaining({ playsInSilentMode: true })],
 	]);
@@ -77,7 +109,7 @@ test("an interval of 0 loops one tone at a time until stop", async () => {
 test("a stopped tone is silent and finite when the system resumes its player", async () => {
 	beeper.start("rear", 0);
 	await jest.advanceTimersByTimeAsync(100);
-	const player = createAudioPlayer.mock.results[0].value;
+	const player = getPlayer("rear-continuous");
 
 	beeper.stop();
 	expect(player).toMatchObject({ muted: true, loop: false });
@@ -100,12 +132,8 @@ test.each([0, 0.5])(
 
 test("beeps continue after the audio mode and one playback have failed", async () => {
 	setAudioModeAsync.mockRejectedValue(new Error("Failed to change the audio mode"));
-	createAudioPlayer.mockImplementationOnce((source) => {
-		const player = createPlayer(source);
-		jest.spyOn(player, "play").mockImplementationOnce(() => {
-			throw new Error("Session activation failed");
-		});
-		return player;
+	jest.spyOn(getPlayer("rear-beep"), "play").mockImplementationOnce(() => {
+		throw new Error("Session activation failed");
 	});
 
 	beeper.start("rear", 0.5);
