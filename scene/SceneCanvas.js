@@ -8,6 +8,7 @@ import { useServices } from "../context/ServicesContext";
 import { useIsScreenActive } from "../hooks/useIsScreenActive";
 import { createGlRenderer, getCanvasProps } from "./canvasOptions";
 import { FrameLoop } from "./FrameLoop";
+import { useForegroundValue } from "./useForegroundValue";
 
 /**
  * A GL surface that exists while its screen is focused and draws on demand.
@@ -20,15 +21,19 @@ import { FrameLoop } from "./FrameLoop";
 export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 	const { t } = useTranslation();
 	const { clock } = useServices();
-	const isFocused = useIsFocused();
 	const isActive = useIsScreenActive();
-	const [size, setSize] = useState(null);
+	const [layoutSize, setLayoutSize] = useState(null);
 	const [isUnavailable, setIsUnavailable] = useState(false);
 	const [lostContextCount, handleContextLost] = useReducer((count) => count + 1, 0);
 
+	// A new expo-gl context assumes the foreground, and iOS ends an app that draws in the background.
+	const isFocused = useForegroundValue(useIsFocused());
+	const size = useForegroundValue(layoutSize);
+	const contextIndex = useForegroundValue(lostContextCount);
+
 	const handleLayout = ({ nativeEvent: { layout } }) => {
 		const { width, height } = layout;
-		setSize(width >= 1 && height >= 1 ? { width, height } : null);
+		setLayoutSize(width >= 1 && height >= 1 ? { width, height } : null);
 	};
 
 	const createRenderer = (parameters) => {
@@ -43,7 +48,7 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 	};
 
 	// expo-gl never updates the size of its drawing buffer, so a rotation needs a new context.
-	const contextKey = `${size?.width}x${size?.height}-${lostContextCount}`;
+	const contextKey = `${size?.width}x${size?.height}-${contextIndex}`;
 
 	return (
 		<View

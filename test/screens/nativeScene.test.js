@@ -126,3 +126,20 @@ test("a rotation uploads the meshes to a new context without building them again
 	expectOnePresent(await runFrame(context));
 	expect(createSceneGraph).not.toHaveBeenCalled();
 });
+
+test("a rotation of an inactive app keeps the Canvas until the app is active", async () => {
+	const { context } = await renderScene();
+	await runFrame(context);
+	const glView = screen.UNSAFE_getByType("GLView");
+	const isSameView = () => screen.UNSAFE_queryByType("GLView") === glView;
+
+	await setAppState("inactive");
+	reportLayout(getMeasuredViews()[0], { width: SIZE.height, height: SIZE.width });
+	expect(isSameView()).toBe(true);
+	expect(await runFrame(context)).toEqual([]);
+
+	await setAppState("active");
+	const { width, height } = StyleSheet.flatten(getMeasuredViews()[1].props.style);
+	expect(isSameView()).toBe(false);
+	expect(width / height).toBeCloseTo(SIZE.height / SIZE.width);
+});

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from "react";
+import { isAppActive, subscribeToAppState } from "../utils/appState";
+
+export const useIsAppActive = () => useSyncExternalStore(subscribeToAppState, isAppActive);
