@@ -3,6 +3,8 @@ import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary";
+import { ErrorFallback } from "./components/ErrorFallback";
+import { RootErrorFallback } from "./components/RootErrorFallback";
 import { SnackbarHost } from "./components/SnackbarHost";
 import { SplashScreenDismisser } from "./components/SplashScreenDismisser";
 import { StorageFaultNotifier } from "./components/StorageFaultNotifier";
@@ -17,27 +19,31 @@ export const App = ({ services, initialNavigationState }) => {
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 	const [navigationState, setNavigationState] = useState(initialNavigationState);
 
+	const resetNavigation = () => setNavigationState(undefined);
+
 	return (
-		<GestureHandlerRootView>
-			<SafeAreaProvider>
-				<ServicesContext value={services}>
-					<StoreProvider>
-						<LanguageProvider>
-							<PaletteProvider>
-								{(areFontsLoaded || fontError) && (
-									<SnackbarHost>
-										<SplashScreenDismisser />
-										<StorageFaultNotifier />
-										<ErrorBoundary onReset={() => setNavigationState(undefined)}>
-											<AppNavigator initialState={navigationState} />
-										</ErrorBoundary>
-									</SnackbarHost>
-								)}
-							</PaletteProvider>
-						</LanguageProvider>
-					</StoreProvider>
-				</ServicesContext>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<ServicesContext value={services}>
+			<ErrorBoundary Fallback={RootErrorFallback} onReset={resetNavigation}>
+				<GestureHandlerRootView>
+					<SafeAreaProvider>
+						<StoreProvider>
+							<LanguageProvider>
+								<PaletteProvider>
+									{(areFontsLoaded || fontError) && (
+										<SnackbarHost>
+											<SplashScreenDismisser />
+											<StorageFaultNotifier />
+											<ErrorBoundary Fallback={ErrorFallback} onReset={resetNavigation}>
+												<AppNavigator initialState={navigationState} />
+											</ErrorBoundary>
+										</SnackbarHost>
+									)}
+								</PaletteProvider>
+							</LanguageProvider>
+						</StoreProvider>
+					</SafeAreaProvider>
+				</GestureHandlerRootView>
+			</ErrorBoundary>
+		</ServicesContext>
 	);
 };

@@ -1,24 +1,7 @@
 import { Component } from "react";
-import { useTranslation } from "react-i18next";
 import { ServicesContext } from "../context/ServicesContext";
-import { ErrorPage } from "./ErrorPage";
 
-const ErrorFallback = ({ onReset }) => {
-	const { t } = useTranslation();
-
-	return (
-		<ErrorPage
-			icon="construct-outline"
-
-			title={t("errorBoundary.title")}
-			message={t("errorBoundary.message")}
-			actionLabel={t("errorBoundary.action")}
-			onAction={onReset}
-		/>
-	);
-};
-
-/** Reports a render error and offers to mount `children` again, after calling `onReset`. */
+/** Reports a render error and shows `Fallback`, whose reset calls `onReset` and mounts `children`. */
 export class ErrorBoundary extends Component {
 	static contextType = ServicesContext;
 
@@ -38,6 +21,7 @@ export class ErrorBoundary extends Component {
 	};
 
 	render() {
-		return this.state.hasError ? <ErrorFallback onReset={this.handleReset} /> : this.props.children;
+		const { Fallback, children } = this.props;
+		return this.state.hasError ? <Fallback onReset={this.handleReset} /> : children;
 	}
 }

@@ -6,16 +6,14 @@ import { DARK_PALETTE, LIGHT_PALETTE } from "../theme/palettes";
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
 
+export const getSchemePalette = (scheme) => (scheme === "dark" ? DARK_PALETTE : LIGHT_PALETTE);
+
 export const PaletteProvider = ({ children }) => {
 	const systemScheme = useColorScheme();
 	const appearance = useSelector((state) => selectProfile(state).appearance);
 	const scheme = appearance === "system" ? systemScheme : appearance;
 
-	return (
-		<PaletteContext value={scheme === "dark" ? DARK_PALETTE : LIGHT_PALETTE}>
-			{children}
-		</PaletteContext>
-	);
+	return <PaletteContext value={getSchemePalette(scheme)}>{children}</PaletteContext>;
 };
 
 export const usePalette = () => useContext(PaletteContext);

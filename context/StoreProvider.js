@@ -9,9 +9,10 @@ import { useServices } from "./ServicesContext";
 export const StoreProvider = ({ children }) => {
 	const services = useServices();
 	const [store, setStore] = useState(null);
+	const [openError, setOpenError] = useState(null);
 
 	useEffect(() => {
-		openStore(services).then(setStore);
+		openStore(services).then(setStore, setOpenError);
 	}, [services]);
 
 	useEffect(() => {
@@ -24,5 +25,6 @@ export const StoreProvider = ({ children }) => {
 		);
 	}, [services, store]);
 
+	if (openError) throw openError;
 	return store && <Provider store={store}>{children}</Provider>;
 };
