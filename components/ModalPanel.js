@@ -23,18 +23,15 @@ import { GUTTER } from "../theme/metrics";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Panel } from "./Panel";
+import { TapGuardRoot } from "./tapGuard/TapGuardRoot";
 
-const SLIDE_CONFIG = { duration: 300, easing: Easing.out(Easing.cubic) };
+const ENTRY_CONFIG = { duration: 300, easing: Easing.out(Easing.cubic) };
 
-/** Modal's own "slide" animation would move the backdrop together with the sheet. */
-const SheetFrame = ({ onClose, children }) => {
+const SheetFrame = ({ entryProgress, onClose, children }) => {
 	const { height } = useWindowDimensions();
-	const offsetPt = useSharedValue(useReducedMotion() ? 0 : height);
-	const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetPt.get() }] }));
-
-	useEffect(() => {
-		offsetPt.set(withTiming(0, SLIDE_CONFIG));
-	}, [offsetPt]);
+	const slideStyle = useAnimatedStyle(() => ({
+		transform: [{ translateY: (1 - entryProgress.get()) * height }],
+	}));
 
 	return (
 		<>
@@ -57,12 +54,17 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
-	const isMotionReduced = useReducedMotion();
+	const entryProgress = useSharedValue(useReducedMotion() ? 1 : 0);
+	const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
 	const { isLandscapePhone } = useWindowClass();
 	const isSheet = placement === "bottom";
 	const Frame = isSheet ? SheetFrame : DialogFrame;
 	// Above a landscape keyboard, a fixed title would leave no room for a field and its error.
 	const isTitleFixed = !(isSheet && isLandscapePhone);
+
+	useEffect(() => {
+		entryProgress.set(withTiming(1, ENTRY_CONFIG));
+	}, [entryProgress]);
 
 	const titleRow = (
 		<View style={styles.titleRow}>
@@ -79,34 +81,42 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 			statusBarTranslucent
 			navigationBarTranslucent
 			aria-label={title}
-			animationType={isMotionReduced ? "none" : "fade"}
+			// On iOS, navigating under a modal that is fading out can leave it there, blocking touches.
+			animationType="none"
 			supportedOrientations={["portrait", "landscape"]}
 			onRequestClose={onClose}
 		>
-			<KeyboardAvoidingView
-				behavior="padding"
-				onAccessibilityEscape={onClose}
-				style={[
-					styles.backdrop,
-					!isSheet && styles.dialogBackdrop,
-					{ backgroundColor: palette.backdropColor, paddingTop: insets.top + GUTTER },
-				]}
-			>
-				<Frame onClose={onClose}>
-					{isTitleFixed && titleRow}
-					<ScrollView keyboardShouldPersistTaps="handled">
-						{!isTitleFixed && titleRow}
-						<View style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}>
-							{children}
-						</View>
-					</ScrollView>
-				</Frame>
-			</KeyboardAvoidingView>
+			<TapGuardRoot contentKey={title}>
+				<Animated.View needsOffscreenAlphaCompositing style={[styles.fill, fadeStyle]}>
+					<KeyboardAvoidingView
+						behavior="padding"
+						onAccessibilityEscape={onClose}
+						style={[
+							styles.backdrop,
+							!isSheet && styles.dialogBackdrop,
+							{ backgroundColor: palette.backdropColor, paddingTop: insets.top + GUTTER },
+						]}
+					>
+						<Frame entryProgress={entryProgress} onClose={onClose}>
+							{isTitleFixed && titleRow}
+							<ScrollView keyboardShouldPersistTaps="handled">
+								{!isTitleFixed && titleRow}
+								<View
+									style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}
+								>
+									{children}
+								</View>
+							</ScrollView>
+						</Frame>
+					</KeyboardAvoidingView>
+				</Animated.View>
+			</TapGuardRoot>
 		</Modal>
 	);
 };
 
 const styles = StyleSheet.create({
+	fill: { flex: 1 },
 	backdrop: { flex: 1, alignItems: "center" },
 	dialogBackdrop: { justifyContent: "center", paddingHorizontal: GUTTER },
 	dismissArea: { flex: 1, alignSelf: "stretch" },
