@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useSelector } from "react-redux";
 import { SpeedCheckProvider } from "../components/inCar/SpeedCheckProvider";
+import { TapGuardRoot } from "../components/tapGuard/TapGuardRoot";
 import { usePalette } from "../context/PaletteContext";
 import { DisclaimerScreen } from "../screens/DisclaimerScreen";
 import { selectProfile } from "../store/selectors";
@@ -27,11 +28,19 @@ const SCREEN_LOADERS = {
 	MyCues: () => require("../screens/MyCuesScreen").MyCuesScreen,
 	Progress: () => require("../screens/ProgressScreen").ProgressScreen,
 	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
+	Privacy: () => require("../screens/PrivacyScreen").PrivacyScreen,
 	Credits: () => require("../screens/CreditsScreen").CreditsScreen,
 };
 
 // A drag on these screens steers or looks around, so it must not start the back gesture.
 const DRAG_SCREEN_NAMES = ["Simulator", "Demo", "ToyCar"];
+
+// iOS 26 starts the back swipe anywhere on a screen by default, which takes the drags of a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+const renderLayout = ({ state, children }) => (
+	<TapGuardRoot contentKey={state.routes[state.index].key}>{children}</TapGuardRoot>
+);
 
 export const AppNavigator = ({ initialState }) => {
 	const palette = usePalette();
@@ -46,7 +55,7 @@ export const AppNavigator = ({ initialState }) => {
 		>
 			<StatusBar style={palette.isDark ? "light" : "dark"} />
 			<SpeedCheckProvider>
-				<Stack.Navigator screenOptions={{ headerShown: false }}>
+				<Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
 					{disclaimerAccepted ? (
 						Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
 							<Stack.Screen

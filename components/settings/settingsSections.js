@@ -59,6 +59,7 @@ export const SETTINGS_SECTIONS = {
 		},
 	],
 	data: [
+		{ name: "privacyPolicy", rowType: "link", icon: "lock-closed-outline", route: "Privacy" },
 		{
 			name: "erase",
 			rowType: "link",

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Modal } from "react-native";
 import { readStoredState, renderApp } from "../fakes/renderApp";
 import { pressButton } from "./support/actions";
 
@@ -42,6 +42,36 @@ test("a failed erase is shown, and Settings stays open", async () => {
 
 	expect(await screen.findByText("Could not delete. Please try again.")).toBeOnTheScreen();
 	expect(screen.getByText("Coach voice")).toBeOnTheScreen();
+});
+
+test("a dialog has no native animation for a navigation to interrupt", async () => {
+	await renderApp({ screen: "Settings" });
+	pressButton(/^Erase all data/);
+
+	expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe("none");
+});
+
+test("the back swipe starts only at the edge of a screen", async () => {
+	await renderApp({ screen: "Settings" });
+	const nativeScreens = screen.UNSAFE_getAllByType("RNSScreen");
+
+	expect(nativeScreens.map(({ props }) => props.fullScreenSwipeEnabled)).toEqual([
+		"false",
+		"false",
+	]);
+});
+
+test.each([
+	["en", /^Privacy policy/, /choose “Erase all data” in Settings/],
+	["es", /^Política de privacidad/, /elijas «Borrar todos los datos» en Ajustes/],
+	["de", /^Datenschutz/, /„Alle Daten löschen“ wählst/],
+])("Settings opens the privacy policy in %s", async (language, rowName, expectedText) => {
+	await renderApp({ screen: "Settings", profile: { language } });
+	pressButton(rowName);
+
+	expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+	expect(screen.getByText(/Sentry/)).toBeOnTheScreen();
+	expect(screen.queryByText(/^privacy\./)).toBeNull();
 });
 
 test("Credits carries the required notices and does not name the Dutch register", async () => {
