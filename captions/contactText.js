@@ -2,9 +2,9 @@ const CROSSING_TARGETS = ["pedestrian", "cyclist"];
 const TARGETS_WITHOUT_CAR_PART = ["bounds", ...CROSSING_TARGETS];
 
 /** Returns the sentence that names what `contact` hit and with which part of the car. */
-export const describeContact = (t, { target, carPart }) => {
+export const describeContact = (t, { target, carPart, isCollision }) => {
 	if (TARGETS_WITHOUT_CAR_PART.includes(target)) return t(`contact.${target}`);
-	if (target === "curb") return t(`contact.tire.${carPart}`);
+	if (target === "curb") return t(`contact.${isCollision ? "curbStrike" : "tire"}.${carPart}`);
 
 	return t("contact.collision", {
 		target: t(`contact.target.${target}`),

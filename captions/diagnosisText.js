@@ -15,8 +15,15 @@ const STEP_CAUSES = [
 	"unfinished",
 ];
 
-const describeFix = (t, { diagnosis: { cause }, level, isPractice }, stepDescription) => {
-	if (cause === "none") return t(`review.nextGoal.${isPractice ? "practice" : level}`);
+/** Only an attempt that unlocks the next level names it. */
+const getNextGoalKey = ({ level, isPractice, scenario }) => {
+	if (isPractice) return "practice";
+	return scenario.customSpot ? "mySpot" : level;
+};
+
+const describeFix = (t, attempt, stepDescription) => {
+	const { cause } = attempt.diagnosis;
+	if (cause === "none") return t(`review.nextGoal.${getNextGoalKey(attempt)}`);
 	if (!STEP_CAUSES.includes(cause)) return t(`review.cause.${cause}.fix`);
 	return joinSentences(stepDescription.caption, stepDescription.nextAction);
 };

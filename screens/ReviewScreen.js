@@ -9,6 +9,8 @@ import { Icon } from "../components/Icon";
 import { AttemptReview } from "../components/review/AttemptReview";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { usePalette } from "../context/PaletteContext";
+import { useCarName } from "../hooks/useCarName";
+import { useDateText } from "../hooks/useDateText";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useStoredAttempt } from "../components/review/useStoredAttempt";
 import { useWindowClass } from "../hooks/useWindowClass";
@@ -19,8 +21,10 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { isLandscapePhone } = useWindowClass();
-	const { getFamilyName, getLevelName, getLessonSummary } = useLessonNames();
+	const { getVariantName, getLevelName, getLessonSummary } = useLessonNames();
 	const { scenario, level, car, seat, resumePoint, passed } = attempt;
+	const carName = useCarName(car);
+	const date = useDateText(attempt.startedAt, "PPp");
 	const unlockedLevel = getUnlockedLevel(attempt);
 
 	useEffect(() => {
@@ -49,7 +53,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	return (
 		<ScreenLayout
 			title={t(passed ? "progress.passed" : "review.failed")}
-			subtitle={`${getFamilyName(attempt.layout.maneuver.family)} · ${getLessonSummary(scenario, level)}`}
+			subtitle={`${getVariantName(scenario.maneuverId)} · ${getLessonSummary(scenario, level)}\n${carName} · ${date}`}
 			// A phone in landscape has no height to spare for a footer.
 			action={
 				isLandscapePhone ? (

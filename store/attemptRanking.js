@@ -1,8 +1,5 @@
+import { getIdealDeviation, getLimitExcess } from "../simulation/rules/passChecks";
 import { LEVELS, SPOT_SIZES } from "../simulation/scenario";
-
-const IDEAL_CURB_DISTANCE_CM = 20;
-/** The pass limits allow about 3° and 10 cm, so this makes the two errors comparable. */
-const POSITION_ERROR_CM_PER_DEG = 10 / 3;
 
 /** Returns whether the attempt can unlock a level and be a best result. */
 export const isRankedAttempt = ({ isPractice, scenario }) => !isPractice && !scenario.customSpot;
@@ -13,18 +10,15 @@ export const getUnlockedLevel = (attempt) =>
 		? LEVELS[LEVELS.indexOf(attempt.level) + 1]
 		: undefined;
 
-const getPositionErrorCm = ({ centerOffsetCm, curbDistanceCm }) =>
-	Math.abs(
-		curbDistanceCm === null ? (centerOffsetCm ?? 0) : curbDistanceCm - IDEAL_CURB_DISTANCE_CM,
-	);
+const countExtraMoves = (checks) => getIdealDeviation(checks.filter(({ id }) => id === "moves"));
 
-/** Returns the ranking criteria in order of precedence; lower is better. */
-const getRankKey = (summary) => [
-	summary.passed ? 0 : 1,
-	-SPOT_SIZES.indexOf(summary.scenario.spotSize),
-	Math.max(0, summary.moves - summary.idealMoves),
-	Math.abs(summary.finalAngleDeg) * POSITION_ERROR_CM_PER_DEG + getPositionErrorCm(summary),
-];
+/** Returns the sort keys in order of precedence; lower is better. */
+const getRankKey = ({ passed, collided, checks, scenario }) => {
+	const spotRank = -SPOT_SIZES.indexOf(scenario.spotSize);
+	return passed
+		? [0, spotRank, countExtraMoves(checks), getIdealDeviation(checks)]
+		: [1, Number(collided), getLimitExcess(checks), spotRank];
+};
 
 export const isBetterAttempt = (summary, otherSummary) => {
 	const otherKey = getRankKey(otherSummary);

@@ -27,15 +27,22 @@ export const createUnitFormat = (t, units) => {
 			: { unit: "meter", count: roundMagnitude(distanceM, 1) };
 	};
 
-	const createDistanceFormatter = (style) => (distanceM) => {
-		const { unit, count } = convertDistance(distanceM);
+	/** Distances that differ by 1 cm get different counts. */
+	const convertPreciseDistance = (distanceM) =>
+		isImperial
+			? { unit: "inch", count: roundMagnitude((distanceM * 1000) / MM_PER_INCH, 1) }
+			: { unit: "centimeter", count: roundMagnitude(distanceM * 100) };
+
+	const createDistanceFormatter = (style, convert) => (distanceM) => {
+		const { unit, count } = convert(distanceM);
 		return t(`units.${style}.${unit}`, { count });
 	};
 
 	return {
 		units,
-		formatDistance: createDistanceFormatter("short"),
-		formatSpokenDistance: createDistanceFormatter("spoken"),
+		formatDistance: createDistanceFormatter("short", convertDistance),
+		formatPreciseDistance: createDistanceFormatter("short", convertPreciseDistance),
+		formatSpokenDistance: createDistanceFormatter("spoken", convertDistance),
 		formatLength: (lengthM) => {
 			if (!isImperial) return t("units.short.meter", { count: roundMagnitude(lengthM, 2) });
 			const inchCount = countInches(lengthM);

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useCarName } from "../../hooks/useCarName";
 import { useDateText } from "../../hooks/useDateText";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { useResultText } from "./useResultText";
@@ -21,7 +22,8 @@ export const AttemptCard = memo(function AttemptCard({ summary, onOpen }) {
 	const { outcome, measures } = useResultText(summary);
 
 	const title = getVariantName(scenario.maneuverId);
-	const lessonSummary = getLessonSummary(scenario, level);
+	const carName = useCarName(summary.car);
+	const lessonSummary = `${getLessonSummary(scenario, level)} · ${carName}`;
 	const date = useDateText(summary.startedAt, "PPp");
 	const badges = [
 		passed

@@ -13,27 +13,31 @@ export const StatisticsBanner = () => {
 	const palette = usePalette();
 	const totals = useSelector(selectAttemptTotals);
 	const levels = countLevels(useSelector(selectLevelProgress), MANEUVERS);
-	const statistics = {
-		attempts: totals.attemptCount.toLocaleString(i18n.language),
-		passed: totals.passedCount.toLocaleString(i18n.language),
-		levels: `${levels.passedCount}/${levels.levelCount}`,
-	};
+	const describeCount = (key, count) => ({
+		name: t(`progress.statistics.${key}`, { count }),
+		value: count.toLocaleString(i18n.language),
+	});
+	const statistics = [
+		describeCount("attempts", totals.attemptCount),
+		describeCount("passed", totals.passedCount),
+		{ name: t("progress.statistics.levels"), value: `${levels.passedCount}/${levels.levelCount}` },
+	];
 
 	return (
 		<Panel style={styles.banner}>
-			{Object.entries(statistics).map(([key, value], index) => (
+			{statistics.map(({ name, value }, index) => (
 				<View
-					key={key}
+					key={name}
 					accessible
 					role="group"
-					aria-label={`${t(`progress.statistics.${key}`)}: ${value}`}
+					aria-label={`${name}: ${value}`}
 					style={[styles.cell, index > 0 && styles.divided, { borderColor: palette.borderColor }]}
 				>
 					<AppText variant="header" maxFontSizeMultiplier={1.3}>
 						{value}
 					</AppText>
 					<AppText variant="secondary" maxFontSizeMultiplier={1.3}>
-						{t(`progress.statistics.${key}`)}
+						{name}
 					</AppText>
 				</View>
 			))}

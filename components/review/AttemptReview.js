@@ -20,7 +20,7 @@ export const AttemptReview = ({ attempt, coachingActions }) => {
 			<View style={[styles.group, isWide && styles.wideRow]}>
 				<View style={[styles.group, columnStyle]}>
 					<ReplayPanel attempt={attempt} />
-					<MetricTiles attempt={attempt} />
+					<MetricTiles checks={attempt.checks} />
 					<ResultNotices attempt={attempt} />
 				</View>
 				<View style={[styles.sections, columnStyle]}>

@@ -11,15 +11,18 @@ import { Panel } from "../Panel";
 import { Section } from "../Section";
 import { toPose } from "./replayGeometry";
 
-const PICTURE_GAP = 8;
+const VIEWPORT_GAP = 8;
 const LABELS = [
 	{ name: "actual", icon: "alert-circle", color: "warningColor" },
 	{ name: "expected", icon: "checkmark-circle", color: "successColor" },
 ];
 
 const getViewports = ({ width, height }) => {
-	const picture = { y: 0, width: (width - PICTURE_GAP) / 2, height };
-	return { actual: { ...picture, x: 0 }, expected: { ...picture, x: picture.width + PICTURE_GAP } };
+	const viewport = { y: 0, width: (width - VIEWPORT_GAP) / 2, height };
+	return {
+		actual: { ...viewport, x: 0 },
+		expected: { ...viewport, x: viewport.width + VIEWPORT_GAP },
+	};
 };
 
 /** What the learner saw at the turn of `timing`, beside what they should have seen. */
@@ -51,7 +54,7 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 					aria-label={t("review.seat.label")}
 					collapsable={false}
 					onLayout={handleLayout}
-					style={isLandscapePhone ? styles.shortPictures : styles.pictures}
+					style={isLandscapePhone ? styles.shortViewports : styles.viewports}
 				>
 					{viewports && (
 						<SeatComparison
@@ -82,9 +85,9 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 const styles = StyleSheet.create({
 	panel: { gap: 8, padding: 8, paddingVertical: 10 },
 	gaze: { textAlign: "center" },
-	pictures: { aspectRatio: 2.3 },
-	shortPictures: { aspectRatio: 3.1 },
-	labels: { flexDirection: "row", gap: PICTURE_GAP },
+	viewports: { aspectRatio: 2.3 },
+	shortViewports: { aspectRatio: 3.1 },
+	labels: { flexDirection: "row", gap: VIEWPORT_GAP },
 	label: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4 },
 	labelText: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ import { AppText } from "../AppText";
 import { Panel } from "../Panel";
 import { Section } from "../Section";
 
-const VERDICT_COLORS = {
+const TIMING_COLORS = {
 	onTime: "successColor",
 	early: "warningColor",
 	late: "warningColor",
@@ -46,18 +46,18 @@ const TimingRow = ({ name, deltaM }) => {
 	const { t } = useTranslation();
 	const { formatDistance } = useUnitFormat();
 	const layoutStyles = useWindowClass().scaledWidth < MIN_ROW_WIDTH ? stackedStyles : rowStyles;
-	const verdictKey = getTimingVerdict(deltaM);
-	const color = VERDICT_COLORS[verdictKey];
-	const verdict = t(`review.timing.${verdictKey}`, { distance: formatDistance(deltaM) });
+	const timingClass = getTimingVerdict(deltaM);
+	const color = TIMING_COLORS[timingClass];
+	const timingText = t(`review.timing.${timingClass}`, { distance: formatDistance(deltaM) });
 
 	return (
-		<View accessible role="listitem" aria-label={`${name}: ${verdict}`} style={layoutStyles.row}>
+		<View accessible role="listitem" aria-label={`${name}: ${timingText}`} style={layoutStyles.row}>
 			<AppText variant="secondaryStrong" style={layoutStyles.name}>
 				{name}
 			</AppText>
 			<TimingScale deltaM={deltaM} color={color} style={layoutStyles.scale} />
-			<AppText variant="secondaryStrong" color={color} style={layoutStyles.verdict}>
-				{verdict}
+			<AppText variant="secondaryStrong" color={color} style={layoutStyles.timing}>
+				{timingText}
 			</AppText>
 		</View>
 	);
@@ -112,7 +112,7 @@ const rowStyles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 10 },
 	name: { flex: 1.2 },
 	scale: { flex: 0.8 },
-	verdict: { flex: 1.25, textAlign: "right" },
+	timing: { flex: 1.25, textAlign: "right" },
 });
 
 const stackedStyles = StyleSheet.create({

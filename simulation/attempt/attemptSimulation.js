@@ -1,8 +1,11 @@
 import { createCueCoach } from "../coach/cueCoach";
 import { createGuidedCoach } from "../coach/guidedCoach";
+import { checkDrive } from "../rules/passChecks";
 import { scoreAttempt } from "../scoring/scoreAttempt";
+import { createTrackRecorder } from "../traffic/trackRecorder";
 import { getAttemptStart } from "./attemptStart";
 import { createEngine } from "./engine";
+import { createEventLog } from "./eventLog";
 import { createSnapshotStore } from "./snapshotStore";
 import { createTrace, extendTrace } from "./trace";
 
@@ -33,6 +36,20 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		hazard: null,
 	};
 	const { publish, queueEvent, subscribe, getSnapshot } = createSnapshotStore(draft);
+	const trace = createTrace(state);
+	const { events, logEvent, logInputChanges } = createEventLog(state, trace, input);
+	const trackRecorder = createTrackRecorder(engine.traffic.bodies);
+
+	/** @returns {import("../rules/criteria").Drive} */
+	const getDrive = () => ({
+		layout: lesson.layout,
+		plan: lesson.plan,
+		startPose: start.skippedSegments.length > 0 ? lesson.plan.startPose : start.pose,
+		segments: [...start.skippedSegments, ...trace],
+		trace,
+		events,
+	});
+
 	const coach = COACH_FACTORIES[level]?.({
 		layout: lesson.layout,
 		firstStep: lesson.plan.steps[start.stepIndex],
@@ -40,34 +57,37 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		input,
 		draft,
 		queueEvent,
+		logEvent,
+		getChecks: () => checkDrive(getDrive()),
 	});
-	const trace = createTrace(state);
-	const contacts = [];
 	let contactTravelledM = 0;
-	let firstRecovery = null;
 	let result = null;
 
 	const isEnded = () => draft.status === "ended";
 
 	const endAttempt = () => {
+		if (isEnded()) return;
 		engine.stop();
+		trackRecorder.recordSample(state.timeS);
+		logEvent("ended");
 		draft.status = "ended";
 	};
 
 	const recordContact = (contact) => {
-		draft.contact = { ...contact, pathIndex: trace.length - 1 };
-		contacts.push(draft.contact);
+		draft.contact = logEvent("contact", contact);
 		contactTravelledM = state.travelledM;
 		queueEvent({ eventType: "contact", contact: draft.contact });
-		if (level === "test" && contact.isCollision) {
-			endAttempt();
-			queueEvent({ eventType: "ended" });
-		}
+		if (level === "test" && contact.isCollision) endAttempt();
 	};
 
 	const controller = {
 		beforeMove: (limits) => {
-			if (isEnded()) limits.speedMps = 0;
+			if (isEnded()) {
+				limits.speedMps = 0;
+				return;
+			}
+			logInputChanges();
+			trackRecorder.recordSampleIfDue(state.timeS);
 			coach?.beforeMove?.(limits);
 		},
 		afterMove: (distanceM, contact) => {
@@ -76,13 +96,11 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 				extendTrace(trace, state, distanceM);
 			}
 			if (Math.abs(state.travelledM - contactTravelledM) > CONTACT_RELEASE_M) draft.contact = null;
-			const isNewContact = contact && contact.colliderIndex !== draft.contact?.colliderIndex;
-			if (isNewContact) recordContact(contact);
-			const { step } = state;
+			if (contact && contact.colliderIndex !== draft.contact?.colliderIndex) recordContact(contact);
+			const { step, plan } = state;
 			coach?.afterMove(distanceM, contact);
-			if (state.plan !== lesson.plan) {
-				firstRecovery ??= { stepIndex: step?.index ?? Infinity, pathIndex: trace.length - 1 };
-			}
+			if (state.plan !== plan)
+				logEvent("replanned", { stepIndex: step?.index ?? plan.steps.length });
 		},
 	};
 
@@ -103,16 +121,15 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	};
 
 	const finish = () => {
+		endAttempt();
 		result ??= scoreAttempt({
 			lesson,
 			level,
-			start,
-			trace,
-			contacts,
-			firstRecovery,
+			drive: getDrive(),
+			roadUserTracks: trackRecorder.tracks,
+			firstStepIndex: start.stepIndex,
 			isPractice: Boolean(resumePoint),
 		});
-		endAttempt();
 		publishState();
 		return result;
 	};

@@ -7,7 +7,7 @@ import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad } from "../vehicle"
 import {
 	createBoxCollider,
 	createContact,
-	createSiteColliders,
+	createStaticColliders,
 	getClearanceM,
 } from "../physics/colliders";
 import { getNextSpeedMps, getThrottleSpeedMps } from "../physics/controls";
@@ -32,9 +32,9 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const { vehicle } = layout;
 	const traffic = createTraffic(layout, startPose);
 	const sensors = createSensors(layout, traffic.bodies);
-	const siteColliders = createSiteColliders(layout);
+	const staticColliders = createStaticColliders(layout);
 	const bodyColliders = traffic.bodies.map((body) => createBoxCollider(body.target, body));
-	const colliders = [...siteColliders, ...bodyColliders];
+	const colliders = [...staticColliders, ...bodyColliders];
 	const state = {
 		timeS: 0,
 		pose: copyPose(startPose),
@@ -72,18 +72,18 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const getClearanceAfterM = (distanceM, testedColliders) =>
 		getClearanceM(testedColliders, vehicle, moveTrialPose(distanceM));
 
-	/** Measures the site again only when the car may have used up its last clearance. */
+	/** Measures the static colliders again only when the car may have used up its last clearance. */
 	const isStepClear = (distanceM) => {
 		clearanceBoundM -= maxSpeedRatio * Math.abs(distanceM);
 		if (bodyColliders.length > 0 && getClearanceAfterM(distanceM, bodyColliders) < 0) return false;
 		if (clearanceBoundM < 0) {
-			const clearanceM = getClearanceAfterM(distanceM, siteColliders);
+			const clearanceM = getClearanceAfterM(distanceM, staticColliders);
 			clearanceBoundM = Math.min(clearanceM, MAX_CLEARANCE_BOUND_M);
 		}
 		return clearanceBoundM >= 0;
 	};
 
-	const halt = () => {
+	const zeroSpeed = () => {
 		state.speedMps = 0;
 		state.isBraking = true;
 		holdDurationS = 0;
@@ -113,7 +113,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	// an overlap test at the end of each step cannot miss an obstacle.
 	const findObstruction = (distanceM) => {
 		const bodyIndex = traffic.findBodyInPath(Math.sign(distanceM));
-		if (bodyIndex >= 0) return { clearM: 0, colliderIndex: siteColliders.length + bodyIndex };
+		if (bodyIndex >= 0) return { clearM: 0, colliderIndex: staticColliders.length + bodyIndex };
 		if (isStepClear(distanceM)) return null;
 
 		let clearM = 0;
@@ -147,14 +147,15 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		const distanceM = obstruction ? obstruction.clearM : freeDistanceM;
 		if (distanceM !== 0) copyPose(moveTrialPose(distanceM), state.pose);
 		state.travelledM += distanceM;
-		if (obstruction || Math.abs(distanceM) === stopDistanceM) halt();
+		const { speedMps } = state;
+		if (obstruction || Math.abs(distanceM) === stopDistanceM) zeroSpeed();
 
 		isSettled = distanceM === 0 && state.wheelRad === previousWheelRad;
 		Object.assign(appliedInput, input);
 		controller.afterMove(
 			distanceM,
 			obstruction && {
-				...createContact(colliders, obstruction.colliderIndex, vehicle, state.pose),
+				...createContact(colliders, obstruction.colliderIndex, vehicle, state.pose, speedMps),
 				backOffGear: getGear(-freeDistanceM),
 			},
 		);
@@ -186,7 +187,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 
 	const stop = () => {
 		input.isThrottlePressed = false;
-		halt();
+		zeroSpeed();
 	};
 
 	/** Moves the standing car to `pose`, with the wheel and the gear of `input`. */
@@ -203,5 +204,16 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	};
 
 	updateOutputs();
-	return { state, traffic, siteColliders, advance, isIdle, halt, stop, resetPose };
+	return {
+		state,
+		traffic,
+		staticColliders,
+		advance,
+		isIdle,
+		zeroSpeed,
+		stop,
+		resetPose,
+		halt: zeroSpeed,
+		siteColliders: staticColliders,
+	};
 };

@@ -15,7 +15,6 @@ export const createSnapshotStore = (draft) => {
 	const isKeyChanged = (key) => draft[key] !== snapshot[key];
 
 	const publish = () => {
-		if (draft.gear !== snapshot.gear) pendingEvents.push({ eventType: "gearChanged" });
 		if (keys.some(isKeyChanged)) {
 			snapshot = { ...draft };
 			if (pendingEvents.length === 0) pendingEvents.push(SNAPSHOT_CHANGED);

@@ -1,5 +1,5 @@
-// A collider is { target, isCollision, getClearanceM(pose, carBox, outputPoint) }. It writes the
-// car's nearest point to `outputPoint`, and may return Infinity when the car is far away.
+// A collider is { target, isCollision, isNear(carBox), getClearanceM(pose, carBox, outputPoint) }.
+// `isNear` is the broad phase, and `getClearanceM` writes the car's nearest point to `outputPoint`.
 import {
 	areBoxesNear,
 	getBoxClearanceM,
@@ -12,6 +12,8 @@ import { getCornerCenters, getCurbProbe, getVehicleBox } from "../vehicle";
 const BROAD_PHASE_MARGIN_M = 1;
 /** A contact this close to a rounded corner is named after the corner. */
 const CORNER_EXTENT_M = 0.15;
+/** A tire that meets a normal curb faster than this would be damaged or mount it. */
+export const MAX_CURB_TOUCH_SPEED_MPS = 3 / 3.6;
 
 const carBox = {};
 const scratchPoint = { x: 0, y: 0, z: 0 };
@@ -20,10 +22,9 @@ const contactPoint = { x: 0, y: 0 };
 export const createBoxCollider = (target, box) => ({
 	target,
 	isCollision: true,
-	getClearanceM: (pose, vehicleBox, outputPoint) =>
-		box.isActive !== false && areBoxesNear(vehicleBox, box, BROAD_PHASE_MARGIN_M)
-			? getBoxClearanceM(vehicleBox, box, outputPoint)
-			: Infinity,
+	isNear: (vehicleBox) =>
+		box.isActive !== false && areBoxesNear(vehicleBox, box, BROAD_PHASE_MARGIN_M),
+	getClearanceM: (pose, vehicleBox, outputPoint) => getBoxClearanceM(vehicleBox, box, outputPoint),
 });
 
 /** The circles at the car-frame `points` stay on the side of `line` that its normal points to. */
@@ -31,7 +32,6 @@ const createLineCollider = (target, { points, radiusM }, line) => {
 	const getDistanceM = ({ x, y }) => (x - line.x) * line.normalX + (y - line.y) * line.normalY;
 
 	const getLineClearanceM = (pose, vehicleBox, outputPoint) => {
-		if (getDistanceM(vehicleBox) > vehicleBox.lengthM) return Infinity;
 		let minDistanceM = Infinity;
 		for (let index = 0; index < points.length; index++) {
 			const distanceM = getDistanceM(toWorldPoint(pose, points[index], scratchPoint));
@@ -43,11 +43,16 @@ const createLineCollider = (target, { points, radiusM }, line) => {
 		return minDistanceM - radiusM;
 	};
 
-	return { target, isCollision: target === "highCurb", getClearanceM: getLineClearanceM };
+	return {
+		target,
+		isCollision: target === "highCurb",
+		isNear: (vehicleBox) => getDistanceM(vehicleBox) <= vehicleBox.lengthM,
+		getClearanceM: getLineClearanceM,
+	};
 };
 
 /** Returns the colliders of everything in `layout` that does not move. */
-export const createSiteColliders = ({ vehicle, obstacles, curbs, bounds }) => {
+export const createStaticColliders = ({ vehicle, obstacles, curbs, bounds }) => {
 	const bodyProbe = { points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM };
 
 	return [
@@ -65,11 +70,17 @@ export const createSiteColliders = ({ vehicle, obstacles, curbs, bounds }) => {
 	];
 };
 
-/** Returns the distance from `vehicle` at `pose` to the nearest collider; negative in overlap. */
+export const createSiteColliders = createStaticColliders;
+
+/**
+ * Returns the distance from `vehicle` at `pose` to the nearest collider: negative in an overlap, and
+ * Infinity when none is near.
+ */
 export const getClearanceM = (colliders, vehicle, pose) => {
 	getVehicleBox(vehicle, pose, carBox);
 	let minClearanceM = Infinity;
 	for (let index = 0; index < colliders.length; index++) {
+		if (!colliders[index].isNear(carBox)) continue;
 		const clearanceM = colliders[index].getClearanceM(pose, carBox, contactPoint);
 		if (clearanceM < minClearanceM) minClearanceM = clearanceM;
 	}
@@ -85,10 +96,17 @@ const getCarPart = (isTire) => {
 	return isAtSide ? `${end}${y > 0 ? "Left" : "Right"}` : end;
 };
 
-/** Describes where `vehicle` at `pose` meets `colliders[colliderIndex]`. */
-export const createContact = (colliders, colliderIndex, vehicle, pose) => {
+/** Describes where `vehicle` at `pose` meets `colliders[colliderIndex]` at `speedMps`. */
+export const createContact = (colliders, colliderIndex, vehicle, pose, speedMps = 0) => {
 	const { target, isCollision, getClearanceM: locateContact } = colliders[colliderIndex];
 	locateContact(pose, getVehicleBox(vehicle, pose, carBox), contactPoint);
 	const carPart = getCarPart(target === "curb");
-	return { target, carPart, isCollision, colliderIndex, ...contactPoint };
+	const isCurbStrike = target === "curb" && Math.abs(speedMps) > MAX_CURB_TOUCH_SPEED_MPS;
+	return {
+		target,
+		carPart,
+		isCollision: isCollision || isCurbStrike,
+		colliderIndex,
+		...contactPoint,
+	};
 };

@@ -1,42 +1,73 @@
-import { roundToDigits } from "../geometry/scalars";
-import { measurePose, PASS_LIMITS } from "./passLimits";
-
-const isPullOut = ({ maneuver }) => maneuver.family === "pullOut";
-
-const isBay = ({ siteType }) => siteType === "lot";
-
-export const getMaxAngleDeg = (layout) => {
-	if (isBay(layout)) return PASS_LIMITS.bayAngleDeg;
-	return isPullOut(layout) ? PASS_LIMITS.laneAngleDeg : PASS_LIMITS.curbAngleDeg;
-};
-
-/** Returns the move limit, or null where there is none. */
-export const getMaxMoves = (layout, idealMoves) =>
-	isBay(layout) ? null : idealMoves + PASS_LIMITS.extraMoveCount;
+import { CRITERIA } from "./criteria";
+import { measurePose } from "./passLimits";
+import { getRuleSet } from "./ruleSets";
 
 /**
- * Returns the metrics of the final `pose` and the checks that it fails. The limits apply to the
- * rounded metrics, so a figure in the review never contradicts its verdict.
+ * @typedef {object} Check One criterion applied to one attempt.
+ * @property {string} id A key of CRITERIA.
+ * @property {number | null} value Null when a stored attempt did not record it.
+ * @property {{ min?: number, max?: number, ideal?: number }} limit Inclusive.
+ * @property {boolean} passed
  */
+
+const getExcess = (value, { min = -Infinity, max = Infinity }) =>
+	Math.max(0, min - value, value - max);
+
+/** @returns {Check} */
+export const createCheck = (id, value, limit) => ({
+	id,
+	value,
+	limit,
+	passed: getExcess(value, limit) === 0,
+});
+
+export const findCheck = (checks, checkId) => checks.find(({ id }) => id === checkId);
+
+export const areChecksPassed = (checks) => checks.every(({ passed }) => passed);
+
+/** Returns the checks of the layout's rule set that the final `pose` decides. */
 export const checkFinalPose = (layout, pose) => {
 	const measurement = measurePose(layout, pose);
-	const isAtCurb = !isBay(layout) && !isPullOut(layout);
-	const finalAngleDeg = roundToDigits(Math.abs(measurement.angleDeg), 1);
-	const curbDistanceCm = isAtCurb ? Math.max(0, Math.round(100 * measurement.curbDistanceM)) : null;
-	const centerOffsetCm = isBay(layout)
-		? Math.round(100 * Math.abs(measurement.centerOffsetM))
-		: null;
-	const { minCurbDistanceCm, maxCurbDistanceCm, maxCenterOffsetCm } = PASS_LIMITS;
-	const failedChecks = [
-		finalAngleDeg > getMaxAngleDeg(layout) && "angle",
-		isAtCurb &&
-			(curbDistanceCm < minCurbDistanceCm || curbDistanceCm > maxCurbDistanceCm) &&
-			"curb",
-		centerOffsetCm > maxCenterOffsetCm && "center",
-		!(isPullOut(layout) ? measurement.isInsideLane : measurement.isInsideSpot) && "position",
-	].filter(Boolean);
-
-	return { finalAngleDeg, curbDistanceCm, centerOffsetCm, failedChecks };
+	return Object.entries(getRuleSet(layout))
+		.filter(([id]) => CRITERIA[id].measureFinalPose)
+		.map(([id, limit]) =>
+			createCheck(id, CRITERIA[id].measureFinalPose(measurement, layout, pose), limit),
+		);
 };
 
-export const isParked = (layout, pose) => checkFinalPose(layout, pose).failedChecks.length === 0;
+export const isParked = (layout, pose) => areChecksPassed(checkFinalPose(layout, pose));
+
+const createDriveCheck = (drive, id, { maxOverIdeal, ...limit }) => {
+	const { measureDrive, measureIdeal } = CRITERIA[id];
+	if (measureIdeal) limit.ideal = measureIdeal(drive);
+	if (maxOverIdeal !== undefined) limit.max = limit.ideal + maxOverIdeal;
+	return createCheck(id, measureDrive(drive), limit);
+};
+
+/**
+ * Returns every check of the layout's rule set.
+ * @param {import("./criteria").Drive} drive
+ */
+export const checkDrive = (drive) => {
+	const poseChecks = checkFinalPose(drive.layout, drive.trace.at(-1));
+	return Object.entries(getRuleSet(drive.layout)).map(
+		([id, limit]) => findCheck(poseChecks, id) ?? createDriveCheck(drive, id, limit),
+	);
+};
+
+/** A value that was not recorded weighs 1 if it failed. */
+const sumScaled = (checks, getDifference) =>
+	checks.reduce(
+		(sum, { id, value, limit, passed }) =>
+			sum + (value === null ? Number(!passed) : getDifference(value, limit) / CRITERIA[id].scale),
+		0,
+	);
+
+/** Returns how far `checks` are from passing, as a sum without a unit. */
+export const getLimitExcess = (checks) => sumScaled(checks, getExcess);
+
+/** Returns how far `checks` are from ideal, as a sum without a unit. A range's ideal is its middle. */
+export const getIdealDeviation = (checks) =>
+	sumScaled(checks, (value, { min, max, ideal = 0 }) =>
+		min === undefined ? Math.max(0, value - ideal) : Math.abs(value - (min + (max ?? min)) / 2),
+	);

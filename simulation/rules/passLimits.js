@@ -11,22 +11,36 @@ export const PASS_LIMITS = {
 	maxCurbDistanceCm: 30,
 	maxCenterOffsetCm: 20,
 	extraMoveCount: 1,
+	extraFarLaneCm: 50,
 };
 
-/** Measures the car at `pose` against the spot and the lane of `layout`. */
+export const isCenterInSpot = ({ vehicle, spot }, pose) => {
+	const { x, y } = toLocalPoint(spot, getVehicleBox(vehicle, pose));
+	return Math.abs(x) <= spot.lengthM / 2 && Math.abs(y) <= spot.widthM / 2;
+};
+
+/**
+ * Measures the car at `pose` against the spot and the lane of `layout`. An overhang is how far the
+ * outline reaches beyond a boundary, and is negative when it stays short of it.
+ */
 export const measurePose = (layout, pose) => {
 	const { vehicle, spot, lane, roadSign } = layout;
 	const box = getVehicleBox(vehicle, pose);
-	const worldBounds = getBoxBounds(box);
+	const { minY, maxY } = getBoxBounds(box);
 	const spotBounds = getLocalBounds(spot, box);
+	const endOverhangM = Math.max(spotBounds.maxX, -spotBounds.minX) - spot.lengthM / 2;
+	const sideOverhangM = Math.max(spotBounds.maxY, -spotBounds.minY) - spot.widthM / 2;
+	const laneOverhangM = Math.max(lane.minY - minY, maxY - lane.maxY);
 
 	return {
 		angleDeg: toDegrees(normalizeAngle(pose.headingRad - spot.headingRad)),
 		curbDistanceM: roadSign * box.y - (vehicle.widthM / 2) * Math.abs(Math.cos(pose.headingRad)),
 		centerOffsetM: toLocalPoint(spot, box).y,
-		isInsideSpot:
-			Math.max(spotBounds.maxX, -spotBounds.minX) <= spot.lengthM / 2 &&
-			Math.max(spotBounds.maxY, -spotBounds.minY) <= spot.widthM / 2,
-		isInsideLane: worldBounds.minY >= lane.minY && worldBounds.maxY <= lane.maxY,
+		endOverhangM,
+		laneOverhangM,
+		bayEntranceOverhangM: roadSign > 0 ? maxY : -minY,
+		farLaneOverhangM: roadSign > 0 ? maxY - lane.maxY : lane.minY - minY,
+		isInsideSpot: endOverhangM <= 0 && sideOverhangM <= 0,
+		isInsideLane: laneOverhangM <= 0,
 	};
 };

@@ -1,5 +1,6 @@
 import { measureStepProgress } from "../planner/stepProgress";
 import { roundToDigits } from "../geometry/scalars";
+import { CRITERIA } from "../rules/criteria";
 import { MIN_ENGAGEMENT_M } from "../rules/moves";
 import { findMinimum } from "../search";
 import { findCausingFault } from "./counterfactual";
@@ -55,39 +56,45 @@ const findMissedTurn = ({ layout }, trace, turns) => {
 			deviationM < MAX_OVERRUN_DEVIATION_M
 		);
 	};
-	const hasDrivenOn =
+	const hasPassedTurn =
 		turns.slice(turnIndex).some(({ run }) => run) ||
 		trace.slice(turns[turnIndex - 1]?.run.startIndex).some(isPassingTurn);
-	return { cause: hasDrivenOn ? "turnMissed" : "unfinished", stepIndex: step.index };
+	return { cause: hasPassedTurn ? "turnMissed" : "unfinished", stepIndex: step.index };
 };
 
 /**
  * Returns the one main cause of a result: `{ cause, stepIndex, amount, outcome }`. `outcome` is what
  * the cause led to, and null when the replay does not show that it led to anything.
  */
-export const diagnoseAttempt = (lesson, trace, turns, verdict) => {
-	const collision = verdict.contacts.find(({ isCollision }) => isCollision);
+export const diagnoseAttempt = (lesson, trace, turns, score) => {
+	const collision = score.contacts.find(({ isCollision }) => isCollision);
 	if (ROAD_USER_TARGETS.includes(collision?.target)) return createDiagnosis({ cause: "traffic" });
-	const hasContact = verdict.contacts.some(({ target }) => target !== "bounds");
+	const hasContact = score.contacts.some(({ target }) => target !== "bounds");
 
 	const drivenM = trace.reduce((sum, { distanceM }) => sum + Math.abs(distanceM), 0);
-	if (drivenM < MIN_ENGAGEMENT_M && !hasContact && !verdict.passed) {
+	if (drivenM < MIN_ENGAGEMENT_M && !hasContact && !score.passed) {
 		return createDiagnosis({ cause: "notDriven" });
 	}
 
+	const failedChecks = score.checks.filter(({ passed }) => !passed);
+	const getCause = (check) => CRITERIA[check.id].getCause(check, lesson.layout);
+	const rootCheck = failedChecks.find(({ id }) => CRITERIA[id].isRootCause);
+	if (rootCheck) return createDiagnosis({ cause: getCause(rootCheck) });
+
 	const missedTurn = findMissedTurn(lesson, trace, turns);
 	const isStoppedByContact = hasContact && missedTurn?.cause === "unfinished";
-	if (missedTurn && !verdict.passed && !isStoppedByContact) return createDiagnosis(missedTurn);
+	if (missedTurn && !score.passed && !isStoppedByContact) return createDiagnosis(missedTurn);
 
-	const faults = measureFaults(lesson, trace, turns, verdict.contacts);
-	const symptoms = findSymptoms(lesson.layout, trace, verdict);
+	const faults = measureFaults(lesson, trace, turns, score.contacts);
+	const symptoms = findSymptoms(lesson.layout, trace, score);
 	for (const symptom of symptoms) {
 		const causingFault = findCausingFault(lesson, faults, symptom);
 		if (causingFault) return createDiagnosis(causingFault, symptom.outcome);
 	}
 	if (symptoms.length > 0) return createDiagnosis({ cause: symptoms.at(-1).outcome });
 
-	if (verdict.passed) return diagnosePass(turns, faults, missedTurn, verdict.hasRecovered);
-	const fault = findLargestFault(faults);
-	return fault ? createDiagnosis(fault, "extraMoves") : createDiagnosis({ cause: "extraMoves" });
+	if (score.passed) return diagnosePass(turns, faults, missedTurn, score.hasRecovered);
+	const cause = getCause(failedChecks[0]);
+	const fault = cause === "extraMoves" && findLargestFault(faults);
+	return fault ? createDiagnosis(fault, cause) : createDiagnosis({ cause });
 };

@@ -1,10 +1,40 @@
 import { toDegrees } from "../geometry/angles";
 import { roundToDigits } from "../geometry/scalars";
-import { countMoves } from "../rules/moves";
+import { CRITERIA } from "../rules/criteria";
+import { countDrivenMoves } from "../rules/moves";
+import { areChecksPassed, checkDrive, findCheck } from "../rules/passChecks";
+import { measurePose } from "../rules/passLimits";
 import { findMinimum } from "../search";
 import { diagnoseAttempt } from "./diagnosis";
-import { checkFinalPose, getMaxMoves } from "../rules/passChecks";
 import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
+
+/** @typedef {{ t: number, x: number, y: number, headingDeg: number }} PathPoint */
+
+/**
+ * @typedef {object} Result All that a review shows, as JSON. The store adds an id and the start time.
+ * @property {object} scenario
+ * @property {"guided" | "cues" | "test"} level
+ * @property {boolean} isPractice The attempt began part of the way through the maneuver.
+ * @property {import("../rules/passChecks").Check[]} checks
+ * @property {boolean} passed Every check has passed.
+ * @property {boolean} collided
+ * @property {number} finalAngleDeg To the axis of the spot.
+ * @property {number | null} curbDistanceCm Null where the rule set has no curb distance.
+ * @property {number} moves
+ * @property {number} durationS Simulation time.
+ * @property {PathPoint[]} path Of the rear axle. Every `pathIndex` refers to it.
+ * @property {import("../attempt/eventLog").AttemptEvent[]} events
+ * @property {object[]} contacts The "contact" events.
+ * @property {{ actorType: string, path: PathPoint[] }[]} roadUserTracks
+ * @property {{ stepIndex: number, deltaM: ?number, pathIndex: ?number }[]} turnTimings
+ * @property {{ cause: string, stepIndex: ?number, amount: ?number, outcome: ?string }} diagnosis
+ * @property {?{ stepIndex: number }} resumePoint Where "Retry from here" starts.
+ * @property {string} carId
+ * @property {object} car With `seat`, `layout` and `plan`, the lesson as it was driven.
+ * @property {object} seat
+ * @property {object} layout
+ * @property {object} plan
+ */
 
 /** These go wrong on the approach, which a plain retry repeats. */
 const START_CAUSES = ["startWide", "startClose", "startSkewed"];
@@ -30,55 +60,54 @@ const findResumePoint = (diagnosis, turnTimings) => {
 	return stepIndex === undefined ? null : { stepIndex };
 };
 
-/** Lining up, which is everything before the car first turns, takes no moves. */
-const countDrivenMoves = (maneuver, segments) => {
-	const turnIndex = segments.findIndex(({ distanceM, steerRad }) => distanceM * steerRad !== 0);
-	return turnIndex < 0 ? 0 : countMoves(maneuver, segments.slice(turnIndex));
-};
-
-/** Returns the result record of the drive in `trace`, which began at `start`. */
+/**
+ * Scores an ended `drive` that began at step `firstStepIndex` of the lesson's plan.
+ * @returns {Result}
+ */
 export const scoreAttempt = ({
 	lesson,
 	level,
-	start,
-	trace,
-	contacts,
-	firstRecovery,
+	drive,
+	roadUserTracks,
+	firstStepIndex,
 	isPractice,
 }) => {
 	const { scenario, car, seat, layout, plan } = lesson;
-	const { failedChecks, ...metrics } = checkFinalPose(layout, trace.at(-1));
-	const moves = countDrivenMoves(layout.maneuver, [...start.skippedSegments, ...trace]);
-	const maxMoves = getMaxMoves(layout, plan.moveCount);
-	const collided = contacts.some(({ isCollision }) => isCollision);
-	if (maxMoves !== null && moves > maxMoves) failedChecks.push("moves");
-	if (collided) failedChecks.push("collision");
-
-	const verdict = { ...metrics, failedChecks, contacts, passed: failedChecks.length === 0 };
-	const turns = matchTurns(lesson, trace, start.stepIndex, firstRecovery);
+	const { trace, events } = drive;
+	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
+	const contacts = filterEvents("contact");
+	const [firstRecovery = null] = filterEvents("replanned");
+	const checks = checkDrive(drive);
+	const score = { checks, contacts, passed: areChecksPassed(checks) };
+	const turns = matchTurns(lesson, trace, firstStepIndex, firstRecovery);
 	const turnTimings = turns.map(({ step, run, deltaM }) => ({
 		stepIndex: step.index,
 		deltaM,
 		pathIndex: run?.startIndex ?? null,
 	}));
 	const diagnosis = diagnoseAttempt(lesson, trace, turns, {
-		...verdict,
+		...score,
 		hasRecovered: firstRecovery !== null,
 	});
 
 	return {
-		...verdict,
+		...score,
 		scenario,
 		level,
 		carId: car.id,
-		durationS: roundToDigits(trace.at(-1).timeS, 1),
-		moves,
-		idealMoves: plan.moveCount,
-		maxMoves,
-		collided,
+		durationS: roundToDigits(filterEvents("ended")[0].timeS, 1),
+		finalAngleDeg: CRITERIA.angle.measureFinalPose(measurePose(layout, trace.at(-1))),
+		curbDistanceCm: findCheck(checks, "curb")?.value ?? null,
+		moves: countDrivenMoves(drive),
+		collided: contacts.some(({ isCollision }) => isCollision),
 		isPractice,
 		turnTimings,
 		path: trace.map(toPathPoint),
+		events,
+		roadUserTracks: roadUserTracks.map(({ actorType, samples }) => ({
+			actorType,
+			path: samples.map(toPathPoint),
+		})),
 		car,
 		seat,
 		layout,

@@ -1,14 +1,16 @@
 // A symptom is one thing wrong with a result: { outcome, pathIndex (when it showed), measure,
 // observed }. `measure(poses)` gives a number for any drive, and `observed` is the learner's.
-import { createSiteColliders, getClearanceM } from "../physics/colliders";
+import { createStaticColliders, getClearanceM } from "../physics/colliders";
 import { toLocalPoint } from "../geometry/frames";
-import { measurePose, PASS_LIMITS } from "../rules/passLimits";
+import { CRITERIA } from "../rules/criteria";
+import { findCheck } from "../rules/passChecks";
+import { measurePose } from "../rules/passLimits";
 import { getVehicleBox } from "../vehicle";
 
 const MAX_CLEARANCE_M = 1;
 
 const createContactSymptom = (layout, { isCollision, colliderIndex, pathIndex }) => {
-	const colliders = [createSiteColliders(layout)[colliderIndex]];
+	const colliders = [createStaticColliders(layout)[colliderIndex]];
 	return {
 		outcome: isCollision ? "collision" : "curbTouch",
 		pathIndex,
@@ -21,22 +23,33 @@ const createContactSymptom = (layout, { isCollision, colliderIndex, pathIndex })
 	};
 };
 
-const getPoseOutcome = (layout, { failedChecks, curbDistanceCm }) => {
-	if (failedChecks.includes("curb")) {
-		return curbDistanceCm > PASS_LIMITS.maxCurbDistanceCm ? "curbFar" : "curbClose";
-	}
-	if (failedChecks.includes("center")) return "offCenter";
-	if (failedChecks.includes("angle")) return "angle";
-	if (!failedChecks.includes("position")) return null;
-	return layout.maneuver.family === "pullOut" ? "outsideLane" : "outsideSpot";
+const getSpotOffset = (layout, poses) =>
+	toLocalPoint(layout.spot, getVehicleBox(layout.vehicle, poses.at(-1)));
+
+const measureLateralOffset = (layout, poses) => getSpotOffset(layout, poses).y;
+
+const measureAxialOffset = (layout, poses) => getSpotOffset(layout, poses).x;
+
+/** The signed, unrounded measures of the checks that a fault can explain, in order of precedence. */
+const CHECK_MEASURES = {
+	curb: measureLateralOffset,
+	center: measureLateralOffset,
+	angle: (layout, poses) => measurePose(layout, poses.at(-1)).angleDeg,
+	insideSpot: measureAxialOffset,
+	insideBay: measureAxialOffset,
+	insideLane: measureLateralOffset,
+	farLane: (layout, poses) =>
+		Math.max(...poses.map((pose) => measurePose(layout, pose).farLaneOverhangM)),
 };
 
-const createPoseSymptom = (layout, trace, outcome) => {
-	const measure = (poses) => {
-		if (outcome === "angle") return measurePose(layout, poses.at(-1)).angleDeg;
-		const offset = toLocalPoint(layout.spot, getVehicleBox(layout.vehicle, poses.at(-1)));
-		return outcome === "outsideSpot" ? offset.x : offset.y;
-	};
+const findCheckSymptom = (layout, trace, checks) => {
+	const check = Object.keys(CHECK_MEASURES)
+		.map((id) => findCheck(checks, id))
+		.find((candidate) => candidate?.passed === false);
+	if (!check) return null;
+
+	const measure = (poses) => CHECK_MEASURES[check.id](layout, poses);
+	const outcome = CRITERIA[check.id].getCause(check, layout);
 	return { outcome, pathIndex: trace.length, observed: measure(trace), measure };
 };
 
@@ -44,14 +57,12 @@ const createPoseSymptom = (layout, trace, outcome) => {
  * Returns the symptoms of a drive that met no road user, in the order in which they showed. What
  * follows a collision says nothing about the result.
  */
-export const findSymptoms = (layout, trace, verdict) => {
-	const collision = verdict.contacts.find(({ isCollision }) => isCollision);
-	const firstContact = verdict.contacts.find(({ target }) => target !== "bounds");
-	const poseOutcome = !collision && getPoseOutcome(layout, verdict);
+export const findSymptoms = (layout, trace, { checks, contacts }) => {
+	const collision = contacts.find(({ isCollision }) => isCollision);
+	const firstContact = contacts.find(({ target }) => target !== "bounds");
 
 	return [
-		firstContact?.target === "curb" && createContactSymptom(layout, firstContact),
-		collision && createContactSymptom(layout, collision),
-		poseOutcome && createPoseSymptom(layout, trace, poseOutcome),
+		firstContact !== collision && createContactSymptom(layout, firstContact),
+		collision ? createContactSymptom(layout, collision) : findCheckSymptom(layout, trace, checks),
 	].filter(Boolean);
 };

@@ -208,6 +208,15 @@ describe("describeDiagnosis", () => {
 		});
 	});
 
+	test.each(["guided", "cues"])("a %s pass at a custom spot names no next level", (level) => {
+		const format = createFormat("en");
+		const getFix = (scenario) =>
+			describeDiagnosis(format.t, format, { ...attempt, level, scenario }).fix;
+
+		expect(getFix({})).toMatch(/level/);
+		expect(getFix({ customSpot: { lengthMm: 6000 } })).toMatch(/^You can do it in your own spot/);
+	});
+
 	test.each(Object.keys(LANGUAGES))("every cause has complete text in %s", (language) => {
 		for (const cause of Object.keys(LANGUAGES.en.translation.review.cause)) {
 			const text = Object.values(describeIn(language, { cause, outcome: null })).join(" ");

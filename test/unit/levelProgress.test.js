@@ -1,3 +1,4 @@
+import { areChecksPassed, createCheck } from "../../simulation/rules/passChecks";
 import { requestRatingIfDue } from "../../store/attemptThunks";
 import { selectLevelProgress, selectProfile, selectUnlockedLevels } from "../../store/selectors";
 import { openTestStore } from "./support/store";
@@ -39,17 +40,44 @@ test.each([
 	expect(app.select(selectProfile).successfulParks).toBe(1);
 });
 
-const TIGHT = { scenario: { spotSize: "tight" } };
-const createBayFields = (centerOffsetCm) => ({ curbDistanceCm: null, centerOffsetCm });
+const CHECK_DEFAULTS = [
+	["angle", 1, { max: 3 }],
+	["curb", 20, { min: 10, max: 30 }],
+	["center", 0, { max: 20 }],
+	["insideSpot", 0, { max: 0 }],
+	["moves", 3, { ideal: 3, max: 4 }],
+	["collision", 0, { max: 0 }],
+];
+
+const createRankedFields = ({ spotSize = "roomy", ...values }) => {
+	const checks = CHECK_DEFAULTS.map(([id, value, limit]) =>
+		createCheck(id, values[id] ?? value, limit),
+	);
+	return {
+		scenario: { spotSize },
+		checks,
+		passed: areChecksPassed(checks),
+		collided: values.collision > 0,
+	};
+};
 
 test.each([
-	["a pass over a tighter fail", {}, { ...TIGHT, passed: false }],
-	["a tighter spot over fewer moves", { ...TIGHT, moves: 4 }, {}],
-	["fewer extra moves over a smaller angle", { finalAngleDeg: 2.9 }, { moves: 4 }],
-	["a smaller angle", { finalAngleDeg: 0.2 }, {}],
-	["a curb distance nearer to 20 cm", { curbDistanceCm: 23 }, { curbDistanceCm: 11 }],
-	["a smaller offset in a bay", createBayFields(2), createBayFields(19)],
-])("the best result prefers %s", async (_, betterFields, worseFields) => {
+	["a pass over a tighter fail", {}, { spotSize: "tight", curb: 31 }],
+	["a tighter spot over fewer moves", { spotSize: "tight", moves: 4 }, {}],
+	["fewer extra moves over smaller errors", { angle: 2.9, curb: 30 }, { moves: 4 }],
+	["a smaller angle", { angle: 0.2 }, {}],
+	["a curb distance nearer to 20 cm", { curb: 23 }, { curb: 11 }],
+	["a smaller offset in a bay", { center: 2 }, { center: 19 }],
+	[
+		"a 1 cm miss over a tighter collision",
+		{ curb: 31, moves: 4 },
+		{ spotSize: "tight", collision: 1, angle: 21.7, curb: 98 },
+	],
+	["any miss over a collision", { angle: 40, curb: 150 }, { collision: 1 }],
+	["a smaller miss over a tighter spot", { curb: 31 }, { spotSize: "tight", angle: 8 }],
+	["a smaller overhang", { insideSpot: 2, angle: 3 }, { insideSpot: 40 }],
+])("the best result prefers %s", async (_, betterValues, worseValues) => {
+	const [betterFields, worseFields] = [betterValues, worseValues].map(createRankedFields);
 	await app.addAttempt(worseFields);
 	const expectedId = await app.addAttempt(betterFields);
 	await app.addAttempt(worseFields);

@@ -1,5 +1,16 @@
 import * as v from "valibot";
-import { Count, Level, Scenario, Timestamp } from "./fields";
+import { CRITERIA } from "../../../simulation/rules/criteria";
+import { ACTOR_SIZES } from "../../../simulation/traffic/bodies";
+import { migrateAttempt, migrateAttemptIndex, migrateAttemptPage } from "./attemptsVersion1";
+import { Car, Count, Level, ManeuverId, Scenario, Seat, Timestamp } from "./fields";
+import { Layout, Plan } from "./lessonFields";
+
+const Check = v.object({
+	id: v.picklist(Object.keys(CRITERIA)),
+	value: v.nullable(v.number()),
+	limit: v.looseObject(v.entriesFromList(["min", "max", "ideal"], v.optional(v.number()))),
+	passed: v.boolean(),
+});
 
 const AttemptSummary = v.object({
 	id: v.string(),
@@ -8,19 +19,19 @@ const AttemptSummary = v.object({
 	scenario: Scenario,
 	level: Level,
 	carId: v.string(),
+	car: v.object({ make: v.string(), model: v.string(), isCustom: v.boolean() }),
 	durationS: v.number(),
 	finalAngleDeg: v.number(),
 	curbDistanceCm: v.nullish(v.number(), null),
-	centerOffsetCm: v.nullish(v.number(), null),
 	moves: Count,
-	idealMoves: Count,
+	checks: v.array(Check),
 	collided: v.boolean(),
 	passed: v.boolean(),
 	isPractice: v.optional(v.boolean(), false),
 });
 
 const LevelProgress = v.object({
-	maneuverId: v.string(),
+	maneuverId: ManeuverId,
 	level: Level,
 	passedAt: v.nullable(Timestamp),
 	bestAttemptId: v.string(),
@@ -33,21 +44,70 @@ const AttemptIndex = v.object({
 	nextSequence: Count,
 	totals: v.object({ attemptCount: Count, passedCount: Count }),
 	recentSummaries: v.array(AttemptSummary),
-	levelProgress: v.record(v.string(), v.record(Level, LevelProgress)),
+	levelProgress: v.record(ManeuverId, v.record(Level, LevelProgress)),
 });
 
-const Attempt = v.looseObject({
-	...AttemptSummary.entries,
-	turnTimings: v.array(v.looseObject({ stepIndex: Count })),
-	path: v.array(
-		v.looseObject({ t: v.number(), x: v.number(), y: v.number(), headingDeg: v.number() }),
-	),
+const Path = v.pipe(
+	v.array(v.object({ t: v.number(), x: v.number(), y: v.number(), headingDeg: v.number() })),
+	v.nonEmpty(),
+);
+
+const AttemptEvent = v.looseObject({ eventType: v.string(), timeS: v.number(), pathIndex: Count });
+
+const Contact = v.looseObject({
+	...AttemptEvent.entries,
+	target: v.string(),
+	carPart: v.string(),
+	isCollision: v.boolean(),
+	x: v.number(),
+	y: v.number(),
 });
+
+const hasValidIndexes = ({ plan, path, turnTimings, events, contacts, diagnosis, resumePoint }) =>
+	[...turnTimings, diagnosis, resumePoint].every(
+		(entry) => (entry?.stepIndex ?? -1) < plan.steps.length,
+	) &&
+	[...turnTimings, ...events, ...contacts].every(
+		({ pathIndex }) => (pathIndex ?? -1) < path.length,
+	);
+
+const Attempt = v.pipe(
+	v.looseObject({
+		...AttemptSummary.entries,
+		car: Car,
+		seat: Seat,
+		layout: Layout,
+		plan: Plan,
+		path: Path,
+		events: v.array(AttemptEvent),
+		contacts: v.array(Contact),
+		roadUserTracks: v.array(
+			v.object({ actorType: v.picklist(Object.keys(ACTOR_SIZES)), path: Path }),
+		),
+		turnTimings: v.array(
+			v.looseObject({
+				stepIndex: Count,
+				deltaM: v.nullable(v.number()),
+				pathIndex: v.nullable(Count),
+			}),
+		),
+		diagnosis: v.looseObject({
+			cause: v.string(),
+			stepIndex: v.nullable(Count),
+			amount: v.nullable(v.number()),
+			outcome: v.nullable(v.string()),
+		}),
+		resumePoint: v.nullable(v.looseObject({ stepIndex: Count })),
+	}),
+	v.check(hasValidIndexes, "A stepIndex or pathIndex is beyond the end of plan.steps or path"),
+);
+
+const AttemptPage = v.object({ summaries: v.array(AttemptSummary) });
 
 export const ATTEMPT_FORMATS = {
-	attempts: { schema: AttemptIndex, migrations: {} },
-	attempt: { schema: Attempt, migrations: {} },
-	attemptPage: { schema: v.object({ summaries: v.array(AttemptSummary) }), migrations: {} },
+	attempts: { schema: AttemptIndex, migrations: { 1: migrateAttemptIndex } },
+	attempt: { schema: Attempt, migrations: { 1: migrateAttempt } },
+	attemptPage: { schema: AttemptPage, migrations: { 1: migrateAttemptPage } },
 };
 
 /** Returns the fields of `attempt` that the history and the progress need. */

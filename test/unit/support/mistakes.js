@@ -1,8 +1,10 @@
 import { createAttemptSimulation } from "../../../simulation/attempt";
 import { measureStepProgress } from "../../../simulation/planner/stepProgress";
-import { driveDistance, driveSegments } from "./driving";
+import { driveSegments } from "./driving";
 
 const SIDESTEP_RADIUS_M = 25;
+/** One press of this length stays below the speed at which a curb touch is a collision. */
+const MAX_PRESS_M = 0.5;
 
 /** Returns a shallow S-curve that moves the car only sideways, by `offsetM` (positive is left). */
 const createSidestep = ({ wheelbaseM }, offsetM) => {
@@ -38,7 +40,9 @@ export const driveWithMistakes = (
 		const { remainingM } = measureStepProgress(step, simulation.state.pose, vehicle.wheelbaseM);
 		const lengthM = isAiming ? remainingM * lengthScale : Math.abs(step.distanceM);
 		const drivenM = Math.max(0, lengthM + (errorsM[step.index] ?? 0));
-		driveDistance(simulation, { distanceM: Math.sign(step.distanceM) * drivenM, steerRad });
+		const pressCount = Math.ceil(drivenM / MAX_PRESS_M);
+		const press = { distanceM: (Math.sign(step.distanceM) * drivenM) / pressCount, steerRad };
+		driveSegments(simulation, Array(pressCount).fill(press));
 	}
 	return simulation.finish();
 };

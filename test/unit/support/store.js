@@ -1,29 +1,12 @@
-import { DEFAULT_SCENARIO } from "../../../simulation/scenario";
 import { finishAttempt, loadOlderAttempts } from "../../../store/attemptThunks";
 import { flushStore, openStore } from "../../../store/openStore";
 import { selectAttemptSummaries, selectFirstLoadedSequence } from "../../../store/selectors";
 import { createFakeStorageServices } from "../../fakes/storageServices";
+import { createResult } from "./results";
+
+export { createResult };
 
 const FIRST_START_TIME_MS = Date.UTC(2027, 0, 1);
-
-/** Returns a passed Guided result with the fields that the store reads. */
-export const createResult = ({ scenario, ...fields } = {}) => ({
-	scenario: { ...DEFAULT_SCENARIO, ...scenario },
-	level: "guided",
-	carId: "default",
-	durationS: 42,
-	finalAngleDeg: 1,
-	curbDistanceCm: 20,
-	centerOffsetCm: null,
-	moves: 3,
-	idealMoves: 3,
-	collided: false,
-	passed: true,
-	isPractice: false,
-	turnTimings: [{ stepIndex: 0, deltaM: 0.1 }],
-	path: [{ t: 0, x: 0, y: 3, headingDeg: 0 }],
-	...fields,
-});
 
 /** Opens a store on `services`. `restart()` flushes it and opens a new one on the same storage. */
 export const openTestStore = async (services = createFakeStorageServices()) => {

@@ -1,0 +1,135 @@
+import { roundToDigits } from "../geometry/scalars";
+import { sampleSegments } from "../kinematics";
+import { countDrivenMoves, getEntryDirection } from "./moves";
+import { isCenterInSpot, measurePose } from "./passLimits";
+
+/**
+ * @typedef {object} Drive What an attempt has recorded so far.
+ * @property {object} layout
+ * @property {object} plan The ideal path.
+ * @property {object} startPose Where `segments` begin.
+ * @property {object[]} segments Includes the part of the plan that a resumed attempt skipped.
+ * @property {object[]} trace The driven poses, each with the segment that led to it.
+ * @property {object[]} events The event log.
+ */
+
+/**
+ * @typedef {object} Criterion Its strings are `check.<id>` and `review.cause.<cause>`.
+ * @property {(measurement: object, layout: object, pose: object) => number} [measureFinalPose] The
+ *   value, if the final pose decides it. It is rounded as shown, so a figure agrees with its result.
+ * @property {(drive: Drive) => number} [measureDrive] The value otherwise.
+ * @property {(drive: Drive) => number} [measureIdeal] The plan's value, for `maxOverIdeal` limits.
+ * @property {"figure" | "yesNo" | "failure"} display The review shows the value, or whether it
+ *   passed, or a notice only if it failed.
+ * @property {string} [unit] Of a figure: "degree", "centimeter" or another key of `units.short`.
+ * @property {number} scale The difference in value that weighs 1 when attempts are ranked.
+ * @property {(check: object, layout: object) => string} getCause The diagnosis of a failure.
+ * @property {boolean} [isRootCause] No fault in following the plan explains a failure.
+ */
+
+const PLAN_SPACING_M = 0.1;
+/** Absorbs floating-point error in a pose that is exactly on a boundary. */
+const OVERHANG_TOLERANCE_M = 1e-9;
+
+const toOverhangCm = (overhangM) =>
+	Math.max(0, Math.ceil(100 * (overhangM - OVERHANG_TOLERANCE_M)));
+
+const measureFarLaneCm = (layout, poses) =>
+	poses.reduce(
+		(maxCm, pose) => Math.max(maxCm, toOverhangCm(measurePose(layout, pose).farLaneOverhangM)),
+		0,
+	);
+
+const isFacingBackward = ({ angleDeg, isInsideLane }, layout, pose) =>
+	Math.abs(angleDeg) > 90 &&
+	(layout.maneuver.goalRegion === "lane" ? isInsideLane : isCenterInSpot(layout, pose));
+
+/** True when the car is in the spot, and its center last crossed into it in the wrong direction. */
+const hasWrongEntry = ({ layout, trace }) => {
+	let index = trace.length;
+	while (index > 0 && isCenterInSpot(layout, trace[index - 1])) index--;
+	return trace[index]?.distanceM * getEntryDirection(layout.maneuver) < 0;
+};
+
+/** @type {Record<string, Criterion>} */
+export const CRITERIA = {
+	angle: {
+		measureFinalPose: ({ angleDeg }) => roundToDigits(90 - Math.abs(90 - Math.abs(angleDeg)), 1),
+		display: "figure",
+		unit: "degree",
+		scale: 3,
+		getCause: () => "angle",
+	},
+	curb: {
+		measureFinalPose: ({ curbDistanceM }) => Math.max(0, Math.round(100 * curbDistanceM)),
+		display: "figure",
+		unit: "centimeter",
+		scale: 10,
+		getCause: ({ value, limit }) => (value > limit.max ? "curbFar" : "curbClose"),
+	},
+	center: {
+		measureFinalPose: ({ centerOffsetM }) => Math.round(100 * Math.abs(centerOffsetM)),
+		display: "figure",
+		unit: "centimeter",
+		scale: 10,
+		getCause: () => "offCenter",
+	},
+	insideSpot: {
+		measureFinalPose: ({ endOverhangM }) => toOverhangCm(endOverhangM),
+		display: "failure",
+		scale: 20,
+		getCause: () => "outsideSpot",
+	},
+	insideBay: {
+		measureFinalPose: ({ bayEntranceOverhangM }) => toOverhangCm(bayEntranceOverhangM),
+		display: "failure",
+		scale: 20,
+		getCause: () => "outsideSpot",
+	},
+	insideLane: {
+		measureFinalPose: ({ laneOverhangM }) => toOverhangCm(laneOverhangM),
+		display: "yesNo",
+		scale: 20,
+		getCause: () => "outsideLane",
+	},
+	facing: {
+		measureFinalPose: (...parameters) => Number(isFacingBackward(...parameters)),
+		display: "failure",
+		scale: 0.2,
+		getCause: (_, { maneuver }) =>
+			maneuver.goalRegion === "bay" ? `${maneuver.entry}EntryExpected` : "againstTraffic",
+		isRootCause: true,
+	},
+	entry: {
+		measureDrive: (drive) => Number(hasWrongEntry(drive)),
+		display: "failure",
+		scale: 0.2,
+		getCause: (_, { maneuver }) => `${maneuver.entry}EntryExpected`,
+		isRootCause: true,
+	},
+	farLane: {
+		measureDrive: ({ layout, trace }) => measureFarLaneCm(layout, trace),
+		measureIdeal: ({ layout, plan }) =>
+			measureFarLaneCm(
+				layout,
+				sampleSegments(plan.startPose, plan.segments, layout.vehicle.wheelbaseM, PLAN_SPACING_M),
+			),
+		display: "failure",
+		scale: 50,
+		getCause: () => "farLane",
+	},
+	moves: {
+		measureDrive: countDrivenMoves,
+		measureIdeal: ({ plan }) => plan.moveCount,
+		display: "figure",
+		unit: "count",
+		scale: 1,
+		getCause: () => "extraMoves",
+	},
+	collision: {
+		measureDrive: ({ events }) => events.filter(({ isCollision }) => isCollision).length,
+		display: "failure",
+		scale: 1,
+		getCause: () => "collision",
+	},
+};
