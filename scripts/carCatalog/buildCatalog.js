@@ -2,9 +2,12 @@
 const fs = require("node:fs");
 const path = require("node:path");
 const { readCanadianRows } = require("./canadianModels");
+const { applyCorrections, readCorrections } = require("./corrections");
 const { getVauxhallModels, readEuropeanRows } = require("./europeanModels");
 const { mergeGenerations } = require("./mergeGenerations");
-const { groupBy, isPlausibleSize } = require("./sourceRows");
+const { isPlausibleSize } = require("./plausibility");
+const { getModelKey, groupBy } = require("./sourceRows");
+const { readSupplementRows } = require("./supplement");
 
 const OUTPUT_PATH = path.join(__dirname, "../../assets/data/carModels.json");
 /** A generation that the sources list up to this year is still current. */
@@ -21,9 +24,10 @@ const compareGenerations = (first, second) =>
 const isCurrent = ({ yearTo }) => (yearTo ?? SOURCE_YEAR) >= SOURCE_YEAR;
 const isInProduction = (generations) => generations.some(isCurrent);
 
-/** utils/carCatalog.js reads these columns. */
-const toColumns = ({ yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType, keywords }) => {
-	const terms = keywords
+/** catalog/carCatalog.js reads these columns. */
+const toColumns = (generation) => {
+	const { yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType } = generation;
+	const terms = generation.keywords
 		.join(" ")
 		.toLowerCase()
 		.match(/[a-z\d]+/g);
@@ -36,20 +40,23 @@ const toColumns = ({ yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType,
 		wheelbaseMm,
 		bodyType,
 		[...new Set(terms)].join(" "),
+		...generation.markets,
 	];
 };
 
 const buildCatalog = (sourceDirectory) => {
 	const europeanRows = readEuropeanRows(sourceDirectory);
 	const canadianRows = readCanadianRows(sourceDirectory, europeanRows);
+	const corrections = readCorrections();
+	const cleanRows = (rows) => applyCorrections(rows, corrections).filter(isPlausibleSize);
 	const generations = mergeGenerations(
-		europeanRows.filter(isPlausibleSize),
-		canadianRows.filter(isPlausibleSize),
+		[...cleanRows(europeanRows), ...readSupplementRows()],
+		cleanRows(canadianRows),
 	);
 	generations.push(...getVauxhallModels(generations));
 
 	// The search breaks ties by this order, so models in production come first.
-	const lines = groupBy(generations.sort(compareGenerations), ({ make, model }) => make + model)
+	const lines = groupBy(generations.sort(compareGenerations), getModelKey)
 		.sort((first, second) => isInProduction(second) - isInProduction(first))
 		.map((group) => JSON.stringify([group[0].make, group[0].model, group.map(toColumns)]));
 	fs.writeFileSync(OUTPUT_PATH, `[\n${lines.join(",\n")}\n]\n`);

@@ -1,6 +1,6 @@
-const { DIMENSIONS, groupBy, isPlausibleSize, readSourceRows } = require("./sourceRows");
-
-const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX", "X", "XI"];
+const { getGenerationKeywords } = require("./generationKeywords");
+const { isPlausibleSize } = require("./plausibility");
+const { DIMENSIONS, groupBy, readSourceRows } = require("./sourceRows");
 
 const NAME_REWRITES = [
 	[/^(\d)er( Coupé)?/, "$1 Series"],
@@ -13,6 +13,13 @@ const NAME_REWRITES = [
 const DERIVATIVE_NAMES = {
 	"Renault Scénic III": "Grand Scénic",
 	"Renault Scénic IV": "Grand Scénic",
+};
+
+/** Generations that owners know by another name than the source's. */
+const GENERATION_NAMES = {
+	"Ford Fiesta Mk5": "Mk6",
+	"Ford Fiesta Mk6": "Mk7",
+	"Ford Fiesta Mk7": "Mk8",
 };
 
 /** Its register width is doubtful, and the Canadian source covers it. */
@@ -37,17 +44,14 @@ const joinSources = ([firstRow, wikidataRow = firstRow]) => {
 	return isPlausibleSize(joinedRow) ? joinedRow : firstRow;
 };
 
-/** Returns the ways in which owners write a generation: "VII" is also "7" and "Mk7". */
-const getGenerationKeywords = (generation) => {
-	const number = ROMAN_NUMERALS.indexOf(generation) + 1 || /^Mk(\d)$/.exec(generation)?.[1];
-	return number ? [generation, `${number}`, `Mk${number}`] : [generation];
-};
-
 const renameModel = (row) => {
 	const model =
 		DERIVATIVE_NAMES[getGenerationKey(row)] ??
 		NAME_REWRITES.reduce((name, rewrite) => name.replace(...rewrite), row.model);
-	return { ...row, model, keywords: getGenerationKeywords(row.generation) };
+	// In "W463 (2018)", the year would match as a name.
+	const generation =
+		GENERATION_NAMES[getGenerationKey(row)] ?? row.generation.replace(/\b(19|20)\d\d\b/, "");
+	return { ...row, model, keywords: getGenerationKeywords(generation) };
 };
 
 /** Returns one row per generation, including the incomplete ones. */

@@ -1,19 +1,16 @@
-const { DIMENSIONS, groupBy } = require("./sourceRows");
+const {
+	DIMENSIONS,
+	getLastYear,
+	getModelKey,
+	getYearGap,
+	groupBy,
+	hasSimilarSize,
+} = require("./sourceRows");
 
 /** Rows within these differences have one size. */
 const SIZE_TOLERANCE = { lengthMm: 50, widthMm: 30, wheelbaseMm: 15 };
 /** Within the years of a generation, rows this close to it are trims with other bumpers. */
 const TRIM_TOLERANCE = { lengthMm: 120, widthMm: 150, wheelbaseMm: 40 };
-
-const getModelKey = ({ make, model }) => `${make}|${model}`;
-const getLastYear = ({ yearTo }) => yearTo ?? Infinity;
-
-const hasSimilarSize = (first, second, tolerance) =>
-	DIMENSIONS.every((name) => Math.abs(first[name] - second[name]) <= tolerance[name]);
-
-/** Returns the years between two ranges; it is 0 or less when they share a year. */
-const getYearGap = (first, second) =>
-	Math.max(first.yearFrom - getLastYear(second), second.yearFrom - getLastYear(first));
 
 const isTrimOf = (generation, row) =>
 	row.yearFrom >= generation.yearFrom &&
@@ -21,10 +18,11 @@ const isTrimOf = (generation, row) =>
 	row.bodyType === generation.bodyType &&
 	hasSimilarSize(generation, row, TRIM_TOLERANCE);
 
-const extendGeneration = (generation, { yearFrom, yearTo, keywords }) => {
+const extendGeneration = (generation, { yearFrom, yearTo, keywords, markets }) => {
 	generation.yearFrom = Math.min(generation.yearFrom, yearFrom);
 	generation.yearTo &&= Math.max(generation.yearTo, yearTo);
 	generation.keywords = [...new Set([...generation.keywords, ...keywords])];
+	generation.markets = [...new Set([...generation.markets, ...markets])];
 };
 
 const inferBodyTypeFromHeight = ({ heightMm, lengthMm }) => {
@@ -72,34 +70,39 @@ const mergeModelRows = (modelRows) => {
 	return generations;
 };
 
-/** Merges `canadian` into the European generations of its size; returns whether there are any. */
-const mergeIntoEuropean = (canadian, europeanGenerations) => {
-	const matches = europeanGenerations
+/** Merges `canadian` into the `generationRows` of its size; returns whether there are any. */
+const mergeIntoGenerations = (canadian, generationRows) => {
+	const matches = generationRows
 		.filter(
-			(european) =>
-				getModelKey(european) === getModelKey(canadian) &&
-				getYearGap(european, canadian) <= 0 &&
-				hasSimilarSize(european, canadian, SIZE_TOLERANCE),
+			(generation) =>
+				getModelKey(generation) === getModelKey(canadian) &&
+				getYearGap(generation, canadian) <= 0 &&
+				hasSimilarSize(generation, canadian, SIZE_TOLERANCE),
 		)
 		.sort((first, second) => first.yearFrom - second.yearFrom);
 
-	for (const european of matches) {
-		extendGeneration(european, {
-			yearFrom: (european === matches[0] ? canadian : european).yearFrom,
-			yearTo: (european === matches.at(-1) ? canadian : european).yearTo,
+	for (const generation of matches) {
+		// A generation of similar size that only touches these years need not have been sold in Canada.
+		const isNeighbor = matches.length > 1 && getYearGap(generation, canadian) > -2;
+		extendGeneration(generation, {
+			yearFrom: (generation === matches[0] ? canadian : generation).yearFrom,
+			yearTo: (generation === matches.at(-1) ? canadian : generation).yearTo,
 			keywords: canadian.keywords,
+			markets: isNeighbor ? [] : canadian.markets,
 		});
 	}
 	return matches.length > 0;
 };
 
 /** Returns one record per model generation and size. Every size is that of a source row. */
-const mergeGenerations = (europeanRows, canadianRows) => {
-	fillBodyTypes([...europeanRows, ...canadianRows]);
+const mergeGenerations = (generationRows, canadianRows) => {
+	fillBodyTypes([...generationRows, ...canadianRows]);
 	const canadianGenerations = groupBy(canadianRows, getModelKey).flatMap(mergeModelRows);
 	return [
-		...canadianGenerations.filter((generation) => !mergeIntoEuropean(generation, europeanRows)),
-		...europeanRows,
+		...canadianGenerations.filter(
+			(generation) => !mergeIntoGenerations(generation, generationRows),
+		),
+		...generationRows,
 	];
 };
 

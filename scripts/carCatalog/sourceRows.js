@@ -7,11 +7,22 @@ const DIMENSIONS = ["lengthMm", "widthMm", "wheelbaseMm"];
 /** Source body styles that the catalog calls by another name. */
 const BODY_TYPES = { micro: "hatchback", mpv: "minivan", roadster: "convertible" };
 
+/** Where the cars of a file without a `markets` column are sold. */
+const FILE_MARKETS = {
+	"rdw.csv": "europe",
+	"wikidata.csv": "europe",
+	"cvs_vpic.csv": "northAmerica",
+};
+
 const parseInteger = (text) => (text ? Number(text) : null);
+const parseList = (text, separator) => (text ? text.split(separator) : []);
+
+const readCsv = (directory, fileName) =>
+	parse(fs.readFileSync(path.join(directory, fileName)), { columns: true });
 
 /** Returns the rows of one source file; an empty or absent number is null. */
-const readSourceRows = (sourceDirectory, fileName) =>
-	parse(fs.readFileSync(path.join(sourceDirectory, fileName)), { columns: true }).map((row) => ({
+const readSourceRows = (directory, fileName) =>
+	readCsv(directory, fileName).map((row) => ({
 		make: row.make,
 		model: row.model.replace(/\s+/g, " ").trim(),
 		generation: row.generation,
@@ -22,30 +33,9 @@ const readSourceRows = (sourceDirectory, fileName) =>
 		wheelbaseMm: parseInteger(row.wheelbase_mm),
 		heightMm: parseInteger(row.height_mm),
 		bodyType: BODY_TYPES[row.body_style] ?? (row.body_style || null),
-		flags: row.flags.split("|"),
+		flags: parseList(row.flags, "|"),
+		markets: parseList(row.markets ?? FILE_MARKETS[fileName], " "),
 	}));
-
-/** A wider figure probably includes the mirrors or dual rear wheels. */
-const getMaxWidthMm = ({ lengthMm, bodyType }) => {
-	if (bodyType === "pickup") return 2200;
-	if (lengthMm < 4400) return 1950;
-	return lengthMm < 5200 ? 2035 : 2130;
-};
-
-const isPlausibleSize = (row) => {
-	const { lengthMm, widthMm, wheelbaseMm } = row;
-	if (DIMENSIONS.some((dimension) => !row[dimension])) return false;
-
-	const wheelbaseRatio = wheelbaseMm / lengthMm;
-	// City cars have almost no overhang.
-	const maxWheelbaseRatio = lengthMm < 3600 ? 0.74 : 0.72;
-	return (
-		widthMm >= (lengthMm > 4300 ? 1650 : 1450) &&
-		widthMm <= getMaxWidthMm(row) &&
-		wheelbaseRatio >= 0.52 &&
-		wheelbaseRatio <= maxWheelbaseRatio
-	);
-};
 
 const groupBy = (items, getKey) => {
 	const groups = new Map();
@@ -57,4 +47,25 @@ const groupBy = (items, getKey) => {
 	return [...groups.values()];
 };
 
-module.exports = { DIMENSIONS, groupBy, isPlausibleSize, readSourceRows };
+const getModelKey = ({ make, model }) => `${make}|${model}`;
+const getLastYear = ({ yearTo }) => yearTo ?? Infinity;
+
+/** Returns the years between two ranges; it is 0 or less when they share a year. */
+const getYearGap = (first, second) =>
+	Math.max(first.yearFrom - getLastYear(second), second.yearFrom - getLastYear(first));
+
+/** Returns whether each dimension that `tolerance` names differs by at most its value. */
+const hasSimilarSize = (first, second, tolerance) =>
+	Object.entries(tolerance).every(([name, maxMm]) => Math.abs(first[name] - second[name]) <= maxMm);
+
+module.exports = {
+	DIMENSIONS,
+	getLastYear,
+	getModelKey,
+	getYearGap,
+	groupBy,
+	hasSimilarSize,
+	parseInteger,
+	readCsv,
+	readSourceRows,
+};
