@@ -29,6 +29,10 @@ export const MAX_CAR_NAME_LENGTH = 40;
 /** A backup camera is standard in the US and Canada from this model year. */
 export const CAMERA_MODEL_YEAR = 2019;
 
+/** Returns `car` with the camera that is standard in model `year`, which may be undefined. */
+export const applyModelYear = (car, year) =>
+	year >= CAMERA_MODEL_YEAR && !car.hasCamera ? { ...car, hasCamera: true } : car;
+
 const CUSTOM_CAR_LIMITS = {
 	lengthMm: { min: 3000, max: 6000 },
 	widthMm: { min: 1500, max: 2200 },

@@ -1,22 +1,22 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
-import { AppText } from "../components/AppText";
 import { ColumnList } from "../components/ColumnList";
-import { EmptyState } from "../components/EmptyState";
 import { CarForm } from "../components/myCar/CarForm";
 import { CarListItem } from "../components/myCar/CarListItem";
 import { CarSearchField } from "../components/myCar/CarSearchField";
+import { CarSearchSummary } from "../components/myCar/CarSearchSummary";
 import { SavedCars } from "../components/myCar/SavedCars";
+import { useCarSearch } from "../components/myCar/useCarSearch";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { useServices } from "../context/ServicesContext";
 import { carDeleted, carSaved } from "../store/profileSlice";
 import { selectSavedCars } from "../store/selectors";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
 import { createCustomCarDraft } from "../catalog/cars";
-import { searchCarModels } from "../catalog/carSearch";
+import { getRegionalMarket } from "../catalog/markets";
 
 export const MyCarScreen = () => {
 	const { t } = useTranslation();
@@ -27,7 +27,7 @@ export const MyCarScreen = () => {
 	const [query, setQuery] = useState("");
 	const [editedCar, setEditedCar] = useState(null);
 	const deferredQuery = useDeferredValue(query.trim());
-	const results = useMemo(() => searchCarModels(deferredQuery), [deferredQuery]);
+	const { results, prepareSearch } = useCarSearch(deferredQuery);
 	// A search result that the user has saved opens with their corrections.
 	const savedCar = savedCars.find(({ id }) => id === editedCar?.id);
 
@@ -53,23 +53,11 @@ export const MyCarScreen = () => {
 
 	const header = (
 		<View style={styles.header}>
-			<CarSearchField query={query} onChange={setQuery} />
-			{deferredQuery === "" && (
+			<CarSearchField query={query} onChange={setQuery} onFocus={prepareSearch} />
+			{deferredQuery === "" ? (
 				<SavedCars onSelectCar={openForm} onAddCustomCar={handleAddCustomCar} />
-			)}
-			{deferredQuery !== "" && results.length === 0 && (
-				<EmptyState
-					icon="search-outline"
-					title={t("myCar.noMatchTitle")}
-					message={t("myCar.noMatchMessage")}
-					actionLabel={t("myCar.addCustom")}
-					onAction={handleAddCustomCar}
-				/>
-			)}
-			{results.length > 0 && (
-				<AppText variant="label" accessibilityLiveRegion="polite">
-					{t("myCar.resultCount", { count: results.length })}
-				</AppText>
+			) : (
+				<CarSearchSummary results={results} onAddCustomCar={handleAddCustomCar} />
 			)}
 		</View>
 	);
@@ -79,11 +67,13 @@ export const MyCarScreen = () => {
 			<ColumnList
 				// A save remounts the list, which returns it to the active car at the top.
 				key={saveCount}
-				data={results}
-				renderItem={({ item }) => <CarListItem car={item} onSelect={openForm} />}
+				data={results.cars}
+				renderItem={({ item }) => (
+					<CarListItem car={item} regionalMarket={getRegionalMarket(item)} onSelect={openForm} />
+				)}
 				ListHeaderComponent={header}
 				ListFooterComponent={
-					results.length > 0 && (
+					results.hasMatches && (
 						<ActionButton
 							variant="secondary"
 							label={t("myCar.addCustom")}

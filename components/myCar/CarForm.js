@@ -24,7 +24,8 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 	const { formatLength } = useUnitFormat();
 	const carName = useCarName(car);
 	const { generation } = useCarDescription(car);
-	const [catalogCar] = useState(() => findCarModel(car.id));
+	// A saved copy stands in for a record that the catalog has since corrected or dropped.
+	const catalogCar = car.isCustom ? undefined : (findCarModel(car) ?? car);
 	const [model, setModel] = useState(car.model);
 	const [hasCamera, setHasCamera] = useState(car.hasCamera);
 	const [confirmation, setConfirmation] = useState(null);
@@ -37,7 +38,8 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 	});
 	const lengthField = useLengthField(getFieldOptions("lengthMm"));
 	const widthField = useLengthField(getFieldOptions("widthMm"));
-	const isDirty = lengthField.isDirty || widthField.isDirty || model !== car.model;
+	const isDirty =
+		lengthField.isDirty || widthField.isDirty || model !== car.model || hasCamera !== car.hasCamera;
 
 	const getPlaceholder = (dimension) =>
 		t("myCar.example", { example: formatLength(DEFAULT_CAR[dimension] / 1000) });

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCarDescription } from "./useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
@@ -6,10 +7,13 @@ import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 
-export const CarListItem = memo(function CarListItem({ car, onSelect }) {
+/** `regionalMarket` names where this version of the model is sold. */
+export const CarListItem = memo(function CarListItem({ car, regionalMarket, onSelect }) {
+	const { t } = useTranslation();
 	const carName = useCarName(car);
 	const { generation, size } = useCarDescription(car);
-	const descriptionLines = [generation, size].filter(Boolean);
+	const version = regionalMarket && t(`myCar.version.${regionalMarket}`);
+	const descriptionLines = [generation, version, size].filter(Boolean);
 
 	return (
 		<Panel

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ITEM_GAP } from "../../theme/metrics";
-import { getSearchIndex } from "../../catalog/carSearchIndex";
 import { IconButton } from "../IconButton";
 import { TextField } from "../TextField";
 
 const MAX_QUERY_LENGTH = 60;
 
-export const CarSearchField = ({ query, onChange }) => {
+export const CarSearchField = ({ query, onChange, onFocus }) => {
 	const { t } = useTranslation();
 
 	return (
@@ -21,8 +20,7 @@ export const CarSearchField = ({ query, onChange }) => {
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"
-				// The index is built while the keyboard opens, not on the first keystroke.
-				onFocus={getSearchIndex}
+				onFocus={onFocus}
 				onChangeText={onChange}
 				style={styles.field}
 			/>
