@@ -2,17 +2,23 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
-/** A directory may import its own layer and the layers after it. */
-const LAYERS = [
-	["dev", "test", "scripts"],
-	["navigation"],
-	["screens"],
-	["components", "hooks", "scene"],
-	["store", "context"],
-	["captions", "catalog"],
-	["simulation", "theme", "utils", "locales"],
+/** Each directory may import only the directories after it. */
+const PRODUCT_DIRECTORIES = [
+	"navigation",
+	"screens",
+	"components",
+	"scene",
+	"hooks",
+	"context",
+	"store",
+	"captions",
+	"catalog",
+	"utils",
+	"theme",
+	"locales",
+	"simulation",
 ];
-const PRODUCT_DIRECTORIES = LAYERS.slice(1).flat();
+const TOOLING_DIRECTORIES = ["dev", "test", "scripts"];
 
 const DEVICE_LIBRARIES = [
 	"expo-*",
@@ -23,14 +29,21 @@ const DEVICE_LIBRARIES = [
 	"@react-native-async-storage/*",
 ];
 
+/** Returns the zones in which each of `names` in `parentDirectory` imports only the later ones. */
+const createOrderZones = (parentDirectory, names) => {
+	const paths = names.map((name) => `${parentDirectory}/${name}`);
+	return paths.slice(1).map((target, index) => ({
+		target,
+		from: paths.slice(0, index + 1),
+		message: `Imports follow the order ${names.join(" → ")}.`,
+	}));
+};
+
 const importZones = [
-	...LAYERS.slice(1).map((layer, index) => ({
-		target: layer,
-		from: [...LAYERS.slice(0, index + 1).flat(), "services"],
-	})),
-	{ target: "services", from: LAYERS.slice(0, -1).flat() },
-	{ target: ["App.js", "index.js"], from: LAYERS[0] },
-	{ target: "simulation", from: ["theme", "utils", "locales"] },
+	...createOrderZones(".", ["index.js", "App.js", ...PRODUCT_DIRECTORIES]),
+	{ target: ["index.js", "App.js", "services", ...PRODUCT_DIRECTORIES], from: TOOLING_DIRECTORIES },
+	{ target: ["App.js", ...PRODUCT_DIRECTORIES], from: "services" },
+	{ target: "services", from: PRODUCT_DIRECTORIES.slice(0, PRODUCT_DIRECTORIES.indexOf("utils")) },
 ];
 
 const HERMES_RESTRICTIONS = [{ property: "toSorted", message: "Hermes lacks toSorted." }];

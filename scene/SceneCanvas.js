@@ -1,9 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Canvas } from "@react-three/fiber";
 import { useReducer, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ErrorPage } from "../components/ErrorPage";
 import { useServices } from "../context/ServicesContext";
 import { useIsScreenActive } from "../hooks/useIsScreenActive";
 import { createGlRenderer, getCanvasProps } from "./canvasOptions";
@@ -17,13 +15,13 @@ import { useForegroundValue } from "./useForegroundValue";
  *   `dispose()`.
  * - `drawFrame(sceneRenderer, size, deltaS)` draws, and returns true to get another frame.
  * - `subscribe(requestFrame)` reports other reasons to draw, and returns the unsubscribe function.
+ * - `onError()` reports that there is no GL context. The caller must then unmount this component,
+ *   before the Canvas rethrows the error to the app's error boundary.
  */
 export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
-	const { t } = useTranslation();
 	const { clock } = useServices();
 	const isActive = useIsScreenActive();
 	const [layoutSize, setLayoutSize] = useState(null);
-	const [isUnavailable, setIsUnavailable] = useState(false);
 	const [lostContextCount, handleContextLost] = useReducer((count) => count + 1, 0);
 
 	// A new expo-gl context assumes the foreground, and iOS ends an app that draws in the background.
@@ -40,8 +38,6 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 		try {
 			return createGlRenderer(parameters, size);
 		} catch (error) {
-			// This unmounts the Canvas before it can rethrow `error` to the app's error boundary.
-			setIsUnavailable(true);
 			onError?.();
 			throw error;
 		}
@@ -51,22 +47,8 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 	const contextKey = `${size?.width}x${size?.height}-${contextIndex}`;
 
 	return (
-		<View
-			collapsable={false}
-			onLayout={handleLayout}
-			style={[styles.container, !isUnavailable && styles.untouchable, style]}
-		>
-			{isUnavailable && (
-				<ErrorPage
-					icon="cube-outline"
-
-					title={t("scene.unavailableTitle")}
-					message={t("scene.unavailableMessage")}
-					actionLabel={t("common.retry")}
-					onAction={() => setIsUnavailable(false)}
-				/>
-			)}
-			{!isUnavailable && isFocused && size && (
+		<View collapsable={false} onLayout={handleLayout} style={[styles.container, style]}>
+			{isFocused && size && (
 				<Canvas key={contextKey} gl={createRenderer} {...getCanvasProps(size)}>
 					<FrameLoop
 						size={size}
@@ -82,6 +64,5 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 };
 
 const styles = StyleSheet.create({
-	container: { overflow: "hidden" },
-	untouchable: { pointerEvents: "none" },
+	container: { overflow: "hidden", pointerEvents: "none" },
 });
