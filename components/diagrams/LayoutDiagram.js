@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { createProjection } from "./projection";
 import { ProjectionContext } from "./ProjectionContext";
-import { Site } from "./Site";
+import { StaticLayer } from "./StaticLayer";
 import { WorldSvg } from "./WorldSvg";
 
 /**
@@ -30,7 +30,7 @@ export const LayoutDiagram = ({ layout, region, isUpright, label, overlay, style
 			{layout && projection && (
 				<ProjectionContext value={projection}>
 					<WorldSvg label={label}>
-						<Site layout={layout} />
+						<StaticLayer layout={layout} />
 						{children}
 					</WorldSvg>
 					{overlay}

@@ -5,9 +5,9 @@ import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { getCenterOffsetM } from "../../simulation/vehicle";
 import { formatRotation } from "../formatRotation";
 import { CAR_SHAPE_MARGIN_M, CarShape } from "./CarShape";
-import { projectPoint } from "./projection";
 import { useProjection } from "./ProjectionContext";
 import { formatSvg } from "./svgPaths";
+import { useWorldTransform } from "./useWorldTransform";
 import { getWheels, WHEEL_OUTLINE } from "./wheels";
 
 const MovingWheel = ({ pose, isFront, style }) => {
@@ -26,24 +26,12 @@ const MovingWheel = ({ pose, isFront, style }) => {
  */
 export const MovingCar = ({ vehicle, pose, areWheelsOnTop = false, children }) => {
 	const colors = useDiagramColors();
-	const projection = useProjection();
-	const { scale } = projection;
+	const { scale } = useProjection();
 	const centerOffsetM = getCenterOffsetM(vehicle);
 	const width = (vehicle.lengthM + 2 * CAR_SHAPE_MARGIN_M) * scale;
 	const height = (vehicle.widthM + 2 * CAR_SHAPE_MARGIN_M) * scale;
 
-	const poseStyle = useAnimatedStyle(() => {
-		const currentPose = pose.get();
-		const rearAxle = projectPoint(projection, currentPose);
-		return {
-			transform: [
-				{ translateX: rearAxle.x - width / 2 },
-				{ translateY: rearAxle.y - height / 2 },
-				{ rotate: formatRotation(-currentPose.headingRad - projection.rotationRad) },
-				{ translateX: centerOffsetM * scale },
-			],
-		};
-	});
+	const poseStyle = useWorldTransform(pose, width, height, centerOffsetM);
 
 	const getWheelStyle = ({ x, y, isFront }) => ({
 		left: width / 2 + (x - centerOffsetM - WHEEL_OUTLINE.lengthM / 2) * scale,

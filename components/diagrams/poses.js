@@ -13,5 +13,6 @@ export const interpolatePose = (poses, fractionalIndex) => {
 		y: interpolate(start.y, end.y),
 		headingRad: interpolate(start.headingRad, end.headingRad),
 		steerRad: interpolate(start.steerRad, end.steerRad),
+		timeS: interpolate(start.timeS, end.timeS),
 	};
 };

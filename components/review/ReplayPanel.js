@@ -17,6 +17,7 @@ import { Panel } from "../Panel";
 import { Slider } from "../Slider";
 import { getReplayGeometry } from "./replayGeometry";
 import { ReplayLegend } from "./ReplayLegend";
+import { ReplayRoadUser } from "./ReplayRoadUser";
 
 const MIN_ASPECT_RATIO = 1.4;
 const MAX_ASPECT_RATIO = 1.9;
@@ -28,6 +29,7 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 	const { isLandscapePhone } = useWindowClass();
 	const { poses, region } = geometry;
 	const pose = useDerivedValue(() => interpolatePose(poses, fraction.get() * (poses.length - 1)));
+	const timeS = useDerivedValue(() => pose.get().timeS);
 	const aspectRatio = clamp(
 		(region.maxX - region.minX) / (region.maxY - region.minY),
 		MIN_ASPECT_RATIO,
@@ -43,6 +45,9 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 			overlay={
 				<>
 					<MovingCar vehicle={layout.vehicle} pose={pose} />
+					{geometry.roadUsers.map((roadUser) => (
+						<ReplayRoadUser key={roadUser.actorType} {...roadUser} timeS={timeS} />
+					))}
 					<WorldSvg>
 						<DiagramPath points={geometry.drivenPoints} color="markerText" widthPt={5} />
 						<DiagramPath points={geometry.drivenPoints} />

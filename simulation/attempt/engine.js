@@ -89,9 +89,11 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		holdDurationS = 0;
 	};
 
+	const getTargetWheelRad = () => clamp(input.wheelRad, -MAX_WHEEL_RAD, MAX_WHEEL_RAD);
+
 	/** Returns true while the wheel is short of its input. */
 	const turnWheel = () => {
-		const targetWheelRad = clamp(input.wheelRad, -MAX_WHEEL_RAD, MAX_WHEEL_RAD);
+		const targetWheelRad = getTargetWheelRad();
 		state.wheelRad = stepToward(state.wheelRad, targetWheelRad, WHEEL_RATE_RAD_PER_S);
 		state.steerRad = toSteerRad(state.wheelRad);
 		return state.wheelRad !== targetWheelRad;
@@ -133,7 +135,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		copyPose(state.pose, previousPose);
 		state.timeS += TIME_STEP_S;
 		state.gear = input.gear;
-		traffic.update(state);
+		traffic.update(state, toSteerRad(getTargetWheelRad()));
 
 		limits.stopDistanceM = Infinity;
 		limits.speedMps = Infinity;

@@ -1,5 +1,6 @@
 // A body is the box of one road user at the latest time step. Its behaviour reads the learner's car
-// as `learner`: { box, minX, maxX, outerOffsetM, direction, speedMps }.
+// as `learner`: { vehicle, pose, box, minX, maxX, outerOffsetM, direction, speedMps, steerRad,
+// targetSteerRad }.
 import { areBoxesNear, getBoxClearanceM } from "../geometry/boxes";
 
 export const ACTOR_SIZES = {

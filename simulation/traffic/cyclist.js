@@ -2,7 +2,7 @@ import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 import { getPointClearanceM } from "../geometry/boxes";
 import { clamp } from "../geometry/scalars";
 import { BLOCKED_TIMEOUT_S, createBody, getHeadwayM, getLeadM, tryMoveBody } from "./bodies";
-import { isEnteringPathZone } from "./pathZone";
+import { isEnteringPathZone, ZONE_REACH_M } from "./pathZone";
 
 const RIDING_SPEED_MPS = 4.2;
 const ACCELERATION_MPS2 = 3;
@@ -14,10 +14,12 @@ const ENTRIES = { street: { direction: 1, distanceM: 26 }, lot: { direction: -1,
 const EXIT_DISTANCE_M = 40;
 const SWERVE_DISTANCE_M = 18;
 const STOP_HEADWAY_M = 4;
-/** From the car to the cyclist's center line, which lies inside the path zone. */
+/** The cyclist returns to the middle of the lane only beyond the path zone. */
+const RETURN_LEAD_M = ZONE_REACH_M + 0.5;
+/** From the car to the cyclist's center line: a straight path clears it, a swinging nose does not. */
 const PASSING_OFFSET_M = 0.85;
 const CURB_OFFSET_M = 0.45;
-/** From the parked cars to the cyclist's center line, so a car in the spot also has to wait. */
+/** From the parked cars to the cyclist's center line, so a car that pulls out has to wait. */
 const PARKED_ROW_OFFSET_M = 0.45;
 
 /** Returns a cyclist who passes the learner, or turns back where the car leaves no room. */
@@ -35,7 +37,7 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM, siteType }) =
 	const getTargetY = (learner) => {
 		const isPassing =
 			getHeadwayM(body, direction, learner) < SWERVE_DISTANCE_M &&
-			getLeadM(body, direction, learner) < 0;
+			getLeadM(body, direction, learner) < RETURN_LEAD_M;
 		const offsetM = isPassing ? learner.outerOffsetM + PASSING_OFFSET_M : laneOffsetM;
 		return roadSign * clamp(offsetM, minOffsetM, maxOffsetM);
 	};
@@ -96,7 +98,8 @@ export const createCyclist = ({ curbs, lane, roadSign, roadWidthM, siteType }) =
 			body.isActive = getLeadM(body, direction, learner) < EXIT_DISTANCE_M;
 		},
 		canStart: () => !body.isActive,
-		hasPassed: (learner) => getLeadM(body, direction, learner) > STOP_HEADWAY_M,
+		// Level with the car is enough: the pedestrian, who is next, needs 3 s to reach the road.
+		hasPassed: (learner) => getHeadwayM(body, direction, learner) < 0,
 		isHazard: (learner, learnerDirection) =>
 			isEnteringPathZone(body, learner, learnerDirection, curbs),
 	};

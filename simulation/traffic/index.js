@@ -7,17 +7,10 @@ import { createPassingCar } from "./passingCar";
 import { isInPathZone } from "./pathZone";
 import { createPedestrian } from "./pedestrian";
 
-/** Road users take turns, so they never meet. Each starts `delayS` after the last one has passed. */
+/** Road users take turns, so they never meet. Each starts when the last one has passed. */
 const SCHEDULES = {
-	street: [
-		{ createRoadUser: createCyclist, delayS: 0 },
-		{ createRoadUser: createPedestrian, delayS: 0 },
-		{ createRoadUser: createPassingCar, delayS: 0 },
-	],
-	lot: [
-		{ createRoadUser: createCyclist, delayS: 0 },
-		{ createRoadUser: createPedestrian, delayS: 2 },
-	],
+	street: [createCyclist, createPedestrian, createPassingCar],
+	lot: [createCyclist, createPedestrian],
 };
 
 /** A warning outlasts its cause by this long, so that it does not flicker. */
@@ -29,15 +22,25 @@ const HAZARD_HOLD_S = 0.4;
  */
 export const createTraffic = (layout, startPose) => {
 	const schedule = layout.scenario.obstacle === "traffic" ? SCHEDULES[layout.siteType] : [];
-	const roadUsers = schedule.map(({ createRoadUser }) => createRoadUser(layout));
+	const roadUsers = schedule.map((createRoadUser) => createRoadUser(layout));
 	const bodies = roadUsers.map(({ body }) => body);
 	const previousPoses = bodies.map((body) => copyPose(body));
 	const actors = bodies.map(({ actorType }) => ({ actorType }));
-	const learner = { box: {}, minX: 0, maxX: 0, outerOffsetM: 0, direction: 0, speedMps: 0 };
+	const learner = {
+		vehicle: layout.vehicle,
+		pose: {},
+		steerRad: 0,
+		targetSteerRad: 0,
+		box: {},
+		minX: 0,
+		maxX: 0,
+		outerOffsetM: 0,
+		direction: 0,
+		speedMps: 0,
+	};
 	let isScheduleRunning = false;
 	let turnIndex = 0;
 	let isTurnStarted = false;
-	let waitDurationS = 0;
 	let hazard = null;
 	let hazardAgeS = 0;
 
@@ -45,6 +48,7 @@ export const createTraffic = (layout, startPose) => {
 		const { minX, maxX, minY, maxY } = getBoxBounds(
 			getVehicleBox(layout.vehicle, pose, learner.box),
 		);
+		copyPose(pose, learner.pose);
 		learner.minX = minX;
 		learner.maxX = maxX;
 		learner.outerOffsetM = layout.roadSign > 0 ? maxY : -minY;
@@ -53,7 +57,6 @@ export const createTraffic = (layout, startPose) => {
 	const beginWaitFor = (index) => {
 		turnIndex = index;
 		isTurnStarted = false;
-		waitDurationS = 0;
 	};
 
 	const reset = (pose) => {
@@ -61,27 +64,28 @@ export const createTraffic = (layout, startPose) => {
 		beginWaitFor(0);
 		hazard = null;
 		roadUsers.forEach((roadUser, index) => {
-			roadUser.reset(learner);
+			roadUser.reset();
 			copyPose(roadUser.body, previousPoses[index]);
 		});
 	};
 
 	const updateSchedule = () => {
 		const roadUser = roadUsers[turnIndex];
-		waitDurationS += TIME_STEP_S;
 		if (isTurnStarted) {
 			if (roadUser.hasPassed(learner)) beginWaitFor((turnIndex + 1) % roadUsers.length);
-		} else if (waitDurationS >= schedule[turnIndex].delayS && roadUser.canStart()) {
+		} else if (roadUser.canStart()) {
 			roadUser.start(learner);
 			isTurnStarted = true;
 		}
 	};
 
-	const update = ({ pose, gear, speedMps }) => {
+	const update = ({ pose, gear, speedMps, steerRad }, targetSteerRad) => {
 		if (roadUsers.length === 0) return;
 		locateLearner(pose);
 		learner.direction = Math.sign(speedMps) || GEAR_DIRECTIONS[gear];
 		learner.speedMps = speedMps;
+		learner.steerRad = steerRad;
+		learner.targetSteerRad = targetSteerRad;
 		hazardAgeS += TIME_STEP_S;
 		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
 		// Starting with the first gear, the cyclist arrives before any maneuver can be finished.

@@ -100,11 +100,11 @@ export const createPedestrian = (layout) => {
 
 	return {
 		body,
-		reset: (learner) => {
-			chooseCrossing(learner);
-			destinationIndex = 0;
-			body.y = sidewalkYs[0];
-			body.x = getRouteX(body.y) - WALKING_SPEED_MPS;
+		reset: () => {
+			// In a lot, the near sidewalk is behind the bays: out of sight and far from the aisle.
+			destinationIndex = siteType === "lot" ? 1 : 0;
+			body.y = sidewalkYs[destinationIndex];
+			body.x = spotEntranceX - WALKING_SPEED_MPS;
 			body.headingRad = 0;
 			body.isActive = true;
 			enterPhase("standing");

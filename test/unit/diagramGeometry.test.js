@@ -28,10 +28,16 @@ test.each([
 test("interpolatePose blends neighbors and clamps its index", () => {
 	const poses = [
 		{ x: 0, y: 0, headingRad: 0 },
-		{ x: 2, y: 4, headingRad: 1, steerRad: 0.5 },
+		{ x: 2, y: 4, headingRad: 1, steerRad: 0.5, timeS: 6 },
 	];
 
-	expect(interpolatePose(poses, 0.5)).toEqual({ x: 1, y: 2, headingRad: 0.5, steerRad: 0.25 });
+	expect(interpolatePose(poses, 0.5)).toEqual({
+		x: 1,
+		y: 2,
+		headingRad: 0.5,
+		steerRad: 0.25,
+		timeS: 3,
+	});
 	expect(interpolatePose(poses, -3)).toMatchObject(poses[0]);
 	expect(interpolatePose(poses, 7.5)).toEqual(poses[1]);
 });

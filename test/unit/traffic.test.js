@@ -1,7 +1,13 @@
 import { ACTOR_SIZES, createDemoSimulation } from "../../simulation/attempt";
 import { getBoxClearanceM } from "../../simulation/geometry/boxes";
 import { isInPathZone } from "../../simulation/traffic/pathZone";
-import { getGear, getVehicleBox, toWheelRad } from "../../simulation/vehicle";
+import {
+	getGear,
+	getVehicleBox,
+	MAX_STEER_RAD,
+	MAX_WHEEL_RAD,
+	toWheelRad,
+} from "../../simulation/vehicle";
 import { holdThrottleFor, startAttempt, startAttemptAt } from "./support/attempts";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import {
@@ -53,7 +59,7 @@ const observeTraffic = (lesson, pose, gear) => {
 	const { vehicle, obstacles, curbs } = lesson.layout;
 	const simulation = startAttemptAt(lesson, pose, "guided");
 	const { state } = simulation;
-	const learner = { box: getVehicleBox(vehicle, pose) };
+	const learner = { vehicle, pose, box: getVehicleBox(vehicle, pose) };
 	const hiddenTimesS = state.actors.map(() => 0);
 	const extremes = { minGapM: Infinity, minNoticeS: Infinity, maxWaitS: 0 };
 	let clearTimeS = 0;
@@ -73,7 +79,9 @@ const observeTraffic = (lesson, pose, gear) => {
 				...boxes.map((box) => getBoxClearanceM(body, box)),
 			);
 			boxes.push(body);
-			if ([1, -1].some((direction) => isInPathZone(body, learner, direction, curbs))) {
+			const isInZoneAt = (steerRad) =>
+				[1, -1].some((direction) => isInPathZone(body, { ...learner, steerRad }, direction, curbs));
+			if ([-MAX_STEER_RAD, 0, MAX_STEER_RAD].some(isInZoneAt)) {
 				extremes.minNoticeS = Math.min(extremes.minNoticeS, state.timeS - hiddenTimesS[index]);
 			}
 		});
@@ -101,10 +109,11 @@ test("reversing while the pedestrian crosses ends a Test attempt", () => {
 	expect(simulation.getSnapshot().contact).toBeNull();
 	holdThrottleFor(simulation, "reverse", 0.1);
 
+	const rearBumperX = simulation.state.pose.x - simulation.lesson.layout.vehicle.rearOverhangM;
 	expect(simulation.getSnapshot().status).toBe("ended");
 	expect(simulation.finish()).toMatchObject({
 		collided: true,
-		contacts: [{ target: "pedestrian" }],
+		contacts: [{ target: "pedestrian", carPart: "rear", x: expect.closeTo(rearBumperX) }],
 		diagnosis: { cause: "traffic" },
 	});
 });
@@ -117,6 +126,45 @@ test("the path zone follows the gear: driving away from the pedestrian is allowe
 	expect(simulation.state.travelledM).toBeGreaterThan(0.2);
 	expect(simulation.finish().collided).toBe(false);
 });
+
+test.each([
+	["parallel-right-three", "drive", [0, 2, 3, 4, 5, 6], 4],
+	["parallel-left-three", "reverse", [0, 3, 5, 6], 2.5],
+	["pullOut-right", "reverse", [5, 6, 7], 1.5],
+])(
+	"in %s, a straight path in %s beside the cyclist is no collision",
+	(maneuverId, gear, delaysS, durationS) => {
+		for (const delayS of delaysS) {
+			const simulation = startAttempt("test", { ...TRAFFIC, maneuverId });
+			waitInGear(simulation, delayS);
+			holdThrottleFor(simulation, gear, durationS);
+
+			expect(simulation.finish().contacts).toEqual([]);
+		}
+	},
+);
+
+test.each([
+	["drive", "left", ["cyclist"]],
+	["drive", "straight", []],
+	["reverse", "right", ["cyclist"]],
+	["reverse", "straight", []],
+])(
+	"with the cyclist at the front left, %s with the wheel %s meets %j",
+	(gear, wheel, expectedTargets) => {
+		const simulation = startAttempt("test", TRAFFIC);
+		const { actors, pose } = simulation.state;
+		const cyclist = actors.find(({ actorType }) => actorType === "cyclist");
+		Object.assign(simulation.input, {
+			gear,
+			wheelRad: { left: 1, straight: 0, right: -1 }[wheel] * MAX_WHEEL_RAD,
+		});
+		advanceUntil(simulation, () => cyclist.isActive && cyclist.x > pose.x + 2.5);
+		holdThrottleFor(simulation, gear, 0.5);
+
+		expect(simulation.finish().contacts.map(({ target }) => target)).toEqual(expectedTargets);
+	},
+);
 
 test("Guided says to wait for the pedestrian and holds the car until they have passed", () => {
 	const simulation = startAttempt("guided", TRAFFIC);

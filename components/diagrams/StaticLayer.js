@@ -15,7 +15,7 @@ const isNearRegion = ({ x, y, lengthM }, region) =>
 	y < region.maxY + lengthM;
 
 /** Everything in a layout that stands still: roadsides, painted lines, parked cars and posts. */
-export const Site = memo(function Site({ layout }) {
+export const StaticLayer = memo(function StaticLayer({ layout }) {
 	const colors = useDiagramColors();
 	const { visibleRegion } = useProjection();
 	const { curbs, markings, obstacles, scenario } = layout;
