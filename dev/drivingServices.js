@@ -2,13 +2,7 @@ import { createDrivingServices } from "../services/drivingServices";
 import { createBrowserKeyboard } from "./browserKeyboard";
 import { createSteppedClock } from "./steppedClock";
 import { getParameter } from "./urlParameters";
-
-/** Chromium reports an error for sound or vibration before the first tap on the page. */
-const requireUserActivation =
-	(action) =>
-	(...args) => {
-		if (navigator.userActivation.hasBeenActive) action(...args);
-	};
+import { requireUserActivation } from "./userActivation";
 
 /** expo-audio drops the promise of HTMLMediaElement.play(), which rejects on an early pause(). */
 const ignoreInterruptedPlayback = (event) => {

@@ -1,4 +1,4 @@
-// Writes the parking sensor tones to assets/tones as 16-bit mono WAV files.
+// Writes the parking sensor tones and the coach's lead-in to assets/tones as 16-bit mono WAV files.
 const fs = require("node:fs");
 const path = require("node:path");
 
@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/tones");
 const SAMPLE_RATE_HZ = 16000;
 const BYTES_PER_SAMPLE = 2;
 const HEADER_LENGTH = 44;
-const PEAK_AMPLITUDE = 0.3 * 0x7fff;
+const MAX_AMPLITUDE = 0x7fff;
 
 // A whole number of cycles fits each duration, so a continuous tone loops without a click.
 const FREQUENCIES_HZ = { front: 1600, rear: 1000 };
@@ -15,11 +15,17 @@ const ENVELOPES = {
 	continuous: { durationS: 2, fadeS: 0 },
 };
 
-const createSamples = (frequencyHz, { durationS, fadeS }) =>
+// Lower and softer than a sensor, so that it is not taken for one.
+const LEAD_IN_FREQUENCY_HZ = 520;
+const LEAD_IN_ENVELOPE = { durationS: 0.6, fadeS: 0.25, peakGain: 0.18 };
+
+const createSamples = (frequencyHz, { durationS, fadeS, peakGain = 0.3 }) =>
 	Array.from({ length: durationS * SAMPLE_RATE_HZ }, (_, index) => {
 		const timeS = index / SAMPLE_RATE_HZ;
 		const gain = fadeS > 0 ? Math.min(1, timeS / fadeS, (durationS - timeS) / fadeS) : 1;
-		return Math.round(PEAK_AMPLITUDE * gain * Math.sin(2 * Math.PI * frequencyHz * timeS));
+		return Math.round(
+			peakGain * MAX_AMPLITUDE * gain * Math.sin(2 * Math.PI * frequencyHz * timeS),
+		);
 	});
 
 const encodeWav = (samples) => {
@@ -42,12 +48,16 @@ const encodeWav = (samples) => {
 	return buffer;
 };
 
+const writeTone = (name, frequencyHz, envelope) =>
+	fs.writeFileSync(
+		path.join(OUTPUT_DIRECTORY, `${name}.wav`),
+		encodeWav(createSamples(frequencyHz, envelope)),
+	);
+
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [bumper, frequencyHz] of Object.entries(FREQUENCIES_HZ)) {
 	for (const [envelopeName, envelope] of Object.entries(ENVELOPES)) {
-		fs.writeFileSync(
-			path.join(OUTPUT_DIRECTORY, `${bumper}-${envelopeName}.wav`),
-			encodeWav(createSamples(frequencyHz, envelope)),
-		);
+		writeTone(`${bumper}-${envelopeName}`, frequencyHz, envelope);
 	}
 }
+writeTone("lead-in", LEAD_IN_FREQUENCY_HZ, LEAD_IN_ENVELOPE);

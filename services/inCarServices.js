@@ -1,6 +1,7 @@
 import { createCamera } from "./camera";
 import { createCrashReporter } from "./crashReporter";
 import { createKeepAwake } from "./keepAwake";
+import { createLeadInTone } from "./leadInTone";
 import { createMotion } from "./motion";
 import { createMotionSensors } from "./motionSensors";
 import { createNetwork } from "./network";
@@ -11,6 +12,7 @@ import { createVoiceInput } from "./voiceInput";
 export const createInCarServices = () => ({
 	crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 	speech: createSpeech(),
+	leadInTone: createLeadInTone(),
 	voiceInput: createVoiceInput(),
 	motion: createMotion(createMotionSensors()),
 	camera: createCamera(),

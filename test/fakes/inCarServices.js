@@ -25,6 +25,21 @@ const createFakeWatcher = () => {
 	};
 };
 
+/** Each watch starts with `initialStatus`; set it to null for a check that has no result yet. */
+const createFakeMotion = () => {
+	const watcher = createFakeWatcher();
+	const motion = {
+		...watcher,
+		initialStatus: "parked",
+		requestPermission: jest.fn(async () => {}),
+		watch: (onStatus) => {
+			if (motion.initialStatus) onStatus(motion.initialStatus);
+			return watcher.watch(onStatus);
+		},
+	};
+	return motion;
+};
+
 const createFakeVoiceInput = () => {
 	const subscription = createSubscription();
 	return {
@@ -32,6 +47,7 @@ const createFakeVoiceInput = () => {
 		listen: subscription.subscribe,
 		isListening: () => subscription.current !== null,
 		emitCommand: (command) => subscription.current?.onCommand(command),
+		emitReady: () => subscription.current?.onReady(),
 		emitError: (reason) => subscription.current?.onError(reason),
 	};
 };
@@ -55,7 +71,8 @@ const createFakeCamera = () => {
 	return camera;
 };
 
-const createFakeKeepAwake = () => {
+/** A service whose `acquire()` returns the function that releases it. */
+const createFakeResource = () => {
 	const subscription = createSubscription();
 	return {
 		acquire: () => subscription.subscribe(true),
@@ -71,10 +88,11 @@ const createFakeCrashReporter = () => {
 export const createFakeInCarServices = () => ({
 	crashReporter: createFakeCrashReporter(),
 	speech: createFakeSpeech(),
+	leadInTone: { ...createFakeResource(), play: jest.fn(async () => {}) },
 	voiceInput: createFakeVoiceInput(),
-	motion: { ...createFakeWatcher(), requestPermission: jest.fn(async () => {}) },
+	motion: createFakeMotion(),
 	camera: createFakeCamera(),
 	systemSettings: { open: jest.fn(async () => true) },
-	keepAwake: createFakeKeepAwake(),
+	keepAwake: createFakeResource(),
 	network: createFakeWatcher(),
 });
