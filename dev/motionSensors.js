@@ -3,16 +3,17 @@ const LATITUDE_DEG_PER_METER = 9e-6;
 
 /**
  * Motion sensors that drive north. `speedList` is "unknown", or speeds in km/h separated by commas:
- * one for each second, with the last one held.
+ * one for each second, with the last one held. "lost" is a second without a fix.
  */
 export const createSimulatedMotionSensors = (speedList) => {
 	const speedsKmh = speedList.split(",").map(Number);
 	let latitudeDeg = 0;
 
-	const createFix = () => {
+	const emitFix = (onFix) => {
 		const speedMps = (speedsKmh.length > 1 ? speedsKmh.shift() : speedsKmh[0]) / 3.6;
+		if (Number.isNaN(speedMps)) return;
 		latitudeDeg += speedMps * (FIX_INTERVAL_MS / 1000) * LATITUDE_DEG_PER_METER;
-		return { timeMs: Date.now(), latitudeDeg, longitudeDeg: 0, accuracyM: 5, speedMps };
+		onFix({ timeMs: Date.now(), latitudeDeg, longitudeDeg: 0, accuracyM: 5, speedMps });
 	};
 
 	return {
@@ -20,8 +21,8 @@ export const createSimulatedMotionSensors = (speedList) => {
 		watchAcceleration: async () => null,
 		watchFixes: async (onFix) => {
 			if (speedList === "unknown") return null;
-			onFix(createFix());
-			const intervalId = setInterval(() => onFix(createFix()), FIX_INTERVAL_MS);
+			emitFix(onFix);
+			const intervalId = setInterval(() => emitFix(onFix), FIX_INTERVAL_MS);
 			return { remove: () => clearInterval(intervalId) };
 		},
 	};

@@ -1,10 +1,12 @@
-import { createMotionDetector, FIX_WINDOW_MS } from "../utils/motionDetector";
+import { createMotionDetector } from "../utils/motionDetector";
 
 const STATUS_INTERVAL_MS = 250;
+// How long "unknown" is held back at the start: once for the first fix, and again from that fix on.
+const FIRST_STATUS_TIMEOUT_MS = 5000;
 
 /**
  * The motion check on top of `sensors` (see motionSensors.js). Positions stay inside `watch`, whose
- * listener gets each change between "parked", "moving" and "unknown".
+ * listener gets each change of the detector's status.
  */
 export const createMotion = (sensors) => ({
 	requestPermission: async () => {
@@ -14,22 +16,29 @@ export const createMotion = (sensors) => ({
 	/** Returns the function that stops watching. */
 	watch: (onStatus) => {
 		const detector = createMotionDetector();
-		const fixSubscription = sensors.watchFixes(detector.addFix).catch(() => null);
+		let deadlineMs = Date.now() + FIRST_STATUS_TIMEOUT_MS;
+		let hasFix = false;
+
+		const handleFix = (fix) => {
+			if (!hasFix) deadlineMs = Date.now() + FIRST_STATUS_TIMEOUT_MS;
+			hasFix = true;
+			detector.addFix(fix);
+		};
+
+		const fixSubscription = sensors.watchFixes(handleFix).catch(() => null);
 		const sampleSubscription = sensors
 			.watchAcceleration(detector.addAcceleration)
 			.catch(() => null);
-
-		let firstFixDeadlineMs = Date.now() + FIX_WINDOW_MS;
 		fixSubscription.then((subscription) => {
-			if (!subscription) firstFixDeadlineMs = 0;
+			if (!subscription) deadlineMs = 0;
 		});
 
 		let lastStatus = null;
 		const intervalId = setInterval(() => {
 			const nowMs = Date.now();
 			const status = detector.updateStatus(nowMs);
-			const isAwaitingFirstFix = !lastStatus && status === "unknown" && nowMs < firstFixDeadlineMs;
-			if (status === lastStatus || isAwaitingFirstFix) return;
+			const isAwaitingFixes = !lastStatus && status === "unknown" && nowMs < deadlineMs;
+			if (status === lastStatus || isAwaitingFixes) return;
 			lastStatus = status;
 			onStatus(status);
 		}, STATUS_INTERVAL_MS);

@@ -39,7 +39,7 @@ describe("motion", () => {
 
 	test("reports each change of status from location updates, and no position", async () => {
 		await startWatching();
-		await emitLocations([0, 0, 8, 8, 8, 8, 0]);
+		await emitLocations([0, 0, 8, 8, 8, 8, 0, 0]);
 		await jest.advanceTimersByTimeAsync(11_000);
 
 		expect(statuses).toEqual(["parked", "moving", "parked", "unknown"]);
@@ -48,6 +48,26 @@ describe("motion", () => {
 			distanceInterval: 0,
 			mayShowUserSettingsDialog: false,
 		});
+	});
+
+	test.each([0, 3500])(
+		"a watch that starts at 50 km/h, with a first fix %i ms late, reports only moving",
+		async (delayMs) => {
+			await startWatching();
+			await jest.advanceTimersByTimeAsync(delayMs);
+			await emitLocations(Array(5).fill(50 / 3.6));
+
+			expect(statuses).toEqual(["moving"]);
+		},
+	);
+
+	test("reports an unknown speed after 5 s without a fix", async () => {
+		await startWatching();
+		await jest.advanceTimersByTimeAsync(3900);
+		expect(statuses).toEqual([]);
+
+		await jest.advanceTimersByTimeAsync(100);
+		expect(statuses).toEqual(["unknown"]);
 	});
 
 	test("uses acceleration when location is refused", async () => {

@@ -37,18 +37,31 @@ const getAccelerationStatuses = (getSample, detector = createMotionDetector()) =
 		return detector.updateStatus(timeMs);
 	});
 
+const createParkedDetector = () => {
+	const detector = createMotionDetector();
+	[-1, 0].forEach((timeS) => detector.addFix(createFix(timeS, {})));
+	detector.updateStatus(0);
+	return detector;
+};
+
+const DRIVE_STATUSES = ["unknown", "unknown", ...Array(13).fill("moving")];
+const STANDING_FIXES = [{}, {}];
+
 describe("location", () => {
 	test("7.5 km/h is moving from the third fix on, and 6.5 km/h never is", () => {
-		expect(getFixStatuses(createDrive(7.5)).lastIndexOf("parked")).toBe(1);
+		expect(getFixStatuses(createDrive(7.5))).toEqual(DRIVE_STATUSES);
 		expect(getFixStatuses(createDrive(6.5))).not.toContain("moving");
 	});
 
 	test.each([-1, 0, null])("displacement detects 25 km/h when speedMps is %s", (speedMps) => {
-		expect(getFixStatuses(createDrive(25, { speedMps })).slice(4)).not.toContain("parked");
+		const statuses = getFixStatuses(createDrive(25, { speedMps }));
+
+		expect(statuses).not.toContain("parked");
+		expect(new Set(statuses.slice(4))).toEqual(new Set(["moving"]));
 		expect(getFixStatuses(createDrive(6.5, { speedMps }))).not.toContain("moving");
 	});
 
-	test("jitter within the stated accuracy and isolated speed spikes are parked", () => {
+	test("jitter within the stated accuracy and isolated speed spikes leave a car parked", () => {
 		const unitInterval = fc.integer({ min: -100, max: 100 }).map((value) => value / 100);
 		const noise = fc.array(fc.tuple(unitInterval, unitInterval, unitInterval), { minLength: 30 });
 
@@ -60,7 +73,10 @@ describe("location", () => {
 					speedMps: speed * (index % 3 === 0 ? 1.5 : 12),
 					accuracyM,
 				}));
-				expect(new Set(getFixStatuses(fixes))).toEqual(new Set(["parked"]));
+				expect(getFixStatuses(fixes)).not.toContain("moving");
+				expect(new Set(getFixStatuses([...STANDING_FIXES, ...fixes]).slice(1))).toEqual(
+					new Set(["parked"]),
+				);
 			}),
 			{ seed: 1 },
 		);
@@ -76,13 +92,65 @@ describe("location", () => {
 		expect(getFixStatuses(fixes)).not.toContain("moving");
 	});
 
-	test.each([65, -1, null])("fixes with accuracyM %s leave the speed unknown", (accuracyM) => {
-		expect(new Set(getFixStatuses(createDrive(30, { accuracyM })))).toEqual(new Set(["unknown"]));
+	describe.each([65, -1, null])("fixes with accuracyM %s", (accuracyM) => {
+		test("are moving when they report 50 km/h, even with a frozen position", () => {
+			expect(getFixStatuses(createDrive(50, { accuracyM }))).toEqual(DRIVE_STATUSES);
+			expect(getFixStatuses(createDrive(50, { accuracyM, eastM: 0 }))).toEqual(DRIVE_STATUSES);
+		});
+
+		test.each([-1, 0, null])("and speedMps %s leave the speed unknown", (speedMps) => {
+			const fixes = createDrive(0, { accuracyM, speedMps });
+
+			expect(new Set(getFixStatuses(fixes))).toEqual(new Set(["unknown"]));
+		});
+	});
+
+	describe("after a drive at 50 km/h", () => {
+		const drive = createDrive(50);
+		const getLaterStatuses = (fixes) =>
+			getFixStatuses([
+				...drive,
+				...fixes.slice(1).map((fix) => ({ ...fix, eastM: drive.at(-1).eastM + fix.eastM })),
+			]).slice(drive.length);
+
+		// A speed of 0 can mean unknown, so the displacement has to end as well.
+		test.each([
+			[0.1, 1],
+			[0, 3],
+		])(
+			"a standing car with speedMps %s is parked from fix index %i on",
+			(speedMps, expectedIndex) => {
+				const statuses = getLaterStatuses(createDrive(0, { speedMps }));
+
+				expect(statuses).toEqual(
+					statuses.map((_, index) => (index < expectedIndex ? "moving" : "parked")),
+				);
+			},
+		);
+
+		test.each([
+			["rolling on at 5 km/h", createDrive(5)],
+			["a loss of accuracy", createDrive(50, { accuracyM: 65 })],
+			["a loss of the reported speed", createDrive(50, { accuracyM: 30, speedMps: 0 })],
+			["a frozen position", createDrive(50, { eastM: 0 })],
+		])("%s is still moving", (_, fixes) => {
+			expect(new Set(getLaterStatuses(fixes))).toEqual(new Set(["moving"]));
+		});
+	});
+
+	test("5 km/h from the start is slow, not parked", () => {
+		expect(new Set(getFixStatuses(createDrive(5)).slice(1))).toEqual(new Set(["slow"]));
+	});
+
+	test("a burst of fixes with one position is no evidence of standing", () => {
+		const detector = createMotionDetector();
+		[0, 0.01, 0.02].forEach((timeS) => detector.addFix(createFix(timeS, { speedMps: -1 })));
+
+		expect(detector.updateStatus(100)).toBe("unknown");
 	});
 
 	test("a fix older than 10 s leaves the speed unknown", () => {
-		const detector = createMotionDetector();
-		detector.addFix(createFix(0, {}));
+		const detector = createParkedDetector();
 
 		expect(detector.updateStatus(10_000)).toBe("parked");
 		expect(detector.updateStatus(10_001)).toBe("unknown");
@@ -97,8 +165,7 @@ describe("acceleration", () => {
 	});
 
 	test("it is ignored while location shows a parked car", () => {
-		const detector = createMotionDetector();
-		detector.addFix(createFix(0, {}));
+		const detector = createParkedDetector();
 
 		expect(getAccelerationStatuses(getDriveOffSample, detector)).not.toContain("moving");
 	});
