@@ -3,32 +3,41 @@ import { useDispatch } from "react-redux";
 import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { Viewfinder } from "../components/cues/Viewfinder";
+import { useRequiredSpeedCheck } from "../components/inCar/SpeedCheckProvider";
 import { useSnackbar } from "../context/SnackbarContext";
 import { useCameraPermission } from "../components/cues/useCameraPermission";
 import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
-/** Retakes the photo `photoId`, or else adds one of `subject`, while showing the step's `caption`. */
-export const CueCaptureScreen = ({ navigation, route }) => {
-	const { subject, photoId, caption } = route.params;
+const CueCamera = ({ navigation, subject, photoId, caption }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const showSnackbar = useSnackbar();
 	const permission = useCameraPermission({ shouldRequest: true });
-	const isGranted = permission.status === "granted";
 
 	const handleCapture = async (sourceUri) => {
 		const isSaved = await dispatch(
-			photoId ? retakeCuePhoto({ photoId, sourceUri }) : saveCuePhoto({ ...subject, sourceUri }),
+			photoId
+				? retakeCuePhoto({ ...subject, photoId, sourceUri })
+				: saveCuePhoto({ ...subject, sourceUri }),
 		);
 		if (!isSaved) return;
 		showSnackbar(t("cues.saved"));
 		if (navigation.isFocused()) navigation.goBack();
 	};
 
+	if (permission.status === "granted")
+		return <Viewfinder caption={caption} onCapture={handleCapture} />;
+	return permission.status && <CameraPermissionPrompt permission={permission} />;
+};
+
+/** Takes a photo of `subject`, whose step has `caption`. With a `photoId`, it replaces that photo. */
+export const CueCaptureScreen = ({ navigation, route }) => {
+	// The camera's prompt waits for the location's, because Android shows only one at a time.
+	const { isPromptAnswered } = useRequiredSpeedCheck();
+
 	return (
-		<CueScreenLayout subject={subject}>
-			{isGranted && <Viewfinder caption={caption} onCapture={handleCapture} />}
-			{permission.status && !isGranted && <CameraPermissionPrompt permission={permission} />}
+		<CueScreenLayout subject={route.params.subject}>
+			{isPromptAnswered && <CueCamera navigation={navigation} {...route.params} />}
 		</CueScreenLayout>
 	);
 };

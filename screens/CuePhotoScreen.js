@@ -8,19 +8,19 @@ import { ButtonRow } from "../components/ButtonRow";
 import { ConfirmDialog } from "../components/ConfirmDialog";
 import { CueImage } from "../components/cues/CueImage";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
+import { PictureLayout } from "../components/cues/PictureLayout";
 import { RenameCueForm } from "../components/cues/RenameCueForm";
 import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
-import { useCuePhotoCaption } from "../components/cues/useCuePhotoCaption";
+import { usePhotoStep } from "../components/cues/usePhotoStep";
 import { deleteCuePhoto } from "../store/cuePhotoThunks";
 import { selectCuePhoto } from "../store/selectors";
-import { PANEL_RADIUS } from "../theme/metrics";
-import { getCueTitle } from "../utils/cuePhotos";
+import { getCueTitle } from "../captions/cuePhotoText";
 
-const CuePhotoDetail = ({ navigation, photo }) => {
+const CuePhotoDetail = ({ navigation, photo, spotSize = photo.spotSize }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const caption = useCuePhotoCaption(photo);
+	const { subject, caption, mismatch } = usePhotoStep(photo, spotSize);
 	const [dialogName, setDialogName] = useState(null);
 
 	const closeDialog = () => setDialogName(null);
@@ -32,7 +32,7 @@ const CuePhotoDetail = ({ navigation, photo }) => {
 
 	return (
 		<CueScreenLayout
-			subject={photo}
+			subject={subject}
 			action={
 				<IconButton
 					icon="trash-outline"
@@ -42,33 +42,33 @@ const CuePhotoDetail = ({ navigation, photo }) => {
 				/>
 			}
 		>
-			<CueImage photo={photo} resizeMode="contain" style={styles.photo} />
-			<AppText variant="section" style={styles.label}>
-				{getCueTitle(t, photo)}
-			</AppText>
-			{caption ? (
-				<AppText variant="secondary" style={styles.label}>
-					{caption}
+			<PictureLayout
+				picture={<CueImage photo={photo} resizeMode="contain" style={StyleSheet.absoluteFill} />}
+			>
+				<AppText variant="section" style={styles.label}>
+					{getCueTitle(t, photo)}
 				</AppText>
-			) : (
-				<Notice message={t("cues.outdated")} />
-			)}
-			<ButtonRow>
-				<ActionButton
-					variant="secondary"
-					icon="pencil"
-					label={t("cues.rename")}
-					onPress={() => setDialogName("rename")}
-				/>
-				<ActionButton
-					variant="secondary"
-					icon="camera"
-					label={t("cues.retake")}
-					onPress={() =>
-						navigation.navigate("CueCapture", { subject: photo, photoId: photo.id, caption })
-					}
-				/>
-			</ButtonRow>
+				<AppText variant="secondary" style={styles.label}>
+					{t("cues.quotedCaption", { caption })}
+				</AppText>
+				{mismatch && <Notice tone="warning" message={t(`cues.mismatchDetail.${mismatch}`)} />}
+				<ButtonRow>
+					<ActionButton
+						variant="secondary"
+						icon="pencil"
+						label={t("cues.rename")}
+						onPress={() => setDialogName("rename")}
+					/>
+					<ActionButton
+						variant={mismatch ? "primary" : "secondary"}
+						icon="camera"
+						label={t("cues.retake")}
+						onPress={() =>
+							navigation.navigate("CueCapture", { subject, photoId: photo.id, caption })
+						}
+					/>
+				</ButtonRow>
+			</PictureLayout>
 			{dialogName === "rename" && <RenameCueForm photo={photo} onClose={closeDialog} />}
 			{dialogName === "delete" && (
 				<ConfirmDialog
@@ -83,17 +83,20 @@ const CuePhotoDetail = ({ navigation, photo }) => {
 	);
 };
 
+/** Shows the photo `photoId` with its step at `spotSize`, by default the size that it was taken for. */
 export const CuePhotoScreen = ({ navigation, route }) => {
-	const photo = useSelector((state) => selectCuePhoto(state, route.params.photoId));
+	const { photoId, spotSize } = route.params;
+	const photo = useSelector((state) => selectCuePhoto(state, photoId));
 
 	useEffect(() => {
 		if (!photo) navigation.goBack();
 	}, [photo, navigation]);
 
-	return photo ? <CuePhotoDetail navigation={navigation} photo={photo} /> : null;
+	return photo ? (
+		<CuePhotoDetail navigation={navigation} photo={photo} spotSize={spotSize} />
+	) : null;
 };
 
 const styles = StyleSheet.create({
-	photo: { flexGrow: 1, minHeight: 160, borderRadius: PANEL_RADIUS },
 	label: { textAlign: "center" },
 });

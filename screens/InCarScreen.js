@@ -3,9 +3,10 @@ import { CardControls } from "../components/inCar/CardControls";
 import { CompletionCard } from "../components/inCar/CompletionCard";
 import { CopilotNotices } from "../components/inCar/CopilotNotices";
 import { MountLayout } from "../components/inCar/MountLayout";
-import { SpeedWarning } from "../components/inCar/SpeedWarning";
+import { SpeedGate } from "../components/inCar/SpeedGate";
 import { StepCard } from "../components/inCar/StepCard";
 import { StepPictures } from "../components/inCar/StepPictures";
+import { VoiceStatus } from "../components/inCar/VoiceStatus";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useCardPosition } from "../components/inCar/useCardPosition";
@@ -34,12 +35,6 @@ export const InCarScreen = ({ navigation, route }) => {
 		readingId,
 		onCommand: handleCommand,
 	});
-	const { motionCheck } = copilot;
-
-	const handleResume = () => {
-		motionCheck.dismissWarning();
-		handleCommand("repeat");
-	};
 
 	const handlePhoto = () =>
 		navigation.navigate("CueCapture", {
@@ -55,9 +50,7 @@ export const InCarScreen = ({ navigation, route }) => {
 			subtitle={getVariantName(maneuverId)}
 			isScrollable={false}
 		>
-			{motionCheck.hasWarning ? (
-				<SpeedWarning isMoving={motionCheck.status === "moving"} onResume={handleResume} />
-			) : (
+			<SpeedGate onResume={() => handleCommand("repeat")}>
 				<MountLayout
 					cardIndex={cardIndex}
 					card={
@@ -73,14 +66,14 @@ export const InCarScreen = ({ navigation, route }) => {
 						<CardControls
 							isFirst={cardIndex === 0}
 							isLast={!step}
-							commandStatus={copilot.commandStatus}
+							status={<VoiceStatus copilot={copilot} isLast={!step} />}
 							onCommand={handleCommand}
 							onPhoto={handlePhoto}
 							onDone={() => navigation.popToTop()}
 						/>
 					}
 				/>
-			)}
+			</SpeedGate>
 		</ScreenLayout>
 	);
 };

@@ -1,41 +1,49 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { AppText } from "../components/AppText";
 import { ChoiceCard } from "../components/ChoiceCard";
 import { SafetyCheckbox } from "../components/inCar/SafetyCheckbox";
+import { VoiceSettings } from "../components/inCar/VoiceSettings";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { Section } from "../components/Section";
 import { RadioSection } from "../components/setup/RadioSection";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { VariantPicker } from "../components/setup/VariantPicker";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { FAMILIES, getManeuver } from "../simulation/maneuvers";
-import { selectScenarioDefaults } from "../store/selectors";
+import { profileChanged } from "../store/profileSlice";
+import { selectProfile, selectScenarioDefaults } from "../store/selectors";
 import { FAMILY_ICONS } from "../theme/lessonIcons";
 import { GUTTER } from "../theme/metrics";
-import { getVariants } from "../utils/variants";
+import { getFirstVariant } from "../utils/variants";
 
 export const InCarSetupScreen = ({ navigation }) => {
 	const { t } = useTranslation();
 	const { getFamilyTitle } = useLessonNames();
 	const { isWide } = useWindowClass();
+	const dispatch = useDispatch();
 	const defaults = useSelector(selectScenarioDefaults);
-	const [maneuverId, setManeuverId] = useState(defaults.maneuverId);
-	const [spotSize, setSpotSize] = useState(defaults.spotSize);
+	const choices = useSelector((state) => selectProfile(state).inCarChoices);
+	const { maneuverId, spotSize } = { ...defaults, ...choices };
 	const [isSafetyConfirmed, setIsSafetyConfirmed] = useState(false);
 	const maneuver = getManeuver(maneuverId);
 
+	const saveChoices = (changes) =>
+		dispatch(profileChanged({ inCarChoices: { maneuverId, spotSize, ...changes } }));
+
 	const handleFamilyPress = (family) => {
 		if (family === maneuver.family) return;
-		setManeuverId(getVariants(family).find(({ side }) => side === maneuver.side).id);
+		saveChoices({ maneuverId: getFirstVariant(family, maneuver.side).id });
 	};
 
 	const handleStart = () => {
 		// Every entry needs its own confirmation, and this screen stays mounted below the cards.
 		setIsSafetyConfirmed(false);
+		saveChoices();
 		navigation.navigate("InCar", { maneuverId, spotSize });
 	};
 
@@ -72,8 +80,11 @@ export const InCarSetupScreen = ({ navigation }) => {
 					/>
 				))}
 			</RadioSection>
-			<VariantPicker maneuverId={maneuverId} onChange={setManeuverId} />
-			<SpotSizePicker value={spotSize} onChange={setSpotSize} />
+			<VariantPicker maneuverId={maneuverId} onChange={(id) => saveChoices({ maneuverId: id })} />
+			<SpotSizePicker value={spotSize} onChange={(size) => saveChoices({ spotSize: size })} />
+			<Section title={t("settings.section.voice")}>
+				<VoiceSettings />
+			</Section>
 			<AppText variant="secondary">{t("inCar.speedCheck")}</AppText>
 		</ScreenLayout>
 	);

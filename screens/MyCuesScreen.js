@@ -1,7 +1,7 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { getCueStepName } from "../captions/cuePhotoText";
 import { AppText } from "../components/AppText";
 import { ColumnList } from "../components/ColumnList";
 import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
@@ -9,12 +9,12 @@ import { CuePhotoRow } from "../components/cues/CuePhotoRow";
 import { EmptyState } from "../components/EmptyState";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { useCameraPermission } from "../components/cues/useCameraPermission";
+import { usePhotoRows } from "../components/cues/usePhotoRows";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { selectCuePhotos } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
-import { getCueStepName, groupCuePhotos } from "../utils/cuePhotos";
 
-const StepHeading = ({ photo, isFirstOfManeuver }) => {
+const StepHeading = ({ photo, stepIndex, isFirstOfManeuver }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
 
@@ -26,16 +26,16 @@ const StepHeading = ({ photo, isFirstOfManeuver }) => {
 				</AppText>
 			)}
 			<AppText variant="label" role="heading" aria-level={3}>
-				{getCueStepName(t, photo)}
+				{getCueStepName(t, { stepIndex, spotSize: photo.spotSize })}
 			</AppText>
 		</View>
 	);
 };
 
-const renderRow = ({ item: { photo, isFirstOfManeuver, isFirstOfStep } }) => (
+const renderRow = ({ item: row }) => (
 	<>
-		{isFirstOfStep && <StepHeading photo={photo} isFirstOfManeuver={isFirstOfManeuver} />}
-		<CuePhotoRow photo={photo} />
+		{row.isFirstOfStep && <StepHeading {...row} />}
+		<CuePhotoRow photo={row.photo} mismatch={row.mismatch} />
 	</>
 );
 
@@ -45,7 +45,7 @@ export const MyCuesScreen = ({ navigation }) => {
 	const { t } = useTranslation();
 	const permission = useCameraPermission();
 	const photos = useSelector(selectCuePhotos);
-	const rows = useMemo(() => groupCuePhotos(photos), [photos]);
+	const rows = usePhotoRows(photos);
 	const isCameraRefused = permission.status === "denied" || permission.status === "blocked";
 
 	return (

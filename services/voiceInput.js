@@ -6,12 +6,19 @@ const START_DELAY_MS = 400;
 // A continuous session may never mark a result as final, so a pause ends the utterance.
 const UTTERANCE_PAUSE_MS = 700;
 const SHORT_SESSION_MS = 2000;
-const MAX_SHORT_SESSION_COUNT = 4;
+const MAX_FAILED_SESSION_COUNT = 4;
 
-// An `end` event follows each of these errors and restarts the session.
-const TRANSIENT_ERRORS = ["aborted", "no-speech", "speech-timeout", "busy", "interrupted"];
+// An `end` event follows each of these errors and restarts the session. "network" does not mean
+// offline: it also reports a lost connection to the phone's own speech service.
+const TRANSIENT_ERRORS = [
+	"aborted",
+	"no-speech",
+	"speech-timeout",
+	"busy",
+	"interrupted",
+	"network",
+];
 const MISSING_MODEL_ERRORS = ["service-not-allowed", "language-not-supported"];
-const ERROR_REASONS = { network: "offline", "not-allowed": "refused" };
 
 const SESSION_OPTIONS = {
 	// Android beeps at the start and end of every session that is not continuous.
@@ -28,8 +35,9 @@ const SESSION_OPTIONS = {
 
 /**
  * Spoken commands. `listen` runs until its returned function is called or it reports
- * `onError("offline" | "refused" | "failed")`. There is no echo cancellation, so the caller must
- * not listen while the coach speaks.
+ * `onError("refused" | "failed")`, and calls `onReady` whenever a session has run for
+ * SHORT_SESSION_MS or recognized a word. There is no echo cancellation, so the caller must not
+ * listen while the coach speaks.
  */
 export const createVoiceInput = () => {
 	const onDeviceSupportByLocale = new Map();
@@ -65,10 +73,10 @@ export const createVoiceInput = () => {
 	};
 
 	/** `vocabulary` is the `voiceCommands` object of a language file. */
-	const listen = ({ vocabulary, onCommand, onError }) => {
+	const listen = ({ vocabulary, onCommand, onReady, onError }) => {
 		const { locale } = vocabulary;
 		let isListening = true;
-		let shortSessionCount = 0;
+		let failedSessionCount = 0;
 		let timeoutId;
 
 		const stopListening = () => {
@@ -89,13 +97,13 @@ export const createVoiceInput = () => {
 			clearTimeout(timeoutId);
 			timeoutId = setTimeout(
 				() => startSession().catch(() => reportError("failed")),
-				START_DELAY_MS * 2 ** shortSessionCount,
+				START_DELAY_MS * 2 ** failedSessionCount,
 			);
 		};
 
 		// Each utterance gets its own session, so its later results cannot repeat the command.
 		const finishUtterance = (transcript) => {
-			shortSessionCount = 0;
+			failedSessionCount = 0;
 			scheduleSession();
 			const command = matchVoiceCommand(transcript, vocabulary);
 			if (command) onCommand(command);
@@ -107,28 +115,34 @@ export const createVoiceInput = () => {
 				onDeviceSupportByLocale.set(locale, false);
 				scheduleSession();
 			} else {
-				reportError(ERROR_REASONS[errorCode] ?? "failed");
+				reportError(errorCode === "not-allowed" ? "refused" : "failed");
 			}
 		};
 
 		const createSession = () => {
 			const startTimeMs = Date.now();
 			let transcript = "";
+			let hasNetworkError = false;
+			timeoutId = setTimeout(onReady, SHORT_SESSION_MS);
 
 			return {
-				handleError,
+				handleError: (errorCode) => {
+					hasNetworkError ||= errorCode === "network";
+					handleError(errorCode);
+				},
 				handleResult: ({ results, isFinal }) => {
 					transcript = results[0]?.transcript || transcript;
 					if (!transcript) return;
+					onReady();
 					clearTimeout(timeoutId);
 					if (isFinal) finishUtterance(transcript);
 					else timeoutId = setTimeout(() => finishUtterance(transcript), UTTERANCE_PAUSE_MS);
 				},
 				handleEnd: () => {
-					const isShort = Date.now() - startTimeMs < SHORT_SESSION_MS;
-					shortSessionCount = isShort ? shortSessionCount + 1 : 0;
+					const hasFailed = hasNetworkError || Date.now() - startTimeMs < SHORT_SESSION_MS;
+					failedSessionCount = hasFailed ? failedSessionCount + 1 : 0;
 					if (transcript) finishUtterance(transcript);
-					else if (shortSessionCount > MAX_SHORT_SESSION_COUNT) reportError("failed");
+					else if (failedSessionCount > MAX_FAILED_SESSION_COUNT) reportError("failed");
 					else scheduleSession();
 				},
 			};

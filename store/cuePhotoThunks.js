@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { createStorageThunk } from "./createStorageThunk";
 import {
 	cuePhotoAdded,
@@ -7,12 +8,16 @@ import {
 } from "./cuePhotosSlice";
 import { selectCuePhoto, selectCuePhotos } from "./selectors";
 import { DIRECTORIES } from "./storage/directories";
+import { CuePhotoFile } from "./storage/formats/cuePhotos";
 
-/** A file name holds every field of its record but the label. */
-const FILE_NAME_PATTERN = /^(\d+)_([^_]+)_([^_]+)_(\d+)_([^_]+)_([^_]+)_([^_]+)\.jpg$/;
+/**
+ * A file name holds every field of its record that the user did not enter. A name of format 1 has
+ * no `carHash`.
+ */
+const FILE_NAME_PATTERN = /^(\d+)_([^_]+)_([^_]+)_(\d+)_([^_]+)_([^_]+)_(?:([^_]+)_)?([^_]+)\.jpg$/;
 
 const parseFileName = (fileName) => {
-	const [, timeMs, maneuverId, spotSize, stepIndex, textKey, cueHash, id] =
+	const [, timeMs, maneuverId, spotSize, stepIndex, textKey, cueHash, carHash = null, id] =
 		FILE_NAME_PATTERN.exec(fileName);
 	return {
 		id,
@@ -21,39 +26,47 @@ const parseFileName = (fileName) => {
 		stepIndex: Number(stepIndex),
 		textKey,
 		cueHash,
+		carHash,
 		fileUri: `${DIRECTORIES.cuePhotos}/${fileName}`,
 		createdAt: new Date(Number(timeMs)).toISOString(),
 	};
 };
 
-const createPhotoFields = ({ id, maneuverId, spotSize, stepIndex, textKey, cueHash }, timeMs) =>
-	parseFileName(`${timeMs}_${maneuverId}_${spotSize}_${stepIndex}_${textKey}_${cueHash}_${id}.jpg`);
+/** `subject` is the result of createPhotoSubject. */
+const createPhotoFields = (id, subject, timeMs) => {
+	const { maneuverId, spotSize, stepIndex, textKey, cueHash, carHash } = subject;
+	const nameParts = [timeMs, maneuverId, spotSize, stepIndex, textKey, cueHash, carHash, id];
+	return parseFileName(`${nameParts.join("_")}.jpg`);
+};
 
-/** Resolves to the fields of every photo file, oldest first. */
+/** Resolves to the fields of every photo file, oldest first. Any other file is left alone. */
 const listPhotoFiles = async (fileStore) =>
 	(await fileStore.listDirectory(DIRECTORIES.cuePhotos))
 		.filter((fileName) => FILE_NAME_PATTERN.test(fileName))
 		.sort()
-		.map(parseFileName);
+		.map(parseFileName)
+		.filter((fields) => v.is(CuePhotoFile, fields));
 
-/** `subject` is the result of createPhotoSubject. */
 export const saveCuePhoto = createStorageThunk(
 	"writeFailed",
 	async ({ sourceUri, label = "", ...subject }, { dispatch, services }) => {
-		const id = services.ids.createId();
-		const fields = createPhotoFields({ ...subject, id }, Date.now());
+		const fields = createPhotoFields(services.ids.createId(), subject, Date.now());
 		await services.fileStore.importFile(sourceUri, fields.fileUri);
 		dispatch(cuePhotoAdded({ ...fields, label }));
 	},
 );
 
-/** The new file has a new name, so the old photo survives a failure and no image cache is stale. */
+/**
+ * Replaces the file and the `subject` of a photo. The new file has a new name, so the old photo
+ * survives a failure and no image cache is stale.
+ */
 export const retakeCuePhoto = createStorageThunk(
 	"writeFailed",
-	async ({ photoId, sourceUri }, { dispatch, getState, services: { fileStore } }) => {
+	async ({ photoId, sourceUri, ...subject }, { dispatch, getState, services: { fileStore } }) => {
 		const photo = selectCuePhoto(getState(), photoId);
 		// The new file must sort after the old one even if the clock was set back.
-		const fields = createPhotoFields(photo, Math.max(Date.now(), Date.parse(photo.createdAt) + 1));
+		const timeMs = Math.max(Date.now(), Date.parse(photo.createdAt) + 1);
+		const fields = createPhotoFields(photoId, subject, timeMs);
 		await fileStore.importFile(sourceUri, fields.fileUri);
 		dispatch(cuePhotoChanged(fields));
 		// reconcileCuePhotos deletes the superseded file if this fails.
@@ -82,13 +95,13 @@ export const reconcileCuePhotos = createStorageThunk(
 	"readFailed",
 	async (_, { dispatch, getState, services: { fileStore } }) => {
 		const photoFiles = await listPhotoFiles(fileStore);
-		const labelsById = new Map(selectCuePhotos(getState()).map(({ id, label }) => [id, label]));
+		const recordsById = new Map(selectCuePhotos(getState()).map((photo) => [photo.id, photo]));
 		const photosById = new Map();
 
 		for (const fields of photoFiles) {
 			const supersededPhoto = photosById.get(fields.id);
 			if (supersededPhoto) await fileStore.deleteFile(supersededPhoto.fileUri);
-			photosById.set(fields.id, { ...fields, label: labelsById.get(fields.id) ?? "" });
+			photosById.set(fields.id, { label: "", ...recordsById.get(fields.id), ...fields });
 		}
 		dispatch(cuePhotosReconciled([...photosById.values()]));
 	},

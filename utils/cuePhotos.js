@@ -1,48 +1,24 @@
 import { MANEUVERS } from "../simulation/maneuvers";
 import { SPOT_SIZES } from "../simulation/scenario";
 
-export const MAX_LABEL_LENGTH = 60;
-
-/** Returns `text` as a label, or null when it is blank or over MAX_LABEL_LENGTH code points. */
-export const parseCueLabel = (text) => {
-	const label = text.trim();
-	return label && [...label].length <= MAX_LABEL_LENGTH ? label : null;
-};
-
-const compareNewestFirst = (first, second) =>
-	Date.parse(second.createdAt) - Date.parse(first.createdAt);
-
-const compareSteps = (first, second) =>
-	first.stepIndex - second.stepIndex ||
-	SPOT_SIZES.indexOf(first.spotSize) - SPOT_SIZES.indexOf(second.spotSize);
+/** The results of getPhotoMismatch, from the most useful photo to the least. */
+const MISMATCH_ORDER = [null, "otherSpot", "earlierCue", "otherCar"];
 
 /** The djb2 hash, as text that a file name can hold. */
-const hashText = (text) =>
-	[...text]
+const hashValues = (values) =>
+	[...values.join()]
 		.reduce((hash, character) => (hash * 33 + character.codePointAt(0)) >>> 0, 5381)
 		.toString(36);
 
-/**
- * Identifies the reference point of `step` as seen from this car. A step's index does not: the spot
- * size, the car and the seat change both the steps and their landmarks. Stored photos depend on it.
- */
-const getCueHash = ({ scenario, car, seat }, { textKey, gear, gaze, cue }) => {
+/** Identifies the reference point of a step. A change of its inputs outdates every stored photo. */
+const getCueHash = ({ textKey, gear, gaze, cue }) => {
 	const { cueType, partId, featureId, angleDeg, gapM, distanceM } = cue;
 	const condition =
 		cueType === "landmark" ? [partId, featureId] : [angleDeg, (gapM ?? distanceM)?.toFixed(1)];
-	return hashText(
-		[
-			scenario.maneuverId,
-			car.id,
-			seat.wheelSide,
-			textKey,
-			gear,
-			gaze,
-			cueType,
-			...condition,
-		].join(),
-	);
+	return hashValues([textKey, gear, gaze, cueType, ...condition]);
 };
+
+const getCarHash = ({ car, seat }) => hashValues([car.id, seat.wheelSide]);
 
 /** Returns the fields of a photo record that say what it shows. */
 export const createPhotoSubject = (lesson, step) => ({
@@ -50,34 +26,79 @@ export const createPhotoSubject = (lesson, step) => ({
 	spotSize: lesson.scenario.spotSize,
 	stepIndex: step.index,
 	textKey: step.textKey,
-	cueHash: getCueHash(lesson, step),
+	cueHash: getCueHash(step),
+	carHash: getCarHash(lesson),
 });
 
-export const findNewestPhoto = (photos, lesson, step) => {
-	const cueHash = getCueHash(lesson, step);
-	return photos.filter((photo) => photo.cueHash === cueHash).sort(compareNewestFirst)[0];
+/**
+ * Returns the step of `lesson` that `photo` belongs to: the one with its `textKey`, or else the one
+ * nearest to its `stepIndex`. Returns null for another maneuver, and for an extra move of another
+ * spot size.
+ */
+export const findPhotoStep = ({ scenario, plan }, photo) => {
+	if (photo.maneuverId !== scenario.maneuverId) return null;
+	const keySteps = plan.steps.filter(({ textKey }) => textKey === photo.textKey);
+	const cueSteps = keySteps.filter((step) => getCueHash(step) === photo.cueHash);
+	const canMatchByIndex = photo.carHash === null || photo.spotSize === scenario.spotSize;
+	const candidates = [cueSteps, keySteps, canMatchByIndex ? plan.steps : []].find(
+		(steps) => steps.length > 0,
+	);
+	const getOffset = ({ index }) => Math.abs(index - photo.stepIndex);
+	return (
+		candidates?.reduce((best, step) => (getOffset(step) < getOffset(best) ? step : best)) ?? null
+	);
 };
 
-/** Returns the step of `lesson` that `photo` shows, or null. */
-export const findPhotoStep = (lesson, photo) =>
-	lesson.plan.steps.find((step) => getCueHash(lesson, step) === photo.cueHash) ?? null;
+/** Returns null if `photo` shows the reference point of `step`, or else what it was taken for. */
+export const getPhotoMismatch = (lesson, step, photo) => {
+	if (photo.carHash === null) return "earlierCue";
+	if (photo.carHash !== getCarHash(lesson)) return "otherCar";
+	if (photo.cueHash === getCueHash(step)) return null;
+	return photo.spotSize === lesson.scenario.spotSize ? "earlierCue" : "otherSpot";
+};
 
-/** Returns `{ photo, isFirstOfManeuver, isFirstOfStep }` for each photo, in the order of the lessons. */
-export const groupCuePhotos = (photos) =>
+const compareNewestFirst = (first, second) =>
+	Date.parse(second.photo.createdAt) - Date.parse(first.photo.createdAt);
+
+const compareMismatches = (first, second) =>
+	MISMATCH_ORDER.indexOf(first.mismatch) - MISMATCH_ORDER.indexOf(second.mismatch);
+
+const compareSteps = (first, second) =>
+	first.stepIndex - second.stepIndex ||
+	SPOT_SIZES.indexOf(first.photo.spotSize) - SPOT_SIZES.indexOf(second.photo.spotSize);
+
+/** Returns `{ photo, mismatch }` for each photo on the card of `step`, the current ones first. */
+export const findStepPhotos = (photos, lesson, step) =>
+	photos
+		.filter((photo) => findPhotoStep(lesson, photo) === step)
+		.map((photo) => ({ photo, mismatch: getPhotoMismatch(lesson, step, photo) }))
+		.sort((first, second) => compareMismatches(first, second) || compareNewestFirst(first, second));
+
+/** Returns the one of `lessons` with the maneuver and the spot size that `photo` was taken for. */
+export const findPhotoLesson = (lessons, { maneuverId, spotSize }) =>
+	lessons.find(
+		({ scenario }) => scenario.maneuverId === maneuverId && scenario.spotSize === spotSize,
+	);
+
+const createPhotoRow = (photo, lesson) => {
+	if (!lesson) return { photo, stepIndex: photo.stepIndex, mismatch: null };
+	const step = findPhotoStep(lesson, photo);
+	return { photo, stepIndex: step.index, mismatch: getPhotoMismatch(lesson, step, photo) };
+};
+
+/**
+ * Returns `{ photo, stepIndex, mismatch, isFirstOfManeuver, isFirstOfStep }` for each photo, in the
+ * order of the maneuvers and steps. A photo whose lesson is not in `lessons` keeps its stored step.
+ */
+export const groupCuePhotos = (photos, lessons) =>
 	MANEUVERS.flatMap(({ id }) =>
 		photos
 			.filter(({ maneuverId }) => maneuverId === id)
+			.map((photo) => createPhotoRow(photo, findPhotoLesson(lessons, photo)))
 			.sort((first, second) => compareSteps(first, second) || compareNewestFirst(first, second))
-			.map((photo, index, sortedPhotos) => ({
-				photo,
+			.map((row, index, rows) => ({
+				...row,
 				isFirstOfManeuver: index === 0,
-				isFirstOfStep: index === 0 || compareSteps(photo, sortedPhotos[index - 1]) !== 0,
+				isFirstOfStep: index === 0 || compareSteps(row, rows[index - 1]) !== 0,
 			})),
 	);
-
-/** Until the user renames it, a photo has the title of its step in the current language. */
-export const getCueTitle = (t, { label, textKey }) => label || t(`lesson.stepTitle.${textKey}`);
-
-/** A step number holds only for one spot size. */
-export const getCueStepName = (t, { stepIndex, spotSize }) =>
-	`${t("cues.step", { number: stepIndex + 1 })} · ${t(`names.spot.${spotSize}`)}`;

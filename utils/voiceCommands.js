@@ -1,6 +1,6 @@
 import { normalizeText } from "./text";
 
-export const VOICE_COMMANDS = ["next", "repeat", "previous"];
+export const VOICE_COMMANDS = ["next", "repeat", "previous", "restart"];
 
 /** Returns the phrases of a comma-separated list in a language file. */
 export const splitPhrases = (phraseList) => phraseList.split(",").map((phrase) => phrase.trim());
@@ -8,7 +8,7 @@ export const splitPhrases = (phraseList) => phraseList.split(",").map((phrase) =
 /** Returns `text` as "<word><word>", without case, accents or punctuation. */
 const tokenizeText = (text) =>
 	normalizeText(text)
-		.split(/[\s.,;:!?¡¿…]+/)
+		.split(/[\s.,;:!?¡¿…'’]+/)
 		.filter(Boolean)
 		.map((word) => `<${word}>`)
 		.join("");
@@ -30,5 +30,7 @@ export const matchVoiceCommand = (transcript, vocabulary) => {
 		if (command !== "filler" && remainingTokens.includes(tokens)) commands.add(command);
 		remainingTokens = remainingTokens.replaceAll(tokens, "");
 	}
+	// "Again from the beginning" and "back to the start" each state one command.
+	if (commands.has("restart")) ["repeat", "previous"].forEach((name) => commands.delete(name));
 	return remainingTokens === "" && commands.size === 1 ? [...commands][0] : null;
 };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { useFileUri } from "./useFileUri";
-import { getCueTitle } from "../../utils/cuePhotos";
+import { getCueTitle } from "../../captions/cuePhotoText";
 import { Icon } from "../Icon";
 
 export const CueImage = ({ photo, resizeMode = "cover", style }) => {

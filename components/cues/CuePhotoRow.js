@@ -5,13 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { useDateText } from "../../hooks/useDateText";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { ITEM_GAP } from "../../theme/metrics";
-import { getCueTitle } from "../../utils/cuePhotos";
+import { getCueTitle } from "../../captions/cuePhotoText";
 import { DisclosureIcon } from "../DisclosureIcon";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { CueImage } from "./CueImage";
+import { MismatchBadge } from "./MismatchBadge";
 
-export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
+export const CuePhotoRow = memo(function CuePhotoRow({ photo, mismatch }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { isNarrow } = useWindowClass();
@@ -20,15 +21,19 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo }) {
 
 	return (
 		<Panel
-			aria-label={`${title}, ${date}`}
+			aria-label={[title, date, mismatch && t(`cues.mismatch.${mismatch}`)]
+				.filter(Boolean)
+				.join(", ")}
 			onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id })}
 			style={[styles.panel, !isNarrow && styles.row]}
 		>
 			<CueImage photo={photo} style={isNarrow ? styles.wideThumbnail : styles.thumbnail} />
-			<View style={isNarrow ? styles.wideTexts : styles.texts}>
-				<ListRow title={title} description={date}>
-					<DisclosureIcon />
-				</ListRow>
+			<View style={[styles.row, isNarrow ? styles.wideDetails : styles.details]}>
+				<View style={styles.texts}>
+					<ListRow title={title} description={date} />
+					<MismatchBadge mismatch={mismatch} />
+				</View>
+				<DisclosureIcon />
 			</View>
 		</Panel>
 	);
@@ -39,6 +44,7 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center" },
 	thumbnail: { width: 96, height: 80 },
 	wideThumbnail: { height: 140 },
-	texts: { flex: 1, paddingRight: 6 },
-	wideTexts: { paddingHorizontal: 6 },
+	details: { flex: 1, gap: 6, paddingRight: 6 },
+	wideDetails: { gap: 6, paddingHorizontal: 6 },
+	texts: { flex: 1, gap: 4 },
 });

@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
-import { getCueStepName } from "../../utils/cuePhotos";
+import { getCueStepName } from "../../captions/cuePhotoText";
 import { ContentColumn } from "../ContentColumn";
+import { SpeedGate } from "../inCar/SpeedGate";
 import { ScreenLayout } from "../ScreenLayout";
 
 /** A screen that one step's photo, or the viewfinder for it, fills. */
@@ -21,15 +22,19 @@ export const CueScreenLayout = ({ subject, action, children }) => {
 			action={action}
 			isScrollable={false}
 		>
-			<ScrollView
-				keyboardShouldPersistTaps="handled"
-				alwaysBounceVertical={false}
-				contentContainerStyle={styles.scrollContent}
-			>
-				<ContentColumn style={[styles.column, { paddingBottom: Math.max(GUTTER, insets.bottom) }]}>
-					{children}
-				</ContentColumn>
-			</ScrollView>
+			<SpeedGate>
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					alwaysBounceVertical={false}
+					contentContainerStyle={styles.scrollContent}
+				>
+					<ContentColumn
+						style={[styles.column, { paddingBottom: Math.max(GUTTER, insets.bottom) }]}
+					>
+						{children}
+					</ContentColumn>
+				</ScrollView>
+			</SpeedGate>
 		</ScreenLayout>
 	);
 };

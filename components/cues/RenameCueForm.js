@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { renameCuePhoto } from "../../store/cuePhotoThunks";
-import { getCueTitle, MAX_LABEL_LENGTH, parseCueLabel } from "../../utils/cuePhotos";
+import { getCueTitle, MAX_LABEL_LENGTH, parseCueLabel } from "../../captions/cuePhotoText";
 import { ActionButton } from "../ActionButton";
 import { FormSheet } from "../FormSheet";
 import { TextField } from "../TextField";

@@ -1,29 +1,34 @@
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { useServices } from "../../context/ServicesContext";
 import { useSnackbar } from "../../context/SnackbarContext";
-import { useWindowClass } from "../../hooks/useWindowClass";
-import { GUTTER, PANEL_RADIUS } from "../../theme/metrics";
+import { TEXT_STYLES } from "../../theme/typography";
 import { AppText } from "../AppText";
 import { EmptyState } from "../EmptyState";
 import { Icon } from "../Icon";
+import { useSpeedCheck } from "../inCar/SpeedCheckProvider";
+import { Notice } from "../Notice";
 import { SpringPressable } from "../SpringPressable";
+import { PictureLayout } from "./PictureLayout";
 
 const SHUTTER_SIZE = 76;
 
-/** The camera preview and its shutter, which stays disabled until `onCapture(uri)` settles. */
+/**
+ * The camera preview and its shutter, which stays disabled until `onCapture(uri)` settles. The
+ * step's `caption` is an instruction to drive, so it is only quoted, after the instruction to stop.
+ */
 export const Viewfinder = ({ caption, onCapture }) => {
 	const { t } = useTranslation();
 	const { Preview } = useServices().camera;
 	const palette = usePalette();
 	const showSnackbar = useSnackbar();
-	const { isLandscapePhone } = useWindowClass();
+	const { isClear } = useSpeedCheck();
 	const previewRef = useRef(null);
 	const [cameraStatus, setCameraStatus] = useState("starting");
 	const [isCapturing, setIsCapturing] = useState(false);
-	const canCapture = cameraStatus === "ready" && !isCapturing;
+	const canCapture = isClear && cameraStatus === "ready" && !isCapturing;
 
 	const handleReady = useCallback(() => setCameraStatus("ready"), []);
 	const handleError = useCallback(() => setCameraStatus("failed"), []);
@@ -52,53 +57,58 @@ export const Viewfinder = ({ caption, onCapture }) => {
 	}
 
 	return (
-		<View style={[styles.container, isLandscapePhone && styles.row]}>
-			<View style={[styles.frame, { backgroundColor: palette.trackColor }]}>
+		<PictureLayout
+			notice={
+				<Notice
+					tone="warning"
+					message={t("cues.secureFirst")}
+					maxFontSizeMultiplier={1.3}
+					style={styles.notice}
+				/>
+			}
+			picture={
 				<Preview
 					ref={previewRef}
 					onReady={handleReady}
 					onError={handleError}
 					style={StyleSheet.absoluteFill}
 				/>
-			</View>
-			<View style={[styles.controls, isLandscapePhone && styles.sideControls]}>
-				{caption ? (
-					<AppText variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.text}>
-						{caption}
-					</AppText>
-				) : null}
-				<AppText variant="secondary" maxFontSizeMultiplier={1.2} style={styles.text}>
-					{t("cues.captureHint")}
+			}
+		>
+			{caption ? (
+				<AppText variant="secondaryStrong" maxFontSizeMultiplier={1.2} style={styles.text}>
+					{t("cues.quotedCaption", { caption })}
 				</AppText>
-				<SpringPressable
-					aria-label={t("cues.takePhoto")}
-					disabled={!canCapture}
-					onPress={handleShutter}
-					style={[
-						styles.shutter,
-						{ backgroundColor: canCapture ? palette.actionBackground : palette.trackColor },
-					]}
-				>
-					<Icon name="camera" size={32} color={canCapture ? "actionForeground" : "secondaryText"} />
-				</SpringPressable>
-			</View>
-		</View>
+			) : null}
+			<AppText variant="secondary" maxFontSizeMultiplier={1.2} style={[styles.text, styles.hint]}>
+				{isClear ? t("cues.captureHint") : t("inCar.checking")}
+			</AppText>
+			<SpringPressable
+				aria-label={t("cues.takePhoto")}
+				disabled={!canCapture}
+				onPress={handleShutter}
+				style={[
+					styles.shutter,
+					{ backgroundColor: canCapture ? palette.actionBackground : palette.trackColor },
+				]}
+			>
+				<Icon name="camera" size={32} color={canCapture ? "actionForeground" : "secondaryText"} />
+			</SpringPressable>
+		</PictureLayout>
 	);
 };
 
 const styles = StyleSheet.create({
-	container: { flexGrow: 1, gap: GUTTER },
-	row: { flexDirection: "row" },
-	frame: { flexGrow: 1, minHeight: 180, borderRadius: PANEL_RADIUS, overflow: "hidden" },
-	controls: { alignItems: "center", justifyContent: "center", gap: 6 },
-	sideControls: { width: "40%" },
+	notice: { paddingVertical: 8 },
+	// Two lines, so that the preview keeps its size when the speed check ends.
+	hint: { minHeight: 2 * TEXT_STYLES.secondary.lineHeight },
 	text: { textAlign: "center" },
 	shutter: {
 		width: SHUTTER_SIZE,
 		height: SHUTTER_SIZE,
 		alignItems: "center",
 		justifyContent: "center",
-		marginTop: 8,
+		alignSelf: "center",
 		borderRadius: SHUTTER_SIZE / 2,
 	},
 });

@@ -7,11 +7,6 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Panel } from "../Panel";
 
-const MICROPHONE_STATES = {
-	listening: { icon: "mic", color: "successColor", textKey: "inCar.listening" },
-	waiting: { icon: "mic-off-outline", color: "secondaryText", textKey: "inCar.waiting" },
-};
-
 const ControlTile = ({ icon, label, disabled, isCompact, onPress }) => (
 	<Panel
 		aria-label={label}
@@ -33,10 +28,9 @@ const ControlTile = ({ icon, label, disabled, isCompact, onPress }) => (
 );
 
 /** The tap controls, which send the same commands as the voice. A short window gets one row. */
-export const CardControls = ({ isFirst, isLast, commandStatus, onCommand, onPhoto, onDone }) => {
+export const CardControls = ({ isFirst, isLast, status, onCommand, onPhoto, onDone }) => {
 	const { t } = useTranslation();
 	const { isShort } = useWindowClass();
-	const microphone = MICROPHONE_STATES[commandStatus];
 
 	const mainButton = (
 		<ActionButton
@@ -48,19 +42,7 @@ export const CardControls = ({ isFirst, isLast, commandStatus, onCommand, onPhot
 
 	return (
 		<View style={styles.controls}>
-			{microphone && (
-				<View style={styles.microphoneRow}>
-					<Icon name={microphone.icon} size={16} color={microphone.color} />
-					<AppText
-						variant="secondaryStrong"
-						color={microphone.color}
-						maxFontSizeMultiplier={1.2}
-						style={styles.microphoneText}
-					>
-						{t(microphone.textKey)}
-					</AppText>
-				</View>
-			)}
+			{status}
 			<View style={styles.tileRow}>
 				<ControlTile
 					isCompact={isShort}
@@ -91,8 +73,6 @@ export const CardControls = ({ isFirst, isLast, commandStatus, onCommand, onPhot
 
 const styles = StyleSheet.create({
 	controls: { gap: 8 },
-	microphoneRow: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
-	microphoneText: { flexShrink: 1 },
 	tileRow: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	fill: { flex: 1 },
 	compactTile: { minWidth: 52 },

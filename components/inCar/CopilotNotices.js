@@ -12,17 +12,23 @@ const COMMAND_NOTICE_KEYS = {
 };
 const SPEECH_NOTICE_KEYS = { noVoice: "inCar.notice.noVoice", failed: "inCar.notice.speechFailed" };
 
-/** One dismissible notice for each device of `copilot`, the result of useCopilot, that is not working. */
+/**
+ * One notice for each device of `copilot`, the result of useCopilot, that is not working. A closed
+ * notice returns when its fault has ended and occurs again.
+ */
 export const CopilotNotices = ({ copilot }) => {
 	const { t } = useTranslation();
 	const [dismissedKeys, setDismissedKeys] = useState([]);
-
-	return [
+	const activeKeys = [
 		COMMAND_NOTICE_KEYS[copilot.commandStatus],
 		SPEECH_NOTICE_KEYS[copilot.speechOutcome],
-		copilot.motionCheck.status === "unknown" && "inCar.notice.speedUnknown",
-	]
-		.filter((key) => key && !dismissedKeys.includes(key))
+		copilot.speedStatus === "unknown" && "inCar.notice.speedUnknown",
+	].filter(Boolean);
+	const activeDismissedKeys = dismissedKeys.filter((key) => activeKeys.includes(key));
+	if (activeDismissedKeys.length < dismissedKeys.length) setDismissedKeys(activeDismissedKeys);
+
+	return activeKeys
+		.filter((key) => !dismissedKeys.includes(key))
 		.map((key) => (
 			<View key={key} style={styles.container}>
 				<Notice message={t(key)} maxFontSizeMultiplier={1.3} style={styles.notice} />

@@ -1,47 +1,64 @@
-import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { useMemo } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { selectCuePhotos } from "../../store/selectors";
 import { ITEM_GAP, PANEL_RADIUS } from "../../theme/metrics";
-import { findNewestPhoto } from "../../utils/cuePhotos";
-import { CueImage } from "../cues/CueImage";
+import { findStepPhotos } from "../../utils/cuePhotos";
 import { PlanDiagram } from "../diagrams/PlanDiagram";
-import { SpringPressable } from "../SpringPressable";
 import { StepDiagram } from "./StepDiagram";
+import { StepPhoto } from "./StepPhoto";
 
-/** The diagram of `step` with the user's newest photo of it, or the whole plan without a step. */
+/** The diagram of `step` with the user's photos of it, or the whole plan without a step. */
 export const StepPictures = ({ lesson, step }) => {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { isWide, isShort } = useWindowClass();
-	const photo = useSelector(
-		(state) => step && findNewestPhoto(selectCuePhotos(state), lesson, step),
+	const photos = useSelector(selectCuePhotos);
+	const stepPhotos = useMemo(
+		() => (step ? findStepPhotos(photos, lesson, step) : []),
+		[photos, lesson, step],
+	);
+	const isDiagramInRow = stepPhotos.length > 0 && (isShort || !isWide);
+
+	const diagram = (
+		<View style={isDiagramInRow ? styles.cell : styles.block}>
+			{step ? (
+				<StepDiagram layout={lesson.layout} step={step} style={styles.diagram} />
+			) : (
+				<PlanDiagram isAnimated lesson={lesson} style={styles.diagram} />
+			)}
+		</View>
 	);
 
 	return (
-		<View style={[styles.pictures, isWide && !isShort && styles.stacked]}>
-			{step ? (
-				<StepDiagram layout={lesson.layout} step={step} style={styles.picture} />
-			) : (
-				<PlanDiagram isAnimated lesson={lesson} style={styles.picture} />
-			)}
-			{photo && (
-				<SpringPressable
-					aria-label={t("cues.openPhoto")}
-					onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id })}
-					style={styles.picture}
+		<>
+			{!isDiagramInRow && diagram}
+			{stepPhotos.length > 0 && (
+				<ScrollView
+					key={step.index}
+					horizontal
+					alwaysBounceHorizontal={false}
+					style={styles.block}
+					contentContainerStyle={styles.row}
 				>
-					<CueImage photo={photo} style={styles.picture} />
-				</SpringPressable>
+					{isDiagramInRow && diagram}
+					{stepPhotos.map((stepPhoto) => (
+						<StepPhoto
+							key={stepPhoto.photo.id}
+							{...stepPhoto}
+							spotSize={lesson.scenario.spotSize}
+							style={styles.cell}
+						/>
+					))}
+				</ScrollView>
 			)}
-		</View>
+		</>
 	);
 };
 
 const styles = StyleSheet.create({
-	pictures: { flexGrow: 1, minHeight: 120, flexDirection: "row", gap: ITEM_GAP },
-	stacked: { flexDirection: "column" },
-	picture: { flex: 1, borderRadius: PANEL_RADIUS },
+	block: { flexGrow: 1, flexShrink: 0, minHeight: 120 },
+	row: { flexGrow: 1, gap: ITEM_GAP },
+	// Two cells fill the narrowest phone, and the edge of a third shows that the row scrolls.
+	cell: { flexGrow: 1, width: 128 },
+	diagram: { flex: 1, borderRadius: PANEL_RADIUS },
 });

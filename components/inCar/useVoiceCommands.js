@@ -3,26 +3,29 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 
 /**
- * Listens while `isEnabled` and not `isPaused`. Returns "off", "listening", "waiting", "offline",
- * "refused" or "failed". After an error it tries again when the network or `isEnabled` changes.
+ * Listens while `isEnabled`, not `isPaused` and online. Returns "listening", "waiting", "offline",
+ * "refused" or "failed". After an error it tries again when any of the three conditions returns, as
+ * after each reading, and reports the error until the recognizer works.
  */
 export const useVoiceCommands = ({ isEnabled, isPaused, onCommand }) => {
 	const { t } = useTranslation();
 	const { network, voiceInput } = useServices();
+	const [isOnline, setIsOnline] = useState(true);
 	const [errorReason, setErrorReason] = useState(null);
-	const isListening = isEnabled && !isPaused && !errorReason;
+	const shouldListen = isEnabled && !isPaused && isOnline;
+
+	useEffect(() => (isEnabled ? network.watch(setIsOnline) : undefined), [isEnabled, network]);
 
 	useEffect(() => {
-		if (!isEnabled) return undefined;
-		return network.watch((isOnline) => setErrorReason(isOnline ? null : "offline"));
-	}, [isEnabled, network]);
+		if (!shouldListen) return undefined;
+		return voiceInput.listen({
+			vocabulary: t("voiceCommands", { returnObjects: true }),
+			onCommand,
+			onReady: () => setErrorReason(null),
+			onError: setErrorReason,
+		});
+	}, [shouldListen, voiceInput, t, onCommand]);
 
-	useEffect(() => {
-		if (!isListening) return undefined;
-		const vocabulary = t("voiceCommands", { returnObjects: true });
-		return voiceInput.listen({ vocabulary, onCommand, onError: setErrorReason });
-	}, [isListening, voiceInput, t, onCommand]);
-
-	if (!isEnabled) return "off";
-	return errorReason ?? (isListening ? "listening" : "waiting");
+	if (!isOnline) return "offline";
+	return errorReason ?? (shouldListen ? "listening" : "waiting");
 };

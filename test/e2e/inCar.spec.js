@@ -1,5 +1,5 @@
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton } from "./support/page";
+import { getButton, setVisibility } from "./support/page";
 import { recordSpeech, simulateMicrophone } from "./support/speech";
 
 const EMPTY_MESSAGE = "No photos yet — take them in In-car mode";
@@ -94,10 +94,20 @@ test("In-car mode speaks and understands Spanish", async ({ page }) => {
 	expect(repeatedUtterance).toEqual({ text: secondUtterance.text, language: "es" });
 });
 
-test("above walking speed, a warning replaces the cards", async ({ page }) => {
-	await openCards(page, { speed: 20 });
+test("above walking speed, a warning replaces the cards, also after an app switch", async ({
+	page,
+}) => {
+	const getUtterances = await recordSpeech(page);
+	await openCards(page, { speed: 50 });
 
 	await expect(page.getByRole("alert")).toHaveText("Stop and park before using this mode");
 	await expect(getButton(page, "Next")).toBeHidden();
 	await expect(getButton(page, "I am parked")).toBeDisabled();
+
+	await setVisibility(page, "hidden");
+	await expect(page.getByText("Checking that the car has stopped")).toBeVisible();
+	await setVisibility(page, "visible");
+	await expect(page.getByText("The car is moving")).toBeVisible();
+	await expect(getButton(page, "I am parked")).toBeDisabled();
+	expect(await getUtterances()).toEqual([]);
 });

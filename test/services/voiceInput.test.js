@@ -26,7 +26,7 @@ const emitError = (error) => {
 };
 
 const startListening = async ({ voiceCommands } = en) => {
-	const callbacks = { onCommand: jest.fn(), onError: jest.fn() };
+	const callbacks = { onCommand: jest.fn(), onReady: jest.fn(), onError: jest.fn() };
 	const stopListening = createVoiceInput().listen({ vocabulary: voiceCommands, ...callbacks });
 	await jest.advanceTimersByTimeAsync(500);
 	return { ...callbacks, stopListening };
@@ -123,22 +123,51 @@ test.each(["no-speech", "speech-timeout", "busy", "interrupted"])(
 	},
 );
 
+test("a command is recognized after a network error", async () => {
+	const { onCommand, onError } = await startListening();
+	emitError("network");
+	await jest.advanceTimersByTimeAsync(1000);
+	emitResult("next", true);
+
+	expect(onCommand.mock.calls).toEqual([["next"]]);
+	expect(onError).not.toHaveBeenCalled();
+});
+
+test("five network timeouts in a row end listening as failed", async () => {
+	const { onError } = await startListening();
+	for (let index = 0; index < 5; index++) {
+		expect(onError).not.toHaveBeenCalled();
+		await jest.advanceTimersByTimeAsync(20_000);
+		emitError("network");
+	}
+
+	expect(onError.mock.calls).toEqual([["failed"]]);
+});
+
+test("a session that runs for 2 s is reported as ready", async () => {
+	const { onReady } = await startListening();
+	expect(onReady).not.toHaveBeenCalled();
+
+	await jest.advanceTimersByTimeAsync(2000);
+	expect(onReady).toHaveBeenCalledTimes(1);
+});
+
 test("sessions that end at once restart with growing delays and then fail", async () => {
 	const startTimesMs = [];
 	recognizer.start.mockImplementation(() => {
 		startTimesMs.push(Date.now());
 		emitError("busy");
 	});
-	const { onError } = await startListening();
+	const { onError, onReady } = await startListening();
 	await jest.advanceTimersByTimeAsync(60_000);
 
+	expect(onReady).not.toHaveBeenCalled();
 	const delaysMs = startTimesMs.slice(1).map((timeMs, index) => timeMs - startTimesMs[index]);
 	expect(delaysMs).toEqual([800, 1600, 3200, 6400]);
 	expect(onError.mock.calls).toEqual([["failed"]]);
 });
 
 test.each([
-	["network", "offline"],
 	["not-allowed", "refused"],
 	["service-not-allowed", "failed"],
 	["language-not-supported", "failed"],

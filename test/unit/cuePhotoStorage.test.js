@@ -5,18 +5,21 @@ import {
 	saveCuePhoto,
 } from "../../store/cuePhotoThunks";
 import { selectCuePhotos, selectStorageFault } from "../../store/selectors";
+import { createFakeStorageServices } from "../fakes/storageServices";
+import FORMAT_1 from "./support/storageFormat1.json";
 import { injectFailure, openTestStore } from "./support/store";
 import { PHOTO_SUBJECT } from "./support/cases";
 
 const FIRST_URI = "file:///cache/first.jpg";
 const SECOND_URI = "file:///cache/second.jpg";
+const RETAKE_SUBJECT = { ...PHOTO_SUBJECT, stepIndex: 1, cueHash: "newCue", carHash: "newCar" };
 
 let app;
 let photo;
 
 const listFileSources = () => [...app.fileStore.files.values()];
 const retakePhoto = () =>
-	app.dispatch(retakeCuePhoto({ photoId: photo.id, sourceUri: SECOND_URI }));
+	app.dispatch(retakeCuePhoto({ ...RETAKE_SUBJECT, photoId: photo.id, sourceUri: SECOND_URI }));
 
 beforeEach(async () => {
 	app = await openTestStore();
@@ -33,11 +36,12 @@ test("a photo has a relative fileUri, and its label survives a restart", async (
 	expect(app.fileStore.files.get(photo.fileUri)).toBe(FIRST_URI);
 });
 
-test("a retake replaces the file and keeps the id and the label", async () => {
+test("a retake replaces the file and the subject, and keeps the id and the label", async () => {
 	expect(await retakePhoto()).toBe(true);
+	await app.restart();
 
 	const [retakenPhoto] = app.select(selectCuePhotos);
-	expect(retakenPhoto).toMatchObject({ id: photo.id, label: "Mirror" });
+	expect(retakenPhoto).toMatchObject({ ...RETAKE_SUBJECT, id: photo.id, label: "Mirror" });
 	expect([...app.fileStore.files]).toEqual([[retakenPhoto.fileUri, SECOND_URI]]);
 });
 
@@ -86,6 +90,28 @@ test("start-up gives an orphaned file its record back, without the label", async
 
 	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, label: "" }]);
 });
+
+test.each([
+	["its record", FORMAT_1, "Left mirror"],
+	["its file alone", { files: FORMAT_1.files }, ""],
+])("a photo of format 1 loads whole from %s", async (_, storedData, label) => {
+	const [storedPhoto] = JSON.parse(FORMAT_1.values.cuePhotos).photos;
+	app = await openTestStore(createFakeStorageServices(storedData));
+	await app.restart();
+
+	expect(app.select(selectCuePhotos)).toEqual([{ ...storedPhoto, label, carHash: null }]);
+});
+
+test.each(["maneuverId", "spotSize"])(
+	"start-up leaves a file with an unknown %s alone",
+	async (field) => {
+		const fileUri = photo.fileUri.replace(photo[field], "unknown");
+		await app.restart(() => app.fileStore.files.set(fileUri, SECOND_URI));
+
+		expect(app.select(selectCuePhotos)).toEqual([photo]);
+		expect(listFileSources()).toEqual([FIRST_URI, SECOND_URI]);
+	},
+);
 
 test("start-up drops a record whose file is gone", async () => {
 	await app.restart(() => app.fileStore.files.clear());

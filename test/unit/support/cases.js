@@ -49,4 +49,5 @@ export const PHOTO_SUBJECT = {
 	stepIndex: 0,
 	textKey: "pullAlongside",
 	cueHash: "hash",
+	carHash: "car",
 };
