@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
 import { ButtonRow } from "../components/ButtonRow";
 import { EmptyState } from "../components/EmptyState";
 import { Icon } from "../components/Icon";
@@ -24,6 +25,8 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const { getVariantName, getLevelName, getLessonSummary } = useLessonNames();
 	const { scenario, level, car, seat, resumePoint, passed } = attempt;
 	const carName = useCarName(car);
+	const variantName = getVariantName(scenario.maneuverId);
+	const lessonSummary = `${getLessonSummary(scenario, level)} · ${carName}`;
 	const date = useDateText(attempt.startedAt, "PPp");
 	const unlockedLevel = getUnlockedLevel(attempt);
 
@@ -53,7 +56,9 @@ const LoadedReview = ({ attempt, navigation }) => {
 	return (
 		<ScreenLayout
 			title={t(passed ? "progress.passed" : "review.failed")}
-			subtitle={`${getVariantName(scenario.maneuverId)} · ${getLessonSummary(scenario, level)}\n${carName} · ${date}`}
+			subtitle={
+				isLandscapePhone ? `${variantName} · ${date}\n${lessonSummary}` : `${variantName}\n${date}`
+			}
 			// A phone in landscape has no height to spare for a footer.
 			action={
 				isLandscapePhone ? (
@@ -67,6 +72,11 @@ const LoadedReview = ({ attempt, navigation }) => {
 			}
 			footer={!isLandscapePhone && footer}
 		>
+			{!isLandscapePhone && (
+				<AppText variant="secondaryStrong" style={styles.lessonSummary}>
+					{lessonSummary}
+				</AppText>
+			)}
 			<AttemptReview
 				attempt={attempt}
 				coachingActions={
@@ -124,5 +134,6 @@ export const ReviewScreen = ({ route, navigation }) => {
 };
 
 const styles = StyleSheet.create({
+	lessonSummary: { marginVertical: -6, textAlign: "center" },
 	indicator: { marginTop: 48 },
 });

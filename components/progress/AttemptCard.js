@@ -1,11 +1,13 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 import { usePalette } from "../../context/PaletteContext";
 import { useCarName } from "../../hooks/useCarName";
 import { useDateText } from "../../hooks/useDateText";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { useResultText } from "./useResultText";
+import { selectSavedCars } from "../../store/selectors";
 import { LEVEL_ICONS, MY_SPOT_ICON } from "../../theme/lessonIcons";
 import { ITEM_GAP } from "../../theme/metrics";
 import { AppText } from "../AppText";
@@ -22,8 +24,10 @@ export const AttemptCard = memo(function AttemptCard({ summary, onOpen }) {
 	const { outcome, measures } = useResultText(summary);
 
 	const title = getVariantName(scenario.maneuverId);
-	const carName = useCarName(summary.car);
-	const lessonSummary = `${getLessonSummary(scenario, level)} · ${carName}`;
+	const lessonSummary = getLessonSummary(scenario, level);
+	// A summary of format version 1 lacks the name of a custom car.
+	const savedCar = useSelector(selectSavedCars).find((car) => car.id === summary.carId);
+	const carName = useCarName(summary.car.model ? summary.car : (savedCar ?? summary.car));
 	const date = useDateText(summary.startedAt, "PPp");
 	const badges = [
 		passed
@@ -36,11 +40,15 @@ export const AttemptCard = memo(function AttemptCard({ summary, onOpen }) {
 
 	return (
 		<Panel
-			aria-label={[title, lessonSummary, ...badgeLabels, measures, date].join(", ")}
+			aria-label={[title, lessonSummary, carName, ...badgeLabels, measures, date].join(", ")}
 			onPress={() => onOpen(id)}
 			style={styles.card}
 		>
-			<ListRow icon={LEVEL_ICONS[level]} title={title} description={`${lessonSummary}\n${date}`}>
+			<ListRow
+				icon={LEVEL_ICONS[level]}
+				title={title}
+				description={`${lessonSummary}\n${carName}\n${date}`}
+			>
 				<DisclosureIcon />
 			</ListRow>
 			<View style={[styles.footer, { borderColor: palette.borderColor }]}>

@@ -30,7 +30,7 @@ test("Progress shows best results and a paged history whose entries open their r
 		.getByRole("group", { name: "Angled, left" })
 		.getByRole("button", { name: /^Guided · Roomy spot, Passed, .*3 of the last 3 passed$/ })
 		.tap();
-	await expect(page.getByText(/^Angled.* · Guided · Roomy spot$/)).toBeVisible();
+	await expect(page.getByText("Guided · Roomy spot · Compact hatchback")).toBeVisible();
 	await getButton(page, "Back").first().tap();
 
 	await page.getByRole("radio", { name: "Not passed" }).tap();

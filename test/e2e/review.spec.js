@@ -18,25 +18,25 @@ const LATE_TURN_REVIEW = {
 	screen: "Review",
 	params: { attemptId: "seed-1" },
 };
-const SEAT_PICTURE_GAP = 8;
+const VIEWPORT_GAP = 8;
 
 test.use(SMALL_SCREEN);
 
-/** Returns the number of colors in each picture, and the share of pixels in which they differ. */
-const compareSeatPictures = async (locator) => {
+/** Returns the number of colors in each view, and the fraction of pixels in which they differ. */
+const compareSeatViews = async (locator) => {
 	const { width, height, data } = PNG.sync.read(await locator.screenshot({ scale: "css" }));
-	const pictureWidth = Math.floor((width - SEAT_PICTURE_GAP) / 2);
-	const [actualPixels, expectedPixels] = [0, width - pictureWidth].map((left) =>
-		Array.from({ length: pictureWidth * height }, (_, index) =>
+	const viewportWidth = Math.floor((width - VIEWPORT_GAP) / 2);
+	const [actualPixels, expectedPixels] = [0, width - viewportWidth].map((left) =>
+		Array.from({ length: viewportWidth * height }, (_, index) =>
 			data.readUInt32BE(
-				4 * (Math.floor(index / pictureWidth) * width + left + (index % pictureWidth)),
+				4 * (Math.floor(index / viewportWidth) * width + left + (index % viewportWidth)),
 			),
 		),
 	);
 	const changedPixels = actualPixels.filter((pixel, index) => pixel !== expectedPixels[index]);
 	return {
 		colorCount: Math.min(new Set(actualPixels).size, new Set(expectedPixels).size),
-		changedShare: changedPixels.length / actualPixels.length,
+		changedFraction: changedPixels.length / actualPixels.length,
 	};
 };
 
@@ -55,11 +55,11 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 	await test.step("replay controls", async () => {
 		const scrubber = page.getByRole("slider", { name: "Replay position" });
 		const diagram = page.getByRole("img", { name: /^Top-down replay/ });
-		const endPicture = await diagram.screenshot();
+		const endScreenshot = await diagram.screenshot();
 
 		await scrubber.tap();
 		await expect(scrubber).toHaveAttribute("aria-valuenow", "50");
-		await expect.poll(async () => endPicture.equals(await diagram.screenshot())).toBe(false);
+		await expect.poll(async () => endScreenshot.equals(await diagram.screenshot())).toBe(false);
 		await scrubber.press("ArrowRight");
 		await expect(scrubber).toHaveAttribute("aria-valuenow", "55");
 
@@ -69,12 +69,12 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 	});
 
 	await test.step("seat comparison", async () => {
-		const pictures = page.getByRole("img", { name: /^The view from your seat/ });
+		const seatViews = page.getByRole("img", { name: /^The view from your seat/ });
 
 		await expect
-			.poll(async () => (await compareSeatPictures(pictures)).colorCount)
+			.poll(async () => (await compareSeatViews(seatViews)).colorCount)
 			.toBeGreaterThan(100);
-		expect((await compareSeatPictures(pictures)).changedShare).toBeGreaterThan(0.05);
+		expect((await compareSeatViews(seatViews)).changedFraction).toBeGreaterThan(0.05);
 	});
 
 	await test.step("Retry from here", async () => {

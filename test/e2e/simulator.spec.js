@@ -66,7 +66,7 @@ test("finishing early fails, and a double tap on Finish saves one attempt", asyn
 
 	await getButton(page, "Back").first().tap();
 	await getButton(page, "Progress").tap();
-	await expect(page.getByRole("group", { name: "Attempts: 1", exact: true })).toBeVisible();
+	await expect(page.getByRole("group", { name: "Attempt: 1", exact: true })).toBeVisible();
 });
 
 test("acceptance check 4: a Test finished at 5° fails with the angle in red", async ({ page }) => {

@@ -73,21 +73,44 @@ test("the history marks an attempt from Retry from here as practice", async () =
 	expect(await screen.findByLabelText(/, Passed, Practice, /)).toHaveTextContent(/Practice/);
 });
 
-test.each([
-	["seed-0", "Passed"],
-	["seed-1", "Not passed yet"],
-])("attempt %s of format version 1 opens as %s", async (attemptId, expectedTitle) => {
-	await renderApp({
-		screen: "Review",
-		params: { attemptId },
-		services: createFakeStorageServices(FORMAT_1),
-	});
+test("the history of format version 1 has the figures and the car of each attempt", async () => {
+	await renderApp({ screen: "Progress", services: createFakeStorageServices(FORMAT_1) });
 
-	expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
-	expect(screen.getByText("Turn timing")).toBeOnTheScreen();
-	// A renamed identifier in a stored plan would appear as a translation key.
-	expect(screen.queryByText(/\b(lesson|review|diagnosis|contact)\.\w|undefined|NaN/)).toBeNull();
+	expect(
+		await screen.findByLabelText(
+			/, Mazda CX-30, Not passed, 0\.0° · 27\sin off center · 1\smove, /,
+		),
+	).toBeOnTheScreen();
 });
+
+test.each([
+	["seed-0", "Passed", "Off center: 0 in, up to 8 in, Pass", 0],
+	["seed-1", "Not passed yet", "Off center: 27 in, up to 8 in, Fail", 1],
+])(
+	"attempt %s of format version 1 opens as %s",
+	async (attemptId, expectedTitle, expectedTile, noticeCount) => {
+		await renderApp({
+			screen: "Review",
+			params: { attemptId },
+			services: createFakeStorageServices(FORMAT_1),
+		});
+
+		expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+		expect(screen.getByText(/^Perpendicular, right, backing in\sJan \d, 2027/)).toBeOnTheScreen();
+		expect(screen.getByText(/ · Roomy spot · Mazda CX-30$/)).toBeOnTheScreen();
+		for (const label of [
+			"Angle: 0.0°, within ±4°, Pass",
+			expectedTile,
+			"Move: 1, ideal: 1, Pass",
+		]) {
+			expect(screen.getByLabelText(label)).toBeOnTheScreen();
+		}
+		expect(screen.queryAllByText(/not completely inside the spot/)).toHaveLength(noticeCount);
+		expect(screen.getByText("Turn timing")).toBeOnTheScreen();
+		// A renamed identifier in a stored plan would appear as a translation key.
+		expect(screen.queryByText(/\b(lesson|review|diagnosis|contact)\.\w|undefined|NaN/)).toBeNull();
+	},
+);
 
 test("a missing attempt file shows a message", async () => {
 	await renderApp(REVIEW_ROUTE);

@@ -49,7 +49,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 			if (!wheelTarget.startsWith("full")) return;
 			expectDiagnosis(
 				lesson,
-				{ lockShares: { [index + 1]: 0.7 } },
+				{ lockFractions: { [index + 1]: 0.7 } },
 				{ cause: "partialLock", stepIndex: index, amount: 0.7 },
 			);
 		});
@@ -100,13 +100,13 @@ describe("other causes", () => {
 	const { steps, segments } = lesson.plan;
 	const [firstTurn, secondTurn, thirdTurn] = getTurnSteps(lesson);
 
-	test("finishing without driving", () => {
+	test("notDriven for a finish without movement", () => {
 		const result = createAttemptSimulation({ lesson, level: "guided" }).finish();
 
 		expect(result).toMatchObject({ passed: false, diagnosis: { cause: "notDriven" } });
 	});
 
-	test("finishing before a turn", () => {
+	test("unfinished for a finish before a turn", () => {
 		expect(drivePlan(lesson, steps.slice(0, secondTurn.index + 1))).toMatchObject({
 			diagnosis: { cause: "unfinished" },
 			resumePoint: { stepIndex: secondTurn.index },
@@ -129,7 +129,7 @@ describe("other causes", () => {
 		expect(diagnosis).toMatchObject({ cause, stepIndex: firstTurn.index });
 	});
 
-	test("a skewed start", () => {
+	test("startSkewed for a heading error at the first turn", () => {
 		const { diagnosis } = driveWithStep(lesson, "pullAlongside", ({ distanceM }) => [
 			{ distanceM: distanceM - 0.4, steerRad: 0 },
 			{ distanceM: 0.4, steerRad: -MAX_STEER_RAD },
@@ -138,7 +138,7 @@ describe("other causes", () => {
 		expect(diagnosis).toMatchObject({ cause: "startSkewed", amount: expect.closeTo(6.1, 1) });
 	});
 
-	test("stopping before the car is parallel", () => {
+	test("stopEarly for a short last arc", () => {
 		const lastArc = steps[thirdTurn.index + 1];
 		const shortArc = { ...lastArc, distanceM: lastArc.distanceM + 0.6 };
 		const { diagnosis } = drivePlan(lesson, [...steps.slice(0, lastArc.index), shortArc]);
@@ -146,7 +146,7 @@ describe("other causes", () => {
 		expect(diagnosis).toMatchObject({ cause: "stopEarly", stepIndex: lastArc.index, amount: 0.6 });
 	});
 
-	test("stopping short of the end of a bay", () => {
+	test("stopEarly for a short bay entry", () => {
 		const bayLesson = createSampleLesson({ maneuverId: "angled-right" });
 		const { diagnosis } = driveWithStep(bayLesson, "enterBay", (step) => [
 			{ ...step, distanceM: step.distanceM - 1.2 },
@@ -155,7 +155,7 @@ describe("other causes", () => {
 		expect(diagnosis).toMatchObject({ cause: "stopEarly", amount: 1.2, outcome: "outsideSpot" });
 	});
 
-	test("holding the wheel through an unwind", () => {
+	test("unevenUnwind for constant steering in an unwind", () => {
 		const forwardLesson = createSampleLesson({ maneuverId: "forwardParallel-right" });
 		const { diagnosis } = driveWithStep(forwardLesson, "unwind", (step) => [
 			{ ...step, distanceM: 2.7 },
@@ -164,7 +164,7 @@ describe("other causes", () => {
 		expect(diagnosis).toMatchObject({ cause: "unevenUnwind", outcome: "curbFar" });
 	});
 
-	test("a collision after a faultless entry", () => {
+	test("collision for a contact after an entry without faults", () => {
 		const { diagnosis } = drivePlan(lesson, [...segments, { distanceM: 2, steerRad: 0 }]);
 
 		expect(diagnosis.cause).toBe("collision");

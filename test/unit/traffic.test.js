@@ -118,7 +118,7 @@ test("reversing while the pedestrian crosses ends a Test attempt", () => {
 	});
 });
 
-test("the path zone follows the gear: driving away from the pedestrian is allowed", () => {
+test("a pedestrian behind the car is outside the path zone in drive", () => {
 	const simulation = startAttempt("test", TRAFFIC);
 	waitForPedestrianBehindCar(simulation);
 	holdThrottleFor(simulation, "drive", 1);
@@ -166,7 +166,7 @@ test.each([
 	},
 );
 
-test("Guided says to wait for the pedestrian and holds the car until they have passed", () => {
+test("Guided sets the wait instruction and a zero speed while the pedestrian is a hazard", () => {
 	const simulation = startAttempt("guided", TRAFFIC);
 	waitForPedestrianBehindCar(simulation);
 	holdThrottleFor(simulation, "reverse", 1);
@@ -197,7 +197,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 	test.each([
 		["test", (simulation) => driveSegments(simulation, simulation.lesson.plan.segments)],
 		["guided", (simulation) => followCoach(simulation)],
-	])("a learner who waits passes at %s level, whenever they set off", (level, drive) => {
+	])("a yielding driver passes at %s level after any start delay", (level, drive) => {
 		for (const delayS of [0, 5, 11]) {
 			const simulation = startAttempt(level, { ...TRAFFIC, maneuverId });
 			waitInGear(simulation, delayS);
@@ -207,7 +207,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 		}
 	});
 
-	test("a learner who does not yield fails, however long they first stay in neutral", () => {
+	test("a driver that does not yield fails after any delay in neutral", () => {
 		for (const delayS of [0, 9]) {
 			const simulation = startAttempt("test", { ...TRAFFIC, maneuverId });
 			advanceFor(simulation, delayS);
@@ -217,7 +217,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 		}
 	});
 
-	test("road users give 3 s of notice, touch nothing and never block a standing car for long", () => {
+	test("road users appear 3 s before the path zone, overlap nothing and block for under 12 s", () => {
 		const lesson = createSampleLesson({ ...TRAFFIC, maneuverId, spotSize: "veryTight" });
 		for (const { triggerPose, gear } of lesson.plan.steps.filter(
 			({ isCorrection }) => !isCorrection,
@@ -232,7 +232,7 @@ describe.each(MANEUVER_IDS)("%s", (maneuverId) => {
 });
 
 test.each(["pullOut-right", "pullOut-left"])(
-	"in %s, a passing car lets a learner leave its lane",
+	"in %s, the passing car stops while the learner is in its lane",
 	(maneuverId) => {
 		const lesson = createSampleLesson({ ...TRAFFIC, maneuverId });
 		const { roadSign } = lesson.layout;

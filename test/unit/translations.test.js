@@ -68,6 +68,15 @@ describe.each(Object.entries(LANGUAGES))("%s", (language, { translation }) => {
 		expect(mismatches).toEqual([]);
 	});
 
+	test("has plural forms for every string with a count, other than a unit symbol", () => {
+		const isInvariant = (key) => /^units\.(short|speed|angle)/.test(key);
+		const countKeys = strings
+			.filter(([, text]) => getPlaceholders(text).includes("count"))
+			.map(([key]) => key);
+
+		expect(countKeys.filter((key) => !PLURAL_SUFFIX.test(key) && !isInvariant(key))).toEqual([]);
+	});
+
 	test("has no empty string and no malformed placeholder", () => {
 		const isMalformed = (text) => /[{}]/.test(text.replace(/{{[^{}]+}}|\$t\([^)]*\)/g, ""));
 

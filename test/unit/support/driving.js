@@ -35,8 +35,8 @@ const isRoadUserNear = ({ lesson: { layout }, state }) =>
 			getPointClearanceM(getVehicleBox(layout.vehicle, state.pose), actor) < YIELD_DISTANCE_M,
 	);
 
-/** Holds the throttle until `isDone()` or a contact, and halts wherever `shouldHalt()`. */
-const holdThrottle = (simulation, { gear, steerRad }, isDone, shouldHalt) => {
+/** Holds the throttle until `isDone()` or a contact, and stops wherever `shouldStop()`. */
+const holdThrottle = (simulation, { gear, steerRad }, isDone, shouldStop) => {
 	const { input, state } = simulation;
 	let pressedTravelledM = null;
 	simulation.stop();
@@ -50,7 +50,7 @@ const holdThrottle = (simulation, { gear, steerRad }, isDone, shouldHalt) => {
 			Math.abs(state.wheelRad - input.wheelRad) > 1e-6 ||
 			isRoadUserNear(simulation) ||
 			["release", "wait"].includes(simulation.getSnapshot().instruction);
-		if (mustWait || shouldHalt()) simulation.stop();
+		if (mustWait || shouldStop()) simulation.stop();
 		input.isThrottlePressed = !mustWait;
 		pressedTravelledM = mustWait ? null : state.travelledM;
 		return false;

@@ -19,12 +19,12 @@ const createSidestep = ({ wheelbaseM }, offsetM) => {
 
 /**
  * Returns the result of a Test attempt with injected mistakes: `errorsM` (positive is late) and
- * `lockShares` by step index, and `startOffsetM` (positive is away from the spot). With `isAiming`
+ * `lockFractions` by step index, and `startOffsetM` (positive is away from the spot). With `isAiming`
  * each step runs to its reference point; otherwise it has the planned length, so errors add up.
  */
 export const driveWithMistakes = (
 	lesson,
-	{ errorsM = {}, lockShares = {}, startOffsetM = 0, isAiming = true },
+	{ errorsM = {}, lockFractions = {}, startOffsetM = 0, isAiming = true },
 ) => {
 	const { vehicle, roadSign } = lesson.layout;
 	const simulation = createAttemptSimulation({ lesson, level: "test" });
@@ -35,7 +35,7 @@ export const driveWithMistakes = (
 			driveSegments(simulation, step.segments);
 			continue;
 		}
-		const steerRad = step.steerRad * (lockShares[step.index] ?? 1);
+		const steerRad = step.steerRad * (lockFractions[step.index] ?? 1);
 		const lengthScale = steerRad === 0 ? 1 : Math.tan(step.steerRad) / Math.tan(steerRad);
 		const { remainingM } = measureStepProgress(step, simulation.state.pose, vehicle.wheelbaseM);
 		const lengthM = isAiming ? remainingM * lengthScale : Math.abs(step.distanceM);
