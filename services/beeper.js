@@ -1,5 +1,5 @@
-import { createAudioPlayer } from "expo-audio";
 import { setPlaybackAudioMode } from "./audioMode";
+import { createTonePlayer, releaseTonePlayer } from "./tonePlayer";
 
 const TONE_SOURCES = {
 	front: {
@@ -28,8 +28,7 @@ export const createBeeper = () => {
 
 	const createPlayers = async () => {
 		for (const source of Object.values(TONE_SOURCES).flatMap(Object.values)) {
-			// Without this option, iOS deactivates the session after each beep and cuts off the voice.
-			playersBySource.set(source, createAudioPlayer(source, { keepAudioSessionActive: true }));
+			playersBySource.set(source, createTonePlayer(source));
 		}
 	};
 
@@ -82,11 +81,7 @@ export const createBeeper = () => {
 
 	const releasePlayers = () => {
 		stop();
-		for (const player of playersBySource.values()) {
-			// Android keeps a released player registered, and pauses it in the background, until remove().
-			player.remove();
-			player.release();
-		}
+		for (const player of playersBySource.values()) releaseTonePlayer(player);
 		playersBySource.clear();
 	};
 
