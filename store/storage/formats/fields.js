@@ -21,7 +21,7 @@ const Uint32 = v.pipe(Count, v.maxValue(2 ** 32 - 1));
 
 const createRangeSchema = ({ min, max }) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
-/** The ranges are wider than My Car's; they exclude only sizes that no lesson can be built for. */
+/** The ranges are wider than My Car's; they exclude only sizes that no car has. */
 export const Car = v.pipe(
 	v.object({
 		id: v.string(),
