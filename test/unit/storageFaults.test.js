@@ -7,7 +7,8 @@ import {
 	selectStorageFault,
 	selectUnlockedLevels,
 } from "../../store/selectors";
-import { createResult, injectFailure, openTestStore } from "./support/store";
+import { createResult } from "./support/results";
+import { injectFailure, openTestStore } from "./support/store";
 
 const MANEUVER_ID = "parallel-right-three";
 const PROFILE = { disclaimerAccepted: true, language: "de" };

@@ -4,8 +4,6 @@ import { selectAttemptSummaries, selectFirstLoadedSequence } from "../../../stor
 import { createFakeStorageServices } from "../../fakes/storageServices";
 import { createResult } from "./results";
 
-export { createResult };
-
 const FIRST_START_TIME_MS = Date.UTC(2027, 0, 1);
 
 /** Opens a store on `services`. `restart()` flushes it and opens a new one on the same storage. */
