@@ -1,9 +1,11 @@
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { useServices } from "../../context/ServicesContext";
 import { useSnackbar } from "../../context/SnackbarContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { ITEM_GAP } from "../../theme/metrics";
 import { TEXT_STYLES } from "../../theme/typography";
 import { AppText } from "../AppText";
 import { EmptyState } from "../EmptyState";
@@ -24,6 +26,7 @@ export const Viewfinder = ({ caption, onCapture }) => {
 	const { Preview } = useServices().camera;
 	const palette = usePalette();
 	const showSnackbar = useSnackbar();
+	const { isLandscapePhone } = useWindowClass();
 	const { isClear } = useSpeedCheck();
 	const previewRef = useRef(null);
 	const [cameraStatus, setCameraStatus] = useState("starting");
@@ -80,35 +83,38 @@ export const Viewfinder = ({ caption, onCapture }) => {
 					{t("cues.quotedCaption", { caption })}
 				</AppText>
 			) : null}
-			<AppText variant="secondary" maxFontSizeMultiplier={1.2} style={[styles.text, styles.hint]}>
-				{isClear ? t("cues.captureHint") : t("inCar.checking")}
-			</AppText>
-			<SpringPressable
-				aria-label={t("cues.takePhoto")}
-				disabled={!canCapture}
-				onPress={handleShutter}
-				style={[
-					styles.shutter,
-					{ backgroundColor: canCapture ? palette.actionBackground : palette.trackColor },
-				]}
-			>
-				<Icon name="camera" size={32} color={canCapture ? "actionForeground" : "secondaryText"} />
-			</SpringPressable>
+			<View style={[styles.controls, isLandscapePhone && styles.row]}>
+				<AppText variant="secondary" maxFontSizeMultiplier={1.2} style={[styles.text, styles.hint]}>
+					{isClear ? t("cues.captureHint") : t("inCar.checking")}
+				</AppText>
+				<SpringPressable
+					aria-label={t("cues.takePhoto")}
+					disabled={!canCapture}
+					onPress={handleShutter}
+					style={[
+						styles.shutter,
+						{ backgroundColor: canCapture ? palette.actionBackground : palette.trackColor },
+					]}
+				>
+					<Icon name="camera" size={32} color={canCapture ? "actionForeground" : "secondaryText"} />
+				</SpringPressable>
+			</View>
 		</PictureLayout>
 	);
 };
 
 const styles = StyleSheet.create({
 	notice: { paddingVertical: 8 },
+	controls: { alignItems: "center", gap: ITEM_GAP },
+	row: { flexDirection: "row" },
 	// Two lines, so that the preview keeps its size when the speed check ends.
-	hint: { minHeight: 2 * TEXT_STYLES.secondary.lineHeight },
+	hint: { flexGrow: 1, flexShrink: 1, minHeight: 2 * TEXT_STYLES.secondary.lineHeight },
 	text: { textAlign: "center" },
 	shutter: {
 		width: SHUTTER_SIZE,
 		height: SHUTTER_SIZE,
 		alignItems: "center",
 		justifyContent: "center",
-		alignSelf: "center",
 		borderRadius: SHUTTER_SIZE / 2,
 	},
 });

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
 	block: { flexGrow: 1, flexShrink: 0, minHeight: 120 },
 	row: { flexGrow: 1, gap: ITEM_GAP },
 	// Two cells fill the narrowest phone, and the edge of a third shows that the row scrolls.
-	cell: { flexGrow: 1, width: 128 },
+	cell: { flexGrow: 1, width: 120 },
 	diagram: { flex: 1, borderRadius: PANEL_RADIUS },
 });
