@@ -1,14 +1,6 @@
-import {
-	createContext,
-	use,
-	useCallback,
-	useEffect,
-	useMemo,
-	useState,
-	useSyncExternalStore,
-} from "react";
+import { createContext, use, useCallback, useEffect, useMemo, useState } from "react";
 import { useServices } from "../../context/ServicesContext";
-import { isAppActive, subscribeToAppState } from "../../utils/appState";
+import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { usePermissionPrompt } from "./usePermissionPrompt";
 
 const SpeedCheckContext = createContext(null);
@@ -24,7 +16,7 @@ export const SpeedCheckProvider = ({ children }) => {
 	const [hasWarning, setHasWarning] = useState(false);
 	const isRequired = screenCount > 0;
 	const isPromptAnswered = usePermissionPrompt(motion, isRequired);
-	const isWatching = useSyncExternalStore(subscribeToAppState, isAppActive) && isPromptAnswered;
+	const isWatching = useIsAppActive() && isPromptAnswered;
 
 	if (hasWarning && !isRequired) setHasWarning(false);
 
