@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
@@ -19,6 +20,7 @@ export const RootErrorFallback = ({ onReset }) => {
 		<SafeAreaProvider>
 			<I18nextProvider i18n={i18n}>
 				<PaletteContext value={palette}>
+					<StatusBar />
 					<SplashScreenDismisser />
 					<ErrorFallback onReset={onReset} />
 				</PaletteContext>
