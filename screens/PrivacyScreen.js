@@ -39,7 +39,8 @@ export const PrivacyScreen = () => {
 				<Section key={sectionName} title={t(`privacy.section.${sectionName}`)}>
 					<RowGroup>
 						{Object.entries(icons).map(([topicName, icon]) => (
-							<View key={topicName} style={styles.topic}>
+							// The screen has no control through which a keyboard could scroll it.
+							<View key={topicName} tabIndex={0} style={styles.topic}>
 								<ListRow icon={icon} tone={tone} title={t(`privacy.topic.${topicName}.title`)} />
 								<AppText color="secondaryText" selectable>
 									{t(`privacy.topic.${topicName}.text`)}
