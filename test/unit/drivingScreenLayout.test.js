@@ -101,6 +101,22 @@ describe.each(WINDOWS)("getScreenLayout at $width x $height", (window) => {
 		expect(caption.height).toBe(165);
 	});
 
+	test("keeps the wheel out of Android's back gesture zone of 30 dp", () => {
+		expect(getLayout().frames.wheel.x).toBeGreaterThanOrEqual(30);
+	});
+
+	test("does not narrow the street for the insets", () => {
+		expect(getLayout().frames.main.width).toBeGreaterThanOrEqual(
+			getLayout({ insetNames: [] }).frames.main.width,
+		);
+	});
+
+	test("enlarges the camera to at least 1.5 times the width of its inset", () => {
+		const { frames, enlargedCamera } = getLayout({ captionHeight: 90 });
+		expect(enlargedCamera.width).toBeGreaterThan(1.5 * frames.camera.width);
+		expect(findOverlappingPairs({ ...frames, main: enlargedCamera })).toEqual([]);
+	});
+
 	test("keeps the aspect of each mirror", () => {
 		const { frames } = getLayout();
 		for (const [name, aspect] of Object.entries(GUIDED_CONTENT.mirrorAspects)) {

@@ -1,6 +1,7 @@
 import { getLandscapeLayout } from "./landscapeLayout";
 import { getPortraitLayout } from "./portraitLayout";
-import { createRectangle, scaleRectangle } from "./rectangles";
+import { createRectangle, fitAspect, scaleRectangle } from "./rectangles";
+import { INSET_ASPECTS, MIN_WHEEL_X } from "./sharedFrames";
 
 /** The smallest safe area that holds each arrangement with full-size touch targets. */
 const MIN_PORTRAIT_SIZE = { width: 320, height: 500 };
@@ -12,7 +13,7 @@ const MIN_LANDSCAPE_SIZE = { width: 560, height: 296 };
  * `insetNames` is a subset of ["topDown", "sensors", "camera"], and `captionHeight` is the measured
  * height of the caption's text. Returns `frames`, disjoint rectangles inside the safe area, of which
  * `main` is the uncovered part of the 3D view; the `sceneHeight` of that view; and `controlPanelTop`,
- * below which the controls have an opaque background.
+ * below which the controls have an opaque background. `enlargedCamera` lies inside `main`.
  */
 export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...content }) => {
 	const safeWidth = width - safeInsets.left - safeInsets.right;
@@ -34,6 +35,7 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 			safeWidth / scale - 2 * gap,
 			safeHeight / scale - 2 * gap,
 		),
+		minWheelX: MIN_WHEEL_X / scale,
 		windowHeight: height / scale,
 		captionHeight: captionHeight / scale,
 		gap,
@@ -44,6 +46,7 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 		isLandscape,
 		sceneHeight: Math.round(sceneHeight * scale),
 		controlPanelTop: Math.round(controlPanelTop * scale),
+		enlargedCamera: scaleRectangle(fitAspect(frames.main, INSET_ASPECTS.camera), scale),
 		frames: Object.fromEntries(
 			Object.entries(frames).map(([name, frame]) => [name, scaleRectangle(frame, scale)]),
 		),

@@ -12,6 +12,7 @@ import {
 	getBarButtonFrames,
 	getDoorMirrorFrames,
 	getInsetFrames,
+	getInsetsWidth,
 	getInteriorMirrorFrame,
 	INSET_ASPECTS,
 	MAX_CAPTION_WIDTH,
@@ -40,33 +41,35 @@ const getDemoControlFrames = ({ area, gap, isCompact }) => {
 };
 
 /** One row: the wheel, its buttons above the gears, and the throttle. */
-const getCompactControlFrames = ({ area, gap }) => {
+const getCompactControlFrames = (area, gap) => {
 	const freeWidth = area.width - BUTTON_GROUP_LENGTH - 2 * gap;
-	const wheel = getWheelFrame(area, Math.min(132, 0.64 * freeWidth, 0.2 * area.height));
+	const wheel = getWheelFrame(area, Math.min(132, 0.61 * freeWidth, 0.2 * area.height));
 	const throttleWidth = Math.min(110, freeWidth - wheel.width);
-	const throttle = { ...wheel, x: getRight(area) - throttleWidth, width: throttleWidth };
-	const rowHeight = (wheel.height - gap) / 2;
+	const height = Math.max(wheel.height, 2 * MIN_TOUCH_SIZE + gap);
+	const top = getBottom(area) - height;
+	const throttle = createRectangle(getRight(area) - throttleWidth, top, throttleWidth, height);
+	const rowHeight = (height - gap) / 2;
 	const wheelButtons = createRectangleFromEdges(
 		getRight(wheel) + gap,
-		wheel.y,
+		top,
 		throttle.x - gap,
-		wheel.y + rowHeight,
+		top + rowHeight,
 	);
 	const gearSelector = { ...wheelButtons, y: getBottom(area) - rowHeight };
 	return { wheel, wheelButtons, gearSelector, throttle };
 };
 
-const getRegularControlFrames = ({ area, gap }) => {
-	const size = Math.max(152, Math.min(220, 0.4 * area.width, 0.19 * area.height));
+const getRegularControlFrames = (area, gap) => {
+	const size = Math.max(152, Math.min(220, 0.43 * area.width, 0.19 * area.height));
 	const wheelButtons = createRectangle(
-		area.x + gap,
+		area.x,
 		getBottom(area) - MIN_TOUCH_SIZE,
 		size,
 		MIN_TOUCH_SIZE,
 	);
 	const wheel = createRectangle(wheelButtons.x, wheelButtons.y - BUTTON_GAP - size, size, size);
 	const throttleLeft =
-		getRight(area) - Math.min(130, area.width - size - 56 - 3 * gap, 0.3 * area.width);
+		getRight(area) - Math.min(130, area.width - size - 56 - 2 * gap, 0.32 * area.width);
 	const throttle = createRectangleFromEdges(
 		throttleLeft,
 		wheel.y + 2 * gap,
@@ -79,7 +82,10 @@ const getRegularControlFrames = ({ area, gap }) => {
 
 const getControlFrames = (options) => {
 	if (options.isDemo) return getDemoControlFrames(options);
-	return options.isCompact ? getCompactControlFrames(options) : getRegularControlFrames(options);
+	const { area, gap, minWheelX, isCompact } = options;
+	const left = Math.max(area.x, minWheelX);
+	const controlArea = { ...area, x: left, width: getRight(area) - left };
+	return (isCompact ? getCompactControlFrames : getRegularControlFrames)(controlArea, gap);
 };
 
 /** From the top: the button bar, the mirrors, the street, the insets, the caption, the controls. */
@@ -107,11 +113,9 @@ export const getPortraitLayout = (options) => {
 	const controlPanel = getControlFrames(options);
 	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);
 	const insetRowHeight = insetNames.length > 0 ? insetHeight + gap : 0;
-	const captionBottom = controlPanel.wheel.y - gap;
-	const getInsetsWidth = (names) =>
-		names.reduce((width, name) => width + insetHeight * INSET_ASPECTS[name] + gap, 0);
+	const captionBottom = Math.min(...Object.values(controlPanel).map(({ y }) => y)) - gap;
 	const aidNames = insetNames.filter((insetName) => insetName !== "topDown");
-	const freeWidth = area.width - getInsetsWidth(insetNames);
+	const freeWidth = area.width - getInsetsWidth(insetNames, insetHeight, gap);
 	// Where a long caption leaves too little above the insets, the main view moves between them.
 	const minStreetHeight =
 		freeWidth >= area.width / 2
@@ -134,7 +138,11 @@ export const getPortraitLayout = (options) => {
 	const main =
 		street.height - insetRowHeight >= MIN_MAIN_HEIGHT
 			? { ...street, height: street.height - insetRowHeight }
-			: { ...street, x: getRight(area) - getInsetsWidth(aidNames) - freeWidth, width: freeWidth };
+			: {
+					...street,
+					x: getRight(area) - getInsetsWidth(aidNames, insetHeight, gap) - freeWidth,
+					width: freeWidth,
+				};
 	const topDown = createRectangle(
 		area.x,
 		insetTop,

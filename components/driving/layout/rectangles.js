@@ -13,6 +13,17 @@ export const limitWidth = (rectangle, maxWidth) => {
 	return { ...rectangle, x: rectangle.x + (rectangle.width - width) / 2, width };
 };
 
+/** Returns the largest rectangle of `aspect` that is centered in `rectangle`. */
+export const fitAspect = (rectangle, aspect) => {
+	const { x, width } = limitWidth(rectangle, rectangle.height * aspect);
+	return createRectangle(
+		x,
+		rectangle.y + (rectangle.height - width / aspect) / 2,
+		width,
+		width / aspect,
+	);
+};
+
 /** Scales and rounds the edges rather than the size, so adjacent rectangles cannot overlap. */
 export const scaleRectangle = (rectangle, scale) =>
 	createRectangleFromEdges(

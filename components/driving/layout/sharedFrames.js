@@ -6,6 +6,8 @@ export const BUTTON_GAP = 4;
 export const BUTTON_GROUP_LENGTH = 3 * MIN_TOUCH_SIZE + 2 * BUTTON_GAP;
 /** A caption scrolls rather than reduce the uncovered view below this height. */
 export const MIN_MAIN_HEIGHT = 72;
+/** Android's back gesture takes a sideways drag that starts within 30 dp of the window's edge. */
+export const MIN_WHEEL_X = 30;
 export const MAX_CAPTION_WIDTH = 680;
 export const INSET_ASPECTS = { topDown: 1.3, sensors: 0.7, camera: 1.5 };
 
@@ -34,6 +36,10 @@ export const getInteriorMirrorFrame = (row, left, right, aspect) => {
 	const frame = limitWidth({ ...row, x: left, width: right - left }, 0.5 * row.height * aspect);
 	return { ...frame, height: frame.width / aspect };
 };
+
+/** Returns the width of a row of the insets in `insetNames`, with `gap` after each. */
+export const getInsetsWidth = (insetNames, height, gap) =>
+	insetNames.reduce((width, name) => width + height * INSET_ASPECTS[name] + gap, 0);
 
 /** Returns a row of the insets in `insetNames` that runs leftward from `right`. */
 export const getInsetFrames = (insetNames, { right, top, height, gap }) => {
