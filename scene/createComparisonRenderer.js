@@ -1,6 +1,7 @@
 import { MIRROR_GAZES } from "../simulation/body";
 import { toWheelRad } from "../simulation/vehicle";
-import { createHeadAimer, createHeadPose } from "./cameras/createHeadAimer";
+import { createHeadAimer } from "./cameras/createHeadAimer";
+import { createHeadPose } from "./cameras/headPose";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
 import { createRenderView, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./passes/renderViews";
 
@@ -42,8 +43,13 @@ export const createComparisonRenderer = (renderer, layout) => {
 		mirrors.arrangeViews({ insets: {}, glassWidthsPt, pixelsPerPoint, canvasSize });
 
 		// With one head pose, the cabin is the same in both views and only the street differs.
-		const viewState = { head: createHeadPose(), step, isPathVisible: false };
-		headAimer.aimAtStep(viewState.head, step, actualPose, renderView);
+		const viewState = {
+			head: createHeadPose(),
+			step,
+			isPathVisible: false,
+			isMirrorTiltEnabled: layout.seat.isCurbMirrorTilted,
+		};
+		headAimer.aimAtAlignment(viewState.head, step, actualPose, renderView);
 
 		[actualPose, step.triggerPose].forEach((pose, index) => {
 			const state = createStillState(pose, step);
@@ -51,8 +57,7 @@ export const createComparisonRenderer = (renderer, layout) => {
 			mirrors.drawViews(state, viewState);
 			insets.drawView(index, state, viewState);
 		});
-		passes.clearTarget(null, backgroundColor);
-		passes.drawInsets();
+		passes.drawInsets(backgroundColor);
 	};
 
 	return { drawFrame, dispose };

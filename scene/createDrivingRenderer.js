@@ -1,4 +1,6 @@
+import { Color } from "three";
 import { MIRROR_GAZES } from "../simulation/body";
+import { DRIVING_PALETTE } from "../theme/driving";
 import { createHeadAimer } from "./cameras/createHeadAimer";
 import { createHeadTurner } from "./cameras/createHeadTurner";
 import { getPlanRegion } from "./cameras/overheadCameras";
@@ -10,7 +12,7 @@ import { createRenderView, getPixelsPerPoint, SUPERSAMPLING_FACTOR } from "./pas
 const GLASS_FRACTION = 0.75;
 
 const getMagnifiedGaze = ({ mainViewName, headTarget, gaze, step }) => {
-	if (mainViewName !== "seat" || headTarget === "free") return null;
+	if (mainViewName !== "seat" || headTarget === "free" || headTarget === "actor") return null;
 	const targetGaze = headTarget === "step" ? step.gaze : gaze;
 	return MIRROR_GAZES.includes(targetGaze) ? targetGaze : null;
 };
@@ -23,6 +25,7 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 	const governor = createResolutionGovernor();
 	const planRegion = getPlanRegion(layout, plan);
 	const isRainAnimated = layout.scenario.rain && !isMotionReduced;
+	const backgroundColor = new Color(DRIVING_PALETTE.pageBackground);
 
 	/** The values that the views' sizes and positions depend on. */
 	const parameters = { resolutionScale: 1 };
@@ -38,14 +41,22 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 	const arrangeViews = () => {
 		const { canvasSize, viewports, mainViewName, magnifiedGaze: gaze, isReversing } = parameters;
 		const pixelsPerPoint = parameters.resolutionScale * getPixelsPerPoint(renderer, canvasSize);
-		const insetViews = [
-			[mainViewName === "seat" ? "topDown" : "seat", viewports.topDown],
-			["camera", isReversing && viewports.camera],
-			["view360", viewports.view360],
-		]
+		const insetsByName = {
+			topDown: viewports.topDown,
+			camera: isReversing && viewports.camera,
+			view360: viewports.view360,
+		};
+		// The seat view takes the inset of the main view. The camera is flipped and has a fixed field
+		// of view, so it stays in the atlas when it is enlarged.
+		const insetViews = Object.entries({
+			...insetsByName,
+			seat: insetsByName[mainViewName],
+			[mainViewName]: mainViewName === "camera" && viewports.enlargedCamera,
+		})
 			.filter(([, inset]) => inset)
 			.map(([name, inset]) => createRenderView(name, inset, { inset, pixelsPerPoint, planRegion }));
-		const mainOptions = { focus: viewports.main, hasInsets: true, planRegion };
+		const hasSideInsets = viewports.mirrorR?.x >= viewports.main.x + viewports.main.width;
+		const mainOptions = { focus: viewports.main, hasInsets: true, hasSideInsets, planRegion };
 		mainView = createRenderView(mainViewName, canvasSize, mainOptions);
 		seatView = insetViews.find(({ name }) => name === "seat") ?? mainView;
 
@@ -67,7 +78,7 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 		setParameter("isReversing", state.gear === "reverse");
 		if (isArrangementStale) arrangeViews();
 
-		const isHeadTurning = turnHead(viewState, state.renderPose, seatView, deltaS);
+		const isHeadTurning = turnHead(viewState, state, seatView, deltaS);
 		const isAnimating =
 			isHeadTurning || (!viewState.isPaused && (isRainAnimated || !simulation.isIdle()));
 
@@ -79,8 +90,12 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 		sceneGraph.update(state, viewState);
 		mirrors.drawViews(state, viewState);
 		insets.drawViews(state, viewState);
-		passes.clearTarget(null);
-		passes.drawView(mainView, state, viewState);
+		if (mainView.name === "camera") {
+			passes.drawInsets(backgroundColor);
+		} else {
+			passes.clearTarget(null);
+			passes.drawView(mainView, state, viewState);
+		}
 		return isAnimating;
 	};
 

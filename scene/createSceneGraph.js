@@ -1,7 +1,7 @@
 import { Group, Scene } from "three";
-import { getLayoutDriverView } from "../simulation/body";
 import { createOwnCar } from "./cabin";
 import { createCameras } from "./cameras/createCameras";
+import { getDriverViewWithTilt } from "./cameras/mirrorTilt";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
 import { disposeMesh } from "./overlays/createOverlayMesh";
@@ -22,7 +22,8 @@ const OWN_CAR_LAYERS = {
  * `carFrame` move with the own car. After `dispose()`, another GL context can draw the graph.
  */
 export const createSceneGraph = (layout) => {
-	const driverView = getLayoutDriverView(layout);
+	const driverView = getDriverViewWithTilt(layout, false);
+	const tiltedView = getDriverViewWithTilt(layout, true);
 	const world = createWorld(layout);
 	const { scenario } = layout;
 	const ownCar = createOwnCar({ view: driverView, scenario, materials: world.materials });
@@ -31,7 +32,7 @@ export const createSceneGraph = (layout) => {
 	}
 	const path = createPathOverlay(layout);
 	const guidelines = createGuidelineOverlay(layout);
-	const cue = createCueOverlay(driverView);
+	const cue = createCueOverlay(tiltedView);
 
 	const carFrame = new Group().add(ownCar.group, guidelines.mesh, cue.mesh);
 	// The own car precedes the world, whose program it shares. three draws the overlays last.
@@ -41,8 +42,13 @@ export const createSceneGraph = (layout) => {
 	scene.matrixAutoUpdate = false;
 	scene.onBeforeRender = (renderer, renderedScene, camera) => world.materials.setCamera(camera);
 
-	const cameras = createCameras(driverView, carFrame);
-	cullForFixedCameras(ownCar.exterior, [cameras.mirrorL, cameras.mirrorR, cameras.camera]);
+	const cameras = createCameras(driverView, tiltedView, carFrame);
+	cullForFixedCameras(ownCar.exterior, [
+		cameras.mirrorL,
+		cameras.mirrorR,
+		...Object.values(cameras.tiltedMirrors),
+		cameras.camera,
+	]);
 	cullForFixedCameras(ownCar.interior, [cameras.interior]);
 
 	const update = (state, { step, isPathVisible }) => {

@@ -7,10 +7,11 @@ import { createEmitter } from "../simulation/emitter";
 export const createSceneView = () => {
 	const { emit: requestFrame, subscribe } = createEmitter();
 	const state = {
-		/** Where the head turns to: "gaze", the cue of "step", or "free" after a drag. */
+		/** Where the head turns to: "gaze", the cue of "step", an "actor", or "free" after a drag. */
 		headTarget: "gaze",
 		gaze: "windshield",
 		step: null,
+		actorType: null,
 		/** The drag that the next frame turns into a head rotation. */
 		dragXPt: 0,
 		dragYPt: 0,
@@ -18,6 +19,7 @@ export const createSceneView = () => {
 		head: null,
 		mainViewName: "seat",
 		isPathVisible: false,
+		isMirrorTiltEnabled: false,
 		isPaused: false,
 	};
 
@@ -44,6 +46,8 @@ export const createSceneView = () => {
 		},
 		lookAtGaze,
 		lookAhead: () => lookAtGaze("windshield"),
+		/** Makes the head follow the road user of `actorType`. */
+		lookAtActor: (actorType) => changeState({ headTarget: "actor", actorType }),
 		/** Turns the head to the cue of `step` and highlights it; null only removes the highlight. */
 		showStep: (step) => {
 			if (step) changeState({ step, headTarget: "step" });
@@ -51,6 +55,7 @@ export const createSceneView = () => {
 		},
 		setMainView: (mainViewName) => changeState({ mainViewName }),
 		setPathVisible: (isPathVisible) => changeState({ isPathVisible }),
+		setMirrorTiltEnabled: (isMirrorTiltEnabled) => changeState({ isMirrorTiltEnabled }),
 		setPaused: (isPaused) => changeState({ isPaused }),
 	};
 };

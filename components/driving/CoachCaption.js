@@ -6,6 +6,7 @@ import { TONES } from "../../theme/palettes";
 import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { getFrameStyle } from "./layout/rectangles";
+import { VoiceNotice } from "./VoiceNotice";
 
 const VERTICAL_PADDING = 8;
 const MIN_WIDTH_FOR_BODY_TEXT = 340;
@@ -17,7 +18,7 @@ const MAX_FONT_SCALE = 1.3;
  * Shows and speaks `message`: { icon, tone, heading, intro?, text, detail?, spokenText }. It reports
  * its text's height to `screenLayout`, and scrolls only when the layout cannot grant that height.
  */
-export const CoachCaption = ({ message, screenLayout, isAudible }) => {
+export const CoachCaption = ({ message, screenLayout, isAudible, onNarrationEnd }) => {
 	const { t } = useTranslation();
 	const { icon, tone, heading, intro, text, detail } = message;
 	const { frames, isLandscape, reportCaptionHeight } = screenLayout;
@@ -26,7 +27,7 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 	const isNarrow = scaledWidth < MIN_WIDTH_FOR_BODY_TEXT;
 	const toneColor = TONES[tone].foreground;
 
-	useNarration(isAudible ? message.spokenText : null);
+	const voiceFault = useNarration(isAudible ? message.spokenText : null, onNarrationEnd);
 
 	const handleTextLayout = ({ nativeEvent: { layout } }) =>
 		reportCaptionHeight(
@@ -45,40 +46,43 @@ export const CoachCaption = ({ message, screenLayout, isAudible }) => {
 		) : null;
 
 	return (
-		<View
-			role="status"
-			aria-label={t("coach.label")}
-			style={[getFrameStyle(frames.caption), styles.frame]}
-		>
-			<ScrollView
-				// A new message starts at the top.
-				key={text}
-				persistentScrollbar
-				tabIndex={0}
-				alwaysBounceVertical={false}
-				style={[
-					OVERLAY_STYLE,
-					isLandscape && styles.floatingCard,
-					tone === "error" && { borderColor: DRIVING_PALETTE[toneColor] },
-				]}
-				contentContainerStyle={styles.content}
+		<>
+			{voiceFault && <VoiceNotice fault={voiceFault} frame={frames.main} />}
+			<View
+				role="status"
+				aria-label={t("coach.label")}
+				style={[getFrameStyle(frames.caption), styles.frame]}
 			>
-				{scaledWidth >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
-				<View accessible onLayout={handleTextLayout} style={styles.texts}>
-					<AppText
-						variant="label"
-						maxFontSizeMultiplier={MAX_FONT_SCALE}
-						color={toneColor}
-						style={styles.heading}
-					>
-						{heading}
-					</AppText>
-					{renderParagraph(intro, "secondary")}
-					{renderParagraph(text, isNarrow ? "secondaryStrong" : "bodyStrong")}
-					{renderParagraph(detail, "secondary")}
-				</View>
-			</ScrollView>
-		</View>
+				<ScrollView
+					// A new message starts at the top.
+					key={text}
+					persistentScrollbar
+					tabIndex={0}
+					alwaysBounceVertical={false}
+					style={[
+						OVERLAY_STYLE,
+						isLandscape && styles.floatingCard,
+						tone === "error" && { borderColor: DRIVING_PALETTE[toneColor] },
+					]}
+					contentContainerStyle={styles.content}
+				>
+					{scaledWidth >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
+					<View accessible onLayout={handleTextLayout} style={styles.texts}>
+						<AppText
+							variant="label"
+							maxFontSizeMultiplier={MAX_FONT_SCALE}
+							color={toneColor}
+							style={styles.heading}
+						>
+							{heading}
+						</AppText>
+						{renderParagraph(intro, "secondary")}
+						{renderParagraph(text, isNarrow ? "secondaryStrong" : "bodyStrong")}
+						{renderParagraph(detail, "secondary")}
+					</View>
+				</ScrollView>
+			</View>
+		</>
 	);
 };
 

@@ -6,32 +6,30 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PaletteContext } from "../../context/PaletteContext";
 import { DrivingScene } from "../../scene/DrivingScene";
-import { MIRROR_GAZES } from "../../simulation/body";
 import { hasAid } from "../../simulation/scenario";
 import { DRIVING_PALETTE } from "../../theme/driving";
 import { ScreenHeader } from "../ScreenHeader";
+import { AidInsets } from "./AidInsets";
 import { getFrameStyle } from "./layout/rectangles";
 import { LookButton, LookSurface } from "./LookControls";
+import { MirrorInsets } from "./MirrorInsets";
 import { OverlayButton } from "./OverlayButton";
-import { SceneInset } from "./SceneInset";
 import { SceneUnavailable } from "./SceneUnavailable";
-import { SensorInset } from "./SensorInset";
 import { StatusPill } from "./StatusPill";
+import { useViewDirection } from "./useViewDirection";
 
 /**
  * What the Simulator and the Demo share: the 3D view with its mirrors, insets and top bar. The
  * head turns to `step` and its gaze is highlighted. `children` are the controls; they appear with
- * the first frame. `onSwapViews` makes the top-down inset a button.
+ * the first frame.
  */
 export const DrivingView = ({
 	drivingModel,
-	screenLayout: { frames, sceneHeight, controlPanelTop },
+	screenLayout,
 	modeName,
 	onPause,
 	gear,
 	step,
-	isTopDownMain = false,
-	onSwapViews,
 	dialog,
 	children,
 }) => {
@@ -40,36 +38,27 @@ export const DrivingView = ({
 	const safeInsets = useSafeAreaInsets();
 	const [sceneStatus, setSceneStatus] = useState("loading");
 	const { simulation, view } = drivingModel;
+	const { frames, enlargedCamera, sceneHeight, controlPanelTop } = screenLayout;
 	const { scenario, layout } = simulation.lesson;
 	const hasView360 = hasAid(scenario, "view360");
 	const hasTopDown = Boolean(frames.topDown);
+	const isCameraOn = Boolean(frames.camera) && gear === "reverse";
+	const { mainViewName, selectMainView } = useViewDirection({ drivingModel, step, isCameraOn });
 
 	const viewports = useMemo(() => {
 		const { main, mirrorL, mirrorR, interior, topDown, camera, sensors } = frames;
 		const view360 = hasView360 ? sensors : undefined;
-		return { main, mirrorL, mirrorR, interior, topDown, camera, view360 };
-	}, [frames, hasView360]);
+		return { main, mirrorL, mirrorR, interior, topDown, camera, enlargedCamera, view360 };
+	}, [frames, enlargedCamera, hasView360]);
 
-	useEffect(() => {
-		view.showStep(step);
-		if (!step) view.lookAhead();
-	}, [view, step]);
+	useEffect(() => view.setPathVisible(hasTopDown), [view, hasTopDown]);
 
-	useEffect(() => {
-		view.setPathVisible(hasTopDown);
-		view.setMainView(isTopDownMain ? "topDown" : "seat");
-	}, [view, hasTopDown, isTopDownMain]);
-
-	const lookAtMirror = (gaze) => {
-		if (isTopDownMain) onSwapViews();
-		view.lookAtGaze(gaze);
-	};
+	const showSeatView = () => selectMainView("seat");
 
 	const hasFailed = sceneStatus === "failed";
 	const menuButton = onPause
 		? { icon: "pause", label: t("driving.pause.open"), onPress: onPause }
 		: { icon: "chevron-back", label: t("common.back"), onPress: navigation.goBack };
-	const swapLabelKey = isTopDownMain ? "showSeat" : "showTopDown";
 
 	return (
 		<PaletteContext value={DRIVING_PALETTE}>
@@ -90,7 +79,12 @@ export const DrivingView = ({
 							style={StyleSheet.absoluteFill}
 						/>
 					)}
-					{sceneStatus === "ready" && <LookSurface view={view} />}
+					{sceneStatus === "ready" && (
+						<LookSurface
+							view={view}
+							onTap={mainViewName === "seat" ? view.lookAhead : showSeatView}
+						/>
+					)}
 				</View>
 				{sceneStatus === "loading" && (
 					<ActivityIndicator
@@ -109,40 +103,28 @@ export const DrivingView = ({
 				{sceneStatus === "ready" && (
 					<>
 						<View style={[styles.controlPanel, { top: controlPanelTop }]} />
-						<LookButton drivingModel={drivingModel} step={step} frame={frames.lookButton} />
+						<LookButton
+							drivingModel={drivingModel}
+							step={step}
+							frame={frames.lookButton}
+							onLook={showSeatView}
+						/>
 						<StatusPill modeName={modeName} layout={layout} frame={frames.status} />
-						{MIRROR_GAZES.map((gaze) => (
-							<SceneInset
-								key={gaze}
-								frame={frames[gaze]}
-								label={t(`lesson.gaze.${gaze}`)}
-								isHighlighted={step?.gaze === gaze}
-								onPress={() => lookAtMirror(gaze)}
-							/>
-						))}
-						{hasTopDown && (
-							<SceneInset
-								frame={frames.topDown}
-								label={t(`driving.inset.${onSwapViews ? swapLabelKey : "topDown"}`)}
-								badgeIcon={onSwapViews && "expand"}
-								onPress={onSwapViews}
-							/>
-						)}
-						{frames.camera && gear === "reverse" && (
-							<SceneInset
-								frame={frames.camera}
-								label={t("driving.inset.camera")}
-								badgeIcon="videocam"
-								isHighlighted={step?.gaze === "camera"}
-							/>
-						)}
-						{frames.sensors && (
-							<SensorInset
-								drivingModel={drivingModel}
-								frame={frames.sensors}
-								hasView360={hasView360}
-							/>
-						)}
+						<MirrorInsets
+							drivingModel={drivingModel}
+							frames={frames}
+							gear={gear}
+							step={step}
+							onLook={showSeatView}
+						/>
+						<AidInsets
+							drivingModel={drivingModel}
+							screenLayout={screenLayout}
+							step={step}
+							isCameraOn={isCameraOn}
+							mainViewName={mainViewName}
+							onSelectMainView={selectMainView}
+						/>
 						{children}
 					</>
 				)}

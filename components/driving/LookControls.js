@@ -9,8 +9,8 @@ import { getFrameStyle } from "./layout/rectangles";
 
 const MIN_DRAG_DISTANCE = 8;
 
-/** Covers the 3D view: a drag turns the head and a tap looks ahead. */
-export const LookSurface = ({ view }) => {
+/** Covers the 3D view: a drag turns the head and a tap calls `onTap`. */
+export const LookSurface = ({ view, onTap }) => {
 	const { t } = useTranslation();
 	const gesture = useMemo(
 		() =>
@@ -21,9 +21,9 @@ export const LookSurface = ({ view }) => {
 					.onChange(({ changeX, changeY }) => view.lookBy(changeX, changeY)),
 				Gesture.Tap()
 					.runOnJS(true)
-					.onStart(() => view.lookAhead()),
+					.onStart(() => onTap()),
 			),
-		[view],
+		[view, onTap],
 	);
 
 	return (
@@ -39,7 +39,7 @@ export const LookSurface = ({ view }) => {
 };
 
 /** Looks ahead; from there it returns to the reference point of `step`, or looks back without one. */
-export const LookButton = ({ drivingModel: { simulation, view }, step, frame }) => {
+export const LookButton = ({ drivingModel: { simulation, view }, step, frame, onLook }) => {
 	const { t } = useTranslation();
 	const isLookingAhead = useSyncExternalStore(view.subscribe, view.isLookingAhead);
 	const shoulderGaze = simulation.lesson.seat.wheelSide === "left" ? "shoulderR" : "shoulderL";
@@ -54,7 +54,10 @@ export const LookButton = ({ drivingModel: { simulation, view }, step, frame }) 
 	return (
 		<GestureButton
 			label={t(`driving.look.${name}`)}
-			onPress={onPress}
+			onPress={() => {
+				onLook();
+				onPress();
+			}}
 			style={[getFrameStyle(frame), OVERLAY_STYLE]}
 		>
 			{name === "ahead" && <Icon name="caret-up" size={12} />}

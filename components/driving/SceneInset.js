@@ -12,13 +12,14 @@ export const SceneInset = ({
 	badgeIcon,
 	isHighlighted,
 	isOpaque,
+	isBorderless,
 	onPress,
 	children,
 }) => {
 	const border = (
 		<View
 			style={[
-				styles.border,
+				!isBorderless && styles.border,
 				{ width: frame.width, height: frame.height },
 				isOpaque && styles.opaque,
 				isHighlighted && HIGHLIGHT_STYLE,
@@ -47,7 +48,7 @@ export const SceneInset = ({
 			{border}
 		</GestureButton>
 	) : (
-		<View accessible role="img" aria-label={label} style={getFrameStyle(frame)}>
+		<View accessible role="img" aria-label={label} style={[getFrameStyle(frame), styles.image]}>
 			{border}
 		</View>
 	);
@@ -55,6 +56,7 @@ export const SceneInset = ({
 
 const styles = StyleSheet.create({
 	touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: "flex-start" },
+	image: { pointerEvents: "none" },
 	border: {
 		borderWidth: 2,
 		borderRadius: INSET_RADIUS,

@@ -57,8 +57,13 @@ const SensorBand = ({ drivingModel, band: { color, sectorPaths, selectMask } }) 
 };
 
 /** The parking sensors' distances. `hasSymbol` adds a car symbol, where no 360° view shows one. */
-export const SensorArcs = ({ drivingModel, hasSymbol }) => (
-	<Svg viewBox="-35 -50 70 100" fill="none" strokeWidth={5} style={StyleSheet.absoluteFill}>
+export const SensorArcs = ({ drivingModel, hasSymbol, isEnlarged }) => (
+	<Svg
+		viewBox="-35 -50 70 100"
+		fill="none"
+		strokeWidth={isEnlarged ? 2 : 5}
+		style={StyleSheet.absoluteFill}
+	>
 		{hasSymbol && (
 			<>
 				<Path

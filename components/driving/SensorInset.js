@@ -8,7 +8,13 @@ import { SENSOR_BANDS, SensorArcs } from "./SensorArcs";
 const selectStandstillDistanceM = (state) => (state.speedMps === 0 ? state.sensors.nearestM : null);
 
 /** The distance arcs, around the car in the 360° view or around a symbol. */
-export const SensorInset = ({ drivingModel, frame, hasView360 }) => {
+export const SensorInset = ({
+	drivingModel,
+	label: name,
+	hasSymbol,
+	isEnlarged,
+	...insetProps
+}) => {
 	const { t } = useTranslation();
 	const { formatSpokenDistance } = useUnitFormat();
 	const [nearestBand, setNearestBand] = useState(undefined);
@@ -19,7 +25,6 @@ export const SensorInset = ({ drivingModel, frame, hasView360 }) => {
 		setNearestBand(SENSOR_BANDS.find(({ maxDistanceM }) => distanceM <= maxDistanceM));
 	});
 
-	const name = t(hasView360 ? "names.aid.view360" : "driving.inset.sensors");
 	const label = nearestBand
 		? t("driving.inset.obstacleWithin", {
 				name,
@@ -28,8 +33,8 @@ export const SensorInset = ({ drivingModel, frame, hasView360 }) => {
 		: name;
 
 	return (
-		<SceneInset frame={frame} label={label} isOpaque={!hasView360}>
-			<SensorArcs drivingModel={drivingModel} hasSymbol={!hasView360} />
+		<SceneInset label={label} isOpaque={hasSymbol} isBorderless={isEnlarged} {...insetProps}>
+			<SensorArcs drivingModel={drivingModel} hasSymbol={hasSymbol} isEnlarged={isEnlarged} />
 		</SceneInset>
 	);
 };

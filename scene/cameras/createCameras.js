@@ -9,8 +9,11 @@ const CABIN_NEAR_M = 0.04;
 const CABIN_FAR_M = 8;
 const SEAT_WORLD_NEAR_M = 0.35;
 
-/** Returns the camera of each pass by name. All but `topDown` move with `carFrame`. */
-export const createCameras = ({ mirrors, backupCamera }, carFrame) => {
+/**
+ * Returns the camera of each pass by name, and `tiltedMirrors` by gaze for the mirrors that differ in
+ * `tiltedView`. All but `topDown` move with `carFrame`.
+ */
+export const createCameras = ({ mirrors, backupCamera }, tiltedView, carFrame) => {
 	const carCameras = {
 		cabin: new PerspectiveCamera(90, 1, CABIN_NEAR_M, CABIN_FAR_M),
 		seatWorld: new PerspectiveCamera(90, 1, SEAT_WORLD_NEAR_M, WORLD_FAR_M),
@@ -18,9 +21,17 @@ export const createCameras = ({ mirrors, backupCamera }, carFrame) => {
 		camera: createBackupCamera(backupCamera),
 		view360: createOverheadCamera(),
 	};
+	const tiltedMirrors = Object.fromEntries(
+		MIRROR_GAZES.filter((gaze) => tiltedView.mirrors[gaze].normal.z !== mirrors[gaze].normal.z).map(
+			(gaze) => [gaze, createMirrorCamera(tiltedView.mirrors[gaze], mirrors[gaze])],
+		),
+	);
 	// The cameras share the car's matrix but stay out of the scene, which every pass traverses.
-	const cameraFrame = new Group().add(...Object.values(carCameras));
+	const cameraFrame = new Group().add(
+		...Object.values(carCameras),
+		...Object.values(tiltedMirrors),
+	);
 	cameraFrame.matrixWorld = carFrame.matrixWorld;
 
-	return { ...carCameras, topDown: createOverheadCamera() };
+	return { ...carCameras, tiltedMirrors, topDown: createOverheadCamera() };
 };

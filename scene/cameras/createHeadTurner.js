@@ -1,6 +1,6 @@
 import { toRadians } from "../../simulation/geometry/angles";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
-import { createHeadPose, moveEye } from "./createHeadAimer";
+import { createHeadPose, moveEye } from "./headPose";
 import { getFocalLengthPt } from "./perspectiveCameras";
 
 /** Above 1, so that one swipe across a phone reaches a shoulder. */
@@ -18,6 +18,12 @@ const MAGNIFICATION_RANGE_RAD = 0.5;
 
 const POSE_FIELDS = Object.keys(createHeadPose());
 
+const findActor = (actors, actorType) => {
+	let index = 0;
+	while (actors[index].actorType !== actorType) index++;
+	return actors[index];
+};
+
 /** Moves `head` by `fraction` of the way to `target`, and returns the largest remaining error. */
 const approachTarget = (head, target, fraction) => {
 	const turnRad = Math.abs(target.yawRad - head.yawRad);
@@ -33,7 +39,7 @@ const approachTarget = (head, target, fraction) => {
 };
 
 /**
- * Returns `turnHead(viewState, pose, view, deltaS)`, which advances `viewState.head` and returns
+ * Returns `turnHead(viewState, state, view, deltaS)`, which advances `viewState.head` and returns
  * true while it is still turning. With `isMotionReduced`, the head cuts to its target.
  */
 export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
@@ -42,25 +48,28 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 	let turnTimeS = 0;
 
 	const applyDrag = ({ head, dragXPt, dragYPt }, renderView) => {
-		const radiansPerPoint = (DRAG_GAIN * head.fieldScale) / getFocalLengthPt(renderView);
+		const radiansPerPoint = DRAG_GAIN / getFocalLengthPt(renderView);
 		head.yawRad = clamp(head.yawRad + dragXPt * radiansPerPoint, -MAX_YAW_RAD, MAX_YAW_RAD);
 		head.pitchRad = clamp(head.pitchRad + dragYPt * radiansPerPoint, MIN_PITCH_RAD, MAX_PITCH_RAD);
 		Object.assign(target, head);
-		target.fieldScale = 1;
 		moveEye(target, driverView.getEyeAtYaw(head.yawRad));
+		headAimer.frameWindow(target, renderView);
 	};
 
-	return (viewState, pose, renderView, deltaS) => {
-		if (!viewState.head) {
+	return (viewState, { renderPose, actors }, renderView, deltaS) => {
+		const isFirstFrame = !viewState.head;
+		if (isFirstFrame) {
 			viewState.head = createHeadPose();
 			headAimer.aimAtGaze(viewState.head, "windshield", renderView);
 		}
 
-		const { headTarget, step, gaze } = viewState;
+		const { headTarget, step, gaze, actorType } = viewState;
 		const isDragging = viewState.dragXPt !== 0 || viewState.dragYPt !== 0;
-		if (headTarget === "step") headAimer.aimAtStep(target, step, pose, renderView);
+		if (headTarget === "step") headAimer.aimAtStep(target, step, renderPose, renderView);
 		else if (headTarget === "gaze") headAimer.aimAtGaze(target, gaze, renderView);
-		else if (isDragging || !isTargetFree) applyDrag(viewState, renderView);
+		else if (headTarget === "actor") {
+			headAimer.aimAtActor(target, findActor(actors, actorType), renderPose, renderView);
+		} else if (isDragging || !isTargetFree) applyDrag(viewState, renderView);
 		isTargetFree = headTarget === "free";
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;
@@ -68,7 +77,7 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 		turnTimeS += deltaS;
 		const ratePerS = TURN_RATE_PER_S * Math.min(1, turnTimeS / EASE_IN_S);
 		const error = approachTarget(viewState.head, target, 1 - Math.exp(-ratePerS * deltaS));
-		if (error > SETTLED_ERROR && !isMotionReduced) return true;
+		if (error > SETTLED_ERROR && !isMotionReduced && !isFirstFrame) return true;
 
 		Object.assign(viewState.head, target);
 		turnTimeS = 0;

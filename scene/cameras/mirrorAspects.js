@@ -1,5 +1,6 @@
-import { getLayoutDriverView, MIRROR_GAZES } from "../../simulation/body";
+import { MIRROR_GAZES } from "../../simulation/body";
 import { getDotProduct, normalizeVector, subtractPoints } from "../../simulation/geometry/vectors";
+import { getDriverViewWithTilt } from "./mirrorTilt";
 
 /** Returns the size in meters of the glass of `mirror`, foreshortened as `eye` sees it. */
 export const getApparentGlassSize = (mirror, eye) => {
@@ -13,7 +14,7 @@ export const getApparentGlassSize = (mirror, eye) => {
 
 /** Returns the ratio of width to height at which each mirror's view is undistorted, by gaze. */
 export const getMirrorAspects = (layout) => {
-	const { mirrors, eye } = getLayoutDriverView(layout);
+	const { mirrors, eye } = getDriverViewWithTilt(layout, false);
 	return Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => {
 			const { widthM, heightM } = getApparentGlassSize(mirrors[gaze], eye);

@@ -1,7 +1,7 @@
 import { commitQuads, createOverlayMesh, QUAD_CORNERS } from "../overlays/createOverlayMesh";
 
-/** An atlas holds the three mirrors, or the three other insets. */
-const MAX_QUAD_COUNT = 3;
+/** An atlas holds the three mirrors, or the three other insets and the enlarged camera. */
+const MAX_QUAD_COUNT = 4;
 
 const vertexShader = /* glsl */ `
 uniform mat4 projectionMatrix;

@@ -1,5 +1,6 @@
 import { Color } from "three";
 import { MIRROR_GAZES } from "../../simulation/body";
+import { isMirrorTilted } from "../cameras/mirrorTilt";
 import { aimSurroundCamera, aimTopDownCamera } from "../cameras/overheadCameras";
 import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
@@ -24,6 +25,8 @@ const PASS_MASKS = {
 	topDown: getLayerMask("world", "ownExterior", "ownWheels", "path"),
 	view360: getLayerMask("world", "ownExterior", "ownWheels", "guidelines"),
 };
+
+const getInsetsMask = ({ hasInsets }) => (hasInsets ? INSETS_MASK : 0);
 
 /**
  * Returns the passes over a scene graph. `drawView` draws the view that `renderView.name` selects
@@ -53,22 +56,25 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		return hasCue ? CUE_MASK : 0;
 	};
 
-	const drawMirror = (renderView, state, { step }) => {
-		const cueMask = prepareCueMask(renderView, step?.gaze === renderView.name);
-		drawLayers(cameras[renderView.name], PASS_MASKS[renderView.name] | cueMask);
+	const drawMirror = (renderView, { gear }, viewState) => {
+		const { name } = renderView;
+		const isTilted = name in cameras.tiltedMirrors && isMirrorTilted(name, gear, viewState);
+		const cueMask = prepareCueMask(renderView, viewState.step?.gaze === name);
+		drawLayers(isTilted ? cameras.tiltedMirrors[name] : cameras[name], PASS_MASKS[name] | cueMask);
 	};
 
 	const drawBackupCamera = (renderView, state, { step }) => {
 		aimBackupCamera(cameras.camera, renderView);
 		drawLayers(
 			cameras.camera,
-			PASS_MASKS.camera | prepareCueMask(renderView, step?.gaze === "camera"),
+			PASS_MASKS.camera |
+				prepareCueMask(renderView, step?.gaze === "camera" || Boolean(step?.cameraCue)),
 		);
 	};
 
 	const drawSurroundView = (renderView) => {
 		aimSurroundCamera(cameras.view360, renderView, layout.vehicle);
-		drawLayers(cameras.view360, PASS_MASKS.view360);
+		drawLayers(cameras.view360, PASS_MASKS.view360 | getInsetsMask(renderView));
 	};
 
 	const drawTopDownView = (renderView, { renderPose }) => {
@@ -79,14 +85,13 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 			layout.vehicle,
 			renderPose,
 		);
-		drawLayers(cameras.topDown, PASS_MASKS.topDown | (renderView.hasInsets ? INSETS_MASK : 0));
+		drawLayers(cameras.topDown, PASS_MASKS.topDown | getInsetsMask(renderView));
 	};
 
 	const drawSeatView = (renderView, state, { head, step }) => {
 		const isCueInWindow =
 			step !== null && step.gaze !== "camera" && !MIRROR_GAZES.includes(step.gaze);
-		const overlayMask =
-			prepareCueMask(renderView, isCueInWindow) | (renderView.hasInsets ? INSETS_MASK : 0);
+		const overlayMask = prepareCueMask(renderView, isCueInWindow) | getInsetsMask(renderView);
 		aimSeatCamera(cameras.cabin, head, renderView);
 		aimSeatCamera(cameras.seatWorld, head, renderView);
 		context.depthRange(0, CABIN_MAX_DEPTH);
@@ -109,7 +114,11 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 	const drawView = (renderView, state, viewState) =>
 		drawFunctions[renderView.name](renderView, state, viewState);
 
-	const drawInsets = () => drawLayers(cameras.topDown, INSETS_MASK);
+	/** Draws a frame that has only the insets, on `backgroundColor`. */
+	const drawInsets = (backgroundColor) => {
+		clearTarget(null, backgroundColor);
+		drawLayers(cameras.topDown, INSETS_MASK);
+	};
 
 	/**
 	 * Draws every mesh once. Unlike `renderer.compile`, this also uploads the buffers and makes the

@@ -10,8 +10,11 @@ const HAND_RATE_RAD_PER_S = toRadians(480);
 const LOOK_DURATION_S = 0.7;
 const MAX_SPEED_MPS = 1.2;
 
-/** Returns the simulation of `lesson` with scripted input, pausing at every reference point. */
-export const createDemoSimulation = (lesson) => {
+/**
+ * Returns the simulation of `lesson` with scripted input, pausing at every reference point. With
+ * `isNarrated`, each step and each hazard sets `isHeld`, and the car stands until `releaseHold()`.
+ */
+export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 	const { layout, plan } = lesson;
 	const { steps } = plan;
 	const input = { wheelRad: 0, gear: steps[0].gear, isThrottlePressed: false };
@@ -25,6 +28,7 @@ export const createDemoSimulation = (lesson) => {
 		stepNumber: 1,
 		stepCount: steps.length,
 		hazard: null,
+		isHeld: false,
 	};
 	const { publish, queueEvent, subscribe, getSnapshot } = createSnapshotStore(draft);
 	const progress = {};
@@ -34,16 +38,25 @@ export const createDemoSimulation = (lesson) => {
 
 	const isPlaying = () => draft.status === "playing";
 
+	/** A held instruction is never replaced, so no sentence is cut off by the next road user. */
+	const updateHazard = () => {
+		if (draft.isHeld) return;
+		const hazard = isPlaying() ? traffic.getHazard() : null;
+		draft.isHeld = isNarrated && hazard !== null && hazard !== draft.hazard;
+		draft.hazard = hazard;
+	};
+
 	const publishState = () => {
 		draft.gear = input.gear;
 		draft.step = state.step;
 		draft.stepNumber = state.step.index + 1;
-		draft.hazard = isPlaying() ? traffic.getHazard() : null;
+		updateHazard();
 		publish();
 	};
 
 	const pauseDemo = () => {
 		engine.stop();
+		draft.isHeld = false;
 		draft.status = state.step === steps.at(-1) ? "finished" : "paused";
 		queueEvent({ eventType: "stepReached", step: state.step });
 	};
@@ -53,7 +66,8 @@ export const createDemoSimulation = (lesson) => {
 			if (!isPlaying()) return;
 			input.wheelRad = stepToward(input.wheelRad, state.targetWheelRad, HAND_RATE_RAD_PER_S);
 			const isWheelSet = state.speedMps !== 0 || input.wheelRad === state.targetWheelRad;
-			input.isThrottlePressed = isWheelSet && state.timeS >= moveOffTimeS && !traffic.getHazard();
+			input.isThrottlePressed =
+				isWheelSet && state.timeS >= moveOffTimeS && !draft.isHeld && !traffic.getHazard();
 			limits.stopDistanceM = state.remainingM;
 			limits.speedMps = MAX_SPEED_MPS;
 		},
@@ -66,6 +80,8 @@ export const createDemoSimulation = (lesson) => {
 
 	const playStep = (step) => {
 		draft.status = "playing";
+		draft.isHeld = isNarrated;
+		draft.hazard = null;
 		input.gear = step.gear;
 		moveOffTimeS = state.timeS + LOOK_DURATION_S;
 		setStep(step);
@@ -88,6 +104,13 @@ export const createDemoSimulation = (lesson) => {
 		publishState();
 	};
 
+	const releaseHold = () => {
+		draft.isHeld = false;
+		publishState();
+	};
+
+	const isWaiting = () => !isPlaying() || (draft.isHeld && input.wheelRad === state.targetWheelRad);
+
 	playStep(steps[0]);
 	return {
 		lesson,
@@ -96,7 +119,8 @@ export const createDemoSimulation = (lesson) => {
 		subscribe,
 		getSnapshot,
 		stop: engine.stop,
-		isIdle: () => !isPlaying() && engine.isIdle(),
+		releaseHold,
+		isIdle: () => isWaiting() && engine.isIdle(),
 		advance: (deltaS) => {
 			engine.advance(deltaS, controller);
 			publishState();

@@ -31,6 +31,7 @@ test("acceptance check 2: the Demo pauses at each step with a caption, a highlig
 		else await expect(highlightedInset).toHaveCount(0);
 	};
 
+	await recordSpeech(page);
 	await openDemo(page);
 	for (const step of steps) {
 		if (step.index > 0) await getButton(page, "Next").tap();

@@ -1,11 +1,6 @@
+import { getDriverViewWithTilt } from "../../scene/cameras/mirrorTilt";
 import { MANEUVERS } from "../../simulation";
-import {
-	getLayoutDriverView,
-	getViewpoint,
-	isPointVisible,
-	MIRROR_GAZES,
-	projectToMirror,
-} from "../../simulation/body";
+import { getViewpoint, isPointVisible, MIRROR_GAZES, projectToMirror } from "../../simulation/body";
 import {
 	addScaled,
 	getLength,
@@ -16,11 +11,9 @@ import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { createSampleLesson } from "../unit/support/cases";
+import { LANDSCAPE, PORTRAIT } from "../unit/support/screenLayout";
 import { expect, test } from "./support/fixtures";
 import { getGlProbe, openScenePage } from "./support/scenePage";
-
-const PORTRAIT = { width: 390, height: 844 };
-const LANDSCAPE = { width: 844, height: 390 };
 
 /** Car-frame points behind the car, the first further to the left than the second. */
 const POINTS_BEHIND = {
@@ -71,7 +64,7 @@ for (const wheelSide of ["left", "right"]) {
 		page,
 	}) => {
 		const lesson = createSampleLesson({}, { wheelSide });
-		const { mirrors } = getLayoutDriverView(lesson.layout);
+		const { mirrors } = getDriverViewWithTilt(lesson.layout, false);
 		const { drawMarker, findColor } = await openScene(page, lesson);
 
 		for (const gaze of MIRROR_GAZES) {
@@ -103,6 +96,24 @@ for (const wheelSide of ["left", "right"]) {
 	});
 }
 
+test("the curb-side mirror tilts only in reverse with the setting on", async ({ page }) => {
+	const lesson = createSampleLesson();
+	const { drawMarker, findColor } = await openScene(page, lesson);
+	const point = { x: -2, y: -1.35, z: 0.15 };
+
+	for (const [gear, isMirrorTiltEnabled, isTilted] of [
+		["reverse", true, true],
+		["reverse", false, false],
+		["drive", true, false],
+	]) {
+		await drawMarker(point, { state: { gear }, isMirrorTiltEnabled, markerRadiusM: 0.07 });
+		const { mirrorR } = getDriverViewWithTilt(lesson.layout, isTilted).mirrors;
+		const expectedYFraction = 1 - projectToMirror(mirrorR, point).upFraction;
+		const { yFraction } = await findColor("marker", "mirrorR");
+		expect(Math.abs(yFraction - expectedYFraction), gear).toBeLessThan(0.02);
+	}
+});
+
 test("the backup camera is mirrored, comes on in reverse and bends its guidelines", async ({
 	page,
 }) => {
@@ -121,6 +132,12 @@ test("the backup camera is mirrored, comes on in reverse and bends its guideline
 	expect(surroundMarker.xFraction).toBeLessThan(0.45);
 	expect(surroundMarker.yFraction).toBeGreaterThan(0.8);
 
+	await drawMarker(rearLeftPoint, { state: { gear: "reverse" }, mainViewName: "camera" });
+	expect((await findColor("marker", "enlargedCamera")).xFraction).toBeLessThan(0.4);
+	expect(await findColor("marker", "camera")).toBeNull();
+	await drawMarker(rearLeftPoint, { mainViewName: "view360" });
+	expect((await findColor("marker", "main")).yFraction).toBeGreaterThan(0.8);
+
 	const findGuidelines = async (steerRad) => {
 		await drawFrame({ windowSize: LANDSCAPE, state: { gear: "reverse", steerRad } });
 		return findColor("guideline", "camera");
@@ -138,13 +155,13 @@ test("every step of every variant highlights its landmark in the window or mirro
 
 	for (const maneuver of MANEUVERS) {
 		const lesson = createSampleLesson({ maneuverId: maneuver.id });
-		const driverView = getLayoutDriverView(lesson.layout);
 		// Each family has a variant on either side, so each is seen in both orientations.
 		const windowSize = maneuver.side === "right" ? PORTRAIT : LANDSCAPE;
 		await openLesson(lesson);
 
 		for (const step of lesson.plan.steps) {
 			const { gaze, cue, triggerPose } = step;
+			const driverView = getDriverViewWithTilt(lesson.layout, step.gear === "reverse");
 			const label = `${maneuver.id}, step ${step.index}, ${gaze}`;
 			const featurePoint = toLocalPoint(triggerPose, cue.featurePoint);
 			const viewpoint = toWorldPoint(triggerPose, getViewpoint(driverView, gaze));

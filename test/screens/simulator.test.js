@@ -5,18 +5,9 @@ import { selectLastLesson } from "../../store/selectors";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { readStoredState, renderApp } from "../fakes/renderApp";
 import { getButton, pressButton } from "./support/actions";
+import { drawFramesUntil, drawFramesUntilIdle, getState, mockScene } from "./support/mockScene";
 
-const FRAME_DURATION_S = 1 / 20;
-const MAX_FRAME_COUNT = 2000;
-
-const mockScene = { props: null, commitCount: 0 };
-
-jest.mock("../../scene/DrivingScene", () => ({
-	DrivingScene: (props) => {
-		mockScene.props = props;
-		return null;
-	},
-}));
+jest.mock("../../scene/DrivingScene", () => jest.requireActual("./support/mockScene"));
 
 jest.mock("../../screens/SimulatorScreen", () => {
 	const { Profiler } = jest.requireActual("react");
@@ -34,28 +25,12 @@ jest.mock("../../screens/SimulatorScreen", () => {
 jest.mock("../../screens/HomeScreen", () => ({ HomeScreen: () => null }));
 jest.mock("../../screens/ReviewScreen", () => ({ ReviewScreen: () => null }));
 
-const getState = () => mockScene.props.simulation.state;
 const selectGear = (name) => fireEvent.press(screen.getByRole("radio", { name }));
 
 const performAction = (element, actionName) =>
 	fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
 
 const toggleThrottle = () => performAction(getButton("Hold to drive"), "activate");
-
-const drawFrame = () =>
-	act(() => {
-		mockScene.props.simulation.advance(FRAME_DURATION_S);
-		mockScene.props.onFrame();
-	});
-
-const drawFramesUntil = (isReached) => {
-	for (let frameCount = 0; !isReached(); frameCount++) {
-		expect(frameCount).toBeLessThan(MAX_FRAME_COUNT);
-		drawFrame();
-	}
-};
-
-const drawFramesUntilIdle = () => drawFramesUntil(mockScene.props.simulation.isIdle);
 
 /** Opens the Simulator for the first time and dismisses the explanation of the controls. */
 const renderSimulator = async ({ scenario, profile, ...params }) => {
@@ -64,7 +39,6 @@ const renderSimulator = async ({ scenario, profile, ...params }) => {
 		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, seed: null, ...params },
 		profile,
 	});
-	act(() => mockScene.props.onReady());
 	await act(async () => pressButton("Got it"));
 	return services;
 };

@@ -33,6 +33,38 @@ describe("createDemoSimulation", () => {
 		expect(demo.state.speedMps).toBe(0);
 	});
 
+	test("with isNarrated, holds each step until releaseHold and is idle meanwhile", () => {
+		const demo = createDemoSimulation(createSampleLesson(), { isNarrated: true });
+		for (const step of demo.lesson.plan.steps) {
+			advanceFor(demo, 10);
+			expect(getHorizontalDistanceM(demo.state.pose, step.startPose)).toBeLessThan(0.005);
+			expect(demo.isIdle()).toBe(true);
+			demo.releaseHold();
+			playToPause(demo);
+			demo.goToNextStep();
+		}
+		expect(demo.getSnapshot().status).toBe("finished");
+	});
+
+	test("with isNarrated, keeps a hazard until releaseHold", () => {
+		const demo = createDemoSimulation(createSampleLesson({ obstacle: "traffic" }), {
+			isNarrated: true,
+		});
+		advanceFor(demo, 10);
+		expect(demo.getSnapshot().hazard).toBeNull();
+		advanceUntil(demo, () => {
+			const { hazard, status } = demo.getSnapshot();
+			if (status === "paused") demo.goToNextStep();
+			if (!hazard) demo.releaseHold();
+			return hazard;
+		});
+		const { hazard } = demo.getSnapshot();
+		advanceFor(demo, 20);
+
+		expect(demo.getSnapshot()).toMatchObject({ hazard, isHeld: true });
+		expect(demo.state.speedMps).toBe(0);
+	});
+
 	test("next, previous, replay and restart move between the steps", () => {
 		const lesson = createSampleLesson();
 		const [firstStep, secondStep] = lesson.plan.steps;

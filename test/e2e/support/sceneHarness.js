@@ -6,14 +6,12 @@ import {
 	SphereGeometry,
 	WebGLRenderer,
 } from "three";
-import { getScreenLayout } from "../../../components/driving/layout/getScreenLayout";
-import { getMirrorAspects } from "../../../scene/cameras/mirrorAspects";
 import { createDrivingRenderer } from "../../../scene/createDrivingRenderer";
 import { createSceneView } from "../../../scene/createSceneView";
 import { disposeMesh } from "../../../scene/overlays/createOverlayMesh";
 import { getLayerMask } from "../../../scene/renderLayers";
 import { createAttemptSimulation } from "../../../simulation/attempt";
-import { hasAid } from "../../../simulation/scenario";
+import { getSampleScreenLayout } from "../../unit/support/screenLayout";
 
 const COLOR_TESTS = {
 	marker: (red, green, blue) => red > 235 && green < 40 && blue > 235,
@@ -51,20 +49,12 @@ const openLesson = (nextLesson) => {
 
 /** Uses the rectangles that the driving screens use in a window of `windowSize`. */
 const arrangeViewports = (windowSize, isGuided) => {
-	const { frames, sceneHeight } = getScreenLayout({
-		...windowSize,
-		safeInsets: { top: 0, right: 0, bottom: 0, left: 0 },
-		mirrorAspects: getMirrorAspects(lesson.layout),
-		insetNames: [
-			isGuided && "topDown",
-			hasAid(lesson.scenario, "view360") && "sensors",
-			hasAid(lesson.scenario, "camera") && "camera",
-		].filter(Boolean),
-		hasCaption: isGuided,
-		captionHeight: 90,
-		isDemo: false,
-	});
-	viewports = { ...frames, view360: frames.sensors };
+	const { frames, enlargedCamera, sceneHeight } = getSampleScreenLayout(
+		lesson,
+		windowSize,
+		isGuided,
+	);
+	viewports = { ...frames, enlargedCamera, view360: frames.sensors };
 	return { width: windowSize.width, height: sceneHeight };
 };
 
@@ -75,6 +65,8 @@ const drawFrame = ({
 	gaze,
 	step,
 	isGuided = false,
+	isMirrorTiltEnabled = false,
+	mainViewName = step?.gaze === "camera" ? "camera" : "seat",
 	markerPoint,
 	markerRadiusM,
 	markerLayerName = "world",
@@ -86,6 +78,8 @@ const drawFrame = ({
 	const view = createSceneView();
 	view.setPaused(true);
 	view.setPathVisible(isGuided);
+	view.setMirrorTiltEnabled(isMirrorTiltEnabled);
+	view.setMainView(mainViewName);
 	if (gaze) view.lookAtGaze(gaze);
 	if (step) view.showStep(step);
 

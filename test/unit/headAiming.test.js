@@ -1,0 +1,143 @@
+import { PerspectiveCamera, Vector3 } from "three";
+import { createHeadAimer } from "../../scene/cameras/createHeadAimer";
+import { createHeadTurner } from "../../scene/cameras/createHeadTurner";
+import { getDriverViewWithTilt, isMirrorTilted } from "../../scene/cameras/mirrorTilt";
+import { aimSeatCamera } from "../../scene/cameras/perspectiveCameras";
+import { createSceneView } from "../../scene/createSceneView";
+import { MIRROR_GAZES } from "../../simulation/body";
+import { toLocalPoint } from "../../simulation/geometry/frames";
+import { sampleSegments } from "../../simulation/kinematics";
+import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { getSampleScreenLayout, LANDSCAPE, PORTRAIT } from "./support/screenLayout";
+
+const ORIGIN = { x: 0, y: 0, headingRad: 0 };
+
+/**
+ * Aims the head for the first frame after `directView(view)`. Returns a function that projects a
+ * car-frame point to `{ x, y, offset }`, which are ±1 at the edges of the uncovered view.
+ */
+const aimHead = (lesson, windowSize, state, directView, isGuided = true) => {
+	const { frames, sceneHeight, isLandscape } = getSampleScreenLayout(lesson, windowSize, isGuided);
+	const focus = frames.main;
+	const renderView = {
+		width: windowSize.width,
+		height: sceneHeight,
+		focus,
+		hasSideInsets: isLandscape,
+	};
+	const driverView = getDriverViewWithTilt(lesson.layout, false);
+	const view = createSceneView();
+	directView(view);
+	createHeadTurner(driverView, createHeadAimer(driverView, 0.75), false)(
+		view.state,
+		state,
+		renderView,
+		1 / 60,
+	);
+
+	const camera = new PerspectiveCamera();
+	aimSeatCamera(camera, view.state.head, renderView);
+	camera.updateMatrixWorld();
+	return (point) => {
+		const projected = new Vector3().copy(point).project(camera);
+		const x = ((1 + projected.x) * renderView.width - 2 * focus.x) / focus.width - 1;
+		const y = ((1 - projected.y) * renderView.height - 2 * focus.y) / focus.height - 1;
+		return { x, y, offset: projected.z > 1 ? Infinity : Math.max(Math.abs(x), Math.abs(y)) };
+	};
+};
+
+const isCueInWindow = ({ gaze, cue }) =>
+	cue.featurePoint && ![...MIRROR_GAZES, "camera"].includes(gaze);
+
+describe.each([PORTRAIT, LANDSCAPE])("the head at $width x $height", (windowSize) => {
+	const lesson = createSampleLesson({ aid: "view360" });
+
+	test("starts a forward step with the street and the feature in view", () => {
+		const cue = { featurePoint: { x: 9, y: -2, z: 0.6 } };
+		const step = { gear: "drive", gaze: "sideWindowR", cue, triggerPose: { ...ORIGIN, x: 7.5 } };
+		const project = aimHead(lesson, windowSize, { renderPose: ORIGIN }, (view) =>
+			view.showStep(step),
+		);
+
+		expect(project({ x: 30, y: 0, z: 0 }).offset).toBeLessThan(0.6);
+		expect(project(cue.featurePoint).offset).toBeLessThan(0.6);
+	});
+
+	test.each(MANEUVER_IDS)("keeps the feature in view along every step of %s", (maneuverId) => {
+		const stepLesson = createSampleLesson({ maneuverId });
+		const { wheelbaseM } = stepLesson.layout.vehicle;
+		const offsets = stepLesson.plan.steps.filter(isCueInWindow).flatMap((step) =>
+			sampleSegments(step.startPose, step.segments, wheelbaseM, 0.5).map((renderPose) => {
+				const project = aimHead(stepLesson, windowSize, { renderPose }, (view) =>
+					view.showStep(step),
+				);
+				return project(toLocalPoint(renderPose, step.cue.featurePoint)).offset;
+			}),
+		);
+		expect(Math.max(...offsets)).toBeLessThan(0.65);
+	});
+
+	test.each([
+		[-6, 2],
+		[1, 3],
+		[-3, -1],
+		[6, -2],
+	])("centers a road user at x = %d, y = %d", (x, y) => {
+		const actors = [
+			{ actorType: "pedestrian", x: 20, y: 0 },
+			{ actorType: "cyclist", x, y },
+		];
+		const project = aimHead(lesson, windowSize, { renderPose: ORIGIN, actors }, (view) =>
+			view.lookAtActor("cyclist"),
+		);
+		expect(project({ x, y, z: 1 }).offset).toBeCloseTo(0);
+	});
+
+	test.each([true, false])(
+		"fills 0.4 of the height with the far side window (Guided: %s)",
+		(isGuided) => {
+			const { body, eye } = getDriverViewWithTilt(lesson.layout, false);
+			const project = aimHead(
+				lesson,
+				windowSize,
+				{},
+				(view) => view.lookAtGaze("sideWindowR"),
+				isGuided,
+			);
+			const [bottom, top] = [0, 0.4].map((heightM) =>
+				project({ x: eye.x, y: -body.cabinHalfWidthM, z: body.beltZ + heightM }),
+			);
+			expect((bottom.y - top.y) / 2).toBeGreaterThan(0.4);
+		},
+	);
+});
+
+test.each(["left", "right"])(
+	"no landscape inset covers the cabin's mirror with wheelSide %s",
+	(wheelSide) => {
+		const lesson = createSampleLesson({ aid: "view360" }, { wheelSide });
+		const { corners } = getDriverViewWithTilt(lesson.layout, false).mirrors.interior;
+		for (const isGuided of [true, false]) {
+			const project = aimHead(lesson, LANDSCAPE, {}, (view) => view.lookAhead(), isGuided);
+			for (const corner of Object.values(corners)) expect(project(corner).offset).toBeLessThan(1);
+		}
+	},
+);
+
+test.each([
+	["neutral", { gaze: "mirrorR", gear: "reverse" }, true],
+	["drive", { gaze: "mirrorR", gear: "drive" }, false],
+	["reverse", { gaze: "mirrorL", gear: "reverse" }, false],
+])("isMirrorTilted with the setting off, in %s at step %j, is %s", (gear, step, expected) => {
+	expect(isMirrorTilted("mirrorR", gear, { step, isMirrorTiltEnabled: false })).toBe(expected);
+});
+
+test.each([true, false])(
+	"getDriverViewWithTilt ignores a seat setting of %s",
+	(isCurbMirrorTilted) => {
+		const { layout } = createSampleLesson({}, { isCurbMirrorTilted });
+		const getNormalZ = (isTilted) =>
+			getDriverViewWithTilt(layout, isTilted).mirrors.mirrorR.normal.z;
+		expect(getNormalZ(true)).toBeLessThan(getNormalZ(false));
+	},
+);
