@@ -19,8 +19,9 @@ const NEAR_SEPARATION_RAD = toRadians(12);
 const FAR_SEPARATION_RAD = toRadians(55);
 /** The driver leans to see a road user beyond this yaw. */
 const SHOULDER_YAW_RAD = toRadians(100);
-/** A look back between the seats reaches this yaw, which is in the rear window. */
-const REAR_WINDOW_YAW_RAD = toRadians(176);
+/** A look back between the seats spans the blind spot and part of the rear window. */
+const REAR_GAZE_YAW_RAD = toRadians(144);
+const REAR_GAZE_FOV_RAD = toRadians(50);
 const ACTOR_CENTER_Z_M = 1;
 
 const localPoint = {};
@@ -82,7 +83,9 @@ export const createHeadAimer = (driverView, glassFraction) => {
 			const naturalWidthPt = glassAngles[gaze].widthRad * getFocalLengthPt(renderView);
 			head.fieldScale = Math.min(1, naturalWidthPt / getGlassWidthPt(gaze, renderView));
 		} else if (gaze === rearGaze) {
-			includeYaw(head, Math.sign(head.yawRad) * REAR_WINDOW_YAW_RAD, 1, renderView);
+			const spanPt = 2 * Math.tan(REAR_GAZE_FOV_RAD / 2) * getFocalLengthPt(renderView);
+			head.yawRad = Math.sign(head.yawRad) * REAR_GAZE_YAW_RAD;
+			head.fieldScale = Math.max(head.fieldScale, spanPt / renderView.focus.width);
 		} else if (gaze === "windshield" && renderView.hasSideInsets) {
 			// The cabin's mirror moves clear of the insets, as far as the road ahead allows.
 			includeYaw(head, getYawRad(head, farMirrorCorner), CABIN_MIRROR_FRACTION, renderView);

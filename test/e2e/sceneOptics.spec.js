@@ -87,8 +87,12 @@ for (const wheelSide of ["left", "right"]) {
 			["shoulderL", 2.8],
 			["shoulderR", -2.8],
 		]) {
-			await drawMarker({ x: -0.3, y, z: 1.3 }, { gaze, markerRadiusM: 0.35 });
-			expect(await findColor("marker", "main"), `${gaze} shows the blind spot`).not.toBeNull();
+			for (const windowSize of [PORTRAIT, LANDSCAPE]) {
+				await drawMarker({ x: -0.3, y, z: 1.3 }, { gaze, windowSize, markerRadiusM: 0.35 });
+				expect(await findColor("marker", "main"), `${gaze} shows the blind spot`).not.toBeNull();
+			}
+			// The main view shows through an inset's rounded corners, so the head looks ahead.
+			await drawMarker({ x: -0.3, y, z: 1.3 }, { markerRadiusM: 0.35 });
 			for (const mirrorGaze of MIRROR_GAZES) {
 				expect(await findColor("marker", mirrorGaze), `${mirrorGaze} at y = ${y}`).toBeNull();
 			}
