@@ -31,32 +31,41 @@ const getCaptionMessage = (t, snapshot, description, overrides) =>
 		...overrides,
 	});
 
-/** A restart is always announced; an adjustment only when no single control explains it. */
-const describeRecovery = (t, { mistake, recovery }) => {
-	if (mistake && recovery !== "restart") return t(`coach.mistake.${mistake}`);
-	return recovery && t(`coach.recovery.${recovery}`);
+const describeMistake = (t, { mistake, nearTarget }) =>
+	joinSentences(
+		mistake && t(`coach.mistake.${mistake}`),
+		nearTarget && t("coach.nearTarget", { target: t(`coach.target.${nearTarget}`) }),
+	);
+
+const getReleaseMessage = (t, snapshot) => {
+	const intro = describeMistake(t, snapshot);
+	const message = getFixedMessage(t, "stop", "hand-left", "warning");
+	return { ...message, intro, spokenText: joinSentences(intro, message.text) };
 };
 
 const getPreparationMessage = (t, snapshot, description) => {
-	const recovery = describeRecovery(t, snapshot);
+	const mistake = describeMistake(t, snapshot);
 	return {
 		icon: "navigate-outline",
 		tone: "action",
 		heading: getStepHeading(t, snapshot, description.title),
-		intro: joinSentences(recovery, description.observation),
+		intro: joinSentences(mistake, description.observation),
 		text: description.preparation,
-		spokenText: joinSentences(recovery, description.spokenPreparation),
+		spokenText: joinSentences(mistake, description.spokenPreparation),
 	};
 };
 
 const GUIDED_MESSAGE_FACTORIES = {
 	prepare: getPreparationMessage,
-	drive: getCaptionMessage,
-	reached: (t) => getFixedMessage(t, "reached", "checkmark-circle-outline", "success"),
-	release: (t, { mistake }) => ({
-		...getFixedMessage(t, "stop", "hand-left", "warning"),
-		intro: describeRecovery(t, { mistake }),
-	}),
+	drive: (t, snapshot, description) =>
+		getCaptionMessage(t, snapshot, description, {
+			detail: description.cameraHint ?? description.stopRule,
+		}),
+	reached: (t, snapshot) =>
+		snapshot.reachedStep.cue.featurePoint && !snapshot.mistake && !snapshot.contact
+			? getFixedMessage(t, "reached", "checkmark-circle-outline", "success")
+			: getReleaseMessage(t, snapshot),
+	release: getReleaseMessage,
 	wait: (t, { hazard }) => getWaitMessage(t, hazard),
 	backOff: (t, { needsGear, gear }) =>
 		createMessage({
@@ -65,13 +74,13 @@ const GUIDED_MESSAGE_FACTORIES = {
 			heading: t("coach.backOffHeading"),
 			text: t(`coach.backOff.${needsGear ?? gear}`),
 		}),
-	finish: (t) => getFixedMessage(t, "finish", "flag", "success"),
+	finish: (t, { failure }) =>
+		failure
+			? getFixedMessage(t, "practiceOver", "flag", "warning")
+			: getFixedMessage(t, "finish", "flag", "success"),
 };
 
-/**
- * Returns the CoachCaption message for a Guided snapshot, whose instruction may also be "reached";
- * `description` is that of its step.
- */
+/** Returns the CoachCaption message for a Guided snapshot; `description` is that of its step. */
 export const getGuidedMessage = (t, snapshot, description) => {
 	const { instruction, step, needsWheel } = snapshot;
 	const message = GUIDED_MESSAGE_FACTORIES[instruction](t, snapshot, description);
@@ -92,11 +101,11 @@ export const getGuidedMessage = (t, snapshot, description) => {
 export const getDemoMessage = (t, snapshot, description) => {
 	if (snapshot.hazard) return getWaitMessage(t, snapshot.hazard);
 	if (snapshot.status === "playing") return getPreparationMessage(t, snapshot, description);
-	const { caption, spokenCaption, nextAction, explanation } = description;
+	const { caption, spokenCaption, nextAction, stopRule, cameraHint, explanation } = description;
 
 	return getCaptionMessage(t, snapshot, description, {
 		text: joinSentences(caption, nextAction),
-		detail: explanation,
-		spokenText: joinSentences(spokenCaption, nextAction, explanation),
+		detail: joinSentences(cameraHint, stopRule, explanation),
+		spokenText: joinSentences(spokenCaption, cameraHint, stopRule, nextAction, explanation),
 	});
 };

@@ -1,64 +1,43 @@
-// Composes the words of a step. A landmark reads "<feature> <owner> <part>": each locale gives the
-// feature as a subject, the owner as a genitive and the part as a whole predicate, so that no
-// fragment has to agree with another in gender or case.
 import { mirrorName } from "../simulation/maneuvers";
 import { joinSentences } from "../utils/text";
+import { describeAngle, describeCondition, describeDistance, getTargetKey } from "./cueText";
 
-/** In these steps the landmark's car is alongside, whatever its role. */
-const ALONGSIDE_TEXT_KEYS = ["pullAlongside", "reverseToTurn", "approachGap", "enterBay"];
-const NAMED_TARGET_ROLES = ["frontCar", "rearCar"];
-
-/** Returns the key for `id`, then the key for a wording that is the same on both sides. */
-const getSidedKeys = (group, id) => [
-	`lesson.${group}.${id}`,
-	`lesson.${group}.${id.replace(/[LR]$/, "")}`,
-];
-
-const getOwnerKey = ({ textKey }, layout, owner) => {
-	const obstacle = layout.obstacles.find(({ role }) => role === owner);
-	if (obstacle?.obstacleType === "van") return "van";
-	return obstacle && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;
-};
-
-const getTargetKey = (obstacle) => {
-	if (!obstacle) return "highCurb";
-	const isNamed = obstacle.obstacleType === "car" && NAMED_TARGET_ROLES.includes(obstacle.role);
-	return isNamed ? obstacle.role : obstacle.obstacleType;
-};
-
-const CONDITION_WRITERS = {
-	landmark: (step, layout, { t }) => {
-		const [owner, featureName] = step.cue.featureId.split(".");
-		return t("lesson.condition.landmark", {
-			feature: t(getSidedKeys("feature", featureName)),
-			owner: t(`lesson.owner.${getOwnerKey(step, layout, owner)}`),
-			part: t(getSidedKeys("part", step.cue.partId)),
-		});
-	},
-	gap: ({ cue }, layout, { t, formatDistance }) => {
-		const distance = formatDistance(cue.gapM);
-		if (layout.curbs[cue.curbIndex]?.isHigh === false) {
-			return t("lesson.condition.tireGap", { distance });
-		}
-		const target = t(`lesson.target.${getTargetKey(layout.obstacles[cue.obstacleIndex])}`);
-		return t("lesson.condition.gap", { distance, target });
-	},
-	angle: ({ cue }, _, { t }) => t("lesson.condition.angle", { angle: `${cue.angleDeg}°` }),
-	parallel: (_, { siteType }, { t }) => t(`lesson.condition.${siteType}`),
-};
-
-const writeCaption = (step, layout, format) => {
+const writeCaption = (step, format) => {
 	const { t, formatDistance } = format;
 	const { cue, gear, wheel, textKey } = step;
-	if (cue.cueType === "distance") {
+	if (cue.cueType === "distance")
 		return t(`lesson.caption.${gear}`, { distance: formatDistance(cue.distanceM) });
-	}
-	const statesAngle = cue.cueType === "landmark" && textKey === "swingIn";
+	if (cue.cueType === "roll") return t([`lesson.roll.${textKey}`, `lesson.roll.${gear}`]);
+	const statesAngle = cue.cueType === "bearing" || (Boolean(cue.partId) && textKey === "swingIn");
 	return t(statesAngle ? "lesson.caption.untilWithAngle" : "lesson.caption.until", {
 		motion: t(`lesson.motion.${wheel === "unwind" ? wheel : gear}`),
-		condition: CONDITION_WRITERS[cue.cueType](step, layout, format),
-		angle: `${cue.angleDeg}°`,
+		condition: describeCondition(cue, step, format),
+		angle: describeAngle(cue.angleDeg),
 	});
+};
+
+/** Names all the gaps in one clause, because the learner has to watch them at once. */
+const writeStopRule = (step, format) => {
+	const { t } = format;
+	const joinAlternatives = (texts) =>
+		texts.reduce((first, second) => t("lesson.stopRule.or", { first, second }));
+	const gapCues = step.stopCues.filter(({ cueType }) => cueType === "gap");
+	const targetKeys = new Set(
+		gapCues.map((cue) => getTargetKey({ obstacleType: cue.obstacleType })),
+	);
+	const conditions = step.stopCues
+		.filter((cue) => !gapCues.includes(cue))
+		.map((cue) => describeCondition(cue, step, format));
+	if (targetKeys.size > 0) {
+		conditions.push(
+			t("lesson.stopRule.close", {
+				targets: joinAlternatives([...targetKeys].map((key) => t(`lesson.stopRule.target.${key}`))),
+			}),
+		);
+	}
+	return conditions.length > 0
+		? t("lesson.stopRule.sentence", { condition: joinAlternatives(conditions) })
+		: null;
 };
 
 const getPreparationKey = ({ sideGapM, gear, wheel, changesGear, changesWheel }, { siteType }) => {
@@ -68,39 +47,50 @@ const getPreparationKey = ({ sideGapM, gear, wheel, changesGear, changesWheel },
 };
 
 const getNextActionKey = ({ isLast, wheel, wheelTarget }, { maneuver }) => {
-	if (isLast) return maneuver.family === "pullOut" ? "driveOff" : "parked";
+	if (isLast) return maneuver.goalRegion === "lane" ? "driveOff" : "parked";
 	return wheelTarget === wheel ? "stop" : "steer";
 };
 
-/** `format` is the result of createUnitFormat together with its `t`. */
+/** Returns the words of `step`. `format` is the result of createUnitFormat together with its `t`. */
 export const describeStep = (step, layout, format) => {
-	const { t, formatDistance, formatSpokenDistance } = format;
+	const { t } = format;
+	const spokenFormat = { ...format, formatDistance: format.formatSpokenDistance };
 	const sides = {
 		spotSide: t(`lesson.side.${layout.maneuver.side}`),
 		trafficSide: t(`lesson.side.${mirrorName(layout.maneuver.side)}`),
 	};
-	const writePreparation = (formatSideGap) =>
+	const writePreparation = (distanceFormat) =>
 		t(`lesson.preparation.${getPreparationKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheel}`, sides),
-			distance: step.sideGapM && formatSideGap(step.sideGapM),
+			distance: step.sideGapM && describeDistance(step.sideGapM, distanceFormat),
 		});
-	const observation = step.observation && t(`lesson.observation.${step.observation}`, sides);
-	const spokenPreparation = joinSentences(observation, writePreparation(formatSpokenDistance));
-	const spokenFormat = { ...format, formatDistance: formatSpokenDistance };
-	const spokenCaption = `${t(`lesson.look.${step.gaze}`)} ${writeCaption(step, layout, spokenFormat)}`;
+	const observation = joinSentences(
+		step.startsFix && t(`lesson.fix.${step.fixId}.reason`),
+		step.observation && t(`lesson.observation.${step.observation}`, sides),
+	);
+	const stopRule = writeStopRule(step, format);
+	const spokenPreparation = joinSentences(observation, writePreparation(spokenFormat));
+	const spokenCaption = joinSentences(
+		t(`lesson.look.${step.gaze}`),
+		writeCaption(step, spokenFormat),
+	);
 
 	return {
 		title: t(`lesson.stepTitle.${step.textKey}`),
 		gazeLabel: t(`lesson.gaze.${step.gaze}`),
 		observation,
-		preparation: writePreparation(formatDistance),
-		caption: writeCaption(step, layout, format),
+		preparation: writePreparation(format),
+		caption: writeCaption(step, format),
+		stopRule,
+		cameraHint:
+			step.cameraCue &&
+			t("lesson.cameraHint", { condition: describeCondition(step.cameraCue, step, format) }),
 		nextAction: t(`lesson.nextAction.${getNextActionKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheelTarget}`, sides),
 		}),
 		explanation: t(`lesson.explanation.${step.textKey}`),
 		spokenPreparation,
 		spokenCaption,
-		spokenText: `${spokenPreparation} ${spokenCaption}`,
+		spokenText: joinSentences(spokenPreparation, spokenCaption, stopRule),
 	};
 };

@@ -1,13 +1,6 @@
 import CATALOG from "../assets/data/carModels.json";
+import { getBodyStyle } from "../simulation/vehicle";
 import { CAMERA_MODEL_YEAR } from "./cars";
-
-/** The body style that draws each body type that has no mesh of its own. */
-const SUBSTITUTE_BODY_STYLES = {
-	coupe: "sedan",
-	convertible: "sedan",
-	wagon: "hatchback",
-	minivan: "suv",
-};
 
 const createCarModel = (make, model, columns) => {
 	const [yearFrom, yearTo, lengthMm, widthMm, wheelbaseMm, bodyType, keywords, ...markets] =
@@ -23,7 +16,7 @@ const createCarModel = (make, model, columns) => {
 		wheelbaseMm,
 		hasCamera: yearFrom >= CAMERA_MODEL_YEAR,
 		isCustom: false,
-		bodyStyle: SUBSTITUTE_BODY_STYLES[bodyType] ?? bodyType,
+		bodyStyle: getBodyStyle(bodyType),
 		bodyType,
 		keywords,
 		markets,

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { getManeuver } from "../simulation/maneuvers";
-import { getMethod } from "../utils/variants";
 
 const createLessonNames = (t) => {
 	const getFamilyName = (family) => t(`names.family.${family}`);
@@ -10,7 +9,7 @@ const createLessonNames = (t) => {
 
 	const getVariantName = (maneuverId) => {
 		const maneuver = getManeuver(maneuverId);
-		const qualifiers = [maneuver.side, getMethod(maneuver)].filter(Boolean);
+		const qualifiers = [maneuver.side, maneuver.method].filter(Boolean);
 		return [
 			getFamilyName(maneuver.family),
 			...qualifiers.map((qualifier) => t(`names.variant.${qualifier}`)),

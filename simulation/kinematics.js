@@ -39,3 +39,13 @@ export const getTurnCenter = (pose, radiusM) => ({
 	x: pose.x - radiusM * Math.sin(pose.headingRad),
 	y: pose.y + radiusM * Math.cos(pose.headingRad),
 });
+
+/** Returns the first `lengthM` of `segments`. */
+export const truncateSegments = (segments, lengthM) => {
+	let remainingM = lengthM;
+	return segments.flatMap(({ distanceM, steerRad }) => {
+		const partM = Math.min(remainingM, Math.abs(distanceM));
+		remainingM -= partM;
+		return partM > 0 ? [{ distanceM: Math.sign(distanceM) * partM, steerRad }] : [];
+	});
+};

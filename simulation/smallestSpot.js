@@ -1,7 +1,7 @@
 import { buildScenarioLayout } from "./layout";
-import { getManeuver, getSiteType } from "./maneuvers";
-import { planTemplate } from "./planner";
-import { createPlanningSpace } from "./planner/space";
+import { getManeuver } from "./maneuvers";
+import { createLayoutSpace } from "./routines/solveLayout";
+import { findTemplate } from "./routines/templates";
 import { CUSTOM_SPOT_LIMITS } from "./scenario";
 
 const RESOLUTION_MM = 50;
@@ -25,12 +25,10 @@ const findThresholdMm = (minMm, maxMm, isPossible) => {
  */
 export const findSmallestSpot = (scenario, car) => {
 	const isPossible = (customSpot) =>
-		Boolean(
-			planTemplate(createPlanningSpace(buildScenarioLayout({ ...scenario, customSpot }, car))),
-		);
+		Boolean(findTemplate(createLayoutSpace(buildScenarioLayout({ ...scenario, customSpot }, car))));
 	const { lengthMm: lengths, widthMm: widths, aisleMm: aisles } = CUSTOM_SPOT_LIMITS;
 
-	if (getSiteType(getManeuver(scenario.maneuverId)) === "street") {
+	if (getManeuver(scenario.maneuverId).siteType === "street") {
 		return {
 			lengthMm: findThresholdMm(car.lengthMm, lengths.max, (lengthMm) => isPossible({ lengthMm })),
 		};

@@ -1,4 +1,4 @@
-import { createContact, createSiteColliders, getClearanceM } from "./physics/colliders";
+import { createContact, createStaticColliders, getClearanceM } from "./physics/colliders";
 import { createEmitter } from "./emitter";
 import { normalizeAngle, toRadians } from "./geometry/angles";
 import { getPointClearanceM } from "./geometry/boxes";
@@ -54,7 +54,7 @@ const getPushDistanceM = (vehicle, pose, fromPoint, toPoint) => {
  */
 export const createToyCar = ({ layout, startPose, goalPose }) => {
 	const { vehicle } = layout;
-	const colliders = createSiteColliders(layout);
+	const colliders = createStaticColliders(layout);
 	const { emit, subscribe } = createEmitter();
 	const initialState = {
 		pose: { ...startPose, steerRad: 0 },
@@ -74,7 +74,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 		emit();
 	};
 
-	const isOutOfReach = (pose) => region && !isInsideRegion(getVehicleBox(vehicle, pose), region);
+	const isOutsideRegion = (pose) => region && !isInsideRegion(getVehicleBox(vehicle, pose), region);
 
 	const findContact = (pose) => {
 		const index = colliders.findIndex((collider) => getClearanceM([collider], vehicle, pose) < 0);
@@ -91,7 +91,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 			const nextPose = advancePose(pose, steerRad, stepM, vehicle.wheelbaseM, { steerRad });
 			const nextContact = findContact(nextPose);
 			contact = nextContact ?? contact;
-			if (nextContact || isOutOfReach(nextPose)) break;
+			if (nextContact || isOutsideRegion(nextPose)) break;
 
 			pose = nextPose;
 			rolledM += Math.abs(stepM);
@@ -122,7 +122,7 @@ export const createToyCar = ({ layout, startPose, goalPose }) => {
 		/** A car outside `newRegion`, as after a rotation of the phone, returns to its start. */
 		confineTo: (newRegion) => {
 			region = newRegion;
-			if (isOutOfReach(state.pose)) updateState(initialState);
+			if (isOutsideRegion(state.pose)) updateState(initialState);
 		},
 		reset: () => updateState(initialState),
 	};

@@ -6,7 +6,17 @@ export const MAX_WHEEL_RAD = toRadians(540);
 /** With sharp corners, a very tight spot would need 7 to 8 gear changes. */
 export const CORNER_RADIUS_M = 0.28;
 export const DEFAULT_WHEELBASE_RATIO = 0.6;
-export const REAR_OVERHANG_SHARE = 0.48;
+export const REAR_OVERHANG_FRACTION = 0.48;
+
+/** The body style that draws each catalog body type that has no mesh of its own. */
+const SUBSTITUTE_BODY_STYLES = {
+	coupe: "sedan",
+	convertible: "sedan",
+	wagon: "hatchback",
+	minivan: "suv",
+};
+
+export const getBodyStyle = (bodyType) => SUBSTITUTE_BODY_STYLES[bodyType] ?? bodyType;
 
 const inferBodyStyle = (lengthM, widthM) => {
 	if (lengthM > 5.4) return "van";
@@ -32,8 +42,8 @@ export const createVehicle = (car) => {
 		lengthM,
 		widthM,
 		wheelbaseM,
-		rearOverhangM: overhangM * REAR_OVERHANG_SHARE,
-		frontOverhangM: overhangM * (1 - REAR_OVERHANG_SHARE),
+		rearOverhangM: overhangM * REAR_OVERHANG_FRACTION,
+		frontOverhangM: overhangM * (1 - REAR_OVERHANG_FRACTION),
 		cornerRadiusM: CORNER_RADIUS_M,
 		turningRadiusM: wheelbaseM / Math.tan(MAX_STEER_RAD),
 		bodyStyle: car.bodyStyle ?? inferBodyStyle(lengthM, widthM),
@@ -64,6 +74,16 @@ export const getCornerCenters = ({ lengthM, widthM, rearOverhangM, cornerRadiusM
 	[cornerRadiusM - rearOverhangM, lengthM - rearOverhangM - cornerRadiusM].flatMap((x) =>
 		[1, -1].map((sign) => ({ x, y: sign * (widthM / 2 - cornerRadiusM) })),
 	);
+
+/** Returns the radius that the outer corner at `end` ("front" or "rear") sweeps at full lock. */
+export const getSweepRadiusM = (vehicle, end) => {
+	const corner = getCornerCenters(vehicle)[end === "front" ? 2 : 0];
+	return Math.hypot(corner.x, vehicle.turningRadiusM + corner.y) + vehicle.cornerRadiusM;
+};
+
+/** Returns the distance from the rear axle to the centers of the front corners. */
+export const getNoseLeadM = ({ wheelbaseM, frontOverhangM, cornerRadiusM }) =>
+	wheelbaseM + frontOverhangM - cornerRadiusM;
 
 /** Returns the car-frame circles that `curb` stops: the body's corners if high, else the tires. */
 export const getCurbProbe = (vehicle, curb) =>

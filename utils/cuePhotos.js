@@ -12,9 +12,8 @@ const hashValues = (values) =>
 
 /** Identifies the reference point of a step. A change of its inputs outdates every stored photo. */
 const getCueHash = ({ textKey, gear, gaze, cue }) => {
-	const { cueType, partId, featureId, angleDeg, gapM, distanceM } = cue;
-	const condition =
-		cueType === "landmark" ? [partId, featureId] : [angleDeg, (gapM ?? distanceM)?.toFixed(1)];
+	const { cueType, partId, offsetM, featureId, angleDeg, gapM } = cue;
+	const condition = [partId, offsetM, featureId, gapM, cueType === "angle" && angleDeg];
 	return hashValues([textKey, gear, gaze, cueType, ...condition]);
 };
 

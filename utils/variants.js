@@ -4,7 +4,3 @@ export const getVariants = (family) => MANEUVERS.filter((maneuver) => maneuver.f
 
 export const getFirstVariant = (family, side) =>
 	getVariants(family).find((variant) => variant.side === side);
-
-/** Returns what tells `maneuver` from the other variants on its side, or null when there are none. */
-export const getMethod = ({ family, moves, entry }) =>
-	({ parallel: moves, perpendicular: entry })[family] ?? null;

@@ -32,9 +32,15 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 
 	const { isFinishing, finish } = useFinishAttempt(simulation, snapshot.status === "ended");
 	const hasProgress = snapshot.hasMoved && !isFinishing;
-	const { dialog, pause, resume, showPage } = useAttemptPause({ view, controls, hasProgress });
+	const { dialog, pause, resume, showPage } = useAttemptPause({
+		view,
+		controls,
+		hasProgress,
+		level,
+		failure: snapshot.failure,
+	});
 	const isRunning = !dialog && !isFinishing;
-	const { message, shownStep } = useGuidance(simulation, snapshot);
+	const { message, shownStep } = useGuidance(lesson.layout, snapshot);
 
 	useEffect(
 		() => drivingModel.subscribeToFrames(controls.updateHeldInputs),

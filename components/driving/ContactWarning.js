@@ -4,17 +4,23 @@ import { useServices } from "../../context/ServicesContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSimulationEvent } from "./useSimulationEvent";
 import { describeContact, describeContactExit } from "../../captions/contactText";
+import { joinSentences } from "../../utils/text";
 import { Notice } from "../Notice";
 
 const MIN_WIDTH = 250;
 
-/** Names what the car has touched and where, until it has backed off. */
-export const ContactWarning = ({ simulation, snapshot: { contact, status }, frame }) => {
+/** Names what the car has touched and where, until it has backed off. In Guided, only the coach says what to do. */
+export const ContactWarning = ({
+	simulation,
+	snapshot: { contact, status, instruction },
+	frame,
+}) => {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const getAdvice = () =>
 		status === "ended" ? t("driving.contact.testEnded") : describeContactExit(t, contact);
-	const message = contact && `${describeContact(t, contact)} ${getAdvice()}`;
+	const message =
+		contact && joinSentences(describeContact(t, contact), !instruction && getAdvice());
 
 	useSimulationEvent(simulation, "contact", (event) =>
 		haptics.playEffect(event.contact.isCollision ? "error" : "heavyImpact"),

@@ -10,10 +10,13 @@ const TOUCH_TOPICS = [
 ];
 const KEYBOARD_TOPIC = { topic: "keyboard", icon: "keypad" };
 
-export const ControlsHelp = () => {
+const CUE_PULSE_TOPICS = [
+	{ topic: "grow", icon: "scan-outline", tone: "warning" },
+	{ topic: "flash", icon: "flash", tone: "warning" },
+];
+
+const HelpTopics = ({ topics }) => {
 	const { t } = useTranslation();
-	const { keyboard } = useServices();
-	const topics = keyboard ? [...TOUCH_TOPICS, KEYBOARD_TOPIC] : TOUCH_TOPICS;
 
 	return topics.map(({ topic, ...tileProps }) => (
 		<ListRow
@@ -24,3 +27,11 @@ export const ControlsHelp = () => {
 		/>
 	));
 };
+
+export const ControlsHelp = () => {
+	const { keyboard } = useServices();
+
+	return <HelpTopics topics={keyboard ? [...TOUCH_TOPICS, KEYBOARD_TOPIC] : TOUCH_TOPICS} />;
+};
+
+export const CuePulseHelp = () => <HelpTopics topics={CUE_PULSE_TOPICS} />;

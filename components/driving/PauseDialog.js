@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { joinSentences } from "../../utils/text";
 import { ActionButton } from "../ActionButton";
+import { AppText } from "../AppText";
 import { ButtonRow } from "../ButtonRow";
 import { ConfirmPrompt } from "../ConfirmPrompt";
 import { ModalPanel } from "../ModalPanel";
-import { ControlsHelp } from "./ControlsHelp";
+import { ControlsHelp, CuePulseHelp } from "./ControlsHelp";
 
 /**
- * The pause menu, the controls help and the two confirmations. They are pages of one modal, because
+ * The pause menu, the help, a Guided failure and the two confirmations. They are pages of one modal, because
  * iOS cannot present a modal while another is being dismissed.
  */
 export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onRestart }) => {
@@ -21,6 +23,13 @@ export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onResta
 			label={t(`driving.pause.${name}`)}
 			onPress={() => onPress()}
 		/>
+	);
+
+	const renderHelp = (topics) => (
+		<>
+			{topics}
+			{renderButton("closeHelp", null, onResume, "primary")}
+		</>
 	);
 
 	const renderConfirmation = (name, onConfirm) => (
@@ -48,10 +57,15 @@ export const PauseDialog = ({ dialog, hasProgress, onShowPage, onResume, onResta
 				{renderButton("leave", "exit-outline", navigation.goBack, "destructive")}
 			</>
 		),
-		help: (
+		help: renderHelp(<ControlsHelp />),
+		cuePulse: renderHelp(<CuePulseHelp />),
+		failure: dialog.failure && (
 			<>
-				<ControlsHelp />
-				{renderButton("closeHelp", null, onResume, "primary")}
+				<AppText>
+					{joinSentences(t(`coach.failure.${dialog.failure}`), t("coach.failure.question"))}
+				</AppText>
+				{renderButton("startAgain", "refresh", onRestart, "primary")}
+				{renderButton("practice", "play", onResume)}
 			</>
 		),
 		restart: renderConfirmation("restart", onRestart),

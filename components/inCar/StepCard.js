@@ -9,7 +9,8 @@ import { Panel } from "../Panel";
 /** One step in large type. `description` comes from useStepDescription. */
 export const StepCard = ({ description }) => {
 	const textStyles = getCardTextStyles(useWindowDimensions());
-	const { gazeLabel, observation, preparation, caption, nextAction } = description;
+	const { gazeLabel, observation, preparation, caption, cameraHint, stopRule, nextAction } =
+		description;
 	const detailProps = { maxFontSizeMultiplier: 1.6, style: textStyles.detail };
 
 	return (
@@ -28,6 +29,11 @@ export const StepCard = ({ description }) => {
 			<AppText maxFontSizeMultiplier={1.3} style={textStyles.caption}>
 				{caption}
 			</AppText>
+			{cameraHint || stopRule ? (
+				<AppText color="secondaryText" {...detailProps}>
+					{joinSentences(cameraHint, stopRule)}
+				</AppText>
+			) : null}
 			{nextAction ? (
 				<AppText color="actionText" {...detailProps}>
 					{nextAction}

@@ -14,9 +14,12 @@ const MARKER_MARGIN_M = 0.8;
 const getStepGeometry = (layout, { startPose, segments, cue }) => {
 	const poses = sampleSegments(startPose, segments, layout.vehicle.wheelbaseM, POSE_SPACING_M);
 	const { minX, maxX, minY, maxY } = getPathRegion(layout, poses);
-	const { x, y } = cue.featurePoint;
+	// The far end of the road is off any map.
+	const ringPoint = cue.cueType === "bearing" ? null : cue.featurePoint;
+	const { x, y } = ringPoint ?? startPose;
 
 	return {
+		ringPoint,
 		centerPath: poses.map((pose) => getVehicleBox(layout.vehicle, pose)),
 		region: {
 			minX: Math.min(minX, x - MARKER_MARGIN_M),
@@ -30,14 +33,17 @@ const getStepGeometry = (layout, { startPose, segments, cue }) => {
 /** The car at the reference point of `step`, its outline where it parks, and a ring where to look. */
 export const StepDiagram = ({ layout, step, style }) => {
 	const { t } = useTranslation();
-	const { centerPath, region } = useMemo(() => getStepGeometry(layout, step), [layout, step]);
+	const { ringPoint, centerPath, region } = useMemo(
+		() => getStepGeometry(layout, step),
+		[layout, step],
+	);
 
 	return (
 		<LayoutDiagram layout={layout} region={region} label={t("inCar.diagram")} style={style}>
 			<DiagramCar vehicle={layout.vehicle} pose={layout.targetPose} isGhost />
 			<DiagramPath points={centerPath} isDashed />
 			<DiagramCar vehicle={layout.vehicle} pose={step.triggerPose} steerRad={step.steerRad} />
-			<DiagramMarker point={step.cue.featurePoint} isRing />
+			{ringPoint && <DiagramMarker point={ringPoint} isRing />}
 		</LayoutDiagram>
 	);
 };

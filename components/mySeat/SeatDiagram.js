@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { DEFAULT_SCENARIO, getManeuver } from "../../simulation";
 import { getDriverView } from "../../simulation/body";
 import { createVehicle } from "../../simulation/vehicle";
 import { ITEM_GAP, PANEL_RADIUS } from "../../theme/metrics";
@@ -17,7 +18,7 @@ export const SeatDiagram = ({ car, seat }) => {
 	const { actionTint, borderColor } = usePalette();
 	const frameStyle = [styles.frame, { backgroundColor: actionTint, borderColor }];
 	const vehicle = createVehicle(car);
-	const view = getDriverView(vehicle, magnifySteps(seat), "right");
+	const view = getDriverView(vehicle, magnifySteps(seat), getManeuver(DEFAULT_SCENARIO.maneuverId));
 
 	return (
 		<View aria-hidden style={styles.row}>

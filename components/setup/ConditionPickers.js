@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useWindowClass } from "../../hooks/useWindowClass";
-import { AIDS, getManeuver, getSiteType, SETTINGS, SITUATIONS } from "../../simulation";
+import { AIDS, getManeuver, SETTINGS, SITUATIONS } from "../../simulation";
 import { AID_ICONS, SETTING_ICONS, SITUATION_ICONS } from "../../theme/lessonIcons";
 import { ChoiceCard } from "../ChoiceCard";
 import { ChoiceChips } from "../ChoiceChips";
@@ -20,7 +20,7 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 	const columnCount = isWide && !isLandscapePhone ? 2 : 1;
 	// On a phone in landscape, the preview takes about half of the width.
 	const columnWidth = isLandscapePhone ? scaledWidth / 2 : scaledWidth;
-	const siteType = getSiteType(getManeuver(scenario.maneuverId));
+	const siteType = getManeuver(scenario.maneuverId).siteType;
 
 	return (
 		<>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
-import { getManeuver, getSiteType } from "../../simulation";
+import { getManeuver } from "../../simulation";
 import { customSpotDeleted, customSpotSaved } from "../../store/profileSlice";
 import { selectCustomSpots } from "../../store/selectors";
 import { MY_SPOT_ICON } from "../../theme/lessonIcons";
@@ -24,7 +24,7 @@ export const MySpotPicker = ({ scenario, onSelect }) => {
 	const { ids } = useServices();
 	const { formatLength } = useUnitFormat();
 	const [editedSpot, setEditedSpot] = useState(null);
-	const isBay = getSiteType(getManeuver(scenario.maneuverId)) === "lot";
+	const isBay = getManeuver(scenario.maneuverId).siteType === "lot";
 	const spots = useSelector(selectCustomSpots).filter((spot) => "aisleMm" in spot === isBay);
 
 	const formatSize = ({ lengthMm, widthMm, aisleMm }) =>

@@ -1,3 +1,4 @@
+import { getSituation } from "../../simulation/situations";
 import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { useProjection } from "../diagrams/ProjectionContext";
 import { RoadUserShape } from "../diagrams/RoadUserShape";
@@ -6,10 +7,10 @@ import { formatPoseTransform } from "../diagrams/svgPaths";
 /** Draws the people of the traffic situation, and a ring around a post, which is easy to miss. */
 export const SituationOverlay = ({ layout: { scenario, obstacles, lane, roadSign } }) => {
 	const { minX, maxX } = useProjection().visibleRegion;
-	if (scenario.obstacle === "post") {
+	if (getSituation(scenario).hasPost) {
 		return <DiagramMarker isRing point={obstacles.find(({ bodyStyle }) => !bodyStyle)} />;
 	}
-	if (scenario.obstacle !== "traffic") return null;
+	if (!getSituation(scenario).hasTraffic) return null;
 
 	const laneY = (lane.minY + lane.maxY) / 2;
 

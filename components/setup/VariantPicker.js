@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getManeuver } from "../../simulation";
-import { getMethod, getVariants } from "../../utils/variants";
+import { getVariants } from "../../utils/variants";
 import { ChoiceChips } from "../ChoiceChips";
 import { Section } from "../Section";
 
@@ -12,24 +12,24 @@ export const VariantPicker = ({ maneuverId, onChange }) => {
 	const variants = getVariants(maneuver.family);
 
 	return (
-		<Section title={t(getMethod(maneuver) ? "setup.sideAndMethod" : "setup.side")}>
+		<Section title={t(maneuver.method ? "setup.sideAndMethod" : "setup.side")}>
 			<View style={styles.row}>
 				<ChoiceChips
 					label={t("setup.side")}
 					options={variants
-						.filter((variant) => getMethod(variant) === getMethod(maneuver))
+						.filter((variant) => variant.method === maneuver.method)
 						.map(({ id, side }) => ({ value: id, label: t(`names.side.${side}`) }))}
 					value={maneuverId}
 					onChange={onChange}
 				/>
-				{getMethod(maneuver) && (
+				{maneuver.method && (
 					<ChoiceChips
 						label={t("setup.method")}
 						options={variants
 							.filter(({ side }) => side === maneuver.side)
 							.map((variant) => ({
 								value: variant.id,
-								label: t(`names.method.${getMethod(variant)}`),
+								label: t(`names.method.${variant.method}`),
 							}))}
 						value={maneuverId}
 						onChange={onChange}

@@ -22,7 +22,9 @@ export const applySeeds = async (services) => {
 
 	const store = await openStore(services);
 	for (const seedName of seedNames) {
-		store.dispatch(profileChanged({ disclaimerAccepted: true, controlsHelpSeen: true }));
+		store.dispatch(
+			profileChanged({ disclaimerAccepted: true, controlsHelpSeen: true, cuePulseHelpSeen: true }),
+		);
 		if (!(seedName in SEED_LOADERS)) {
 			throw new RangeError(`seed (${seedName}) must be one of ${Object.keys(SEED_LOADERS)}`);
 		}

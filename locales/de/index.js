@@ -4,7 +4,18 @@ import home from "./home.json";
 import inCar from "./inCar.json";
 import lesson from "./lesson.json";
 import myCar from "./myCar.json";
+import names from "./names.json";
 import results from "./results.json";
 import setup from "./setup.json";
 
-export default { ...app, ...driving, ...home, ...inCar, ...lesson, ...myCar, ...results, ...setup };
+export default {
+	...app,
+	...driving,
+	...home,
+	...inCar,
+	...lesson,
+	...myCar,
+	...names,
+	...results,
+	...setup,
+};

@@ -11,5 +11,4 @@ export {
 	getRing,
 	roundCorners,
 } from "./outlines";
-export { createRandom } from "./random";
 export { createSceneryMesh } from "./createSceneryMesh";

@@ -1,5 +1,5 @@
 import { DataTexture, LinearFilter, LinearMipmapNearestFilter, RepeatWrapping } from "three";
-import { createRandom } from "../geometry";
+import { createRandom } from "../../simulation/random";
 
 /** Patterns 1 to 4 are the red, green, blue and alpha channels of the ground texture. */
 export const GROUND_PATTERNS = { none: 0, asphalt: 1, paving: 2, soil: 3, curb: 4 };

@@ -8,14 +8,15 @@ import { CUE_SHADER, CUE_SHAPES } from "./cueShader";
 
 /** How far the line reaches past the part and past the ring, as a slope from the viewpoint. */
 const LINE_OVERSHOOT = 0.22;
-/** The cue has its nominal size in a picture of this diagonal, and scales within limits. */
+/** The cue has its nominal size in a view of this diagonal, and scales within limits. */
 const NOMINAL_DIAGONAL_PT = 290;
 const MIN_SCALE = 0.6;
 const MAX_SCALE = 1.2;
+const LINE_CUE_TYPES = ["landmark", "bearing"];
 
 /**
- * Returns the amber highlight of a step, in the car frame: a ring on the feature to watch and, for a
- * landmark, a vertical line through the part of the own car that it must line up with.
+ * Returns the amber highlight of a step, in the car frame: a ring on the feature to watch, a dot
+ * on the part of the own car that it must reach and, where any height will do, a line through that dot.
  */
 export const createCueOverlay = (driverView) => {
 	const points = Array.from({ length: 4 }, () => new Vector3());
@@ -32,43 +33,52 @@ export const createCueOverlay = (driverView) => {
 		uniforms,
 		...CUE_SHADER,
 	});
-	let drawnStep = null;
+	let shownStep = null;
+	let carPose = null;
+	let drawnCue = null;
 
 	const positionLine = ({ gaze, cue, triggerPose }) => {
 		const viewpoint = getViewpoint(driverView, gaze);
 		const alignedFeature = toLocalPoint(triggerPose, cue.featurePoint);
-		const partDistanceM = getHorizontalDistanceM(viewpoint, cue.partPoint);
+		const partDistanceM = getHorizontalDistanceM(viewpoint, part);
 		const featureSlope =
 			(alignedFeature.z - viewpoint.z) / getHorizontalDistanceM(viewpoint, alignedFeature);
 		const crossingZ = viewpoint.z + featureSlope * partDistanceM;
-		part.copy(cue.partPoint);
-		lineBottom.copy(part).setZ(Math.min(part.z, crossingZ) - LINE_OVERSHOOT * partDistanceM);
-		lineTop.copy(part).setZ(Math.max(part.z, crossingZ) + LINE_OVERSHOOT * partDistanceM);
+		lineBottom.setZ(Math.min(part.z, crossingZ) - LINE_OVERSHOOT * partDistanceM);
+		lineTop.setZ(Math.max(part.z, crossingZ) + LINE_OVERSHOOT * partDistanceM);
 	};
 
-	const drawStep = (step) => {
-		const shapes = step.cue.partPoint ? Object.values(CUE_SHAPES) : [CUE_SHAPES.RING];
-		mesh.geometry.attributes.position.array.set(
-			shapes.flatMap((shape) => QUAD_CORNERS.flatMap((corner) => [...corner, shape])),
-		);
-		commitQuads(mesh, shapes.length);
-		if (step.cue.partPoint) positionLine(step);
-		drawnStep = step;
+	/** A line without length has no pixels, and the dot fades out inside the ring. */
+	const positionPart = (cue) => {
+		part.copy(cue.partPoint ?? feature);
+		if (cue === drawnCue) return;
+		drawnCue = cue;
+		lineBottom.copy(part);
+		lineTop.copy(part);
+		if (LINE_CUE_TYPES.includes(cue.cueType)) positionLine(shownStep);
 	};
 
 	const update = ({ renderPose, cueIntensity }, step) => {
-		mesh.visible = step !== null;
-		if (!step) return;
-		if (step !== drawnStep) drawStep(step);
-		toLocalPoint(renderPose, step.cue.featurePoint, feature);
+		mesh.visible = Boolean(step?.cue.featurePoint);
+		shownStep = step;
+		carPose = renderPose;
 		uniforms.intensity.value = cueIntensity;
 	};
 
-	const fitPicture = ({ width, height }) => {
+	const fitRenderView = ({ name, width, height }) => {
+		if (!mesh.visible) return;
+		const cue = (name === "camera" && shownStep.cameraCue) || shownStep.cue;
+		toLocalPoint(carPose, cue.featurePoint, feature);
+		positionPart(cue);
 		const diagonalPt = Math.sqrt(width * width + height * height);
 		const scale = clamp(diagonalPt / NOMINAL_DIAGONAL_PT, MIN_SCALE, MAX_SCALE);
 		uniforms.pointSize.value.set((2 * scale) / width, (2 * scale) / height);
 	};
 
-	return { mesh, update, fitPicture };
+	const shapes = Object.values(CUE_SHAPES);
+	mesh.geometry.attributes.position.array.set(
+		shapes.flatMap((shape) => QUAD_CORNERS.flatMap((corner) => [...corner, shape])),
+	);
+	commitQuads(mesh, shapes.length);
+	return { mesh, update, fitRenderView };
 };

@@ -52,7 +52,7 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 	};
 
 	const prepareCueMask = (renderView, hasCue) => {
-		if (hasCue) cue.fitPicture(renderView);
+		if (hasCue) cue.fitRenderView(renderView);
 		return hasCue ? CUE_MASK : 0;
 	};
 

@@ -1,4 +1,5 @@
-import { createMesh, createRandom, createSurface, MeshBuilder } from "../geometry";
+import { createRandom } from "../../simulation/random";
+import { createMesh, createSurface, MeshBuilder } from "../geometry";
 import { COLOR_ONLY_BLENDING } from "../materials";
 
 const STREAK_COUNT = 1100;

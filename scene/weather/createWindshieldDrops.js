@@ -1,15 +1,9 @@
+import { createRandom } from "../../simulation/random";
 import { getCarBody } from "../../simulation/body";
 import { getPanelPoint, getWindowEdge } from "../../simulation/body/greenhouse";
 import { getCenterOffsetM } from "../../simulation/vehicle";
 import { WIPE_DURATION_S, WIPE_PERIOD_S } from "../cabin/wipers";
-import {
-	createMesh,
-	createRandom,
-	createSurface,
-	getEllipseOutline,
-	MeshBuilder,
-	mixColors,
-} from "../geometry";
+import { createMesh, createSurface, getEllipseOutline, MeshBuilder, mixColors } from "../geometry";
 import { COLOR_ONLY_BLENDING } from "../materials";
 
 const DROP_COUNT = 110;

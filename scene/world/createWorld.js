@@ -1,4 +1,5 @@
 import { Group } from "three";
+import { getSituation } from "../../simulation/situations";
 import { createMesh, createSceneryMesh } from "../geometry";
 import {
 	createGroundTexture,
@@ -19,7 +20,7 @@ import { addSurroundings, getStreetLampRows } from "./surroundings";
 
 /** Returns everything around the own car for `layout`. `update` takes the simulation's state. */
 export const createWorld = (layout) => {
-	const { night, rain, obstacle } = layout.scenario;
+	const { night, rain } = layout.scenario;
 	const materials = createSceneMaterials(layout);
 	const groundTexture = createGroundTexture();
 	const timeUniform = { value: 0 };
@@ -30,7 +31,9 @@ export const createWorld = (layout) => {
 	addObstacles(scenery, layout.obstacles);
 	if (rain) addPuddles(scenery, layout);
 	const moveOwnCarLight = createOwnCarLight(scenery, layout.vehicle, materials);
-	const traffic = obstacle === "traffic" ? createTrafficActors(scenery, layout, materials) : null;
+	const traffic = getSituation(layout.scenario).hasTraffic
+		? createTrafficActors(scenery, layout, materials)
+		: null;
 
 	const createShaderMesh = (name, builder, shader, layerName) =>
 		createMesh(name, builder.createGeometry(), materials.createMaterial(shader), layerName);

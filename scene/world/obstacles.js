@@ -47,10 +47,12 @@ const addVehicle = (scenery, obstacle, obstacleIndex) => {
 	const isPanelVan = obstacle.obstacleType === "van";
 	const isNeighbor = obstacle.role in NEIGHBOR_PAINT_INDICES;
 	const paintIndex =
+		obstacle.paintIndex ??
 		NEIGHBOR_PAINT_INDICES[obstacle.role] ??
 		OTHER_PAINT_INDICES[obstacleIndex % OTHER_PAINT_INDICES.length];
 	const options = {
-		paintColor: CAR_PAINT_COLORS[isPanelVan ? VAN_PAINT_INDEX : paintIndex],
+		paintColor:
+			CAR_PAINT_COLORS[isPanelVan ? VAN_PAINT_INDEX : paintIndex % CAR_PAINT_COLORS.length],
 		isPanelVan,
 	};
 	addParkedCar(scenery, isNeighbor ? scenery.structures : scenery.details, obstacle, {

@@ -1,6 +1,7 @@
 import { Matrix4 } from "three";
+import { createRandom } from "../../simulation/random";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { createRandom, MeshBuilder } from "../geometry";
+import { MeshBuilder } from "../geometry";
 import { SUN_DIRECTION } from "../materials";
 
 /** Scenery outside this stretch of the street, measured from the spot, gets no small parts. */

@@ -1,5 +1,6 @@
+import { createRandom } from "../../simulation/random";
 import { toRadians } from "../../simulation/geometry/angles";
-import { createRandom, createSurface, getEllipseOutline, mixColors } from "../geometry";
+import { createSurface, getEllipseOutline, mixColors } from "../geometry";
 import { getAtmosphere } from "../materials";
 
 // Shapes are drawn in [azimuthDeg, elevationDeg] and cover each other in the order of their addition.

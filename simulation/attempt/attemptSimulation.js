@@ -1,8 +1,10 @@
 import { createCueCoach } from "../coach/cueCoach";
 import { createGuidedCoach } from "../coach/guidedCoach";
 import { checkDrive } from "../rules/passChecks";
+import { getRuleSet } from "../rules/ruleSets";
 import { scoreAttempt } from "../scoring/scoreAttempt";
 import { createTrackRecorder } from "../traffic/trackRecorder";
+import { GEAR_DIRECTIONS } from "../vehicle";
 import { getAttemptStart } from "./attemptStart";
 import { createEngine } from "./engine";
 import { createEventLog } from "./eventLog";
@@ -28,8 +30,10 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		stepNumber: 0,
 		stepCount: 0,
 		contact: null,
-		recovery: null,
+		reachedStep: null,
 		mistake: null,
+		nearTarget: null,
+		failure: null,
 		instruction: null,
 		needsGear: null,
 		needsWheel: null,
@@ -40,12 +44,17 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	const { events, logEvent, logInputChanges } = createEventLog(state, trace, input);
 	const trackRecorder = createTrackRecorder(engine.traffic.bodies);
 
+	// Fixing a park takes as many moves as the place where the car stands calls for.
+	const scoredLayout = resumePoint?.pose
+		? { ...lesson.layout, ruleSet: { ...getRuleSet(lesson.layout), moves: {} } }
+		: lesson.layout;
+
 	/** @returns {import("../rules/criteria").Drive} */
-	const getDrive = () => ({
-		layout: lesson.layout,
+	const getDrive = (plannedSegments = []) => ({
+		layout: scoredLayout,
 		plan: lesson.plan,
 		startPose: start.skippedSegments.length > 0 ? lesson.plan.startPose : start.pose,
-		segments: [...start.skippedSegments, ...trace],
+		segments: [...start.skippedSegments, ...trace, ...plannedSegments],
 		trace,
 		events,
 	});
@@ -57,8 +66,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		input,
 		draft,
 		queueEvent,
-		logEvent,
-		getChecks: () => checkDrive(getDrive()),
+		getChecks: (plannedSegments) => checkDrive(getDrive(plannedSegments)),
 	});
 	let contactTravelledM = 0;
 	let result = null;
@@ -80,6 +88,14 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		if (level === "test" && contact.isCollision) endAttempt();
 	};
 
+	const hasContactEnded = () => {
+		const { colliderIndex, backOffGear } = draft.contact;
+		const bodyIndex = colliderIndex - engine.staticColliders.length;
+		const hasRoadUserLeft =
+			bodyIndex >= 0 && !engine.traffic.isBodyNear(bodyIndex, -GEAR_DIRECTIONS[backOffGear]);
+		return hasRoadUserLeft || Math.abs(state.travelledM - contactTravelledM) > CONTACT_RELEASE_M;
+	};
+
 	const controller = {
 		beforeMove: (limits) => {
 			if (isEnded()) {
@@ -95,7 +111,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 				draft.hasMoved = true;
 				extendTrace(trace, state, distanceM);
 			}
-			if (Math.abs(state.travelledM - contactTravelledM) > CONTACT_RELEASE_M) draft.contact = null;
+			if (draft.contact && hasContactEnded()) draft.contact = null;
 			if (contact && contact.colliderIndex !== draft.contact?.colliderIndex) recordContact(contact);
 			const { step, plan } = state;
 			coach?.afterMove(distanceM, contact);

@@ -215,7 +215,5 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		zeroSpeed,
 		stop,
 		resetPose,
-		halt: zeroSpeed,
-		siteColliders: staticColliders,
 	};
 };

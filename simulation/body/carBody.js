@@ -12,7 +12,7 @@ const getLeftFeatures = (body) => {
 		getCornerPoint(body, end, angleRad, getEndLevel(body, end, z));
 	const lampDepthM = (LAMP_DEPTHS_M.top + LAMP_DEPTHS_M.bottom) / 2;
 	const cornerDepthM = LAMP_DEPTHS_M.bottom + 0.01;
-	const getHandlePoint = (x) => createPoint(x, halfWidthM + 0.012, beltZ - 0.075);
+	const getHandlePoint = (x) => createPoint(x, halfWidthM + 0.012, beltZ - 0.08);
 	const pillarZ = beltZ + 0.25;
 	const getPillarPoint = (x) => getPanelPoint(panels.left, x, pillarZ);
 

@@ -4,6 +4,7 @@ import { getCarBody } from "./carBody";
 import { getPanelPoint } from "./greenhouse";
 import { getInterior } from "./interior";
 import { createMirrors } from "./mirrors";
+import { getMirrorTilt } from "./mirrorTilt";
 import { getParts, getWindowMiddle } from "./parts";
 import { addScaled, createDirection, createPoint } from "../geometry/vectors";
 import { SIDES } from "./sides";
@@ -45,14 +46,18 @@ const getGazeTargets = (body, eye, mirrors) => {
 };
 
 /**
- * Returns what the driver of `vehicle` can see from `seat`, in the car frame. `curbSide` ("left" or
- * "right") selects the mirror that `seat.isCurbMirrorTilted` tilts down.
+ * Returns what the driver of `vehicle` can see from `seat`, in the car frame. With
+ * `seat.isCurbMirrorTilted`, the door mirrors are as `maneuver` needs them in reverse.
  */
-export const getDriverView = (vehicle, seat, curbSide) => {
+export const getDriverView = (vehicle, seat, maneuver) => {
 	const body = getCarBody(vehicle);
 	const interior = getInterior(body, seat);
 	const { eye } = interior;
-	const mirrors = createMirrors(body, eye, seat.isCurbMirrorTilted ? curbSide : null);
+	const mirrors = createMirrors(
+		body,
+		eye,
+		seat.isCurbMirrorTilted && maneuver ? getMirrorTilt(vehicle, body, eye, maneuver) : null,
+	);
 
 	const getEyeAtYaw = (yawRad) => {
 		const fraction = (Math.abs(yawRad) - LEAN_START_RAD) / (LEAN_END_RAD - LEAN_START_RAD);
@@ -76,11 +81,11 @@ export const getDriverView = (vehicle, seat, curbSide) => {
 	return Object.assign(view, { parts: getParts(view) });
 };
 
-/** Returns the center of projection of the picture that `gaze` shows. */
+/** Returns the center of projection of the view that `gaze` shows. */
 export const getViewpoint = (view, gaze) =>
 	gaze === "camera"
 		? view.backupCamera.position
 		: (view.mirrors[gaze]?.virtualEye ?? view.getEye(gaze));
 
 export const getLayoutDriverView = ({ vehicle, seat, maneuver }) =>
-	getDriverView(vehicle, seat, maneuver.side);
+	getDriverView(vehicle, seat, maneuver);

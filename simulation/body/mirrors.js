@@ -5,6 +5,7 @@ import {
 	createDirection,
 	createPoint,
 	getDotProduct,
+	getGroundCrossing,
 	getLength,
 	normalizeVector,
 	subtractPoints,
@@ -26,8 +27,11 @@ export const FLANK_FRACTION = 0.2;
 /** The height of the horizon in the glass, as a fraction from the bottom. */
 const HORIZON_FRACTIONS = { flat: 0.88, convex: 0.75, interior: 0.8 };
 
-/** The height in a tilted mirror of the rear tire's contact with the road. */
-const TILTED_TIRE_FRACTION = 0.12;
+/** A tilted mirror shows the front door handle no higher than this fraction of the glass. */
+const MAX_HANDLE_FRACTION = 0.92;
+const EDGE_FRACTION = 0.03;
+const TILT_RANGE_RAD = { shallow: -0.1, steep: -0.45 };
+const TILT_BISECTION_COUNT = 9;
 
 /** Returns the horizontal angle of incidence of a ray that leaves the glass straight back. */
 const getIncidenceRad = (eye, center) =>
@@ -94,7 +98,42 @@ const getAimAngle = (behindM, offsetM, glassOffsetM, imageDistanceM) => {
 const getHorizonPitch = (glass, horizonFraction, imageDistanceM) =>
 	-Math.atan(((horizonFraction - 0.5) * glass.heightM) / imageDistanceM);
 
-const createDoorMirror = (body, eye, { side, ySign }, isTilted) => {
+/**
+ * Returns the part that a curb or a line is read against in a tilted mirror. Flat glass cannot show
+ * both the door handle and the rear tire, so there it is the top of the glass beside the flank.
+ */
+export const getGaugePartName = ({ isConvex }) => (isConvex ? "frontHandle" : "mirrorTop");
+
+/** Returns a point just in front of the glass, beside the own flank, at its `edge` ("top" or "bottom"). */
+export const getFlankEdgePoint = (mirror, edge) => {
+	const { origin, direction } = getMirrorRay(
+		mirror,
+		FLANK_FRACTION + EDGE_FRACTION,
+		edge === "top" ? 1 - EDGE_FRACTION : EDGE_FRACTION,
+	);
+	return addScaled(origin, direction, 0.01);
+};
+
+/**
+ * Bisects to the steepest tilt at which the gauge part is in the glass and covers the road at least
+ * `groundM` behind the rear axle.
+ */
+const tiltMirror = (createAtPitch, handle, groundM) => {
+	let { shallow: shallowRad, steep: steepRad } = TILT_RANGE_RAD;
+	for (let count = 0; count < TILT_BISECTION_COUNT; count++) {
+		const pitchRad = (shallowRad + steepRad) / 2;
+		const mirror = createAtPitch(pitchRad);
+		const gaugePoint = mirror.isConvex ? handle : getFlankEdgePoint(mirror, "top");
+		const isTooSteep =
+			-getGroundCrossing(mirror.virtualEye, gaugePoint).x < groundM ||
+			(mirror.isConvex && projectToMirror(mirror, handle).upFraction > MAX_HANDLE_FRACTION);
+		if (isTooSteep) steepRad = pitchRad;
+		else shallowRad = pitchRad;
+	}
+	return createAtPitch(shallowRad);
+};
+
+const createDoorMirror = (body, eye, { side, sideName, ySign }, tilt) => {
 	const center = body.features[`doorMirror${side}`];
 	const isConvex = ySign !== Math.sign(eye.y);
 	const imageDistanceM = getImageDistance(eye, center, isConvex);
@@ -105,13 +144,20 @@ const createDoorMirror = (body, eye, { side, ySign }, isTilted) => {
 		(FLANK_FRACTION - 0.5) * DOOR_GLASS.widthM * Math.cos(getIncidenceRad(eye, center)),
 		imageDistanceM,
 	);
-	const tireOffsetM = (TILTED_TIRE_FRACTION - 0.5) * DOOR_GLASS.heightM;
-	const pitchRad = isTilted
-		? getAimAngle(center.x, -center.z, tireOffsetM, imageDistanceM)
-		: getHorizonPitch(DOOR_GLASS, HORIZON_FRACTIONS[isConvex ? "convex" : "flat"], imageDistanceM);
+	const createAtPitch = (pitchRad) => {
+		const aim = createDirection(Math.PI - ySign * outwardRad, pitchRad);
+		return createMirror({ eye, center, aim, glass: DOOR_GLASS, isConvex, outwardSign: -ySign });
+	};
 
-	const aim = createDirection(Math.PI - ySign * outwardRad, pitchRad);
-	return createMirror({ eye, center, aim, glass: DOOR_GLASS, isConvex, outwardSign: -ySign });
+	return tilt?.sides.includes(sideName)
+		? tiltMirror(createAtPitch, body.features[`frontHandle${side}`], tilt.groundM)
+		: createAtPitch(
+				getHorizonPitch(
+					DOOR_GLASS,
+					HORIZON_FRACTIONS[isConvex ? "convex" : "flat"],
+					imageDistanceM,
+				),
+			);
 };
 
 const createInteriorMirror = (body, eye) => {
@@ -124,11 +170,9 @@ const createInteriorMirror = (body, eye) => {
 	return createMirror({ eye, center, aim, glass, isConvex: false, outwardSign: 1 });
 };
 
-/** Returns the three mirrors, aimed for `eye`. `tiltedSide` is "left", "right" or null. */
-export const createMirrors = (body, eye, tiltedSide) => {
-	const [mirrorL, mirrorR] = SIDES.map((side) =>
-		createDoorMirror(body, eye, side, side.sideName === tiltedSide),
-	);
+/** Returns the three mirrors, aimed for `eye`. `tilt` is null or the result of getMirrorTilt. */
+export const createMirrors = (body, eye, tilt) => {
+	const [mirrorL, mirrorR] = SIDES.map((side) => createDoorMirror(body, eye, side, tilt));
 	return { mirrorL, mirrorR, interior: createInteriorMirror(body, eye) };
 };
 

@@ -1,5 +1,5 @@
 import { clamp } from "../geometry/scalars";
-import { CORNER_RADIUS_M, DEFAULT_WHEELBASE_RATIO, REAR_OVERHANG_SHARE } from "../vehicle";
+import { CORNER_RADIUS_M, DEFAULT_WHEELBASE_RATIO, REAR_OVERHANG_FRACTION } from "../vehicle";
 
 /** How far the top edge of the lower body lies inside the plan outline. */
 export const TOP_INSETS_M = { front: 0.2, side: 0.09, rear: 0.14 };
@@ -91,7 +91,7 @@ export const getProportions = ({
 	}
 	const scaleByLength = ([short, long]) => short + ((long - short) * (lengthM - 3)) / 3;
 
-	const rearOverhangM = (lengthM - wheelbaseM) * REAR_OVERHANG_SHARE;
+	const rearOverhangM = (lengthM - wheelbaseM) * REAR_OVERHANG_FRACTION;
 	const frontX = lengthM - rearOverhangM;
 	const hoodLengthM = clamp(scaleByLength(style.hoodLengthM), 0.38, 1.65);
 	const deckLengthM = Math.max(

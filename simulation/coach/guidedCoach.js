@@ -1,39 +1,48 @@
-import { GEAR_DIRECTIONS, getGear } from "../vehicle";
-import { planRecovery } from "..";
 import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
-import { isParked } from "../rules/passChecks";
-import { canCompleteSteps, isOffPath, MAX_BACKTRACK_M } from "./planCheck";
+import { planRecovery } from "../planner";
 import { ARRIVAL_TOLERANCE_M, guideStep } from "../planner/stepProgress";
+import { CRITERIA } from "../rules/criteria";
+import { isParked } from "../rules/passChecks";
+import { GEAR_DIRECTIONS, getGear } from "../vehicle";
+import { createDualBrake } from "./dualBrake";
 
-/** The dry run assumes exact steering, and every control reaches straight and full lock exactly. */
+/** Every control reaches straight and full lock exactly. */
 const WHEEL_TOLERANCE_RAD = toRadians(1);
 /** On an unwind, the car slows as the wheel error grows from the first angle to the second. */
 const UNWIND_TOLERANCE_RAD = toRadians(30);
 const UNWIND_STOP_RAD = toRadians(60);
-const UNWIND_SPEED_MPS = 0.9;
+const UNWIND_SPEED_MPS = 0.8;
 const MIN_UNWIND_SPEED_MPS = 0.1;
 /** A learner who stops this close to a reference point has reached it. */
 const STOP_TOLERANCE_M = 0.03;
-/** Without a step, the coach brakes and plans again after this distance. */
-const UNPLANNED_DISTANCE_M = 0.4;
+/** Beyond these, the rest of the routine is worked out again from where the car stands. */
+const MAX_DEVIATION_M = 0.005;
+const MAX_HEADING_ERROR_RAD = toRadians(0.1);
 
 /**
  * Returns the instructor of the Guided level. It writes the current step to `engine.state` and its
- * advice to the snapshot `draft`, and has a brake of its own.
+ * advice to the snapshot `draft`. Without a `firstStep` it begins wherever the car stands.
  */
-export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, queueEvent }) => {
-	const { state, traffic, siteColliders } = engine;
+export const createGuidedCoach = ({
+	layout,
+	firstStep,
+	engine,
+	input,
+	draft,
+	queueEvent,
+	getChecks,
+}) => {
+	const { state, traffic } = engine;
+	const brake = createDualBrake(layout, state, input);
 	const progress = {};
 	/** The coach's brake holds until the learner releases the throttle. */
 	let isBrakeHeld = false;
-	let isPlanVerified = true;
-	let verifiedTravelledM = 0;
+	let hasMovedSinceCheck = false;
+	let hasStartedStep = false;
 	let backOffGear = null;
 
 	const setStep = (step) => guideStep(state, step ?? null, layout.vehicle.wheelbaseM, progress);
-
-	const getWheelErrorRad = () => state.targetWheelRad - state.wheelRad;
 
 	const getNeededWheel = () => {
 		const errorRad = state.targetWheelRad - input.wheelRad;
@@ -44,12 +53,14 @@ export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, que
 	};
 
 	const getInstruction = () => {
-		if (!state.step && !backOffGear && isPlanVerified) return "finish";
-		if (draft.hazard) return "wait";
-		if (isBrakeHeld) return "release";
+		const isDone = !state.step && !backOffGear;
+		if (draft.hazard && !isDone) return "wait";
+		if (isBrakeHeld) return draft.reachedStep ? "reached" : "release";
+		if (isDone) return "finish";
 		if (backOffGear) return "backOff";
-		if (!state.step) return "finish";
-		return draft.needsGear || draft.needsWheel ? "prepare" : "drive";
+		// The target mark moves during an unwind, so "prepare" and "drive" would keep alternating.
+		const isBehindMark = hasStartedStep && state.step.wheel === "unwind";
+		return draft.needsGear || (draft.needsWheel && !isBehindMark) ? "prepare" : "drive";
 	};
 
 	const updateAdvice = () => {
@@ -60,38 +71,52 @@ export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, que
 		draft.instruction = getInstruction();
 	};
 
-	/** `isBlocked` says that the car has just met something in the selected gear. */
-	const replan = (isBlocked) => {
-		const plan = planRecovery(layout, { ...state.pose });
-		const hasSteps = plan?.steps.length > 0;
-		draft.recovery = hasSteps ? plan.strategy : null;
-		if (hasSteps) {
-			state.plan = plan;
-			queueEvent({ eventType: "replanned", strategy: plan.strategy });
-		}
-		setStep(plan?.steps[0]);
+	const getRemainingSteps = () => (state.step ? state.plan.steps.slice(state.step.index) : []);
 
-		if (hasSteps || isParked(layout, state.pose)) backOffGear = null;
-		else if (isBlocked || !backOffGear) backOffGear = getGear(-GEAR_DIRECTIONS[state.gear]);
+	const replan = () => {
+		const doneSteps = state.plan.steps.slice(0, state.step?.index);
+		const plan = planRecovery(layout, state.pose, {
+			ruleId: state.step?.ruleId,
+			firstIndex: doneSteps.length,
+		});
+		state.plan = { ...state.plan, steps: [...doneSteps, ...(plan?.steps ?? [])] };
+		setStep(plan?.steps[0]);
 	};
 
-	const verifyPlan = (isBlocked) => {
-		const steps = state.step ? state.plan.steps.slice(state.step.index) : [];
-		if (canCompleteSteps(layout, siteColliders, steps, state.pose)) backOffGear = null;
-		else replan(isBlocked);
-		isPlanVerified = true;
-		verifiedTravelledM = state.travelledM;
+	const isOnPlan = () =>
+		state.step
+			? progress.deviationM <= MAX_DEVIATION_M &&
+				Math.abs(progress.headingErrorRad) <= MAX_HEADING_ERROR_RAD &&
+				!draft.contact
+			: isParked(layout, state.pose);
+
+	/** Returns the first check that no further driving can pass. The moves include those still to come. */
+	const findFailure = () =>
+		getChecks(getRemainingSteps().flatMap(({ segments }) => segments))
+			.filter(({ id, passed }) => !passed && CRITERIA[id].isFinal)
+			.at(-1)?.id ?? null;
+
+	const checkStandingCar = () => {
+		if (!isOnPlan()) replan();
+		const isClear = state.step || (!draft.contact && isParked(layout, state.pose));
+		backOffGear = isClear
+			? null
+			: (draft.contact?.backOffGear ?? getGear(-GEAR_DIRECTIONS[state.gear]));
+		draft.failure = findFailure();
+		hasMovedSinceCheck = false;
 	};
 
 	const completeStep = () => {
-		engine.halt();
+		engine.zeroSpeed();
 		queueEvent({ eventType: "stepReached", step: state.step });
-		draft.recovery = null;
+		draft.reachedStep = state.step;
+		isBrakeHeld = true;
+		hasStartedStep = false;
 		setStep(state.plan.steps[state.step.index + 1]);
 	};
 
 	const getUnwindSpeedMps = () => {
-		const slackRad = UNWIND_STOP_RAD - Math.abs(getWheelErrorRad());
+		const slackRad = UNWIND_STOP_RAD - Math.abs(state.targetWheelRad - state.wheelRad);
 		if (slackRad <= 0) return 0;
 		const speedMps = (UNWIND_SPEED_MPS * slackRad) / (UNWIND_STOP_RAD - UNWIND_TOLERANCE_RAD);
 		return clamp(speedMps, MIN_UNWIND_SPEED_MPS, UNWIND_SPEED_MPS);
@@ -100,18 +125,15 @@ export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, que
 	const beforeMove = (limits) => {
 		const { step } = state;
 		const direction = Math.sign(state.speedMps) || GEAR_DIRECTIONS[state.gear];
+		limits.stopDistanceM = brake.getStopDistanceM(state.gear === backOffGear);
 		if (step && direction === GEAR_DIRECTIONS[step.gear]) {
-			limits.stopDistanceM = Math.max(state.remainingM, ARRIVAL_TOLERANCE_M);
+			limits.stopDistanceM = Math.min(
+				limits.stopDistanceM,
+				Math.max(state.remainingM, ARRIVAL_TOLERANCE_M),
+			);
 			if (step.wheel === "unwind") limits.speedMps = getUnwindSpeedMps();
 		}
 		if (isBrakeHeld || traffic.getHazard()) limits.speedMps = 0;
-	};
-
-	const hasLeftPlan = () => {
-		const { step } = state;
-		const drivenM = state.travelledM - verifiedTravelledM;
-		if (!step) return Math.abs(drivenM) > UNPLANNED_DISTANCE_M;
-		return GEAR_DIRECTIONS[step.gear] * drivenM < -MAX_BACKTRACK_M || isOffPath(step, progress);
 	};
 
 	const findMistake = () => {
@@ -125,30 +147,36 @@ export const createGuidedCoach = ({ layout, firstStep, engine, input, draft, que
 
 	const afterMove = (distanceM, contact) => {
 		if (distanceM !== 0 || contact) {
-			isPlanVerified = false;
+			hasMovedSinceCheck = true;
+			hasStartedStep = true;
+			brake.recordMove(distanceM);
 			setStep(state.step);
-			if (!isBrakeHeld) {
-				isBrakeHeld = Boolean(contact) || hasLeftPlan();
-				draft.mistake = isBrakeHeld ? findMistake() : null;
-			}
+			if (!isBrakeHeld) Object.assign(draft, { mistake: null, nearTarget: null });
 		}
-		if (!isPlanVerified) {
+		if (!isBrakeHeld && (contact || brake.isDue(state.gear === backOffGear))) {
+			Object.assign(draft, {
+				mistake: findMistake(),
+				nearTarget: contact ? null : brake.intervene(),
+			});
+			isBrakeHeld = true;
+			hasMovedSinceCheck = true;
+		}
+		if (hasMovedSinceCheck) {
 			const toleranceM = state.speedMps === 0 ? STOP_TOLERANCE_M : ARRIVAL_TOLERANCE_M;
-			if (state.remainingM <= toleranceM) {
-				completeStep();
-				isBrakeHeld = true;
-			}
-			if (state.speedMps === 0) {
-				const { step } = state;
-				verifyPlan(contact !== null);
-				if (state.step !== step) isBrakeHeld = true;
-			}
+			if (state.remainingM <= toleranceM) completeStep();
+			if (state.speedMps === 0) checkStandingCar();
 		}
-		if (!input.isThrottlePressed && state.speedMps === 0) isBrakeHeld = false;
+		if (isBrakeHeld && !input.isThrottlePressed && state.speedMps === 0) {
+			isBrakeHeld = false;
+			draft.reachedStep = null;
+			brake.resetAllowance();
+		}
 		updateAdvice();
 	};
 
+	if (!firstStep) state.plan = { ...state.plan, steps: [] };
 	setStep(firstStep);
+	checkStandingCar();
 	updateAdvice();
 	return { beforeMove, afterMove };
 };

@@ -23,3 +23,7 @@ export const createDirection = (yawRad, pitchRad) =>
 	);
 
 export const getHorizontalDistanceM = (a, b) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+/** Returns where the line from `origin` through the lower `point` meets the plane z = 0. */
+export const getGroundCrossing = (origin, point) =>
+	addScaled(origin, subtractPoints(point, origin), origin.z / (origin.z - point.z));

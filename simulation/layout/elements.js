@@ -1,16 +1,13 @@
-import { toRadians } from "../geometry/angles";
 import { toWorldPoint } from "../geometry/frames";
 import { CORNER_RADIUS_M, getCenterOffsetM } from "../vehicle";
 
-/** Parked cars have typical sizes, so that a reference point carries over to a real street. */
+/** The parked cars of a typical site. */
 export const PARKED_SIZES = {
 	hatchback: { lengthM: 4.2, widthM: 1.78 },
 	sedan: { lengthM: 4.6, widthM: 1.8 },
 	suv: { lengthM: 4.5, widthM: 1.84 },
 	van: { lengthM: 5.9, widthM: 2.05 },
 };
-
-export const SKEW_RAD = toRadians(6);
 
 const CURB_HEIGHT_M = 0.12;
 const HIGH_CURB_HEIGHT_M = 0.3;
@@ -27,6 +24,12 @@ export const createParkedVehicle = (role, bodyStyle, placement) => ({
 	cornerRadiusM: CORNER_RADIUS_M,
 	...placement,
 });
+
+/** Returns a parked car of `bodyStyle`, unless `situation` or `variation` has another. */
+export const createNeighbor = (role, bodyStyle, { neighborStyle }, variation) =>
+	neighborStyle
+		? createParkedVehicle(role, neighborStyle)
+		: createParkedVehicle(role, bodyStyle, variation.getNeighborBody());
 
 export const createCurb = (y, roadSign, isHigh) => ({
 	y,

@@ -1,27 +1,76 @@
 import { getManeuver } from "../maneuvers";
 import { DEFAULT_SEAT } from "../scenario";
+import { getSituation, SITUATION_RECORDS } from "../situations";
+import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
 import { createVehicle } from "../vehicle";
 import { mirrorLayout } from "./mirrorLayout";
 import { buildParkingLot } from "./parkingLot";
 import { buildStreet } from "./street";
+import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
+
+/**
+ * @typedef {{ x: number, y: number, headingRad: number }} Pose The center of the rear axle.
+ * @typedef {Pose & { lengthM: number, widthM: number, cornerRadiusM: number }} Box By its center.
+ *
+ * @typedef {object} Site The street or the lot.
+ * @property {Box} spot
+ * @property {(Box & { obstacleType: string })[]} obstacles See OBSTACLE_TYPES.
+ * @property {{ y: number, roadSign: number, heightM: number, isHigh: boolean }[]} curbs The spot's, then the opposite one.
+ * @property {{ x1: number, y1: number, x2: number, y2: number, lineNumber?: number }[]} markings
+ * @property {{ minY: number, maxY: number }} lane
+ * @property {{ minX: number, maxX: number }} bounds The practice area.
+ * @property {number} roadWidthM
+ * @property {Pose} startPose Where a maneuver without an approach starts.
+ * @property {Pose} startOffset What a maneuver with an approach adds to the taught start.
+ * @property {Pose} targetPose
+ * @property {{ min: number, max: number } | null} correctionCounts Those that the spot's size prescribes.
+ * @property {boolean} blocksOverhang
+ *
+ * @typedef {Site & object} Layout All that the planner reads, and the scenario, which it does not.
+ * @property {object} scenario
+ * @property {object} maneuver
+ * @property {object} vehicle
+ * @property {object} seat
+ * @property {string} aid
+ * @property {"street" | "lot"} siteType
+ * @property {1 | -1} roadSign 1 for a spot on the right.
+ * @property {Site[]} referenceSites Typical sites, always with the spot on the right, on which the
+ *   routine may be fitted. The most general is first, and this site without its variation last.
+ */
 
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
-export const buildScenarioLayoutForVehicle = (scenario, vehicle, seat) => {
-	const { steps, ...maneuver } = getManeuver(scenario.maneuverId);
-	const { side, siteType } = maneuver;
+/** @returns {Layout} The geometry of `scenario` for the CarModel `car`, as JSON-serializable data. */
+export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) => {
+	const maneuver = getManeuver(scenario.maneuverId);
+	const { siteType } = maneuver;
+	const { aid, customSpot, seed } = scenario;
+	const vehicle = createVehicle(car);
+	const buildSite = (options) =>
+		SITE_BUILDERS[siteType]({
+			maneuver,
+			vehicle,
+			situation: SITUATION_RECORDS.none,
+			variation: TYPICAL_VARIATION,
+			...options,
+		});
+	const size = SPOT_SIZE_RECORDS[scenario.spotSize];
+	const options = { size, customSpot, situation: getSituation(scenario) };
+	const typicalSite = buildSite(options);
+	const plainSizes = listReferenceSizes(siteType, customSpot ? null : size);
+
 	const rightSideLayout = {
 		scenario,
 		maneuver,
 		seat,
+		aid,
 		vehicle,
 		siteType,
 		roadSign: 1,
-		...SITE_BUILDERS[siteType](scenario, maneuver, vehicle),
+		...(Number.isInteger(seed)
+			? buildSite({ ...options, variation: createSeededVariation(seed) })
+			: typicalSite),
+		referenceSites: [...plainSizes.map((plainSize) => buildSite({ size: plainSize })), typicalSite],
 	};
-	return side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
+	return maneuver.side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
 };
-
-/** Returns the geometry of `scenario` for the CarModel `car`, as JSON-serializable data. */
-export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) =>
-	buildScenarioLayoutForVehicle(scenario, createVehicle(car), seat);

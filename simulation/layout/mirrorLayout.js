@@ -10,5 +10,6 @@ export const mirrorLayout = (layout) => ({
 	markings: layout.markings.map((line) => ({ ...line, y1: 0 - line.y1, y2: 0 - line.y2 })),
 	lane: { minY: 0 - layout.lane.maxY, maxY: 0 - layout.lane.minY },
 	startPose: mirrorPose(layout.startPose),
+	startOffset: mirrorPose(layout.startOffset),
 	targetPose: mirrorPose(layout.targetPose),
 });

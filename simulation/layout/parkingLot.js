@@ -4,23 +4,15 @@ import { createRange } from "../geometry/scalars";
 import {
 	createCurb,
 	createMarking,
-	createParkedVehicle,
+	createNeighbor,
 	getCenteredPose,
 	PARKED_SIZES,
-	SKEW_RAD,
 } from "./elements";
 
-const BAY_MARGINS_M = { roomy: 1, medium: 0.8, tight: 0.65, veryTight: 0.5 };
-
-/** The aisle as a multiple of the radius that the outer front corner sweeps at full lock. */
-const AISLE_FACTORS = {
-	forward: { roomy: 1.35, medium: 1.35, tight: 1, veryTight: 0.92 },
-	reverse: { roomy: 1.1, medium: 1, tight: 0.9, veryTight: 0.82 },
-	angled: { roomy: 0.8, medium: 0.72, tight: 0.62, veryTight: 0.6 },
-};
-
 const BAYS_PER_SIDE = 5;
-const MIN_NEIGHBOR_WIDTH_M = 1.5;
+/** A neighbor that is too wide for its own bay stays this far from the free one. */
+const MIN_LINE_GAP_M = 0.05;
+const MIN_NEIGHBOR_GAP_M = 0.25;
 const PILLAR_SIZE_M = 0.36;
 const PILLAR_INTRUSION_M = 0.05;
 const PILLAR_SETBACK_M = 1;
@@ -35,16 +27,15 @@ const ROW_SIDES = [
 	},
 ];
 
-const getBaySize = ({ customSpot, spotSize }, maneuver, vehicle) => {
+const getBaySize = ({ maneuver, vehicle, size, customSpot }) => {
 	if (customSpot) return { widthM: customSpot.widthMm / 1000, aisleM: customSpot.aisleMm / 1000 };
-	const factors = AISLE_FACTORS[maneuver.family === "angled" ? "angled" : maneuver.entry];
 	const sweepRadiusM = Math.hypot(
 		vehicle.turningRadiusM + vehicle.widthM / 2,
 		vehicle.wheelbaseM + vehicle.frontOverhangM,
 	);
 	return {
-		widthM: vehicle.widthM + BAY_MARGINS_M[spotSize],
-		aisleM: Math.max(vehicle.widthM + 1.2, factors[spotSize] * sweepRadiusM),
+		widthM: vehicle.widthM + size.widthMarginM,
+		aisleM: Math.max(vehicle.widthM + 1.2, size.aisleFactors[maneuver.aisleType] * sweepRadiusM),
 	};
 };
 
@@ -70,36 +61,37 @@ const createPillar = (row, sideSign) => ({
 });
 
 /** Returns the obstacles on one side of the bay; `situation` applies to the nearest of them. */
-const createRowSide = (row, { sideSign, roles, bodyStyles }, situation) => {
-	const hasPillar = situation === "post";
-	let freeOffsetM = row.widthM / 2 + (hasPillar ? PILLAR_SIZE_M : 0.1);
+const createRowSide = (row, { sideSign, roles, bodyStyles }, situation, variation) => {
+	let freeOffsetM = row.widthM / 2 + (situation.hasPost ? PILLAR_SIZE_M : MIN_LINE_GAP_M);
 
 	const vehicles = roles.map((role, index) => {
-		const isVan = index === 0 && situation === "van";
-		const bodyStyle = isVan ? "van" : bodyStyles[index];
-		const maxWidthM = isVan ? Infinity : Math.max(MIN_NEIGHBOR_WIDTH_M, row.widthM - 0.5);
-		const vehicle = createParkedVehicle(role, bodyStyle, {
-			widthM: Math.min(PARKED_SIZES[bodyStyle].widthM, maxWidthM),
-			headingRad: index === 0 && situation === "angledCar" ? sideSign * SKEW_RAD : 0,
-		});
+		const ownSituation = index === 0 ? situation : {};
+		const vehicle = {
+			...createNeighbor(role, bodyStyles[index], ownSituation, variation),
+			headingRad: sideSign * (ownSituation.neighborSkewRad ?? 0),
+		};
 		const halfExtentM = getBoxBounds(vehicle).maxY;
-		const offsetM = Math.max((index + 1) * row.widthM, freeOffsetM + halfExtentM);
-		freeOffsetM = offsetM + halfExtentM + 0.25;
-		const isBackedIn = index === 1 && row.isPerpendicular;
+		const offsetM = Math.max(
+			(index + 1) * row.widthM + variation.getBayOffsetM(),
+			freeOffsetM + halfExtentM,
+		);
+		freeOffsetM = offsetM + halfExtentM + MIN_NEIGHBOR_GAP_M;
+		// Drivers park up to the end of the bay, so a short car stands deeper than a long one.
+		const advanceM = Math.max(0, (row.lengthM - vehicle.lengthM) / 2 - variation.getBayEndGapM());
+		const isReversed = row.isPerpendicular && variation.isReversed(index);
 		return {
 			...vehicle,
-			...getRowPoint(row, sideSign * offsetM, -row.depthM / 2),
-			headingRad: vehicle.headingRad - row.angleRad + (isBackedIn ? Math.PI : 0),
+			...getRowPoint(row, sideSign * offsetM, -row.depthM / 2 - advanceM * Math.sin(row.angleRad)),
+			headingRad: vehicle.headingRad - row.angleRad + (isReversed ? Math.PI : 0),
 		};
 	});
-	return hasPillar ? [...vehicles, createPillar(row, sideSign)] : vehicles;
+	return situation.hasPost ? [...vehicles, createPillar(row, sideSign)] : vehicles;
 };
 
-const createObstacles = (row, maneuver, situation) => {
-	if (situation === "markedSpot") return [];
+const createObstacles = (row, { maneuver, situation, variation }) => {
 	const innerSideSign = maneuver.entry === "reverse" ? 1 : -1;
 	return ROW_SIDES.flatMap((side) =>
-		createRowSide(row, side, side.sideSign === innerSideSign ? situation : "none"),
+		createRowSide(row, side, side.sideSign === innerSideSign ? situation : {}, variation),
 	);
 };
 
@@ -115,14 +107,14 @@ const createBayLines = (row) =>
 	});
 
 /** Returns a parking lot with the bays on the right; the spot's axis passes through the origin. */
-export const buildParkingLot = (scenario, maneuver, vehicle) => {
-	const { widthM, aisleM } = getBaySize(scenario, maneuver, vehicle);
-	const minLengthM = scenario.obstacle === "van" ? PARKED_SIZES.van.lengthM + 0.3 : 5;
-	const lengthM = Math.max(minLengthM, vehicle.lengthM + 0.7);
-	const isPerpendicular = maneuver.family === "perpendicular";
-	const angleRad = toRadians(isPerpendicular ? 90 : 60);
+export const buildParkingLot = (options) => {
+	const { maneuver, vehicle, situation, variation } = options;
+	const { widthM, aisleM } = getBaySize(options);
+	const neighborLengthM = PARKED_SIZES[situation.neighborStyle]?.lengthM ?? 0;
+	const lengthM = Math.max(5, neighborLengthM + 0.3, vehicle.lengthM + 0.7);
+	const angleRad = toRadians(maneuver.bayAngleDeg);
 	const depthM = lengthM * Math.sin(angleRad) + widthM * Math.cos(angleRad);
-	const row = { widthM, depthM, angleRad, isPerpendicular };
+	const row = { widthM, lengthM, depthM, angleRad, isPerpendicular: maneuver.bayAngleDeg === 90 };
 	const spot = {
 		...getRowPoint(row, 0, -depthM / 2),
 		headingRad: maneuver.entry === "reverse" ? Math.PI - angleRad : -angleRad,
@@ -134,17 +126,16 @@ export const buildParkingLot = (scenario, maneuver, vehicle) => {
 	return {
 		roadWidthM: aisleM,
 		spot,
-		obstacles: createObstacles(row, maneuver, scenario.obstacle),
+		obstacles: situation.isMarked ? [] : createObstacles(row, options),
 		// The far side of the aisle is a high curb, because the body may not swing past the aisle.
-		curbs: [createCurb(-depthM, 1, scenario.obstacle === "highCurb"), createCurb(aisleM, -1, true)],
+		curbs: [createCurb(-depthM, 1, Boolean(situation.hasHighCurb)), createCurb(aisleM, -1, true)],
 		markings: createBayLines(row),
 		bounds: { minX: -20, maxX: 20 },
 		lane: { minY: 0, maxY: aisleM },
-		startPose: {
-			x: maneuver.entry === "reverse" ? -3 : -vehicle.turningRadiusM - 4,
-			y: aisleM / 2,
-			headingRad: 0,
-		},
+		startPose: { x: 0, y: aisleM / 2, headingRad: 0 },
+		startOffset: variation.getStartOffset(),
 		targetPose: getCenteredPose(vehicle, spot),
+		correctionCounts: null,
+		blocksOverhang: Boolean(situation.blocksOverhang),
 	};
 };

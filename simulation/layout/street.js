@@ -1,39 +1,24 @@
 import { getBoxBounds } from "../geometry/boxes";
 import { createRange } from "../geometry/scalars";
-import {
-	createCurb,
-	createMarking,
-	createParkedVehicle,
-	getCenteredPose,
-	SKEW_RAD,
-} from "./elements";
+import { getNoseLeadM } from "../vehicle";
+import { createCurb, createMarking, createNeighbor, getCenteredPose } from "./elements";
 
-const SPOT_MARGINS_M = { roomy: 1.8, medium: 1.2, tight: 0.9, veryTight: 0.7 };
 const FORWARD_ENTRY_LENGTH_M = 4.5;
 /** A nose that may not overhang the curb needs this many of its leads to pull the tail in. */
 const NOSE_LEAD_FACTOR = 3.85;
 const DIAGONAL_MARGIN_M = 0.2;
-const PARKED_CURB_DISTANCE_M = 0.15;
 const PARKED_SPACING_M = 1.3;
 /** Cars stand this far outside a painted box, so the box and not the gap is the limit. */
 const MARKED_SPOT_SETBACK_M = 0.25;
 const POST_RADIUS_M = 0.06;
 const DRIVABLE_MARGIN_M = 20;
 
-export const isOverhangBlocked = (situation) => situation === "highCurb" || situation === "post";
-
-/** Returns the distance from the rear axle to the centers of the front corners. */
-export const getNoseLeadM = ({ wheelbaseM, frontOverhangM, cornerRadiusM }) =>
-	wheelbaseM + frontOverhangM - cornerRadiusM;
-
-const getSpotLengthM = (scenario, maneuver, vehicle) => {
+const getSpotLengthM = ({ maneuver, vehicle, size, situation, customSpot }) => {
 	const { lengthM, widthM } = vehicle;
-	if (scenario.customSpot) return scenario.customSpot.lengthMm / 1000;
-	const marginM = SPOT_MARGINS_M[scenario.spotSize];
-	if (maneuver.family === "forwardParallel") {
-		const minLengthM = isOverhangBlocked(scenario.obstacle)
-			? NOSE_LEAD_FACTOR * getNoseLeadM(vehicle)
-			: 0;
+	if (customSpot) return customSpot.lengthMm / 1000;
+	const marginM = size.lengthMarginM;
+	if (maneuver.passedEnd === "rear") {
+		const minLengthM = situation.blocksOverhang ? NOSE_LEAD_FACTOR * getNoseLeadM(vehicle) : 0;
 		return Math.max(2 * lengthM + FORWARD_ENTRY_LENGTH_M, minLengthM) + marginM;
 	}
 	// A car cannot turn into a gap that is shorter than its diagonal.
@@ -41,14 +26,14 @@ const getSpotLengthM = (scenario, maneuver, vehicle) => {
 };
 
 /** Parks `vehicles` in a row that starts at `startX` and runs in `direction` along x. */
-const parkRow = (vehicles, startX, direction) => {
+const parkRow = (vehicles, startX, direction, variation) => {
 	let edgeX = startX;
 	return vehicles.map((vehicle) => {
 		const { maxX: halfExtentX, maxY: halfExtentY } = getBoxBounds(vehicle);
 		const x = edgeX + direction * halfExtentX;
 		edgeX = x + direction * (halfExtentX + PARKED_SPACING_M);
 		// A skewed car has its nose at the curb and its tail toward the lane.
-		const curbDistanceM = vehicle.headingRad === 0 ? PARKED_CURB_DISTANCE_M : 0;
+		const curbDistanceM = vehicle.headingRad === 0 ? variation.getCurbDistanceM() : 0;
 		return { ...vehicle, x, y: curbDistanceM + halfExtentY };
 	});
 };
@@ -57,7 +42,7 @@ const createPost = (maneuver) => ({
 	obstacleType: "post",
 	role: "post",
 	// Where the nose swings over the curb on a forward entry, and the tail otherwise.
-	x: maneuver.family === "forwardParallel" ? 5.8 : 0.9,
+	x: maneuver.passedEnd === "rear" ? 5.8 : 0.9,
 	y: -0.24,
 	headingRad: 0,
 	lengthM: 2 * POST_RADIUS_M,
@@ -66,36 +51,32 @@ const createPost = (maneuver) => ({
 	heightM: 1.15,
 });
 
-const createObstacles = (situation, maneuver, spotLengthM) => {
-	const setbackM = situation === "markedSpot" ? MARKED_SPOT_SETBACK_M : 0;
-	// The van takes the position of the car that the path goes around.
-	const vanRole = maneuver.family === "forwardParallel" ? "rearCar" : "frontCar";
-	const createNeighbor = (role, bodyStyle, placement) =>
-		createParkedVehicle(
-			role,
-			situation === "van" && role === vanRole ? "van" : bodyStyle,
-			placement,
-		);
-	const frontRow = [
-		createNeighbor("frontCar", "hatchback", {
-			headingRad: situation === "angledCar" ? -SKEW_RAD : 0,
-		}),
-		createParkedVehicle("otherCar", "suv"),
+const createObstacles = ({ maneuver, situation, variation }, spotLengthM) => {
+	const setbackM = situation.isMarked ? MARKED_SPOT_SETBACK_M : 0;
+	const createRow = (end, [nearStyle, farStyle], headingRad) => [
+		{
+			...createNeighbor(
+				`${end}Car`,
+				nearStyle,
+				end === maneuver.passedEnd ? situation : {},
+				variation,
+			),
+			headingRad,
+		},
+		createNeighbor("otherCar", farStyle, {}, variation),
 	];
-	const rearRow = [
-		createNeighbor("rearCar", "sedan"),
-		createParkedVehicle("otherCar", "hatchback"),
-	];
+	const frontRow = createRow("front", ["hatchback", "suv"], 0 - (situation.neighborSkewRad ?? 0));
+	const rearRow = createRow("rear", ["sedan", "hatchback"], 0);
 
 	return [
-		...parkRow(frontRow, spotLengthM + setbackM, 1),
-		...parkRow(rearRow, -setbackM, -1),
-		...(situation === "post" ? [createPost(maneuver)] : []),
+		...parkRow(frontRow, spotLengthM + setbackM, 1, variation),
+		...parkRow(rearRow, -setbackM, -1, variation),
+		...(situation.hasPost ? [createPost(maneuver)] : []),
 	];
 };
 
 const createMarkings = (situation, { lengthM, widthM }, { minX, maxX }) =>
-	situation === "markedSpot"
+	situation.isMarked
 		? [
 				createMarking("spotRearLine", 0, widthM, 0, 0),
 				createMarking("spotFrontLine", lengthM, widthM, lengthM, 0),
@@ -106,31 +87,36 @@ const createMarkings = (situation, { lengthM, widthM }, { minX, maxX }) =>
 			);
 
 /** Returns a street with the spot on the right, from x = 0 to x = the spot's length. */
-export const buildStreet = (scenario, maneuver, vehicle) => {
-	const lengthM = getSpotLengthM(scenario, maneuver, vehicle);
+export const buildStreet = (options) => {
+	const { maneuver, vehicle, size, situation, customSpot, variation } = options;
+	const lengthM = getSpotLengthM(options);
 	const widthM = Math.max(2.3, vehicle.widthM + 0.5);
 	const laneWidthM = Math.max(3.6, vehicle.widthM + 1.9);
 	const roadWidthM = widthM + 2 * laneWidthM;
-	const isCurbHigh = scenario.obstacle === "highCurb";
+	const isCurbHigh = Boolean(situation.hasHighCurb);
 	const spot = { x: lengthM / 2, y: widthM / 2, headingRad: 0, lengthM, widthM, cornerRadiusM: 0 };
 	const bounds = { minX: -DRIVABLE_MARGIN_M, maxX: lengthM + DRIVABLE_MARGIN_M };
 
 	const parkedY = (isCurbHigh ? 0.25 : 0.2) + vehicle.widthM / 2;
 	const parkedPose = getCenteredPose(vehicle, { ...spot, y: parkedY });
-	const getLanePose = (x) => ({ x, y: widthM + laneWidthM / 2, headingRad: 0 });
-	const isPullOut = maneuver.family === "pullOut";
+	const lanePose = {
+		x: lengthM + vehicle.rearOverhangM,
+		y: widthM + laneWidthM / 2,
+		headingRad: 0,
+	};
 
 	return {
 		roadWidthM,
 		spot,
-		obstacles: createObstacles(scenario.obstacle, maneuver, lengthM),
+		obstacles: createObstacles(options, lengthM),
 		curbs: [createCurb(0, 1, isCurbHigh), createCurb(roadWidthM, -1, false)],
-		markings: createMarkings(scenario.obstacle, spot, bounds),
+		markings: createMarkings(situation, spot, bounds),
 		bounds,
 		lane: { minY: widthM, maxY: widthM + laneWidthM },
-		startPose: isPullOut
-			? parkedPose
-			: getLanePose(maneuver.entry === "reverse" ? lengthM - 3 : -6),
-		targetPose: isPullOut ? getLanePose(lengthM + vehicle.rearOverhangM) : parkedPose,
+		startPose: maneuver.hasApproach ? lanePose : parkedPose,
+		startOffset: variation.getStartOffset(),
+		targetPose: maneuver.goalRegion === "lane" ? lanePose : parkedPose,
+		correctionCounts: maneuver.hasPrescribedMoves && !customSpot ? size.correctionCounts : null,
+		blocksOverhang: Boolean(situation.blocksOverhang),
 	};
 };

@@ -70,8 +70,6 @@ export const createStaticColliders = ({ vehicle, obstacles, curbs, bounds }) => 
 	];
 };
 
-export const createSiteColliders = createStaticColliders;
-
 /**
  * Returns the distance from `vehicle` at `pose` to the nearest collider: negative in an overlap, and
  * Infinity when none is near.

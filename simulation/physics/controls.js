@@ -25,3 +25,17 @@ export const getNextSpeedMps = (speedMps, targetSpeedMps) => {
 	const rateMps2 = isSlowing ? BRAKE_DECELERATION_MPS2 : LAUNCH_ACCELERATION_MPS2;
 	return stepToward(speedMps, targetSpeedMps, rateMps2);
 };
+
+/** Returns how far the car goes if the throttle stays pressed for `reactionTimeS` more. */
+export const getStoppingDistanceM = ({ speedMps, gear }, reactionTimeS) => {
+	const startSpeedMps = Math.abs(speedMps);
+	const rampedSpeedMps = Math.max(
+		CREEP_SPEED_MPS,
+		startSpeedMps + RAMP_ACCELERATION_MPS2 * reactionTimeS,
+	);
+	const endSpeedMps = Math.min(rampedSpeedMps, MAX_SPEEDS_MPS[gear]);
+	return (
+		((startSpeedMps + endSpeedMps) / 2) * reactionTimeS +
+		endSpeedMps ** 2 / (2 * BRAKE_DECELERATION_MPS2)
+	);
+};

@@ -1,15 +1,52 @@
-import { planBay } from "./bay";
-import { planForwardParallel } from "./forwardParallel";
-import { planParallel } from "./parallel";
-import { planPullOut } from "./pullOut";
+import { mirrorPose } from "../geometry/frames";
+import { copyPose } from "../geometry/poses";
+import { countRouteCorrections } from "../routines/followRoutine";
+import { findRecoveryRoute } from "../routines/recovery";
+import { solveLayout } from "../routines/solveLayout";
+import { countDrivenMoves } from "../rules/moves";
+import { createSteps } from "./steps";
 
-const FAMILY_PLANNERS = {
-	parallel: planParallel,
-	pullOut: planPullOut,
-	forwardParallel: planForwardParallel,
-	perpendicular: planBay,
-	angled: planBay,
+/**
+ * @typedef {object} Plan
+ * @property {import("../layout").Pose} startPose
+ * @property {{ distanceM: number, steerRad: number }[]} segments
+ * @property {import("./steps").Step[]} steps
+ * @property {number} moveCount
+ * @property {number} correctionCount
+ */
+
+const createPlan = (layout, solution, route, startPose, firstIndex) => {
+	const steps = createSteps(layout, solution, route.legs, firstIndex);
+	const segments = steps.flatMap((step) => step.segments);
+	return {
+		startPose,
+		segments,
+		steps,
+		moveCount: countDrivenMoves({ layout, startPose, segments }),
+		correctionCount: countRouteCorrections(layout.maneuver, route),
+	};
 };
 
-/** Returns the template with the fewest corrections and then the largest clearance, or null. */
-export const planTemplate = (space) => FAMILY_PLANNERS[space.layout.maneuver.family](space);
+/** Converts between the layout's side and the right, in either direction. */
+const orientPose = ({ roadSign }, pose) => (roadSign < 0 ? mirrorPose(pose) : pose);
+
+/** @returns {Plan | null} The routine as driven in `layout`, or null when the spot is impossible. */
+export const planManeuver = (layout) => {
+	const solution = solveLayout(layout);
+	return (
+		solution &&
+		createPlan(layout, solution, solution.route, orientPose(layout, solution.routine.startPose))
+	);
+};
+
+/**
+ * Returns a plan from `pose` to a passing pose, without steps if nothing is left to do, or null. It
+ * goes on with the rule `ruleId` where that works, and numbers its steps from `firstIndex`.
+ * @returns {Plan | null}
+ */
+export const planRecovery = (layout, pose, { ruleId = null, firstIndex = 0 } = {}) => {
+	const solution = solveLayout(layout);
+	const startPose = copyPose(pose);
+	const route = solution && findRecoveryRoute(solution, orientPose(layout, startPose), ruleId);
+	return route && createPlan(layout, solution, route, startPose, firstIndex);
+};

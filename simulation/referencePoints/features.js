@@ -1,90 +1,129 @@
-// The features of the world that a caption can name, and whether the world hides them.
-import { getCarBody } from "../body";
-import { toLocalPoint, toWorldPoint } from "../geometry/frames";
+// The features of a site that a cue can name. They are found by position, so a cue that was learned
+// on a car's corner also reads a cone. The spot is on the right.
+//   A point feature is { id, point, obstacle?, normal?, spread }.
+//   A line feature is { id, line }; `line` is a pose that runs along it for `line.lengthM`.
+//   The road is a direction only.
+// `spread` is how far the feature moves from one street or lot to the next.
+import { toDegrees, toRadians } from "../geometry/angles";
+import { getPointClearanceM } from "../geometry/boxes";
+import { toWorldPoint } from "../geometry/frames";
+import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
+import { findMinimum } from "../search";
 
-/** A surface turned further than this from the viewer is too foreshortened to recognize. */
-const MIN_FACING_COSINE = 0.25;
-/** The sight line to a feature passes other obstacles by at least this much. */
-const SIGHT_MARGIN_M = 0.05;
+const NO_SPREAD = { x: 0, y: 0 };
+/** An obstacle further than this from an anchor does not provide its feature. */
+const MAX_ANCHOR_DISTANCE_M = 1.2;
+const BAY_WIDTH_SPREAD_M = 0.15;
+const CURB_LENGTH_M = 400;
 
-/** The outward direction of each feature on the left of a car; the default is the flank's. */
-const FEATURE_NORMALS = {
-	frontPlate: { x: 1, y: 0 },
-	rearPlate: { x: -1, y: 0 },
-	headlight: { x: 0.8, y: 0.6 },
-	tailLight: { x: -0.8, y: 0.6 },
-	frontCorner: { x: 0.6, y: 0.8 },
-	rearCorner: { x: -0.6, y: 0.8 },
+/** An anchor is where the obstacle is expected, and the name and direction of the feature to take. */
+const createAnchor = (id, name, { x, y }, facingDeg, spread = NO_SPREAD) => ({
+	id,
+	name,
+	x,
+	y,
+	facingRad: toRadians(facingDeg),
+	spread,
+});
+
+const getStreetAnchors = ({ spot }) => {
+	const frontX = spot.x + spot.lengthM / 2;
+	const y = spot.widthM;
+	return [
+		createAnchor("frontNeighbor.rearCorner", "corner", { x: frontX, y }, 135),
+		createAnchor("frontNeighbor.windshield", "windshield", { x: frontX + 2.5, y }, 90, {
+			x: 0.5,
+			y: 0,
+		}),
+		createAnchor("frontNeighbor.frontCorner", "corner", { x: frontX + 2.5, y }, 45, {
+			x: 0.7,
+			y: 0,
+		}),
+		createAnchor("rearNeighbor.frontCorner", "corner", { x: frontX - spot.lengthM, y }, 45),
+	];
 };
-const FLANK_NORMAL = { x: 0, y: 1 };
 
-const createVehicleFeatures = (obstacle, body) =>
-	Object.entries(body.features).map(([name, point]) => {
-		const sideSign = name.endsWith("R") ? -1 : 1;
-		const baseName = name.replace(/[LR]$/, "");
-		const normal = FEATURE_NORMALS[baseName] ?? FLANK_NORMAL;
-		const localPoint = { ...point, x: point.x + body.rearOverhangM - body.lengthM / 2 };
-		return {
-			id: `${obstacle.role}.${name}`,
-			obstacle,
-			point: toWorldPoint(obstacle, localPoint),
-			localPoint,
-			normal: { x: normal.x, y: sideSign * normal.y },
-			// A door mirror stands out from the flank, so it also shows from ahead and behind.
-			minFacingCosine: baseName === "doorMirror" ? 0 : MIN_FACING_COSINE,
-		};
+/** Returns the frame of the bay whose x axis points to its closed end, and its y axis to the far side. */
+const getBayFrame = ({ spot }) => ({
+	...spot,
+	headingRad: Math.sin(spot.headingRad) > 0 ? spot.headingRad - Math.PI : spot.headingRad,
+});
+
+const getLotAnchors = (site) => {
+	const bay = getBayFrame(site);
+	const bayDeg = toDegrees(bay.headingRad);
+	return Object.entries({ nearNeighbor: -1, farNeighbor: 1 }).flatMap(([owner, sideSign]) => {
+		const position = toWorldPoint(bay, { x: bay.lengthM / 4, y: sideSign * bay.widthM });
+		return [
+			createAnchor(`${owner}.endCorner`, "corner", position, bayDeg - 45 * sideSign, {
+				x: 0.2,
+				y: 0.2,
+			}),
+			createAnchor(`${owner}.outerCorner`, "corner", position, bayDeg + 135 * sideSign, {
+				x: 0.3,
+				y: 0.6,
+			}),
+			createAnchor(`${owner}.middle`, "middle", position, bayDeg - 90 * sideSign, {
+				x: 0.2,
+				y: 0.4,
+			}),
+		];
 	});
+};
 
-const createLineFeatures = ({ lineNumber, x1, y1, x2, y2 }) => [
-	{ id: `line${lineNumber}.aisleEnd`, point: { x: x1, y: y1, z: 0 } },
-	{ id: `line${lineNumber}.curbEnd`, point: { x: x2, y: y2, z: 0 } },
-];
+const ANCHOR_GETTERS = { street: getStreetAnchors, lot: getLotAnchors };
 
-/** Returns the features of `layout` by id ("frontCar.tailLightL"), and the boxes that can hide one. */
+const findAnchorFeatures = ({ obstacles }, anchors) => {
+	const featureLists = new Map();
+	return anchors.flatMap(({ id, name, facingRad, spread, ...position }) => {
+		const obstacle = findMinimum(obstacles, (box) => {
+			const distanceM = getPointClearanceM(box, position);
+			return distanceM < MAX_ANCHOR_DISTANCE_M ? distanceM : Infinity;
+		});
+		if (!obstacle) return [];
+		if (!featureLists.has(obstacle)) {
+			featureLists.set(obstacle, OBSTACLE_TYPES[obstacle.obstacleType].getFeatures(obstacle));
+		}
+		const localRad = facingRad - obstacle.headingRad;
+		const namedFeatures = featureLists
+			.get(obstacle)
+			.filter((feature) => (feature.name ?? name) === name);
+		const { point, normal } = findMinimum(namedFeatures, (feature) =>
+			feature.normal
+				? -feature.normal.x * Math.cos(localRad) - feature.normal.y * Math.sin(localRad)
+				: 0,
+		);
+		const worldNormal = normal && toWorldPoint({ ...obstacle, x: 0, y: 0 }, normal);
+		return [{ id, obstacle, point: toWorldPoint(obstacle, point), normal: worldNormal, spread }];
+	});
+};
+
+const createBayLineFeatures = ({ lineNumber, x1, y1, x2, y2 }) => {
+	const id = `line${lineNumber}`;
+	const spread = { x: BAY_WIDTH_SPREAD_M * (Math.abs(lineNumber) - 0.5), y: 0 };
+	const headingRad = Math.atan2(y2 - y1, x2 - x1);
+	return [
+		{ id, line: { x: x1, y: y1, headingRad, lengthM: Math.hypot(x2 - x1, y2 - y1) }, spread },
+		{ id: `${id}.aisleEnd`, point: { x: x1, y: y1, z: 0 }, spread },
+		{ id: `${id}.curbEnd`, point: { x: x2, y: y2, z: 0 }, spread },
+	];
+};
+
+/** Returns the features of `layout` by id. */
 export const collectFeatures = (layout) => {
-	const features = layout.markings.filter((line) => line.lineNumber).flatMap(createLineFeatures);
-	const occluders = [];
-	for (const obstacle of layout.obstacles) {
-		if (obstacle.role === "otherCar") continue;
-		const body = obstacle.bodyStyle && getCarBody(obstacle);
-		if (body) features.push(...createVehicleFeatures(obstacle, body));
-		occluders.push({ obstacle, heightM: (body ?? obstacle).heightM });
-	}
-	return {
-		featuresById: new Map(features.map((feature) => [feature.id, feature])),
-		occluders,
+	const curbLine = {
+		x: -CURB_LENGTH_M / 2,
+		y: layout.curbs[0].y,
+		headingRad: 0,
+		lengthM: CURB_LENGTH_M,
 	};
-};
-
-const intersectsOccluder = ({ obstacle, heightM }, fromPoint, toPoint) => {
-	const from = toLocalPoint(obstacle, fromPoint);
-	const to = toLocalPoint(obstacle, toPoint);
-	let entryFraction = 0;
-	let exitFraction = 1;
-	const clipToSlab = (start, end, halfSizeM) => {
-		const first = (-halfSizeM - start) / (end - start);
-		const second = (halfSizeM - start) / (end - start);
-		entryFraction = Math.max(entryFraction, Math.min(first, second));
-		exitFraction = Math.min(exitFraction, Math.max(first, second));
-	};
-	clipToSlab(from.x, to.x, obstacle.lengthM / 2 + SIGHT_MARGIN_M);
-	clipToSlab(from.y, to.y, obstacle.widthM / 2 + SIGHT_MARGIN_M);
-	clipToSlab(from.z, to.z, heightM);
-	return entryFraction < exitFraction;
-};
-
-/** Tells whether `feature` faces the world point `viewpoint` with no other obstacle in between. */
-export const isFeatureExposed = (occluders, feature, viewpoint) => {
-	if (feature.normal) {
-		const viewer = toLocalPoint(feature.obstacle, viewpoint);
-		const deltaX = viewer.x - feature.localPoint.x;
-		const deltaY = viewer.y - feature.localPoint.y;
-		const facingM = deltaX * feature.normal.x + deltaY * feature.normal.y;
-		if (facingM < feature.minFacingCosine * Math.hypot(deltaX, deltaY)) return false;
-	}
-	return !occluders.some(
-		(occluder) =>
-			occluder.obstacle !== feature.obstacle &&
-			intersectsOccluder(occluder, viewpoint, feature.point),
-	);
+	const features = [
+		{ id: "road", spread: NO_SPREAD },
+		{ id: "curb", line: curbLine, spread: NO_SPREAD },
+		...findAnchorFeatures(layout, ANCHOR_GETTERS[layout.siteType](layout)),
+		...layout.markings
+			.filter(({ lineNumber }) => Math.abs(lineNumber) <= 3)
+			.flatMap(createBayLineFeatures),
+	];
+	return new Map(features.map((feature) => [feature.id, feature]));
 };

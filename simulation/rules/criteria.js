@@ -24,6 +24,7 @@ import { isCenterInSpot, measurePose } from "./passLimits";
  * @property {string} [unit] Of a figure: "degree", "centimeter" or another key of `units.short`.
  * @property {number} scale The difference in value that weighs 1 when attempts are ranked.
  * @property {(check: object, layout: object) => string} getCause The diagnosis of a failure.
+ * @property {boolean} [isFinal] Once it has failed, no further driving can pass it.
  * @property {boolean} [isRootCause] No fault in following the plan explains a failure.
  */
 
@@ -117,6 +118,7 @@ export const CRITERIA = {
 		display: "failure",
 		scale: 50,
 		getCause: () => "farLane",
+		isFinal: true,
 	},
 	moves: {
 		measureDrive: countDrivenMoves,
@@ -125,11 +127,13 @@ export const CRITERIA = {
 		unit: "count",
 		scale: 1,
 		getCause: () => "extraMoves",
+		isFinal: true,
 	},
 	collision: {
 		measureDrive: ({ events }) => events.filter(({ isCollision }) => isCollision).length,
 		display: "failure",
 		scale: 1,
 		getCause: () => "collision",
+		isFinal: true,
 	},
 };

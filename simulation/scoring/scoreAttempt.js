@@ -72,7 +72,8 @@ export const scoreAttempt = ({
 	firstStepIndex,
 	isPractice,
 }) => {
-	const { scenario, car, seat, layout, plan } = lesson;
+	const { scenario, car, seat, plan } = lesson;
+	const { referenceSites, ...layout } = lesson.layout;
 	const { trace, events } = drive;
 	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
 	const contacts = filterEvents("contact");

@@ -1,6 +1,7 @@
 import { blendPoses, copyPose } from "../geometry/poses";
 import { TIME_STEP_S } from "../physics/timeStep";
-import { getBoxBounds } from "../geometry/boxes";
+import { getBoxBounds, getBoxClearanceM } from "../geometry/boxes";
+import { getSituation } from "../situations";
 import { GEAR_DIRECTIONS, getVehicleBox } from "../vehicle";
 import { createCyclist } from "./cyclist";
 import { createPassingCar } from "./passingCar";
@@ -15,13 +16,14 @@ const SCHEDULES = {
 
 /** A warning outlasts its cause by this long, so that it does not flicker. */
 const HAZARD_HOLD_S = 0.4;
+const TOUCHING_M = 0.1;
 
 /**
  * Returns the road users of `layout`, which has none outside the traffic situation. `bodies` are
  * their boxes at the latest time step, and `actors` their interpolated poses for drawing.
  */
 export const createTraffic = (layout, startPose) => {
-	const schedule = layout.scenario.obstacle === "traffic" ? SCHEDULES[layout.siteType] : [];
+	const schedule = getSituation(layout.scenario).hasTraffic ? SCHEDULES[layout.siteType] : [];
 	const roadUsers = schedule.map((createRoadUser) => createRoadUser(layout));
 	const bodies = roadUsers.map(({ body }) => body);
 	const previousPoses = bodies.map((body) => copyPose(body));
@@ -115,6 +117,11 @@ export const createTraffic = (layout, startPose) => {
 		return -1;
 	};
 
+	/** True while a road user still touches the car or is in its path zone for `direction`. */
+	const isBodyNear = (index, direction) =>
+		findBodyInPath(direction) === index ||
+		(bodies[index].isActive && getBoxClearanceM(learner.box, bodies[index]) < TOUCHING_M);
+
 	const blendActors = (fraction) => {
 		for (let index = 0; index < bodies.length; index++) {
 			blendPoses(previousPoses[index], bodies[index], fraction, actors[index]);
@@ -124,5 +131,14 @@ export const createTraffic = (layout, startPose) => {
 	};
 
 	reset(startPose);
-	return { bodies, actors, reset, update, findBodyInPath, blendActors, getHazard: () => hazard };
+	return {
+		bodies,
+		actors,
+		reset,
+		update,
+		findBodyInPath,
+		isBodyNear,
+		blendActors,
+		getHazard: () => hazard,
+	};
 };

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { buildScenarioLayout, DEFAULT_SCENARIO } from "../../simulation";
-import { createSiteColliders, getClearanceM } from "../../simulation/physics/colliders";
+import { createStaticColliders, getClearanceM } from "../../simulation/physics/colliders";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import { createToyCar, MAX_TRAIL_LENGTH } from "../../simulation/toyCar";
@@ -38,7 +38,7 @@ test("the touched point follows a finger that moves along that point's own circl
 });
 
 test("any drags keep the rear axle on its turning circle and the body clear of obstacles", () => {
-	const colliders = createSiteColliders(layout);
+	const colliders = createStaticColliders(layout);
 	const coordinate = fc.integer({ min: -1000, max: 1000 }).map((valueCm) => valueCm / 100);
 	const point = fc.record({ x: coordinate, y: coordinate });
 	const drag = fc.tuple(fc.integer({ min: -50, max: 50 }), point, point);

@@ -1,7 +1,7 @@
 // Converts version 1 attempts, which kept only the names of their failed checks. The limits here
 // are the ones that version 1 applied, so they must not follow a change of the rule sets.
 import { DEFAULT_CAR } from "../../../catalog/cars";
-import { FAMILY_RECORDS } from "../../../simulation/families";
+import { getManeuver } from "../../../simulation/maneuvers";
 import { areChecksPassed, createCheck } from "../../../simulation/rules/passChecks";
 import { isBetterAttempt, isRankedAttempt } from "../../attemptRanking";
 
@@ -39,18 +39,43 @@ const migrateSummary = (fields) => {
 	return { car: parseCarId(fields.carId), ...keptFields, checks: createChecks(fields) };
 };
 
+const GAP_FEATURE_IDS = { frontCar: "front", rearCar: "rear" };
+
+/** A version 1 cue referred to the layout for the name of its obstacle. */
+const migrateCue = ({ obstacles, curbs, siteType }, { cue }) => {
+	if (cue.cueType === "parallel")
+		return { ...cue, featureId: siteType === "lot" ? "bayLines" : "curb" };
+	const obstacle =
+		obstacles[cue.obstacleIndex] ??
+		obstacles.find(({ role }) => cue.featureId?.startsWith(`${role}.`));
+	return {
+		...cue,
+		featureId: cue.featureId ?? GAP_FEATURE_IDS[obstacle?.role],
+		obstacleType: curbs[cue.curbIndex]?.isHigh ? "highCurb" : obstacle?.obstacleType,
+	};
+};
+
 export const migrateAttempt = (attempt) => {
-	const { layout, path } = attempt;
+	const { layout, path, plan } = attempt;
 	const contacts = attempt.contacts.map((contact) => ({
 		...contact,
 		eventType: "contact",
 		timeS: path[contact.pathIndex].t,
 	}));
-	const maneuver = { ...FAMILY_RECORDS[layout.maneuver.family], ...layout.maneuver };
+	const maneuver = getManeuver(layout.maneuver.id);
 
 	return {
 		...migrateSummary(attempt),
 		layout: { ...layout, maneuver },
+		plan: {
+			...plan,
+			steps: plan.steps.map((step) => ({
+				...step,
+				cue: migrateCue(layout, step),
+				stopCues: [],
+				cameraCue: null,
+			})),
+		},
 		contacts,
 		events: contacts,
 		roadUserTracks: [],

@@ -47,6 +47,7 @@ const Step = v.looseObject({
 	isTurn: v.boolean(),
 	triggerPose: Pose,
 	cue: v.looseObject({}),
+	stopCues: v.array(v.looseObject({})),
 });
 
 export const Plan = v.looseObject({

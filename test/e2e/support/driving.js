@@ -31,7 +31,12 @@ const openDrivingScreen = (page, screen, { scenario, level = "guided", profile, 
 		...DRIVING_PARAMETERS,
 		screen,
 		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, level, seed: null },
-		profile: { disclaimerAccepted: true, controlsHelpSeen: true, ...profile },
+		profile: {
+			disclaimerAccepted: true,
+			controlsHelpSeen: true,
+			cuePulseHelpSeen: true,
+			...profile,
+		},
 		...parameters,
 	});
 

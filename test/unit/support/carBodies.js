@@ -1,3 +1,4 @@
+import { getManeuver } from "../../../simulation/maneuvers";
 import { getDriverView } from "../../../simulation/body";
 import { DEFAULT_SEAT } from "../../../simulation/scenario";
 import { createVehicle } from "../../../simulation/vehicle";
@@ -23,4 +24,4 @@ export const EXTREME_SEATS = ["left", "right"].flatMap((wheelSide) =>
 );
 
 export const createSampleView = (vehicle = SAMPLE_VEHICLES[0], seat = {}) =>
-	getDriverView(vehicle, { ...DEFAULT_SEAT, ...seat }, "right");
+	getDriverView(vehicle, { ...DEFAULT_SEAT, ...seat }, getManeuver("parallel-right-three"));

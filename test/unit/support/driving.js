@@ -49,7 +49,7 @@ const holdThrottle = (simulation, { gear, steerRad }, isDone, shouldStop) => {
 		const mustWait =
 			Math.abs(state.wheelRad - input.wheelRad) > 1e-6 ||
 			isRoadUserNear(simulation) ||
-			["release", "wait"].includes(simulation.getSnapshot().instruction);
+			["reached", "release", "wait"].includes(simulation.getSnapshot().instruction);
 		if (mustWait || shouldStop()) simulation.stop();
 		input.isThrottlePressed = !mustWait;
 		pressedTravelledM = mustWait ? null : state.travelledM;
@@ -108,7 +108,7 @@ const mistimeTurn = (simulation, errorM) => {
 		simulation,
 		() =>
 			(state.speedMps === 0 && state.timeS > moveOffTimeS) ||
-			["release", "finish"].includes(simulation.getSnapshot().instruction) ||
+			["reached", "release", "finish"].includes(simulation.getSnapshot().instruction) ||
 			Math.sign(nextStep.distanceM) * (endM - state.travelledM) <= 0,
 	);
 	input.isThrottlePressed = false;

@@ -1,0 +1,94 @@
+// Writes a cue as a clause that can follow "until". A line-up reads "<feature> <owner> <part>": each
+// locale gives the feature as a subject, the owner as a genitive and the part as a whole predicate, so
+// that no fragment has to agree with another in gender or case.
+import { MIRROR_GAZES } from "../simulation/body";
+import { roundToMultiple } from "../simulation/geometry/scalars";
+import { OBSTACLE_TYPES } from "../simulation/layout/obstacleTypes";
+import { MEASURES_M } from "../simulation/referencePoints/measures";
+import { findMinimum } from "../simulation/search";
+
+/** In these steps the feature's car is alongside, whatever its role. */
+const ALONGSIDE_TEXT_KEYS = ["pullAlongside", "reverseToTurn", "approachGap"];
+const MAX_MEASURE_M = 1.3;
+const STATED_GAP_INCREMENT_M = 0.5;
+
+/** Returns the key for `id`, then the key for a wording that is the same on both sides. */
+const getSidedKeys = (group, id) => [
+	`lesson.${group}.${id}`,
+	`lesson.${group}.${id.replace(/[LR]$/, "")}`,
+];
+
+/** Returns `distanceM` as an instructor would say it: in hands and doors, or else as a round figure. */
+export const describeDistance = (distanceM, { t, formatDistance }) =>
+	distanceM > MAX_MEASURE_M
+		? formatDistance(roundToMultiple(distanceM, STATED_GAP_INCREMENT_M))
+		: t(
+				`lesson.measure.${findMinimum(Object.keys(MEASURES_M), (name) => Math.abs(MEASURES_M[name] - distanceM))}`,
+			);
+
+export const describeAngle = (angleDeg) => `${roundToMultiple(angleDeg, 5)}°`;
+
+const getOwnerKey = (cue, { textKey, gaze }, owner) => {
+	if (cue.obstacleType === "van") return "van";
+	if (cue.obstacleType && textKey === "enterBay")
+		return `beside${/[LR]$/.exec(gaze) ?? /[LR]$/.exec(cue.partId) ?? ""}`;
+	return cue.obstacleType && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;
+};
+
+const writeSubject = (cue, step, t) => {
+	const [owner, featureName] = cue.featureId.split(".");
+	if (OBSTACLE_TYPES[cue.obstacleType]?.shape === "column")
+		return t(`lesson.subject.${cue.obstacleType}`);
+	// Through a window a line is long, so the caption has to say which part of it.
+	const isSeenThroughWindow = cue.cueType === "edge" && !MIRROR_GAZES.includes(step.gaze);
+	if (!featureName && !isSeenThroughWindow)
+		return t([`lesson.subject.${owner}`, "lesson.subject.line"]);
+	return t("lesson.subject.feature", {
+		feature: t(getSidedKeys("feature", featureName ?? "nearestPart")),
+		owner: t(`lesson.owner.${getOwnerKey(cue, step, owner)}`),
+	});
+};
+
+const writeLineUp = (cue, step, format) => {
+	const { t } = format;
+	const subject = writeSubject(cue, step, t);
+	return cue.offsetM
+		? t("lesson.condition.offset", {
+				subject,
+				distance: describeDistance(cue.offsetM, format),
+				edge: t(getSidedKeys("edge", cue.partId)),
+			})
+		: t("lesson.condition.lineUp", { subject, part: t(getSidedKeys("part", cue.partId)) });
+};
+
+/** Returns the name of what the gap `cue` keeps the car from. */
+export const getTargetKey = ({ featureId, obstacleType }) =>
+	obstacleType === "car" && ["front", "rear"].includes(featureId)
+		? `${featureId}Car`
+		: (obstacleType ?? "curb");
+
+const CONDITION_WRITERS = {
+	landmark: writeLineUp,
+	edge: writeLineUp,
+	bearing: writeLineUp,
+	guideline: (cue, step, { t }) =>
+		t(`lesson.condition.guideline.${cue.timing}`, {
+			subject: t([`lesson.subject.${cue.featureId}`, "lesson.subject.line"]),
+			position: t(`lesson.barPosition.${cue.partId}`),
+			bar: t(`lesson.bar.${cue.barIndex}`),
+		}),
+	gap: (cue, _, format) =>
+		format.t("lesson.condition.gap", {
+			distance: describeDistance(cue.gapM, format),
+			gap: format.t(`lesson.gap.${getTargetKey(cue)}`),
+		}),
+	angle: ({ angleDeg }, _, { t }) =>
+		t("lesson.condition.angle", { angle: describeAngle(angleDeg) }),
+	parallel: ({ featureId }, _, { t }) => t(`lesson.condition.parallel.${featureId}`),
+	centered: (_, __, { t }) => t("lesson.condition.centered"),
+	coach: (_, __, { t }) => t("lesson.condition.coach"),
+};
+
+/** `cue` is any cue of `step` but a "roll" or a "distance". */
+export const describeCondition = (cue, step, format) =>
+	CONDITION_WRITERS[cue.cueType](cue, step, format);

@@ -1,0 +1,54 @@
+// A feature is a point of an obstacle that a caption can name, in the obstacle's frame. `normal` is
+// the direction that it faces; a column has no `name` or `normal`, and stands in for any feature.
+import { getCarBody } from "../body";
+import { getProportions } from "../body/proportions";
+
+/** A corner is a vertical edge, and its upper end is the last part that a window sill hides. */
+const CORNER_DEPTH_M = 0.04;
+const MAX_COLUMN_FEATURE_Z = 1.05;
+
+/** A turn uses only the ends, because the rest of a car is at a different distance on each one. */
+const getVehicleFeatures = (obstacle) => {
+	const { features, frontX, rearX, noseZ, beltZ } = getCarBody(obstacle);
+	const centerX = (frontX + rearX) / 2;
+	const createPair = (name, { x, y, z }, normal) =>
+		[1, -1].map((sign) => ({
+			name,
+			point: { x: x - centerX, y: sign * y, z },
+			normal: { x: normal.x, y: sign * normal.y },
+		}));
+	const createCorners = (end, xSign, topZ) =>
+		createPair(
+			"corner",
+			{ ...features[`${end}CornerL`], z: topZ - CORNER_DEPTH_M },
+			{ x: xSign * Math.SQRT1_2, y: Math.SQRT1_2 },
+		);
+	return [
+		...createCorners("front", 1, noseZ),
+		...createCorners("rear", -1, beltZ),
+		...createPair("windshield", features.aPillarL, { x: 0, y: 1 }),
+		...createPair("middle", { ...features.bPillarL, x: centerX }, { x: 0, y: 1 }),
+	];
+};
+
+const VEHICLE_TYPE = {
+	shape: "vehicle",
+	getFeatures: getVehicleFeatures,
+	getHeightM: (obstacle) => getProportions(obstacle).heightM,
+};
+
+const COLUMN_TYPE = {
+	shape: "column",
+	getFeatures: ({ heightM }) => [
+		{ point: { x: 0, y: 0, z: Math.min(heightM ?? Infinity, MAX_COLUMN_FEATURE_Z) } },
+	],
+	getHeightM: ({ heightM }) => heightM ?? MAX_COLUMN_FEATURE_Z,
+};
+
+export const OBSTACLE_TYPES = {
+	car: VEHICLE_TYPE,
+	van: VEHICLE_TYPE,
+	post: COLUMN_TYPE,
+	pillar: COLUMN_TYPE,
+	cone: COLUMN_TYPE,
+};

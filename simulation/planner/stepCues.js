@@ -1,0 +1,134 @@
+import { normalizeAngle, toDegrees } from "../geometry/angles";
+import { getCuePoint, getTaughtCue, isCueVisible } from "../routines/cues";
+import {
+	findAlignmentSubject,
+	findGapSubject,
+	findNearestObstacle,
+	FORWARD_GAZES,
+} from "../routines/subjects";
+import { hasAid } from "../scenario";
+import { findCameraCue } from "./cameraCue";
+
+/**
+ * A Cue as a caption, a highlight and a stored attempt need it.
+ * @typedef {object} StepCue
+ * @property {string} cueType That of the Cue, or "guideline" for a camera cue, "coach" where the coach
+ *   says when to stop, or "distance" where the site has nothing to line up with.
+ * @property {string} [featureId] What to watch.
+ * @property {{ x, y, z } | null} [featurePoint] In the world; null when no view shows it.
+ * @property {string} [obstacleType] Of the obstacle that has the feature.
+ * @property {string} [partId] The part of the own car.
+ * @property {{ x, y, z }} [partPoint] In the car frame. For a line, the road behind the part.
+ * @property {number} [offsetM] From the part, along the glass.
+ * @property {number} [barIndex] Of the guideline's bar, from the bumper.
+ * @property {"before" | "at" | "past"} [timing] Where the line is relative to that bar.
+ * @property {number} [gapM]
+ * @property {number} [distanceM]
+ * @property {number} [angleDeg] The car's angle to the road, or for "angle" in a bay to its lines.
+ */
+
+const ALIGNMENT_FEATURE_IDS = { curb: "curb", bay: "bayLines", lane: "road" };
+
+/** Returns what a caption says of `cue`. */
+const describeCue = (space, cue, { endPose, segments }) => {
+	const { cueType, sightLine, featureId, targetId, gapM } = cue;
+	if (sightLine && space.features.has(featureId)) {
+		const { obstacleType } = space.features.get(featureId).obstacle ?? {};
+		return {
+			cueType,
+			featureId,
+			obstacleType,
+			partId: sightLine.partId,
+			offsetM: sightLine.offsetM,
+		};
+	}
+	if (cueType === "gap") {
+		const curbType = space.targets[targetId].curbProbes[0]?.curb.isHigh ? "highCurb" : undefined;
+		// A bay has no car in front or behind.
+		const isBayNeighbor =
+			space.layout.siteType === "lot" && space.targets[targetId].shapes.length > 0;
+		return {
+			cueType,
+			featureId: isBayNeighbor ? "neighbors" : targetId,
+			obstacleType: findNearestObstacle(space, targetId, endPose)?.obstacleType ?? curbType,
+			gapM,
+		};
+	}
+	if (cueType === "parallel") {
+		return {
+			cueType,
+			featureId: cue.isAlongRoad ? "road" : ALIGNMENT_FEATURE_IDS[space.layout.maneuver.goalRegion],
+		};
+	}
+	return sightLine || cueType === "geometric"
+		? { cueType: "distance", distanceM: Math.abs(segments[0].distanceM) }
+		: { cueType };
+};
+
+const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) => {
+	if (cue.sightLine && space.features.has(cue.featureId)) {
+		const { gaze, point, groundPoint } = cue.sightLine;
+		return {
+			gaze,
+			point:
+				cue.cueType !== "bearing" || isCueVisible(space, cue, endPose, direction)
+					? getCuePoint(space, cue, endPose)
+					: null,
+			partPoint: cue.cueType === "edge" ? groundPoint : point,
+		};
+	}
+	if (cue.cueType === "gap") {
+		const subject = findGapSubject(space, cue, endPose, direction, firstGazes);
+		if (direction < 0 || FORWARD_GAZES.includes(subject.gaze)) return subject;
+	}
+	if (cue.cueType === "centered")
+		return findGapSubject(
+			space,
+			{ targetId: direction > 0 ? "front" : "rear" },
+			endPose,
+			direction,
+			firstGazes,
+		);
+	if (cue.cueType === "parallel" && !cue.isAlongRoad)
+		return findAlignmentSubject(space, endPose, direction, firstGazes);
+	return { gaze: direction > 0 ? "windshield" : (firstGazes[0] ?? "interior"), point: null };
+};
+
+const hasTarget = ({ targets }, { cueType, targetId }) =>
+	cueType !== "roll" &&
+	(cueType !== "gap" || targets[targetId].shapes.length + targets[targetId].curbProbes.length > 0);
+
+/** Returns the `gaze`, `cue`, `stopCues` and `cameraCue` of the step for `leg`, with the spot on the right. */
+export const createStepCues = (space, leg, aid) => {
+	const { rule, endPose } = leg;
+	const cue = getTaughtCue(leg.cue);
+	const isReversing = rule.direction < 0;
+	const { gaze, point, partPoint } = findSubject(
+		space,
+		cue,
+		leg,
+		isReversing && hasAid({ aid }, "camera") ? ["camera"] : [],
+	);
+	const cameraCue =
+		cue.cueType === "edge" &&
+		isReversing &&
+		hasAid({ aid }, "guidelines") &&
+		findCameraCue(space.vehicle, space.features.get(cue.featureId).line, leg);
+	const angleRad =
+		rule.fixId && cue.cueType === "angle" ? cue.angleRad : normalizeAngle(endPose.headingRad);
+
+	return {
+		gaze,
+		cue: {
+			...describeCue(space, cue, leg),
+			featurePoint: point,
+			partPoint,
+			angleDeg: Math.round(Math.abs(toDegrees(angleRad))),
+		},
+		stopCues: [rule.cue, ...rule.stops.map((stop) => stop.cue)]
+			.filter((other) => other !== leg.cue && hasTarget(space, other))
+			.map((other) => describeCue(space, getTaughtCue(other), leg))
+			.filter(({ cueType }) => cueType !== "distance"),
+		cameraCue: cameraCue ? { ...cameraCue, featureId: cue.featureId } : null,
+	};
+};

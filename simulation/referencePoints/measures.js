@@ -1,0 +1,12 @@
+/** The distances that a caption states, because a driver can picture them. */
+export const MEASURES_M = {
+	oneFinger: 0.017,
+	twoFingers: 0.035,
+	threeFingers: 0.06,
+	handWidth: 0.1,
+	wideHand: 0.125,
+	handLength: 0.16,
+	shoeLength: 0.3,
+	armLength: 0.6,
+	doorWidth: 1,
+};

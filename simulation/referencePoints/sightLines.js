@@ -1,0 +1,90 @@
+// A sight line runs from the eye, or its image in a mirror, through a part of the own car:
+// { partId, offsetM, gaze, point, origin, directionX, directionY, errorRad, groundPoint }, in the car
+// frame. `offsetM` is a distance along the glass from the part, as in "two fingers from the pillar".
+import { getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
+import {
+	addScaled,
+	createPoint,
+	getDotProduct,
+	getGroundCrossing,
+	normalizeVector,
+	subtractPoints,
+} from "../geometry/vectors";
+import { DRIVER_ERRORS } from "./driverErrors";
+import { MEASURES_M } from "./measures";
+
+const { oneFinger, twoFingers, threeFingers, handWidth, handLength } = MEASURES_M;
+/** Convex glass shows so much that a finger on it covers as wide an angle as three on a flat mirror. */
+const getOffsetsM = (mirror) =>
+	mirror?.isConvex
+		? [oneFinger, twoFingers, threeFingers]
+		: [twoFingers, threeFingers, handWidth, handLength];
+
+/** Parts that mark a height: in a mirror only a line reaches them, and at the horizon only the road. */
+const ONLY_CUE_TYPES = {
+	frontHandle: "edge",
+	rearHandle: "edge",
+	mirrorTop: "edge",
+	mirrorBottom: "edge",
+	windshieldSide: "bearing",
+	aPillarRear: "bearing",
+};
+const GROUND_RANGE_M = { min: 1, max: 17 };
+const GROUND_BISECTION_COUNT = 9;
+
+const createSightLine = (view, part, offsetM) => {
+	const origin = getViewpoint(view, part.gaze);
+	const point = offsetM ? addScaled(part.point, part.inward, offsetM) : part.point;
+	const [ray, partRay] = [point, part.point].map((end) =>
+		normalizeVector(subtractPoints(end, origin)),
+	);
+	const offsetRad = Math.acos(Math.min(1, getDotProduct(ray, partRay)));
+	const horizontalLength = Math.hypot(ray.x, ray.y);
+	return {
+		partId: part.id,
+		offsetM,
+		gaze: part.gaze,
+		point,
+		origin,
+		directionX: ray.x / horizontalLength,
+		directionY: ray.y / horizontalLength,
+		partErrorRad: part.isEdge ? DRIVER_ERRORS.edgeRad : DRIVER_ERRORS.unmarkedRad,
+		offsetErrorRad: DRIVER_ERRORS.statedDistanceFraction * offsetRad,
+		onlyCueType: ONLY_CUE_TYPES[part.name],
+		groundPoint: undefined,
+	};
+};
+
+export const createSightLines = (view) =>
+	view.parts.flatMap((part) =>
+		[0, ...(part.inward ? getOffsetsM(view.mirrors[part.gaze]) : [])].map((offsetM) =>
+			createSightLine(view, part, offsetM),
+		),
+	);
+
+const findMirrorGroundPoint = ({ origin, point, onlyCueType }) =>
+	onlyCueType === "edge" && point.z < origin.z ? getGroundCrossing(origin, point) : null;
+
+/** Bisects to where the road disappears behind the hood or the window sill. */
+const findWindowGroundPoint = (view, { gaze, origin, directionX, directionY }) => {
+	const getPoint = (rangeM) =>
+		createPoint(origin.x + rangeM * directionX, origin.y + rangeM * directionY, 0);
+	let { min: hiddenM, max: visibleM } = GROUND_RANGE_M;
+	if (!isPointVisible(view, gaze, getPoint(visibleM))) return null;
+	for (let count = 0; count < GROUND_BISECTION_COUNT; count++) {
+		const middleM = (hiddenM + visibleM) / 2;
+		if (isPointVisible(view, gaze, getPoint(middleM))) visibleM = middleM;
+		else hiddenM = middleM;
+	}
+	return getPoint(visibleM);
+};
+
+/** Returns the point of the road at which a line meets the part of `sightLine`, or null. */
+export const getGroundPoint = (view, sightLine) => {
+	if (sightLine.groundPoint === undefined) {
+		sightLine.groundPoint = MIRROR_GAZES.includes(sightLine.gaze)
+			? findMirrorGroundPoint(sightLine)
+			: findWindowGroundPoint(view, sightLine);
+	}
+	return sightLine.groundPoint;
+};

@@ -1,0 +1,123 @@
+import { clamp } from "../geometry/scalars";
+import { advancePose } from "../kinematics";
+import { MEASURES_M } from "../referencePoints/measures";
+import { getCueDistanceM, getTaughtCue, isCueVisible } from "./cues";
+import { fitStops } from "./fitCues";
+import { followRoutine } from "./followRoutine";
+import { createRoutine, createTemplate, getRouteCost } from "./templates";
+
+/**
+ * One routine serves many spots, so driven exactly it can end a little off or need the spare move.
+ * The ideal path then turns up to this far from each cue, which is still on time.
+ */
+const TRIMS_M = [0, 0.06, 0.14, 0.25];
+/** Another spot keeps the cues, but may need the car closer to its neighbors or to the row. */
+const SIDE_GAP_CHANGES_M = [0, 0.1, -0.1, 0.2, -0.2];
+const GAPS_M = [MEASURES_M.handLength, MEASURES_M.handWidth, MEASURES_M.shoeLength];
+
+/** Returns cues that come true up to `trimM` from `cues`, toward the exact points of the template. */
+const trimCues = (space, { rules, stages, stopStages }, cues, trimM) => {
+	const trimCue = ({ ruleId, getDistanceM, isApproach }) => {
+		const taughtCue = cues[ruleId];
+		const segment = { steerRad: rules[ruleId].steerRad, distanceM: rules[ruleId].direction };
+		const getTrimmedDistanceM = (pose) => {
+			const cueM = taughtCue ? getCueDistanceM(space, taughtCue, pose, segment) : NaN;
+			if (Number.isNaN(cueM)) return getDistanceM(pose);
+			return trimM === 0 || isApproach
+				? cueM
+				: clamp(getDistanceM(pose), cueM - trimM, cueM + trimM);
+		};
+		return [ruleId, { cueType: "geometric", ruleId, getDistanceM: getTrimmedDistanceM, taughtCue }];
+	};
+	return Object.fromEntries([...stages, ...stopStages].map(trimCue));
+};
+
+const offsetStart = (routine, { maneuver, startOffset }) => {
+	if (!maneuver.hasApproach) return routine;
+	const { x, y } = routine.startPose;
+	return {
+		...routine,
+		startPose: { x: x + startOffset.x, y: y + startOffset.y, headingRad: startOffset.headingRad },
+	};
+};
+
+/** Returns the first of `items` whose result costs at most `maxCost`, else the cheapest result. */
+export const findCheapEnough = (items, getResult, maxCost) => {
+	let best = { cost: Infinity };
+	for (const item of items) {
+		const result = getResult(item);
+		if (result.cost <= maxCost) return result;
+		if (result.cost < best.cost) best = result;
+	}
+	return best;
+};
+
+/** Returns `{ fit, template, routine, route, cost }` for `fit` in `space`, with the smallest trim that will do. */
+export const applyFit = (space, fit, template, maxCost, trimsM = TRIMS_M) =>
+	findCheapEnough(
+		trimsM,
+		(trimM) => {
+			const routine = offsetStart(
+				createRoutine(template, fit.sideGapM, trimCues(space, template, fit.cues, trimM)),
+				space.layout,
+			);
+			const route = followRoutine(space, routine);
+			return { fit, template, routine, route, cost: getRouteCost(space, route) };
+		},
+		maxCost,
+	);
+
+/** A caption with the road's far end also states the angle, so it holds where a van hides the road. */
+const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) => {
+	const taughtCue = getTaughtCue(cue);
+	if (!rule.isTurn || !taughtCue.sightLine || taughtCue.cueType === "bearing") return true;
+	const distanceM = getCueDistanceM(space, taughtCue, startPose, segment);
+	return (
+		!Number.isNaN(distanceM) &&
+		isCueVisible(
+			space,
+			taughtCue,
+			advancePose(startPose, segment.steerRad, distanceM, space.vehicle.wheelbaseM),
+			rule.direction,
+		)
+	);
+};
+
+/**
+ * Returns `{ fit, cost }` for a `fit` from another site, with the same turn cues. `nominal` is the
+ * result of findTemplate for `space`.
+ */
+export const adaptFit = (space, fit, nominal, maxCost) => {
+	const isSameEntry = nominal.parameters.entryType === fit.parameters.entryType;
+	const templates = new Map([[nominal.parameters, nominal.template]]);
+	const mainParameters = isSameEntry ? [nominal.parameters, fit.parameters] : [fit.parameters];
+	const otherParameters = GAPS_M.filter((gapM) => gapM !== fit.parameters.gapM).map((gapM) => ({
+		...fit.parameters,
+		gapM,
+	}));
+	const options = (fit.sideGapM ? SIDE_GAP_CHANGES_M : [0]).flatMap((changeM) =>
+		[...mainParameters, ...(changeM === 0 ? otherParameters : [])].map((parameters) => ({
+			parameters,
+			changeM,
+		})),
+	);
+	const adaptTo = ({ parameters, changeM }) => {
+		if (!templates.has(parameters)) templates.set(parameters, createTemplate(space, parameters));
+		const template = templates.get(parameters);
+		const cues = Object.fromEntries(
+			template.stages.map(({ ruleId }) => [ruleId, fit.cues[ruleId]]),
+		);
+		const gapsM = template.sideGaps.map((sideGap) => sideGap.sideGapM);
+		const sideGapM =
+			fit.sideGapM && clamp(fit.sideGapM + changeM, Math.min(...gapsM), Math.max(...gapsM));
+		const result = applyFit(space, { parameters, sideGapM, cues }, template, maxCost);
+		return result.route?.legs.every((leg) => isTurnReadable(space, leg))
+			? result
+			: { cost: Infinity };
+	};
+	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, maxCost);
+	return {
+		cost,
+		fit: route && fitStops(space, template, route, { ...result.fit, cues: fit.cues }),
+	};
+};

@@ -1,0 +1,93 @@
+import { followRoutine } from "./followRoutine";
+import { rankCues } from "./rankCues";
+import { createRoutine, getRouteCost, PASSING_EXTRA_COST } from "./templates";
+
+/**
+ * What a learner memorizes.
+ * @typedef {object} Fit
+ * @property {object} parameters Those of its template.
+ * @property {number | null} sideGapM
+ * @property {Record<string, import("./cues").Cue>} cues By rule id.
+ */
+
+const MAX_TRIAL_COUNT = 10;
+/** Where no visible cue is near a turn, the ranking tries again with these. */
+const WIDE_TOLERANCE_FACTOR = 2.5;
+const NO_CUE_COST = 100;
+
+const KEPT_STOP_COST = -2;
+
+const findLastLeg = ({ legs }, ruleId) => legs.filter((leg) => leg.ruleId === ruleId).at(-1);
+
+const widenStages = (template) => ({
+	...template,
+	stages: template.stages.map((stage) => ({
+		...stage,
+		toleranceM: WIDE_TOLERANCE_FACTOR * stage.toleranceM,
+		fixedOptions: [
+			...(stage.fixedOptions ?? []),
+			{
+				cue: { cueType: "geometric", ruleId: stage.ruleId, getDistanceM: stage.getDistanceM },
+				cost: NO_CUE_COST,
+			},
+		],
+	})),
+});
+
+const rankWidening = (space, template, starts) => {
+	const ranking = rankCues(space, template, starts);
+	return ranking.length > 0 ? ranking : rankCues(space, widenStages(template), starts);
+};
+
+/**
+ * Adds the cues of the stops to `fit`, whose turns `route` follows. A cue that `fit` already has stays
+ * if it still holds.
+ * @returns {Fit}
+ */
+export const fitStops = (space, template, route, fit) => {
+	const cues = { ...fit.cues };
+	for (const stage of template.stopStages) {
+		const { ruleId, errorScaleM } = stage;
+		const leg = findLastLeg(route, ruleId);
+		if (!leg) continue;
+		const [best] = rankWidening(
+			space,
+			{
+				rules: template.rules,
+				stages: [
+					{
+						...stage,
+						fixedOptions: cues[ruleId] ? [{ cue: cues[ruleId], cost: KEPT_STOP_COST }] : [],
+					},
+				],
+				measureErrors: (pose) => [stage.getDistanceM(pose) / errorScaleM],
+			},
+			[{ pose: leg.startPose, cost: 0 }],
+		);
+		cues[ruleId] = best?.cues[ruleId];
+	}
+	return { ...fit, cues };
+};
+
+/**
+ * Returns the cues that survive a driver's errors best. `nominal` is the result of findTemplate.
+ * @returns {Fit}
+ */
+export const fitCues = (space, nominal) => {
+	const { parameters, template } = nominal;
+	const starts = template.sideGaps.map(({ sideGapM, cost }) => ({
+		sideGapM,
+		cost,
+		pose: space.layout.maneuver.hasApproach
+			? template.getStartPose(sideGapM)
+			: findLastLeg(nominal.route, template.stages[0].ruleId).startPose,
+	}));
+	const ranking = rankWidening(space, template, starts);
+	const isPassing = ({ start, cues }) =>
+		getRouteCost(space, followRoutine(space, createRoutine(template, start.sideGapM, cues))) <=
+		nominal.cost + PASSING_EXTRA_COST;
+	const { start, cues } = ranking.slice(0, MAX_TRIAL_COUNT).find(isPassing) ??
+		ranking[0] ?? { start: starts[0], cues: {} };
+	const route = followRoutine(space, createRoutine(template, start.sideGapM));
+	return fitStops(space, template, route, { parameters, sideGapM: start.sideGapM, cues });
+};

@@ -1,0 +1,230 @@
+// Reverse parallel parking. The entry ends on a left-lock circle, and all that follows depends only on
+// that circle's center: its x sets how the nose clears the car in front, its y the curb distance.
+import { toRadians } from "../geometry/angles";
+import { createRange } from "../geometry/scalars";
+import { getTurnCenter } from "../kinematics";
+import { ARC_CURB_DISTANCE_M, NOMINAL_SIDE_GAPS_M } from "../parallelEntry";
+import { MEASURES_M } from "../referencePoints/measures";
+import { getSweepRadiusM } from "../vehicle";
+import { createFurtherRule, createStarts, getPassedCorner } from "./approach";
+import { createMirrorCue } from "./cueOptions";
+import { createCurbRules, createCurbStop } from "./curbRules";
+import {
+	createAngleCue,
+	createRollCue,
+	createRule,
+	createStop,
+	FULL_LEFT,
+	FULL_RIGHT,
+	PARALLEL_CUE,
+	RESTART,
+} from "./rules";
+
+const { handWidth, wideHand, handLength, shoeLength } = MEASURES_M;
+
+/** Pairs of the nose's clearance and the gap to the neighbors, with the most room for error first. */
+const MARGINS_M = [
+	[0.22, handWidth],
+	[0.16, handWidth],
+	[0.11, handWidth],
+	[0.3, handLength],
+	[0.45, handLength],
+	[0.6, shoeLength],
+];
+const ARC_CURB_DISTANCES_M = [0.05, 0, -0.03, -0.06, -0.1, -0.14, 0.1, -0.2].map(
+	(offsetM) => ARC_CURB_DISTANCE_M + offsetM,
+);
+const SIDE_GAPS_M = { two: createRange(0.55, 0.95, 0.05), three: createRange(0.75, 1.25, 0.05) };
+const MIN_STRAIGHT_M = 0.3;
+/** How far the stop alongside is past the first turn, and the start before that stop. */
+const STOP_OFFSET_M = 1.5;
+const APPROACH_M = 5;
+const STATED_ANGLES_RAD = [40, 45, 50, 55].map(toRadians);
+const STATED_ANGLE_COST = 0.4;
+
+const createRules = (space, gapM) => {
+	const hasStraight = space.layout.maneuver.moves === "three";
+	const entry = { signal: "right", isTurn: true };
+	return {
+		pullAlongside: createRule("pullAlongside", 1, 0, {
+			signal: "right",
+			observation: "approach",
+			next: "reverseToTurn",
+		}),
+		reverseToTurn: createRule("reverseToTurn", -1, 0, {
+			...entry,
+			observation: "allAround",
+			onPassed: "pullFurther",
+			next: "swingIn",
+		}),
+		pullFurther: createFurtherRule("reverseToTurn"),
+		swingIn: createRule("swingIn", -1, FULL_RIGHT, {
+			...entry,
+			observation: "noseSwing",
+			stops: [createStop("front", handWidth, RESTART)],
+			next: hasStraight ? "reverseDiagonally" : "counterSteer",
+		}),
+		reverseDiagonally: createRule("reverseDiagonally", -1, 0, {
+			...entry,
+			cue: createMirrorCue(space, "R", "curb"),
+			stops: [createStop("front", handWidth, RESTART)],
+			next: "counterSteer",
+		}),
+		counterSteer: createRule("counterSteer", -1, FULL_LEFT, {
+			signal: "right",
+			cue: PARALLEL_CUE,
+			stops: [
+				createCurbStop(space, wideHand, "straighten"),
+				createStop("rear", gapM, "straighten"),
+				createStop("front", handWidth, "clearNose"),
+			],
+			onCurb: "straighten",
+			next: "checkCurb",
+		}),
+		clearNose: createRule("clearNose", -1, 0, {
+			fixId: "noseBlocked",
+			maxCount: 6,
+			cue: createRollCue(handLength),
+			stops: [createCurbStop(space, handWidth, RESTART), createStop("rear", gapM, RESTART)],
+			next: "counterSteer",
+		}),
+		...createCurbRules(space, gapM),
+	};
+};
+
+/** The nose sweeps a circle about the center, which has to pass the corner at `clearanceM`. */
+const getEntryCenter = ({ vehicle }, corner, clearanceM, curbDistanceM) => {
+	const y = vehicle.turningRadiusM + vehicle.widthM / 2 + curbDistanceM;
+	const reachM = getSweepRadiusM(vehicle, "front") + corner.radiusM + clearanceM;
+	return { x: corner.x - Math.sqrt(reachM ** 2 - (y - corner.y) ** 2), y };
+};
+
+/**
+ * Returns the angle at which the curb reaches the door handle just as the last arc has to begin. With
+ * the road behind the handle at (a, b), that is the steeper root of a sin θ + (b + R) cos θ = center.y.
+ */
+const getHandleAngleRad = (space, center) => {
+	const { x, y } = createMirrorCue(space, "R", "curb").sightLine.groundPoint;
+	const sideM = space.vehicle.turningRadiusM - y;
+	return Math.atan2(-x, sideM) + Math.acos(Math.min(1, center.y / Math.hypot(x, sideM)));
+};
+
+/**
+ * With R the turning radius, an arc to the angle θ, a straight s and the last circle's center are
+ *   center.y = y − R + 2R cos θ − s sin θ
+ *   center.x = x − 2R sin θ − s cos θ
+ * from a first turn at (x, y). The two-move method has s = 0, so there the side gap sets θ.
+ */
+const createStages = (space, center) => {
+	const { vehicle, layout } = space;
+	const radiusM = vehicle.turningRadiusM;
+	const hasStraight = layout.maneuver.moves === "three";
+	const nominalRad = getHandleAngleRad(space, center);
+	const getAngleRad = (pose) => {
+		const straightShiftM = hasStraight ? MIN_STRAIGHT_M : 0;
+		const angleRad = Math.acos(
+			(center.y - getTurnCenter(pose, -radiusM).y + straightShiftM) / (2 * radiusM),
+		);
+		return hasStraight ? Math.min(nominalRad, angleRad) : angleRad;
+	};
+	const getTurnX = (pose) => {
+		const angleRad = getAngleRad(pose);
+		const straightM =
+			(pose.y - radiusM + 2 * radiusM * Math.cos(angleRad) - center.y) / Math.sin(angleRad);
+		return center.x + 2 * radiusM * Math.sin(angleRad) + straightM * Math.cos(angleRad);
+	};
+	const curbStage = {
+		fixedOptions: [{ cue: createMirrorCue(space, "R", "curb"), cost: 0 }],
+		toleranceM: Infinity,
+	};
+	const swingStage = {
+		ruleId: "swingIn",
+		getDistanceM: (pose) => -radiusM * (getAngleRad(pose) - pose.headingRad),
+	};
+
+	return [
+		{
+			ruleId: "reverseToTurn",
+			featureIds: ["frontNeighbor.rearCorner"],
+			gazes: ["shoulderR", "sideWindowR"],
+			toleranceM: 0.35,
+			getDistanceM: (pose) => getTurnX(pose) - pose.x,
+		},
+		...(hasStraight
+			? [
+					{
+						...swingStage,
+						featureIds: ["frontNeighbor.rearCorner", "road"],
+						gazes: ["sideWindowR", "shoulderR", "windshield"],
+						fixedOptions: STATED_ANGLES_RAD.map((angleRad) => ({
+							cue: createAngleCue(angleRad),
+							cost: STATED_ANGLE_COST,
+						})),
+						toleranceM: radiusM * toRadians(4),
+					},
+					{
+						...curbStage,
+						ruleId: "reverseDiagonally",
+						minLengthM: MIN_STRAIGHT_M,
+						getDistanceM: (pose) =>
+							(center.y - getTurnCenter(pose, radiusM).y) / Math.sin(pose.headingRad),
+					},
+				]
+			: [{ ...swingStage, ...curbStage }]),
+	];
+};
+
+const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
+	const { moves } = space.layout.maneuver;
+	const corner = getPassedCorner(space);
+	const center = getEntryCenter(space, corner, clearanceM, curbDistanceM);
+	const stages = createStages(space, center);
+	const arcsShiftM =
+		2 * space.vehicle.turningRadiusM * (1 - Math.cos(getHandleAngleRad(space, center)));
+	const arcsGapM = arcsShiftM + curbDistanceM - corner.y - corner.radiusM;
+	const nominalGapM =
+		moves === "two" ? arcsGapM : Math.max(NOMINAL_SIDE_GAPS_M.three, arcsGapM + MIN_STRAIGHT_M);
+	return {
+		...createStarts(
+			space,
+			{ x: corner.x + STOP_OFFSET_M - APPROACH_M, edgeY: corner.y + corner.radiusM },
+			SIDE_GAPS_M[moves],
+			nominalGapM,
+		),
+		firstRuleId: "pullAlongside",
+		rules: createRules(space, gapM),
+		stages,
+		measureErrors: (pose, radiusM) => {
+			const { x, y } = getTurnCenter(pose, radiusM);
+			const curbErrorM = y - radiusM - space.vehicle.widthM / 2 - curbDistanceM;
+			const sweepRadiusM = getSweepRadiusM({ ...space.vehicle, turningRadiusM: radiusM }, "front");
+			const noseErrorM =
+				Math.hypot(corner.x - x, corner.y - y) - corner.radiusM - sweepRadiusM - clearanceM;
+			return [
+				(curbErrorM + 0.85 * noseErrorM + (space.layout.correctionCounts?.min ? 0.06 : 0)) / 0.1,
+				noseErrorM / 0.2,
+				curbErrorM / 0.15,
+			];
+		},
+		stopStages: [
+			{
+				ruleId: "pullAlongside",
+				isApproach: true,
+				featureIds: ["frontNeighbor.frontCorner", "frontNeighbor.windshield"],
+				gazes: ["sideWindowR"],
+				toleranceM: 1.25,
+				errorScaleM: 0.7,
+				getDistanceM: (pose) => stages[0].getDistanceM(pose) + STOP_OFFSET_M,
+			},
+		],
+	};
+};
+
+export const PARALLEL_TEMPLATE = {
+	maxEndOffsetM: 0.03,
+	createTemplate,
+	listParameters: () =>
+		MARGINS_M.flatMap(([clearanceM, gapM]) =>
+			ARC_CURB_DISTANCES_M.map((curbDistanceM) => ({ clearanceM, gapM, curbDistanceM })),
+		),
+};

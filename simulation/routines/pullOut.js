@@ -1,0 +1,102 @@
+// Pulling out: make room, swing the nose out, pass the corner on a straight and steer into the lane.
+import { toRadians } from "../geometry/angles";
+import { MEASURES_M } from "../referencePoints/measures";
+import { createCurbStop } from "./curbRules";
+import {
+	createAngleCue,
+	createRollCue,
+	createRule,
+	createStop,
+	FULL_LEFT,
+	FULL_RIGHT,
+	PARALLEL_CUE,
+} from "./rules";
+
+const GAPS_M = [MEASURES_M.shoeLength, MEASURES_M.handLength, MEASURES_M.handWidth];
+/** A short, wide car needs a steep angle for its side to clear the corner. */
+const EXIT_ANGLES_RAD = [45, 40, 35, 55, 65].map(toRadians);
+/** The two arcs leave at least this much of the sideways travel to the straight. */
+const MIN_STRAIGHT_SHIFT_M = 0.5;
+const MAX_REVERSE_M = 1.5;
+const DRIVE_ON_M = 1;
+
+const createRules = (space, gapM) => {
+	const exit = { signal: "left", isTurn: true, stops: [createStop("front", gapM, "workOut")] };
+	const backUp = { cue: createRollCue(MAX_REVERSE_M), onCurb: "swingOut", next: "swingOut" };
+	const rearStop = createStop("rear", gapM, "swingOut");
+	return {
+		makeRoom: createRule("makeRoom", -1, 0, {
+			...backUp,
+			observation: "allAround",
+			stops: [rearStop],
+		}),
+		workOut: createRule("workOut", -1, FULL_RIGHT, {
+			...backUp,
+			stops: [rearStop, createCurbStop(space, MEASURES_M.threeFingers, "swingOut")],
+		}),
+		swingOut: createRule("swingOut", 1, FULL_LEFT, {
+			...exit,
+			observation: "moveOff",
+			next: "passCorner",
+		}),
+		passCorner: createRule("passCorner", 1, 0, { ...exit, next: "joinLane" }),
+		joinLane: createRule("joinLane", 1, FULL_RIGHT, {
+			cue: PARALLEL_CUE,
+			stops: exit.stops,
+			next: "driveOn",
+		}),
+		driveOn: createRule("driveOn", 1, 0, { cue: createRollCue(DRIVE_ON_M) }),
+	};
+};
+
+const createTemplate = (space, { gapM, exitRad }) => {
+	const { layout, vehicle } = space;
+	/** The last arc, from the heading θ, moves the car R(1 − cos θ) further out. */
+	const getLaneOffsetM = ({ y, headingRad }, radiusM) =>
+		y + radiusM * (1 - Math.cos(headingRad)) - layout.targetPose.y;
+	const stage = {
+		featureIds: ["frontNeighbor.rearCorner", "frontNeighbor.rearBumper"],
+		gazes: ["windshield", "sideWindowR"],
+	};
+	return {
+		getStartPose: () => layout.startPose,
+		sideGaps: [{ sideGapM: null, cost: 0 }],
+		firstRuleId: "makeRoom",
+		rules: createRules(space, gapM),
+		stages: [
+			{
+				...stage,
+				ruleId: "swingOut",
+				featureIds: ["road"],
+				fixedOptions: EXIT_ANGLES_RAD.map((angleRad) => ({
+					cue: createAngleCue(angleRad),
+					cost: 0.4,
+				})),
+				toleranceM: vehicle.turningRadiusM * toRadians(10),
+				getDistanceM: ({ headingRad }) => vehicle.turningRadiusM * (exitRad - headingRad),
+			},
+			{
+				...stage,
+				ruleId: "passCorner",
+				toleranceM: 1.2,
+				minLengthM: 0.7,
+				getDistanceM: (pose) =>
+					-getLaneOffsetM(pose, vehicle.turningRadiusM) / Math.sin(pose.headingRad),
+			},
+		],
+		measureErrors: (pose, radiusM) => [getLaneOffsetM(pose, radiusM) / 0.5],
+		stopStages: [],
+	};
+};
+
+export const PULL_OUT_TEMPLATE = {
+	maxEndOffsetM: 0.6,
+	createTemplate,
+	listParameters: ({ layout, vehicle }) => {
+		const shiftM = layout.targetPose.y - layout.startPose.y - MIN_STRAIGHT_SHIFT_M;
+		const anglesRad = EXIT_ANGLES_RAD.filter(
+			(angleRad) => 2 * vehicle.turningRadiusM * (1 - Math.cos(angleRad)) < shiftM,
+		);
+		return GAPS_M.flatMap((gapM) => anglesRad.map((exitRad) => ({ gapM, exitRad })));
+	},
+};

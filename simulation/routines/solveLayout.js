@@ -1,0 +1,121 @@
+import { mirrorLayout } from "../layout/mirrorLayout";
+import { mirrorName } from "../maneuvers";
+import { adaptFit, applyFit, findCheapEnough } from "./applyFit";
+import { fitCues } from "./fitCues";
+import { createSights, createSpace } from "./space";
+import { createTemplate, END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
+
+/**
+ * @typedef {object} Solution With the spot on the right, whatever the layout's side.
+ * @property {object} space
+ * @property {import("./fitCues").Fit} fit The routine that is taught.
+ * @property {object} routine That of the ideal path, for followRoutine.
+ * @property {import("./followRoutine").Route} route The ideal path.
+ */
+
+const MAX_CACHE_SIZE = 48;
+
+const cache = new Map();
+
+/** `geometry` is all that `compute` may read, so no other input can make a cached value wrong. */
+const getCached = (name, geometry, compute) => {
+	const key = name + JSON.stringify(geometry);
+	const value = cache.has(key) ? cache.get(key) : compute(geometry);
+	cache.delete(key);
+	cache.set(key, value);
+	if (cache.size > MAX_CACHE_SIZE) cache.delete(cache.keys().next().value);
+	return value;
+};
+
+/** A left-side maneuver is the mirror image of a right-side one, driven from the other seat. */
+const toRightSideGeometry = (layout) => {
+	const isMirrored = layout.roadSign < 0;
+	const {
+		scenario,
+		aid,
+		seat,
+		maneuver: { id, side, ...maneuver },
+		...geometry
+	} = isMirrored ? mirrorLayout(layout) : layout;
+	return {
+		...geometry,
+		maneuver: { ...maneuver, side: "right" },
+		seat: {
+			...seat,
+			wheelSide: isMirrored ? mirrorName(seat.wheelSide) : seat.wheelSide,
+			isCurbMirrorTilted: true,
+		},
+	};
+};
+
+const getSights = ({ maneuver, seat, vehicle }) =>
+	getCached("sights", { maneuver, seat, vehicle }, createSights);
+
+const fitSite = (layout) => {
+	const space = createSpace(layout, getSights(layout));
+	const nominal = findTemplate(space);
+	return nominal && fitCues(space, nominal);
+};
+
+/** Returns the fit that is taught on the last of `referenceSites`, and the cost of its ideal path. */
+const selectFit = ({ referenceSites, ...driver }) => {
+	const space = createSpace({ ...driver, ...referenceSites.at(-1) }, getSights(driver));
+	const nominal = findTemplate(space);
+	if (!nominal) return null;
+	const adaptSite = (site) => {
+		const fit = getCached("fit", { ...driver, ...site }, fitSite);
+		return fit ? adaptFit(space, fit, nominal, nominal.cost) : { cost: Infinity };
+	};
+	const known = findCheapEnough(
+		referenceSites.slice(0, -1),
+		adaptSite,
+		nominal.cost + END_OFFSET_COST,
+	);
+	// A routine that the learner already has is worth a move, unless the spot's size prescribes them.
+	const isKept =
+		known.cost <=
+		nominal.cost + (space.layout.correctionCounts ? END_OFFSET_COST : PASSING_EXTRA_COST);
+	return isKept ? known : { fit: fitCues(space, nominal), cost: nominal.cost };
+};
+
+const solveGeometry = (geometry) => {
+	const { maneuver, seat, vehicle, siteType, roadSign, referenceSites } = geometry;
+	const selection = getCached(
+		"selection",
+		{ maneuver, seat, vehicle, siteType, roadSign, referenceSites },
+		selectFit,
+	);
+	if (!selection) return null;
+	const { fit, cost } = selection;
+	const space = createSpace(geometry, getSights(geometry));
+	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
+	if (applied.cost <= cost + END_OFFSET_COST) return { space, ...applied };
+
+	// Beside an unusual neighbor, the ideal path may have to be planned for this very site.
+	const nominal = findTemplate(space);
+	if (!nominal || applied.cost <= nominal.cost + END_OFFSET_COST)
+		return applied.route ? { space, ...applied } : null;
+	const { parameters, template } = nominal;
+	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : fitCues(space, nominal);
+	const exactFit = { ...ownFit, sideGapM: template.sideGaps[0].sideGapM };
+	const trimmed = applyFit(space, ownFit, template, nominal.cost);
+	const centeredSpace = {
+		...space,
+		layout: { ...geometry, startOffset: referenceSites[0].startOffset },
+	};
+	return {
+		space,
+		...(trimmed.cost <= nominal.cost + END_OFFSET_COST
+			? trimmed
+			: applyFit(centeredSpace, exactFit, template, nominal.cost, [Infinity])),
+	};
+};
+
+/** @returns {Solution | null} Null when the spot is impossible. */
+export const solveLayout = (layout) =>
+	getCached("solution", toRightSideGeometry(layout), solveGeometry);
+
+export const createLayoutSpace = (layout) => {
+	const geometry = toRightSideGeometry(layout);
+	return createSpace(geometry, getSights(geometry));
+};

@@ -1,0 +1,109 @@
+// A cue without a sight line still has something to watch. A subject is the `gaze` that shows it and
+// a visible `point` of it, or a null `point` and the gaze in the direction of travel.
+import { getBoxClearanceM, getInnerCorners } from "../geometry/boxes";
+import { toWorldPoint } from "../geometry/frames";
+import { interpolate } from "../geometry/scalars";
+import { isFeatureVisible } from "../referencePoints/occlusion";
+import { findFirstResult, findMinimum } from "../search";
+import { getGear, getVehicleBox } from "../vehicle";
+
+/** Nobody should drive forward while looking back. */
+export const FORWARD_GAZES = ["windshield", "sideWindowR", "sideWindowL"];
+const DOOR_MIRROR_GAZES = ["mirrorR", "mirrorL"];
+/** Turned into a gap on the right, the left rear corner is the one nearest to the car behind. */
+const OBSTACLE_GAZES = {
+	drive: [...FORWARD_GAZES, ...DOOR_MIRROR_GAZES],
+	reverse: ["mirrorL", "mirrorR", "interior", ...FORWARD_GAZES, "shoulderR", "shoulderL"],
+};
+const CURB_OFFSETS_M = [0.4, 0.2, 0.1, 0, 0.8, 1.2, 2, 3, 5, 8, 12, 20];
+const LINE_FRACTIONS = [0.5, 0.75, 0.95, 0.3];
+/** From the nearest point of an obstacle toward its middle: the fraction of the way, and the height. */
+const OBSTACLE_SAMPLES = [
+	[0, 0.6],
+	[0.1, 0.85],
+	[0.5, 1.05],
+	[0.9, 1.35],
+];
+
+const findSubject = (space, pose, direction, gazes, features) => {
+	const { view } = space.sights[getGear(direction)];
+	return (
+		findFirstResult(gazes, (gaze) => {
+			const feature = features.find((candidate) =>
+				isFeatureVisible(view, space.occluders, pose, gaze, candidate),
+			);
+			return feature && { gaze, point: feature.point };
+		}) ?? { gaze: direction > 0 ? "windshield" : "interior", point: null }
+	);
+};
+
+const getCurbFeatures = (curb, { x }, signs) =>
+	CURB_OFFSETS_M.flatMap((offsetM) =>
+		signs.map((sign) => ({
+			point: { x: x + sign * offsetM, y: curb.y, z: curb.isHigh ? curb.heightM : 0 },
+		})),
+	);
+
+/** Returns the obstacle of `targetId` that is nearest to the car at `pose`, or null. */
+export const findNearestObstacle = ({ targets, vehicle }, targetId, pose) => {
+	const vehicleBox = getVehicleBox(vehicle, pose);
+	return (
+		findMinimum(targets[targetId].shapes, ({ box }) => getBoxClearanceM(box, vehicleBox))?.box ??
+		null
+	);
+};
+
+/** `firstGazes` are tried before the windows and mirrors. */
+export const findGapSubject = (space, { targetId }, pose, direction, firstGazes = []) => {
+	const obstacle = findNearestObstacle(space, targetId, pose);
+	const gazes = [...firstGazes, ...OBSTACLE_GAZES[getGear(direction)]];
+	if (!obstacle) {
+		const curbs = space.targets[targetId].curbProbes.map(({ curb }) => curb);
+		const isBesideTire = targetId === "curb" && space.layout.siteType === "street";
+		return findSubject(
+			space,
+			pose,
+			direction,
+			isBesideTire ? ["mirrorR"] : gazes,
+			curbs.flatMap((curb) => getCurbFeatures(curb, pose, [-1, 1])),
+		);
+	}
+	const nearest = {};
+	getBoxClearanceM(obstacle, getVehicleBox(space.vehicle, pose), nearest);
+	const { heightM } = space.occluders.find((occluder) => occluder.obstacle === obstacle);
+	// A pillar of the own car can hide the nearest point, but not also the corners on either side of it.
+	const features = [nearest, ...getInnerCorners(obstacle)].flatMap(({ x, y }) =>
+		OBSTACLE_SAMPLES.map(([fraction, z]) => ({
+			obstacle,
+			point: {
+				x: interpolate(x, obstacle.x, fraction),
+				y: interpolate(y, obstacle.y, fraction),
+				z: Math.min(z, heightM),
+			},
+		})),
+	);
+	return findSubject(space, pose, direction, gazes, features);
+};
+
+/** Returns the curb or the bay's line that the car becomes parallel to. A lane has neither. */
+export const findAlignmentSubject = (space, pose, direction, firstGazes = []) => {
+	const { maneuver, curbs } = space.layout;
+	const getFeatures = {
+		curb: () => getCurbFeatures(curbs[0], pose, [direction]),
+		bay: () =>
+			LINE_FRACTIONS.flatMap((fraction) =>
+				["line1", "line-1"].map((id) => {
+					const { line } = space.features.get(id);
+					return { point: toWorldPoint(line, { x: fraction * line.lengthM, y: 0 }) };
+				}),
+			),
+		lane: () => [],
+	}[maneuver.goalRegion];
+	return findSubject(
+		space,
+		pose,
+		direction,
+		direction > 0 ? ["windshield"] : [...firstGazes, ...DOOR_MIRROR_GAZES],
+		getFeatures(),
+	);
+};

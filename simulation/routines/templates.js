@@ -1,0 +1,105 @@
+import { isParked } from "../rules/passChecks";
+import { measurePose } from "../rules/passLimits";
+import { BAY_TEMPLATE } from "./bay";
+import { countRouteCorrections, followRoutine } from "./followRoutine";
+import { FORWARD_PARALLEL_TEMPLATE } from "./forwardParallel";
+import { PARALLEL_TEMPLATE } from "./parallel";
+import { PULL_OUT_TEMPLATE } from "./pullOut";
+
+/**
+ * A routine whose reference points are still geometry.
+ * @typedef {object} Template
+ * @property {Record<string, object>} rules
+ * @property {string} firstRuleId
+ * @property {{ sideGapM: number, cost: number }[]} sideGaps Best first.
+ * @property {(sideGapM: number) => object} getStartPose
+ * @property {Stage[]} stages The turns, which are fitted together.
+ * @property {(pose, radiusM, firstTurnPose) => number[]} measureErrors After the last turn; 1 is a notable error.
+ * @property {number} [biasWeight] Below 1 where a later step takes out an error that is always the same.
+ * @property {Stage[]} stopStages The stops whose position hardly matters, each fitted by itself.
+ *
+ * @typedef {object} Stage A rule that needs a cue.
+ * @property {string} ruleId
+ * @property {(pose) => number} getDistanceM The signed distance to the exact point.
+ * @property {number} toleranceM How far from that point a cue may come true.
+ * @property {string[]} [featureIds] Best first.
+ * @property {string[]} [gazes]
+ * @property {{ cue: object, cost: number }[]} [fixedOptions] Further cues to consider.
+ * @property {number} [minLengthM] The shortest leg.
+ * @property {boolean} [isApproach] A stop before the first turn, which has no effect on the path.
+ * @property {number} [errorScaleM] For a stop, the distance that is a notable error.
+ */
+
+/**
+ * `listParameters(space)` gives the arguments for `createTemplate(space, …)`, best first, and
+ * `maxEndOffsetM` how far to the side of the target an ideal path may end.
+ */
+const TEMPLATE_TYPES = {
+	parallel: PARALLEL_TEMPLATE,
+	pullOut: PULL_OUT_TEMPLATE,
+	forwardParallel: FORWARD_PARALLEL_TEMPLATE,
+	bay: BAY_TEMPLATE,
+};
+
+const FIX_COST = 0.6;
+export const END_OFFSET_COST = 0.3;
+/** A route that costs this much more than the ideal one still passes: it takes one more move. */
+export const PASSING_EXTRA_COST = 1.95;
+
+export const createTemplate = (space, parameters) =>
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].createTemplate(space, parameters);
+
+/** Returns the arguments of followRoutine for `template`. A stage without one of `cues` is exact. */
+export const createRoutine = (template, sideGapM, cues = {}) => {
+	const rules = { ...template.rules };
+	for (const { ruleId, getDistanceM } of [...template.stages, ...template.stopStages]) {
+		rules[ruleId] = {
+			...rules[ruleId],
+			cue: cues[ruleId] ?? { cueType: "geometric", ruleId, getDistanceM },
+		};
+	}
+	return {
+		rules,
+		firstRuleId: template.firstRuleId,
+		sideGapM,
+		startPose: template.getStartPose(sideGapM),
+	};
+};
+
+/**
+ * Returns 0 for a route that is as an ideal path should be, and Infinity for one that does not park.
+ * Each correction beyond the prescribed ones, or short of them, costs 1.
+ */
+export const getRouteCost = ({ layout }, route) => {
+	if (route.outcome !== "finished" || !isParked(layout, route.pose)) return Infinity;
+	const { maneuver, targetPose } = layout;
+	const { min, max } = layout.correctionCounts ?? { min: 0, max: 0 };
+	const count = countRouteCorrections(maneuver, route);
+	const { isInsideSpot, centerOffsetM } = measurePose(layout, route.pose);
+	const endOffsetM = Math.abs(centerOffsetM - measurePose(layout, targetPose).centerOffsetM);
+	const isOnTarget =
+		endOffsetM <= TEMPLATE_TYPES[maneuver.templateId].maxEndOffsetM &&
+		(isInsideSpot || maneuver.goalRegion === "lane");
+	return (
+		Math.max(0, min - count, count - max) +
+		(route.legs.some(({ rule }) => rule.fixId) ? FIX_COST : 0) +
+		(isOnTarget ? 0 : END_OFFSET_COST)
+	);
+};
+
+/** Returns `{ parameters, template, route, cost }` for the best template of `space`, or null. */
+export const findTemplate = (space) => {
+	let best = null;
+	let bestCost = Infinity;
+	for (const parameters of TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space)) {
+		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
+		if (bestCost <= minCorrectionCount + extraCost) continue;
+		const template = createTemplate(space, parameters);
+		const route = followRoutine(space, createRoutine(template, template.sideGaps[0].sideGapM));
+		const cost = getRouteCost(space, route);
+		if (cost + extraCost >= bestCost) continue;
+		best = { parameters, template, route, cost };
+		bestCost = cost + extraCost;
+	}
+	return best;
+};
