@@ -9,7 +9,13 @@ import { ScreenHeader } from "./ScreenHeader";
  * A menu screen: header, scrolling column and sticky `footer`. A screen that brings its own list or
  * fills the area passes `isScrollable={false}`.
  */
-export const ScreenLayout = ({ footer, isScrollable = true, children, ...headerProps }) => {
+export const ScreenLayout = ({
+	footer,
+	isScrollable = true,
+	scrollRef,
+	children,
+	...headerProps
+}) => {
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
 
@@ -17,7 +23,7 @@ export const ScreenLayout = ({ footer, isScrollable = true, children, ...headerP
 		<View style={[styles.fill, { backgroundColor: palette.pageBackground }]}>
 			<ScreenHeader {...headerProps} />
 			{isScrollable ? (
-				<ScrollView keyboardShouldPersistTaps="handled">
+				<ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
 					<ContentColumn
 						style={[styles.content, { paddingBottom: GUTTER + (footer ? 0 : insets.bottom) }]}
 					>

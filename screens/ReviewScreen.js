@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
@@ -28,6 +28,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const variantName = getVariantName(scenario.maneuverId);
 	const lessonSummary = `${getLessonSummary(scenario, level)} · ${carName}`;
 	const date = useDateText(attempt.startedAt, "PPp");
+	const scrollRef = useRef(null);
 	const unlockedLevel = getUnlockedLevel(attempt);
 
 	useEffect(() => {
@@ -71,6 +72,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 				)
 			}
 			footer={!isLandscapePhone && footer}
+			scrollRef={scrollRef}
 		>
 			{!isLandscapePhone && (
 				<AppText variant="secondaryStrong" style={styles.lessonSummary}>
@@ -79,6 +81,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 			)}
 			<AttemptReview
 				attempt={attempt}
+				onSeek={() => scrollRef.current.scrollTo({ y: 0 })}
 				coachingActions={
 					<>
 						{resumePoint && (

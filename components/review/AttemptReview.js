@@ -8,24 +8,31 @@ import { ReplayPanel } from "./ReplayPanel";
 import { ResultNotices } from "./ResultNotices";
 import { SeatComparisonPanel } from "./SeatComparisonPanel";
 import { TurnTimings } from "./TurnTimings";
+import { useReplay } from "./useReplay";
 
-/** The content of the review, in two columns when the window is wide. */
-export const AttemptReview = ({ attempt, coachingActions }) => {
+/** The review, in two columns when the window is wide. `onSeek` scrolls the replay into view. */
+export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 	const { isWide } = useWindowClass();
 	const mistimedTurn = findMistimedTurn(attempt);
 	const columnStyle = isWide && styles.wideColumn;
+	const replay = useReplay(attempt);
+
+	const showMoment = (moment) => {
+		replay.seekToMoment(moment);
+		onSeek();
+	};
 
 	return (
 		<>
 			<View style={[styles.group, isWide && styles.wideRow]}>
 				<View style={[styles.group, columnStyle]}>
-					<ReplayPanel attempt={attempt} />
+					<ReplayPanel layout={attempt.layout} replay={replay} />
 					<MetricTiles checks={attempt.checks} />
 					<ResultNotices attempt={attempt} />
 				</View>
 				<View style={[styles.sections, columnStyle]}>
 					<CoachingCard attempt={attempt}>{coachingActions}</CoachingCard>
-					<TurnTimings attempt={attempt} />
+					<TurnTimings attempt={attempt} onShowMoment={showMoment} />
 				</View>
 			</View>
 			{mistimedTurn && <SeatComparisonPanel attempt={attempt} timing={mistimedTurn} />}

@@ -3,22 +3,27 @@ import { StyleSheet, View } from "react-native";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { AppText } from "../AppText";
 
-/** The swatch of each diagram color, as the names of its parts' styles. */
-const SWATCHES = { path: ["line"], idealPath: ["dash", "dash"], cue: ["dot"], contact: ["dot"] };
+/** `swatch` lists the styles of its parts. */
+const PATH_ENTRIES = [
+	{ legendKey: "review.replay.path", color: "path", swatch: ["line"] },
+	{ legendKey: "review.replay.idealPath", color: "idealPath", swatch: ["dash", "dash"] },
+];
 
-export const ReplayLegend = ({ colorKeys }) => {
+/** Explains the two paths and each type of `markers`. */
+export const ReplayLegend = ({ markers }) => {
 	const { t } = useTranslation();
 	const colors = useDiagramColors();
+	const markerEntries = new Map(markers.map((marker) => [marker.legendKey, marker])).values();
 
 	return (
 		<View aria-hidden style={styles.legend}>
-			{colorKeys.map((colorKey) => (
-				<View key={colorKey} style={styles.entry}>
-					{SWATCHES[colorKey].map((part, index) => (
-						<View key={index} style={[styles[part], { backgroundColor: colors[colorKey] }]} />
+			{[...PATH_ENTRIES, ...markerEntries].map(({ legendKey, color, swatch = ["dot"] }) => (
+				<View key={legendKey} style={styles.entry}>
+					{swatch.map((part, index) => (
+						<View key={index} style={[styles[part], { backgroundColor: colors[color] }]} />
 					))}
 					<AppText variant="secondary" style={styles.label}>
-						{t(`review.replay.${colorKey}`)}
+						{t(legendKey)}
 					</AppText>
 				</View>
 			))}

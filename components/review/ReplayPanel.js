@@ -1,12 +1,10 @@
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
-import { usePlayback } from "./usePlayback";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { clamp } from "../../simulation/geometry/scalars";
 import { DiagramCar } from "../diagrams/DiagramCar";
-import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { DiagramPath } from "../diagrams/DiagramPath";
 import { LayoutDiagram } from "../diagrams/LayoutDiagram";
 import { MovingCar } from "../diagrams/MovingCar";
@@ -15,8 +13,8 @@ import { WorldSvg } from "../diagrams/WorldSvg";
 import { IconButton } from "../IconButton";
 import { Panel } from "../Panel";
 import { Slider } from "../Slider";
-import { getReplayGeometry } from "./replayGeometry";
 import { ReplayLegend } from "./ReplayLegend";
+import { ReplayMarkerLayer } from "./ReplayMarkerLayer";
 import { ReplayRoadUser } from "./ReplayRoadUser";
 
 const MIN_ASPECT_RATIO = 1.4;
@@ -52,12 +50,7 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 						<DiagramPath points={geometry.drivenPoints} color="markerText" widthPt={5} />
 						<DiagramPath points={geometry.drivenPoints} />
 						<DiagramPath points={geometry.idealPoints} color="idealPath" widthPt={2.5} isDashed />
-						{geometry.turnMarks.map(({ label, point }) => (
-							<DiagramMarker key={label} point={point} label={label} />
-						))}
-						{geometry.contactPoints.map((point, index) => (
-							<DiagramMarker key={index} point={point} color="contact" label="!" />
-						))}
+						<ReplayMarkerLayer markers={geometry.markers} region={region} />
 					</WorldSvg>
 				</>
 			}
@@ -67,22 +60,14 @@ const ReplayDiagram = memo(function ReplayDiagram({ layout, geometry, fraction }
 	);
 });
 
-/** The animated top-down replay of `attempt` beside the ideal path, with its controls. */
-export const ReplayPanel = ({ attempt }) => {
+/** The animated top-down `replay` from useReplay beside the ideal path, with its controls. */
+export const ReplayPanel = ({ layout, replay: { geometry, playback } }) => {
 	const { t } = useTranslation();
-	const geometry = useMemo(() => getReplayGeometry(attempt), [attempt]);
-	const playback = usePlayback(geometry.durationMs);
 	const command = playback.isPlaying ? "pause" : "play";
-	const colorKeys = [
-		"path",
-		"idealPath",
-		geometry.turnMarks.length > 0 && "cue",
-		geometry.contactPoints.length > 0 && "contact",
-	].filter(Boolean);
 
 	return (
 		<Panel style={styles.panel}>
-			<ReplayDiagram layout={attempt.layout} geometry={geometry} fraction={playback.fraction} />
+			<ReplayDiagram layout={layout} geometry={geometry} fraction={playback.fraction} />
 			<View style={styles.controls}>
 				<IconButton
 					icon={command}
@@ -100,7 +85,7 @@ export const ReplayPanel = ({ attempt }) => {
 					aria-valuenow={playback.percent}
 				/>
 			</View>
-			<ReplayLegend colorKeys={colorKeys} />
+			<ReplayLegend markers={geometry.markers} />
 		</Panel>
 	);
 };

@@ -1,16 +1,15 @@
 import { toRadians } from "../../simulation/geometry/angles";
 import { sampleSegments } from "../../simulation/kinematics";
-import { getTurnNumber } from "../../simulation/scoring/turnTimings";
 import { getVehicleBox } from "../../simulation/vehicle";
 import { getPathRegion } from "../../simulation/layout/regions";
 import { interpolatePose } from "../diagrams/poses";
+import { getReplayMarkers } from "./replayMarkers";
 import { getTrackPose } from "./trackPoses";
 
 const POSE_SPACING_M = 0.05;
 const IDEAL_SPACING_M = 0.15;
 /** Bounds the drawing work for a very long attempt. */
 const MAX_INTERVAL_COUNT = 1500;
-const MAX_CONTACT_MARK_COUNT = 20;
 const REPLAY_SPEED_MPS = 1.8;
 const MAX_DURATION_MS = 20_000;
 /** In traffic a wait is replayed as if the car drove at this speed, for at most MAX_WAIT_S. */
@@ -77,7 +76,7 @@ const resampleByDistance = (poses, waitSpeedMps) => {
 
 /** Returns what the replay of `attempt` draws. The paths follow the center of the car. */
 export const getReplayGeometry = (attempt) => {
-	const { layout, plan, path, turnTimings, contacts } = attempt;
+	const { layout, plan, path, contacts } = attempt;
 	const { vehicle } = layout;
 	const getCenter = (pose) => getVehicleBox(vehicle, pose);
 	const roadUsers = getRoadUsers(attempt.roadUserTracks);
@@ -94,11 +93,17 @@ export const getReplayGeometry = (attempt) => {
 		drivenPoints: poses.map(getCenter),
 		idealPoints: idealPoses.map(getCenter),
 		idealEndPose: idealPoses.at(-1),
-		turnMarks: turnTimings.flatMap(({ stepIndex, pathIndex }) =>
-			pathIndex === null
-				? []
-				: { label: `${getTurnNumber(plan, stepIndex)}`, point: getCenter(toPose(path[pathIndex])) },
-		),
-		contactPoints: contacts.slice(0, MAX_CONTACT_MARK_COUNT),
+		markers: getReplayMarkers(attempt).map((marker) => ({
+			point: getCenter(toPose(path[marker.pathIndex])),
+			...marker,
+		})),
 	};
+};
+
+/** Returns the position of the replay, from 0 to 1, that shows the simulation time `timeS`. */
+export const getReplayFraction = ({ poses }, timeS) => {
+	const index = poses.findIndex((pose) => pose.timeS >= timeS);
+	if (index <= 0) return index < 0 ? 1 : 0;
+	const excess = (poses[index].timeS - timeS) / (poses[index].timeS - poses[index - 1].timeS);
+	return (index - excess) / (poses.length - 1);
 };
