@@ -11,74 +11,51 @@ const canInferFeature = (space, cue, pose, direction) =>
 	cue.featureId.startsWith("line") || isCueVisible(space, cue, pose, direction, UPPER_BODY_M);
 
 /**
- * Returns a driver for followRoutine who makes every one of DRIVER_ERRORS. Where a reference point is
- * hidden, they drive the distance that they remember from `demoLegs`. They do not stop for an
- * obstacle that no window or mirror shows.
+ * Returns a driver for followRoutine who makes every one of DRIVER_ERRORS and uses only what is visible.
+ * A hidden reference point becomes an unmarked position if they can infer it, and else the distance
+ * that they remember from `demoLegs`. They do not stop for an obstacle that no window or mirror shows.
  */
-export const createLearner = (random, demoLegs) => {
+export const createLearner = (random, cues, demoLegs) => {
 	const estimateM = (distanceM) =>
 		distanceM * (1 + random.getError(DRIVER_ERRORS.statedDistanceFraction));
+
 	const recallDistanceM = (cue) => {
-		const leg = demoLegs.find(
-			(demoLeg) =>
-				[demoLeg.cue, demoLeg.cue.taughtCue].includes(cue) || demoLeg.ruleId === cue.ruleId,
-		);
+		const leg = demoLegs.findLast(({ ruleId }) => cues[ruleId] === cue || ruleId === cue.ruleId);
 		return leg ? estimateM(leg.segments[0].distanceM) : NaN;
 	};
-	const learner = {
-		hiddenCueCount: 0,
+
+	const findStopDistanceM = (space, cue, pose, segment, error) => {
+		const distanceM = getCueDistanceM(space, cue, pose, segment, error);
+		if (Number.isNaN(distanceM) || cue.cueType !== "gap") return distanceM;
+		const stopPose = advancePose(pose, segment.steerRad, distanceM, space.vehicle.wheelbaseM);
+		return findGapSubject(space, cue, stopPose, Math.sign(segment.distanceM)).point
+			? distanceM
+			: NaN;
+	};
+
+	const findCueDistanceM = (space, cue, pose, segment, error) => {
+		const solve = (cueError) => getCueDistanceM(space, cue, pose, segment, cueError);
+		if (!cue.sightLine) return cue.cueType === "geometric" ? recallDistanceM(cue) : solve(error);
+		const exactM = solve(0);
+		if (Number.isNaN(exactM)) return recallDistanceM(cue);
+
+		const cuePose = advancePose(pose, segment.steerRad, exactM, space.vehicle.wheelbaseM);
+		const direction = Math.sign(segment.distanceM);
+		if (isCueVisible(space, cue, cuePose, direction)) return solve(error);
+		// The caption of a bearing also states the angle.
+		if (cue.cueType === "bearing") return solve(random.getError(DRIVER_ERRORS.statedAngleRad));
+		return canInferFeature(space, cue, cuePose, direction)
+			? solve(error + random.getError(DRIVER_ERRORS.unmarkedRad))
+			: recallDistanceM(cue);
+	};
+
+	return {
 		lockScale: 1 + random.getError(DRIVER_ERRORS.fullLockRad) / MAX_STEER_RAD,
 		drawError: (cue) =>
 			getCueErrorLimits(cue).reduce((sum, limit) => sum + random.getError(limit), 0),
 		drawOverrunM: () => random.getError(DRIVER_ERRORS.stopM),
 		estimateM,
-		findStopDistanceM: (space, cue, pose, segment, error) => {
-			const distanceM = getCueDistanceM(space, cue, pose, segment, error);
-			if (Number.isNaN(distanceM)) return distanceM;
-			const stopPose = advancePose(pose, segment.steerRad, distanceM, space.vehicle.wheelbaseM);
-			if (!findGapSubject(space, cue, stopPose, Math.sign(segment.distanceM)).point) {
-				(learner.hid ??= []).push("stop:" + cue.targetId);
-				return NaN;
-			}
-			return distanceM;
-		},
-		findCueDistanceM: (space, cue, pose, segment, error) => {
-			const direction = Math.sign(segment.distanceM);
-			const getPoseAfter = (distanceM) =>
-				advancePose(pose, segment.steerRad, distanceM, space.vehicle.wheelbaseM);
-			const distanceM = getCueDistanceM(space, cue, pose, segment, error);
-			const exactM = cue.sightLine && getCueDistanceM(space, cue, pose, segment);
-			const isHidden = cue.sightLine
-				? Number.isNaN(exactM) || !isCueVisible(space, cue, getPoseAfter(exactM), direction)
-				: cue.cueType === "geometric";
-			if (!isHidden) return distanceM;
-			learner.hiddenCueCount += 1;
-			(learner.hid ??= []).push(cue.featureId);
-			// Its caption also states the angle.
-			if (cue.cueType === "bearing")
-				return getCueDistanceM(
-					space,
-					cue,
-					pose,
-					segment,
-					random.getError(DRIVER_ERRORS.statedAngleRad),
-				);
-			if (
-				cue.sightLine &&
-				!Number.isNaN(exactM) &&
-				canInferFeature(space, cue, getPoseAfter(exactM), direction)
-			) {
-				return getCueDistanceM(
-					space,
-					cue,
-					pose,
-					segment,
-					error + random.getError(DRIVER_ERRORS.unmarkedRad),
-				);
-			}
-			learner.hid.push("mem");
-			return recallDistanceM(cue);
-		},
+		findStopDistanceM,
+		findCueDistanceM,
 	};
-	return learner;
 };

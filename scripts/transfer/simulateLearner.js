@@ -1,4 +1,4 @@
-import { mirrorPose } from "../../simulation/geometry/frames";
+import { mirrorPose, toWorldPoint } from "../../simulation/geometry/frames";
 import { buildScenarioLayout } from "../../simulation/layout";
 import { mirrorSegment } from "../../simulation/planner/steps";
 import { createRandom } from "../../simulation/random";
@@ -17,63 +17,69 @@ const PARKED_SIDE_ERROR_M = 0.1;
 /** Returns `pose` misjudged as seen `runM` further on, where the driver lines up. */
 const misjudgePose = (random, pose, sideErrorM, runM) => {
 	const headingRad = random.getError(DRIVER_ERRORS.headingRad);
-	return { x: pose.x, y: pose.y + random.getError(sideErrorM) - runM * headingRad, headingRad };
+	const { x, y } = toWorldPoint(pose, { x: 0, y: random.getError(sideErrorM) - runM * headingRad });
+	return { x, y, headingRad: pose.headingRad + headingRad };
 };
 
-/**
- * Returns what a learner drives on the street of `seed`, who has memorized the routine that the Demo
- * of `scenario` teaches on the typical street. They start again once if the routine says so; the way
- * back is ordinary driving and is taken to be clear, but it ends on a newly misjudged line.
- */
-export const simulateLearner = ({ scenario, car, seat, seed }) => {
+/** Returns the learner's `route` and `startPose` with the spot on the right. See simulateLearner. */
+export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught) => taught }) => {
 	const layout = buildScenarioLayout({ ...scenario, seed }, car, seat);
 	const demo = solveLayout(buildScenarioLayout({ ...scenario, seed: null }, car, seat));
-	const { parameters, sideGapM, cues } = demo.fit;
-	const { hasApproach } = layout.maneuver;
+	if (!demo) throw new RangeError(`scenario (${JSON.stringify(scenario)}) has no plan`);
+	const demoLegs = demo.route.legs;
+	const { space, cues } = adaptRoutine({
+		space: createLayoutSpace(layout),
+		cues: demo.fit.cues,
+		demoLegs,
+	});
 	// The complement of the street's seed gives an unrelated sequence.
 	const random = createRandom(~seed);
-	const driver = createLearner(random, demo.route.legs);
-	const space = createLayoutSpace(layout);
-	const routine = createRoutine(createTemplate(space, parameters), sideGapM, cues);
+	const driver = createLearner(random, cues, demoLegs);
+	const routine = createRoutine(
+		createTemplate(space, demo.fit.parameters),
+		demo.fit.sideGapM,
+		cues,
+	);
 	const driveFrom = (pose) =>
 		followRoutine(space, { ...routine, startPose: pose, driver, clearances: CONTACT_CLEARANCES });
 
-	const approachM = hasApproach
-		? demo.route.legs[0].segments[0].distanceM
-		: layout.vehicle.wheelbaseM / 2;
-	const startPose = misjudgePose(
-		random,
-		routine.startPose,
-		hasApproach ? DRIVER_ERRORS.sideGapM : PARKED_SIDE_ERROR_M,
-		approachM,
-	);
-	let route = driveFrom(startPose);
+	const { hasApproach } = layout.maneuver;
+	const approachM = hasApproach ? demoLegs[0].segments[0].distanceM : layout.vehicle.wheelbaseM / 2;
+	const sideErrorM = hasApproach ? DRIVER_ERRORS.sideGapM : PARKED_SIDE_ERROR_M;
+	const startPose = misjudgePose(random, routine.startPose, sideErrorM, approachM);
+	const route = driveFrom(startPose);
 	const linePose = misjudgePose(
 		random,
 		{ ...routine.startPose, x: startPose.x + approachM },
-		DRIVER_ERRORS.sideGapM,
+		sideErrorM,
 		0,
 	);
 	const returnLegs =
 		route.outcome === "restart" && hasApproach && createReturnLegs(space, route.pose, linePose);
 	if (returnLegs) {
 		const secondRoute = driveFrom(returnLegs.at(-1)?.endPose ?? route.pose);
-		route = { ...secondRoute, legs: [...route.legs, ...returnLegs, ...secondRoute.legs] };
+		Object.assign(route, secondRoute, {
+			legs: [...route.legs, ...returnLegs, ...secondRoute.legs],
+		});
 	}
+	return { layout, demo, space, startPose, route, restartCount: returnLegs ? 1 : 0 };
+};
 
+/**
+ * Returns the street of `seed` and what a learner drives in it, who has memorized the routine that the
+ * Demo of `scenario` teaches on the typical street. They start again once if the routine says so; the
+ * way back is ordinary driving and is taken to be clear, but it ends on a newly misjudged line.
+ * The optional `adaptRoutine({ space, cues, demoLegs })` returns the `space` and `cues` to drive by.
+ */
+export const simulateLearner = (options) => {
+	const { layout, startPose, route, restartCount } = driveLearner(options);
 	const isMirrored = layout.roadSign < 0;
 	const segments = getRouteSegments(route);
 	return {
-		route,
-		demo,
-		driver,
-		space,
 		layout,
 		startPose: isMirrored ? mirrorPose(startPose) : startPose,
 		segments: isMirrored ? segments.map(mirrorSegment) : segments,
-		collided: route.outcome === "blocked",
 		touchedCurb: route.legs.some(({ isCurbTouch }) => isCurbTouch),
-		restartCount: returnLegs ? 1 : 0,
-		hiddenCueCount: driver.hiddenCueCount,
+		restartCount,
 	};
 };

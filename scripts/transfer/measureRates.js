@@ -1,0 +1,35 @@
+import { CAR_MODELS } from "../../catalog/carCatalog";
+import { createLesson, DEFAULT_SEAT, WHEEL_SIDES } from "../../simulation";
+import { createRandom } from "../../simulation/random";
+import { scoreRun } from "./scoreRun";
+import { simulateLearner } from "./simulateLearner";
+
+const LEARNER_CARS = CAR_MODELS.filter(({ lengthMm }) => lengthMm >= 3600 && lengthMm <= 5100);
+
+/**
+ * Returns the fraction of runs of `scenario` that `passed`, `parked`, `collided` and `touchedCurb`, for
+ * `carCount` catalog cars with the wheel on each of `wheelSides` in turn, on `streetCount` streets each.
+ */
+export const measureRates = (
+	scenario,
+	{ seed, carCount, streetCount, wheelSides = WHEEL_SIDES },
+) => {
+	const random = createRandom(seed);
+	const scores = Array.from({ length: carCount }).flatMap((_, carIndex) => {
+		const car = random.getItem(LEARNER_CARS);
+		const seat = { ...DEFAULT_SEAT, wheelSide: wheelSides[carIndex % wheelSides.length] };
+		const { plan } = createLesson(scenario, car, seat);
+		return Array.from({ length: streetCount }, () =>
+			scoreRun(
+				simulateLearner({ scenario, car, seat, seed: Math.floor(random.getNumber(0, 2 ** 32)) }),
+				plan,
+			),
+		);
+	});
+	return Object.fromEntries(
+		Object.keys(scores[0]).map((name) => [
+			name,
+			scores.filter((score) => score[name]).length / scores.length,
+		]),
+	);
+};
