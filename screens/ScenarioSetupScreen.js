@@ -11,6 +11,7 @@ import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
+import { resolveScenario } from "../simulation";
 import { scenarioChosen } from "../store/profileSlice";
 import { selectCustomSpot, selectScenarioDefaults } from "../store/selectors";
 
@@ -24,7 +25,8 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 	const [customSpotId, setCustomSpotId] = useState(null);
 	const customSpot = useSelector((state) => selectCustomSpot(state, customSpotId));
 	const scenario = useMemo(
-		() => ({ ...lastChoices, maneuverId, spotSize, ...(customSpot && { customSpot }) }),
+		() =>
+			resolveScenario({ ...lastChoices, maneuverId, spotSize, ...(customSpot && { customSpot }) }),
 		[lastChoices, maneuverId, spotSize, customSpot],
 	);
 	const lesson = useDeferredLesson(scenario);

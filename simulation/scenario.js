@@ -1,10 +1,13 @@
+import { getManeuver } from "./maneuvers";
 import { SITUATION_RECORDS } from "./situations";
 import { SPOT_SIZE_RECORDS } from "./spotSizes";
 
 export const LEVELS = ["guided", "cues", "test"];
 export const SPOT_SIZES = Object.keys(SPOT_SIZE_RECORDS);
 export const SITUATIONS = Object.keys(SITUATION_RECORDS);
-export const SETTINGS = ["downtown", "residential", "seaside"];
+const OUTDOOR_SETTINGS = ["downtown", "residential", "seaside"];
+const GARAGE_SETTING = "garage";
+export const SETTINGS = [...OUTDOOR_SETTINGS, GARAGE_SETTING];
 /** Each aid includes the ones before it. */
 export const AIDS = ["none", "beeps", "camera", "guidelines", "view360"];
 
@@ -30,11 +33,43 @@ export const DEFAULT_SEAT = {
 	isCurbMirrorTilted: true,
 };
 
-/** The accepted range of each field of `scenario.customSpot`. */
+const PILLAR_SETBACK_LIMITS = { min: 0, max: 8500 };
+
+/** The accepted range of each length of `scenario.customSpot`. `depthMm` is the length of a bay. */
 export const CUSTOM_SPOT_LIMITS = {
 	lengthMm: { min: 2500, max: 25000 },
 	widthMm: { min: 1500, max: 5000 },
 	aisleMm: { min: 2000, max: 15000 },
+	depthMm: { min: 3000, max: 9000 },
+	leftPillarMm: PILLAR_SETBACK_LIMITS,
+	rightPillarMm: PILLAR_SETBACK_LIMITS,
+};
+
+export const isGarageScenario = ({ setting }) => setting === GARAGE_SETTING;
+
+/** Returns the settings in which `scenario` can take place. Only bays are in a garage. */
+export const listSettings = ({ maneuverId, customSpot }) => {
+	if (getManeuver(maneuverId).siteType !== "lot") return OUTDOOR_SETTINGS;
+	if (!customSpot) return SETTINGS;
+	return customSpot.isGarage ? [GARAGE_SETTING] : OUTDOOR_SETTINGS;
+};
+
+/** Returns the situations that suit `scenario`. A custom spot describes its own surroundings. */
+export const listSituations = ({ customSpot }) =>
+	SITUATIONS.filter((name) => !customSpot || SITUATION_RECORDS[name].keepsSite);
+
+/** Returns `scenario` without the remembered choices that its spot rules out. */
+export const resolveScenario = (scenario) => {
+	const settings = listSettings(scenario);
+	const resolved = {
+		...scenario,
+		setting:
+			[scenario.setting, DEFAULT_SCENARIO.setting].find((name) => settings.includes(name)) ??
+			settings[0],
+	};
+	if (!listSituations(scenario).includes(scenario.obstacle))
+		resolved.obstacle = DEFAULT_SCENARIO.obstacle;
+	return isGarageScenario(resolved) ? { ...resolved, night: false, rain: false } : resolved;
 };
 
 export const hasAid = (scenario, aid) => AIDS.indexOf(scenario.aid) >= AIDS.indexOf(aid);

@@ -10,17 +10,18 @@ import { toRadians } from "./geometry/angles";
  * @property {boolean} [blocksOverhang] The bumpers may not swing over the curb.
  * @property {boolean} [isMarked] Painted lines limit the spot instead of the neighbors.
  * @property {boolean} [hasTraffic]
+ * @property {boolean} [keepsSite] It changes nothing that stands still, so it suits a custom spot.
  */
 
 /** @type {Record<string, Situation>} */
 export const SITUATION_RECORDS = {
-	none: {},
+	none: { keepsSite: true },
 	angledCar: { neighborSkewRad: toRadians(6) },
 	post: { hasPost: true, blocksOverhang: true },
 	van: { neighborStyle: "van" },
 	highCurb: { hasHighCurb: true, blocksOverhang: true },
 	markedSpot: { isMarked: true },
-	traffic: { hasTraffic: true },
+	traffic: { hasTraffic: true, keepsSite: true },
 };
 
 export const getSituation = (scenario) => SITUATION_RECORDS[scenario.obstacle];

@@ -18,6 +18,7 @@ export const SETTING_ICONS = {
 	downtown: "business-outline",
 	residential: "home-outline",
 	seaside: "boat-outline",
+	garage: "cube-outline",
 };
 
 export const AID_ICONS = {

@@ -5,6 +5,7 @@ import { formatCircle, formatRectangle, formatSvg, repeatAlongX } from "./svgPat
 
 const CURB_WIDTH_M = 0.15;
 const HIGH_CURB_WIDTH_M = 0.28;
+const WALL_WIDTH_M = 0.24;
 const SIDEWALK_WIDTH_M = 1.2;
 const PAVING_LENGTH_M = 1.05;
 
@@ -57,7 +58,24 @@ const SCENERY_BUILDERS = {
 	],
 };
 
-/** The curb, the sidewalk and the scenery of `setting`, in a frame whose +y leaves the road. */
+const listSidewalkLayers = (region, depthM, curb, setting) => [
+	["sidewalk", formatBand(region, 0, depthM)],
+	[
+		"pavingJoint",
+		repeatAlongX(region, PAVING_LENGTH_M, (x) => formatRectangle(x, 0, x + 0.04, SIDEWALK_WIDTH_M)),
+	],
+	curb.isHigh
+		? ["highCurb", formatBand(region, 0, HIGH_CURB_WIDTH_M)]
+		: ["curb", formatBand(region, 0, CURB_WIDTH_M)],
+	...SCENERY_BUILDERS[setting](region, depthM),
+];
+
+const listWallLayers = (region, depthM) => [
+	["concrete", formatBand(region, 0, depthM)],
+	["wall", formatBand(region, 0, WALL_WIDTH_M)],
+];
+
+/** A wall, or the curb, sidewalk and scenery of `setting`, in a frame whose +y leaves the road. */
 export const Roadside = ({ curb, setting }) => {
 	const colors = useDiagramColors();
 	const { visibleRegion: region } = useProjection();
@@ -65,19 +83,12 @@ export const Roadside = ({ curb, setting }) => {
 	if (visibleDepthM <= 0) return null;
 
 	const depthM = visibleDepthM + 2 * SIDEWALK_WIDTH_M;
-	const layers = [
-		["sidewalk", formatBand(region, 0, depthM)],
-		[
-			"pavingJoint",
-			repeatAlongX(region, PAVING_LENGTH_M, (x) =>
-				formatRectangle(x, 0, x + 0.04, SIDEWALK_WIDTH_M),
-			),
-		],
-		curb.isHigh
-			? ["highCurb", formatBand(region, 0, HIGH_CURB_WIDTH_M)]
-			: ["curb", formatBand(region, 0, CURB_WIDTH_M)],
-		...SCENERY_BUILDERS[setting](region, depthM),
-	];
+	const layers = (curb.obstacleType ? listWallLayers : listSidewalkLayers)(
+		region,
+		depthM,
+		curb,
+		setting,
+	);
 
 	return (
 		<G transform={formatSvg`translate(0 ${curb.y}) scale(1 ${-curb.roadSign})`}>

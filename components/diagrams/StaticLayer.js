@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Path, Rect } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { OBSTACLE_TYPES } from "../../simulation/layout/obstacleTypes";
 import { CarShape, getOutlineProps } from "./CarShape";
 import { useProjection } from "./ProjectionContext";
 import { Roadside } from "./Roadside";
@@ -14,11 +15,20 @@ const isNearRegion = ({ x, y, lengthM }, region) =>
 	y > region.minY - lengthM &&
 	y < region.maxY + lengthM;
 
-/** Everything in a layout that stands still: roadsides, painted lines, parked cars and posts. */
+/** Everything in a layout that stands still: roadsides, painted lines, parked cars, walls and posts. */
 export const StaticLayer = memo(function StaticLayer({ layout }) {
 	const colors = useDiagramColors();
 	const { visibleRegion } = useProjection();
 	const { curbs, markings, obstacles, scenario } = layout;
+	const shapeStyles = {
+		wall: { fill: colors.wall },
+		column: {
+			fill: colors.post,
+			stroke: colors.post,
+			strokeOpacity: 0.3,
+			strokeWidth: POST_HALO_WIDTH_M,
+		},
+	};
 
 	return (
 		<>
@@ -46,10 +56,7 @@ export const StaticLayer = memo(function StaticLayer({ layout }) {
 					<Rect
 						key={index}
 						{...getOutlineProps(obstacle)}
-						fill={colors.post}
-						stroke={colors.post}
-						strokeOpacity={0.3}
-						strokeWidth={POST_HALO_WIDTH_M}
+						{...shapeStyles[OBSTACLE_TYPES[obstacle.obstacleType].shape]}
 						transform={formatPoseTransform(obstacle)}
 					/>
 				);

@@ -1,7 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useWindowClass } from "../../hooks/useWindowClass";
-import { AIDS, getManeuver, SETTINGS, SITUATIONS } from "../../simulation";
+import {
+	AIDS,
+	getManeuver,
+	isGarageScenario,
+	listSettings,
+	listSituations,
+} from "../../simulation";
 import { AID_ICONS, SETTING_ICONS, SITUATION_ICONS } from "../../theme/lessonIcons";
 import { ChoiceCard } from "../ChoiceCard";
 import { ChoiceChips } from "../ChoiceChips";
@@ -11,7 +17,7 @@ import { Section } from "../Section";
 import { SwitchRow } from "../SwitchRow";
 import { RadioSection } from "./RadioSection";
 
-const MIN_SETTING_ROW_WIDTH = 300;
+const MIN_SETTING_TILE_WIDTH = 100;
 
 /** The situation, setting, time, weather and aid of `scenario`. `onChange` gets the changed field. */
 export const ConditionPickers = ({ scenario, onChange }) => {
@@ -21,11 +27,17 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 	// On a phone in landscape, the preview takes about half of the width.
 	const columnWidth = isLandscapePhone ? scaledWidth / 2 : scaledWidth;
 	const siteType = getManeuver(scenario.maneuverId).siteType;
+	const settings = listSettings(scenario);
+	// Every row has the same number of tiles.
+	const settingColumnCount =
+		[4, 3, 2].find(
+			(count) => settings.length % count === 0 && count * MIN_SETTING_TILE_WIDTH <= columnWidth,
+		) ?? 1;
 
 	return (
 		<>
 			<RadioSection title={t("setup.situation")} columnCount={columnCount}>
-				{SITUATIONS.map((obstacle) => (
+				{listSituations(scenario).map((obstacle) => (
 					<ChoiceCard
 						key={obstacle}
 						icon={SITUATION_ICONS[obstacle]}
@@ -36,41 +48,42 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 					/>
 				))}
 			</RadioSection>
-			<RadioSection
-				title={t("setup.setting")}
-				columnCount={columnWidth < MIN_SETTING_ROW_WIDTH ? 1 : SETTINGS.length}
-			>
-				{SETTINGS.map((setting) => (
-					<MenuTile
-						key={setting}
-						role="radio"
-						aria-checked={setting === scenario.setting}
-						icon={SETTING_ICONS[setting]}
-						label={t(`names.setting.${setting}`)}
-						onPress={() => onChange({ setting })}
+			{settings.length > 1 && (
+				<RadioSection title={t("setup.setting")} columnCount={settingColumnCount}>
+					{settings.map((setting) => (
+						<MenuTile
+							key={setting}
+							role="radio"
+							aria-checked={setting === scenario.setting}
+							icon={SETTING_ICONS[setting]}
+							label={t(`names.setting.${setting}`)}
+							onPress={() => onChange({ setting })}
+						/>
+					))}
+				</RadioSection>
+			)}
+			{!isGarageScenario(scenario) && (
+				<Section title={t("setup.timeAndWeather")}>
+					<ChoiceChips
+						label={t("setup.time")}
+						options={[
+							{ value: false, label: t("setup.day") },
+							{ value: true, label: t("setup.night") },
+						]}
+						value={scenario.night}
+						onChange={(night) => onChange({ night })}
 					/>
-				))}
-			</RadioSection>
-			<Section title={t("setup.timeAndWeather")}>
-				<ChoiceChips
-					label={t("setup.time")}
-					options={[
-						{ value: false, label: t("setup.day") },
-						{ value: true, label: t("setup.night") },
-					]}
-					value={scenario.night}
-					onChange={(night) => onChange({ night })}
-				/>
-				<Panel style={styles.rainPanel}>
-					<SwitchRow
-						icon="rainy-outline"
-						title={t("setup.rain")}
-						description={t("setup.rainDescription")}
-						value={scenario.rain}
-						onChange={(rain) => onChange({ rain })}
-					/>
-				</Panel>
-			</Section>
+					<Panel style={styles.rainPanel}>
+						<SwitchRow
+							icon="rainy-outline"
+							title={t("setup.rain")}
+							description={t("setup.rainDescription")}
+							value={scenario.rain}
+							onChange={(rain) => onChange({ rain })}
+						/>
+					</Panel>
+				</Section>
+			)}
 			<RadioSection title={t("setup.aid")} columnCount={columnCount}>
 				{AIDS.map((aid) => (
 					<ChoiceCard

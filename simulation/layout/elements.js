@@ -9,6 +9,7 @@ export const PARKED_SIZES = {
 	van: { lengthM: 5.9, widthM: 2.05 },
 };
 
+export const CEILING_HEIGHT_M = 2.6;
 const CURB_HEIGHT_M = 0.12;
 const HIGH_CURB_HEIGHT_M = 0.3;
 const MARKING_WIDTH_M = 0.1;
@@ -37,6 +38,17 @@ export const createCurb = (y, roadSign, isHigh) => ({
 	heightM: isHigh ? HIGH_CURB_HEIGHT_M : CURB_HEIGHT_M,
 	isHigh,
 });
+
+/** A garage has a wall where a lot has a curb. */
+export const createWallCurb = (y, roadSign) => ({
+	...createCurb(y, roadSign, true),
+	heightM: CEILING_HEIGHT_M,
+	obstacleType: "wall",
+});
+
+/** Returns the name of an obstacle or a curb, as the `target` of a contact. */
+export const getTargetType = ({ obstacleType, isHigh }) =>
+	obstacleType ?? (isHigh ? "highCurb" : "curb");
 
 export const createMarking = (role, x1, y1, x2, y2) => ({
 	role,

@@ -1,5 +1,5 @@
 import { getManeuver } from "../maneuvers";
-import { DEFAULT_SEAT } from "../scenario";
+import { DEFAULT_SEAT, isGarageScenario, resolveScenario } from "../scenario";
 import { getSituation, SITUATION_RECORDS } from "../situations";
 import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
 import { createVehicle } from "../vehicle";
@@ -20,6 +20,7 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
  * @property {{ minY: number, maxY: number }} lane
  * @property {{ minX: number, maxX: number }} bounds The practice area.
  * @property {number} roadWidthM
+ * @property {number} [ceilingHeightM] In a garage, whose curbs are walls.
  * @property {Pose} startPose Where a maneuver without an approach starts.
  * @property {Pose} startOffset What a maneuver with an approach adds to the taught start.
  * @property {Pose} targetPose
@@ -40,8 +41,9 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
 
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
-/** @returns {Layout} The geometry of `scenario` for the CarModel `car`, as JSON-serializable data. */
-export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) => {
+/** @returns {Layout} The geometry of a scenario for the CarModel `car`, as JSON-serializable data. */
+export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) => {
+	const scenario = resolveScenario(chosenScenario);
 	const maneuver = getManeuver(scenario.maneuverId);
 	const { siteType } = maneuver;
 	const { aid, customSpot, seed } = scenario;
@@ -52,6 +54,7 @@ export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) => {
 			vehicle,
 			situation: SITUATION_RECORDS.none,
 			variation: TYPICAL_VARIATION,
+			isGarage: isGarageScenario(scenario),
 			...options,
 		});
 	const size = SPOT_SIZE_RECORDS[scenario.spotSize];

@@ -45,10 +45,24 @@ const COLUMN_TYPE = {
 	getHeightM: ({ heightM }) => heightM ?? MAX_COLUMN_FEATURE_Z,
 };
 
+const WALL_TYPE = {
+	shape: "wall",
+	getFeatures: ({ lengthM, widthM }) =>
+		[1, -1].flatMap((xSign) =>
+			[1, -1].map((ySign) => ({
+				name: "corner",
+				point: { x: (xSign * lengthM) / 2, y: (ySign * widthM) / 2, z: MAX_COLUMN_FEATURE_Z },
+				normal: { x: xSign * Math.SQRT1_2, y: ySign * Math.SQRT1_2 },
+			})),
+		),
+	getHeightM: ({ heightM }) => heightM,
+};
+
 export const OBSTACLE_TYPES = {
 	car: VEHICLE_TYPE,
 	van: VEHICLE_TYPE,
 	post: COLUMN_TYPE,
 	pillar: COLUMN_TYPE,
 	cone: COLUMN_TYPE,
+	wall: WALL_TYPE,
 };

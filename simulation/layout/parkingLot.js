@@ -1,31 +1,28 @@
 import { toRadians } from "../geometry/angles";
-import { getBoxBounds } from "../geometry/boxes";
-import { createRange } from "../geometry/scalars";
+import { mirrorName } from "../maneuvers";
+import { createBayLines, createRowSide, getRowPoint, ROW_SIDES } from "./bayRow";
 import {
+	CEILING_HEIGHT_M,
 	createCurb,
-	createMarking,
-	createNeighbor,
+	createWallCurb,
 	getCenteredPose,
 	PARKED_SIZES,
 } from "./elements";
 
-const BAYS_PER_SIDE = 5;
-/** A neighbor that is too wide for its own bay stays this far from the free one. */
-const MIN_LINE_GAP_M = 0.05;
-const MIN_NEIGHBOR_GAP_M = 0.25;
-const PILLAR_SIZE_M = 0.36;
-const PILLAR_INTRUSION_M = 0.05;
-const PILLAR_SETBACK_M = 1;
+/** The pillar of the "post" situation stands clear of the painted line. */
+const POST_GAP_M = 0.1;
 
-/** The parked cars on each side of the bay, nearest first. Near is the side that is passed first. */
-const ROW_SIDES = [
-	{ sideSign: -1, roles: ["nearNeighbor", "secondNearNeighbor"], bodyStyles: ["hatchback", "suv"] },
-	{
-		sideSign: 1,
-		roles: ["farNeighbor", "secondFarNeighbor", "thirdFarNeighbor"],
-		bodyStyles: ["sedan", "hatchback", "suv"],
-	},
-];
+/** @type {Record<string, import("./bayRow").BaySide>} By `customSpot.leftSide` or `rightSide`. */
+export const BAY_SIDE_RECORDS = {
+	car: {},
+	wall: { fixtureType: "wall" },
+	pillar: { fixtureType: "pillar" },
+	none: { isEmpty: true },
+};
+
+/** Returns the length of a bay that nobody has measured. */
+export const getStandardBayLengthM = (vehicle, neighborStyle) =>
+	Math.max(5, (PARKED_SIZES[neighborStyle]?.lengthM ?? 0) + 0.3, vehicle.lengthM + 0.7);
 
 const getBaySize = ({ maneuver, vehicle, size, customSpot }) => {
 	if (customSpot) return { widthM: customSpot.widthMm / 1000, aisleM: customSpot.aisleMm / 1000 };
@@ -39,82 +36,45 @@ const getBaySize = ({ maneuver, vehicle, size, customSpot }) => {
 	};
 };
 
-/** Returns the point at `y` that is `offsetM` from the bay's axis, positive toward the far side. */
-const getRowPoint = (row, offsetM, y) => ({
-	x: (offsetM - y * Math.cos(row.angleRad)) / Math.sin(row.angleRad),
-	y,
-});
-
-const createPillar = (row, sideSign) => ({
-	obstacleType: "pillar",
-	role: "pillar",
-	...getRowPoint(
-		row,
-		sideSign * ((row.widthM + PILLAR_SIZE_M) / 2 - PILLAR_INTRUSION_M),
-		-PILLAR_SETBACK_M,
-	),
-	headingRad: -row.angleRad,
-	lengthM: PILLAR_SIZE_M,
-	widthM: PILLAR_SIZE_M,
-	cornerRadiusM: 0.04,
-	heightM: 2.6,
-});
-
-/** Returns the obstacles on one side of the bay; `situation` applies to the nearest of them. */
-const createRowSide = (row, { sideSign, roles, bodyStyles }, situation, variation) => {
-	let freeOffsetM = row.widthM / 2 + (situation.hasPost ? PILLAR_SIZE_M : MIN_LINE_GAP_M);
-
-	const vehicles = roles.map((role, index) => {
-		const ownSituation = index === 0 ? situation : {};
-		const vehicle = {
-			...createNeighbor(role, bodyStyles[index], ownSituation, variation),
-			headingRad: sideSign * (ownSituation.neighborSkewRad ?? 0),
-		};
-		const halfExtentM = getBoxBounds(vehicle).maxY;
-		const offsetM = Math.max(
-			(index + 1) * row.widthM + variation.getBayOffsetM(),
-			freeOffsetM + halfExtentM,
-		);
-		freeOffsetM = offsetM + halfExtentM + MIN_NEIGHBOR_GAP_M;
-		// Drivers park up to the end of the bay, so a short car stands deeper than a long one.
-		const advanceM = Math.max(0, (row.lengthM - vehicle.lengthM) / 2 - variation.getBayEndGapM());
-		const isReversed = row.isPerpendicular && variation.isReversed(index);
+/** A custom spot's sides are as seen from the aisle: the far side of a bay on the right is its left. */
+const getBaySide = ({ maneuver, situation, customSpot }, sideSign) => {
+	if (customSpot) {
+		const side = sideSign > 0 ? mirrorName(maneuver.side) : maneuver.side;
+		const pillarMm = customSpot[`${side}PillarMm`];
 		return {
-			...vehicle,
-			...getRowPoint(row, sideSign * offsetM, -row.depthM / 2 - advanceM * Math.sin(row.angleRad)),
-			headingRad: vehicle.headingRad - row.angleRad + (isReversed ? Math.PI : 0),
+			...BAY_SIDE_RECORDS[customSpot[`${side}Side`] ?? "car"],
+			pillarSetbackM: pillarMm === undefined ? undefined : pillarMm / 1000,
 		};
-	});
-	return situation.hasPost ? [...vehicles, createPillar(row, sideSign)] : vehicles;
+	}
+	if (sideSign !== (maneuver.entry === "reverse" ? 1 : -1)) return {};
+	return {
+		situation,
+		...(situation.hasPost && { fixtureType: "pillar", fixtureGapM: POST_GAP_M }),
+	};
 };
 
-const createObstacles = (row, { maneuver, situation, variation }) => {
-	const innerSideSign = maneuver.entry === "reverse" ? 1 : -1;
-	return ROW_SIDES.flatMap((side) =>
-		createRowSide(row, side, side.sideSign === innerSideSign ? situation : {}, variation),
-	);
-};
-
-/** `lineNumber` counts away from the bay: -1 and 1 are its near and far lines. */
-const createBayLines = (row) =>
-	createRange(-BAYS_PER_SIDE - 0.5, BAYS_PER_SIDE + 0.5, 1).map((bayOffset) => {
-		const aisleEnd = getRowPoint(row, bayOffset * row.widthM, 0);
-		const curbEnd = getRowPoint(row, bayOffset * row.widthM, -row.depthM);
-		return {
-			...createMarking("bayLine", aisleEnd.x, aisleEnd.y, curbEnd.x, curbEnd.y),
-			lineNumber: bayOffset + Math.sign(bayOffset) / 2,
-		};
-	});
+const createObstacles = (row, options) =>
+	ROW_SIDES.flatMap((side) =>
+		createRowSide(row, side, getBaySide(options, side.sideSign), options.variation),
+	).filter(({ bodyStyle }) => !(bodyStyle && options.situation.isMarked));
 
 /** Returns a parking lot with the bays on the right; the spot's axis passes through the origin. */
 export const buildParkingLot = (options) => {
-	const { maneuver, vehicle, situation, variation } = options;
+	const { maneuver, vehicle, situation, variation, customSpot, isGarage } = options;
 	const { widthM, aisleM } = getBaySize(options);
-	const neighborLengthM = PARKED_SIZES[situation.neighborStyle]?.lengthM ?? 0;
-	const lengthM = Math.max(5, neighborLengthM + 0.3, vehicle.lengthM + 0.7);
+	const standardLengthM = getStandardBayLengthM(vehicle, situation.neighborStyle);
+	const lengthM = customSpot?.depthMm ? customSpot.depthMm / 1000 : standardLengthM;
 	const angleRad = toRadians(maneuver.bayAngleDeg);
 	const depthM = lengthM * Math.sin(angleRad) + widthM * Math.cos(angleRad);
-	const row = { widthM, lengthM, depthM, angleRad, isPerpendicular: maneuver.bayAngleDeg === 90 };
+	const row = {
+		widthM,
+		lengthM,
+		standardLengthM,
+		depthM,
+		angleRad,
+		isPerpendicular: maneuver.bayAngleDeg === 90,
+		isGarage,
+	};
 	const spot = {
 		...getRowPoint(row, 0, -depthM / 2),
 		headingRad: maneuver.entry === "reverse" ? Math.PI - angleRad : -angleRad,
@@ -125,10 +85,13 @@ export const buildParkingLot = (options) => {
 
 	return {
 		roadWidthM: aisleM,
+		...(isGarage && { ceilingHeightM: CEILING_HEIGHT_M }),
 		spot,
-		obstacles: situation.isMarked ? [] : createObstacles(row, options),
-		// The far side of the aisle is a high curb, because the body may not swing past the aisle.
-		curbs: [createCurb(-depthM, 1, Boolean(situation.hasHighCurb)), createCurb(aisleM, -1, true)],
+		obstacles: createObstacles(row, options),
+		// Outdoors the far side of the aisle is a high curb, because the body may not swing past it.
+		curbs: isGarage
+			? [createWallCurb(-depthM, 1), createWallCurb(aisleM, -1)]
+			: [createCurb(-depthM, 1, Boolean(situation.hasHighCurb)), createCurb(aisleM, -1, true)],
 		markings: createBayLines(row),
 		bounds: { minX: -20, maxX: 20 },
 		lane: { minY: 0, maxY: aisleM },
@@ -136,6 +99,6 @@ export const buildParkingLot = (options) => {
 		startOffset: variation.getStartOffset(),
 		targetPose: getCenteredPose(vehicle, spot),
 		correctionCounts: null,
-		blocksOverhang: Boolean(situation.blocksOverhang),
+		blocksOverhang: Boolean(isGarage || situation.blocksOverhang),
 	};
 };

@@ -7,8 +7,10 @@ import {
 	getInnerHalfWidthM,
 } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
+import { getTargetType } from "../layout/elements";
 import { getCornerCenters, getCurbProbe, getVehicleBox } from "../vehicle";
 
+const HARMLESS_TARGETS = ["curb", "bounds"];
 const BROAD_PHASE_MARGIN_M = 1;
 /** A contact this close to a rounded corner is named after the corner. */
 const CORNER_EXTENT_M = 0.15;
@@ -45,7 +47,7 @@ const createLineCollider = (target, { points, radiusM }, line) => {
 
 	return {
 		target,
-		isCollision: target === "highCurb",
+		isCollision: !HARMLESS_TARGETS.includes(target),
 		isNear: (vehicleBox) => getDistanceM(vehicleBox) <= vehicleBox.lengthM,
 		getClearanceM: getLineClearanceM,
 	};
@@ -58,7 +60,7 @@ export const createStaticColliders = ({ vehicle, obstacles, curbs, bounds }) => 
 	return [
 		...obstacles.map((obstacle) => createBoxCollider(obstacle.obstacleType, obstacle)),
 		...curbs.map((curb) =>
-			createLineCollider(curb.isHigh ? "highCurb" : "curb", getCurbProbe(vehicle, curb), {
+			createLineCollider(getTargetType(curb), getCurbProbe(vehicle, curb), {
 				x: 0,
 				y: curb.y,
 				normalX: 0,

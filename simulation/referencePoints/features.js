@@ -88,6 +88,7 @@ const findAnchorFeatures = ({ obstacles }, anchors) => {
 		const namedFeatures = featureLists
 			.get(obstacle)
 			.filter((feature) => (feature.name ?? name) === name);
+		if (namedFeatures.length === 0) return [];
 		const { point, normal } = findMinimum(namedFeatures, (feature) =>
 			feature.normal
 				? -feature.normal.x * Math.cos(localRad) - feature.normal.y * Math.sin(localRad)

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { BODY_STYLES } from "../../../simulation/body";
+import { BAY_SIDE_RECORDS } from "../../../simulation/layout/parkingLot";
 import { MANEUVERS } from "../../../simulation/maneuvers";
 import {
 	AIDS,
@@ -50,10 +51,23 @@ export const Seat = v.object({
 const SpotLength = createRangeSchema(CUSTOM_SPOT_LIMITS.lengthMm);
 const BayWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.widthMm);
 const AisleWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.aisleMm);
+const BaySide = v.optional(v.picklist(Object.keys(BAY_SIDE_RECORDS)));
+const PillarSetback = v.optional(createRangeSchema(CUSTOM_SPOT_LIMITS.leftPillarMm));
 
 export const CustomSpot = v.union([
 	v.object({ id: v.string(), name: v.string(), lengthMm: SpotLength }),
-	v.object({ id: v.string(), name: v.string(), widthMm: BayWidth, aisleMm: AisleWidth }),
+	v.object({
+		id: v.string(),
+		name: v.string(),
+		widthMm: BayWidth,
+		aisleMm: AisleWidth,
+		depthMm: v.optional(createRangeSchema(CUSTOM_SPOT_LIMITS.depthMm)),
+		leftSide: BaySide,
+		rightSide: BaySide,
+		leftPillarMm: PillarSetback,
+		rightPillarMm: PillarSetback,
+		isGarage: v.optional(v.boolean()),
+	}),
 ]);
 
 export const Scenario = v.object({
