@@ -41,3 +41,10 @@ export const getAttemptedVariantIds = (levelProgress, summaries) => {
 		(id) => id in levelProgress,
 	);
 };
+
+/** Returns `recentResults`, newest first, with the result of `summary` added. */
+export const addRecentResult = (recentResults = [], { sequence, passed, scenario, diagnosis }) =>
+	[{ sequence, passed, seed: scenario.seed ?? null, diagnosis }, ...recentResults].slice(
+		0,
+		RECENT_ATTEMPT_COUNT,
+	);
