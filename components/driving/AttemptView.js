@@ -18,8 +18,19 @@ import { getFrameStyle } from "./layout/rectangles";
 import { OverlayButton } from "./OverlayButton";
 import { PauseDialog } from "./PauseDialog";
 
-/** One attempt, from its first frame to its review. A restart mounts a new one. */
-export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
+/**
+ * One attempt, from its first frame to its review. A restart mounts a new one. A road test passes its
+ * `modeName`, a `Status` in place of the status pill, and an `Overlay` above the scene.
+ */
+export const AttemptView = ({
+	lesson,
+	level,
+	resumePoint,
+	modeName,
+	Status,
+	Overlay,
+	onRestart,
+}) => {
 	const { t } = useTranslation();
 	const [drivingModel] = useState(() =>
 		createDrivingModel(createAttemptSimulation({ lesson, level, resumePoint })),
@@ -53,7 +64,8 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 		<DrivingView
 			drivingModel={drivingModel}
 			screenLayout={screenLayout}
-			modeName={t(resumePoint ? "names.practice" : `names.level.${level}`)}
+			Status={Status}
+			modeName={modeName ?? t(resumePoint ? "names.practice" : `names.level.${level}`)}
 			onPause={pause}
 			gear={snapshot.gear}
 			step={shownStep}
@@ -73,6 +85,14 @@ export const AttemptView = ({ lesson, level, resumePoint, onRestart }) => {
 			{level === "cues" && <CuePulse drivingModel={drivingModel} frame={frames.main} />}
 			{message && (
 				<CoachCaption message={message} screenLayout={screenLayout} isAudible={isRunning} />
+			)}
+			{Overlay && (
+				<Overlay
+					drivingModel={drivingModel}
+					snapshot={snapshot}
+					screenLayout={screenLayout}
+					isRunning={isRunning}
+				/>
 			)}
 			<ContactWarning simulation={simulation} snapshot={snapshot} frame={frames.main} />
 			<DriverControls

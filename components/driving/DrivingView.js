@@ -27,6 +27,7 @@ export const DrivingView = ({
 	drivingModel,
 	screenLayout,
 	modeName,
+	Status = StatusPill,
 	onPause,
 	gear,
 	step,
@@ -109,7 +110,12 @@ export const DrivingView = ({
 							frame={frames.lookButton}
 							onLook={showSeatView}
 						/>
-						<StatusPill modeName={modeName} layout={layout} frame={frames.status} />
+						<Status
+							drivingModel={drivingModel}
+							modeName={modeName}
+							layout={layout}
+							frame={frames.status}
+						/>
 						<MirrorInsets
 							drivingModel={drivingModel}
 							frames={frames}

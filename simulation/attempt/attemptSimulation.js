@@ -1,7 +1,10 @@
+import { createCheckPrompter } from "../coach/checkPrompter";
 import { createCueCoach } from "../coach/cueCoach";
 import { createGuidedCoach } from "../coach/guidedCoach";
 import { checkDrive } from "../rules/passChecks";
 import { getRuleSet } from "../rules/ruleSets";
+import { createLookTimer } from "../safety/looks";
+import { createTurnSignal } from "../safety/turnSignal";
 import { scoreAttempt } from "../scoring/scoreAttempt";
 import { createTrackRecorder } from "../traffic/trackRecorder";
 import { GEAR_DIRECTIONS } from "../vehicle";
@@ -18,13 +21,20 @@ const CONTACT_RELEASE_M = 0.08;
 /** Returns one attempt at `lesson`. docs/attempts.md describes the interface. */
 export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) => {
 	const start = getAttemptStart(lesson, resumePoint);
-	const input = { wheelRad: start.wheelRad, gear: start.gear, isThrottlePressed: false };
+	const input = {
+		wheelRad: start.wheelRad,
+		gear: start.gear,
+		isThrottlePressed: false,
+		gaze: null,
+		signal: null,
+	};
 	const engine = createEngine(lesson, start.pose, input);
 	const { state } = engine;
 	const draft = {
 		status: "driving",
 		hasMoved: false,
 		gear: state.gear,
+		signal: null,
 		plan: lesson.plan,
 		step: null,
 		stepNumber: 0,
@@ -37,11 +47,14 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		instruction: null,
 		needsGear: null,
 		needsWheel: null,
+		checkAction: null,
 		hazard: null,
 	};
 	const { publish, queueEvent, subscribe, getSnapshot } = createSnapshotStore(draft);
 	const trace = createTrace(state);
 	const { events, logEvent, logInputChanges } = createEventLog(state, trace, input);
+	const turnSignal = createTurnSignal(state, input);
+	const lookTimer = createLookTimer(state, input, (gaze) => logEvent("lookCounted", { gaze }));
 	const trackRecorder = createTrackRecorder(engine.traffic.bodies);
 
 	// Fixing a park takes as many moves as the place where the car stands calls for.
@@ -52,6 +65,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	/** @returns {import("../rules/criteria").Drive} */
 	const getDrive = (plannedSegments = []) => ({
 		layout: scoredLayout,
+		level,
 		plan: lesson.plan,
 		startPose: start.skippedSegments.length > 0 ? lesson.plan.startPose : start.pose,
 		segments: [...start.skippedSegments, ...trace, ...plannedSegments],
@@ -68,6 +82,8 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		queueEvent,
 		getChecks: (plannedSegments) => checkDrive(getDrive(plannedSegments)),
 	});
+	const prompter = level === "guided" ? createCheckPrompter(state, draft, getDrive) : null;
+	const isTimed = Boolean(lesson.layout.ruleSet?.time);
 	let contactTravelledM = 0;
 	let result = null;
 
@@ -102,7 +118,9 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 				limits.speedMps = 0;
 				return;
 			}
+			turnSignal.update();
 			logInputChanges();
+			lookTimer.update();
 			trackRecorder.recordSampleIfDue(state.timeS);
 			coach?.beforeMove?.(limits);
 		},
@@ -115,6 +133,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 			if (contact && contact.colliderIndex !== draft.contact?.colliderIndex) recordContact(contact);
 			const { step, plan } = state;
 			coach?.afterMove(distanceM, contact);
+			prompter?.afterMove(distanceM);
 			if (state.plan !== plan)
 				logEvent("replanned", { stepIndex: step?.index ?? plan.steps.length });
 		},
@@ -123,6 +142,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 	const publishState = () => {
 		if (isEnded()) state.sensors.nearestM = Infinity;
 		draft.gear = state.gear;
+		draft.signal = input.signal;
 		draft.plan = state.plan;
 		draft.step = state.step;
 		draft.stepCount = state.plan.steps.length;
@@ -156,8 +176,10 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		level,
 		input,
 		state,
+		events,
 		advance,
-		isIdle: () => isEnded() || engine.isIdle(),
+		isIdle: () =>
+			isEnded() || (!isTimed && engine.isIdle() && turnSignal.isIdle() && lookTimer.isIdle()),
 		stop: engine.stop,
 		subscribe,
 		getSnapshot,

@@ -1,3 +1,4 @@
+import { createDemoChecks } from "./demoChecks";
 import { createEngine } from "./engine";
 import { createSnapshotStore } from "./snapshotStore";
 import { stepToward } from "../physics/timeStep";
@@ -27,10 +28,14 @@ export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 		step: steps[0],
 		stepNumber: 1,
 		stepCount: steps.length,
+		checkIds: [],
+		checkAction: null,
+		signal: null,
 		hazard: null,
 		isHeld: false,
 	};
 	const { publish, queueEvent, subscribe, getSnapshot } = createSnapshotStore(draft);
+	const checks = createDemoChecks(lesson, state, draft);
 	const progress = {};
 	let moveOffTimeS = 0;
 
@@ -41,7 +46,7 @@ export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 	/** A held instruction is never replaced, so no sentence is cut off by the next road user. */
 	const updateHazard = () => {
 		if (draft.isHeld) return;
-		const hazard = isPlaying() ? traffic.getHazard() : null;
+		const hazard = isPlaying() && state.timeS >= moveOffTimeS ? traffic.getHazard() : null;
 		draft.isHeld = isNarrated && hazard !== null && hazard !== draft.hazard;
 		draft.hazard = hazard;
 	};
@@ -50,6 +55,7 @@ export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 		draft.gear = input.gear;
 		draft.step = state.step;
 		draft.stepNumber = state.step.index + 1;
+		checks.update(isPlaying());
 		updateHazard();
 		publish();
 	};
@@ -83,7 +89,7 @@ export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 		draft.isHeld = isNarrated;
 		draft.hazard = null;
 		input.gear = step.gear;
-		moveOffTimeS = state.timeS + LOOK_DURATION_S;
+		moveOffTimeS = state.timeS + checks.start(step) + LOOK_DURATION_S;
 		setStep(step);
 		publishState();
 	};
@@ -109,7 +115,9 @@ export const createDemoSimulation = (lesson, { isNarrated = false } = {}) => {
 		publishState();
 	};
 
-	const isWaiting = () => !isPlaying() || (draft.isHeld && input.wheelRad === state.targetWheelRad);
+	const isWaiting = () =>
+		!isPlaying() ||
+		(draft.isHeld && state.timeS >= moveOffTimeS && input.wheelRad === state.targetWheelRad);
 
 	playStep(steps[0]);
 	return {

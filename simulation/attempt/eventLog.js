@@ -1,13 +1,13 @@
 /**
  * @typedef {object} AttemptEvent Also has the fields of its type.
- * @property {"gearChanged" | "contact" | "replanned" | "ended"} eventType
+ * @property {"gearChanged" | "gazeChanged" | "lookCounted" | "signalChanged" | "contact" | "replanned" | "ended"} eventType
  * @property {number} timeS Simulation time.
  * @property {number} pathIndex The sample of the trace at which the car was.
  */
 import { roundToDigits } from "../geometry/scalars";
 
 /** A change of one of these fields of `input` is logged as `<field>Changed`, with the new value. */
-const LOGGED_INPUT_FIELDS = ["gear"];
+const LOGGED_INPUT_FIELDS = ["gear", "gaze", "signal"];
 
 /** Returns the log of an attempt's discrete events. Unlike `trace`, it also grows at a standstill. */
 export const createEventLog = (state, trace, input) => {

@@ -1,3 +1,4 @@
+import { getTargetType } from "../layout/elements";
 import { createSweepTargets, sweepSegment } from "../physics/sweep";
 import { GEAR_DIRECTIONS, MAX_WHEEL_RAD } from "../vehicle";
 
@@ -69,7 +70,7 @@ export const createDualBrake = (layout, state, input) => {
 		/** Returns what the car was about to touch, as the `target` of a contact, or null. */
 		intervene: () => {
 			const { limit } = sweepAhead(REPEAT_ALLOWANCE_M - 2 * OBSTACLE_CLEARANCE_M);
-			const target = limit && (limit.obstacleType ?? (limit.isHigh ? "highCurb" : "curb"));
+			const target = limit && getTargetType(limit);
 			lastWarning = { gear: state.gear, wheelRad: input.wheelRad, target };
 			return target;
 		},

@@ -76,7 +76,6 @@ export const measureStepProgress = (step, pose, wheelbaseM, progress = {}) => {
 export const trackStep = (state, step, wheelbaseM, progress) => {
 	if (step) measureStepProgress(step, state.pose, wheelbaseM, progress);
 	state.step = step;
-	state.signal = step?.signal ?? null;
 	state.remainingM = step ? Math.max(0, progress.remainingM) : Infinity;
 	state.cueIntensity = Math.max(0, 1 - state.remainingM / CUE_DISTANCE_M);
 };

@@ -4,6 +4,7 @@ import { CRITERIA } from "../rules/criteria";
 import { countDrivenMoves } from "../rules/moves";
 import { areChecksPassed, checkDrive, findCheck } from "../rules/passChecks";
 import { measurePose } from "../rules/passLimits";
+import { listSafetyChecks } from "../safety/safetyChecks";
 import { findMinimum } from "../search";
 import { diagnoseAttempt } from "./diagnosis";
 import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
@@ -17,6 +18,7 @@ import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
  * @property {boolean} isPractice The attempt began part of the way through the maneuver.
  * @property {import("../rules/passChecks").Check[]} checks
  * @property {boolean} passed Every check has passed.
+ * @property {import("../safety/safetyChecks").SafetyCheck[]} safetyChecks The signals and looks.
  * @property {boolean} collided
  * @property {number} finalAngleDeg To the axis of the spot.
  * @property {number | null} curbDistanceCm Null where the rule set has no curb distance.
@@ -102,6 +104,7 @@ export const scoreAttempt = ({
 		moves: countDrivenMoves(drive),
 		collided: contacts.some(({ isCollision }) => isCollision),
 		isPractice,
+		safetyChecks: listSafetyChecks(drive),
 		turnTimings,
 		path: trace.map(toPathPoint),
 		events,

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { CRITERIA } from "../../../simulation/rules/criteria";
+import { SAFETY_CHECKS } from "../../../simulation/safety/checkRecords";
 import { ACTOR_SIZES } from "../../../simulation/traffic/bodies";
 import { migrateAttempt, migrateAttemptIndex, migrateAttemptPage } from "./attemptsVersion1";
 import { Car, Count, Level, ManeuverId, Scenario, Seat, Timestamp } from "./fields";
@@ -63,11 +64,27 @@ const Contact = v.looseObject({
 	y: v.number(),
 });
 
-const hasValidIndexes = ({ plan, path, turnTimings, events, contacts, diagnosis, resumePoint }) =>
+const SafetyCheck = v.looseObject({
+	id: v.picklist(Object.keys(SAFETY_CHECKS)),
+	isMade: v.boolean(),
+	timeS: v.number(),
+	pathIndex: Count,
+});
+
+const hasValidIndexes = ({
+	plan,
+	path,
+	turnTimings,
+	events,
+	contacts,
+	safetyChecks,
+	diagnosis,
+	resumePoint,
+}) =>
 	[...turnTimings, diagnosis, resumePoint].every(
 		(entry) => (entry?.stepIndex ?? -1) < plan.steps.length,
 	) &&
-	[...turnTimings, ...events, ...contacts].every(
+	[...turnTimings, ...events, ...contacts, ...safetyChecks].every(
 		({ pathIndex }) => (pathIndex ?? -1) < path.length,
 	);
 
@@ -81,6 +98,7 @@ const Attempt = v.pipe(
 		path: Path,
 		events: v.array(AttemptEvent),
 		contacts: v.array(Contact),
+		safetyChecks: v.array(SafetyCheck),
 		roadUserTracks: v.array(
 			v.object({ actorType: v.picklist(Object.keys(ACTOR_SIZES)), path: Path }),
 		),

@@ -78,6 +78,7 @@ export const migrateAttempt = (attempt) => {
 		},
 		contacts,
 		events: contacts,
+		safetyChecks: [],
 		roadUserTracks: [],
 	};
 };

@@ -20,6 +20,7 @@ export const createResult = ({ scenario, ...fields } = {}) => ({
 	path: [{ t: 0, x: 0, y: 3, headingDeg: 0 }],
 	events: [],
 	contacts: [],
+	safetyChecks: [],
 	roadUserTracks: [],
 	turnTimings: [],
 	diagnosis: { cause: "none", stepIndex: null, amount: null, outcome: null },
