@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { usePalette } from "../context/PaletteContext";
-import { createComparisonRenderer } from "./createComparisonRenderer";
+import { createStepViewRenderer } from "./createStepViewRenderer";
 import { SceneCanvas } from "./SceneCanvas";
 
 /**
@@ -11,13 +11,21 @@ export const SeatComparison = ({ layout, step, actualPose, viewports, onError, s
 	const backgroundColor = usePalette().panelBackground;
 
 	const createSceneRenderer = useCallback(
-		(renderer) => createComparisonRenderer(renderer, layout),
+		(renderer) => createStepViewRenderer(renderer, layout),
 		[layout],
 	);
 
 	const drawFrame = useCallback(
 		(sceneRenderer, size) => {
-			sceneRenderer.drawFrame({ step, actualPose, viewports, backgroundColor }, size);
+			sceneRenderer.drawFrame(
+				{
+					step,
+					poses: [actualPose, step.triggerPose],
+					viewports: [viewports.actual, viewports.expected],
+					backgroundColor,
+				},
+				size,
+			);
 			return false;
 		},
 		[step, actualPose, viewports, backgroundColor],
