@@ -38,7 +38,7 @@ const getOwnerKey = (cue, { textKey, gaze }, owner) => {
 const writeSubject = (cue, step, t) => {
 	const [owner, featureName] = cue.featureId.split(".");
 	if (OBSTACLE_TYPES[cue.obstacleType]?.shape === "column")
-		return t(`lesson.subject.${cue.obstacleType}`);
+		return t(`lesson.subject.${cue.obstacleType}`, { context: owner });
 	// Through a window a line is long, so the caption has to say which part of it.
 	const isSeenThroughWindow = cue.cueType === "edge" && !MIRROR_GAZES.includes(step.gaze);
 	if (!featureName && !isSeenThroughWindow)
@@ -67,6 +67,12 @@ export const getTargetKey = ({ featureId, obstacleType }) =>
 		? `${featureId}Car`
 		: (obstacleType ?? "curb");
 
+const writeGap = (cue, _, format) =>
+	format.t(`lesson.condition.${cue.cueType}`, {
+		distance: describeDistance(cue.gapM, format),
+		gap: format.t(`lesson.gap.${getTargetKey(cue)}`),
+	});
+
 const CONDITION_WRITERS = {
 	landmark: writeLineUp,
 	edge: writeLineUp,
@@ -77,11 +83,11 @@ const CONDITION_WRITERS = {
 			position: t(`lesson.barPosition.${cue.partId}`),
 			bar: t(`lesson.bar.${cue.barIndex}`),
 		}),
-	gap: (cue, _, format) =>
-		format.t("lesson.condition.gap", {
-			distance: describeDistance(cue.gapM, format),
-			gap: format.t(`lesson.gap.${getTargetKey(cue)}`),
-		}),
+	gap: writeGap,
+	spacing: writeGap,
+	pastSpot: ({ gapM }, _, { t }) =>
+		t(gapM > 0 ? "lesson.condition.pastSpot" : "lesson.condition.levelWithSpot"),
+	midLane: (_, __, { t }) => t("lesson.condition.midLane"),
 	angle: ({ angleDeg }, _, { t }) =>
 		t("lesson.condition.angle", { angle: describeAngle(angleDeg) }),
 	parallel: ({ featureId }, _, { t }) => t(`lesson.condition.parallel.${featureId}`),

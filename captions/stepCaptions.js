@@ -59,13 +59,16 @@ export const describeStep = (step, layout, format) => {
 		spotSide: t(`lesson.side.${layout.maneuver.side}`),
 		trafficSide: t(`lesson.side.${mirrorName(layout.maneuver.side)}`),
 	};
+	const passedEndType = layout.ends?.[layout.maneuver.passedEnd] ?? "car";
+	const context = passedEndType === "car" ? undefined : "noCar";
 	const writePreparation = (distanceFormat) =>
 		t(`lesson.preparation.${getPreparationKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheel}`, sides),
+			context: passedEndType,
 			distance: step.sideGapM && describeDistance(step.sideGapM, distanceFormat),
 		});
 	const observation = joinSentences(
-		step.startsFix && t(`lesson.fix.${step.fixId}.reason`),
+		step.startsFix && t(`lesson.fix.${step.fixId}.reason`, { context }),
 		step.observation && t(`lesson.observation.${step.observation}`, sides),
 	);
 	const stopRule = writeStopRule(step, format);
@@ -88,7 +91,7 @@ export const describeStep = (step, layout, format) => {
 		nextAction: t(`lesson.nextAction.${getNextActionKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheelTarget}`, sides),
 		}),
-		explanation: t(`lesson.explanation.${step.textKey}`),
+		explanation: t(`lesson.explanation.${step.textKey}`, { context }),
 		spokenPreparation,
 		spokenCaption,
 		spokenText: joinSentences(spokenPreparation, spokenCaption, stopRule),

@@ -1,11 +1,15 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { getManeuver } from "../simulation/maneuvers";
+import { isRoadTestAttempt } from "../simulation/roadTests";
 
 const createLessonNames = (t) => {
 	const getFamilyName = (family) => t(`names.family.${family}`);
 	const getLevelName = (level) => t(`names.level.${level}`);
-	const getSpotName = ({ customSpot, spotSize }) => customSpot?.name ?? t(`names.spot.${spotSize}`);
+	const getSpotName = ({ roadTestId, customSpot, spotSize }) =>
+		roadTestId
+			? t(`roadTest.name.${roadTestId}`)
+			: (customSpot?.name ?? t(`names.spot.${spotSize}`));
 
 	const getVariantName = (maneuverId) => {
 		const maneuver = getManeuver(maneuverId);
@@ -22,7 +26,8 @@ const createLessonNames = (t) => {
 		getVariantName,
 		getLevelName,
 		getSpotName,
-		getLessonSummary: (scenario, level) => `${getLevelName(level)} · ${getSpotName(scenario)}`,
+		getLessonSummary: (scenario, level) =>
+			`${isRoadTestAttempt({ scenario, level }) ? t("roadTest.title") : getLevelName(level)} · ${getSpotName(scenario)}`,
 	};
 };
 

@@ -3,6 +3,7 @@ export { buildScenarioLayout } from "./layout";
 export { FAMILIES, getManeuver, MANEUVERS } from "./maneuvers";
 export { createLesson } from "./lesson";
 export { planManeuver, planRecovery } from "./planner";
+export { ROAD_TESTS } from "./roadTests";
 export * from "./scenario";
 export { findSmallestSpot } from "./smallestSpot";
 export { createVehicle } from "./vehicle";

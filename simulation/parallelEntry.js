@@ -2,7 +2,7 @@
 // curb-side mirror follow. R is the turning radius, W the width and θ the angle to the curb.
 
 /** The distance from the curb to the outer side of a typical parked car. */
-const ROW_WIDTH_M = 1.98;
+export const ROW_WIDTH_M = 1.98;
 
 /**
  * The curb distance at which the last arc would end. It is short of the 20 cm that the routine aims

@@ -1,5 +1,5 @@
 import { getManeuver } from "./maneuvers";
-import { SITUATION_RECORDS } from "./situations";
+import { getSituation, isSizedBySpotSize, SITUATION_RECORDS } from "./situations";
 import { SPOT_SIZE_RECORDS } from "./spotSizes";
 
 export const LEVELS = ["guided", "cues", "test"];
@@ -55,8 +55,13 @@ export const listSettings = ({ maneuverId, customSpot }) => {
 };
 
 /** Returns the situations that suit `scenario`. A custom spot describes its own surroundings. */
-export const listSituations = ({ customSpot }) =>
-	SITUATIONS.filter((name) => !customSpot || SITUATION_RECORDS[name].keepsSite);
+export const listSituations = ({ maneuverId, customSpot }) =>
+	SITUATIONS.filter((name) => {
+		const { keepsSite, isOffered = () => true } = SITUATION_RECORDS[name];
+		return (!customSpot || keepsSite) && isOffered(getManeuver(maneuverId));
+	});
+
+export const hasSpotSize = (scenario) => isSizedBySpotSize(getSituation(scenario));
 
 /** Returns `scenario` without the remembered choices that its spot rules out. */
 export const resolveScenario = (scenario) => {
@@ -69,7 +74,11 @@ export const resolveScenario = (scenario) => {
 	};
 	if (!listSituations(scenario).includes(scenario.obstacle))
 		resolved.obstacle = DEFAULT_SCENARIO.obstacle;
+	if (!hasSpotSize(resolved)) resolved.spotSize = DEFAULT_SCENARIO.spotSize;
 	return isGarageScenario(resolved) ? { ...resolved, night: false, rain: false } : resolved;
 };
+
+/** The values of `customSpot.frontEnd` and `rearEnd`; the first is the default. */
+export const CUSTOM_SPOT_ENDS = ["car", "post", "none"];
 
 export const hasAid = (scenario, aid) => AIDS.indexOf(scenario.aid) >= AIDS.indexOf(aid);

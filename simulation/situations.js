@@ -10,7 +10,17 @@ import { toRadians } from "./geometry/angles";
  * @property {boolean} [blocksOverhang] The bumpers may not swing over the curb.
  * @property {boolean} [isMarked] Painted lines limit the spot instead of the neighbors.
  * @property {boolean} [hasTraffic]
+ * @property {{ front?: string, rear?: string }} [ends] The EndType of each end that is not a car.
+ * @property {number} [rowCarCount] The parked cars at each end that has them, if not two.
+ * @property {number} [lengthFactor] The spot's length in car lengths, whatever the spot size.
+ * @property {(maneuver: object) => boolean} [isOffered] By default, every maneuver has it.
  * @property {boolean} [keepsSite] It changes nothing that stands still, so it suits a custom spot.
+ *
+ * Only the site of a road test has these:
+ * @property {number} [lengthM]
+ * @property {number} [widthM]
+ * @property {number} [maxCurbDistanceM]
+ * @property {boolean} [isCentered] The car ends in the middle of the spot, however long that is.
  */
 
 /** @type {Record<string, Situation>} */
@@ -22,6 +32,18 @@ export const SITUATION_RECORDS = {
 	highCurb: { hasHighCurb: true, blocksOverhang: true },
 	markedSpot: { isMarked: true },
 	traffic: { hasTraffic: true, keepsSite: true },
+	cones: {
+		ends: { front: "cone", rear: "cone" },
+		isOffered: ({ passedEnd }) => passedEnd === "front",
+	},
+	singleCar: {
+		ends: { rear: "none" },
+		rowCarCount: 1,
+		lengthFactor: 2,
+		isOffered: ({ siteType, entry }) => siteType === "street" && entry === "reverse",
+	},
 };
 
 export const getSituation = (scenario) => SITUATION_RECORDS[scenario.obstacle];
+
+export const isSizedBySpotSize = ({ lengthM, lengthFactor }) => !lengthM && !lengthFactor;

@@ -2,7 +2,8 @@ import { getIdealDeviation, getLimitExcess } from "../simulation/rules/passCheck
 import { LEVELS, SPOT_SIZES } from "../simulation/scenario";
 
 /** Returns whether the attempt can unlock a level and be a best result. */
-export const isRankedAttempt = ({ isPractice, scenario }) => !isPractice && !scenario.customSpot;
+export const isRankedAttempt = ({ isPractice, scenario }) =>
+	!isPractice && !scenario.customSpot && !scenario.roadTestId;
 
 /** Returns the level that `attempt` unlocks, or undefined. */
 export const getUnlockedLevel = (attempt) =>

@@ -1,4 +1,10 @@
-import { selectActiveCar, selectCustomSpot, selectScenarioDefaults, selectSeat } from "./selectors";
+import {
+	selectActiveCar,
+	selectCustomSpot,
+	selectProfile,
+	selectScenarioDefaults,
+	selectSeat,
+} from "./selectors";
 
 const VARIED_STREET_LEVELS = ["cues", "test"];
 
@@ -10,8 +16,8 @@ const resolveSeed = ({ level, isDemo, seed: pinnedSeed }, random) => {
 
 /**
  * Returns the `{ scenario, car, seat }` with which a lesson opens now. `request.scenario` can be a
- * stored one, so its aid, its seed and a custom spot that is still saved are replaced. A `practice`
- * run resumes a stored attempt and keeps that attempt's scenario, car and seat.
+ * stored one, so its aid, its seed, its test center and a custom spot that is still saved are
+ * replaced. A `practice` run resumes a stored attempt and keeps that attempt's scenario, car and seat.
  */
 export const resolveLessonInputs =
 	(request) =>
@@ -20,12 +26,14 @@ export const resolveLessonInputs =
 		if (practice) return { scenario: request.scenario, car: practice.car, seat: practice.seat };
 
 		const state = getState();
-		const { seed: _seed, customSpot, ...choices } = request.scenario;
+		const { seed: _seed, testCenter: _testCenter, customSpot, ...choices } = request.scenario;
+		const { testCenter } = selectProfile(state);
 		const seed = resolveSeed(request, services.random);
 		const scenario = {
 			...choices,
 			aid: selectScenarioDefaults(state).aid,
 			...(customSpot && { customSpot: selectCustomSpot(state, customSpot.id) ?? customSpot }),
+			...(choices.roadTestId && testCenter && { testCenter }),
 			...(seed !== null && { seed }),
 		};
 		return { scenario, car: selectActiveCar(state), seat: selectSeat(state) };

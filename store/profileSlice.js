@@ -21,6 +21,7 @@ const initialState = {
 	lastLesson: null,
 	scenarioChoices: {},
 	customSpots: [],
+	testCenter: null,
 	inCarChoices: {},
 };
 

@@ -12,6 +12,8 @@ export const SITUATION_ICONS = {
 	highCurb: "layers-outline",
 	markedSpot: "scan-outline",
 	traffic: "walk-outline",
+	cones: "triangle-outline",
+	singleCar: "return-down-back-outline",
 };
 
 export const SETTING_ICONS = {
@@ -28,6 +30,8 @@ export const AID_ICONS = {
 	guidelines: "git-merge-outline",
 	view360: "sync-outline",
 };
+
+export const ROAD_TEST_ICON = "clipboard-outline";
 
 export const MY_SPOT_ICON = "location-outline";
 

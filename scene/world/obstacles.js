@@ -5,6 +5,7 @@ import { addCar, CAR_PAINT_COLORS } from "../vehicles";
 import { getGroundZ } from "./ground";
 import { addContactShadow, addPrismShadow, addVehicleSunShadow } from "./groundLight";
 import { addParkingSymbol, PARKING_SIGN_COLOR } from "./props/furniture";
+import { addCone, addNoParkingSign } from "./props/spotMarkers";
 
 /**
  * The cars next to the spot carry the reference points, so they keep all their parts in the mirrors.
@@ -102,6 +103,8 @@ const OBSTACLE_BUILDERS = {
 	van: addVehicle,
 	post: (scenery, obstacle) => addColumn(scenery, obstacle, POST_BANDS, POST_CAP),
 	pillar: addPillar,
+	cone: addCone,
+	sign: addNoParkingSign,
 };
 
 export const addObstacles = (scenery, obstacles) =>

@@ -1,4 +1,5 @@
 import { getManeuver } from "../maneuvers";
+import { getRoadTestTask, ROAD_TEST_SPOT_SIZE } from "../roadTests";
 import { DEFAULT_SEAT, isGarageScenario, resolveScenario } from "../scenario";
 import { getSituation, SITUATION_RECORDS } from "../situations";
 import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
@@ -26,6 +27,9 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
  * @property {Pose} targetPose
  * @property {{ min: number, max: number } | null} correctionCounts Those that the spot's size prescribes.
  * @property {boolean} blocksOverhang
+ * @property {{ front: string, rear: string }} [ends] On a street, the EndType of each end.
+ * @property {boolean} [isCentered] With `maxCurbDistanceM`, as in a Situation.
+ * @property {?number} [maxCurbDistanceM]
  *
  * @typedef {Site & object} Layout All that the planner reads, and the scenario, which it does not.
  * @property {object} scenario
@@ -33,6 +37,7 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
  * @property {object} vehicle
  * @property {object} seat
  * @property {string} aid
+ * @property {import("../rules/ruleSets").RuleSet} [ruleSet] Grades an attempt in place of the lesson's.
  * @property {"street" | "lot"} siteType
  * @property {1 | -1} roadSign 1 for a spot on the right.
  * @property {Site[]} referenceSites Typical sites, always with the spot on the right, on which the
@@ -44,7 +49,8 @@ const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 /** @returns {Layout} The geometry of a scenario for the CarModel `car`, as JSON-serializable data. */
 export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) => {
 	const scenario = resolveScenario(chosenScenario);
-	const maneuver = getManeuver(scenario.maneuverId);
+	const task = scenario.roadTestId ? getRoadTestTask(scenario) : null;
+	const maneuver = task?.maneuver ?? getManeuver(scenario.maneuverId);
 	const { siteType } = maneuver;
 	const { aid, customSpot, seed } = scenario;
 	const vehicle = createVehicle(car);
@@ -57,8 +63,10 @@ export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) =>
 			isGarage: isGarageScenario(scenario),
 			...options,
 		});
-	const size = SPOT_SIZE_RECORDS[scenario.spotSize];
-	const options = { size, customSpot, situation: getSituation(scenario) };
+	const size = SPOT_SIZE_RECORDS[task ? ROAD_TEST_SPOT_SIZE : scenario.spotSize];
+	const options = task
+		? { size, situation: task.site }
+		: { size, customSpot, situation: getSituation(scenario) };
 	const typicalSite = buildSite(options);
 	const plainSizes = listReferenceSizes(siteType, customSpot ? null : size);
 
@@ -70,6 +78,7 @@ export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) =>
 		vehicle,
 		siteType,
 		roadSign: 1,
+		...(task && { ruleSet: task.rules }),
 		...(Number.isInteger(seed)
 			? buildSite({ ...options, variation: createSeededVariation(seed) })
 			: typicalSite),

@@ -64,5 +64,7 @@ export const OBSTACLE_TYPES = {
 	post: COLUMN_TYPE,
 	pillar: COLUMN_TYPE,
 	cone: COLUMN_TYPE,
+	// It marks an open end from the sidewalk, so it is a landmark and nothing to keep a gap to.
+	sign: { ...COLUMN_TYPE, isRoadside: true },
 	wall: WALL_TYPE,
 };

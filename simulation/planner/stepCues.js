@@ -42,7 +42,7 @@ const describeCue = (space, cue, { endPose, segments }) => {
 			offsetM: sightLine.offsetM,
 		};
 	}
-	if (cueType === "gap") {
+	if (targetId) {
 		const curbType = space.targets[targetId].curbProbes[0]?.curb.isHigh ? "highCurb" : undefined;
 		// A bay has no car in front or behind.
 		const isBayNeighbor =
@@ -77,7 +77,7 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 			partPoint: cue.cueType === "edge" ? groundPoint : point,
 		};
 	}
-	if (cue.cueType === "gap") {
+	if (cue.targetId) {
 		const subject = findGapSubject(space, cue, endPose, direction, firstGazes);
 		if (direction < 0 || FORWARD_GAZES.includes(subject.gaze)) return subject;
 	}

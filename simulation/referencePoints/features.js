@@ -99,6 +99,14 @@ const findAnchorFeatures = ({ obstacles }, anchors) => {
 	});
 };
 
+/** It stands far from where a corner would be, so a cue that was learned on a corner cannot read it. */
+const createRoadsideFeatures = (obstacle) => {
+	const { isRoadside, getFeatures } = OBSTACLE_TYPES[obstacle.obstacleType];
+	if (!isRoadside) return [];
+	const point = toWorldPoint(obstacle, getFeatures(obstacle)[0].point);
+	return [{ id: "roadsideMarker", obstacle, point, spread: NO_SPREAD }];
+};
+
 const createBayLineFeatures = ({ lineNumber, x1, y1, x2, y2 }) => {
 	const id = `line${lineNumber}`;
 	const spread = { x: BAY_WIDTH_SPREAD_M * (Math.abs(lineNumber) - 0.5), y: 0 };
@@ -122,6 +130,7 @@ export const collectFeatures = (layout) => {
 		{ id: "road", spread: NO_SPREAD },
 		{ id: "curb", line: curbLine, spread: NO_SPREAD },
 		...findAnchorFeatures(layout, ANCHOR_GETTERS[layout.siteType](layout)),
+		...layout.obstacles.flatMap(createRoadsideFeatures),
 		...layout.markings
 			.filter(({ lineNumber }) => Math.abs(lineNumber) <= 3)
 			.flatMap(createBayLineFeatures),

@@ -4,18 +4,17 @@ import { createRollCue, createRule } from "./rules";
 
 /** The cost of a side gap that is 1 m from the one that is easiest to state. */
 const SIDE_GAP_COST = 4;
-/** Without a neighbor, the car keeps to the path that one would need. */
-const MISSING_NEIGHBOR_INSET_M = 0.3;
 
 /** Returns the center and the radius of the rounded corner that a path on a street goes around. */
 export const getPassedCorner = ({ layout: { maneuver, spot }, features }) => {
 	const endSign = maneuver.passedEnd === "front" ? 1 : -1;
 	const { obstacle } =
 		features.get(endSign > 0 ? "frontNeighbor.rearCorner" : "rearNeighbor.frontCorner") ?? {};
+	// At an open end the path goes around the corner of the spot itself.
 	if (!obstacle) {
 		return {
 			x: spot.x + (endSign * spot.lengthM) / 2,
-			y: spot.widthM - MISSING_NEIGHBOR_INSET_M,
+			y: spot.widthM,
 			radiusM: 0,
 		};
 	}

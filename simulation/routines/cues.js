@@ -6,7 +6,8 @@ import { sweepSegment } from "../physics/sweep";
 import { DRIVER_ERRORS } from "../referencePoints/driverErrors";
 import { getLineCrossingM, getPointLineUpM } from "../referencePoints/lineUps";
 import { isFeatureVisible } from "../referencePoints/occlusion";
-import { getGear } from "../vehicle";
+import { getEndGapM, getFrontGapM } from "../rules/passLimits";
+import { getCenterOffsetM, getGear } from "../vehicle";
 
 /**
  * What ends a leg.
@@ -18,6 +19,9 @@ import { getGear } from "../vehicle";
  *   "parallel", "angle": the car is parallel, or at `angleRad`, to its final direction.
  *   "gap": the car is `gapM` from the obstacles or the curb of `targetId`.
  *   "centered": the car is in the middle of the spot's length.
+ *   "spacing": the nose is `gapM` behind the front end of the spot.
+ *   "pastSpot": the tail is `gapM` beyond the front end of the spot.
+ *   "midLane": the middle of the car, going straight, reaches the middle of the lane.
  *   "roll": the car has moved `distanceM`. Nothing that follows depends on that distance.
  *   "geometric": `getDistanceM(pose)`, the exact point that a visible cue is then fitted to.
  */
@@ -46,6 +50,12 @@ const getEdgeDistanceM = (space, { sightLine, featureId }, pose, { steerRad }, e
 	const { y, z } = toLocalPoint(line, toWorldPoint(endPose, sightLine.origin));
 	const rangeM = getLength(subtractPoints(sightLine.groundPoint, sightLine.origin));
 	return solve(y - z * Math.tan(Math.atan2(y, z) + (errorRad * rangeM) / Math.hypot(y, z)));
+};
+
+const getSpacingDistanceM = ({ layout }, { gapM }, pose, segment, error) => {
+	const direction = Math.sign(segment.distanceM);
+	const offsetM = getFrontGapM(layout, pose) - gapM * (1 - error);
+	return direction * Math.max(MIN_CENTERING_M, direction * offsetM);
 };
 
 /** Each returns a signed distance. `error` is an angle, or a fraction of a distance. */
@@ -79,12 +89,15 @@ const CUE_SOLVERS = {
 		);
 		return limit ? distanceM : NaN;
 	},
-	centered: ({ layout, vehicle }, _, pose, segment, error) => {
-		const direction = Math.sign(segment.distanceM);
-		const endGapM = (layout.spot.lengthM - vehicle.lengthM) / 2;
-		const offsetM = layout.targetPose.x + error * endGapM - pose.x;
-		return direction * Math.max(MIN_CENTERING_M, direction * offsetM);
-	},
+	centered: (space, _, ...parameters) =>
+		getSpacingDistanceM(space, { gapM: getEndGapM(space.layout) }, ...parameters),
+	spacing: getSpacingDistanceM,
+	pastSpot: ({ layout, vehicle }, { gapM }, pose, _, error) =>
+		// The driver judges the whole distance from the seat, which is about the middle of the car.
+		getFrontGapM(layout, pose) + vehicle.lengthM / 2 + (vehicle.lengthM / 2 + gapM) * (1 + error),
+	midLane: ({ layout, vehicle }, _, pose, __, error) =>
+		(layout.targetPose.y - pose.y) / Math.sin(pose.headingRad) -
+		getCenterOffsetM(vehicle) * (1 - error),
 	roll: (_, cue, __, segment, error) => Math.sign(segment.distanceM) * cue.distanceM * (1 + error),
 	geometric: (_, cue, pose) => cue.getDistanceM(pose),
 };

@@ -1,6 +1,6 @@
 // How every maneuver at a curb ends: get parallel, check the curb distance, fix it, center the car.
 import { MEASURES_M } from "../referencePoints/measures";
-import { measurePose, PASS_LIMITS } from "../rules/passLimits";
+import { getEndGapM, getFrontGapM, measurePose, PASS_LIMITS } from "../rules/passLimits";
 import {
 	createAngleCue,
 	createRollCue,
@@ -16,6 +16,10 @@ import { createMirrorCue } from "./cueOptions";
 const SIDESTEP_RAD = 0.14;
 /** In a spot with more room than this at each end, the car need not be centered. */
 const MAX_CENTERED_END_GAP_M = 1.2;
+/** With more room than this at each end, the car behind plays no part in a reverse entry. */
+const MAX_NEIGHBOR_END_GAP_M = 2.5;
+/** The gap to a single neighbor in front, which leaves room to pull out in one move. */
+const SPACING_M = 1.5;
 const SETTLING_M = 0.3;
 const MAX_RUN_UP_M = 1.5;
 const MAX_FIX_COUNT = 5;
@@ -24,14 +28,42 @@ const MAX_FIX_COUNT = 5;
 export const createCurbStop = ({ layout }, tireGapM, next) =>
 	createStop("curb", layout.curbs[0].isHigh ? MEASURES_M.threeFingers : tireGapM, next);
 
-const getEndGapM = ({ spot, vehicle }) => (spot.lengthM - vehicle.lengthM) / 2;
+/** Returns the last straight: its `textKey`, its `cue` and the gap that it leaves ahead, if any. */
+const getFinalStraight = ({ layout, targets }) => {
+	const endGapM = getEndGapM(layout);
+	const isBehindOneNeighbor =
+		layout.maneuver.entry === "reverse" &&
+		targets.front.shapes.length > 0 &&
+		(targets.rear.shapes.length === 0 || endGapM > MAX_NEIGHBOR_END_GAP_M);
+	if (isBehindOneNeighbor && !layout.isCentered) {
+		const gapM = Math.min(endGapM, SPACING_M);
+		return { textKey: "setGap", cue: { cueType: "spacing", targetId: "front", gapM }, gapM };
+	}
+	return endGapM > MAX_CENTERED_END_GAP_M && !layout.isCentered
+		? { textKey: "settle", cue: createRollCue(SETTLING_M), gapM: null }
+		: { textKey: "center", cue: { cueType: "centered" }, gapM: endGapM };
+};
+
+const endsForward = (space, pose) => {
+	const { layout } = space;
+	const { gapM } = getFinalStraight(space);
+	const endGapM = getEndGapM(layout);
+	const aheadM = getFrontGapM(layout, pose) - (gapM ?? endGapM);
+	// In a long spot either way will do, and going against the entry direction adds no move.
+	const hasRoom = gapM === null && endGapM - Math.abs(aheadM) > MAX_CENTERED_END_GAP_M;
+	return hasRoom ? layout.maneuver.entry === "reverse" : aheadM > 0;
+};
 
 /**
  * Returns the gap to the curb that calls for a fix. It is short of the pass limit in a tight spot,
- * where a fix gains little, and after a forward entry, where it costs no move.
+ * where a fix gains little, and after a forward entry, where it costs no move. A road test can have a
+ * lower limit.
  */
-export const getMaxCurbGapM = ({ correctionCounts, maneuver }) =>
-	correctionCounts?.min > 0 || maneuver.entry === "forward" ? 0.25 : MEASURES_M.shoeLength;
+export const getMaxCurbGapM = ({ correctionCounts, maneuver, maxCurbDistanceM }) =>
+	Math.min(
+		correctionCounts?.min > 0 || maneuver.entry === "forward" ? 0.25 : MEASURES_M.shoeLength,
+		maxCurbDistanceM ?? Infinity,
+	);
 
 /** Changing both gear and lock keeps the car turning. `steerRad` is the lock in D. */
 const createAlignmentRules = (space, [forwardId, reverseId], steerRad, gapM, fields) => ({
@@ -97,11 +129,7 @@ const createCurbFixRules = (space, gapM) => {
 				if (distanceM < PASS_LIMITS.minCurbDistanceCm / 100) {
 					return endGapM + aheadM > 2 * halfwayM - gapM ? "leaveCurb" : "reverseForFix";
 				}
-				// In a long spot either way will do, and going against the entry direction adds no move.
-				const hasRoom = endGapM - Math.abs(aheadM) > MAX_CENTERED_END_GAP_M;
-				return (hasRoom ? layout.maneuver.entry === "reverse" : aheadM > 0)
-					? "center"
-					: "centerBack";
+				return endsForward(space, pose) ? "center" : "centerBack";
 			},
 		},
 	};
@@ -109,18 +137,14 @@ const createCurbFixRules = (space, gapM) => {
 
 /** `gapM` is how near the car comes to its neighbors. */
 export const createCurbRules = (space, gapM) => {
-	const isLong = getEndGapM(space.layout) > MAX_CENTERED_END_GAP_M;
-	const createCentering = (direction) =>
-		createRule(isLong ? "settle" : "center", direction, 0, {
-			cue: isLong ? createRollCue(SETTLING_M) : { cueType: "centered" },
-		});
+	const { textKey, cue } = getFinalStraight(space);
 	return {
 		...createAlignmentRules(space, ["straighten", "correct"], FULL_RIGHT, gapM),
 		...createAlignmentRules(space, ["bringNoseOut", "bringTailIn"], FULL_LEFT, gapM, {
 			fixId: "tailOut",
 		}),
 		...createCurbFixRules(space, gapM),
-		center: createCentering(1),
-		centerBack: createCentering(-1),
+		center: createRule(textKey, 1, 0, { cue }),
+		centerBack: createRule(textKey, -1, 0, { cue }),
 	};
 };

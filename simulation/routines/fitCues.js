@@ -57,7 +57,10 @@ export const fitStops = (space, template, route, fit) => {
 				stages: [
 					{
 						...stage,
-						fixedOptions: cues[ruleId] ? [{ cue: cues[ruleId], cost: KEPT_STOP_COST }] : [],
+						fixedOptions: [
+							...(stage.fixedOptions ?? []),
+							...(cues[ruleId] ? [{ cue: cues[ruleId], cost: KEPT_STOP_COST }] : []),
+						],
 					},
 				],
 				measureErrors: (pose) => [stage.getDistanceM(pose) / errorScaleM],

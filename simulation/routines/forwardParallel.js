@@ -146,7 +146,7 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 		stages: [
 			{
 				ruleId: "approachGap",
-				featureIds: ["rearNeighbor.frontCorner"],
+				featureIds: ["rearNeighbor.frontCorner", "roadsideMarker"],
 				gazes: ["sideWindowR", "windshield"],
 				toleranceM: 0.5,
 				getDistanceM: (pose) => getTurnX(pose) - pose.x,

@@ -16,6 +16,7 @@ import {
 	createStop,
 	FULL_LEFT,
 	FULL_RIGHT,
+	JUDGED_CUE_COST,
 	PARALLEL_CUE,
 	RESTART,
 } from "./rules";
@@ -41,6 +42,8 @@ const STOP_OFFSET_M = 1.5;
 const APPROACH_M = 5;
 const STATED_ANGLES_RAD = [40, 45, 50, 55].map(toRadians);
 const STATED_ANGLE_COST = 0.4;
+/** Past a pole nothing ahead lines up, and nobody should drive forward while looking back. */
+const PAST_SPOT_CUE = { cueType: "pastSpot", gapM: 1.5 };
 
 const createRules = (space, gapM) => {
 	const hasStraight = space.layout.maneuver.moves === "three";
@@ -145,8 +148,12 @@ const createStages = (space, center) => {
 	return [
 		{
 			ruleId: "reverseToTurn",
-			featureIds: ["frontNeighbor.rearCorner"],
+			featureIds: ["frontNeighbor.rearCorner", "roadsideMarker"],
 			gazes: ["shoulderR", "sideWindowR"],
+			// On the driver's side a pillar can hide the sign at an open end.
+			fixedOptions: space.features.has("frontNeighbor.rearCorner")
+				? []
+				: [{ cue: { ...PAST_SPOT_CUE, gapM: 0 }, cost: JUDGED_CUE_COST }],
 			toleranceM: 0.35,
 			getDistanceM: (pose) => getTurnX(pose) - pose.x,
 		},
@@ -212,6 +219,7 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 				isApproach: true,
 				featureIds: ["frontNeighbor.frontCorner", "frontNeighbor.windshield"],
 				gazes: ["sideWindowR"],
+				fixedOptions: [{ cue: PAST_SPOT_CUE, cost: JUDGED_CUE_COST }],
 				toleranceM: 1.25,
 				errorScaleM: 0.7,
 				getDistanceM: (pose) => stages[0].getDistanceM(pose) + STOP_OFFSET_M,

@@ -9,6 +9,7 @@ import {
 	createStop,
 	FULL_LEFT,
 	FULL_RIGHT,
+	JUDGED_CUE_COST,
 	PARALLEL_CUE,
 } from "./rules";
 
@@ -55,7 +56,7 @@ const createTemplate = (space, { gapM, exitRad }) => {
 	const getLaneOffsetM = ({ y, headingRad }, radiusM) =>
 		y + radiusM * (1 - Math.cos(headingRad)) - layout.targetPose.y;
 	const stage = {
-		featureIds: ["frontNeighbor.rearCorner", "frontNeighbor.rearBumper"],
+		featureIds: ["frontNeighbor.rearCorner"],
 		gazes: ["windshield", "sideWindowR"],
 	};
 	return {
@@ -78,6 +79,7 @@ const createTemplate = (space, { gapM, exitRad }) => {
 			{
 				...stage,
 				ruleId: "passCorner",
+				fixedOptions: [{ cue: { cueType: "midLane" }, cost: JUDGED_CUE_COST }],
 				toleranceM: 1.2,
 				minLengthM: 0.7,
 				getDistanceM: (pose) =>

@@ -29,6 +29,9 @@ export const FULL_RIGHT = -MAX_STEER_RAD;
 /** The `next` of a rule after which the maneuver cannot work. */
 export const RESTART = "restart";
 
+/** The cost of a judged position, which is taught only where nothing lines up. */
+export const JUDGED_CUE_COST = 20;
+
 export const PARALLEL_CUE = { cueType: "parallel" };
 
 export const createRollCue = (distanceM) => ({ cueType: "roll", distanceM });

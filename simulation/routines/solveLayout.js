@@ -33,6 +33,7 @@ const toRightSideGeometry = (layout) => {
 	const {
 		scenario,
 		aid,
+		ruleSet,
 		seat,
 		maneuver: { id, side, ...maneuver },
 		...geometry

@@ -1,4 +1,5 @@
 import { getDriverView } from "../body";
+import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
 import { createSweepTargets } from "../physics/sweep";
 import { collectFeatures } from "../referencePoints/features";
 import { createOccluders } from "../referencePoints/occlusion";
@@ -18,7 +19,9 @@ const createTargetGroups = (layout) => {
 	const all = createSweepTargets(layout);
 	const selectObstacles = (isIncluded) => ({
 		...all,
-		shapes: all.shapes.filter(({ box }) => isIncluded(box)),
+		shapes: all.shapes.filter(
+			({ box }) => !OBSTACLE_TYPES[box.obstacleType].isRoadside && isIncluded(box),
+		),
 		curbProbes: [],
 	});
 	const selectCurb = (curbIndex) => ({

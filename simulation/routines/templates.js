@@ -76,10 +76,11 @@ export const getRouteCost = ({ layout }, route) => {
 	const { min, max } = layout.correctionCounts ?? { min: 0, max: 0 };
 	const count = countRouteCorrections(maneuver, route);
 	const { isInsideSpot, centerOffsetM } = measurePose(layout, route.pose);
-	const endOffsetM = Math.abs(centerOffsetM - measurePose(layout, targetPose).centerOffsetM);
+	const target = measurePose(layout, targetPose);
+	const endOffsetM = Math.abs(centerOffsetM - target.centerOffsetM);
 	const isOnTarget =
 		endOffsetM <= TEMPLATE_TYPES[maneuver.templateId].maxEndOffsetM &&
-		(isInsideSpot || maneuver.goalRegion === "lane");
+		(isInsideSpot || !target.isInsideSpot);
 	return (
 		Math.max(0, min - count, count - max) +
 		(route.legs.some(({ rule }) => rule.fixId) ? FIX_COST : 0) +

@@ -19,6 +19,13 @@ export const isCenterInSpot = ({ vehicle, spot }, pose) => {
 	return Math.abs(x) <= spot.lengthM / 2 && Math.abs(y) <= spot.widthM / 2;
 };
 
+/** Returns the gap at each end of a car that is centered in its spot. */
+export const getEndGapM = ({ spot, vehicle }) => (spot.lengthM - vehicle.lengthM) / 2;
+
+/** Returns the distance from the nose of a parallel car to the front end of a spot at the curb. */
+export const getFrontGapM = (layout, pose) =>
+	getEndGapM(layout) + layout.spot.x - getVehicleBox(layout.vehicle, pose).x;
+
 /**
  * Measures the car at `pose` against the spot and the lane of `layout`. An overhang is how far the
  * outline reaches beyond a boundary, and is negative when it stays short of it.

@@ -2,8 +2,10 @@ import * as v from "valibot";
 import { BODY_STYLES } from "../../../simulation/body";
 import { BAY_SIDE_RECORDS } from "../../../simulation/layout/parkingLot";
 import { MANEUVERS } from "../../../simulation/maneuvers";
+import { ROAD_TESTS, TEST_CENTER_LIMITS } from "../../../simulation/roadTests";
 import {
 	AIDS,
+	CUSTOM_SPOT_ENDS,
 	CUSTOM_SPOT_LIMITS,
 	LEVELS,
 	SEAT_STEPS,
@@ -17,6 +19,7 @@ export const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
 export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 export const Level = v.picklist(LEVELS);
 export const ManeuverId = v.picklist(MANEUVERS.map(({ id }) => id));
+export const RoadTestId = v.picklist(ROAD_TESTS.map(({ id }) => id));
 
 const Uint32 = v.pipe(Count, v.maxValue(2 ** 32 - 1));
 
@@ -49,13 +52,20 @@ export const Seat = v.object({
 });
 
 const SpotLength = createRangeSchema(CUSTOM_SPOT_LIMITS.lengthMm);
+const SpotEnd = v.optional(v.picklist(CUSTOM_SPOT_ENDS));
 const BayWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.widthMm);
 const AisleWidth = createRangeSchema(CUSTOM_SPOT_LIMITS.aisleMm);
 const BaySide = v.optional(v.picklist(Object.keys(BAY_SIDE_RECORDS)));
 const PillarSetback = v.optional(createRangeSchema(CUSTOM_SPOT_LIMITS.leftPillarMm));
 
 export const CustomSpot = v.union([
-	v.object({ id: v.string(), name: v.string(), lengthMm: SpotLength }),
+	v.object({
+		id: v.string(),
+		name: v.string(),
+		lengthMm: SpotLength,
+		frontEnd: SpotEnd,
+		rearEnd: SpotEnd,
+	}),
 	v.object({
 		id: v.string(),
 		name: v.string(),
@@ -70,6 +80,14 @@ export const CustomSpot = v.union([
 	}),
 ]);
 
+export const TestCenter = v.object({
+	lengthMm: createRangeSchema(TEST_CENTER_LIMITS.lengthMm),
+	widthMm: createRangeSchema(TEST_CENTER_LIMITS.widthMm),
+	curbDistanceMm: createRangeSchema(TEST_CENTER_LIMITS.curbDistanceMm),
+	movementCount: v.nullable(createRangeSchema(TEST_CENTER_LIMITS.movementCount)),
+	timeLimitS: v.nullable(createRangeSchema(TEST_CENTER_LIMITS.timeLimitS)),
+});
+
 export const Scenario = v.object({
 	maneuverId: ManeuverId,
 	spotSize: v.picklist(SPOT_SIZES),
@@ -79,5 +97,7 @@ export const Scenario = v.object({
 	rain: v.boolean(),
 	aid: v.picklist(AIDS),
 	customSpot: v.nullish(CustomSpot),
+	roadTestId: v.optional(RoadTestId),
+	testCenter: v.optional(TestCenter),
 	seed: v.optional(Uint32),
 });

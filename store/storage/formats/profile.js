@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { LANGUAGES } from "../../../locales";
 import { APPEARANCES } from "../../../theme/palettes";
 import { UNIT_SYSTEMS } from "../../../utils/units";
-import { Car, Count, CustomSpot, Level, Scenario, Seat } from "./fields";
+import { Car, Count, CustomSpot, Level, Scenario, Seat, TestCenter } from "./fields";
 
 /** The aid and the seed are resolved each time that the lesson opens. */
 const LastLesson = v.object({
@@ -28,8 +28,11 @@ const Profile = v.partial(
 		successfulParks: Count,
 		ratingAsked: v.boolean(),
 		lastLesson: v.nullable(LastLesson),
-		scenarioChoices: v.partial(v.omit(Scenario, ["customSpot", "seed"])),
+		scenarioChoices: v.partial(
+			v.omit(Scenario, ["customSpot", "roadTestId", "testCenter", "seed"]),
+		),
 		customSpots: v.array(CustomSpot),
+		testCenter: v.nullable(TestCenter),
 		inCarChoices: v.partial(v.pick(Scenario, ["maneuverId", "spotSize"])),
 	}),
 );
