@@ -26,6 +26,7 @@ const SCREEN_LOADERS = {
 	CueCapture: () => require("../screens/CueCaptureScreen").CueCaptureScreen,
 	CuePhoto: () => require("../screens/CuePhotoScreen").CuePhotoScreen,
 	MyCues: () => require("../screens/MyCuesScreen").MyCuesScreen,
+	MyRoutine: () => require("../screens/MyRoutineScreen").MyRoutineScreen,
 	Progress: () => require("../screens/ProgressScreen").ProgressScreen,
 	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
 	Privacy: () => require("../screens/PrivacyScreen").PrivacyScreen,

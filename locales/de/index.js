@@ -6,6 +6,7 @@ import lesson from "./lesson.json";
 import myCar from "./myCar.json";
 import names from "./names.json";
 import results from "./results.json";
+import routine from "./routine.json";
 import setup from "./setup.json";
 
 export default {
@@ -17,5 +18,6 @@ export default {
 	...myCar,
 	...names,
 	...results,
+	...routine,
 	...setup,
 };

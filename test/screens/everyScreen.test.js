@@ -43,6 +43,7 @@ const ROUTE_PARAMS = {
 	Demo: LESSON,
 	ToyCar: { maneuverId, spotSize },
 	Review: { attemptId: RECORD_ID },
+	MyRoutine: { maneuverId, spotSize, isInCar: true },
 	InCar: { maneuverId },
 	CueCapture: { subject: PHOTO_SUBJECT },
 	CuePhoto: { photoId: RECORD_ID },
