@@ -7,12 +7,13 @@ import { createPoint } from "../geometry/vectors";
 const LAMP_CENTER_RAD = Math.PI / 6;
 
 const getLeftFeatures = (body) => {
-	const { beltZ, halfWidthM, panels, wheelRadiusM } = body;
+	const { beltZ, deviations, halfWidthM, panels, wheelRadiusM } = body;
 	const getEndPoint = (end, angleRad, z) =>
 		getCornerPoint(body, end, angleRad, getEndLevel(body, end, z));
 	const lampDepthM = (LAMP_DEPTHS_M.top + LAMP_DEPTHS_M.bottom) / 2;
 	const cornerDepthM = LAMP_DEPTHS_M.bottom + 0.01;
-	const getHandlePoint = (x) => createPoint(x, halfWidthM + 0.012, beltZ - 0.08);
+	const getHandlePoint = (x) =>
+		createPoint(x + deviations.handleXM, halfWidthM + 0.012, beltZ - 0.08 + deviations.handleZM);
 	const pillarZ = beltZ + 0.25;
 	const getPillarPoint = (x) => getPanelPoint(panels.left, x, pillarZ);
 
@@ -24,9 +25,9 @@ const getLeftFeatures = (body) => {
 		frontWheel: createPoint(body.wheelbaseM, body.wheelY, wheelRadiusM),
 		rearWheel: createPoint(0, body.wheelY, wheelRadiusM),
 		doorMirror: createPoint(
-			body.cowlX - 0.14 - 0.19 * body.windshieldRake,
-			halfWidthM + 0.09,
-			beltZ + 0.072,
+			body.cowlX - 0.14 - 0.19 * body.windshieldRake + deviations.mirrorXM,
+			halfWidthM + 0.09 + deviations.mirrorYM,
+			beltZ + 0.072 + deviations.mirrorZM,
 		),
 		frontHandle: getHandlePoint(body.bPillarX + 0.16),
 		rearHandle: getHandlePoint(body.rearDoorX + 0.11),

@@ -83,7 +83,11 @@ export const getGreenhouse = (body) => {
 	};
 
 	const rearDoorLengthM = Math.min(0.95, 0.53 * (bPillarX - getRearLimitX(bottomZ)));
-	const rearDoorX = clamp(bPillarX - rearDoorLengthM, getRearLimitX(topZ) + 0.1, bPillarX);
+	const rearDoorX = clamp(
+		bPillarX - rearDoorLengthM + body.deviations.rearDoorXM,
+		getRearLimitX(topZ) + 0.1,
+		bPillarX,
+	);
 	const quarterFrontX = rearDoorX - DIVIDER_WIDTH_M;
 	const quarterRearX = quarterFrontX - MAX_QUARTER_LENGTH_M;
 	const cargoFrontX = quarterRearX - 0.12;

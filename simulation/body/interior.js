@@ -38,10 +38,11 @@ export const getInterior = (body, seat) => {
 	const seatY = body.widthM * 0.2;
 	const driverY = driverSign * seatY;
 	const extraHeadroomM = body.windows.frontDoorL.top.z - body.beltZ - 0.47;
+	const { eyeXM, eyeYM, eyeZM } = body.deviations;
 	const eye = createPoint(
-		body.driverX + seat.positionStep * POSITION_STEP_M,
-		driverY,
-		body.beltZ + EYE_ABOVE_BELT_M + 0.4 * extraHeadroomM + seat.heightStep * HEIGHT_STEP_M,
+		body.driverX + seat.positionStep * POSITION_STEP_M + eyeXM,
+		driverY + driverSign * eyeYM,
+		body.beltZ + EYE_ABOVE_BELT_M + 0.4 * extraHeadroomM + seat.heightStep * HEIGHT_STEP_M + eyeZM,
 	);
 	const dashboardX = body.driverX + 0.66;
 

@@ -118,7 +118,7 @@ export const getFlankEdgePoint = (mirror, edge) => {
  * Bisects to the steepest tilt at which the gauge part is in the glass and covers the road at least
  * `groundM` behind the rear axle.
  */
-const tiltMirror = (createAtPitch, handle, groundM) => {
+const findTiltRad = (createAtPitch, handle, groundM) => {
 	let { shallow: shallowRad, steep: steepRad } = TILT_RANGE_RAD;
 	for (let count = 0; count < TILT_BISECTION_COUNT; count++) {
 		const pitchRad = (shallowRad + steepRad) / 2;
@@ -130,7 +130,7 @@ const tiltMirror = (createAtPitch, handle, groundM) => {
 		if (isTooSteep) steepRad = pitchRad;
 		else shallowRad = pitchRad;
 	}
-	return createAtPitch(shallowRad);
+	return shallowRad;
 };
 
 const createDoorMirror = (body, eye, { side, sideName, ySign }, tilt) => {
@@ -150,7 +150,10 @@ const createDoorMirror = (body, eye, { side, sideName, ySign }, tilt) => {
 	};
 
 	return tilt?.sides.includes(sideName)
-		? tiltMirror(createAtPitch, body.features[`frontHandle${side}`], tilt.groundM)
+		? createAtPitch(
+				findTiltRad(createAtPitch, body.features[`frontHandle${side}`], tilt.groundM) +
+					body.deviations.mirrorTiltRad,
+			)
 		: createAtPitch(
 				getHorizonPitch(
 					DOOR_GLASS,

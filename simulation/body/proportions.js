@@ -69,6 +69,26 @@ const STYLE_PROPORTIONS = {
 	},
 };
 
+/**
+ * How a real car differs from the typical one of its style and size. Each value is added to a
+ * coordinate in the car frame, `…YM` outward. The app assumes none; scripts/transfer/ draws them.
+ */
+const NO_DEVIATIONS = {
+	beltZM: 0,
+	cowlXM: 0,
+	bPillarXM: 0,
+	rearDoorXM: 0,
+	handleXM: 0,
+	handleZM: 0,
+	mirrorXM: 0,
+	mirrorYM: 0,
+	mirrorZM: 0,
+	mirrorTiltRad: 0,
+	eyeXM: 0,
+	eyeYM: 0,
+	eyeZM: 0,
+};
+
 export const BODY_STYLES = Object.keys(STYLE_PROPORTIONS);
 
 /** Returns the half-width of the plan outline at `x`. */
@@ -84,6 +104,7 @@ export const getProportions = ({
 	widthM,
 	bodyStyle = "hatchback",
 	wheelbaseM = lengthM * DEFAULT_WHEELBASE_RATIO,
+	deviations = NO_DEVIATIONS,
 }) => {
 	const style = STYLE_PROPORTIONS[bodyStyle];
 	if (!style) {
@@ -98,16 +119,17 @@ export const getProportions = ({
 		TOP_INSETS_M.rear,
 		Math.min(scaleByLength(style.deckLengthM), lengthM - hoodLengthM - MIN_CABIN_LENGTH_M),
 	);
-	const beltZ = scaleByLength(style.beltZ);
+	const beltZ = scaleByLength(style.beltZ) + deviations.beltZM;
 	const sillZ = scaleByLength(style.sillZ);
-	const heightM = scaleByLength(style.heightM);
+	const heightM = scaleByLength(style.heightM) + deviations.beltZM;
 	const wheelRadiusM = clamp(rearOverhangM - 0.08, 0.24, scaleByLength(style.wheelRadiusM));
 	const outline = { frontX, rearX: -rearOverhangM, halfWidthM: widthM / 2 };
-	const cowlX = frontX - hoodLengthM;
+	const cowlX = frontX - hoodLengthM + deviations.cowlXM;
 	const driverX = cowlX - 0.6 - 0.37 * style.windshieldRake;
 
 	return {
 		bodyStyle,
+		deviations,
 		lengthM,
 		widthM,
 		heightM,
@@ -120,7 +142,7 @@ export const getProportions = ({
 		wheelY: getOutlineY(outline, -wheelRadiusM),
 		cowlX,
 		driverX,
-		bPillarX: driverX - 0.2,
+		bPillarX: driverX - 0.2 + deviations.bPillarXM,
 		deckX: deckLengthM - rearOverhangM,
 		sillZ,
 		bumperZ: sillZ + 0.34,

@@ -32,7 +32,7 @@ const ONLY_CUE_TYPES = {
 const GROUND_RANGE_M = { min: 1, max: 17 };
 const GROUND_BISECTION_COUNT = 9;
 
-const createSightLine = (view, part, offsetM) => {
+export const createSightLine = (view, part, offsetM = 0) => {
 	const origin = getViewpoint(view, part.gaze);
 	const point = offsetM ? addScaled(part.point, part.inward, offsetM) : part.point;
 	const [ray, partRay] = [point, part.point].map((end) =>
