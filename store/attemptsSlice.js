@@ -1,5 +1,5 @@
 import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
-import { RECENT_ATTEMPT_COUNT } from "../utils/progress";
+import { addRecentResult } from "../utils/progress";
 import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
 import { attemptFinished, dataErased, eraseFailed } from "./events";
 import { PAGE_SIZE } from "./storage/attemptFiles";
@@ -27,10 +27,7 @@ const updateLevelProgress = (levelProgress, summary) => {
 		bestAttemptId: bestSummary.id,
 		bestSummary,
 		attemptCount: (previous?.attemptCount ?? 0) + 1,
-		recentPasses: [summary.passed, ...(previous?.recentPasses ?? [])].slice(
-			0,
-			RECENT_ATTEMPT_COUNT,
-		),
+		recentResults: addRecentResult(previous?.recentResults, summary),
 	};
 };
 

@@ -3,20 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { useResultText } from "./useResultText";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
+import { countRecentPasses } from "../../utils/progress";
 import { AppText } from "../AppText";
 import { DisclosureIcon } from "../DisclosureIcon";
 import { Icon } from "../Icon";
 import { SpringPressable } from "../SpringPressable";
 
 /** The best attempt of one variant and level, and how many of its last five attempts passed. */
-export const BestResultRow = ({ progress: { level, bestSummary, recentPasses }, onOpen }) => {
+export const BestResultRow = ({ progress: { level, bestSummary, recentResults }, onOpen }) => {
 	const { t } = useTranslation();
 	const title = useLessonNames().getLessonSummary(bestSummary.scenario, level);
 	const { outcome, measures } = useResultText(bestSummary);
-	const recentText = t("progress.recentPasses", {
-		count: recentPasses.length,
-		passedCount: recentPasses.filter(Boolean).length,
-	});
+	const { attemptCount, passedCount } = countRecentPasses(recentResults);
+	const recentText = t("progress.recentPasses", { count: attemptCount, passedCount });
 	const color = bestSummary.passed ? "successColor" : "errorColor";
 
 	return (

@@ -6,6 +6,7 @@ import lesson from "./lesson.json";
 import myCar from "./myCar.json";
 import names from "./names.json";
 import results from "./results.json";
+import roadTest from "./roadTest.json";
 import routine from "./routine.json";
 import setup from "./setup.json";
 
@@ -18,6 +19,7 @@ export default {
 	...myCar,
 	...names,
 	...results,
+	...roadTest,
 	...routine,
 	...setup,
 };

@@ -91,7 +91,7 @@ test("the progress keeps the time of the first pass and the last five outcomes",
 	expect(getGuidedProgress()).toMatchObject({
 		passedAt: "2027-01-01T00:01:00.000Z",
 		attemptCount: 6,
-		recentPasses: [false, true, false, true, true],
+		recentResults: [false, true, false, true, true].map((passed) => ({ passed })),
 	});
 });
 

@@ -59,9 +59,18 @@ describe("data of format version 1", () => {
 		const app = await openTestStore(createFakeStorageServices({ files: FORMAT_1.files }));
 
 		const omitMigratedFields = (key, value) =>
-			["centerOffsetCm", "idealMoves", "checks", "car"].includes(key) ? undefined : value;
+			["centerOffsetCm", "idealMoves", "checks", "car", "diagnosis"].includes(key)
+				? undefined
+				: value;
 
-		expect(JSON.parse(JSON.stringify(app.select(selectLevelProgress)), omitMigratedFields)).toEqual(
+		const restoreRecentPasses = (key, value) => {
+			if (!value?.recentResults) return value;
+			const { recentResults, ...progress } = value;
+			return { ...progress, recentPasses: recentResults.map(({ passed }) => passed) };
+		};
+		const progressJson = JSON.stringify(app.select(selectLevelProgress), restoreRecentPasses);
+
+		expect(JSON.parse(progressJson, omitMigratedFields)).toEqual(
 			JSON.parse(FORMAT_1.values.attempts, omitMigratedFields).levelProgress,
 		);
 	});

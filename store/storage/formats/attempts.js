@@ -13,6 +13,12 @@ const Check = v.object({
 	passed: v.boolean(),
 });
 
+/** Null for a version 1 attempt. */
+const DiagnosisSummary = v.nullish(
+	v.object({ cause: v.string(), stepIndex: v.nullable(Count) }),
+	null,
+);
+
 const AttemptSummary = v.object({
 	id: v.string(),
 	sequence: Count,
@@ -29,7 +35,17 @@ const AttemptSummary = v.object({
 	collided: v.boolean(),
 	passed: v.boolean(),
 	isPractice: v.optional(v.boolean(), false),
+	diagnosis: DiagnosisSummary,
 });
+
+const RecentResults = v.array(
+	v.object({
+		sequence: v.nullable(Count),
+		passed: v.boolean(),
+		seed: v.nullable(v.number()),
+		diagnosis: DiagnosisSummary,
+	}),
+);
 
 const LevelProgress = v.object({
 	maneuverId: ManeuverId,
@@ -38,7 +54,7 @@ const LevelProgress = v.object({
 	bestAttemptId: v.string(),
 	bestSummary: AttemptSummary,
 	attemptCount: Count,
-	recentPasses: v.array(v.boolean()),
+	recentResults: RecentResults,
 });
 
 const AttemptIndex = v.object({
@@ -129,4 +145,5 @@ export const ATTEMPT_FORMATS = {
 };
 
 /** Returns the fields of `attempt` that the history and the progress need. */
-export const summarizeAttempt = (attempt) => v.parse(AttemptSummary, attempt);
+export const summarizeAttempt = (attempt) =>
+	v.parse(AttemptSummary, attempt.hasEarlierRoutine ? { ...attempt, diagnosis: null } : attempt);

@@ -66,6 +66,7 @@ export const migrateAttempt = (attempt) => {
 
 	return {
 		...migrateSummary(attempt),
+		hasEarlierRoutine: true,
 		layout: { ...layout, maneuver },
 		plan: {
 			...plan,
@@ -89,7 +90,7 @@ const mapValues = (object, mapValue) =>
 	Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
 
 /** Version 1 ranked failed attempts differently, so the indexed ones compete again. */
-const migrateLevelProgress = (progress, recentSummaries) => {
+const migrateLevelProgress = ({ recentPasses, ...progress }, recentSummaries) => {
 	const bestSummary = recentSummaries
 		.filter(isRankedAttempt)
 		.filter(({ level }) => level === progress.level)
@@ -98,7 +99,8 @@ const migrateLevelProgress = (progress, recentSummaries) => {
 			(best, summary) => (isBetterAttempt(summary, best) ? summary : best),
 			migrateSummary(progress.bestSummary),
 		);
-	return { ...progress, bestSummary, bestAttemptId: bestSummary.id };
+	const recentResults = recentPasses.map((passed) => ({ sequence: null, passed, seed: null }));
+	return { ...progress, bestSummary, bestAttemptId: bestSummary.id, recentResults };
 };
 
 export const migrateAttemptIndex = (index) => {
