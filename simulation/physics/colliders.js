@@ -1,14 +1,17 @@
 // A collider is { target, isCollision, isNear(carBox), getClearanceM(pose, carBox, outputPoint) }.
 // `isNear` is the broad phase, and `getClearanceM` writes the car's nearest point to `outputPoint`.
+// One with `isForMirrors` tests the door mirrors instead of the body.
 import {
 	areBoxesNear,
 	getBoxClearanceM,
 	getInnerHalfLengthM,
 	getInnerHalfWidthM,
+	getPointClearanceM,
 } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { getTargetType } from "../layout/elements";
 import { getCornerCenters, getCurbProbe, getVehicleBox } from "../vehicle";
+import { getBoxAtMirrorHeight, getMirrorProbe } from "./doorMirrors";
 
 const HARMLESS_TARGETS = ["curb", "bounds"];
 const BROAD_PHASE_MARGIN_M = 1;
@@ -53,20 +56,51 @@ const createLineCollider = (target, { points, radiusM }, line) => {
 	};
 };
 
+const createCurbCollider = (curb, probe) =>
+	createLineCollider(getTargetType(curb), probe, {
+		x: 0,
+		y: curb.y,
+		normalX: 0,
+		normalY: curb.roadSign,
+	});
+
+/** The circles at the car-frame `points` stay outside `box`. */
+const createCircleCollider = (target, { points, radiusM }, box) => ({
+	...createBoxCollider(target, box),
+	getClearanceM: (pose, vehicleBox, outputPoint) => {
+		let minDistanceM = Infinity;
+		for (let index = 0; index < points.length; index++) {
+			const distanceM = getPointClearanceM(box, toWorldPoint(pose, points[index], scratchPoint));
+			if (distanceM >= minDistanceM) continue;
+			minDistanceM = distanceM;
+			outputPoint.x = scratchPoint.x;
+			outputPoint.y = scratchPoint.y;
+		}
+		return minDistanceM - radiusM;
+	},
+});
+
+const createMirrorColliders = (vehicle, obstacles, curbs) => {
+	const probe = getMirrorProbe(vehicle);
+	return [
+		...obstacles.flatMap((obstacle) => {
+			const box = getBoxAtMirrorHeight(obstacle, probe);
+			return box ? [createCircleCollider(obstacle.obstacleType, probe, box)] : [];
+		}),
+		...curbs
+			.filter(({ heightM }) => heightM > probe.bottomZ)
+			.map((curb) => createCurbCollider(curb, probe)),
+	].map((collider) => ({ ...collider, isForMirrors: true }));
+};
+
 /** Returns the colliders of everything in `layout` that does not move. */
 export const createStaticColliders = ({ vehicle, obstacles, curbs, bounds }) => {
 	const bodyProbe = { points: getCornerCenters(vehicle), radiusM: vehicle.cornerRadiusM };
 
 	return [
 		...obstacles.map((obstacle) => createBoxCollider(obstacle.obstacleType, obstacle)),
-		...curbs.map((curb) =>
-			createLineCollider(getTargetType(curb), getCurbProbe(vehicle, curb), {
-				x: 0,
-				y: curb.y,
-				normalX: 0,
-				normalY: curb.roadSign,
-			}),
-		),
+		...curbs.map((curb) => createCurbCollider(curb, getCurbProbe(vehicle, curb))),
+		...createMirrorColliders(vehicle, obstacles, curbs),
 		createLineCollider("bounds", bodyProbe, { x: bounds.minX, y: 0, normalX: 1, normalY: 0 }),
 		createLineCollider("bounds", bodyProbe, { x: bounds.maxX, y: 0, normalX: -1, normalY: 0 }),
 	];
@@ -87,8 +121,9 @@ export const getClearanceM = (colliders, vehicle, pose) => {
 	return minClearanceM;
 };
 
-const getCarPart = (isTire) => {
+const getCarPart = (isTire, isMirror) => {
 	const { x, y } = toLocalPoint(carBox, contactPoint);
+	if (isMirror) return y > 0 ? "mirrorLeft" : "mirrorRight";
 	const isAtEnd = isTire || Math.abs(x) > getInnerHalfLengthM(carBox) - CORNER_EXTENT_M;
 	const isAtSide = Math.abs(y) > getInnerHalfWidthM(carBox) + CORNER_EXTENT_M / 3;
 	if (!isAtEnd) return y > 0 ? "left" : "right";
@@ -98,9 +133,14 @@ const getCarPart = (isTire) => {
 
 /** Describes where `vehicle` at `pose` meets `colliders[colliderIndex]` at `speedMps`. */
 export const createContact = (colliders, colliderIndex, vehicle, pose, speedMps = 0) => {
-	const { target, isCollision, getClearanceM: locateContact } = colliders[colliderIndex];
+	const {
+		target,
+		isCollision,
+		isForMirrors,
+		getClearanceM: locateContact,
+	} = colliders[colliderIndex];
 	locateContact(pose, getVehicleBox(vehicle, pose, carBox), contactPoint);
-	const carPart = getCarPart(target === "curb");
+	const carPart = getCarPart(target === "curb", isForMirrors);
 	const isCurbStrike = target === "curb" && Math.abs(speedMps) > MAX_CURB_TOUCH_SPEED_MPS;
 	return {
 		target,
