@@ -6,6 +6,21 @@ const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern)
 	pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
 );
 
+const createNodeProject = (directory) => ({
+	displayName: directory,
+	testEnvironment: "node",
+	// A global lookup passes through the sandbox's interceptor, which dominates numeric code.
+	sandboxInjectedGlobals: ["Math", "Object", "Array", "Number", "Infinity"],
+	transform: {
+		"\\.js$": [
+			"babel-jest",
+			{ configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+		],
+	},
+	transformIgnorePatterns,
+	testMatch: [`<rootDir>/test/${directory}/**/*.test.js`],
+});
+
 const createNativeProject = (platform, testMatch) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
@@ -22,20 +37,8 @@ module.exports = {
 	// On a cold cache, the first test of a native project also transforms React Native.
 	testTimeout: 180_000,
 	projects: [
-		{
-			displayName: "unit",
-			testEnvironment: "node",
-			// A global lookup passes through the sandbox's interceptor, which dominates numeric code.
-			sandboxInjectedGlobals: ["Math", "Object", "Array", "Number", "Infinity"],
-			transform: {
-				"\\.js$": [
-					"babel-jest",
-					{ configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
-				],
-			},
-			transformIgnorePatterns,
-			testMatch: ["<rootDir>/test/unit/**/*.test.js"],
-		},
+		createNodeProject("unit"),
+		createNodeProject("sweeps"),
 		createNativeProject("ios", ["<rootDir>/test/{screens,services}/**/*.test.js"]),
 		createNativeProject("android", [
 			"<rootDir>/test/screens/everyScreen.test.js",

@@ -1,6 +1,10 @@
+import { toRadians } from "../geometry/angles";
 import { getTargetType } from "../layout/elements";
 import { createSweepTargets, sweepSegment } from "../physics/sweep";
 import { GEAR_DIRECTIONS, MAX_WHEEL_RAD } from "../vehicle";
+
+/** Every control reaches straight and full lock exactly. */
+export const WHEEL_TOLERANCE_RAD = toRadians(1);
 
 /** How far the car gets in the wrong gear, or with the wheel one full lock off. It is less than a move. */
 const FIRST_ALLOWANCE_M = 0.06;
@@ -27,9 +31,8 @@ export const createDualBrake = (layout, state, input) => {
 	const getErrorRate = () => {
 		const { step } = state;
 		if (!step || getDirection() !== GEAR_DIRECTIONS[step.gear]) return 1;
-		return step.wheel === "unwind"
-			? 0
-			: Math.abs(state.targetWheelRad - state.wheelRad) / MAX_WHEEL_RAD;
+		const errorRad = Math.abs(state.targetWheelRad - state.wheelRad);
+		return step.wheel === "unwind" || errorRad < WHEEL_TOLERANCE_RAD ? 0 : errorRad / MAX_WHEEL_RAD;
 	};
 
 	const sweepAhead = (lengthM) =>

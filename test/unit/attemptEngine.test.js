@@ -169,6 +169,11 @@ describe("contact", () => {
 		const simulation = startAttempt(level, { maneuverId: "pullOut-right", spotSize: "veryTight" });
 		const contactEvents = recordEvents(simulation, "contact");
 		holdThrottleFor(simulation, "drive", 5);
+		if (level === "guided") {
+			// The coach brakes the first press.
+			releaseThrottle(simulation);
+			holdThrottleFor(simulation, "drive", 5);
+		}
 		expect(contactEvents).toHaveLength(1);
 		expect(getObstacleClearanceM(simulation)).toBeCloseTo(0, 2);
 		expect(simulation.isIdle()).toBe(true);

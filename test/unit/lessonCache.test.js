@@ -1,16 +1,17 @@
-import { createLesson, planRecovery } from "../../simulation";
-import * as planner from "../../simulation/planner";
 import { DEFAULT_CAR } from "../../catalog/cars";
+import { createLesson, planRecovery } from "../../simulation";
+import * as ranking from "../../simulation/routines/rankCues";
 import { createScenario } from "./support/cases";
 
-test("a recovery in a cached lesson does not plan the lesson again", () => {
-	const planTemplate = jest.spyOn(planner, "planTemplate");
+test("the cues are ranked once for all conditions, aids, streets and recoveries", () => {
+	const rankCues = jest.spyOn(ranking, "rankCues");
 	createLesson(createScenario(), DEFAULT_CAR);
-	expect(planTemplate).toHaveBeenCalled();
-	planTemplate.mockClear();
+	expect(rankCues).toHaveBeenCalled();
+	rankCues.mockClear();
 
-	const { layout, plan } = createLesson(createScenario({ night: true }), DEFAULT_CAR);
+	const scenario = createScenario({ night: true, aid: "guidelines", seed: 7 });
+	const { layout, plan } = createLesson(scenario, DEFAULT_CAR);
 
 	expect(planRecovery(layout, plan.steps[2].triggerPose).steps.length).toBeGreaterThan(0);
-	expect(planTemplate).not.toHaveBeenCalled();
+	expect(rankCues).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { toRadians } from "../../simulation/geometry/angles";
-import { countDrivenMoves } from "../../simulation/rules/moves";
+import { getManeuver } from "../../simulation/maneuvers";
+import { countDrivenMoves, countMoves } from "../../simulation/rules/moves";
 import { findCheck } from "../../simulation/rules/passChecks";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
@@ -8,6 +9,7 @@ import { getFailedCheckIds } from "./support/results";
 
 const LEFT = 1;
 const RIGHT = -1;
+const ENTRY = [[-3, RIGHT], [-1], [-3, LEFT]];
 
 /** Each entry is `[distanceM, lockFraction]`; a missing fraction is straight. */
 const createSegments = (entries) =>
@@ -19,9 +21,20 @@ const createSegments = (entries) =>
 const countMovesIn = ({ layout, plan }, segments) =>
 	countDrivenMoves({ layout, startPose: plan.startPose, segments });
 
+test.each([
+	["parallel-right-three", [[4], [-1], ...ENTRY], 3],
+	["parallel-right-three", [[4], ...ENTRY, [0.8]], 3],
+	["parallel-right-three", [[4], ...ENTRY, [0.4], [-0.4], [0.3]], 4],
+	["parallel-right-three", [[4], ENTRY[0], [0.09], ...ENTRY.slice(1)], 3],
+	["parallel-right-two", [[4], ...ENTRY, [0.4], [-0.4], [0.3], [-0.3]], 4],
+	["pullOut-right", [[-0.5], [8, LEFT]], 1],
+	["perpendicular-right-forward", [[7, RIGHT], [-1.4], [5]], 2],
+])("countMoves of %s over %j is %d", (maneuverId, entries, expectedCount) => {
+	expect(countMoves(getManeuver(maneuverId), createSegments(entries))).toBe(expectedCount);
+});
+
 describe("countDrivenMoves in parallel-right-three", () => {
 	const lesson = createSampleLesson();
-	const ENTRY = [[-3, RIGHT], [-1], [-3, LEFT]];
 
 	test.each([
 		["the approach", 0, [[4], [-0.3]]],

@@ -1,8 +1,9 @@
-import LANDMARK_GROUPS from "../../assets/data/landmarks.json";
 import { LANGUAGES } from "../../locales";
 import { planRecovery, SITUATIONS } from "../../simulation";
-import { mirrorName } from "../../simulation/maneuvers";
+import { collectFeatures } from "../../simulation/referencePoints/features";
+import { createSightLines } from "../../simulation/referencePoints/sightLines";
 import { describeStep } from "../../captions/stepCaptions";
+import { createSampleView, SAMPLE_VEHICLES } from "./support/carBodies";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
 import { createFormat } from "./support/format";
 
@@ -13,34 +14,41 @@ const { layout, plan } = createSampleLesson();
 const createStep = (cue) => ({ ...plan.steps[3], gaze: "mirrorL", cue: { angleDeg: 45, ...cue } });
 
 test.each([
-	[
-		"en",
-		"Reverse until the right headlight of the car behind is in the middle of your left mirror.",
-	],
+	["en", "Reverse until the front corner of the car behind is in the middle of your left mirror."],
 	[
 		"es",
-		"Retrocede hasta que el faro derecho del coche de detrás quede en el centro de tu retrovisor izquierdo.",
+		"Retrocede hasta que la esquina delantera del coche de detrás quede en el centro de tu retrovisor izquierdo.",
 	],
 	[
 		"de",
-		"Fahre rückwärts, bis der rechte Scheinwerfer des hinteren Autos in der Mitte deines linken Spiegels steht.",
+		"Fahre rückwärts, bis die vordere Ecke des hinteren Autos in der Mitte deines linken Spiegels steht.",
 	],
 ])("a landmark caption in %s is one sentence", (language, expectedCaption) => {
 	const step = createStep({
 		cueType: "landmark",
 		partId: "mirrorMiddleL",
-		featureId: "rearCar.headlightR",
+		featureId: "rearNeighbor.frontCorner",
 	});
 	expect(describeStep(step, layout, createFormat(language)).caption).toBe(expectedCaption);
 });
 
-test("a gap is written and spoken in the user's units, after where to look", () => {
-	const obstacleIndex = layout.obstacles.findIndex(({ role }) => role === "rearCar");
-	const step = createStep({ cueType: "gap", gapM: 0.3, obstacleIndex });
-	const { caption, spokenCaption } = describeStep(step, layout, createFormat("en", "imperial"));
-	expect(caption).toMatch(/^Reverse until you are about 12\sin from the car behind\.$/);
-	expect(spokenCaption).toMatch(
-		/^Look in the left mirror\. Reverse until you are about 12\sinches/,
+test.each(["metric", "imperial"])(
+	"the first lesson states no %s figure but a round angle",
+	(units) => {
+		const texts = plan.steps.map(
+			(step) => describeStep(step, layout, createFormat("en", units)).spokenText,
+		);
+
+		expect(texts[0]).toContain("a door's width from the parked cars");
+		expect(texts.join().match(/\d+\S?/g)).toEqual([expect.stringMatching(/^\d[05]°$/)]);
+	},
+);
+
+test("a caption is spoken after where to look, and before its stop rule", () => {
+	const { spokenText } = describeStep(plan.steps[3], layout, createFormat("en"));
+
+	expect(spokenText).toMatch(
+		/Look in the right mirror\. Reverse until the curb .*\. Stop sooner if /,
 	);
 });
 
@@ -51,19 +59,20 @@ describe.each(Object.keys(LANGUAGES))("in %s", (language) => {
 			.flatMap((step) => Object.values(describeStep(step, stepLayout, format)))
 			.filter((text) => text && UNRESOLVED_PATTERN.test(text));
 
-	test("every part, owner and feature of landmarks.json has words on both sides", () => {
-		const groups = [...Object.values(LANDMARK_GROUPS.steps).flat(), LANDMARK_GROUPS.reserve];
-		const collectNames = (key) => [
-			...new Set(
-				groups.flatMap((group) => group[key] ?? []).flatMap((name) => [name, mirrorName(name)]),
+	test("every part of a car and every feature of a site has words", () => {
+		const sightLines = ["left", "right"].flatMap((wheelSide) =>
+			SAMPLE_VEHICLES.flatMap((vehicle) =>
+				createSightLines(createSampleView(vehicle, { wheelSide })),
 			),
-		];
+		);
+		const featureIds = ["parallel-right-three", "angled-right"].flatMap((maneuverId) => [
+			...collectFeatures(createSampleLesson({ maneuverId }).layout).keys(),
+		]);
 		const steps = [
-			...collectNames("parts").map((partId) => ({ partId })),
-			...collectNames("owners").map((owner) => ({ featureId: `${owner}.rearPlate` })),
-			...collectNames("features").map((feature) => ({ featureId: `frontCar.${feature}` })),
+			...sightLines.map(({ partId, offsetM }) => ({ partId, offsetM })),
+			...featureIds.map((featureId) => ({ featureId })),
 		].map((cue) => createStep({ ...plan.steps[3].cue, ...cue }));
-		expect(getUnresolvedTexts(steps, layout)).toEqual([]);
+		expect([...new Set(getUnresolvedTexts(steps, layout))]).toEqual([]);
 	});
 
 	test.each(MANEUVER_IDS)("every step of %s and of its recovery has words", (maneuverId) => {

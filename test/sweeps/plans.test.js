@@ -7,8 +7,8 @@ import {
 	getLessonLabel,
 	MANEUVER_IDS,
 	sampleCars,
-} from "./support/cases";
-import { drivePlan } from "./support/driving";
+} from "../unit/support/cases";
+import { drivePlan } from "../unit/support/driving";
 
 const EXPECTED_EXTRA_MOVES = { roomy: [0], medium: [0], tight: [1], veryTight: [1, 2] };
 
