@@ -4,7 +4,7 @@ import { CRITERIA } from "../simulation/rules/criteria";
 const UNIT_SUFFIX = /\D*$/;
 
 /** Returns the function that formats both the value and the limits of `check`. */
-const getFormatter = (t, unitFormat, { id, value, limit, passed }) => {
+export const getFormatter = (t, unitFormat, { id, value, limit, passed }) => {
 	const { unit } = CRITERIA[id];
 	if (unit === "degree") return unitFormat.formatAngle;
 	if (unit !== "centimeter") return (count) => t(`units.short.${unit}`, { count });

@@ -1,15 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { validateLength } from "../utils/units";
+import { isShortRange, validateLength } from "../utils/units";
 import { useUnitFormat } from "./useUnitFormat";
 
-/** The state of one length input. `limits` is `{ min, max }` in millimeters. */
-export const useLengthField = ({ limits, initialMm, hint }) => {
+/**
+ * The state of one length input. `limits` is `{ min, max }` in millimeters. A length that `isMeasured`
+ * is first shown as it is read off a tape, and any other as a data sheet gives it.
+ */
+export const useLengthField = ({ limits, initialMm, hint, isMeasured = false }) => {
 	const { t } = useTranslation();
-	const { units, formatDimension, formatLength } = useUnitFormat();
+	const { units, formatDimension, formatDistance, formatLength } = useUnitFormat();
+	const formatMm = (valueMm) =>
+		(isShortRange(limits) ? formatDistance : formatLength)(valueMm / 1000);
+	const formatInitial = isMeasured ? formatMm : formatDimension;
 	const [initial] = useState({
 		lengthMm: initialMm,
-		text: initialMm ? formatDimension(initialMm) : "",
+		text: initialMm ? formatInitial(initialMm) : "",
 	});
 	const [text, setText] = useState(initial.text);
 	const [isErrorVisible, setIsErrorVisible] = useState(false);
@@ -18,7 +24,7 @@ export const useLengthField = ({ limits, initialMm, hint }) => {
 	// The initial text is rounded in imperial units, so an untouched field keeps its exact value.
 	const exactText = !isDirty && initial.lengthMm ? `${initial.lengthMm} mm` : text;
 	const { lengthMm = null, errorType } = validateLength(exactText, units, limits);
-	const range = { min: formatLength(limits.min / 1000), max: formatLength(limits.max / 1000) };
+	const range = { min: formatMm(limits.min), max: formatMm(limits.max) };
 	// The unit of a bare number is inferred, so the hint shows the result.
 	const hasInferredUnit = lengthMm !== null && /^[\d\s.,]+$/.test(text);
 
@@ -37,7 +43,7 @@ export const useLengthField = ({ limits, initialMm, hint }) => {
 				setIsErrorVisible(false);
 			},
 			hint: hasInferredUnit
-				? t("units.field.readAs", { length: formatLength(lengthMm / 1000) })
+				? t("units.field.readAs", { length: formatMm(lengthMm) })
 				: (hint ?? t("units.field.range", range)),
 			error: isErrorVisible && errorType ? t(`units.field.${errorType}`, range) : undefined,
 			// Units, feet and inches need letters and quotes. Android shows its text keyboard.

@@ -8,6 +8,7 @@ import { ButtonRow } from "../components/ButtonRow";
 import { EmptyState } from "../components/EmptyState";
 import { Icon } from "../components/Icon";
 import { AttemptReview } from "../components/review/AttemptReview";
+import { ScoreSheet } from "../components/roadTest/ScoreSheet";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { usePalette } from "../context/PaletteContext";
 import { useCarName } from "../hooks/useCarName";
@@ -15,6 +16,7 @@ import { useDateText } from "../hooks/useDateText";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useStoredAttempt } from "../components/review/useStoredAttempt";
 import { useWindowClass } from "../hooks/useWindowClass";
+import { isRoadTestAttempt } from "../simulation/roadTests";
 import { getUnlockedLevel } from "../store/attemptRanking";
 import { requestRatingIfDue } from "../store/attemptThunks";
 
@@ -35,6 +37,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 		if (passed) dispatch(requestRatingIfDue());
 	}, [passed, dispatch]);
 
+	const scrollToReplay = () => scrollRef.current.scrollTo({ y: 0 });
 	const openSimulator = (params) => navigation.replace("Simulator", { scenario, level, ...params });
 
 	const retryButton = (
@@ -79,30 +82,34 @@ const LoadedReview = ({ attempt, navigation }) => {
 					{lessonSummary}
 				</AppText>
 			)}
-			<AttemptReview
-				attempt={attempt}
-				onSeek={() => scrollRef.current.scrollTo({ y: 0 })}
-				coachingActions={
-					<>
-						{resumePoint && (
-							<ActionButton
-								variant="secondary"
-								icon="play-skip-back"
-								label={t("review.retryFromHere")}
-								onPress={() => openSimulator({ practice: { car, seat, resumePoint } })}
-							/>
-						)}
-						{unlockedLevel && (
-							<ActionButton
-								variant="secondary"
-								icon="lock-open"
-								label={t("review.nextLevel", { level: getLevelName(unlockedLevel) })}
-								onPress={() => openSimulator({ level: unlockedLevel })}
-							/>
-						)}
-					</>
-				}
-			/>
+			{isRoadTestAttempt(attempt) ? (
+				<ScoreSheet attempt={attempt} onSeek={scrollToReplay} />
+			) : (
+				<AttemptReview
+					attempt={attempt}
+					onSeek={scrollToReplay}
+					coachingActions={
+						<>
+							{resumePoint && (
+								<ActionButton
+									variant="secondary"
+									icon="play-skip-back"
+									label={t("review.retryFromHere")}
+									onPress={() => openSimulator({ practice: { car, seat, resumePoint } })}
+								/>
+							)}
+							{unlockedLevel && (
+								<ActionButton
+									variant="secondary"
+									icon="lock-open"
+									label={t("review.nextLevel", { level: getLevelName(unlockedLevel) })}
+									onPress={() => openSimulator({ level: unlockedLevel })}
+								/>
+							)}
+						</>
+					}
+				/>
+			)}
 		</ScreenLayout>
 	);
 };

@@ -21,6 +21,8 @@ export const selectLanguage = (state) =>
 export const selectUnits = (state) =>
 	state.profile.units ?? getDefaultUnits(state.session.deviceLocale);
 
+export const selectRegionCode = (state) => state.session.deviceLocale.regionCode;
+
 export const selectSavedCars = (state) => state.profile.cars;
 
 export const selectActiveCar = (state) => getActiveCar(state.profile);

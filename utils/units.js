@@ -54,13 +54,22 @@ const inferUnit = (numberText, units) => {
 	return value < 50 ? mainUnit : mainUnit.subunit;
 };
 
-/** Returns the length in `text` as integer millimeters, or null. `units` applies to bare numbers. */
-export const parseLengthMm = (text, units) => {
+/** A gap to a curb is less than 1 m, which identifies the unit of a bare number in the same way. */
+const inferShortUnit = (numberText, units) => {
+	const value = parseNumber(numberText);
+	if (units === "imperial") return value < 3 ? FOOT : INCH;
+	if (value < 1) return METER;
+	return value < 100 ? CENTIMETER : MILLIMETER;
+};
+
+export const isShortRange = ({ max }) => max < METER.sizeMm;
+
+const parseLengthWith = (inferBareUnit, text, units) => {
 	const match = LENGTH_PATTERN.exec(normalizeLengthText(text));
 	if (!match) return null;
 
 	const [, numberText, unitName, subunitNumberText, subunitName] = match;
-	const unit = unitName ? findUnit(unitName) : inferUnit(numberText, units);
+	const unit = unitName ? findUnit(unitName) : inferBareUnit(numberText, units);
 	if (!unit) return null;
 
 	let lengthMm = parseNumber(numberText, unit) * unit.sizeMm;
@@ -71,9 +80,12 @@ export const parseLengthMm = (text, units) => {
 	return Number.isFinite(lengthMm) ? Math.round(lengthMm) : null;
 };
 
+/** Returns the length in `text` as integer millimeters, or null. `units` applies to bare numbers. */
+export const parseLengthMm = (text, units) => parseLengthWith(inferUnit, text, units);
+
 /** Returns `{ lengthMm }` within `limits` (millimeters), or `{ errorType }`. */
 export const validateLength = (text, units, { min, max }) => {
-	const lengthMm = parseLengthMm(text, units);
+	const lengthMm = parseLengthWith(isShortRange({ max }) ? inferShortUnit : inferUnit, text, units);
 	if (lengthMm === null) return { errorType: "unreadable" };
 
 	const clampedMm = clamp(lengthMm, min, max);

@@ -1,3 +1,6 @@
+import { isRoadTestAttempt } from "../../simulation/roadTests";
+import { getFaultMarkers } from "../roadTest/faultMarkers";
+
 /**
  * @typedef {object} ReplayMarker One event of an attempt, as a dot on the replay.
  * @property {number} pathIndex
@@ -36,4 +39,6 @@ const getContactMarkers = ({ contacts }) =>
 const MARKER_SOURCES = [getTurnMarkers, getContactMarkers];
 
 export const getReplayMarkers = (attempt) =>
-	MARKER_SOURCES.flatMap((getMarkers) => getMarkers(attempt).slice(0, MAX_MARKERS_PER_TYPE));
+	(isRoadTestAttempt(attempt) ? [getFaultMarkers] : MARKER_SOURCES).flatMap((getMarkers) =>
+		getMarkers(attempt).slice(0, MAX_MARKERS_PER_TYPE),
+	);

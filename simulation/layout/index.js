@@ -78,7 +78,7 @@ export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) =>
 		vehicle,
 		siteType,
 		roadSign: 1,
-		...(task && { ruleSet: task.rules }),
+		...(task && { ruleSet: task.rules, minSignalLeadS: task.rules.signals.minDurationS ?? 0 }),
 		...(Number.isInteger(seed)
 			? buildSite({ ...options, variation: createSeededVariation(seed) })
 			: typicalSite),

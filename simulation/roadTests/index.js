@@ -72,3 +72,9 @@ export const getRoadTestTask = ({ roadTestId, maneuverId, testCenter }) => {
 /** True for a graded run. The Demo and Guided run of a road test are lessons on its site. */
 export const isRoadTestAttempt = ({ scenario, level }) =>
 	Boolean(scenario.roadTestId) && level === "test";
+
+/** Returns `lesson` graded as a lesson, on the same site. */
+export const omitRoadTestRules = ({
+	layout: { ruleSet, minSignalLeadS, ...layout },
+	...lesson
+}) => ({ ...lesson, layout });

@@ -78,7 +78,7 @@ const NEW_SOUTH_WALES_RULES = {
 export const ROAD_TESTS = [
 	{
 		id: "cones",
-		regionCodes: [],
+		regionCodes: ["US", "CA"],
 		trafficSide: null,
 		isAidRuleAssumed: true,
 		defaultTestCenter: {

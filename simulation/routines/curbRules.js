@@ -102,7 +102,13 @@ const createCurbFixRules = (space, gapM) => {
 			fixId: "farFromCurb",
 			maxCount: MAX_FIX_COUNT,
 			cue: createMirrorCue(space, "R", "curb"),
-			stops: [createStop("rear", halfwayM, "correct")],
+			stops: [
+				createStop("rear", halfwayM, "correct"),
+				// The tail keeps closing on the curb after the wheel is turned back.
+				...(space.layout.curbs[0].isHigh
+					? [createStop("curb", MEASURES_M.wideHand, "correct")]
+					: []),
+			],
 			next: "correct",
 		}),
 		reverseForFix: createRule("makeRoom", -1, 0, {

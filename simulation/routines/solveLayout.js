@@ -34,6 +34,7 @@ const toRightSideGeometry = (layout) => {
 		scenario,
 		aid,
 		ruleSet,
+		minSignalLeadS,
 		seat,
 		maneuver: { id, side, ...maneuver },
 		...geometry

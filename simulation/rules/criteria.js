@@ -1,7 +1,8 @@
 import { roundToDigits } from "../geometry/scalars";
 import { sampleSegments } from "../kinematics";
-import { countDrivenMoves, getEntryDirection } from "./moves";
-import { isCenterInSpot, measurePose } from "./passLimits";
+import { countDrivenMoves, hasWrongEntry } from "./moves";
+import { isCenterInSpot, measurePose, toOverhangCm } from "./passLimits";
+import { ROAD_TEST_CRITERIA } from "./roadTestCriteria";
 
 /**
  * @typedef {object} Drive What an attempt has recorded so far.
@@ -11,6 +12,12 @@ import { isCenterInSpot, measurePose } from "./passLimits";
  * @property {object[]} segments Includes the part of the plan that a resumed attempt skipped.
  * @property {object[]} trace The driven poses, each with the segment that led to it.
  * @property {object[]} events The event log.
+ * @property {string} level
+ *
+ * @typedef {object} Occurrence One moment that a criterion counts.
+ * @property {number} pathIndex
+ * @property {string} [safetyCheckId] The signal or look that was missed.
+ * @property {object} [contact] The "contact" event.
  */
 
 /**
@@ -18,8 +25,10 @@ import { isCenterInSpot, measurePose } from "./passLimits";
  * @property {(measurement: object, layout: object, pose: object) => number} [measureFinalPose] The
  *   value, if the final pose decides it. It is rounded as shown, so a figure agrees with its result.
  * @property {(drive: Drive) => number} [measureDrive] The value otherwise.
+ * @property {(drive: Drive) => Occurrence[]} [listOccurrences] Replaces both; the value is their count.
+ * @property {boolean} [isFaultPerOccurrence] Each one beyond the limit is a fault of its own.
  * @property {(drive: Drive) => number} [measureIdeal] The plan's value, for `maxOverIdeal` limits.
- * @property {"figure" | "yesNo" | "failure"} display The review shows the value, or whether it
+ * @property {"figure" | "yesNo" | "failure"} [display] The review shows the value, or whether it
  *   passed, or a notice only if it failed.
  * @property {string} [unit] Of a figure: "degree", "centimeter" or another key of `units.short`.
  * @property {number} scale The difference in value that weighs 1 when attempts are ranked.
@@ -29,11 +38,6 @@ import { isCenterInSpot, measurePose } from "./passLimits";
  */
 
 const PLAN_SPACING_M = 0.1;
-/** Absorbs floating-point error in a pose that is exactly on a boundary. */
-const OVERHANG_TOLERANCE_M = 1e-9;
-
-const toOverhangCm = (overhangM) =>
-	Math.max(0, Math.ceil(100 * (overhangM - OVERHANG_TOLERANCE_M)));
 
 const measureFarLaneCm = (layout, poses) =>
 	poses.reduce(
@@ -44,13 +48,6 @@ const measureFarLaneCm = (layout, poses) =>
 const isFacingBackward = ({ angleDeg, isInsideLane }, layout, pose) =>
 	Math.abs(angleDeg) > 90 &&
 	(layout.maneuver.goalRegion === "lane" ? isInsideLane : isCenterInSpot(layout, pose));
-
-/** True when the car is in the spot, and its center last crossed into it in the wrong direction. */
-const hasWrongEntry = ({ layout, trace }) => {
-	let index = trace.length;
-	while (index > 0 && isCenterInSpot(layout, trace[index - 1])) index--;
-	return trace[index]?.distanceM * getEntryDirection(layout.maneuver) < 0;
-};
 
 /** @type {Record<string, Criterion>} */
 export const CRITERIA = {
@@ -78,12 +75,14 @@ export const CRITERIA = {
 	insideSpot: {
 		measureFinalPose: ({ endOverhangM }) => toOverhangCm(endOverhangM),
 		display: "failure",
+		unit: "centimeter",
 		scale: 20,
 		getCause: () => "outsideSpot",
 	},
 	insideBay: {
 		measureFinalPose: ({ bayEntranceOverhangM }) => toOverhangCm(bayEntranceOverhangM),
 		display: "failure",
+		unit: "centimeter",
 		scale: 20,
 		getCause: () => "outsideSpot",
 	},
@@ -136,4 +135,5 @@ export const CRITERIA = {
 		getCause: () => "collision",
 		isFinal: true,
 	},
+	...ROAD_TEST_CRITERIA,
 };

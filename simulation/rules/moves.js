@@ -126,3 +126,26 @@ export const countDrivenMoves = ({ layout, startPose, segments }) => {
 	if (entryIndex < 0) return Math.min(1, countMoves(maneuver, engagements.at(-1) ?? []));
 	return Math.max(1, countMoves(maneuver, engagements.slice(entryIndex).flat()));
 };
+
+/**
+ * Returns the first segment of each run in one direction, from the entry on. Unlike a move of a
+ * lesson, none of them is free, because an examiner counts every one that they see.
+ */
+export const listMovements = ({ layout, startPose, segments }) => {
+	const engagements = splitSegments(segments, getDirection);
+	const entryIndex = findEntryIndex(layout, startPose, engagements);
+	return (entryIndex < 0 ? [] : engagements.slice(entryIndex))
+		.filter(isLongEnough)
+		.map(([segment]) => segment)
+		.filter(
+			(segment, index, firstSegments) =>
+				index === 0 || getDirection(segment) !== getDirection(firstSegments[index - 1]),
+		);
+};
+
+/** True when the car is in the spot, and its center last crossed into it in the wrong direction. */
+export const hasWrongEntry = ({ layout, trace }) => {
+	let index = trace.length;
+	while (index > 0 && isCenterInSpot(layout, trace[index - 1])) index--;
+	return trace[index]?.distanceM * getEntryDirection(layout.maneuver) < 0;
+};

@@ -1,4 +1,5 @@
 import { CRITERIA } from "./criteria";
+import { sumFaultWeights } from "./faultGrades";
 import { measurePose } from "./passLimits";
 import { getRuleSet } from "./ruleSets";
 
@@ -8,7 +9,11 @@ import { getRuleSet } from "./ruleSets";
  * @property {number | null} value Null when a stored attempt did not record it.
  * @property {{ min?: number, max?: number, ideal?: number }} limit Inclusive.
  * @property {boolean} passed
+ * @property {import("./criteria").Occurrence[]} [occurrences] Those beyond the limit.
  */
+
+/** Ten weights of 0.1 add up to slightly less than 1. */
+const WEIGHT_TOLERANCE = 1e-9;
 
 const getExcess = (value, { min = -Infinity, max = Infinity }) =>
 	Math.max(0, min - value, value - max);
@@ -23,7 +28,8 @@ export const createCheck = (id, value, limit) => ({
 
 export const findCheck = (checks, checkId) => checks.find(({ id }) => id === checkId);
 
-export const areChecksPassed = (checks) => checks.every(({ passed }) => passed);
+/** In a lesson every check has to pass. A road test tolerates some faults of the lower grades. */
+export const areChecksPassed = (checks) => sumFaultWeights(checks) < 1 - WEIGHT_TOLERANCE;
 
 /** Returns the checks of the layout's rule set that the final `pose` decides. */
 export const checkFinalPose = (layout, pose) => {
@@ -38,10 +44,15 @@ export const checkFinalPose = (layout, pose) => {
 export const isParked = (layout, pose) => areChecksPassed(checkFinalPose(layout, pose));
 
 const createDriveCheck = (drive, id, { maxOverIdeal, ...limit }) => {
-	const { measureDrive, measureIdeal } = CRITERIA[id];
+	const { measureDrive, measureIdeal, listOccurrences } = CRITERIA[id];
 	if (measureIdeal) limit.ideal = measureIdeal(drive);
 	if (maxOverIdeal !== undefined) limit.max = limit.ideal + maxOverIdeal;
-	return createCheck(id, measureDrive(drive), limit);
+	if (measureDrive) return createCheck(id, measureDrive(drive), limit);
+	const occurrences = listOccurrences(drive);
+	return {
+		...createCheck(id, occurrences.length, limit),
+		occurrences: occurrences.slice(limit.max),
+	};
 };
 
 /**

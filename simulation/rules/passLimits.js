@@ -14,6 +14,12 @@ export const PASS_LIMITS = {
 	extraFarLaneCm: 50,
 };
 
+/** Absorbs floating-point error in a pose that is exactly on a boundary. */
+const OVERHANG_TOLERANCE_M = 1e-9;
+
+export const toOverhangCm = (overhangM) =>
+	Math.max(0, Math.ceil(100 * (overhangM - OVERHANG_TOLERANCE_M)));
+
 export const isCenterInSpot = ({ vehicle, spot }, pose) => {
 	const { x, y } = toLocalPoint(spot, getVehicleBox(vehicle, pose));
 	return Math.abs(x) <= spot.lengthM / 2 && Math.abs(y) <= spot.widthM / 2;
@@ -44,6 +50,7 @@ export const measurePose = (layout, pose) => {
 		curbDistanceM: roadSign * box.y - (vehicle.widthM / 2) * Math.abs(Math.cos(pose.headingRad)),
 		centerOffsetM: toLocalPoint(spot, box).y,
 		endOverhangM,
+		sideOverhangM,
 		laneOverhangM,
 		bayEntranceOverhangM: roadSign > 0 ? maxY : -minY,
 		farLaneOverhangM: roadSign > 0 ? maxY - lane.maxY : lane.minY - minY,

@@ -1,7 +1,11 @@
 import { PASS_LIMITS } from "./passLimits";
 
 /**
- * @typedef {Record<string, { min?: number, max?: number, maxOverIdeal?: number }>} RuleSet
+ * @typedef {{ min?: number, max?: number, maxOverIdeal?: number } & object} Limit
+ * @property {string} [grade] Of a fault: a key of FAILING_FAULT_COUNTS.
+ * @property {{ max: number, grade: string }} [severe] The grade beyond a second limit.
+ *
+ * @typedef {Record<string, Limit>} RuleSet
  * The limits by criterion id, in the order of the review. A criterion without limits is only shown.
  */
 

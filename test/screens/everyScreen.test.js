@@ -44,6 +44,7 @@ const ROUTE_PARAMS = {
 	ToyCar: { maneuverId, spotSize },
 	Review: { attemptId: RECORD_ID },
 	MyRoutine: { maneuverId, spotSize, isInCar: true },
+	RoadTest: { roadTestId: "cones" },
 	InCar: { maneuverId },
 	CueCapture: { subject: PHOTO_SUBJECT },
 	CuePhoto: { photoId: RECORD_ID },

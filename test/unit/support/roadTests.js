@@ -1,0 +1,25 @@
+import { createAttemptSimulation } from "../../../simulation/attempt";
+import { getRoadTest, listRoadTestManeuvers } from "../../../simulation/roadTests";
+import { createSampleLesson } from "./cases";
+import { driveWithChecks } from "./safetyChecks";
+
+/** Returns the lesson of a road test, by default of its first maneuver, from the local driver's seat. */
+export const createRoadTestLesson = (roadTestId, scenario) => {
+	const roadTest = getRoadTest(roadTestId);
+	return createSampleLesson(
+		{ maneuverId: listRoadTestManeuvers(roadTest)[0].id, roadTestId, ...scenario },
+		{ wheelSide: roadTest.trafficSide === "left" ? "right" : "left" },
+	);
+};
+
+/**
+ * Returns the result of driving the plan, or its first `stepCount` steps, with every check but those
+ * for which `isOmitted(action)`, and then `driveOn(simulation)`.
+ */
+export const driveRoadTest = (lesson, { stepCount, isOmitted, driveOn } = {}) => {
+	const simulation = createAttemptSimulation({ lesson, level: "test" });
+	const plan = { ...lesson.plan, steps: lesson.plan.steps.slice(0, stepCount) };
+	driveWithChecks({ ...simulation, lesson: { ...lesson, plan } }, isOmitted);
+	driveOn?.(simulation);
+	return simulation.finish();
+};
