@@ -1,4 +1,5 @@
 import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
+import { isRoadTestAttempt } from "../simulation/roadTests";
 import { addRecentResult } from "../utils/progress";
 import { isBetterAttempt, isRankedAttempt } from "./attemptRanking";
 import { attemptFinished, dataErased, eraseFailed } from "./events";
@@ -10,19 +11,15 @@ const initialState = {
 	totals: { attemptCount: 0, passedCount: 0 },
 	recentSummaries: [],
 	levelProgress: {},
+	roadTestProgress: {},
 };
 
-const updateLevelProgress = (levelProgress, summary) => {
-	const { level } = summary;
-	const { maneuverId } = summary.scenario;
-	levelProgress[maneuverId] ??= {};
-	const previous = levelProgress[maneuverId][level];
+/** Returns the progress at a level or a road test after `summary`; `previous` may be undefined. */
+const addToProgress = (previous, summary) => {
 	const bestSummary =
 		previous && !isBetterAttempt(summary, previous.bestSummary) ? previous.bestSummary : summary;
 
-	levelProgress[maneuverId][level] = {
-		maneuverId,
-		level,
+	return {
 		passedAt: previous?.passedAt ?? (summary.passed ? summary.startedAt : null),
 		bestAttemptId: bestSummary.id,
 		bestSummary,
@@ -31,11 +28,24 @@ const updateLevelProgress = (levelProgress, summary) => {
 	};
 };
 
+const updateLevelProgress = (levelProgress, summary) => {
+	const { level } = summary;
+	const { maneuverId } = summary.scenario;
+	const levels = (levelProgress[maneuverId] ??= {});
+	levels[level] = { maneuverId, level, ...addToProgress(levels[level], summary) };
+};
+
+const updateRoadTestProgress = (roadTestProgress, summary) => {
+	const { roadTestId } = summary.scenario;
+	roadTestProgress[roadTestId] = addToProgress(roadTestProgress[roadTestId], summary);
+};
+
 const countAttempt = (attempts, summary) => {
 	attempts.nextSequence = Math.max(attempts.nextSequence, summary.sequence + 1);
 	attempts.totals.attemptCount += 1;
 	if (summary.passed) attempts.totals.passedCount += 1;
 	if (isRankedAttempt(summary)) updateLevelProgress(attempts.levelProgress, summary);
+	if (isRoadTestAttempt(summary)) updateRoadTestProgress(attempts.roadTestProgress, summary);
 };
 
 const indexAttempts = (attempts, summaries) => {

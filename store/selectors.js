@@ -62,6 +62,8 @@ export const selectCustomSpot = (state, spotId) =>
 
 export const selectLevelProgress = (state) => state.attempts.levelProgress;
 
+export const selectRoadTestProgress = (state) => state.attempts.roadTestProgress;
+
 export const selectUnlockedLevels = (state, maneuverId) => {
 	const progress = selectLevelProgress(state)[maneuverId];
 	return LEVEL_PREFIXES.at(LEVELS.findIndex((level) => !progress?.[level]?.passedAt));

@@ -1,6 +1,7 @@
 import { buildScenarioLayout, ROAD_TESTS } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
+import { toWorldPoint } from "../../simulation/geometry/frames";
 import {
 	listRoadTestManeuvers,
 	omitRoadTestRules,
@@ -30,24 +31,20 @@ const driveIn = (simulation, distanceM, lock = 0) => {
 	});
 };
 
-/** Returns `lesson` with the whole path moved by `x`, and by `y` away from the spot's side. */
-const shiftPath = (lesson, x, y) => {
-	const { layout, plan } = lesson;
-	const startPose = {
-		...plan.startPose,
-		x: plan.startPose.x + x,
-		y: plan.startPose.y + layout.roadSign * y,
-	};
-	return { ...lesson, plan: { ...plan, startPose } };
+/** Parks `offsetM` to the side. In a bay it drives only the last straight, to clear the neighbors. */
+const parkAside = (lesson, offsetM) => {
+	const step = lesson.plan.steps.at(-1);
+	const { x, y } = toWorldPoint(step.startPose, { x: 0, y: lesson.layout.roadSign * offsetM });
+	const startPose = { ...step.startPose, x, y };
+	const isBay = lesson.layout.siteType === "lot";
+	const plan = isBay
+		? { ...lesson.plan, startPose }
+		: {
+				...lesson.plan,
+				startPose: { ...lesson.plan.startPose, y: lesson.plan.startPose.y + y - step.startPose.y },
+			};
+	return driveRoadTest({ ...lesson, plan }, { steps: isBay ? [step] : plan.steps });
 };
-
-/** Parks `offsetM` further from the curb, or to one side of the bay's middle. */
-const parkAside = (lesson, offsetM) =>
-	driveRoadTest(
-		lesson.layout.siteType === "lot"
-			? shiftPath(lesson, -offsetM, 0)
-			: shiftPath(lesson, 0, offsetM),
-	);
 
 const parkAndThen = (driveOn) => (lesson, limit) =>
 	driveRoadTest(lesson, { driveOn: (simulation) => driveOn(simulation, limit) });
@@ -72,12 +69,12 @@ const driveIntoCurb = (pressS) => (lesson) => {
 			simulation.stop();
 		}
 	};
-	return driveRoadTest(lesson, { stepCount, driveOn });
+	return driveRoadTest(lesson, { steps: steps.slice(0, stepCount), driveOn });
 };
 
 /** For each criterion, a drive that breaks it: `(lesson, limit) => result`. */
 const FAULTY_DRIVES = {
-	completion: (lesson) => driveRoadTest(lesson, { stepCount: 2 }),
+	completion: (lesson) => driveRoadTest(lesson, { steps: lesson.plan.steps.slice(0, 2) }),
 	angle: parkAndThen((simulation, { max }) => {
 		const distanceM = simulation.lesson.layout.vehicle.turningRadiusM * toRadians(max + 1);
 		driveIn(simulation, -distanceM, -1);
@@ -86,7 +83,7 @@ const FAULTY_DRIVES = {
 	center: (lesson, { max }) => parkAside(lesson, max / 100 + 0.1),
 	insideLines: (lesson) => parkAside(lesson, 0.5),
 	// Cars or cones close both ends of most spots, so the car that is beyond one stands beside it.
-	insideSpot: (lesson) => driveRoadTest(lesson, { stepCount: 1 }),
+	insideSpot: (lesson) => driveRoadTest(lesson, { steps: lesson.plan.steps.slice(0, 1) }),
 	insideBay: parkAndThen((simulation, { max }) => driveIn(simulation, -max / 100 - 0.7)),
 	midway: parkAndThen((simulation, { max }) => driveIn(simulation, max / 100 + 0.15)),
 	frontGap: parkAndThen((simulation, { min }) => {
@@ -138,7 +135,7 @@ describe.each(TASKS.filter(([, id]) => /three|reverse/.test(id)))(
 	"%s, %s",
 	(roadTestId, maneuverId) => {
 		const lesson = createRoadTestLesson(roadTestId, { maneuverId, testCenter: TEST_CENTER });
-		const { ruleSet, obstacles } = lesson.layout;
+		const { ruleSet, obstacles, siteType } = lesson.layout;
 		const criterionIds = Object.keys(ruleSet).filter(
 			(id) => id !== "obstacleContact" || obstacles.length > 0,
 		);
@@ -149,7 +146,10 @@ describe.each(TASKS.filter(([, id]) => /three|reverse/.test(id)))(
 
 			expect([ruleSet[id].grade, ruleSet[id].severe?.grade]).toContain(fault.grade);
 			expect(result.path[fault.pathIndex]).toBeDefined();
-			expect(result.passed).toBe(TOLERATED_CRITERIA[roadTestId].includes(id));
+			// Only in a bay does the drive that touches the curb also park the car.
+			const isTolerated =
+				id === "curbTouch" ? siteType === "lot" : TOLERATED_CRITERIA[roadTestId].includes(id);
+			expect(result.passed).toBe(isTolerated);
 		});
 	},
 );

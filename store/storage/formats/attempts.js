@@ -3,7 +3,7 @@ import { CRITERIA } from "../../../simulation/rules/criteria";
 import { SAFETY_CHECKS } from "../../../simulation/safety/checkRecords";
 import { ACTOR_SIZES } from "../../../simulation/traffic/bodies";
 import { migrateAttempt, migrateAttemptIndex, migrateAttemptPage } from "./attemptsVersion1";
-import { Car, Count, Level, ManeuverId, Scenario, Seat, Timestamp } from "./fields";
+import { Car, Count, Level, ManeuverId, RoadTestId, Scenario, Seat, Timestamp } from "./fields";
 import { Layout, Plan } from "./lessonFields";
 
 const Check = v.object({
@@ -47,9 +47,7 @@ const RecentResults = v.array(
 	}),
 );
 
-const LevelProgress = v.object({
-	maneuverId: ManeuverId,
-	level: Level,
+const Progress = v.object({
 	passedAt: v.nullable(Timestamp),
 	bestAttemptId: v.string(),
 	bestSummary: AttemptSummary,
@@ -57,11 +55,14 @@ const LevelProgress = v.object({
 	recentResults: RecentResults,
 });
 
+const LevelProgress = v.object({ maneuverId: ManeuverId, level: Level, ...Progress.entries });
+
 const AttemptIndex = v.object({
 	nextSequence: Count,
 	totals: v.object({ attemptCount: Count, passedCount: Count }),
 	recentSummaries: v.array(AttemptSummary),
 	levelProgress: v.record(ManeuverId, v.record(Level, LevelProgress)),
+	roadTestProgress: v.optional(v.record(RoadTestId, Progress), {}),
 });
 
 const Path = v.pipe(
@@ -87,7 +88,22 @@ const SafetyCheck = v.looseObject({
 	pathIndex: Count,
 });
 
+/** A summary leaves out the occurrences, which only the score sheet reads. */
+const CheckWithOccurrences = v.object({
+	...Check.entries,
+	occurrences: v.optional(
+		v.array(
+			v.object({
+				pathIndex: Count,
+				safetyCheckId: v.optional(SafetyCheck.entries.id),
+				contact: v.optional(Contact),
+			}),
+		),
+	),
+});
+
 const hasValidIndexes = ({
+	checks,
 	plan,
 	path,
 	turnTimings,
@@ -100,13 +116,18 @@ const hasValidIndexes = ({
 	[...turnTimings, diagnosis, resumePoint].every(
 		(entry) => (entry?.stepIndex ?? -1) < plan.steps.length,
 	) &&
-	[...turnTimings, ...events, ...contacts, ...safetyChecks].every(
-		({ pathIndex }) => (pathIndex ?? -1) < path.length,
-	);
+	[
+		...turnTimings,
+		...events,
+		...contacts,
+		...safetyChecks,
+		...checks.flatMap(({ occurrences = [] }) => occurrences),
+	].every(({ pathIndex }) => (pathIndex ?? -1) < path.length);
 
 const Attempt = v.pipe(
 	v.looseObject({
 		...AttemptSummary.entries,
+		checks: v.array(CheckWithOccurrences),
 		car: Car,
 		seat: Seat,
 		layout: Layout,

@@ -13,12 +13,12 @@ export const createRoadTestLesson = (roadTestId, scenario) => {
 };
 
 /**
- * Returns the result of driving the plan, or its first `stepCount` steps, with every check but those
+ * Returns the result of driving the plan, or only its `steps`, with every check but those
  * for which `isOmitted(action)`, and then `driveOn(simulation)`.
  */
-export const driveRoadTest = (lesson, { stepCount, isOmitted, driveOn } = {}) => {
+export const driveRoadTest = (lesson, { steps = lesson.plan.steps, isOmitted, driveOn } = {}) => {
 	const simulation = createAttemptSimulation({ lesson, level: "test" });
-	const plan = { ...lesson.plan, steps: lesson.plan.steps.slice(0, stepCount) };
+	const plan = { ...lesson.plan, steps };
 	driveWithChecks({ ...simulation, lesson: { ...lesson, plan } }, isOmitted);
 	driveOn?.(simulation);
 	return simulation.finish();

@@ -1,0 +1,73 @@
+import {
+	describeFault,
+	describeRule,
+	describeSite,
+	describeTask,
+} from "../../captions/roadTestText";
+import { LANGUAGES } from "../../locales";
+import { listRoadTestManeuvers, ROAD_TESTS } from "../../simulation/roadTests";
+import { getScoreSheet } from "../../simulation/roadTests/scoreSheet";
+import { finishAttempt, loadAttempt } from "../../store/attemptThunks";
+import { selectLevelProgress, selectRoadTestProgress } from "../../store/selectors";
+import { createFormat } from "./support/format";
+import { createRoadTestLesson, driveRoadTest } from "./support/roadTests";
+import { openTestStore } from "./support/store";
+
+test("road tests survive a restart with their score sheets, and count toward no lesson", async () => {
+	const { dispatch, select, restart } = await openTestStore();
+	const pass = driveRoadTest(createRoadTestLesson("de", { seed: 1 }));
+	const failure = driveRoadTest(createRoadTestLesson("de", { seed: 2 }), { isOmitted: () => true });
+	const results = { pass, failure, guidedRun: { ...pass, level: "guided" } };
+	for (const [attemptId, result] of Object.entries(results)) {
+		await dispatch(finishAttempt({ attemptId, startedAt: new Date(0).toISOString(), result }));
+	}
+	await restart();
+
+	expect(select(selectLevelProgress)).toEqual({});
+	expect(select(selectRoadTestProgress).de).toMatchObject({
+		attemptCount: 2,
+		bestAttemptId: "pass",
+		recentResults: [
+			{ passed: false, seed: 2 },
+			{ passed: true, seed: 1 },
+		],
+	});
+	expect(getScoreSheet(await dispatch(loadAttempt("failure")))).toEqual(getScoreSheet(failure));
+});
+
+test("a rule is written in the user's units, with both of its grades", () => {
+	const format = createFormat("en", "imperial");
+	const describeCurbRule = (roadTestId) =>
+		describeRule("curb", createRoadTestLesson(roadTestId).layout.ruleSet.curb, format);
+
+	expect(describeCurbRule("cones").requirement).toMatch(/^At most 18\sin$/);
+	expect(describeCurbRule("gb").grading).toMatch(/^Driving fault · Over 24\sin: Serious fault$/);
+});
+
+test.each(Object.keys(LANGUAGES))("every rule, task and fault has words in %s", (language) => {
+	const format = createFormat(language);
+	const texts = ROAD_TESTS.flatMap((roadTest) =>
+		listRoadTestManeuvers(roadTest).flatMap(({ id: maneuverId }) => {
+			const lesson = createRoadTestLesson(roadTest.id, { maneuverId });
+			const { layout, plan } = lesson;
+			const result = driveRoadTest(lesson, {
+				steps: plan.steps.slice(0, 2),
+				isOmitted: () => true,
+			});
+			return [
+				...["name", "summary", "note"].map((key) => format.t(`roadTest.${key}.${roadTest.id}`)),
+				describeTask(layout, format.t),
+				describeSite(layout, format).text,
+				...Object.entries(layout.ruleSet).flatMap(([id, limit]) => [
+					...Object.values(describeRule(id, limit, format)),
+					format.t(`roadTest.criterion.${id}.advice`),
+				]),
+				...getScoreSheet(result).faults.map((fault) => describeFault(fault, format)),
+			];
+		}),
+	);
+
+	expect(
+		texts.filter((text) => /(roadTest|safety|units)\.|\{\{|\$t|undefined|null|NaN/.test(text)),
+	).toEqual([]);
+});
