@@ -2,11 +2,11 @@ import { Group, Scene } from "three";
 import { createOwnCar } from "./cabin";
 import { createCameras } from "./cameras/createCameras";
 import { getDriverViewWithTilt } from "./cameras/mirrorTilt";
+import { createMeshCuller } from "./geometry";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
 import { disposeMesh } from "./overlays/createOverlayMesh";
 import { createPathOverlay } from "./overlays/createPathOverlay";
-import { cullForFixedCameras } from "./passes/cullForFixedCameras";
 import { getLayerMask } from "./renderLayers";
 import { createWorld } from "./world";
 
@@ -40,16 +40,13 @@ export const createSceneGraph = (layout) => {
 	// Matrices are updated once for each frame, not once for each pass.
 	scene.matrixWorldAutoUpdate = false;
 	scene.matrixAutoUpdate = false;
-	scene.onBeforeRender = (renderer, renderedScene, camera) => world.materials.setCamera(camera);
+	const carCullers = [ownCar.exterior, ownCar.interior].map(createMeshCuller);
+	scene.onBeforeRender = (renderer, renderedScene, camera) => {
+		world.setCamera(camera);
+		for (let index = 0; index < carCullers.length; index++) carCullers[index].cull(camera);
+	};
 
 	const cameras = createCameras(driverView, tiltedView, carFrame);
-	cullForFixedCameras(ownCar.exterior, [
-		cameras.mirrorL,
-		cameras.mirrorR,
-		...Object.values(cameras.tiltedMirrors),
-		cameras.camera,
-	]);
-	cullForFixedCameras(ownCar.interior, [cameras.interior]);
 
 	const update = (state, { step, isPathVisible }) => {
 		const { x, y, headingRad } = state.renderPose;
@@ -65,9 +62,11 @@ export const createSceneGraph = (layout) => {
 
 	const dispose = () => {
 		[path.mesh, guidelines.mesh, cue.mesh].forEach(disposeMesh);
+		carCullers.forEach((culler) => culler.dispose());
 		ownCar.dispose();
 		world.dispose();
 	};
 
-	return { layout, driverView, scene, cameras, carFrame, cue, update, dispose };
+	const { setObstacles } = world;
+	return { layout, driverView, scene, cameras, carFrame, cue, setObstacles, update, dispose };
 };

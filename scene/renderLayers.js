@@ -2,7 +2,7 @@
 export const RENDER_LAYERS = {
 	/** The ground and whatever stands on it. It is three's default layer, and every pass draws it. */
 	world: 0,
-	/** The sky, rain and anything else that would hide the road from above. */
+	/** The sky and a ceiling, which would hide the road from above. */
 	overhead: 1,
 	/** The own car from outside: in the door mirrors, the backup camera and the views from above. */
 	ownExterior: 2,
@@ -28,6 +28,10 @@ export const RENDER_LAYERS = {
 /** Returns the `Layers.mask` that enables `layerNames`, which are keys of RENDER_LAYERS. */
 export const getLayerMask = (...layerNames) =>
 	layerNames.reduce((mask, layerName) => mask | (1 << RENDER_LAYERS[layerName]), 0);
+
+export const hasOverheadLayer = (layers) => layers.isEnabled(RENDER_LAYERS.overhead);
+
+export const hasSeatDetailLayer = (layers) => layers.isEnabled(RENDER_LAYERS.seatDetail);
 
 /** The far plane of every pass that draws the world in perspective. */
 export const WORLD_FAR_M = 200;

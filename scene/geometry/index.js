@@ -11,4 +11,5 @@ export {
 	getRing,
 	roundCorners,
 } from "./outlines";
-export { createSceneryMesh } from "./createSceneryMesh";
+export { createUnboundedCluster } from "./clusters";
+export { createMeshCuller, createSection } from "./createMeshCuller";

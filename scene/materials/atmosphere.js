@@ -1,3 +1,5 @@
+import { isGarageScenario } from "../../simulation/scenario";
+
 /** Unit vector toward the sun for `roadSign` +1: behind the driver, so that it lights the curb face. */
 export const SUN_DIRECTION = [-0.5, 0.3, 0.812];
 
@@ -7,6 +9,7 @@ export const STREET_LAMP_HEIGHT_M = 4.2;
 /** Colors are 0xRRGGBB; lights are RGB factors. Both are in display space. */
 const ATMOSPHERES = {
 	day: {
+		isSunny: true,
 		zenithColor: 0x3f8fe0,
 		hazeColor: 0xdceaf0,
 		cloudColor: 0xffffff,
@@ -31,7 +34,6 @@ const ATMOSPHERES = {
 	night: {
 		zenithColor: 0x0a1436,
 		hazeColor: 0x35427a,
-
 		skyLight: [0.38, 0.43, 0.6],
 		bounceLight: [0.3, 0.3, 0.38],
 		sunLight: [0.05, 0.07, 0.1],
@@ -50,7 +52,19 @@ const ATMOSPHERES = {
 		hazeStartM: 6,
 		hazeEndM: 115,
 	},
+	garage: {
+		zenithColor: 0xf2f4f2,
+		hazeColor: 0x4a5058,
+		skyLight: [0.93, 0.94, 0.95],
+		bounceLight: [0.7, 0.7, 0.7],
+		sunLight: [0.13, 0.13, 0.11],
+		cabinLight: [0.8, 0.81, 0.84],
+		hazeStartM: 8,
+		hazeEndM: 90,
+	},
 };
 
-export const getAtmosphere = ({ night, rain }) =>
-	ATMOSPHERES[`${night ? "night" : "day"}${rain ? "Rain" : ""}`];
+export const getAtmosphere = (scenario) =>
+	isGarageScenario(scenario)
+		? ATMOSPHERES.garage
+		: ATMOSPHERES[`${scenario.night ? "night" : "day"}${scenario.rain ? "Rain" : ""}`];

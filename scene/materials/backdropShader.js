@@ -1,4 +1,6 @@
 export const SKY_PART_INDEX = 1;
+/** The sky is drawn at infinity. At this radius, culling it as geometry gives the same result. */
+export const SKY_RADIUS_M = 1e6;
 
 const vertexShader = /* glsl */ `
 // Repeats per meter of the asphalt, paving, soil and curb patterns.
@@ -11,16 +13,17 @@ out vec3 lampLitColor;
 out vec4 lampOffsets;
 #endif
 
-// A sky vertex is a unit direction at the far plane. Its alpha is the opacity over the gradient.
+// A sky vertex is a direction, drawn at the far plane. Its alpha is the opacity over the gradient.
 void shadeSky() {
-	shadedColor = mix(getSkyColor(position.z), color.rgb, color.a);
+	vec3 direction = position / SKY_RADIUS_M;
+	shadedColor = mix(getSkyColor(direction.z), color.rgb, color.a);
 	patternPoint = vec2(0.0);
 	patternWeights = vec4(0.0);
 #ifdef IS_NIGHT
 	lampLitColor = vec3(0.0);
 	lampOffsets = vec4(0.0);
 #endif
-	gl_Position = viewProjectionMatrix * vec4(position, 0.0);
+	gl_Position = viewProjectionMatrix * vec4(direction, 0.0);
 	gl_Position.z = 0.99999 * gl_Position.w;
 }
 
@@ -83,6 +86,6 @@ void main() {
 export const BACKDROP_SHADER = {
 	vertexShader,
 	fragmentShader,
-	defines: { SKY_PART_INDEX },
+	defines: { SKY_PART_INDEX, SKY_RADIUS_M: SKY_RADIUS_M.toFixed(1) },
 	depthWrite: false,
 };

@@ -1,5 +1,6 @@
 import { GLSL3, Matrix4, RawShaderMaterial, Vector4 } from "three";
 import { LAMPS } from "../geometry";
+import { getAtmosphere } from "./atmosphere";
 import { createAtmosphereDefines, VERTEX_PRELUDE } from "./shaderChunks";
 import { SOLID_SHADER } from "./solidShader";
 
@@ -12,7 +13,7 @@ const TAIL_LAMP_LEVEL = 0.45;
  */
 export const createSceneMaterials = (layout) => {
 	const atmosphereDefines = createAtmosphereDefines(layout);
-	const headLampLevel = layout.scenario.night || layout.scenario.rain ? 1 : 0;
+	const headLampLevel = getAtmosphere(layout.scenario).isSunny ? 0 : 1;
 	const viewProjectionMatrix = new Matrix4();
 	const streetLampRows = new Vector4();
 	const ownCarAxis = new Vector4(0, 0, 1, 0);

@@ -1,24 +1,19 @@
-import { createMesh, MeshBuilder } from "../geometry";
-import { BACKDROP_SHADER, SKY_PART_INDEX } from "../materials";
-import { RENDER_LAYERS } from "../renderLayers";
+import { createMesh, createMeshCuller, createSection, MeshBuilder } from "../geometry";
+import { BACKDROP_SHADER, SKY_PART_INDEX, SKY_RADIUS_M } from "../materials";
+import { hasOverheadLayer } from "../renderLayers";
 import { addSky } from "./sky";
 
-/** Returns the sky and the ground of `scenery` as one mesh. Only the overhead layer includes the sky. */
+/** Returns the culler of the mesh with the sky, which a garage lacks, and the ground of `scenery`. */
 export const createBackdrop = (scenery, layout, materials, groundTexture) => {
-	const builder = new MeshBuilder();
-	builder.withPart(SKY_PART_INDEX, () => addSky(builder, layout));
-	const skyIndexCount = builder.indexCount;
-	builder.append(scenery.ground);
-
-	const geometry = builder.createGeometry();
+	const sky = new MeshBuilder();
+	if (!layout.ceilingHeightM) {
+		sky.withTransform({ scale: SKY_RADIUS_M }, () =>
+			sky.withPart(SKY_PART_INDEX, () => addSky(sky, layout)),
+		);
+	}
 	const uniforms = { patternTexture: { value: groundTexture } };
-	const mesh = createMesh(
-		"backdrop",
-		geometry,
-		materials.createMaterial({ ...BACKDROP_SHADER, uniforms }),
-	);
-	mesh.onBeforeRender = (renderer, scene, { layers }) => {
-		geometry.setDrawRange(layers.isEnabled(RENDER_LAYERS.overhead) ? 0 : skyIndexCount, Infinity);
-	};
-	return mesh;
+	const material = materials.createMaterial({ ...BACKDROP_SHADER, uniforms });
+	const backdrop = createMeshCuller(createMesh("backdrop", undefined, material));
+	backdrop.setSections([createSection(sky, hasOverheadLayer), createSection(scenery.ground)]);
+	return backdrop;
 };

@@ -1,6 +1,6 @@
 import { Group } from "three";
 import { getSituation } from "../../simulation/situations";
-import { createMesh, createSceneryMesh } from "../geometry";
+import { createMesh, createMeshCuller, createSection, createUnboundedCluster } from "../geometry";
 import {
 	createGroundTexture,
 	createSceneMaterials,
@@ -12,13 +12,17 @@ import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
 import { createBackdrop } from "./createBackdrop";
 import { createOwnCarLight } from "./createOwnCarLight";
+import { addGarage } from "./garage";
 import { buildGlows } from "./glows";
 import { addPuddles } from "./groundLight";
 import { addObstacles } from "./obstacles";
-import { createScenery } from "./scenery";
+import { createScenery, listSolidSections } from "./scenery";
 import { addSurroundings, getStreetLampRows } from "./surroundings";
 
-/** Returns everything around the own car for `layout`. `update` takes the simulation's state. */
+/**
+ * Returns everything around the own car for `layout`. `update` takes the simulation's state,
+ * `setCamera` precedes each pass, and `setObstacles` replaces the obstacles and keeps the rest.
+ */
 export const createWorld = (layout) => {
 	const { night, rain } = layout.scenario;
 	const materials = createSceneMaterials(layout);
@@ -27,33 +31,61 @@ export const createWorld = (layout) => {
 	materials.streetLampRows.fromArray(getStreetLampRows(layout));
 
 	const scenery = createScenery(layout);
-	addSurroundings(scenery, layout);
-	addObstacles(scenery, layout.obstacles);
+	if (layout.ceilingHeightM) addGarage(scenery, layout);
+	else addSurroundings(scenery, layout);
 	if (rain) addPuddles(scenery, layout);
-	const moveOwnCarLight = createOwnCarLight(scenery, layout.vehicle, materials);
+
+	const movingScenery = createScenery(layout);
+	const moveOwnCarLight = createOwnCarLight(movingScenery, layout.vehicle, materials);
 	const traffic = getSituation(layout.scenario).hasTraffic
-		? createTrafficActors(scenery, layout, materials)
+		? createTrafficActors(movingScenery, layout, materials)
 		: null;
 
-	const createShaderMesh = (name, builder, shader, layerName) =>
-		createMesh(name, builder.createGeometry(), materials.createMaterial(shader), layerName);
+	const createShaderMesh = (name, geometry, shader, layerName) =>
+		createMesh(name, geometry, materials.createMaterial(shader), layerName);
+	const { groundLight: movingLight, lightMatrices: partMatrices } = movingScenery;
+	const solids = createMeshCuller(createMesh("scenery", undefined, materials.exterior));
+	const backdrop = createBackdrop(scenery, layout, materials, groundTexture);
+	const groundLight = createMeshCuller(
+		createShaderMesh("groundLight", undefined, { ...GROUND_LIGHT_SHADER, partMatrices }),
+	);
+	const cullers = [solids, backdrop, groundLight];
 	// In drawing order: the backdrop and the light on the ground write no depth, and cover each other.
 	const meshes = [
 		traffic?.mesh,
-		createSceneryMesh(scenery, materials.exterior),
-		createBackdrop(scenery, layout, materials, groundTexture),
-		createShaderMesh("groundLight", scenery.groundLight, {
-			...GROUND_LIGHT_SHADER,
-			partMatrices: scenery.lightMatrices,
-		}),
-		night && createShaderMesh("glows", buildGlows(scenery), GLOW_SHADER, "seatDetail"),
+		...cullers.map(({ mesh }) => mesh),
+		night &&
+			createShaderMesh("glows", buildGlows(scenery).createGeometry(), GLOW_SHADER, "seatDetail"),
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
 
+	const solidSections = listSolidSections(scenery);
+	const lightSections = [
+		createSection(scenery.groundLight),
+		{ builder: movingLight, clusters: [createUnboundedCluster(movingLight)] },
+	];
+	let obstaclesKey = null;
+
+	const setObstacles = (obstacles) => {
+		const key = JSON.stringify(obstacles);
+		if (key === obstaclesKey) return;
+		obstaclesKey = key;
+		const obstacleScenery = createScenery(layout);
+		addObstacles(obstacleScenery, obstacles);
+		solids.setSections([...listSolidSections(obstacleScenery), ...solidSections]);
+		groundLight.setSections([createSection(obstacleScenery.groundLight), ...lightSections]);
+	};
+	setObstacles(layout.obstacles);
+
 	return {
 		group: Object.assign(new Group().add(...meshes), { matrixAutoUpdate: false }),
 		materials,
+		setObstacles,
+		setCamera: (camera) => {
+			materials.setCamera(camera);
+			for (let index = 0; index < cullers.length; index++) cullers[index].cull(camera);
+		},
 		update: (state) => {
 			timeUniform.value = state.timeS;
 			materials.updateLamps(state);
@@ -61,6 +93,7 @@ export const createWorld = (layout) => {
 			traffic?.update(state);
 		},
 		dispose: () => {
+			cullers.forEach((culler) => culler.dispose());
 			meshes.forEach((mesh) => mesh.geometry.dispose());
 			groundTexture.dispose();
 			materials.dispose();

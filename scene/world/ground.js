@@ -24,7 +24,7 @@ export const ASPHALT = createAsphalt(0x5b5e68);
 export const GRASS = createSoil(0x74a648);
 const WORN_ASPHALT = createAsphalt(0x666972);
 const GUTTER_ASPHALT = createAsphalt(0x45474d);
-const ROAD_PAINT = createSurface(0xeeece4, { pattern: GROUND_PATTERNS.asphalt });
+export const ROAD_PAINT = createSurface(0xeeece4, { pattern: GROUND_PATTERNS.asphalt });
 const IRON_FRAME = createAsphalt(0x3a3a3e);
 const IRON_COVER = createAsphalt(0x57524f);
 const CURB_JOINT = createSurface(0x77716a);
@@ -37,6 +37,7 @@ export const getGroundZ = (curbs, y) => {
 	let z = 0;
 	for (let index = 0; index < curbs.length; index++) {
 		const curb = curbs[index];
+		if (curb.obstacleType === "wall") continue;
 		z += curb.heightM * clamp(1 + (curb.roadSign * (curb.y - y)) / CURB_STEP_M, 0, 1);
 	}
 	return z;

@@ -1,4 +1,5 @@
 import { createSurface, getBoxOutline, getEllipseOutline, LAMPS } from "../geometry";
+import { getAtmosphere } from "../materials";
 
 const createFalloff = (color, alpha, lamp = LAMPS.always) => ({
 	innerSurface: createSurface(color, { alpha, lamp }),
@@ -11,9 +12,10 @@ const OVERCAST_SHADOW = createFalloff(0x000004, 0.14);
 const HEADLIGHT_BEAM = createFalloff(0xb8a870, 0, LAMPS.head);
 const TAIL_LIGHT_POOL = createFalloff(0x700400, 0.06, LAMPS.tail);
 const REVERSE_LIGHT_POOL = createFalloff(0x505848, 0, LAMPS.reverse);
+const LAMP_REFLECTION = createFalloff(0x585850, 0);
 const PUDDLE = createFalloff(0x485260, 0);
 
-const isSunny = ({ night, rain }) => !night && !rain;
+const isSunny = (scenario) => getAtmosphere(scenario).isSunny;
 
 /** Fills `innerOutline` and fades to nothing at `outerOutline`, which has as many points. */
 const addSoftPatch = (builder, innerOutline, outerOutline, { innerSurface, outerSurface }) => {
@@ -122,6 +124,10 @@ export const addRearLight = (scenery, rearX) => {
 	addBeam(scenery, rearX + 0.3, 0, -2.8, 1.7, TAIL_LIGHT_POOL);
 	addBeam(scenery, rearX + 0.3, 0, -6, 2.4, REVERSE_LIGHT_POOL);
 };
+
+/** Adds the mirror image, in a glossy floor, of the lamp whose outline is `box` at the height `z`. */
+export const addLampReflection = ({ groundLight }, box, z) =>
+	groundLight.withTransform({ z: -z }, () => addSoftBox(groundLight, box, 0.55, LAMP_REFLECTION));
 
 /** Adds puddles to the lane, away from the curb and the lines that the learner has to read. */
 export const addPuddles = (scenery, { bounds, lane }) => {

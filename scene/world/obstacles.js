@@ -6,6 +6,7 @@ import { getGroundZ } from "./ground";
 import { addContactShadow, addPrismShadow, addVehicleSunShadow } from "./groundLight";
 import { addParkingSymbol, PARKING_SIGN_COLOR } from "./props/furniture";
 import { addCone, addNoParkingSign } from "./props/spotMarkers";
+import { addWallObstacle, HAZARD_STRIPES } from "./props/wall";
 
 /**
  * The cars next to the spot carry the reference points, so they keep all their parts in the mirrors.
@@ -18,7 +19,6 @@ const VAN_PAINT_INDEX = 0;
 const RED_PAINT = createSurface(0xd63a30, { gloss: 0.4 });
 const REFLECTOR = createSurface(0xe4e6e8, { lamp: LAMPS.night });
 const CONCRETE = createSurface(0xd8d4cb);
-const HAZARD_STRIPES = [createSurface(0x2b2c30), createSurface(0xf2cf3d)];
 const SIGN_PAINT = createSurface(PARKING_SIGN_COLOR, { lamp: LAMPS.night });
 const POST_CAP = createSurface(0xd63a30, { lamp: LAMPS.always });
 const POST_BANDS = Array.from({ length: 9 }, (_, band) =>
@@ -103,6 +103,7 @@ const OBSTACLE_BUILDERS = {
 	van: addVehicle,
 	post: (scenery, obstacle) => addColumn(scenery, obstacle, POST_BANDS, POST_CAP),
 	pillar: addPillar,
+	wall: addWallObstacle,
 	cone: addCone,
 	sign: addNoParkingSign,
 };

@@ -19,9 +19,9 @@ const ISLAND_GRASS = createSurface(0x74a648, { decalLayer: 1 });
 /** The depth of the footpath, the planter, the row of bays and their aisle behind a lot's curb. */
 export const OUTER_ROW_DEPTH_M = 14;
 
-const addDecorativeCar = (scenery, builder, placement, paintColor) => {
+export const addDecorativeCar = (scenery, placement, paintColor) => {
 	const box = createParkedVehicle("decoration", scenery.random.getItem(BODY_STYLES), placement);
-	addParkedCar(scenery, builder, box, { paintColor, detail: "far" });
+	addParkedCar(scenery, scenery.structures, box, { paintColor, detail: "far" });
 };
 
 /** Continues a parking lot behind the curb of the current frame. */
@@ -48,7 +48,7 @@ export const addOuterRow = (scenery, frontage) => {
 			y: PLANTER_END_Y + BAY_DEPTH_M / 2 + random.getNumber(0, 0.3),
 			headingRad: random.getItem([-1, -1, 1]) * (Math.PI / 2),
 		};
-		addDecorativeCar(scenery, scenery.structures, placement, getPaintColor());
+		addDecorativeCar(scenery, placement, getPaintColor());
 	}
 	const planterY = (FOOTPATH_END_Y + PLANTER_END_Y) / 2;
 	for (const x of getRowPositions(DETAIL_RANGE, 16, 4)) {
@@ -91,7 +91,7 @@ export const addRowEnds = (scenery, { bounds, curbs, spot }, frontage) => {
 		frontage.addTree(scenery, islandX + direction, y, true);
 		for (const offsetM of [4.4, 7.6]) {
 			const placement = { x: islandX + direction * offsetM, y, headingRad: spot.headingRad };
-			addDecorativeCar(scenery, scenery.structures, placement, getPaintColor());
+			addDecorativeCar(scenery, placement, getPaintColor());
 		}
 	}
 };

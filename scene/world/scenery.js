@@ -1,8 +1,9 @@
 import { Matrix4 } from "three";
 import { createRandom } from "../../simulation/random";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { MeshBuilder } from "../geometry";
+import { createSection, MeshBuilder } from "../geometry";
 import { SUN_DIRECTION } from "../materials";
+import { hasOverheadLayer, hasSeatDetailLayer } from "../renderLayers";
 
 /** Scenery outside this stretch of the street, measured from the spot, gets no small parts. */
 export const DETAIL_RANGE = { minX: -34, maxX: 34 };
@@ -12,6 +13,7 @@ export const isInDetailRange = (x) => x > DETAIL_RANGE.minX && x < DETAIL_RANGE.
 /**
  * Returns the builders of the static world and the state that the scenery functions share.
  * `structures` is drawn in every pass, `details` only from the seat, and `proxies` in the others.
+ * `ceiling` is left out of the views from above.
  */
 export const createScenery = ({ scenario, curbs, roadSign }) => {
 	const builders = {
@@ -20,6 +22,7 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 		structures: new MeshBuilder(),
 		details: new MeshBuilder(),
 		proxies: new MeshBuilder(),
+		ceiling: new MeshBuilder(),
 	};
 	const scenery = {
 		...builders,
@@ -54,6 +57,14 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 	};
 	return scenery;
 };
+
+/** Returns the mesh sections of everything in `scenery` that stands on the ground. */
+export const listSolidSections = ({ structures, details, proxies, ceiling }) => [
+	createSection(details, hasSeatDetailLayer),
+	createSection(proxies, (layers) => !hasSeatDetailLayer(layers)),
+	createSection(structures),
+	createSection(ceiling, hasOverheadLayer),
+];
 
 /** Returns each x = `phaseM` + n × `spacingM` within `range` ({ minX, maxX }). */
 export const getRowPositions = ({ minX, maxX }, spacingM, phaseM = 0) => {

@@ -8,8 +8,6 @@ import {
 	createEyeCamera,
 	createSampleWorld,
 	createTopDownCamera,
-	getDrawnIndices,
-	getDrawnTriangles,
 	getTriangles,
 	MIRROR_MASK,
 	SEAT_MASK,
@@ -18,9 +16,12 @@ import {
 /** Covers a car's overhang (1.3 m) and the pedestrian, who walks along that line. */
 const CLEAR_SIDEWALK_M = 1.55;
 const CLEAR_HEIGHT_M = 2.1;
+const TALLEST_VAN_M = 2.35;
 /** Door mirrors and handles stand out from the collision outline, above MAX_BODY_Z. */
 const DOOR_MIRROR_REACH_M = 0.25;
 const MAX_BODY_Z = 0.7;
+
+const WALLED_SPOT = { widthMm: 2300, aisleMm: 5500, leftSide: "wall", rightSide: "pillar" };
 
 /** Every setting as a street and as a lot on both sides, with every situation. */
 const CASES = [
@@ -36,20 +37,34 @@ const CASES = [
 	["seaside", "parallel-left-three", "highCurb", {}, CORNER_CARS[0]],
 	["seaside", "perpendicular-right-forward", "traffic", { night: true, rain: true }],
 	["seaside", "angled-left", "angledCar"],
-].map(([setting, maneuverId, obstacle, weather, car = DEFAULT_CAR]) => ({
-	scenario: { setting, maneuverId, obstacle, ...weather },
+	["seaside", "angled-right", "none", { customSpot: WALLED_SPOT }],
+	["garage", "perpendicular-right-reverse", "traffic"],
+	["garage", "angled-left", "van", {}, CORNER_CARS[3]],
+	[
+		"garage",
+		"perpendicular-left-forward",
+		"none",
+		{ customSpot: { ...WALLED_SPOT, isGarage: true } },
+	],
+].map(([setting, maneuverId, obstacle, overrides, car = DEFAULT_CAR]) => ({
+	scenario: { setting, maneuverId, obstacle, ...overrides },
 	car,
 }));
 
 const overlapsInterval = ({ a, b, c }, axis, min, max) =>
 	Math.max(a[axis], b[axis], c[axis]) > min && Math.min(a[axis], b[axis], c[axis]) < max;
 
-/** Returns the vertices of every triangle above the roadway or low above the clear sidewalk. */
-const getVerticesInReach = (triangles, { bounds, curbs }) => {
+/**
+ * Returns the vertices of every triangle above the roadway or low above the clear sidewalk, or in a
+ * garage between the walls and below the roof of a van.
+ */
+const getVerticesInReach = (triangles, { bounds, curbs, ceilingHeightM }) => {
 	const minY = Math.min(curbs[0].y, curbs[1].y);
 	const maxY = Math.max(curbs[0].y, curbs[1].y);
 	const isInReach = (triangle) => {
-		const marginM = overlapsInterval(triangle, "z", -1, CLEAR_HEIGHT_M) ? CLEAR_SIDEWALK_M : 0;
+		if (ceilingHeightM && !overlapsInterval(triangle, "z", -1, TALLEST_VAN_M)) return false;
+		const sidewalkM = overlapsInterval(triangle, "z", -1, CLEAR_HEIGHT_M) ? CLEAR_SIDEWALK_M : 0;
+		const marginM = ceilingHeightM ? -0.001 : sidewalkM;
 		return (
 			overlapsInterval(triangle, "x", bounds.minX, bounds.maxX) &&
 			overlapsInterval(triangle, "y", minY - marginM, maxY + marginM)
@@ -90,7 +105,10 @@ const createGroundProbe = ({ geometry }) => {
 describe.each(CASES)(
 	"$scenario.setting, $scenario.maneuverId, $scenario.obstacle",
 	({ scenario, car }) => {
-		const { layout, world, getMesh } = createSampleWorld(scenario, car);
+		const { layout, world, getMesh, getDrawnIndices, getDrawnTriangles } = createSampleWorld(
+			scenario,
+			car,
+		);
 		const probeGround = createGroundProbe(getMesh("backdrop"));
 
 		test.each([
@@ -120,15 +138,16 @@ describe.each(CASES)(
 			},
 		);
 
-		test("draws each curb on its line, at its height, lighter than the road", () => {
-			for (const { y, roadSign, heightM } of layout.curbs) {
-				const road = probeGround(0.5, y + 0.002 * roadSign);
-				const curbTop = probeGround(0.5, y - 0.002 * roadSign);
-				expect(road.z).toBeCloseTo(0, 5);
-				expect(curbTop.z).toBeCloseTo(heightM, 5);
-				expect(curbTop.red).toBeGreaterThan(2 * road.red);
-			}
-		});
+		if (!layout.ceilingHeightM)
+			test("draws each curb on its line, at its height, lighter than the road", () => {
+				for (const { y, roadSign, heightM } of layout.curbs) {
+					const road = probeGround(0.5, y + 0.002 * roadSign);
+					const curbTop = probeGround(0.5, y - 0.002 * roadSign);
+					expect(road.z).toBeCloseTo(0, 5);
+					expect(curbTop.z).toBeCloseTo(heightM, 5);
+					expect(curbTop.red).toBeGreaterThan(2 * road.red);
+				}
+			});
 
 		test("paints each marking at its position and width", () => {
 			for (const { x1, y1, x2, y2, widthM } of layout.markings) {
@@ -168,7 +187,7 @@ describe.each(CASES)(
 );
 
 describe("a world with night, rain and traffic", () => {
-	const { layout, world, getMesh } = createSampleWorld({
+	const { layout, world, getMesh, getDrawnIndices, getDrawnTriangles } = createSampleWorld({
 		setting: "downtown",
 		obstacle: "traffic",
 		night: true,
@@ -256,6 +275,13 @@ describe("a world with night, rain and traffic", () => {
 		expect(getLevels({ gear: "reverse", signal: "right" })).toEqual([1, 0, 0, 1]);
 		expect(getLevels({ isBraking: true, signal: "left" })).toEqual([0, 1, 1, 0]);
 		expect(getLevels({ signal: "left", timeS: 0.5 })).toEqual([0, 0, 0, 0]);
+	});
+
+	test("draws less than half of the scenery for a camera that faces the curb", () => {
+		const countTriangles = (camera) => getDrawnTriangles(getMesh("scenery"), camera).length;
+		expect(countTriangles(createEyeCamera(SEAT_MASK, layout.startPose, -Math.PI / 2))).toBeLessThan(
+			countTriangles(createTopDownCamera(SEAT_MASK)) / 2,
+		);
 	});
 
 	test("disposes of every geometry, material and texture", () => {

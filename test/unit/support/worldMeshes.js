@@ -11,7 +11,20 @@ export const MIRROR_MASK = getLayerMask("world", "overhead");
 export const createSampleWorld = (scenarioOverrides, car = DEFAULT_CAR) => {
 	const layout = buildScenarioLayout(createScenario(scenarioOverrides), car);
 	const world = createWorld(layout);
-	return { layout, world, getMesh: (name) => world.group.getObjectByName(name) };
+	const getMesh = (name) => world.group.getObjectByName(name);
+
+	/** Returns the vertex indices that `mesh` submits when it is drawn with `camera`. */
+	const getDrawnIndices = (mesh, camera) => {
+		if (camera) world.setCamera(camera);
+		const { start, count } = mesh.geometry.drawRange;
+		return mesh.geometry.index.array.subarray(start, start + count);
+	};
+	const getDrawnTriangles = (mesh, camera) => {
+		const indices = getDrawnIndices(mesh, camera);
+		return getTriangles(mesh.geometry, indices);
+	};
+
+	return { layout, world, getMesh, getDrawnIndices, getDrawnTriangles };
 };
 
 export const createEyeCamera = (layerMask, { x, y }, yawRad) => {
@@ -32,13 +45,6 @@ export const createTopDownCamera = (layerMask, minX = -200, maxX = 200) => {
 	return camera;
 };
 
-/** Returns the vertex indices that `mesh` submits when it is drawn with `camera`. */
-export const getDrawnIndices = (mesh, camera) => {
-	mesh.onBeforeRender(null, null, camera);
-	const { start, count } = mesh.geometry.drawRange;
-	return mesh.geometry.index.array.subarray(start, start + count);
-};
-
 export const getTriangles = (geometry, indices = geometry.index.array) =>
 	Array.from({ length: indices.length / 3 }, (_, index) =>
 		new Triangle().setFromAttributeAndIndices(
@@ -48,6 +54,3 @@ export const getTriangles = (geometry, indices = geometry.index.array) =>
 			indices[3 * index + 2],
 		),
 	);
-
-export const getDrawnTriangles = (mesh, camera) =>
-	getTriangles(mesh.geometry, getDrawnIndices(mesh, camera));

@@ -1,0 +1,35 @@
+import { createSceneGraph } from "./createSceneGraph";
+
+/**
+ * The one scene graph that no GL context draws. A rotation, a restart, the review and a retry each
+ * need a new context for the same site, and building the meshes is most of that work.
+ */
+let idleSceneGraph = null;
+
+/** Returns equal keys for layouts that differ only in what a seed varies. */
+const getSiteKey = (layout) =>
+	JSON.stringify({
+		...layout,
+		scenario: Object.entries(layout.scenario)
+			.filter(([name]) => name !== "seed")
+			.sort(),
+		obstacles: null,
+		startOffset: null,
+	});
+
+/** Returns a scene graph of `layout`. It builds only the obstacles when the idle one has that site. */
+export const acquireSceneGraph = (layout) => {
+	const sceneGraph = idleSceneGraph;
+	idleSceneGraph = null;
+	if (!sceneGraph || getSiteKey(sceneGraph.layout) !== getSiteKey(layout)) {
+		return createSceneGraph(layout);
+	}
+	sceneGraph.setObstacles(layout.obstacles);
+	return { ...sceneGraph, layout };
+};
+
+/** Deletes the GL objects of `sceneGraph`, and keeps its meshes for `acquireSceneGraph`. */
+export const releaseSceneGraph = (sceneGraph) => {
+	sceneGraph.dispose();
+	idleSceneGraph = sceneGraph;
+};

@@ -1,0 +1,54 @@
+import { DEFAULT_CAR } from "../../catalog/cars";
+import { createSceneGraph } from "../../scene/createSceneGraph";
+import { acquireSceneGraph, releaseSceneGraph } from "../../scene/sceneGraphPool";
+import { buildScenarioLayout, MANEUVERS } from "../../simulation";
+import { CORNER_CARS, createScenario } from "./support/cases";
+
+const FAMILY_MANEUVER_IDS = [...new Map(MANEUVERS.map(({ family, id }) => [family, id])).values()];
+
+const createLayout = (overrides, car = DEFAULT_CAR) =>
+	buildScenarioLayout(createScenario(overrides), car);
+
+const acquireAndRelease = (layout) => {
+	const sceneGraph = acquireSceneGraph(layout);
+	releaseSceneGraph(sceneGraph);
+	return sceneGraph;
+};
+
+const getWorldBytes = ({ scene }) =>
+	Buffer.concat(
+		["scenery", "backdrop", "groundLight"].flatMap((name) => {
+			const { attributes, index } = scene.getObjectByName(name).geometry;
+			return [...Object.values(attributes), index].map(({ array }) => Buffer.from(array.buffer));
+		}),
+	);
+
+test.each(FAMILY_MANEUVER_IDS)(
+	"another seed of %s keeps the scene, and gives the meshes of a new one",
+	(maneuverId) => {
+		const firstGraph = acquireAndRelease(createLayout({ maneuverId }));
+		const firstBytes = getWorldBytes(firstGraph);
+		const layout = createLayout({ maneuverId, seed: 5 });
+		const secondGraph = acquireAndRelease(layout);
+
+		expect(secondGraph.scene.id).toBe(firstGraph.scene.id);
+		expect(secondGraph.layout).toBe(layout);
+		expect(getWorldBytes(secondGraph).equals(firstBytes)).toBe(false);
+		expect(getWorldBytes(secondGraph).equals(getWorldBytes(createSceneGraph(layout)))).toBe(true);
+	},
+);
+
+test.each([
+	["weather", createLayout({ rain: true })],
+	["spot size", createLayout({ spotSize: "tight" })],
+	["car", createLayout({}, CORNER_CARS[0])],
+])("another %s gets a new scene", (_, layout) => {
+	const { scene } = acquireAndRelease(createLayout());
+	expect(acquireAndRelease(layout).scene.id).not.toBe(scene.id);
+});
+
+test("a scene graph in use is not handed out again", () => {
+	acquireAndRelease(createLayout());
+	const { scene } = acquireSceneGraph(createLayout());
+	expect(acquireSceneGraph(createLayout()).scene.id).not.toBe(scene.id);
+});
