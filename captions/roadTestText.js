@@ -35,7 +35,7 @@ export const describeRule = (id, limit, format) => {
 					limit: formatValue(limit.severe.max),
 					severeGrade: t(`roadTest.grade.${limit.severe.grade}`),
 				})
-			: grade,
+			: t("roadTest.plainGrade", { grade }),
 	};
 };
 

@@ -15,20 +15,18 @@ const isNearRegion = ({ x, y, lengthM }, region) =>
 	y > region.minY - lengthM &&
 	y < region.maxY + lengthM;
 
+/** A column is a few points wide, so it gets a halo. */
+const getObstacleStyle = ({ obstacleType }, colors) => {
+	if (OBSTACLE_TYPES[obstacleType].shape === "wall") return { fill: colors.wall };
+	const fill = colors[obstacleType] ?? colors.post;
+	return { fill, stroke: fill, strokeOpacity: 0.3, strokeWidth: POST_HALO_WIDTH_M };
+};
+
 /** Everything in a layout that stands still: roadsides, painted lines, parked cars, walls and posts. */
 export const StaticLayer = memo(function StaticLayer({ layout }) {
 	const colors = useDiagramColors();
 	const { visibleRegion } = useProjection();
 	const { curbs, markings, obstacles, scenario } = layout;
-	const shapeStyles = {
-		wall: { fill: colors.wall },
-		column: {
-			fill: colors.post,
-			stroke: colors.post,
-			strokeOpacity: 0.3,
-			strokeWidth: POST_HALO_WIDTH_M,
-		},
-	};
 
 	return (
 		<>
@@ -56,7 +54,7 @@ export const StaticLayer = memo(function StaticLayer({ layout }) {
 					<Rect
 						key={index}
 						{...getOutlineProps(obstacle)}
-						{...shapeStyles[OBSTACLE_TYPES[obstacle.obstacleType].shape]}
+						{...getObstacleStyle(obstacle, colors)}
 						transform={formatPoseTransform(obstacle)}
 					/>
 				);

@@ -1,6 +1,6 @@
+import { View } from "react-native";
 import { describeCheck, getCriterionName } from "../../captions/roadTestText";
 import { areChecksPassed } from "../../simulation/rules/passChecks";
-import { View } from "react-native";
 import { ListRow } from "../ListRow";
 import { RowGroup } from "../RowGroup";
 import { Section } from "../Section";

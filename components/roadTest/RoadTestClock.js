@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { getElapsedS } from "../../simulation/rules/roadTestCriteria";
 import { formatDuration } from "../../utils/durations";
-import { StyleSheet, View } from "react-native";
 import { OVERLAY_STYLE } from "../../theme/driving";
 import { ControlText } from "../driving/ControlText";
 import { getFrameStyle } from "../driving/layout/rectangles";

@@ -21,7 +21,7 @@ export const getRoadTest = (roadTestId) => {
 	return roadTest;
 };
 
-/** Returns ROAD_TESTS with those of `regionCode` first. The test for everywhere else comes next. */
+/** Returns ROAD_TESTS with those of `regionCode` first. */
 export const sortRoadTests = (regionCode) => {
 	const getRank = ({ regionCodes }) => Number(!regionCodes.includes(regionCode));
 	return [...ROAD_TESTS].sort((first, second) => getRank(first) - getRank(second));

@@ -74,7 +74,7 @@ const NEW_SOUTH_WALES_RULES = {
 	obstacleContact: forbid("immediate"),
 };
 
-/** @type {RoadTest[]} */
+/** @type {RoadTest[]} The first one serves every region without a test of its own. */
 export const ROAD_TESTS = [
 	{
 		id: "cones",

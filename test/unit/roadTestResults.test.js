@@ -41,7 +41,9 @@ test("a rule is written in the user's units, with both of its grades", () => {
 		describeRule("curb", createRoadTestLesson(roadTestId).layout.ruleSet.curb, format);
 
 	expect(describeCurbRule("cones").requirement).toMatch(/^At most 18\sin$/);
-	expect(describeCurbRule("gb").grading).toMatch(/^Driving fault · Over 24\sin: Serious fault$/);
+	expect(describeCurbRule("gb").grading).toMatch(
+		/^Otherwise: Driving fault · Over 24\sin: Serious fault$/,
+	);
 });
 
 test.each(Object.keys(LANGUAGES))("every rule, task and fault has words in %s", (language) => {

@@ -1,7 +1,7 @@
 import { buildScenarioLayout, ROAD_TESTS } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { toRadians } from "../../simulation/geometry/angles";
-import { toWorldPoint } from "../../simulation/geometry/frames";
+import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
 import {
 	listRoadTestManeuvers,
 	omitRoadTestRules,
@@ -33,17 +33,15 @@ const driveIn = (simulation, distanceM, lock = 0) => {
 
 /** Parks `offsetM` to the side. In a bay it drives only the last straight, to clear the neighbors. */
 const parkAside = (lesson, offsetM) => {
-	const step = lesson.plan.steps.at(-1);
-	const { x, y } = toWorldPoint(step.startPose, { x: 0, y: lesson.layout.roadSign * offsetM });
-	const startPose = { ...step.startPose, x, y };
-	const isBay = lesson.layout.siteType === "lot";
-	const plan = isBay
-		? { ...lesson.plan, startPose }
-		: {
-				...lesson.plan,
-				startPose: { ...lesson.plan.startPose, y: lesson.plan.startPose.y + y - step.startPose.y },
-			};
-	return driveRoadTest({ ...lesson, plan }, { steps: isBay ? [step] : plan.steps });
+	const { layout, plan } = lesson;
+	const steps = plan.steps.slice(layout.siteType === "lot" ? -1 : 0);
+	const { y: planOffsetM } = toLocalPoint(layout.targetPose, steps.at(-1).triggerPose);
+	const { x, y } = toWorldPoint(steps[0].startPose, {
+		x: 0,
+		y: layout.roadSign * offsetM - planOffsetM,
+	});
+	const startPose = { ...steps[0].startPose, x, y };
+	return driveRoadTest({ ...lesson, plan: { ...plan, startPose } }, { steps });
 };
 
 const parkAndThen = (driveOn) => (lesson, limit) =>

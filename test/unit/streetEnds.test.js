@@ -154,6 +154,16 @@ describe.each(PARALLEL_IDS)("%s", (maneuverId) => {
 		expect(drivePlan(lesson).passed).toBe(true);
 	});
 
+	test("drives past the cones by more than a meter, and says so", () => {
+		const lesson = createSampleLesson({ maneuverId, obstacle: "cones" });
+		const { layout, plan } = lesson;
+
+		expect(
+			-getFrontGapM(layout, plan.steps[0].triggerPose) - layout.vehicle.lengthM,
+		).toBeGreaterThan(1);
+		expect(getText(lesson)).toContain("Drive forward until your whole car is well past the space.");
+	});
+
 	test.each(WHEEL_SIDES)(
 		"shows the pole at each turn from the extreme seats on the %s",
 		(wheelSide) => {
