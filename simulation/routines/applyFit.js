@@ -2,7 +2,7 @@ import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getCueDistanceM, getTaughtCue, isCueVisible } from "./cues";
-import { fitStops } from "./fitCues";
+import { fitStops, getMaxLegCount, isRoutinePassing } from "./fitCues";
 import { followRoutine } from "./followRoutine";
 import { createRoutine, createTemplate, getRouteCost } from "./templates";
 
@@ -52,8 +52,8 @@ export const findCheapEnough = (items, getResult, maxCost) => {
 	return best;
 };
 
-/** Returns `{ fit, template, routine, route, cost }` for `fit` in `space`, with the smallest trim that will do. */
-export const applyFit = (space, fit, template, maxCost, trimsM = TRIMS_M) =>
+/** Returns `{ fit, template, routine, route, trimM, cost }` for `fit` in `space`, with the smallest trim that will do. */
+export const applyFit = (space, fit, template, maxCost, { trimsM = TRIMS_M, maxLegCount } = {}) =>
 	findCheapEnough(
 		trimsM,
 		(trimM) => {
@@ -61,8 +61,8 @@ export const applyFit = (space, fit, template, maxCost, trimsM = TRIMS_M) =>
 				createRoutine(template, fit.sideGapM, trimCues(space, template, fit.cues, trimM)),
 				space.layout,
 			);
-			const route = followRoutine(space, routine);
-			return { fit, template, routine, route, cost: getRouteCost(space, route) };
+			const route = followRoutine(space, { ...routine, maxLegCount });
+			return { fit, template, routine, route, trimM, cost: getRouteCost(space, route) };
 		},
 		maxCost,
 	);
@@ -84,7 +84,7 @@ const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) =>
 };
 
 /**
- * Returns `{ fit, cost }` for a `fit` from another site, with the same turn cues. `nominal` is the
+ * Returns `{ fit, cost, hasFix }` for a `fit` from another site, with the same turn cues. `nominal` is the
  * result of findTemplate for `space`.
  */
 export const adaptFit = (space, fit, nominal, maxCost) => {
@@ -101,6 +101,7 @@ export const adaptFit = (space, fit, nominal, maxCost) => {
 			changeM,
 		})),
 	);
+	const maxLegCount = getMaxLegCount(nominal);
 	const adaptTo = ({ parameters, changeM }) => {
 		if (!templates.has(parameters)) templates.set(parameters, createTemplate(space, parameters));
 		const template = templates.get(parameters);
@@ -110,14 +111,19 @@ export const adaptFit = (space, fit, nominal, maxCost) => {
 		const gapsM = template.sideGaps.map((sideGap) => sideGap.sideGapM);
 		const sideGapM =
 			fit.sideGapM && clamp(fit.sideGapM + changeM, Math.min(...gapsM), Math.max(...gapsM));
-		const result = applyFit(space, { parameters, sideGapM, cues }, template, maxCost);
-		return result.route?.legs.every((leg) => isTurnReadable(space, leg))
-			? result
-			: { cost: Infinity };
+		const result = applyFit(space, { parameters, sideGapM, cues }, template, maxCost, {
+			maxLegCount,
+		});
+		const isTeachable =
+			result.route?.legs.every((leg) => isTurnReadable(space, leg)) &&
+			(result.trimM === 0 ||
+				isRoutinePassing(space, createRoutine(template, sideGapM, cues), nominal));
+		return isTeachable ? result : { cost: Infinity };
 	};
 	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, maxCost);
 	return {
 		cost,
+		hasFix: route?.legs.some(({ rule }) => rule.fixId),
 		fit: route && fitStops(space, template, route, { ...result.fit, cues: fit.cues }),
 	};
 };

@@ -1,4 +1,5 @@
 import { getGaugePartName } from "../body/mirrors";
+import { MEASURES_M } from "../referencePoints/measures";
 import { getGroundPoint } from "../referencePoints/sightLines";
 import { getGear } from "../vehicle";
 import { getCueDistanceM } from "./cues";
@@ -19,6 +20,17 @@ export const createMirrorCue = ({ sights: { reverse } }, side, featureId, offset
 	);
 	getGroundPoint(reverse.view, sightLine);
 	return { cueType: "edge", sightLine, featureId };
+};
+
+/** Returns the cue on which the curb has passed the gauge part by the smallest stated distance. */
+export const createLateCurbCue = (space) => {
+	const { isConvex } = space.sights.reverse.view.mirrors.mirrorR;
+	return createMirrorCue(
+		space,
+		"R",
+		"curb",
+		isConvex ? MEASURES_M.oneFinger : MEASURES_M.twoFingers,
+	);
 };
 
 const getCueType = ({ point, line }) => (point && "landmark") ?? (line ? "edge" : "bearing");

@@ -10,12 +10,16 @@ import { createRoutine, getRouteCost, PASSING_EXTRA_COST } from "./templates";
  * @property {Record<string, import("./cues").Cue>} cues By rule id.
  */
 
-const MAX_TRIAL_COUNT = 10;
+const MAX_TRIAL_COUNT = 8;
+const MAX_SIDE_GAP_TRIAL_COUNT = 3;
 /** Where no visible cue is near a turn, the ranking tries again with these. */
 const WIDE_TOLERANCE_FACTOR = 2.5;
 const NO_CUE_COST = 100;
 
 const KEPT_STOP_COST = -2;
+/** A route with more legs than this beyond the ideal path has too many moves to pass. */
+const MAX_EXTRA_LEG_COUNT = 7;
+export const NEAR_MISS_CLEARANCES = { obstacleM: 0.05, curbM: 0.02 };
 
 const findLastLeg = ({ legs }, ruleId) => legs.filter((leg) => leg.ruleId === ruleId).at(-1);
 
@@ -37,6 +41,29 @@ const widenStages = (template) => ({
 const rankWidening = (space, template, starts) => {
 	const ranking = rankCues(space, template, starts);
 	return ranking.length > 0 ? ranking : rankCues(space, widenStages(template), starts);
+};
+
+export const getMaxLegCount = (nominal) => nominal.route.legs.length + MAX_EXTRA_LEG_COUNT;
+
+/** Tells whether a learner passes who turns exactly on the cues of `routine`. */
+export const isRoutinePassing = (space, routine, nominal) => {
+	const options = { clearances: NEAR_MISS_CLEARANCES, maxLegCount: getMaxLegCount(nominal) };
+	const route = followRoutine(space, { ...routine, ...options });
+	return getRouteCost(space, route) <= nominal.cost + PASSING_EXTRA_COST;
+};
+
+/** Returns the best of `ranking`, then those with the template's `shiftedCues`, then with other starts. */
+const listTrials = ({ shiftedCues }, ranking, starts) => {
+	const best = ranking.slice(0, MAX_TRIAL_COUNT);
+	return [
+		...best,
+		...(shiftedCues
+			? best.map(({ start, cues }) => ({ start, cues: { ...cues, ...shiftedCues } }))
+			: []),
+		...best
+			.slice(0, MAX_SIDE_GAP_TRIAL_COUNT)
+			.flatMap(({ cues }) => starts.map((start) => ({ start, cues }))),
+	];
 };
 
 /**
@@ -87,9 +114,8 @@ export const fitCues = (space, nominal) => {
 	}));
 	const ranking = rankWidening(space, template, starts);
 	const isPassing = ({ start, cues }) =>
-		getRouteCost(space, followRoutine(space, createRoutine(template, start.sideGapM, cues))) <=
-		nominal.cost + PASSING_EXTRA_COST;
-	const { start, cues } = ranking.slice(0, MAX_TRIAL_COUNT).find(isPassing) ??
+		isRoutinePassing(space, createRoutine(template, start.sideGapM, cues), nominal);
+	const { start, cues } = listTrials(template, ranking, starts).find(isPassing) ??
 		ranking[0] ?? { start: starts[0], cues: {} };
 	const route = followRoutine(space, createRoutine(template, start.sideGapM));
 	return fitStops(space, template, route, { parameters, sideGapM: start.sideGapM, cues });

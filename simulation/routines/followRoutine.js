@@ -113,7 +113,14 @@ const driveRule = (space, rule, pose, { driver, clearances }) => {
  */
 export const followRoutine = (
 	space,
-	{ rules, firstRuleId, startPose, driver = EXACT_DRIVER, clearances = PLAN_CLEARANCES },
+	{
+		rules,
+		firstRuleId,
+		startPose,
+		driver = EXACT_DRIVER,
+		clearances = PLAN_CLEARANCES,
+		maxLegCount = Infinity,
+	},
 ) => {
 	const legs = [];
 	const useCounts = {};
@@ -126,6 +133,7 @@ export const followRoutine = (
 		useCounts[ruleId] = (useCounts[ruleId] ?? 0) + 1;
 		if (
 			ruleId === RESTART ||
+			legs.length > maxLegCount ||
 			idleCount === MAX_IDLE_RULE_COUNT ||
 			useCounts[ruleId] > (rule.maxCount ?? DEFAULT_MAX_COUNT)
 		) {

@@ -6,7 +6,7 @@ import { getEndPose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getNoseLeadM } from "../vehicle";
 import { createStarts, getPassedCorner } from "./approach";
-import { createMirrorCue } from "./cueOptions";
+import { createLateCurbCue } from "./cueOptions";
 import { createCurbRules } from "./curbRules";
 import { EXACT_DRIVER } from "./followRoutine";
 import {
@@ -67,9 +67,6 @@ const createUnwindSegments = (
 const createRules = (space, gapM, getSegments) => {
 	const entry = { signal: "right", isTurn: true };
 	const curbRules = createCurbRules(space, gapM);
-	const offsetM = space.sights.reverse.view.mirrors.mirrorR.isConvex
-		? MEASURES_M.oneFinger
-		: MEASURES_M.twoFingers;
 	const stops = [createStop("neighbors", MEASURES_M.handWidth, RESTART)];
 	return {
 		approachGap: createRule("approachGap", 1, 0, {
@@ -106,7 +103,7 @@ const createRules = (space, gapM, getSegments) => {
 		reverseToCurb: {
 			...curbRules.reverseToCurb,
 			fixId: undefined,
-			cue: createMirrorCue(space, "R", "curb", offsetM),
+			cue: createLateCurbCue(space),
 		},
 	};
 };
@@ -119,10 +116,18 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 	const leadM = layout.blocksOverhang ? getNoseLeadM(vehicle) : vehicle.wheelbaseM;
 	const getSegments = ({ headingRad }, driver) =>
 		createUnwindSegments(vehicle, { leadM, driftM }, headingRad, driver);
-	const getCurbErrorM = (pose) =>
-		getEndPose(pose, getSegments(pose, EXACT_DRIVER), vehicle.wheelbaseM).y -
-		vehicle.widthM / 2 -
-		ENTRY_CURB_DISTANCE_M;
+	// Thousands of candidate poses share a few headings.
+	const unwindShiftsM = new Map();
+	const getUnwindShiftM = (headingRad) => {
+		if (!unwindShiftsM.has(headingRad)) {
+			const pose = { x: 0, y: 0, headingRad };
+			const { y } = getEndPose(pose, getSegments(pose, EXACT_DRIVER), vehicle.wheelbaseM);
+			unwindShiftsM.set(headingRad, y);
+		}
+		return unwindShiftsM.get(headingRad);
+	};
+	const getCurbErrorM = ({ y, headingRad }) =>
+		y + getUnwindShiftM(headingRad) - vehicle.widthM / 2 - ENTRY_CURB_DISTANCE_M;
 	/** The diagonal passes the corner at `clearanceM`. */
 	const getTurnX = ({ y }) => {
 		const diagonalY = y - radiusM * (1 - Math.cos(entryRad));

@@ -7,7 +7,7 @@ import { ARC_CURB_DISTANCE_M, NOMINAL_SIDE_GAPS_M } from "../parallelEntry";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getSweepRadiusM } from "../vehicle";
 import { createFurtherRule, createStarts, getPassedCorner } from "./approach";
-import { createMirrorCue } from "./cueOptions";
+import { createLateCurbCue, createMirrorCue } from "./cueOptions";
 import { createCurbRules, createCurbStop } from "./curbRules";
 import {
 	createAngleCue,
@@ -201,6 +201,8 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 		firstRuleId: "pullAlongside",
 		rules: createRules(space, gapM),
 		stages,
+		// A long car in a very tight spot has to go deeper.
+		shiftedCues: { [stages.at(-1).ruleId]: createLateCurbCue(space) },
 		measureErrors: (pose, radiusM) => {
 			const { x, y } = getTurnCenter(pose, radiusM);
 			const curbErrorM = y - radiusM - space.vehicle.widthM / 2 - curbDistanceM;

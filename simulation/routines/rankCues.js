@@ -15,13 +15,21 @@ const HIDING_COST = 1;
 const LOW_NEIGHBOR_M = 0.04;
 const UNIFORM_VARIANCE = 1 / 3;
 
+/** Chains share their earlier turns, so the answer is kept on the turn. */
+const isTurnVisible = (space, turn) =>
+	(turn.isVisible ??=
+		!turn.cue.sightLine || isCueVisible(space, turn.cue, turn.pose, turn.rule.direction));
+
+const isChainVisible = (space, { turns }) => turns.every((turn) => isTurnVisible(space, turn));
+
 /** Returns every chain of one option per stage, as `{ start, turns, pose, cost }`. */
 const listChains = (space, { rules, stages }, starts) =>
 	stages.reduce(
 		(chains, stage) => {
 			const rule = rules[stage.ruleId];
 			const options = listCueOptions(space, stage, rule);
-			return chains.flatMap(({ start, turns, pose, cost, errorCost }) =>
+			const visibleChains = chains.filter((chain) => isChainVisible(space, chain));
+			return visibleChains.flatMap(({ start, turns, pose, cost, errorCost }) =>
 				selectNearOptions(space, options, stage, rule, pose).map((option) => {
 					const endPose = advancePose(
 						pose,
@@ -42,11 +50,6 @@ const listChains = (space, { rules, stages }, starts) =>
 		},
 		starts.map((start) => ({ start, turns: [], pose: start.pose, cost: start.cost, errorCost: 0 })),
 	);
-
-/** Chains share their earlier turns, so the answer is kept on the turn. */
-const isTurnVisible = (space, turn) =>
-	(turn.isVisible ??=
-		!turn.cue.sightLine || isCueVisible(space, turn.cue, turn.pose, turn.rule.direction));
 
 /** The cost of the cues that a larger or a lower neighbor would hide. */
 const getHidingCost = (space, { turns }) => {
@@ -133,7 +136,7 @@ export const rankCues = (space, template, starts) => {
 		first.turns.every(({ cue }, index) => cue === second.turns[index].cue);
 	for (const chain of chains.sort(compareCosts)) {
 		if (shortlist.some((listed) => hasSameCues(listed, chain))) continue;
-		if (!chain.turns.every((turn) => isTurnVisible(space, turn))) continue;
+		if (!isChainVisible(space, chain)) continue;
 		shortlist.push({
 			...chain,
 			cost:

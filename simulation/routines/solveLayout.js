@@ -74,9 +74,9 @@ const selectFit = ({ referenceSites, ...driver }) => {
 		nominal.cost + END_OFFSET_COST,
 	);
 	// A routine that the learner already has is worth a move, unless the spot's size prescribes them.
-	const isKept =
-		known.cost <=
-		nominal.cost + (space.layout.correctionCounts ? END_OFFSET_COST : PASSING_EXTRA_COST);
+	// In a bay, one that needs a fix is aimed at a neighbor.
+	const isStrict = space.layout.correctionCounts || (driver.siteType === "lot" && known.hasFix);
+	const isKept = known.cost <= nominal.cost + (isStrict ? END_OFFSET_COST : PASSING_EXTRA_COST);
 	return isKept ? known : { fit: fitCues(space, nominal), cost: nominal.cost };
 };
 
@@ -109,7 +109,7 @@ const solveGeometry = (geometry) => {
 		space,
 		...(trimmed.cost <= nominal.cost + END_OFFSET_COST
 			? trimmed
-			: applyFit(centeredSpace, exactFit, template, nominal.cost, [Infinity])),
+			: applyFit(centeredSpace, exactFit, template, nominal.cost, { trimsM: [Infinity] })),
 	};
 };
 

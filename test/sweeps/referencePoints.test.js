@@ -1,5 +1,5 @@
-import { CAR_MODELS } from "../../catalog/carCatalog";
 import { DEFAULT_CAR } from "../../catalog/cars";
+import { LEARNER_CARS } from "../../scripts/transfer/measureRates";
 import { createLesson, DEFAULT_SEAT, SITUATIONS } from "../../simulation";
 import { getLayoutDriverView, getViewpoint, isPointVisible } from "../../simulation/body";
 import { normalizeAngle } from "../../simulation/geometry/angles";
@@ -8,23 +8,26 @@ import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
 import { advancePose } from "../../simulation/kinematics";
 import { mirrorSegment } from "../../simulation/planner/steps";
 import { createRandom } from "../../simulation/random";
+import { NEAR_MISS_CLEARANCES } from "../../simulation/routines/fitCues";
 import { followRoutine, getRouteSegments } from "../../simulation/routines/followRoutine";
 import { solveLayout } from "../../simulation/routines/solveLayout";
 import { FORWARD_GAZES } from "../../simulation/routines/subjects";
 import { createRoutine, createTemplate } from "../../simulation/routines/templates";
 import { EXTREME_SEATS } from "../unit/support/carBodies";
 import {
+	CORNER_CARS,
 	createCar,
 	createScenario,
 	createSizedScenarios,
 	getLessonLabel,
 	MANEUVER_IDS,
+	sampleCars,
 } from "../unit/support/cases";
 import { drivePlan, getTurnSteps } from "../unit/support/driving";
 
 const random = createRandom(3);
 const sampleCatalogCars = (carCount) =>
-	Array.from({ length: carCount }, () => random.getItem(CAR_MODELS));
+	Array.from({ length: carCount }, () => random.getItem(LEARNER_CARS));
 
 const CARS = [DEFAULT_CAR, ...sampleCatalogCars(19)];
 const SCENARIOS = MANEUVER_IDS.flatMap((maneuverId) => createSizedScenarios({ maneuverId }));
@@ -43,7 +46,9 @@ const followCues = ({ layout }, cues) => {
 		fit.sideGapM,
 		cues ?? fit.cues,
 	);
-	const segments = getRouteSegments(followRoutine(space, routine));
+	const segments = getRouteSegments(
+		followRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }),
+	);
 	return layout.roadSign < 0 ? segments.map(mirrorSegment) : segments;
 };
 
@@ -81,6 +86,13 @@ test.each(SEATS)("the cues of every variant and size pass from the seat %j", (se
 	expect(
 		getFailedLabels(SCENARIOS.map((scenario, index) => createCase(scenario, cars[index], seat))),
 	).toEqual([]);
+});
+
+test("the cues of every variant and size park custom cars of 3–6 m", () => {
+	const failedLessons = [...CORNER_CARS, ...sampleCars(6, 3)].flatMap((car) =>
+		SCENARIOS.map((scenario) => createCase(scenario, car)),
+	);
+	expect(getFailedLabels(failedLessons)).toEqual([]);
 });
 
 test("a named landmark crosses the named part, in sight, where its step ends", () => {
