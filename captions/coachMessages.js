@@ -1,4 +1,6 @@
+import { SAFETY_CHECKS } from "../simulation/safety/checkRecords";
 import { joinSentences } from "../utils/text";
+import { describeObservation } from "./stepCaptions";
 
 const createMessage = (message) => ({ spokenText: message.text, ...message });
 
@@ -43,24 +45,41 @@ const getReleaseMessage = (t, snapshot) => {
 	return { ...message, intro, spokenText: joinSentences(intro, message.text) };
 };
 
-const getPreparationMessage = (t, snapshot, description) => {
+const getPreparationMessage = (t, snapshot, description, checkText) => {
 	const mistake = describeMistake(t, snapshot);
 	return {
 		icon: "navigate-outline",
 		tone: "action",
 		heading: getStepHeading(t, snapshot, description.title),
-		intro: joinSentences(mistake, description.observation),
+		intro: joinSentences(mistake, checkText, description.observation),
 		text: description.preparation,
-		spokenText: joinSentences(mistake, description.spokenPreparation),
+		spokenText: joinSentences(mistake, checkText, description.spokenPreparation),
 	};
+};
+
+const describeAction = (t, { gaze, signal }) =>
+	t(gaze ? `lesson.look.${gaze}` : `safety.signal.${signal}.instruction`);
+
+const getCheckMessage = (t, snapshot) => {
+	const { checkId, signal } = snapshot.checkAction;
+	const { checkType, observation } = SAFETY_CHECKS[checkId];
+	return createMessage({
+		icon: signal ? "swap-horizontal" : "eye-outline",
+		tone: "warning",
+		heading: getStepHeading(t, snapshot, t(`safety.heading.${observation}`)),
+		text: describeAction(t, snapshot.checkAction),
+		detail: t(`safety.hint.${checkType}`),
+	});
 };
 
 const GUIDED_MESSAGE_FACTORIES = {
 	prepare: getPreparationMessage,
 	drive: (t, snapshot, description) =>
-		getCaptionMessage(t, snapshot, description, {
-			detail: description.cameraHint ?? description.stopRule,
-		}),
+		snapshot.checkAction
+			? getCheckMessage(t, snapshot)
+			: getCaptionMessage(t, snapshot, description, {
+					detail: description.cameraHint ?? description.stopRule,
+				}),
 	reached: (t, snapshot) =>
 		snapshot.reachedStep.cue.featurePoint && !snapshot.mistake && !snapshot.contact
 			? getFixedMessage(t, "reached", "checkmark-circle-outline", "success")
@@ -97,15 +116,28 @@ export const getGuidedMessage = (t, snapshot, description) => {
 	};
 };
 
-/** Returns the CoachCaption message for a Demo snapshot; `description` is that of its step. */
-export const getDemoMessage = (t, snapshot, description) => {
+const describeChecks = (t, checkIds, layout) => {
+	const observations = new Set(checkIds.map((checkId) => SAFETY_CHECKS[checkId].observation));
+	return joinSentences(...[...observations].map((name) => describeObservation(name, layout, t)));
+};
+
+/**
+ * Returns the CoachCaption message for a Demo snapshot; `description` is that of its step. A pause
+ * repeats what was said before the car moved, unless it `isBrief`.
+ */
+export const getDemoMessage = (t, snapshot, description, { layout, isBrief }) => {
 	if (snapshot.hazard) return getWaitMessage(t, snapshot.hazard);
-	if (snapshot.status === "playing") return getPreparationMessage(t, snapshot, description);
 	const { caption, spokenCaption, nextAction, stopRule, cameraHint, explanation } = description;
+	const checkText = describeChecks(t, snapshot.checkIds, layout);
+	const opening = getPreparationMessage(t, snapshot, description, checkText);
+	if (snapshot.status === "playing") return { ...opening, detail: isBrief ? stopRule : null };
 
 	return getCaptionMessage(t, snapshot, description, {
+		intro: isBrief ? null : joinSentences(opening.intro, opening.text),
 		text: joinSentences(caption, nextAction),
-		detail: joinSentences(cameraHint, stopRule, explanation),
+		detail: isBrief
+			? (cameraHint ?? explanation)
+			: joinSentences(cameraHint, stopRule, explanation),
 		spokenText: joinSentences(spokenCaption, cameraHint, stopRule, nextAction, explanation),
 	});
 };

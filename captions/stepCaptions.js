@@ -51,14 +51,19 @@ const getNextActionKey = ({ isLast, wheel, wheelTarget }, { maneuver }) => {
 	return wheelTarget === wheel ? "stop" : "steer";
 };
 
+const getSideNames = ({ maneuver }, t) => ({
+	spotSide: t(`lesson.side.${maneuver.side}`),
+	trafficSide: t(`lesson.side.${mirrorName(maneuver.side)}`),
+});
+
+export const describeObservation = (observation, layout, t) =>
+	t(`lesson.observation.${observation}`, getSideNames(layout, t));
+
 /** Returns the words of `step`. `format` is the result of createUnitFormat together with its `t`. */
 export const describeStep = (step, layout, format) => {
 	const { t } = format;
 	const spokenFormat = { ...format, formatDistance: format.formatSpokenDistance };
-	const sides = {
-		spotSide: t(`lesson.side.${layout.maneuver.side}`),
-		trafficSide: t(`lesson.side.${mirrorName(layout.maneuver.side)}`),
-	};
+	const sides = getSideNames(layout, t);
 	const passedEndType = layout.ends?.[layout.maneuver.passedEnd] ?? "car";
 	const context = passedEndType === "car" ? undefined : "noCar";
 	const writePreparation = (distanceFormat) =>
@@ -69,7 +74,7 @@ export const describeStep = (step, layout, format) => {
 		});
 	const observation = joinSentences(
 		step.startsFix && t(`lesson.fix.${step.fixId}.reason`, { context }),
-		step.observation && t(`lesson.observation.${step.observation}`, sides),
+		step.observation && describeObservation(step.observation, layout, t),
 	);
 	const stopRule = writeStopRule(step, format);
 	const spokenPreparation = joinSentences(observation, writePreparation(spokenFormat));

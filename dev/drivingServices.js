@@ -12,7 +12,7 @@ const ignoreInterruptedPlayback = (event) => {
 };
 
 export const createBrowserDrivingServices = () => {
-	const { clock, haptics, beeper } = createDrivingServices();
+	const { clock, haptics, beeper, signalTone } = createDrivingServices();
 	const frameStepMs = Number(getParameter("frameStepMs"));
 	const stopTimeMs = Number(getParameter("stopClockAfterMs") ?? Infinity);
 	if (frameStepMs > 0) window.steppedClock = createSteppedClock(frameStepMs, stopTimeMs);
@@ -22,6 +22,7 @@ export const createBrowserDrivingServices = () => {
 		clock: window.steppedClock ?? clock,
 		haptics: { playEffect: requireUserActivation(haptics.playEffect) },
 		beeper: { ...beeper, start: requireUserActivation(beeper.start) },
+		signalTone: { ...signalTone, play: requireUserActivation(signalTone.play) },
 		keyboard: createBrowserKeyboard(),
 	};
 };

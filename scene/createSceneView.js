@@ -15,6 +15,8 @@ export const createSceneView = () => {
 		/** The drag that the next frame turns into a head rotation. */
 		dragXPt: 0,
 		dragYPt: 0,
+		/** What the dragged head looks at, which the seat camera writes. */
+		draggedGaze: null,
 		/** The current head pose, which the seat camera writes; null before the first frame. */
 		head: null,
 		mainViewName: "seat",
@@ -38,6 +40,12 @@ export const createSceneView = () => {
 			state.headTarget === "step"
 				? state.step.gaze === "windshield"
 				: state.headTarget === "gaze" && state.gaze === "windshield",
+		/** Returns the mirror, shoulder or rear window that the driver has chosen to look at, or null. */
+		getChosenGaze: () => {
+			if (state.mainViewName !== "seat") return null;
+			if (state.headTarget === "free") return state.draggedGaze;
+			return state.headTarget === "gaze" && state.gaze !== "windshield" ? state.gaze : null;
+		},
 		lookBy: (deltaXPt, deltaYPt) => {
 			state.headTarget = "free";
 			state.dragXPt += deltaXPt;
@@ -46,6 +54,8 @@ export const createSceneView = () => {
 		},
 		lookAtGaze,
 		lookAhead: () => lookAtGaze("windshield"),
+		/** Turns the head back to the cue that is shown, or else ahead. */
+		endLook: () => (state.step ? changeState({ headTarget: "step" }) : lookAtGaze("windshield")),
 		/** Makes the head follow the road user of `actorType`. */
 		lookAtActor: (actorType) => changeState({ headTarget: "actor", actorType }),
 		/** Turns the head to the cue of `step` and highlights it; null only removes the highlight. */

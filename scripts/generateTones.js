@@ -1,4 +1,4 @@
-// Writes the parking sensor tones and the coach's lead-in to assets/tones as 16-bit mono WAV files.
+// Writes the sensor tones, the turn signal and the coach's lead-in to assets/tones as 16-bit mono WAV files.
 const fs = require("node:fs");
 const path = require("node:path");
 
@@ -19,13 +19,29 @@ const ENVELOPES = {
 const LEAD_IN_FREQUENCY_HZ = 520;
 const LEAD_IN_ENVELOPE = { durationS: 0.6, fadeS: 0.25, peakGain: 0.18 };
 
+const getSample = (frequencyHz, gain, timeS) =>
+	Math.round(gain * MAX_AMPLITUDE * Math.sin(2 * Math.PI * frequencyHz * timeS));
+
 const createSamples = (frequencyHz, { durationS, fadeS, peakGain = 0.3 }) =>
 	Array.from({ length: durationS * SAMPLE_RATE_HZ }, (_, index) => {
 		const timeS = index / SAMPLE_RATE_HZ;
 		const gain = fadeS > 0 ? Math.min(1, timeS / fadeS, (durationS - timeS) / fadeS) : 1;
-		return Math.round(
-			peakGain * MAX_AMPLITUDE * gain * Math.sin(2 * Math.PI * frequencyHz * timeS),
-		);
+		return getSample(frequencyHz, peakGain * gain, timeS);
+	});
+
+// A relay clicks as the lamps go on, and lower as they go off half a flash later.
+const RELAY_CLICKS = [
+	{ startS: 0, frequencyHz: 2100, peakGain: 0.22 },
+	{ startS: 0.4, frequencyHz: 1300, peakGain: 0.16 },
+];
+const RELAY_DECAY_S = 0.004;
+const RELAY_DURATION_S = 0.45;
+
+const createRelaySamples = () =>
+	Array.from({ length: RELAY_DURATION_S * SAMPLE_RATE_HZ }, (_, index) => {
+		const click = RELAY_CLICKS.findLast(({ startS }) => startS * SAMPLE_RATE_HZ <= index);
+		const timeS = index / SAMPLE_RATE_HZ - click.startS;
+		return getSample(click.frequencyHz, click.peakGain * Math.exp(-timeS / RELAY_DECAY_S), timeS);
 	});
 
 const encodeWav = (samples) => {
@@ -48,16 +64,14 @@ const encodeWav = (samples) => {
 	return buffer;
 };
 
-const writeTone = (name, frequencyHz, envelope) =>
-	fs.writeFileSync(
-		path.join(OUTPUT_DIRECTORY, `${name}.wav`),
-		encodeWav(createSamples(frequencyHz, envelope)),
-	);
+const writeTone = (name, samples) =>
+	fs.writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(samples));
 
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [bumper, frequencyHz] of Object.entries(FREQUENCIES_HZ)) {
 	for (const [envelopeName, envelope] of Object.entries(ENVELOPES)) {
-		writeTone(`${bumper}-${envelopeName}`, frequencyHz, envelope);
+		writeTone(`${bumper}-${envelopeName}`, createSamples(frequencyHz, envelope));
 	}
 }
-writeTone("lead-in", LEAD_IN_FREQUENCY_HZ, LEAD_IN_ENVELOPE);
+writeTone("lead-in", createSamples(LEAD_IN_FREQUENCY_HZ, LEAD_IN_ENVELOPE));
+writeTone("turn-signal", createRelaySamples());

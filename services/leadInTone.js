@@ -1,5 +1,5 @@
 import { setPlaybackAudioMode } from "./audioMode";
-import { createTonePlayer, releaseTonePlayer } from "./tonePlayer";
+import { createTone } from "./tonePlayer";
 
 export const LEAD_IN_SOURCE = require("../assets/tones/lead-in.wav");
 /** The length of the file. */
@@ -11,28 +11,13 @@ const TONE_DURATION_MS = 600;
  * `play` resolves at the end of the tone, also after an audio failure, which must not prevent speech.
  */
 export const createLeadInTone = () => {
-	let player = null;
-
-	const loadPlayer = async () => {
-		player = createTonePlayer(LEAD_IN_SOURCE);
-	};
-
-	const startPlayback = async () => {
-		// A finished player stays at the end of its file.
-		await Promise.all([setPlaybackAudioMode(), player.seekTo(0)]);
-		player?.play();
-	};
+	const tone = createTone(LEAD_IN_SOURCE);
 
 	return {
-		acquire: () => {
-			loadPlayer().catch(() => {});
-			return () => {
-				if (player) releaseTonePlayer(player);
-				player = null;
-			};
-		},
+		acquire: tone.acquire,
 		play: async () => {
-			await startPlayback().catch(() => {});
+			await setPlaybackAudioMode();
+			await tone.play();
 			await new Promise((resolve) => setTimeout(resolve, TONE_DURATION_MS));
 		},
 	};

@@ -6,6 +6,7 @@ import { useDrivingLayout } from "./useDrivingLayout";
 import { useFinishAttempt } from "./useFinishAttempt";
 import { useGuidance } from "./useGuidance";
 import { useSensorBeeps } from "./useSensorBeeps";
+import { useSignalTick } from "./useSignalTick";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { CoachCaption } from "./CoachCaption";
 import { ContactWarning } from "./ContactWarning";
@@ -59,6 +60,7 @@ export const AttemptView = ({
 	);
 	useDrivingKeys({ drivingModel, controls, isEnabled: isRunning, onPause: pause });
 	useSensorBeeps(drivingModel, isRunning);
+	useSignalTick(drivingModel);
 
 	return (
 		<DrivingView
@@ -69,6 +71,7 @@ export const AttemptView = ({
 			onPause={pause}
 			gear={snapshot.gear}
 			step={shownStep}
+			checkAction={snapshot.checkAction}
 			dialog={
 				dialog &&
 				!isFinishing && (

@@ -6,6 +6,7 @@ const TOUCH_TOPICS = [
 	{ topic: "steer", icon: "sync" },
 	{ topic: "drive", icon: "chevron-expand" },
 	{ topic: "look", icon: "eye", tone: "warning" },
+	{ topic: "checks", icon: "swap-horizontal", tone: "success" },
 	{ topic: "finish", icon: "flag", tone: "success" },
 ];
 const KEYBOARD_TOPIC = { topic: "keyboard", icon: "keypad" };

@@ -1,18 +1,20 @@
 import { useSyncExternalStore } from "react";
 import { useServices } from "../../context/ServicesContext";
 import { GearSelector } from "./GearSelector";
+import { GlanceButtons } from "./GlanceButtons";
 import { SteeringWheel } from "./SteeringWheel";
 import { Throttle } from "./Throttle";
+import { SignalButtons } from "./TurnSignals";
 import { WheelButtons } from "./WheelButtons";
 
-/** The wheel, the gears and the throttle. In Guided, the control to use next is highlighted. */
+/** The driver's controls. In Guided, the control to use next is highlighted. */
 export const DriverControls = ({ drivingModel, controls, snapshot, frames }) => {
 	const { haptics } = useServices();
 	const isThrottlePressed = useSyncExternalStore(
 		drivingModel.subscribeToFrames,
 		() => drivingModel.simulation.input.isThrottlePressed,
 	);
-	const { gear, step, instruction, needsGear, needsWheel } = snapshot;
+	const { gear, step, instruction, needsGear, needsWheel, signal, checkAction } = snapshot;
 	const isPreparing = instruction === "prepare" || instruction === "backOff";
 	const neededWheel = isPreparing && needsWheel ? step.wheel : null;
 
@@ -28,6 +30,19 @@ export const DriverControls = ({ drivingModel, controls, snapshot, frames }) => 
 
 	return (
 		<>
+			<GlanceButtons
+				drivingModel={drivingModel}
+				frame={frames.glanceButtons}
+				highlightedGaze={checkAction?.gaze}
+				onSelect={addHaptic(controls.glanceAt)}
+			/>
+			<SignalButtons
+				drivingModel={drivingModel}
+				frame={frames.signalButtons}
+				signal={signal}
+				highlightedSignal={checkAction?.signal}
+				onToggle={addHaptic(controls.toggleSignal)}
+			/>
 			<SteeringWheel
 				drivingModel={drivingModel}
 				controls={controls}
@@ -51,7 +66,7 @@ export const DriverControls = ({ drivingModel, controls, snapshot, frames }) => 
 				frame={frames.throttle}
 				gear={gear}
 				isPressed={isThrottlePressed}
-				isHighlighted={instruction === "drive"}
+				isHighlighted={instruction === "drive" && !checkAction}
 			/>
 		</>
 	);

@@ -20,8 +20,8 @@ import { useViewDirection } from "./useViewDirection";
 
 /**
  * What the Simulator and the Demo share: the 3D view with its mirrors, insets and top bar. The
- * head turns to `step` and its gaze is highlighted. `children` are the controls; they appear with
- * the first frame.
+ * head turns to `step` and its gaze, or that of `checkAction`, is highlighted. `children` are the
+ * controls; they appear with the first frame.
  */
 export const DrivingView = ({
 	drivingModel,
@@ -31,6 +31,7 @@ export const DrivingView = ({
 	onPause,
 	gear,
 	step,
+	checkAction,
 	dialog,
 	children,
 }) => {
@@ -120,7 +121,7 @@ export const DrivingView = ({
 							drivingModel={drivingModel}
 							frames={frames}
 							gear={gear}
-							step={step}
+							highlightedGaze={(checkAction ?? step)?.gaze}
 							onLook={showSeatView}
 						/>
 						<AidInsets

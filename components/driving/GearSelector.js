@@ -1,14 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import {
-	DRIVING_PALETTE,
-	HIGHLIGHT_STYLE,
-	OVERLAY_RADIUS,
-	OVERLAY_STYLE,
-} from "../../theme/driving";
+import { DRIVING_PALETTE, HIGHLIGHT_STYLE } from "../../theme/driving";
+import { ButtonGroup, GROUP_ITEM_STYLE } from "./ButtonGroup";
 import { ControlText } from "./ControlText";
 import { GestureButton } from "./GestureButton";
-import { getFrameStyle } from "./layout/rectangles";
 
 const GEAR_LETTERS = { drive: "D", neutral: "N", reverse: "R" };
 
@@ -21,7 +16,7 @@ export const GearSelector = ({ frame, gear, highlightedGears = [], onSelect }) =
 
 	const renderOption = ([option, letter]) => {
 		const isSelected = option === gear;
-		const style = [styles.option, isSelected && styles.selectedOption];
+		const style = [GROUP_ITEM_STYLE, isSelected && styles.selectedOption];
 		const text = (
 			<ControlText variant="section" color={isSelected ? "actionForeground" : "secondaryText"}>
 				{letter}
@@ -47,24 +42,12 @@ export const GearSelector = ({ frame, gear, highlightedGears = [], onSelect }) =
 	};
 
 	return (
-		<View
-			{...accessibilityProps}
-			style={[getFrameStyle(frame), frame.width > frame.height && styles.row]}
-		>
-			<View style={[StyleSheet.absoluteFill, OVERLAY_STYLE]} />
+		<ButtonGroup frame={frame} {...accessibilityProps}>
 			{Object.entries(GEAR_LETTERS).map(renderOption)}
-		</View>
+		</ButtonGroup>
 	);
 };
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row" },
-	option: {
-		flexGrow: 1,
-		flexBasis: "25%",
-		alignItems: "center",
-		justifyContent: "center",
-		borderRadius: OVERLAY_RADIUS,
-	},
 	selectedOption: { backgroundColor: DRIVING_PALETTE.actionBackground },
 });

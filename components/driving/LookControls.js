@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { getFarShoulderGaze } from "../../simulation/safety/looks";
 import { OVERLAY_STYLE } from "../../theme/driving";
 import { Icon } from "../Icon";
 import { GestureButton } from "./GestureButton";
@@ -42,7 +43,7 @@ export const LookSurface = ({ view, onTap }) => {
 export const LookButton = ({ drivingModel: { simulation, view }, step, frame, onLook }) => {
 	const { t } = useTranslation();
 	const isLookingAhead = useSyncExternalStore(view.subscribe, view.isLookingAhead);
-	const shoulderGaze = simulation.lesson.seat.wheelSide === "left" ? "shoulderR" : "shoulderL";
+	const shoulderGaze = getFarShoulderGaze(simulation.lesson.seat);
 
 	const getAction = () => {
 		if (!isLookingAhead) return { name: "ahead", onPress: view.lookAhead };

@@ -12,7 +12,7 @@ export const MirrorInsets = ({
 	drivingModel: { simulation, view },
 	frames,
 	gear,
-	step,
+	highlightedGaze,
 	onLook,
 }) => {
 	const { t } = useTranslation();
@@ -33,7 +33,7 @@ export const MirrorInsets = ({
 					key={gaze}
 					frame={frames[gaze]}
 					label={t(`lesson.gaze.${gaze}`)}
-					isHighlighted={step?.gaze === gaze}
+					isHighlighted={gaze === highlightedGaze}
 					onPress={() => lookAtMirror(gaze)}
 				/>
 			))}

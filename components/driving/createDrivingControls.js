@@ -1,5 +1,6 @@
 import { toRadians } from "../../simulation/geometry/angles";
 import { clamp } from "../../simulation/geometry/scalars";
+import { GLANCE_S } from "../../simulation/safety/looks";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 
 /** The shortest press moves the car by about 2 cm. */
@@ -14,6 +15,7 @@ export const createDrivingControls = ({ simulation, view }) => {
 	let isReleasePending = false;
 	let turnDirection = 0;
 	let turnTimeS = 0;
+	let glanceGaze = null;
 
 	const setWheel = (wheelRad) => {
 		input.wheelRad = clamp(wheelRad, -MAX_WHEEL_RAD, MAX_WHEEL_RAD);
@@ -37,6 +39,21 @@ export const createDrivingControls = ({ simulation, view }) => {
 		view.requestFrame();
 	};
 
+	const hasGlanceElapsed = (gaze) => state.gaze === gaze && state.gazeDurationS >= GLANCE_S;
+
+	const updateGaze = () => {
+		const gaze = view.getChosenGaze();
+		const tappedGaze = view.state.headTarget === "gaze" ? view.state.gaze : null;
+		// A mirror that the coach asks for is a glance too, so the head returns to the reference point.
+		if (tappedGaze !== glanceGaze)
+			glanceGaze = tappedGaze === simulation.getSnapshot().checkAction?.gaze ? tappedGaze : null;
+		const isHeld = gaze === "rearWindow" && input.gear === "reverse" && !view.state.step;
+		if (hasGlanceElapsed(glanceGaze) && !isHeld) view.endLook();
+		if (input.gaze === gaze) return;
+		input.gaze = gaze;
+		view.requestFrame();
+	};
+
 	return {
 		setWheel,
 		turnWheelBy,
@@ -56,6 +73,21 @@ export const createDrivingControls = ({ simulation, view }) => {
 			input.gear = gear;
 			// Publishes the gear without waiting for a frame.
 			simulation.advance(0);
+		},
+
+		toggleSignal: (side) => {
+			input.signal = input.signal === side ? null : side;
+			simulation.advance(0);
+		},
+
+		/**
+		 * Looks at `gaze` and returns. Without a coach, the rear window stays in view in reverse, until
+		 * the next call.
+		 */
+		glanceAt: (gaze) => {
+			glanceGaze = gaze;
+			if (hasGlanceElapsed(gaze)) view.endLook();
+			else view.lookAtGaze(gaze);
 		},
 
 		/**
@@ -84,6 +116,7 @@ export const createDrivingControls = ({ simulation, view }) => {
 		/** Must run after every frame. */
 		updateHeldInputs: () => {
 			applyPendingRelease();
+			updateGaze();
 			if (turnDirection === 0) return;
 			turnWheelBy(turnDirection * KEY_TURN_RATE_RAD_PER_S * (state.timeS - turnTimeS));
 			turnTimeS = state.timeS;

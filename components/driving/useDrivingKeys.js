@@ -20,9 +20,15 @@ const createKeyBindings = ({ simulation, view }, controls, onPause) => {
 		d: { press: () => controls.selectGear("drive") },
 		n: { press: () => controls.selectGear("neutral") },
 		r: { press: () => controls.selectGear("reverse") },
-		q: { press: () => view.lookAtGaze("shoulderL") },
+		q: { press: () => controls.glanceAt("shoulderL") },
 		w: { press: view.lookAhead },
-		e: { press: () => view.lookAtGaze("shoulderR") },
+		e: { press: () => controls.glanceAt("shoulderR") },
+		s: { press: () => controls.glanceAt("rearWindow") },
+		1: { press: () => view.lookAtGaze("mirrorL") },
+		2: { press: () => view.lookAtGaze("interior") },
+		3: { press: () => view.lookAtGaze("mirrorR") },
+		x: { press: () => controls.toggleSignal("left") },
+		c: { press: () => controls.toggleSignal("right") },
 		p: { press: onPause },
 	};
 };

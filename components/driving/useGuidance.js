@@ -7,9 +7,11 @@ export const useGuidance = (layout, snapshot) => {
 	const { t } = useTranslation();
 	const { instruction, step, reachedStep, needsGear, needsWheel } = snapshot;
 	// The preparation follows the controls as the learner has set them, not as the plan leaves them.
+	// The checks have messages of their own.
 	const describedStep = instruction &&
 		step && {
 			...step,
+			observation: null,
 			changesGear: Boolean(needsGear),
 			changesWheel: Boolean(needsWheel),
 			sideGapM: needsWheel ? null : step.sideGapM,

@@ -10,6 +10,7 @@ const selectIsNearing = (state) => state.speedMps !== 0 && state.remainingM <= R
 /**
  * Directs the head and the main view to `step`, or to a road user that the car waits for. A learner
  * who has looked elsewhere is brought back as the car nears the reference point, and on reaching it.
+ * A look into a mirror or over a shoulder shows the seat view for as long as it lasts.
  * Returns `mainViewName` ("seat", "topDown", "camera" or "view360") and `selectMainView(name)`.
  */
 export const useViewDirection = ({ drivingModel, step, isCameraOn }) => {
@@ -18,11 +19,18 @@ export const useViewDirection = ({ drivingModel, step, isCameraOn }) => {
 	const [selectedViewName, setSelectedViewName] = useState("seat");
 	const [dismissedCameraStep, setDismissedCameraStep] = useState(null);
 
+	const isLookingAround = useSyncExternalStore(
+		view.subscribe,
+		() => view.state.headTarget === "gaze" && !view.isLookingAhead(),
+	);
+
 	const isCameraStep = step?.gaze === "camera" && step !== dismissedCameraStep && !hazard;
 	const requestedViewName = isCameraStep ? "camera" : selectedViewName;
-	const mainViewName = requestedViewName === "camera" && !isCameraOn ? "seat" : requestedViewName;
+	const mainViewName =
+		isLookingAround || (requestedViewName === "camera" && !isCameraOn) ? "seat" : requestedViewName;
 
 	const selectMainView = (viewName) => {
+		if (isLookingAround && viewName !== "seat") view.endLook();
 		setSelectedViewName(viewName);
 		setDismissedCameraStep(step?.gaze === "camera" ? step : null);
 	};

@@ -6,6 +6,7 @@ import { CoachingCard } from "./CoachingCard";
 import { MetricTiles } from "./MetricTiles";
 import { ReplayPanel } from "./ReplayPanel";
 import { ResultNotices } from "./ResultNotices";
+import { SafetyChecks } from "./SafetyChecks";
 import { SeatComparisonPanel } from "./SeatComparisonPanel";
 import { TurnTimings } from "./TurnTimings";
 import { useReplay } from "./useReplay";
@@ -33,6 +34,7 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 				<View style={[styles.sections, columnStyle]}>
 					<CoachingCard attempt={attempt}>{coachingActions}</CoachingCard>
 					<TurnTimings attempt={attempt} onShowMoment={showMoment} />
+					<SafetyChecks attempt={attempt} onShowMoment={showMoment} />
 				</View>
 			</View>
 			{mistimedTurn && <SeatComparisonPanel attempt={attempt} timing={mistimedTurn} />}

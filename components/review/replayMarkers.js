@@ -1,3 +1,5 @@
+import { getSafetyMarkers } from "./safetyCheckGroups";
+
 import { isRoadTestAttempt } from "../../simulation/roadTests";
 import { getFaultMarkers } from "../roadTest/faultMarkers";
 
@@ -36,7 +38,7 @@ const getContactMarkers = ({ contacts }) =>
 		}));
 
 /** @type {((attempt: object) => ReplayMarker[])[]} Where markers overlap, the later one moves. */
-const MARKER_SOURCES = [getTurnMarkers, getContactMarkers];
+const MARKER_SOURCES = [getTurnMarkers, getContactMarkers, getSafetyMarkers];
 
 export const getReplayMarkers = (attempt) =>
 	(isRoadTestAttempt(attempt) ? [getFaultMarkers] : MARKER_SOURCES).flatMap((getMarkers) =>

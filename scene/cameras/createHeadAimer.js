@@ -4,6 +4,7 @@ import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
+import { getFarShoulderGaze } from "../../simulation/safety/looks";
 import { getPitchRad, getYawRad, moveEye } from "./headPose";
 import { getApparentGlassSize } from "./mirrorAspects";
 import { getFocalLengthPt } from "./perspectiveCameras";
@@ -22,6 +23,8 @@ const SHOULDER_YAW_RAD = toRadians(100);
 /** A look back between the seats spans the blind spot and part of the rear window. */
 const REAR_GAZE_YAW_RAD = toRadians(144);
 const REAR_GAZE_FOV_RAD = toRadians(50);
+const REAR_WINDOW_YAW_RAD = toRadians(175);
+const REAR_WINDOW_PITCH_RAD = toRadians(-2);
 const ACTOR_CENTER_Z_M = 1;
 
 const localPoint = {};
@@ -50,7 +53,7 @@ const includePitch = (head, point, fraction, renderView) => {
 export const createHeadAimer = (driverView, glassFraction) => {
 	const { topLeft, topRight } = driverView.mirrors.interior.corners;
 	const farMirrorCorner = driverView.eye.y > 0 ? topRight : topLeft;
-	const rearGaze = driverView.eye.y > 0 ? "shoulderR" : "shoulderL";
+	const rearGaze = getFarShoulderGaze(driverView.seat);
 	const glassAngles = Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => {
 			const mirror = driverView.mirrors[gaze];
@@ -77,6 +80,13 @@ export const createHeadAimer = (driverView, glassFraction) => {
 	};
 
 	const aimAtGaze = (head, gaze, renderView) => {
+		if (gaze === "rearWindow") {
+			aimAtGaze(head, rearGaze, renderView);
+			head.yawRad = Math.sign(head.yawRad) * REAR_WINDOW_YAW_RAD;
+			head.pitchRad = REAR_WINDOW_PITCH_RAD;
+			frameWindow(head, renderView);
+			return;
+		}
 		faceFrom(head, driverView.getEye(gaze), driverView.gazeTargets[gaze]);
 		frameWindow(head, renderView);
 		if (glassAngles[gaze]) {

@@ -1,5 +1,6 @@
 import { toRadians } from "../../simulation/geometry/angles";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
+import { findDraggedGaze } from "./draggedGaze";
 import { createHeadPose, moveEye } from "./headPose";
 import { getFocalLengthPt } from "./perspectiveCameras";
 
@@ -71,6 +72,7 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 			headAimer.aimAtActor(target, findActor(actors, actorType), renderPose, renderView);
 		} else if (isDragging || !isTargetFree) applyDrag(viewState, renderView);
 		isTargetFree = headTarget === "free";
+		viewState.draggedGaze = isTargetFree ? findDraggedGaze(driverView, target) : null;
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;
 

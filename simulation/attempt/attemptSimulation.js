@@ -132,8 +132,11 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 			if (draft.contact && hasContactEnded()) draft.contact = null;
 			if (contact && contact.colliderIndex !== draft.contact?.colliderIndex) recordContact(contact);
 			const { step, plan } = state;
+			const { mistake } = draft;
 			coach?.afterMove(distanceM, contact);
 			prompter?.afterMove(distanceM);
+			if (draft.mistake && draft.mistake !== mistake)
+				logEvent("coachBraked", { stepIndex: step.index, ruleId: step.ruleId });
 			if (state.plan !== plan)
 				logEvent("replanned", { stepIndex: step?.index ?? plan.steps.length });
 		},

@@ -1,6 +1,6 @@
 /**
  * @typedef {object} AttemptEvent Also has the fields of its type.
- * @property {"gearChanged" | "gazeChanged" | "lookCounted" | "signalChanged" | "contact" | "replanned" | "ended"} eventType
+ * @property {string} eventType docs/attempts.md lists them.
  * @property {number} timeS Simulation time.
  * @property {number} pathIndex The sample of the trace at which the car was.
  */

@@ -73,6 +73,7 @@ test("without a voice, the Demo shows a notice and moves after the reading time"
 test("after a mirror tap, the head returns near the reference point and again on it", async () => {
 	const { finishSpeech } = await renderDemo();
 	await finishSpeech();
+	drawFramesUntil(() => getState().travelledM > 0);
 	pressButton("Left mirror");
 	drawFramesUntil(() => getState().remainingM < 2);
 	expect(getViewState()).toMatchObject({ headTarget: "gaze", gaze: "mirrorL" });

@@ -75,12 +75,26 @@ describe.each(WINDOWS)("getScreenLayout at $width x $height", (window) => {
 
 	test("gives every control a full touch target", () => {
 		const { frames } = getLayout();
-		for (const name of ["menuButton", "lookButton", "finishButton", "wheel", "throttle"]) {
+		for (const name of [
+			"menuButton",
+			"lookButton",
+			"finishButton",
+			"wheel",
+			"throttle",
+			"signalButtons",
+		]) {
 			expect(Math.min(frames[name].width, frames[name].height)).toBeGreaterThanOrEqual(
 				MIN_TOUCH_SIZE,
 			);
 		}
-		for (const { width, height } of [frames.wheelButtons, frames.gearSelector]) {
+		expect(
+			Math.max(frames.signalButtons.width, frames.signalButtons.height),
+		).toBeGreaterThanOrEqual(2 * MIN_TOUCH_SIZE);
+		for (const { width, height } of [
+			frames.wheelButtons,
+			frames.gearSelector,
+			frames.glanceButtons,
+		]) {
 			expect(Math.min(width, height)).toBeGreaterThanOrEqual(MIN_TOUCH_SIZE);
 			expect(Math.max(width, height)).toBeGreaterThanOrEqual(3 * MIN_TOUCH_SIZE);
 		}

@@ -13,7 +13,8 @@ const MIN_LANDSCAPE_SIZE = { width: 560, height: 296 };
  * `insetNames` is a subset of ["topDown", "sensors", "camera"], and `captionHeight` is the measured
  * height of the caption's text. Returns `frames`, disjoint rectangles inside the safe area, of which
  * `main` is the uncovered part of the 3D view; the `sceneHeight` of that view; and `controlPanelTop`,
- * below which the controls have an opaque background. `enlargedCamera` lies inside `main`.
+ * below which the controls have an opaque background. `enlargedCamera` lies inside `main`. With
+ * `isCaptionBrief`, a full caption would hide the street.
  */
 export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...content }) => {
 	const safeWidth = width - safeInsets.left - safeInsets.right;
@@ -44,6 +45,7 @@ export const getScreenLayout = ({ width, height, safeInsets, captionHeight, ...c
 
 	return {
 		isLandscape,
+		isCaptionBrief: isLandscape || isCompact,
 		sceneHeight: Math.round(sceneHeight * scale),
 		controlPanelTop: Math.round(controlPanelTop * scale),
 		enlargedCamera: scaleRectangle(fitAspect(frames.main, INSET_ASPECTS.camera), scale),

@@ -14,8 +14,11 @@ import {
 	getInsetFrames,
 	getInsetsWidth,
 	getInteriorMirrorFrame,
+	getMaxInsetHeight,
 	MAX_CAPTION_WIDTH,
 	MIN_MAIN_HEIGHT,
+	SIGNAL_BUTTONS_LENGTH,
+	TWO_LINE_STATUS_HEIGHT,
 } from "./sharedFrames";
 
 const STATUS_HEIGHT = 24;
@@ -24,15 +27,19 @@ const GEAR_INDICATOR_HEIGHT = 32;
 const MIN_INSET_HEIGHT = 64;
 const MIN_CAPTION_HEIGHT = 56;
 
-/** Returns the columns in the two bottom corners. The Demo's wheel is only an indicator. */
+/**
+ * Returns the columns in the two bottom corners. The signals are left of the wheel, like a stalk. The
+ * Demo's wheel is only an indicator.
+ */
 const getColumnFrames = ({ area, gap, isDemo, minWheelX }) => {
 	const bottom = getBottom(area);
 	const controlSize = Math.min(210, 0.38 * area.height, 0.25 * area.width);
 	const columnSize = Math.max(BUTTON_GROUP_LENGTH, controlSize);
 	const wheelSize = isDemo ? 0.75 * controlSize : controlSize;
 	const rowHeight = isDemo ? GEAR_INDICATOR_HEIGHT : MIN_TOUCH_SIZE;
+	const wheelX = isDemo ? area.x : Math.max(area.x + MIN_TOUCH_SIZE, minWheelX);
 	const wheelRow = createRectangle(
-		isDemo ? area.x : Math.max(area.x, minWheelX - (columnSize - wheelSize) / 2),
+		isDemo ? wheelX : wheelX + wheelSize - columnSize,
 		bottom - rowHeight,
 		isDemo ? wheelSize : columnSize,
 		rowHeight,
@@ -40,11 +47,7 @@ const getColumnFrames = ({ area, gap, isDemo, minWheelX }) => {
 	const rightWidth = Math.min(1.25 * columnSize, 0.22 * area.width);
 
 	return {
-		wheel: {
-			...limitWidth(wheelRow, wheelSize),
-			y: wheelRow.y - BUTTON_GAP - wheelSize,
-			height: wheelSize,
-		},
+		wheel: createRectangle(wheelX, wheelRow.y - BUTTON_GAP - wheelSize, wheelSize, wheelSize),
 		wheelRow,
 		rightColumn: createRectangle(
 			getRight(area) - rightWidth,
@@ -55,21 +58,47 @@ const getColumnFrames = ({ area, gap, isDemo, minWheelX }) => {
 	};
 };
 
-const getControlFrames = ({ wheel, wheelRow, rightColumn }, { gap, isCompact, isDemo }) => {
+const getControlFrames = ({ wheel, wheelRow, rightColumn }, { area, gap, isCompact, isDemo }) => {
 	if (isDemo) return { wheel, gearSelector: wheelRow, playback: rightColumn };
 	const gearSelector = { ...rightColumn, width: isCompact ? 46 : 54 };
 	const throttleLeft = getRight(gearSelector) + gap;
 	const throttle = { ...rightColumn, x: throttleLeft, width: getRight(rightColumn) - throttleLeft };
-	return { wheel, wheelButtons: wheelRow, gearSelector, throttle };
+	const signalButtons = createRectangle(area.x, wheel.y, MIN_TOUCH_SIZE, SIGNAL_BUTTONS_LENGTH);
+	return { wheel, signalButtons, wheelButtons: wheelRow, gearSelector, throttle };
 };
 
 /** Returns the insets in `insetNames` as a row in `slot`, against the window's edge on `side`. */
 const getSlotFrames = (insetNames, slot, side, gap) => {
-	const maxHeight = (slot.width - (insetNames.length - 1) * gap) / getInsetsWidth(insetNames, 1, 0);
-	const height = Math.min(slot.height, maxHeight);
+	const height = Math.min(slot.height, getMaxInsetHeight(insetNames, slot.width, gap));
 	const right =
 		side === "right" ? getRight(slot) : slot.x + getInsetsWidth(insetNames, height, gap) - gap;
 	return getInsetFrames(insetNames, { right, top: slot.y, height, gap });
+};
+
+/**
+ * Puts the glances, or the Demo's status, above the wheel, and the status above the pedal. What finds
+ * its slot taken by an inset goes in `topRow`.
+ */
+const getStatusAndGlanceFrames = ({ freeLeftSlot, freeRightSlot, topRow }, { gap, isDemo }) => {
+	const fitStatus = (slot, width) => ({ ...slot, width, height: STATUS_HEIGHT });
+	if (isDemo)
+		return {
+			status: fitStatus(freeLeftSlot ?? topRow, Math.max(STATUS_WIDTH, freeLeftSlot?.width ?? 0)),
+		};
+
+	const glanceButtons = freeLeftSlot
+		? createRectangle(
+				freeLeftSlot.x,
+				getBottom(freeLeftSlot) - MIN_TOUCH_SIZE,
+				Math.max(STATUS_WIDTH, freeLeftSlot.width),
+				MIN_TOUCH_SIZE,
+			)
+		: { ...topRow, width: BUTTON_GROUP_LENGTH };
+	const x = freeLeftSlot ? topRow.x : getRight(glanceButtons) + gap;
+	const status = freeRightSlot
+		? { ...freeRightSlot, height: TWO_LINE_STATUS_HEIGHT }
+		: fitStatus({ ...topRow, x }, Math.min(STATUS_WIDTH, getRight(topRow) - x));
+	return { status, glanceButtons };
 };
 
 /**
@@ -92,7 +121,7 @@ export const getLandscapeLayout = (options) => {
 			200,
 			0.32 * area.height,
 			controlsTop - area.y - MIN_INSET_HEIGHT - 2 * gap,
-			wheel.y - area.y - STATUS_HEIGHT - 2 * gap,
+			wheel.y - area.y - MIN_TOUCH_SIZE - 2 * gap,
 		),
 	};
 	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.39 * area.width, mirrorAspects);
@@ -117,10 +146,6 @@ export const getLandscapeLayout = (options) => {
 	);
 
 	const insetTop = getBottom(mirrorR) + gap;
-	const status = hasLeftInset
-		? createRectangle(bar.x, getBottom(bar) + BUTTON_GAP, STATUS_WIDTH, STATUS_HEIGHT)
-		: createRectangle(area.x, insetTop, Math.max(STATUS_WIDTH, mirrorL.width), STATUS_HEIGHT);
-	const leftEdge = Math.max(getRight(hasLeftInset ? mirrorL : status), getRight(wheelRow));
 	const rightEdge = Math.min(mirrorR.x, rightColumn.x);
 	const leftSlot = createRectangleFromEdges(area.x, insetTop, getRight(mirrorL), wheel.y - gap);
 	const rightSlot = createRectangleFromEdges(
@@ -134,9 +159,33 @@ export const getLandscapeLayout = (options) => {
 		...getSlotFrames(rightInsetNames, rightSlot, "right", gap),
 	};
 
-	const mainTop =
-		Math.max(getBottom(hasLeftInset ? status : bar), getBottom(interior)) + BUTTON_GAP;
-	const upperFrameBottoms = [status, mirrorL, mirrorR, ...Object.values(insetFrames)]
+	const rowTop = Math.max(getBottom(bar), getBottom(interior)) + BUTTON_GAP;
+	const columnRight = Math.max(getRight(mirrorL), getRight(wheelRow), area.x + STATUS_WIDTH);
+	const slotFrames = getStatusAndGlanceFrames(
+		{
+			freeLeftSlot: hasLeftInset ? null : leftSlot,
+			freeRightSlot: rightInsetNames.length > 0 ? null : rightSlot,
+			topRow: createRectangleFromEdges(
+				hasLeftInset ? bar.x : columnRight + gap,
+				rowTop,
+				rightEdge - gap,
+				rowTop + MIN_TOUCH_SIZE,
+			),
+		},
+		options,
+	);
+	const mainTop = Math.max(
+		rowTop,
+		...Object.values(slotFrames)
+			.filter(({ y }) => y === rowTop)
+			.map((frame) => getBottom(frame) + BUTTON_GAP),
+	);
+	const upperFrameBottoms = [
+		...Object.values(slotFrames),
+		mirrorL,
+		mirrorR,
+		...Object.values(insetFrames),
+	]
 		.filter((frame) => getRight(frame) > getRight(wheelRow) + gap && frame.x < rightColumn.x - gap)
 		.map(getBottom);
 	const maxCaptionHeight = bottom - Math.max(mainTop + MIN_MAIN_HEIGHT, ...upperFrameBottoms) - gap;
@@ -155,11 +204,11 @@ export const getLandscapeLayout = (options) => {
 		controlPanelTop: options.windowHeight,
 		frames: {
 			...buttons,
-			status,
+			...slotFrames,
 			mirrorL,
 			interior,
 			mirrorR,
-			main: createRectangleFromEdges(leftEdge + gap, mainTop, rightEdge - gap, mainBottom),
+			main: createRectangleFromEdges(columnRight + gap, mainTop, rightEdge - gap, mainBottom),
 			...insetFrames,
 			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),
 			...getControlFrames(columns, options),

@@ -14,12 +14,19 @@ import {
 	getInsetFrames,
 	getInsetsWidth,
 	getInteriorMirrorFrame,
-	INSET_ASPECTS,
+	getMaxInsetHeight,
 	MAX_CAPTION_WIDTH,
 	MIN_MAIN_HEIGHT,
+	SIGNAL_BUTTONS_LENGTH,
+	TWO_LINE_STATUS_HEIGHT,
 } from "./sharedFrames";
 
 const MIN_CAPTION_HEIGHT = 72;
+const MAX_GLANCE_BUTTONS_WIDTH = 180;
+/** A narrower bar needs smaller gaps and a narrower Finish button to hold the glances. */
+const MIN_REGULAR_BAR_WIDTH = 340;
+const NARROW_BAR_GAP = 3;
+const NARROW_FINISH_WIDTH = 74;
 
 const getWheelFrame = (area, size) => createRectangle(area.x, getBottom(area) - size, size, size);
 
@@ -88,17 +95,28 @@ const getControlFrames = (options) => {
 	return (isCompact ? getCompactControlFrames : getRegularControlFrames)(controlArea, gap);
 };
 
-/** From the top: the button bar, the mirrors, the street, the insets, the caption, the controls. */
-export const getPortraitLayout = (options) => {
-	const { area, gap, mirrorAspects, insetNames, hasCaption, captionHeight } = options;
-	const bar = { ...area, height: MIN_TOUCH_SIZE };
-	const buttons = getBarButtonFrames(bar, options);
-	const status = createRectangleFromEdges(
-		getRight(buttons.lookButton) + gap,
-		bar.y,
-		buttons.finishButton ? buttons.finishButton.x - gap : getRight(bar),
-		getBottom(bar),
+/** Returns the buttons of `bar`, and the `middle` that they leave. */
+const getBarFrames = (bar, options) => {
+	const isNarrow = bar.width < MIN_REGULAR_BAR_WIDTH;
+	const gap = isNarrow ? NARROW_BAR_GAP : options.gap;
+	const buttons = getBarButtonFrames(
+		bar,
+		{ ...options, gap },
+		isNarrow ? NARROW_FINISH_WIDTH : undefined,
 	);
+	const right = buttons.finishButton ? buttons.finishButton.x - gap : getRight(bar);
+	const left = getRight(buttons.lookButton) + gap;
+	return { buttons, middle: createRectangleFromEdges(left, bar.y, right, getBottom(bar)) };
+};
+
+/**
+ * From the top: the button bar with the glances, the mirrors, the street, the signals and the insets,
+ * the caption, the controls. The Demo has neither glances nor signals.
+ */
+export const getPortraitLayout = (options) => {
+	const { area, gap, mirrorAspects, insetNames, hasCaption, captionHeight, isDemo } = options;
+	const bar = { ...area, height: MIN_TOUCH_SIZE };
+	const { buttons, middle } = getBarFrames(bar, options);
 
 	const mirrorRow = { ...area, y: getBottom(bar) + gap, height: 0.14 * area.height };
 	const { mirrorL, mirrorR } = getDoorMirrorFrames(mirrorRow, 0.62 * area.width, mirrorAspects);
@@ -108,15 +126,25 @@ export const getPortraitLayout = (options) => {
 		mirrorR.x - gap,
 		mirrorAspects.interior,
 	);
-	const mainTop = getBottom(mirrorL) + gap;
+	const status = isDemo
+		? middle
+		: { ...interior, y: getBottom(interior) + BUTTON_GAP, height: TWO_LINE_STATUS_HEIGHT };
+	const mainTop = Math.max(getBottom(mirrorL), getBottom(status)) + gap;
 
 	const controlPanel = getControlFrames(options);
-	const insetHeight = Math.min(0.12 * area.height, 0.26 * area.width);
-	const insetRowHeight = insetNames.length > 0 ? insetHeight + gap : 0;
+	const insetsLeft = isDemo ? area.x : area.x + SIGNAL_BUTTONS_LENGTH + gap;
+	const insetHeight = Math.min(
+		0.12 * area.height,
+		0.26 * area.width,
+		getMaxInsetHeight(insetNames, getRight(area) - insetsLeft, gap),
+	);
+	const insetRowHeight = Math.max(
+		insetNames.length > 0 ? insetHeight + gap : 0,
+		isDemo ? 0 : MIN_TOUCH_SIZE + gap,
+	);
 	const captionBottom = Math.min(...Object.values(controlPanel).map(({ y }) => y)) - gap;
-	const aidNames = insetNames.filter((insetName) => insetName !== "topDown");
-	const freeWidth = area.width - getInsetsWidth(insetNames, insetHeight, gap);
-	// Where a long caption leaves too little above the insets, the main view moves between them.
+	const freeWidth = getRight(area) - insetsLeft - getInsetsWidth(insetNames, insetHeight, gap);
+	// Where a long caption leaves too little above the insets, the main view moves beside them.
 	const minStreetHeight =
 		freeWidth >= area.width / 2
 			? Math.max(MIN_MAIN_HEIGHT, insetHeight)
@@ -128,7 +156,7 @@ export const getPortraitLayout = (options) => {
 	const controlPanelTop = hasCaption ? captionTop - gap : captionBottom;
 
 	const insetTop = controlPanelTop - gap - insetHeight;
-	const aidFrames = getInsetFrames(aidNames, {
+	const insetFrames = getInsetFrames(insetNames, {
 		right: getRight(area),
 		top: insetTop,
 		height: insetHeight,
@@ -138,17 +166,8 @@ export const getPortraitLayout = (options) => {
 	const main =
 		street.height - insetRowHeight >= MIN_MAIN_HEIGHT
 			? { ...street, height: street.height - insetRowHeight }
-			: {
-					...street,
-					x: getRight(area) - getInsetsWidth(aidNames, insetHeight, gap) - freeWidth,
-					width: freeWidth,
-				};
-	const topDown = createRectangle(
-		area.x,
-		insetTop,
-		insetHeight * INSET_ASPECTS.topDown,
-		insetHeight,
-	);
+			: { ...street, x: insetsLeft, width: freeWidth };
+	const signalsTop = getBottom(street) - MIN_TOUCH_SIZE;
 
 	return {
 		// A taller caption covers the scene instead of resizing it, which would replace its GL context.
@@ -161,8 +180,11 @@ export const getPortraitLayout = (options) => {
 			interior,
 			mirrorR,
 			main,
-			...(insetNames.includes("topDown") && { topDown }),
-			...aidFrames,
+			...insetFrames,
+			...(!isDemo && {
+				glanceButtons: limitWidth(middle, MAX_GLANCE_BUTTONS_WIDTH),
+				signalButtons: createRectangle(area.x, signalsTop, SIGNAL_BUTTONS_LENGTH, MIN_TOUCH_SIZE),
+			}),
 			...(hasCaption && { caption: limitWidth(caption, MAX_CAPTION_WIDTH) }),
 			...controlPanel,
 		},

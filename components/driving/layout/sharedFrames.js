@@ -11,14 +11,17 @@ export const MIN_WHEEL_X = 30;
 export const MAX_CAPTION_WIDTH = 680;
 export const INSET_ASPECTS = { topDown: 1.3, sensors: 0.7, camera: 1.5 };
 
+export const SIGNAL_BUTTONS_LENGTH = 2 * MIN_TOUCH_SIZE + BUTTON_GAP;
+export const TWO_LINE_STATUS_HEIGHT = 34;
+
 const FINISH_BUTTON_WIDTH = 88;
 
 /** Returns the buttons at the two ends of `bar`. */
-export const getBarButtonFrames = (bar, { gap, isDemo }) => ({
+export const getBarButtonFrames = (bar, { gap, isDemo }, finishWidth = FINISH_BUTTON_WIDTH) => ({
 	menuButton: { ...bar, width: MIN_TOUCH_SIZE },
 	lookButton: { ...bar, x: bar.x + MIN_TOUCH_SIZE + gap, width: MIN_TOUCH_SIZE },
 	...(!isDemo && {
-		finishButton: { ...bar, x: getRight(bar) - FINISH_BUTTON_WIDTH, width: FINISH_BUTTON_WIDTH },
+		finishButton: { ...bar, x: getRight(bar) - finishWidth, width: finishWidth },
 	}),
 });
 
@@ -40,6 +43,10 @@ export const getInteriorMirrorFrame = (row, left, right, aspect) => {
 /** Returns the width of a row of the insets in `insetNames`, with `gap` after each. */
 export const getInsetsWidth = (insetNames, height, gap) =>
 	insetNames.reduce((width, name) => width + height * INSET_ASPECTS[name] + gap, 0);
+
+/** Returns the height at which a row of the insets in `insetNames` fills `width`. */
+export const getMaxInsetHeight = (insetNames, width, gap) =>
+	(width - (insetNames.length - 1) * gap) / getInsetsWidth(insetNames, 1, 0);
 
 /** Returns a row of the insets in `insetNames` that runs leftward from `right`. */
 export const getInsetFrames = (insetNames, { right, top, height, gap }) => {

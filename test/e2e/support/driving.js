@@ -1,7 +1,10 @@
+import englishStrings from "../../../locales/en";
 import { DEFAULT_SCENARIO } from "../../../simulation/scenario";
 import { expect, openApp } from "./fixtures";
 import { getButton } from "./page";
 import { createTouchscreen, getCenter } from "./touch";
+
+const { lesson, safety } = englishStrings;
 
 /** Each frame advances the simulation by its largest catch-up step, whatever the frame rate. */
 export const DRIVING_PARAMETERS = { frameStepMs: 250 };
@@ -10,6 +13,18 @@ const WHEEL_BUTTON_NAMES = {
 	fullLeft: "Turn the wheel full left",
 	straight: "Straighten the wheel",
 	fullRight: "Turn the wheel full right",
+};
+/** The control for each sentence with which the coach asks for a signal or a look. */
+const CHECK_BUTTON_NAMES = {
+	...Object.fromEntries(
+		Object.entries(lesson.look).map(([gaze, sentence]) => [
+			sentence,
+			safety.glance[gaze]?.label ?? lesson.gaze[gaze],
+		]),
+	),
+	...Object.fromEntries(
+		Object.values(safety.signal).map(({ instruction, start }) => [instruction, start]),
+	),
 };
 const THUMB_SLIDE_PX = 25;
 const MAX_INSTRUCTION_COUNT = 100;
@@ -148,6 +163,11 @@ export const followCoach = async (page, endPattern = /Press Finish/) => {
 		const wheel = Object.keys(WHEEL_BUTTON_NAMES).find((key) =>
 			instruction.includes(WHEEL_BUTTON_NAMES[key].toLowerCase()),
 		);
+		const checkButtonName = text
+			.split("\n")
+			.map((line) => CHECK_BUTTON_NAMES[line])
+			.find(Boolean);
+		if (checkButtonName) await getButton(page, checkButtonName).tap();
 		if (gearLetter) await selectGear(page, gearLetter);
 		if (wheel) await turnWheel(page, wheel);
 		const finger = /\b(drive forward|reverse)\b/i.test(instruction)
