@@ -1,5 +1,6 @@
 import app from "./app.json";
 import driving from "./driving.json";
+import findPoints from "./findPoints.json";
 import home from "./home.json";
 import inCar from "./inCar.json";
 import lesson from "./lesson.json";
@@ -13,6 +14,7 @@ import setup from "./setup.json";
 export default {
 	...app,
 	...driving,
+	...findPoints,
 	...home,
 	...inCar,
 	...lesson,

@@ -33,7 +33,12 @@ const Profile = v.partial(
 		),
 		customSpots: v.array(CustomSpot),
 		testCenter: v.nullable(TestCenter),
-		inCarChoices: v.partial(v.pick(Scenario, ["maneuverId", "spotSize"])),
+		inCarChoices: v.partial(
+			v.object({
+				...v.pick(Scenario, ["maneuverId", "spotSize"]).entries,
+				customSpotId: v.string(),
+			}),
+		),
 	}),
 );
 
