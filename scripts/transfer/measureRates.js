@@ -9,20 +9,22 @@ export const LEARNER_CARS = CAR_MODELS.filter(({ lengthMm }) => lengthMm >= 3600
 /**
  * Returns the fraction of runs of `scenario` that `passed`, `parked`, `collided` and `touchedCurb`, for
  * `carCount` catalog cars with the wheel on each of `wheelSides` in turn, on `streetCount` streets each.
+ * The optional `createAdapter(lesson)` returns each car's `adaptRoutine` for simulateLearner.
  */
 export const measureRates = (
 	scenario,
-	{ seed, carCount, streetCount, wheelSides = WHEEL_SIDES },
+	{ seed, carCount, streetCount, wheelSides = WHEEL_SIDES, createAdapter },
 ) => {
 	const random = createRandom(seed);
 	const scores = Array.from({ length: carCount }).flatMap((_, carIndex) => {
 		const car = random.getItem(LEARNER_CARS);
 		const seat = { ...DEFAULT_SEAT, wheelSide: wheelSides[carIndex % wheelSides.length] };
-		const { plan } = createLesson(scenario, car, seat);
+		const lesson = createLesson(scenario, car, seat);
+		const learner = { scenario, car, seat, adaptRoutine: createAdapter?.(lesson) };
 		return Array.from({ length: streetCount }, () =>
 			scoreRun(
-				simulateLearner({ scenario, car, seat, seed: Math.floor(random.getNumber(0, 2 ** 32)) }),
-				plan,
+				simulateLearner({ ...learner, seed: Math.floor(random.getNumber(0, 2 ** 32)) }),
+				lesson.plan,
 			),
 		);
 	});

@@ -2,7 +2,7 @@
 // a driver where the point appears in a real car, whatever its windows, mirrors and seat.
 import { MIRROR_GAZES } from "../body";
 import { toLocalPoint } from "../geometry/frames";
-import { roundToMultiple } from "../geometry/scalars";
+import { roundToDigits, roundToMultiple } from "../geometry/scalars";
 import { addScaled, createDirection, getHorizontalDistanceM } from "../geometry/vectors";
 import { getCuePoint, getTaughtCue } from "../routines/cues";
 import { solveLayout } from "../routines/solveLayout";
@@ -34,12 +34,14 @@ export const getPositionPoint = ({ tire, forwardM, outwardM }) => ({
 	z: 0,
 });
 
+const readTape = (distanceM) => roundToDigits(roundToMultiple(distanceM, TAPE_INCREMENT_M), 2);
+
 const measurePosition = (vehicle, point) => {
 	const tire = findMinimum(getTirePoints(vehicle), (other) => getHorizontalDistanceM(other, point));
 	return {
 		tire,
-		forwardM: roundToMultiple(point.x - tire.x, TAPE_INCREMENT_M),
-		outwardM: roundToMultiple(Math.sign(tire.y) * (point.y - tire.y), TAPE_INCREMENT_M),
+		forwardM: readTape(point.x - tire.x),
+		outwardM: readTape(Math.sign(tire.y) * (point.y - tire.y)),
 	};
 };
 
