@@ -1,8 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { use, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../context/PaletteContext";
+import { HeaderHeightContext } from "../context/SnackbarContext";
 import { AppText } from "./AppText";
 import { ContentColumn } from "./ContentColumn";
 import { IconButton } from "./IconButton";
@@ -13,9 +15,14 @@ export const ScreenHeader = ({ title, subtitle, isRoot = false, action }) => {
 	const navigation = useNavigation();
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
+	const reportHeight = use(HeaderHeightContext);
+	const [height, setHeight] = useState(0);
+
+	useFocusEffect(useCallback(() => reportHeight(height), [reportHeight, height]));
 
 	return (
 		<View
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 			style={[
 				styles.header,
 				{

@@ -1,16 +1,18 @@
 import { useCallback, useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SnackbarContext } from "../context/SnackbarContext";
+import { HeaderHeightContext, SnackbarContext } from "../context/SnackbarContext";
 import { GUTTER } from "../theme/metrics";
 import { ContentColumn } from "./ContentColumn";
 import { Notice } from "./Notice";
 
 const DISPLAY_DURATION_MS = { success: 3000, error: 7000 };
 
+/** Shows messages below the header, where they cover neither Back nor the buttons of a footer. */
 export const SnackbarHost = ({ children }) => {
 	const insets = useSafeAreaInsets();
 	const [snackbar, setSnackbar] = useState(null);
+	const [headerHeight, setHeaderHeight] = useState(0);
 
 	const showSnackbar = useCallback((message, tone = "success") => {
 		AccessibilityInfo.announceForAccessibility(message);
@@ -25,9 +27,9 @@ export const SnackbarHost = ({ children }) => {
 
 	return (
 		<SnackbarContext value={showSnackbar}>
-			{children}
+			<HeaderHeightContext value={setHeaderHeight}>{children}</HeaderHeightContext>
 			{snackbar && (
-				<View style={[styles.overlay, { top: insets.top + GUTTER / 2 }]}>
+				<View style={[styles.overlay, { top: Math.max(headerHeight, insets.top) + GUTTER / 2 }]}>
 					<ContentColumn>
 						<Notice tone={snackbar.tone} message={snackbar.message} />
 					</ContentColumn>
