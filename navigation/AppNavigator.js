@@ -29,6 +29,7 @@ const SCREEN_LOADERS = {
 	CuePhoto: () => require("../screens/CuePhotoScreen").CuePhotoScreen,
 	MyCues: () => require("../screens/MyCuesScreen").MyCuesScreen,
 	MyRoutine: () => require("../screens/MyRoutineScreen").MyRoutineScreen,
+	RecallDrill: () => require("../screens/RecallDrillScreen").RecallDrillScreen,
 	Progress: () => require("../screens/ProgressScreen").ProgressScreen,
 	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
 	Privacy: () => require("../screens/PrivacyScreen").PrivacyScreen,

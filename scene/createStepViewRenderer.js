@@ -25,40 +25,46 @@ const createStillState = (pose, { steerRad, gear }) => ({
 
 /**
  * Returns the renderer of the driver's view of the cue of `step`. A frame draws the view from each of
- * `poses` into the rectangle of `viewports` with the same index.
+ * `poses` into the rectangle of `viewports` with the same index. `steps` gives each view its own step.
  */
 export const createStepViewRenderer = (renderer, layout) => {
 	const { sceneGraph, passes, mirrors, insets, dispose } = createRenderPipeline(renderer, layout);
 	const headAimer = createHeadAimer(sceneGraph.driverView, GLASS_FRACTION);
 
 	const drawFrame = (
-		{ step, poses, viewports, backgroundColor, isHighlightHidden },
+		{ step, poses, steps = poses.map(() => step), viewports, backgroundColor, isHighlightHidden },
 		canvasSize,
 	) => {
-		const { gaze } = step;
 		const pixelsPerPoint = SUPERSAMPLING_FACTOR * getPixelsPerPoint(renderer, canvasSize);
-		const [renderView] = insets.arrangeViews(
-			viewports.map((inset) =>
-				createRenderView(gaze === "camera" ? "camera" : "seat", inset, { inset, pixelsPerPoint }),
+		const renderViews = insets.arrangeViews(
+			viewports.map((inset, index) =>
+				createRenderView(steps[index].gaze === "camera" ? "camera" : "seat", inset, {
+					inset,
+					pixelsPerPoint,
+				}),
 			),
 			canvasSize,
 		);
-		const glassWidthsPt = MIRROR_GAZES.includes(gaze)
-			? { [gaze]: headAimer.getGlassWidthPt(gaze, renderView) }
-			: {};
+		const glassWidthsPt = {};
+		steps.forEach(({ gaze }, index) => {
+			if (MIRROR_GAZES.includes(gaze))
+				glassWidthsPt[gaze] = headAimer.getGlassWidthPt(gaze, renderViews[index]);
+		});
 		mirrors.arrangeViews({ insets: {}, glassWidthsPt, pixelsPerPoint, canvasSize });
 
-		// With one head pose, the cabin is the same in every view and only the street differs.
 		const viewState = {
 			head: createHeadPose(),
-			step,
+			step: null,
 			isPathVisible: false,
 			isMirrorTiltEnabled: layout.seat.isCurbMirrorTilted,
 		};
-		headAimer.aimAtAlignment(viewState.head, step, poses[0], renderView);
-
 		poses.forEach((pose, index) => {
-			const state = createStillState(pose, step);
+			// With one head pose for a step, the cabin is the same in its views and only the street differs.
+			if (viewState.step !== steps[index]) {
+				viewState.step = steps[index];
+				headAimer.aimAtAlignment(viewState.head, viewState.step, pose, renderViews[index]);
+			}
+			const state = createStillState(pose, viewState.step);
 			sceneGraph.update(state, viewState);
 			sceneGraph.cue.mesh.visible &&= !isHighlightHidden;
 			mirrors.drawViews(state, viewState);

@@ -1,49 +1,60 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { ActionButton } from "../components/ActionButton";
+import { ButtonRow } from "../components/ButtonRow";
 import { ContentColumn } from "../components/ContentColumn";
 import { FixList } from "../components/routine/FixList";
-import { InCarGate } from "../components/routine/InCarGate";
-import { RoutineStep } from "../components/routine/RoutineStep";
-import { RowGroup } from "../components/RowGroup";
-import { ScreenLayout } from "../components/ScreenLayout";
+import { RoutineScreenLayout } from "../components/routine/RoutineScreenLayout";
+import { StepList } from "../components/routine/StepList";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useLesson } from "../hooks/useLesson";
-import { useLessonNames } from "../hooks/useLessonNames";
 import { GUTTER } from "../theme/metrics";
 
-/** `opensAtFixes` scrolls past the steps. */
-export const MyRoutineScreen = ({ route }) => {
-	const { maneuverId, spotSize, isInCar, opensAtFixes } = route.params;
+/**
+ * The route has `maneuverId` and `spotSize`. `opensAtFixes` scrolls past the steps, and `nextDrive`
+ * holds the Simulator's parameters for a button that leads there.
+ */
+export const MyRoutineScreen = ({ navigation, route }) => {
+	const { isInCar, opensAtFixes, nextDrive } = route.params;
 	const { t } = useTranslation();
-	const { getVariantName, getSpotName } = useLessonNames();
-	const lesson = useLesson(useBasicScenario({ maneuverId, spotSize }));
+	const lesson = useLesson(useBasicScenario(route.params));
 	const scrollViewRef = useRef(null);
 
 	const scrollToFixes = ({ nativeEvent }) =>
 		scrollViewRef.current.scrollTo({ y: nativeEvent.layout.y - GUTTER, animated: false });
 
 	return (
-		<ScreenLayout
+		<RoutineScreenLayout
 			title={t("routine.title")}
-			subtitle={`${getVariantName(maneuverId)} · ${getSpotName(lesson.scenario)}`}
+			scenario={lesson.scenario}
+			isInCar={isInCar}
 			isScrollable={false}
+			footer={
+				<ButtonRow>
+					<ActionButton
+						variant={nextDrive ? "secondary" : "primary"}
+						label={t("drill.title")}
+						onPress={() => navigation.navigate("RecallDrill", route.params)}
+					/>
+					{nextDrive && (
+						<ActionButton
+							label={t("names.takeTheWheel")}
+							onPress={() => navigation.replace("Simulator", nextDrive)}
+						/>
+					)}
+				</ButtonRow>
+			}
 		>
-			<InCarGate isInCar={isInCar}>
-				<ScrollView ref={scrollViewRef} tabIndex={0}>
-					<ContentColumn style={styles.content}>
-						<RowGroup>
-							{lesson.plan.steps.map((step) => (
-								<RoutineStep key={step.index} lesson={lesson} step={step} />
-							))}
-						</RowGroup>
-						<View onLayout={opensAtFixes ? scrollToFixes : undefined}>
-							<FixList lesson={lesson} />
-						</View>
-					</ContentColumn>
-				</ScrollView>
-			</InCarGate>
-		</ScreenLayout>
+			<ScrollView ref={scrollViewRef} tabIndex={0}>
+				<ContentColumn collapsable={false} style={styles.content}>
+					<StepList lesson={lesson} />
+					<View onLayout={opensAtFixes ? scrollToFixes : undefined}>
+						<FixList lesson={lesson} />
+					</View>
+				</ContentColumn>
+			</ScrollView>
+		</RoutineScreenLayout>
 	);
 };
 

@@ -12,6 +12,7 @@ import { createSampleLesson, PHOTO_SUBJECT } from "../unit/support/cases";
 
 // nativeScene.test.js covers the Canvas.
 jest.mock("../../scene/SeatComparison", () => ({ SeatComparison: "SeatComparison" }));
+jest.mock("../../scene/SceneCanvas", () => ({ SceneCanvas: "SceneCanvas" }));
 jest.mock("../../scene/DrivingScene", () => {
 	const { useEffect } = require("react");
 	return {
@@ -44,6 +45,7 @@ const ROUTE_PARAMS = {
 	ToyCar: { maneuverId, spotSize },
 	Review: { attemptId: RECORD_ID },
 	MyRoutine: { maneuverId, spotSize, isInCar: true },
+	RecallDrill: { maneuverId, spotSize },
 	RoadTest: { roadTestId: "cones" },
 	InCar: { maneuverId },
 	CueCapture: { subject: PHOTO_SUBJECT },

@@ -1,0 +1,104 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSelector } from "react-redux";
+import { usePalette } from "../../context/PaletteContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { selectCuePhotos } from "../../store/selectors";
+import { BUTTON_RADIUS } from "../../theme/metrics";
+import { findStepPhotos } from "../../utils/cuePhotos";
+import { CueImage } from "../cues/CueImage";
+import { StepDiagram } from "../inCar/StepDiagram";
+import { Panel } from "../Panel";
+import { RoutineStep } from "./RoutineStep";
+import { TurnSeatViews } from "./TurnSeatViews";
+
+const PICTURE_WIDTH_FRACTION = 0.36;
+const MAX_PICTURE_WIDTH = 170;
+const PICTURE_ASPECT_RATIO = 4 / 3;
+const ROW_PADDING = 10;
+
+/** The steps of the lesson. A turn has the user's own photo, or else the view from the seat. */
+export const StepList = ({ lesson }) => {
+	const { layout, plan } = lesson;
+	const { borderColor } = usePalette();
+	const { isNarrow } = useWindowClass();
+	const windowWidth = useWindowDimensions().width;
+	const allPhotos = useSelector(selectCuePhotos);
+	const [rowHeights, setRowHeights] = useState({});
+	const [hasSceneFailed, setHasSceneFailed] = useState(false);
+	const photos = useMemo(
+		() =>
+			lesson.plan.steps.map(
+				(step) => findStepPhotos(allPhotos, lesson, step).find(({ mismatch }) => !mismatch)?.photo,
+			),
+		[allPhotos, lesson],
+	);
+
+	const width = Math.min(MAX_PICTURE_WIDTH, Math.round(PICTURE_WIDTH_FRACTION * windowWidth));
+	const height = Math.round(width / PICTURE_ASPECT_RATIO);
+	const pictureStyle = { width, height, borderRadius: BUTTON_RADIUS };
+	const viewSteps = plan.steps.filter(({ isTurn, index }) => isTurn && !photos[index]);
+	const isMeasured = plan.steps.every(({ index }) => rowHeights[index]);
+	// A picture is in the bottom right corner of its row.
+	const pictureTops = viewSteps.map(({ index }) =>
+		plan.steps
+			.slice(0, index + 1)
+			.reduce((top, step) => top + rowHeights[step.index], -ROW_PADDING - height),
+	);
+
+	const renderPicture = (step) => {
+		if (photos[step.index]) return <CueImage photo={photos[step.index]} style={pictureStyle} />;
+		if (hasSceneFailed) return <StepDiagram layout={layout} step={step} style={pictureStyle} />;
+		return <View style={pictureStyle} />;
+	};
+
+	return (
+		<Panel collapsable={false} style={styles.panel}>
+			<View collapsable={false}>
+				{isMeasured && viewSteps.length > 0 && !hasSceneFailed && (
+					<TurnSeatViews
+						layout={layout}
+						steps={viewSteps}
+						viewports={pictureTops.map((top) => ({
+							x: 0,
+							y: top - pictureTops[0],
+							width,
+							height,
+							radius: BUTTON_RADIUS,
+						}))}
+						onError={() => setHasSceneFailed(true)}
+						style={[
+							styles.canvas,
+							{ top: pictureTops[0], width, height: pictureTops.at(-1) - pictureTops[0] + height },
+						]}
+					/>
+				)}
+				{plan.steps.map((step) => (
+					<View
+						key={step.index}
+						onLayout={({ nativeEvent: { layout: frame } }) =>
+							setRowHeights((heights) => ({ ...heights, [step.index]: frame.height }))
+						}
+						style={[
+							styles.step,
+							!isNarrow && styles.row,
+							step.index > 0 && [styles.divider, { borderColor }],
+						]}
+					>
+						<RoutineStep layout={layout} step={step} note={photos[step.index]?.note} />
+						{step.isTurn && <View style={styles.picture}>{renderPicture(step)}</View>}
+					</View>
+				))}
+			</View>
+		</Panel>
+	);
+};
+
+const styles = StyleSheet.create({
+	panel: { paddingHorizontal: 14, paddingVertical: 2 },
+	canvas: { position: "absolute", right: 0 },
+	step: { gap: 10, paddingVertical: ROW_PADDING },
+	row: { flexDirection: "row" },
+	divider: { borderTopWidth: 1 },
+	picture: { alignSelf: "flex-end" },
+});

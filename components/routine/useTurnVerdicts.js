@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { getTimingVerdict } from "../../simulation/scoring/turnTimings";
+
+const createVerdict = (passed, label) => ({
+	passed,
+	label,
+	tone: passed ? "success" : "warning",
+	icon: passed ? "checkmark-circle" : "close-circle",
+});
+
+/**
+ * Returns a function from a result of the recall drill to the StatusBadge props of its timing and,
+ * once it has one, of its answer. Each also has `passed`.
+ */
+export const useTurnVerdicts = () => {
+	const { t } = useTranslation();
+	const { formatDistance } = useUnitFormat();
+
+	return ({ step, deltaM, wheel }) => {
+		const timing = getTimingVerdict(deltaM);
+		const isCorrect = wheel === step.wheelTarget;
+		const timingText = t(`review.timing.${timing}`, { distance: formatDistance(deltaM) });
+		const answerText = t(isCorrect ? "drill.correct" : "drill.incorrect", {
+			wheel: t(`lesson.wheel.${step.wheelTarget}`),
+		});
+		return [
+			createVerdict(timing === "onTime", timingText),
+			...(wheel ? [createVerdict(isCorrect, answerText)] : []),
+		];
+	};
+};
