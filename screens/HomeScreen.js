@@ -4,7 +4,9 @@ import { APP_NAME } from "../components/home/BrandHeader";
 import { FamilyCard } from "../components/home/FamilyCard";
 import { NextLessonCard } from "../components/home/NextLessonCard";
 import { IconButton } from "../components/IconButton";
+import { LinkRow } from "../components/LinkRow";
 import { MenuTile } from "../components/MenuTile";
+import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
 import { TileGrid } from "../components/TileGrid";
@@ -13,6 +15,7 @@ import { useUnitFormat } from "../hooks/useUnitFormat";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { FAMILIES } from "../simulation";
 import { selectActiveCar } from "../store/selectors";
+import { ROAD_TEST_ICON } from "../theme/lessonIcons";
 
 const ENTRIES = [
 	{ screenName: "MyCar", labelKey: "home.myCar", icon: "car-outline" },
@@ -48,6 +51,14 @@ export const HomeScreen = ({ navigation }) => {
 			}
 		>
 			<NextLessonCard />
+			<RowGroup>
+				<LinkRow
+					icon={ROAD_TEST_ICON}
+					title={t("roadTest.title")}
+					description={t("roadTest.tagline")}
+					onPress={() => navigation.navigate("RoadTests")}
+				/>
+			</RowGroup>
 			<Section title={t("home.maneuvers")}>
 				<TileGrid columnCount={columnCount}>
 					{FAMILIES.map((family, index) => (

@@ -6,17 +6,20 @@ import { ColumnList } from "../components/ColumnList";
 import { EmptyState } from "../components/EmptyState";
 import { AttemptCard } from "../components/progress/AttemptCard";
 import { BestResults } from "../components/progress/BestResults";
+import { Readiness } from "../components/progress/Readiness";
 import { StatisticsBanner } from "../components/progress/StatisticsBanner";
 import { TrendPanel } from "../components/progress/TrendPanel";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
 import { useAttemptHistory } from "../components/progress/useAttemptHistory";
+import { isRoadTestAttempt } from "../simulation/roadTests";
 import { GUTTER, ITEM_GAP } from "../theme/metrics";
 
 const FILTERS = {
 	all: { labelKey: "progress.all", isMatch: () => true },
 	passed: { labelKey: "progress.passed", isMatch: ({ passed }) => passed },
 	failed: { labelKey: "progress.failed", isMatch: ({ passed }) => !passed },
+	roadTest: { labelKey: "roadTest.title", isMatch: isRoadTestAttempt },
 	mySpot: { labelKey: "names.mySpot", isMatch: ({ scenario }) => Boolean(scenario.customSpot) },
 };
 
@@ -59,6 +62,7 @@ export const ProgressScreen = ({ navigation }) => {
 				ListHeaderComponent={
 					<View style={styles.overview}>
 						<StatisticsBanner />
+						<Readiness onOpen={openReview} />
 						<TrendPanel summaries={summaries} />
 						<BestResults summaries={summaries} onOpen={openReview} />
 						<Section title={t("progress.history")}>

@@ -3,8 +3,12 @@ import { LEVELS } from "../simulation/scenario";
 export const RECENT_ATTEMPT_COUNT = 5;
 const TREND_ATTEMPT_COUNT = 20;
 
-export const countPassedVariants = (levelProgress, variants, level) =>
+const countPassedVariants = (levelProgress, variants, level) =>
 	variants.filter(({ id }) => levelProgress[id]?.[level]?.passedAt).length;
+
+/** Returns the levels that are passed in at least one of `variants`. */
+export const listPassedLevels = (levelProgress, variants) =>
+	LEVELS.filter((level) => countPassedVariants(levelProgress, variants, level) > 0);
 
 /** Returns how many levels `variants` have together, and how many of those are passed. */
 export const countLevels = (levelProgress, variants) => ({
@@ -33,6 +37,20 @@ export const getPassTrend = (summaries) =>
 			return { passed, passRate: passedCount / attemptCount };
 		})
 		.reverse();
+
+/**
+ * Splits `summaries` into groups that are equally hard: the same variant, level and spot. A practice
+ * attempt drives only a part of the maneuver and is in none.
+ */
+export const groupByLesson = (summaries) => {
+	const groups = {};
+	for (const summary of summaries.filter(({ isPractice }) => !isPractice)) {
+		const { maneuverId, spotSize, customSpot, roadTestId } = summary.scenario;
+		const key = [maneuverId, summary.level, roadTestId ?? customSpot?.id ?? spotSize].join();
+		(groups[key] ??= []).push(summary);
+	}
+	return Object.values(groups);
+};
 
 /** Returns the ids of the variants that have a best result, the most recently driven first. */
 export const getAttemptedVariantIds = (levelProgress, summaries) => {

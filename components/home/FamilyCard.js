@@ -1,33 +1,32 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { usePalette } from "../../context/PaletteContext";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { LEVELS } from "../../simulation/scenario";
 import { selectDefaultSide, selectLevelProgress } from "../../store/selectors";
-import { countLevels, countPassedVariants } from "../../utils/progress";
+import { listPassedLevels } from "../../utils/progress";
 import { getFirstVariant, getVariants } from "../../utils/variants";
 import { AppText } from "../AppText";
 import { FamilyDiagram } from "../diagrams/FamilyDiagram";
 import { Panel } from "../Panel";
+import { SegmentBar } from "../progress/SegmentBar";
 
-/** One bar for each level fills with the share of the family's variants that passed it. */
+/** The bar and its label show the highest level that is passed in any variant of the family. */
 export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const { t } = useTranslation();
-	const palette = usePalette();
-	const familyName = useLessonNames().getFamilyName(family);
+	const { getFamilyName, getLevelName } = useLessonNames();
+	const familyName = getFamilyName(family);
 	const levelProgress = useSelector(selectLevelProgress);
 	const defaultSide = useSelector(selectDefaultSide);
-	const variants = getVariants(family);
-
-	const getFillStyle = (level) => ({
-		width: `${(100 * countPassedVariants(levelProgress, variants, level)) / variants.length}%`,
-		backgroundColor: palette.successColor,
-	});
+	const passedLevels = listPassedLevels(levelProgress, getVariants(family));
+	const status =
+		passedLevels.length > 0
+			? t("home.levelPassed", { level: getLevelName(passedLevels.at(-1)) })
+			: t("home.noLevelPassed", { levelCount: LEVELS.length });
 
 	return (
 		<Panel
-			aria-label={`${familyName}, ${t("home.levelsPassed", countLevels(levelProgress, variants))}`}
+			aria-label={`${familyName}, ${status}`}
 			onPress={onPress}
 			style={[styles.card, isHorizontal && styles.horizontalCard]}
 		>
@@ -37,12 +36,9 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 			/>
 			<View style={styles.details}>
 				<AppText variant="bodyStrong">{familyName}</AppText>
-				<View style={styles.bars}>
-					{LEVELS.map((level) => (
-						<View key={level} style={[styles.track, { backgroundColor: palette.trackColor }]}>
-							<View style={[styles.fill, getFillStyle(level)]} />
-						</View>
-					))}
+				<View style={styles.progress}>
+					<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
+					<AppText variant="secondary">{status}</AppText>
 				</View>
 			</View>
 		</Panel>
@@ -55,7 +51,5 @@ const styles = StyleSheet.create({
 	diagram: { width: "100%", aspectRatio: 1.75 },
 	horizontalDiagram: { width: "46.5%" },
 	details: { flexGrow: 1, flexShrink: 1, justifyContent: "space-between", gap: 7, padding: 7 },
-	bars: { flexDirection: "row", gap: 4 },
-	track: { flex: 1, borderRadius: 3, overflow: "hidden" },
-	fill: { height: 5, borderRadius: 3 },
+	progress: { gap: 4 },
 });

@@ -9,10 +9,10 @@ import { DisclosureIcon } from "../DisclosureIcon";
 import { Icon } from "../Icon";
 import { SpringPressable } from "../SpringPressable";
 
-/** The best attempt of one variant and level, and how many of its last five attempts passed. */
-export const BestResultRow = ({ progress: { level, bestSummary, recentResults }, onOpen }) => {
+/** The best attempt of one level or road test, and how many of its last five attempts passed. */
+export const BestResultRow = ({ progress: { bestSummary, recentResults }, onOpen }) => {
 	const { t } = useTranslation();
-	const title = useLessonNames().getLessonSummary(bestSummary.scenario, level);
+	const title = useLessonNames().getLessonSummary(bestSummary.scenario, bestSummary.level);
 	const { outcome, measures } = useResultText(bestSummary);
 	const { attemptCount, passedCount } = countRecentPasses(recentResults);
 	const recentText = t("progress.recentPasses", { count: attemptCount, passedCount });

@@ -1,3 +1,4 @@
+import { FAMILIES } from "../../simulation/maneuvers";
 import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
 import { getButton, SMALL_SCREEN } from "./support/page";
@@ -14,7 +15,7 @@ test("acceptance check 1: a fresh install shows the disclaimer, and Home once it
 
 	await getButton(page, "Accept").tap();
 	await expect(maneuversHeading).toBeVisible();
-	await expect(getButton(page, /, 0 of \d+ levels passed$/)).toHaveCount(5);
+	await expect(getButton(page, /, 0 of 3 levels$/)).toHaveCount(FAMILIES.length);
 
 	await page.reload();
 	await expect(maneuversHeading).toBeVisible();

@@ -97,6 +97,6 @@ test("My spot runs in the Demo and the simulator, enters the history and unlocks
 	).toBeVisible();
 	await expect(page.getByRole("heading", { name: "Best results" })).toHaveCount(0);
 	await getButton(page, "Back").tap();
-	await getButton(page, "Angled, 0 of 6 levels passed").tap();
+	await getButton(page, "Angled, 0 of 3 levels").tap();
 	await expect(getChoice(page, "Cues")).toBeDisabled();
 });

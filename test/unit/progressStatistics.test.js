@@ -3,6 +3,7 @@ import {
 	countRecentPasses,
 	getAttemptedVariantIds,
 	getPassTrend,
+	groupByLesson,
 } from "../../utils/progress";
 import { getVariants } from "../../utils/variants";
 
@@ -50,5 +51,32 @@ test("getAttemptedVariantIds puts recent variants first and omits those without 
 	expect(getAttemptedVariantIds(LEVEL_PROGRESS, summaries)).toEqual([
 		"pullOut-right",
 		"angled-left",
+	]);
+});
+
+test("groupByLesson separates levels, variants and spots, so moving up is not a fall", () => {
+	const createSummary = (passed, level, scenario, isPractice = false) => ({
+		passed,
+		level,
+		isPractice,
+		scenario: { maneuverId: "angled-left", spotSize: "roomy", ...scenario },
+	});
+	const groups = groupByLesson([
+		createSummary(true, "cues", {}, true),
+		createSummary(false, "cues", { seed: 1 }),
+		createSummary(true, "guided"),
+		createSummary(false, "cues", { seed: 2 }),
+		createSummary(false, "guided", { spotSize: "tight" }),
+		createSummary(false, "guided", { maneuverId: "angled-right" }),
+		createSummary(false, "guided", { roadTestId: "de" }),
+		createSummary(true, "guided"),
+	]);
+
+	expect(groups.map((group) => getPassTrend(group).map(({ passRate }) => passRate))).toEqual([
+		[0, 0],
+		[1, 1],
+		[0],
+		[0],
+		[0],
 	]);
 });
