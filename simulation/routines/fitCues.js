@@ -115,7 +115,11 @@ export const fitCues = (space, nominal) => {
 	const ranking = rankWidening(space, template, starts);
 	const isPassing = ({ start, cues }) =>
 		isRoutinePassing(space, createRoutine(template, start.sideGapM, cues), nominal);
-	const { start, cues } = listTrials(template, ranking, starts).find(isPassing) ??
+	const findPassing = (candidates) => listTrials(template, candidates, starts).find(isPassing);
+	const hasOnlyVisibleCues = ({ cues }) =>
+		Object.values(cues).every(({ cueType }) => cueType !== "geometric");
+	const { start, cues } = findPassing(ranking) ??
+		findPassing(rankCues(space, widenStages(template), starts).filter(hasOnlyVisibleCues)) ??
 		ranking[0] ?? { start: starts[0], cues: {} };
 	const route = followRoutine(space, createRoutine(template, start.sideGapM));
 	return fitStops(space, template, route, { parameters, sideGapM: start.sideGapM, cues });
