@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { getGuidedMessage } from "../../captions/coachMessages";
 import { useStepDescription } from "../../hooks/useStepDescription";
+import { omitCheckObservation } from "../../simulation/safety/checkRecords";
 
 /** Returns the coach's `message` and the `shownStep` for an attempt; both are null outside Guided. */
 export const useGuidance = (layout, snapshot) => {
 	const { t } = useTranslation();
 	const { instruction, step, reachedStep, needsGear, needsWheel } = snapshot;
 	// The preparation follows the controls as the learner has set them, not as the plan leaves them.
-	// The checks have messages of their own.
 	const describedStep = instruction &&
 		step && {
-			...step,
-			observation: null,
+			...omitCheckObservation(step),
 			changesGear: Boolean(needsGear),
 			changesWheel: Boolean(needsWheel),
 			sideGapM: needsWheel ? null : step.sideGapM,

@@ -1,7 +1,6 @@
-import { getSafetyMarkers } from "./safetyCheckGroups";
-
 import { isRoadTestAttempt } from "../../simulation/roadTests";
 import { getFaultMarkers } from "../roadTest/faultMarkers";
+import { getSafetyMarkers } from "./safetyCheckGroups";
 
 /**
  * @typedef {object} ReplayMarker One event of an attempt, as a dot on the replay.

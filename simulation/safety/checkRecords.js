@@ -10,6 +10,8 @@ import { mirrorName } from "../maneuvers";
  * @property {boolean} [acceptsFarShoulder] The look between the seats includes the rear window.
  */
 
+const ALL_AROUND_GAZES = ["shoulderL", "shoulderR", "rearWindow"];
+
 /** @type {Record<string, SafetyCheckRecord>} */
 export const SAFETY_CHECKS = {
 	approachMirrors: {
@@ -19,11 +21,7 @@ export const SAFETY_CHECKS = {
 		isUntimed: true,
 	},
 	approachSignal: { checkType: "signal", observation: "approach", signal: "right" },
-	allAround: {
-		checkType: "head",
-		observation: "allAround",
-		gazes: ["shoulderL", "shoulderR", "rearWindow"],
-	},
+	allAround: { checkType: "head", observation: "allAround", gazes: ALL_AROUND_GAZES },
 	noseSwing: { checkType: "head", observation: "noseSwing", gazes: ["shoulderL"] },
 	blindSpot: { checkType: "head", observation: "blindSpot", gazes: ["shoulderR"] },
 	lookBack: {
@@ -36,7 +34,15 @@ export const SAFETY_CHECKS = {
 	exitMirrors: { checkType: "mirror", observation: "moveOff", gazes: ["interior", "mirrorL"] },
 	exitSignal: { checkType: "signal", observation: "moveOff", signal: "left" },
 	exitShoulder: { checkType: "head", observation: "moveOff", gazes: ["shoulderL"] },
+	bayExitLook: { checkType: "head", observation: "leaveBay", gazes: ALL_AROUND_GAZES },
+	bayExitSignal: { checkType: "signal", observation: "leaveBay", signal: "right" },
 };
+
+/** Returns `step` without an observation that a check replaces, for a coach that names the checks. */
+export const omitCheckObservation = (step) =>
+	Object.values(SAFETY_CHECKS).some(({ observation }) => observation === step.observation)
+		? { ...step, observation: null }
+		: step;
 
 /** @typedef {{ checkId: string, gaze?: string, signal?: "left" | "right" }} CheckAction */
 

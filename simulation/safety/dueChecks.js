@@ -22,7 +22,7 @@ const TURN_STEER_RAD = 0.4 * MAX_STEER_RAD;
 /** A run that takes the car this far from the curb pulls out. */
 const EXIT_OFFSET_M = 1;
 /** How far the car may travel between a look and the moment that it is for. */
-const LOOK_RANGES_M = { allAround: 1, noseSwing: 1.2, blindSpot: 3 };
+const LOOK_RANGES_M = { allAround: 1, bayExitLook: 1, noseSwing: 1.2, blindSpot: 3 };
 /** A shorter reverse needs no look back of its own, and after a look all round a longer one does. */
 const MIN_LOOK_BACK_RUN_M = 0.25;
 const ALL_AROUND_RUN_M = 2;
@@ -98,7 +98,7 @@ const listEntryChecks = (trace, { approachRuns, run, turnIndex }) => {
 	];
 };
 
-const listReversingChecks = (trace, runs, entryRun) =>
+const listReversingChecks = (trace, runs, entryRun, bayExitRun) =>
 	runs
 		.filter(({ direction }) => direction < 0)
 		.flatMap((run, runIndex) => {
@@ -108,7 +108,7 @@ const listReversingChecks = (trace, runs, entryRun) =>
 				lengthM > minRunM ? [createDueCheck("lookBack", firstIndex, endIndex, middleIndex)] : [];
 			if (runIndex > 0 && run !== entryRun) return listLookBack(MIN_LOOK_BACK_RUN_M, startIndex);
 			return [
-				createLookCheck("allAround", trace, moveOffIndex),
+				...(run === bayExitRun ? [] : [createLookCheck("allAround", trace, moveOffIndex)]),
 				...listLookBack(ALL_AROUND_RUN_M, moveOffIndex + 1),
 			];
 		});
@@ -134,13 +134,20 @@ const listExitChecks = (layout, trace, runs) => {
 		);
 };
 
+const listBayExitChecks = (trace, { startIndex, moveOffIndex }) => [
+	createLookCheck("bayExitLook", trace, moveOffIndex),
+	createDueCheck("bayExitSignal", startIndex, moveOffIndex),
+];
+
 /** @returns {DueCheck[]} The checks that driving `trace` calls for, in the order of their moments. */
 export const listDueChecks = (layout, trace) => {
 	const runs = listRuns(trace);
 	const entry = layout.maneuver.hasApproach ? findEntry(layout, trace, runs) : null;
+	const bayExitRun = !entry && layout.siteType === "lot" ? runs[0] : null;
 	return [
+		...(bayExitRun ? listBayExitChecks(trace, bayExitRun) : []),
 		...(entry ? listEntryChecks(trace, entry) : []),
-		...listReversingChecks(trace, runs, entry?.run),
+		...listReversingChecks(trace, runs, entry?.run, bayExitRun),
 		...listExitChecks(layout, trace, runs),
 	].sort((first, second) => first.pathIndex - second.pathIndex);
 };

@@ -129,3 +129,16 @@ test("a camera step enlarges the camera, and a tap on an inset selects another m
 		expect(getViewState().mainViewName).toBe(expectedViewName);
 	}
 });
+
+test("the Demo looks into each mirror that it names, then signals with a tick", async () => {
+	const { signalTone } = await renderDemo();
+	expect(screen.getByText("Check your mirrors and signal right.")).toBeOnTheScreen();
+	for (const gaze of ["interior", "mirrorR"])
+		drawFramesUntil(() => mockScene.props.view.getChosenGaze() === gaze);
+	expect(signalTone.play).not.toHaveBeenCalled();
+
+	drawFramesUntil(() => getState().signal === "right");
+	expect(getViewState().headTarget).toBe("step");
+	expect(screen.getByLabelText("The right signal is on")).toBeOnTheScreen();
+	expect(signalTone.play).toHaveBeenCalledTimes(1);
+});

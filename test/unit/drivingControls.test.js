@@ -37,7 +37,7 @@ const createFrameLoop = (frameMs, level, scenario) => {
 		controls.releaseThrottle();
 	};
 
-	return { simulation, controls, runFrames, holdThrottle };
+	return { simulation, view, controls, runFrames, holdThrottle };
 };
 
 const ACTIONS = {
@@ -78,6 +78,57 @@ describe.each([8, 17, 33])("createDrivingControls with frames of %i ms", (frameM
 
 		expect(simulation.state.travelledM).toBeGreaterThan(0.01);
 		expect(simulation.state.travelledM).toBeLessThan(0.05);
+	});
+
+	const getCountedGazes = ({ events }) =>
+		events.filter(({ eventType }) => eventType === "lookCounted").map(({ gaze }) => gaze);
+
+	test("counts a double-tapped glance at a standstill once, and then looks ahead", () => {
+		const { simulation, view, controls, runFrames } = createFrameLoop(frameMs, "test");
+		for (const [gaze, durationMs] of [
+			["shoulderR", 300],
+			["shoulderL", 150],
+			["shoulderL", 5000],
+		]) {
+			controls.glanceAt(gaze);
+			runFrames(durationMs);
+		}
+
+		expect(getCountedGazes(simulation)).toEqual(["shoulderL"]);
+		expect(view.isLookingAhead()).toBe(true);
+		expect(simulation.state.timeS).toBeLessThan(2);
+	});
+
+	test.each([
+		["a second tap", (controls) => controls.glanceAt("rearWindow")],
+		["D", (controls) => controls.selectGear("drive")],
+	])("keeps the rear window in view in reverse until %s", (_, endLook) => {
+		const { simulation, view, controls, runFrames, holdThrottle } = createFrameLoop(
+			frameMs,
+			"cues",
+		);
+		controls.selectGear("reverse");
+		controls.glanceAt("rearWindow");
+		holdThrottle(3000);
+		expect(simulation.state.gaze).toBe("rearWindow");
+
+		endLook(controls);
+		runFrames(SETTLE_DURATION_MS);
+		expect(view.isLookingAhead()).toBe(true);
+	});
+
+	test("counts a mirror that the coach asks for, but not one that the coach turns to", () => {
+		const { simulation, view, controls, runFrames } = createFrameLoop(frameMs, "guided");
+		view.showStep(simulation.lesson.plan.steps.find(({ gaze }) => gaze === "mirrorR"));
+		controls.selectGear("drive");
+		controls.toggleSignal("right");
+		runFrames(2000);
+		view.lookAtGaze("interior");
+		runFrames(2000);
+
+		expect(getCountedGazes(simulation)).toEqual(["interior"]);
+		expect(view.state.headTarget).toBe("step");
+		expect(simulation.getSnapshot().checkAction.gaze).toBe("mirrorR");
 	});
 
 	test("holds no input after its touch has ended", () => {
