@@ -1,11 +1,12 @@
 import { sampleSegments } from "../../simulation/kinematics";
 import { createStaticColliders, getClearanceM } from "../../simulation/physics/colliders";
 import { areChecksPassed, checkDrive, isParked } from "../../simulation/rules/passChecks";
+import { getRuleSet } from "../../simulation/rules/ruleSets";
 
 const SAMPLE_SPACING_M = 0.05;
 
 /** Scores a result of simulateLearner with the colliders and the pass checks of an attempt. */
-export const scoreRun = ({ layout, startPose, segments, touchedCurb }, plan) => {
+export const scoreRun = ({ layout, startPose, segments, curbTouchCount }, plan) => {
 	const { vehicle } = layout;
 	const trace = [{ ...startPose, distanceM: 0 }];
 	for (const segment of segments) {
@@ -27,13 +28,18 @@ export const scoreRun = ({ layout, startPose, segments, touchedCurb }, plan) => 
 		({ target }) => target !== "curb" && target !== "bounds",
 	);
 	const collided = trace.some((pose) => getClearanceM(colliders, vehicle, pose) < 0);
+	// The learner model has no signals, looks or clock.
+	const { signals, observation, time, ...ruleSet } = getRuleSet(layout);
+	const events = Array(curbTouchCount).fill({ eventType: "contact", target: "curb" });
 
 	return {
 		passed:
 			!collided &&
-			areChecksPassed(checkDrive({ layout, plan, startPose, segments, trace, events: [] })),
+			areChecksPassed(
+				checkDrive({ layout: { ...layout, ruleSet }, plan, startPose, segments, trace, events }),
+			),
 		parked: !collided && isParked(layout, trace.at(-1)),
 		collided,
-		touchedCurb,
+		touchedCurb: curbTouchCount > 0,
 	};
 };

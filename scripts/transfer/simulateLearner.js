@@ -79,7 +79,7 @@ export const simulateLearner = (options) => {
 		layout,
 		startPose: isMirrored ? mirrorPose(startPose) : startPose,
 		segments: isMirrored ? segments.map(mirrorSegment) : segments,
-		touchedCurb: route.legs.some(({ isCurbTouch }) => isCurbTouch),
+		curbTouchCount: route.legs.filter(({ isCurbTouch }) => isCurbTouch).length,
 		restartCount,
 	};
 };

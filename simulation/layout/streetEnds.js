@@ -68,7 +68,12 @@ const createCornerColumn = (obstacleType, { edgeX, direction, spotWidthM }, { si
 const END_BUILDERS = {
 	car: createCarRow,
 	post: (edge, options) => [
-		{ ...createCornerColumn("post", edge, options), heightM: COLUMN_SIZES.cone.heightM },
+		{
+			...createCornerColumn("post", edge, options),
+			heightM: COLUMN_SIZES.cone.heightM,
+			// In the far corner it would be behind a roof pillar whenever the gap to it matters.
+			...(edge.end !== options.maneuver.passedEnd && { y: edge.spotWidthM / 2 }),
+		},
 	],
 	cone: (edge, options) => {
 		const cone = createCornerColumn("cone", edge, options);

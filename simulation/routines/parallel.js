@@ -40,6 +40,8 @@ const MIN_STRAIGHT_M = 0.3;
 /** How far the stop alongside is past the first turn, and the start before that stop. */
 const STOP_OFFSET_M = 1.5;
 const APPROACH_M = 5;
+/** A pole has no body ahead of it, so it shows in the windshield only from further back. */
+const MARKER_APPROACH_M = 11;
 const STATED_ANGLES_RAD = [40, 45, 50, 55].map(toRadians);
 const STATED_ANGLE_COST = 0.4;
 /** Past a pole nothing ahead lines up, and nobody should drive forward while looking back. */
@@ -189,12 +191,15 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 	const arcsShiftM =
 		2 * space.vehicle.turningRadiusM * (1 - Math.cos(getHandleAngleRad(space, center)));
 	const arcsGapM = arcsShiftM + curbDistanceM - corner.y - corner.radiusM;
+	const approachM = space.features.has("frontNeighbor.frontCorner")
+		? APPROACH_M
+		: MARKER_APPROACH_M;
 	const nominalGapM =
 		moves === "two" ? arcsGapM : Math.max(NOMINAL_SIDE_GAPS_M.three, arcsGapM + MIN_STRAIGHT_M);
 	return {
 		...createStarts(
 			space,
-			{ x: corner.x + STOP_OFFSET_M - APPROACH_M, edgeY: corner.y + corner.radiusM },
+			{ x: corner.x + STOP_OFFSET_M - approachM, edgeY: corner.y + corner.radiusM },
 			SIDE_GAPS_M[moves],
 			nominalGapM,
 		),
