@@ -1,30 +1,22 @@
-import {
-	getTurnNumber,
-	ON_TIME_LIMIT_M,
-	TURN_TIMING_CAUSES,
-} from "../simulation/scoring/turnTimings";
+import { findBlamedTiming, ON_TIME_LIMIT_M } from "../simulation/scoring/turnTimings";
 import { joinSentences } from "../utils/text";
 
-/** The fix for these causes is the caption of the step that they name. */
-const STEP_CAUSES = [
-	...TURN_TIMING_CAUSES,
-	"turnMissed",
-	"turnWrongWay",
-	"stopEarly",
-	"stopLate",
-	"unfinished",
-];
+/** The fix for these causes is the reference point that ends their step. */
+const CUE_CAUSES = ["turnEarly", "turnLate", "turnMissed", "stopEarly", "stopLate", "unfinished"];
+/** The fix for these causes is the gear and the wheel that begin their step. */
+const PREPARATION_CAUSES = ["wrongGear", "turnWrongWay", "notSteered"];
 
 /** Only an attempt that unlocks the next level names it. */
-const getNextGoalKey = ({ level, isPractice, scenario }) => {
-	if (isPractice) return "practice";
+const getNextGoalKey = ({ level, isPractice, isFix, scenario }) => {
+	if (isPractice) return isFix ? "fix" : "practice";
 	return scenario.customSpot ? "mySpot" : level;
 };
 
 const describeFix = (t, attempt, stepDescription) => {
 	const { cause } = attempt.diagnosis;
 	if (cause === "none") return t(`review.nextGoal.${getNextGoalKey(attempt)}`);
-	if (!STEP_CAUSES.includes(cause)) return t(`review.cause.${cause}.fix`);
+	if (PREPARATION_CAUSES.includes(cause)) return stepDescription.preparation;
+	if (!CUE_CAUSES.includes(cause)) return t(`review.cause.${cause}.fix`);
 	return joinSentences(stepDescription.caption, stepDescription.nextAction);
 };
 
@@ -33,14 +25,19 @@ export const describeDiagnosis = (t, { formatDistance, formatAngle }, attempt, s
 	const { cause, stepIndex, amount, outcome } = attempt.diagnosis;
 	const step = attempt.plan.steps[stepIndex];
 	const values = {
-		turnNumber: getTurnNumber(attempt.plan, stepIndex),
-		previousTurnNumber: getTurnNumber(attempt.plan, stepIndex - 1),
+		stepNumber: stepIndex + 1,
+		nextStepNumber: stepIndex + 2,
 		action: step && t(`review.action.${step.wheelTarget}`),
+		gear: step && t(`review.gear.${step.gear}`),
+		otherGear: step && t(`review.gear.${step.gear === "drive" ? "reverse" : "drive"}`),
 		distance: formatDistance(amount),
 		angle: formatAngle(amount),
 		percent: Math.round(100 * amount),
 	};
-	const isSmallError = TURN_TIMING_CAUSES.includes(cause) && amount <= ON_TIME_LIMIT_M;
+	const isSmallError =
+		findBlamedTiming(attempt) &&
+		amount <= ON_TIME_LIMIT_M &&
+		![null, "passed", "addedUp"].includes(outcome);
 	const message = joinSentences(
 		t(`review.cause.${cause}.message`, values),
 		outcome && t(`review.outcome.${outcome}`),

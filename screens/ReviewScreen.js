@@ -8,6 +8,7 @@ import { ButtonRow } from "../components/ButtonRow";
 import { EmptyState } from "../components/EmptyState";
 import { Icon } from "../components/Icon";
 import { AttemptReview } from "../components/review/AttemptReview";
+import { PracticeButtons } from "../components/review/PracticeButtons";
 import { ScoreSheet } from "../components/roadTest/ScoreSheet";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { usePalette } from "../context/PaletteContext";
@@ -25,7 +26,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const dispatch = useDispatch();
 	const { isLandscapePhone } = useWindowClass();
 	const { getVariantName, getLevelName, getLessonSummary } = useLessonNames();
-	const { scenario, level, car, seat, resumePoint, passed } = attempt;
+	const { scenario, level, car, passed } = attempt;
 	const carName = useCarName(car);
 	const variantName = getVariantName(scenario.maneuverId);
 	const lessonSummary = `${getLessonSummary(scenario, level)} · ${carName}`;
@@ -90,14 +91,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 					onSeek={scrollToReplay}
 					coachingActions={
 						<>
-							{resumePoint && (
-								<ActionButton
-									variant="secondary"
-									icon="play-skip-back"
-									label={t("review.retryFromHere")}
-									onPress={() => openSimulator({ practice: { car, seat, resumePoint } })}
-								/>
-							)}
+							<PracticeButtons attempt={attempt} onOpen={openSimulator} />
 							{unlockedLevel && (
 								<ActionButton
 									variant="secondary"

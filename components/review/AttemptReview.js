@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useWindowClass } from "../../hooks/useWindowClass";
-import { findMistimedTurn } from "../../simulation/scoring/scoreAttempt";
+import { findBlamedTiming } from "../../simulation/scoring/turnTimings";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 import { CoachingCard } from "./CoachingCard";
 import { MetricTiles } from "./MetricTiles";
@@ -14,7 +14,7 @@ import { useReplay } from "./useReplay";
 /** The review, in two columns when the window is wide. `onSeek` scrolls the replay into view. */
 export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 	const { isWide } = useWindowClass();
-	const mistimedTurn = findMistimedTurn(attempt);
+	const blamedTiming = findBlamedTiming(attempt);
 	const columnStyle = isWide && styles.wideColumn;
 	const replay = useReplay(attempt);
 
@@ -37,7 +37,7 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 					<SafetyChecks attempt={attempt} onShowMoment={showMoment} />
 				</View>
 			</View>
-			{mistimedTurn && <SeatComparisonPanel attempt={attempt} timing={mistimedTurn} />}
+			{blamedTiming && <SeatComparisonPanel attempt={attempt} timing={blamedTiming} />}
 		</>
 	);
 };

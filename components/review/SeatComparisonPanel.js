@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useStepDescription } from "../../hooks/useStepDescription";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { SeatComparison } from "../../scene/SeatComparison";
-import { getTurnNumber } from "../../simulation/scoring/turnTimings";
+import { MIRROR_GAZES } from "../../simulation/body";
+import { moveStepEnd } from "../../simulation/scoring/turnTimings";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Panel } from "../Panel";
@@ -31,7 +32,10 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 	const { isLandscapePhone } = useWindowClass();
 	const [viewports, setViewports] = useState(null);
 	const [hasSceneFailed, setHasSceneFailed] = useState(false);
-	const step = plan.steps[timing.stepIndex];
+	const step = useMemo(
+		() => moveStepEnd(plan.steps[timing.stepIndex], timing.cuePose),
+		[plan, timing],
+	);
 	const actualPose = useMemo(() => toPose(path[timing.pathIndex]), [path, timing]);
 	const { gazeLabel } = useStepDescription(step, layout);
 
@@ -40,10 +44,11 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 		if (nativeEvent.layout.width > 0) setViewports(getViewports(nativeEvent.layout));
 	};
 
-	if (hasSceneFailed) return null;
+	// A version 1 attempt has no cuePose, and its mirrors were aimed differently.
+	if (hasSceneFailed || (!timing.cuePose && MIRROR_GAZES.includes(step.gaze))) return null;
 
 	return (
-		<Section title={t("review.seat.title", { turnNumber: getTurnNumber(plan, step.index) })}>
+		<Section title={t("review.seat.title", { stepNumber: step.index + 1 })}>
 			<Panel collapsable={false} style={styles.panel}>
 				<AppText variant="secondaryStrong" style={styles.gaze}>
 					{gazeLabel}

@@ -4,19 +4,20 @@ import { usePalette } from "../../context/PaletteContext";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { clamp } from "../../simulation/geometry/scalars";
-import {
-	getTimingVerdict,
-	getTurnNumber,
-	ON_TIME_LIMIT_M,
-} from "../../simulation/scoring/turnTimings";
+import { classifyTiming, ON_TIME_LIMIT_M } from "../../simulation/scoring/turnTimings";
+import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Panel } from "../Panel";
 import { Section } from "../Section";
+import { SpringPressable } from "../SpringPressable";
 
 const TIMING_COLORS = {
 	onTime: "successColor",
 	early: "warningColor",
 	late: "warningColor",
+	slightlyEarly: "warningColor",
+	slightlyLate: "warningColor",
+	notTimed: "secondaryText",
 	missed: "errorColor",
 };
 const SCALE_RANGE_M = 0.8;
@@ -42,54 +43,68 @@ const TimingScale = ({ deltaM, color, style }) => {
 	);
 };
 
-const TimingRow = ({ name, deltaM }) => {
+const TimingRow = ({ attempt, timing, onShowMoment }) => {
 	const { t } = useTranslation();
 	const { formatDistance } = useUnitFormat();
 	const layoutStyles = useWindowClass().scaledWidth < MIN_ROW_WIDTH ? stackedStyles : rowStyles;
-	const timingClass = getTimingVerdict(deltaM);
+	const { stepIndex, deltaM, pathIndex } = timing;
+	const timingClass = classifyTiming(attempt, timing);
 	const color = TIMING_COLORS[timingClass];
+	const stepName = t("review.timing.row", { stepNumber: stepIndex + 1 });
+	const turnName = t(`review.timing.turn.${attempt.plan.steps[stepIndex].wheelTarget}`);
 	const timingText = t(`review.timing.${timingClass}`, { distance: formatDistance(deltaM) });
 
 	return (
-		<View accessible role="listitem" aria-label={`${name}: ${timingText}`} style={layoutStyles.row}>
-			<AppText variant="secondaryStrong" style={layoutStyles.name}>
-				{name}
-			</AppText>
+		<SpringPressable
+			aria-label={`${stepName}, ${turnName}: ${timingText}`}
+			accessibilityHint={t("review.timing.show")}
+			disabled={pathIndex === null}
+			onPress={() => onShowMoment(timing)}
+			style={[styles.row, layoutStyles.row]}
+		>
+			<View style={layoutStyles.name}>
+				<AppText variant="secondaryStrong" color="primaryText">
+					{stepName}
+				</AppText>
+				<AppText variant="secondary">{turnName}</AppText>
+			</View>
 			<TimingScale deltaM={deltaM} color={color} style={layoutStyles.scale} />
 			<AppText variant="secondaryStrong" color={color} style={layoutStyles.timing}>
 				{timingText}
 			</AppText>
-		</View>
+		</SpringPressable>
 	);
 };
 
-export const TurnTimings = ({ attempt: { turnTimings, plan, isPractice } }) => {
+/** The timing of each turn, named by the step that it ends. A tap shows it in the replay. */
+export const TurnTimings = ({ attempt, onShowMoment }) => {
 	const { t } = useTranslation();
-	// A practice attempt can start after the last turn; otherwise only a recovery leaves it untimed.
-	const lastTurn = plan.steps.filter(({ isTurn }) => isTurn).at(-1);
-	const hasUntimedTurns = !isPractice && lastTurn?.index !== turnTimings.at(-1)?.stepIndex;
-	if (turnTimings.length === 0 && !hasUntimedTurns) return null;
+	const { turnTimings } = attempt;
+	const hasUntimedTurn = turnTimings.some(
+		(timing) => classifyTiming(attempt, timing) === "notTimed",
+	);
+	if (turnTimings.length === 0) return null;
 
 	return (
 		<Section title={t("review.timing.title")}>
-			{turnTimings.length > 0 && (
-				<Panel role="list" style={styles.panel}>
-					{turnTimings.map(({ stepIndex, deltaM }) => (
-						<TimingRow
-							key={stepIndex}
-							name={`${getTurnNumber(plan, stepIndex)}. ${t(`lesson.wheel.${plan.steps[stepIndex].wheelTarget}`)}`}
-							deltaM={deltaM}
-						/>
-					))}
-				</Panel>
-			)}
-			{hasUntimedTurns && <AppText variant="secondary">{t("review.timing.replanned")}</AppText>}
+			<Panel style={styles.panel}>
+				{turnTimings.map((timing) => (
+					<TimingRow
+						key={timing.stepIndex}
+						attempt={attempt}
+						timing={timing}
+						onShowMoment={onShowMoment}
+					/>
+				))}
+			</Panel>
+			{hasUntimedTurn && <AppText variant="secondary">{t("review.timing.notTimedNote")}</AppText>}
 		</Section>
 	);
 };
 
 const styles = StyleSheet.create({
-	panel: { gap: 14 },
+	panel: { paddingVertical: 8 },
+	row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6 },
 	track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
 	onTimeBand: {
 		position: "absolute",

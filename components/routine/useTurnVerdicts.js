@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
-import { getTimingVerdict } from "../../simulation/scoring/turnTimings";
+import { classifyDelta } from "../../simulation/scoring/turnTimings";
 
 const createVerdict = (passed, label) => ({
 	passed,
@@ -18,7 +18,7 @@ export const useTurnVerdicts = () => {
 	const { formatDistance } = useUnitFormat();
 
 	return ({ step, deltaM, wheel }) => {
-		const timing = getTimingVerdict(deltaM);
+		const timing = classifyDelta(deltaM);
 		const isCorrect = wheel === step.wheelTarget;
 		const timingText = t(`review.timing.${timing}`, { distance: formatDistance(deltaM) });
 		const answerText = t(isCorrect ? "drill.correct" : "drill.incorrect", {

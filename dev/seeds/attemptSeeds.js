@@ -2,7 +2,8 @@ import { createLesson, DEFAULT_SCENARIO, LEVELS, MANEUVERS } from "../../simulat
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { finishAttempt } from "../../store/attemptThunks";
 import { selectActiveCar, selectSeat } from "../../store/selectors";
-import { driveSegments, followCoach } from "../../test/unit/support/driving";
+import { followCoach, getTurnSteps } from "../../test/unit/support/driving";
+import { driveWithMistakes } from "../../test/unit/support/mistakes";
 
 const ATTEMPT_INTERVAL_MS = 7 * 60 * 60 * 1000;
 
@@ -26,19 +27,12 @@ const HISTORY_STAGES = [
 const simulateAttempt = (state, { level, turnErrorM = 0, ...choices }) => {
 	const scenario = { ...DEFAULT_SCENARIO, ...choices };
 	const lesson = createLesson(scenario, selectActiveCar(state), selectSeat(state));
-	const simulation = createAttemptSimulation({ lesson, level });
-
-	if (level === "guided") {
-		followCoach(simulation);
-	} else {
-		const { steps } = lesson.plan;
-		const mistimedSegment = steps.find(({ isTurn }) => isTurn)?.segments.at(-1);
-		const addError = (segment) =>
-			segment === mistimedSegment
-				? { ...segment, distanceM: segment.distanceM + Math.sign(segment.distanceM) * turnErrorM }
-				: segment;
-		driveSegments(simulation, steps.flatMap(({ segments }) => segments).map(addError));
+	if (level !== "guided") {
+		const errorsM = turnErrorM ? { [getTurnSteps(lesson)[0].index]: turnErrorM } : {};
+		return driveWithMistakes(lesson, { level, errorsM, isAiming: false });
 	}
+	const simulation = createAttemptSimulation({ lesson, level });
+	followCoach(simulation);
 	return simulation.finish();
 };
 

@@ -1,17 +1,27 @@
-import { measureStepProgress } from "../planner/stepProgress";
 import { roundToDigits } from "../geometry/scalars";
 import { CRITERIA } from "../rules/criteria";
 import { MIN_ENGAGEMENT_M } from "../rules/moves";
+import { isParked } from "../rules/passChecks";
+import { isCenterInSpot } from "../rules/passLimits";
 import { findMinimum } from "../search";
-import { findCausingFault } from "./counterfactual";
-import { measureFaults } from "./faults";
+import { isCauseOf } from "./counterfactual";
+import { getControls, getLengthM, hasControls } from "./runs";
 import { findSymptoms } from "./symptoms";
-import { getTimingVerdict, ON_TIME_LIMIT_M } from "./turnTimings";
+import { TURN_TIMING_CAUSES } from "./turnTimings";
+
+/**
+ * @typedef {object} Diagnosis The one thing that a review asks the learner to change.
+ * @property {string} cause Its strings are `review.cause.<cause>`.
+ * @property {number | null} stepIndex
+ * @property {number | null} amount Meters, degrees or a fraction of full lock.
+ * @property {string | null} outcome What the cause is shown to have led to, "addedUp" or "passed".
+ */
 
 const ROAD_USER_TARGETS = ["pedestrian", "cyclist", "passingCar"];
-const MAX_OVERRUN_DEVIATION_M = 2;
-/** The Guided coach brakes before a fault has grown to the usual limit. */
-const MIN_RECOVERY_SEVERITY = 0.3;
+/** A smaller fault is less than a driver can see: 10 cm at a turn. */
+const MIN_SEVERITY = 0.34;
+/** A larger fault matters more than what followed it. */
+const GROSS_SEVERITY = 3;
 
 const createDiagnosis = ({ cause, stepIndex = null, amount = null }, outcome = null) => ({
 	cause,
@@ -20,81 +30,108 @@ const createDiagnosis = ({ cause, stepIndex = null, amount = null }, outcome = n
 	outcome,
 });
 
-const findLargestFault = (faults, minSeverity = 1) =>
-	findMinimum(faults, ({ severity }) => (severity > minSeverity ? -severity : Infinity));
+const findFirstMistake = (faults, minSeverity = 1) =>
+	faults.find(({ severity, needsOutcome }) => severity > minSeverity && !needsOutcome);
 
-/** Returns what is still worth improving after a pass without contact. */
-const diagnosePass = (turns, faults, missedTurn, hasRecovered) => {
-	const wrongWayTurn = hasRecovered && turns.find(({ isWrongWay }) => isWrongWay);
-	// Where an arc ended says nothing once the car is parked within the limits.
-	const entryFaults = faults.filter(({ cause }) => !cause.startsWith("stop"));
-	const fault =
-		(wrongWayTurn && { cause: "turnWrongWay", stepIndex: wrongWayTurn.step.index }) ||
-		(missedTurn?.cause === "turnMissed" && missedTurn) ||
-		findLargestFault(entryFaults, hasRecovered ? MIN_RECOVERY_SEVERITY : 1);
-
-	if (fault) return createDiagnosis(fault, "passed");
-	return createDiagnosis({ cause: hasRecovered ? "leftPlan" : "none" });
+/** Returns the cause of a result that no step explains, or undefined. */
+const findPlainCause = ({ layout, trace }, legs, { checks, contacts, passed }) => {
+	const collision = contacts.find(({ isCollision }) => isCollision);
+	if (ROAD_USER_TARGETS.includes(collision?.target)) return "traffic";
+	if (passed) return undefined;
+	if (getLengthM(trace) < MIN_ENGAGEMENT_M && contacts.length === 0) return "notDriven";
+	const rootCheck = checks.find((check) => !check.passed && CRITERIA[check.id].isRootCause);
+	// A failed entry can reach the spot only during a correction, which is no choice of direction.
+	if (rootCheck?.id === "entry" && legs[0]?.isCompleted && !isParked(layout, trace.at(-1)))
+		return undefined;
+	return rootCheck && CRITERIA[rootCheck.id].getCause(rootCheck, layout);
 };
 
-/** Returns the cause for the first turn that was never made, or null when it is not to blame. */
-const findMissedTurn = ({ layout }, trace, turns) => {
-	const turnIndex = turns.findIndex(({ run }) => !run);
-	if (turnIndex < 0) return null;
-	const { step, isWrongWay } = turns[turnIndex];
-	if (isWrongWay) return { cause: "turnWrongWay", stepIndex: step.index };
-	// An earlier fault can use up the whole step, which leaves no room for the turn.
-	const nextTurn = turns[turnIndex + 1];
-	if (nextTurn?.run && getTimingVerdict(nextTurn.deltaM) !== "early") return null;
+/** After the first mistake, only a wrong control or another clear mistake of its own is a new fault. */
+const removeConsequences = (faults) => {
+	const mistake = findFirstMistake(faults);
+	const isConsequence = (fault) =>
+		fault.severity < Infinity &&
+		(mistake.severity === Infinity || fault.isInherited || !findFirstMistake([fault]));
+	return faults.filter(
+		(fault, index) => !mistake || index <= faults.indexOf(mistake) || !isConsequence(fault),
+	);
+};
 
-	const isPassingTurn = (sample) => {
-		const { remainingM, deviationM } = measureStepProgress(step, sample, layout.vehicle.wheelbaseM);
-		return (
-			sample.distanceM * step.distanceM > 0 &&
-			remainingM < -ON_TIME_LIMIT_M &&
-			remainingM > -2 * ON_TIME_LIMIT_M &&
-			deviationM < MAX_OVERRUN_DEVIATION_M
-		);
-	};
-	const hasPassedTurn =
-		turns.slice(turnIndex).some(({ run }) => run) ||
-		trace.slice(turns[turnIndex - 1]?.run.startIndex).some(isPassingTurn);
-	return { cause: hasPassedTurn ? "turnMissed" : "unfinished", stepIndex: step.index };
+/** Returns `{ fault, outcome }`: the first cause of a symptom beyond its limit, else the largest. */
+const findProvenFault = (context, legs, faults, symptoms) => {
+	const causes = faults
+		.filter(({ severity }) => severity > MIN_SEVERITY)
+		.flatMap((fault) => {
+			const symptom = symptoms.find((candidate) => isCauseOf(context, legs, fault, candidate));
+			return symptom ? { fault, outcome: symptom.outcome } : [];
+		});
+	return (
+		causes.find(({ fault }) => fault.severity > 1) ??
+		findMinimum(causes, ({ fault }) => -fault.severity)
+	);
+};
+
+/** Returns the largest of several mistimed turns that only together cause a symptom, or null. */
+const findLargestContribution = (context, legs, faults, symptoms) => {
+	const turnFaults = faults.filter(
+		({ cause, amount }) => TURN_TIMING_CAUSES.includes(cause) && amount > 0,
+	);
+	const fault = findMinimum(turnFaults, ({ severity }) => -severity);
+	if (turnFaults.length < 2 || fault.severity <= MIN_SEVERITY || findFirstMistake(faults))
+		return null;
+	const [first] = turnFaults;
+	const jointFault = { ...first, correction: { ...first.correction, correctsAllTurns: true } };
+	const isCause = symptoms.some((symptom) => isCauseOf(context, legs, jointFault, symptom));
+	return isCause ? { fault, outcome: "addedUp" } : null;
 };
 
 /**
- * Returns the one main cause of a result: `{ cause, stepIndex, amount, outcome }`. `outcome` is what
- * the cause led to, and null when the replay does not show that it led to anything.
+ * Returns the last sample before `symptom` at which the car was parked, or -1. Nothing before it is to
+ * blame. A car that only rolled through the limits with unchanged controls was not parked.
  */
-export const diagnoseAttempt = (lesson, trace, turns, score) => {
-	const collision = score.contacts.find(({ isCollision }) => isCollision);
-	if (ROAD_USER_TARGETS.includes(collision?.target)) return createDiagnosis({ cause: "traffic" });
-	const hasContact = score.contacts.some(({ target }) => target !== "bounds");
+const findParkedIndex = ({ layout, trace }, { pathIndex }) =>
+	trace
+		.slice(0, pathIndex)
+		.findLastIndex(
+			(sample, index) =>
+				!hasControls(getControls(sample), trace[index + 1]) && isParked(layout, sample),
+		);
 
-	const drivenM = trace.reduce((sum, { distanceM }) => sum + Math.abs(distanceM), 0);
-	if (drivenM < MIN_ENGAGEMENT_M && !hasContact && !score.passed) {
-		return createDiagnosis({ cause: "notDriven" });
-	}
+/** The fix for a final position presumes that the car is in its spot. */
+const getSymptomCause = ({ layout, trace }, { outcome, isContact, isShownBy }) => {
+	const isAway = layout.maneuver.goalRegion !== "lane" && !isCenterInSpot(layout, trace.at(-1));
+	return isAway && isShownBy && !isContact ? "notInSpot" : outcome;
+};
 
-	const failedChecks = score.checks.filter(({ passed }) => !passed);
-	const getCause = (check) => CRITERIA[check.id].getCause(check, lesson.layout);
-	const rootCheck = failedChecks.find(({ id }) => CRITERIA[id].isRootCause);
-	if (rootCheck) return createDiagnosis({ cause: getCause(rootCheck) });
+/**
+ * @param {import("./analyzeDrive").Analysis} analysis
+ * @returns {Diagnosis}
+ */
+export const diagnoseAttempt = ({ context, legs, faults, unfinishedStep }, score) => {
+	const plainCause = findPlainCause(context, legs, score);
+	if (plainCause) return createDiagnosis({ cause: plainCause });
 
-	const missedTurn = findMissedTurn(lesson, trace, turns);
-	const isStoppedByContact = hasContact && missedTurn?.cause === "unfinished";
-	if (missedTurn && !score.passed && !isStoppedByContact) return createDiagnosis(missedTurn);
+	const symptoms = findSymptoms(context, legs, score);
+	const [symptom] = symptoms;
+	const parkedIndex = symptom?.isShownBy ? findParkedIndex(context, symptom) : -1;
+	const openFaults = removeConsequences(faults.filter(({ endIndex }) => endIndex > parkedIndex));
+	const proven =
+		findProvenFault(context, legs, openFaults, symptoms) ??
+		findLargestContribution(context, legs, openFaults, symptoms);
+	if (proven) return createDiagnosis(proven.fault, proven.outcome);
 
-	const faults = measureFaults(lesson, trace, turns, score.contacts);
-	const symptoms = findSymptoms(lesson.layout, trace, score);
-	for (const symptom of symptoms) {
-		const causingFault = findCausingFault(lesson, faults, symptom);
-		if (causingFault) return createDiagnosis(causingFault, symptom.outcome);
-	}
-	if (symptoms.length > 0) return createDiagnosis({ cause: symptoms.at(-1).outcome });
-
-	if (score.passed) return diagnosePass(turns, faults, missedTurn, score.hasRecovered);
-	const cause = getCause(failedChecks[0]);
-	const fault = cause === "extraMoves" && findLargestFault(faults);
-	return fault ? createDiagnosis(fault, cause) : createDiagnosis({ cause });
+	const isUnfinished =
+		unfinishedStep && !score.passed && symptom?.isShownBy && !symptom.isContact && parkedIndex < 0;
+	const mistake =
+		(symptom && findFirstMistake(openFaults, GROSS_SEVERITY)) ||
+		(isUnfinished && { cause: "unfinished", stepIndex: unfinishedStep.index }) ||
+		findFirstMistake(openFaults);
+	if (!symptom)
+		return mistake
+			? createDiagnosis(mistake, score.passed ? "passed" : null)
+			: createDiagnosis({ cause: "none" });
+	if (mistake && symptom.outcome === "extraMoves") return createDiagnosis(mistake, "extraMoves");
+	return createDiagnosis(
+		mistake && symptom.isShownBy ? mistake : { cause: getSymptomCause(context, symptom) },
+	);
 };

@@ -1,159 +1,161 @@
-// A fault is one measured difference between the drive and the plan: { cause, stepIndex, amount,
-// severity (1 is the limit of good driving), pathIndex (where it began), startPose, segments,
-// laterSteps }. The last three are the counterfactual drive: the plan with this fault alone.
-import { measureStepProgress } from "../planner/stepProgress";
-import { toDegrees } from "../geometry/angles";
+import { normalizeAngle, toDegrees, toRadians } from "../geometry/angles";
 import { toWorldPoint } from "../geometry/frames";
-import { advancePose } from "../kinematics";
-import { MAX_STEER_RAD } from "../vehicle";
+import { sampleSegments } from "../kinematics";
+import { measureStepProgress } from "../planner/stepProgress";
+import { findMinimum } from "../search";
+import { getControls, getLengthM, getLockFraction, getSamples, hasControls } from "./runs";
 import { ON_TIME_LIMIT_M } from "./turnTimings";
+
+/**
+ * @typedef {object} Fault One measured difference between the drive and the routine.
+ * @property {string} cause
+ * @property {number} [stepIndex]
+ * @property {number} [amount]
+ * @property {number} severity 1 is the limit of good driving.
+ * @property {boolean} [needsOutcome] It can be a valid choice, so it counts only if it did harm.
+ * @property {boolean} [isInherited] The step's length does not account for it; its cue had moved.
+ * @property {number} startIndex With `endIndex`, the stretch of the trace that was wrong in itself.
+ * @property {number} endIndex
+ * @property {{ leg, startPose?, segments?, deltaM?, correctsAllTurns? }} [correction] The changes
+ *   to a DrivenLeg that remove the fault.
+ */
 
 const START_OFFSET_LIMIT_M = 0.25;
 const START_ANGLE_LIMIT_DEG = 3;
 const LOCK_SHORTFALL_LIMIT = 0.1;
-const FULL_LOCK_SHARE = 0.97;
+const FULL_LOCK_FRACTION = 0.97;
+const UNWIND_ERROR_LIMIT_RAD = toRadians(10);
+/** A shorter leg says little about how the wheel was held. */
+const MIN_STEERING_LENGTH_M = 0.5;
 
-const getStepsAfter = ({ steps }, step) => steps.slice(step.index + 1);
+const getMean = (samples, getValue) =>
+	samples.reduce((sum, sample) => sum + Math.abs(sample.distanceM) * getValue(sample), 0) /
+	getLengthM(samples);
 
-const measureStartFaults = ({ layout, plan }, step, pose) => {
-	const { triggerPose } = step;
-	const { lateralM, headingErrorRad } = measureStepProgress(step, pose, layout.vehicle.wheelbaseM);
-	const angleDeg = Math.abs(toDegrees(headingErrorRad));
-	const shared = {
-		stepIndex: 0,
-		pathIndex: 0,
-		segments: [],
-		laterSteps: getStepsAfter(plan, step),
-	};
+/** A seeded start is itself a little off, so only what exceeds the limits counts. */
+const measureStartFaults = ({ layout, trace }, leg) => {
+	const { step, endIndex } = leg;
+	const pose = trace[endIndex];
+	const { lateralM } = measureStepProgress(step, pose, layout.vehicle.wheelbaseM);
+	const createFault = (cause, amount, limit, poseChanges) => ({
+		cause,
+		amount,
+		severity: amount / limit,
+		startIndex: endIndex,
+		endIndex,
+		correction: { leg, startPose: { ...pose, ...poseChanges }, segments: [] },
+	});
 
 	return [
-		{
-			...shared,
-			cause: lateralM * layout.roadSign > 0 ? "startWide" : "startClose",
-			amount: Math.abs(lateralM),
-			severity: Math.abs(lateralM) / START_OFFSET_LIMIT_M,
-			startPose: { ...triggerPose, ...toWorldPoint(triggerPose, { x: 0, y: lateralM }) },
-		},
-		{
-			...shared,
-			cause: "startSkewed",
-			amount: angleDeg,
-			severity: angleDeg / START_ANGLE_LIMIT_DEG,
-			startPose: { ...triggerPose, headingRad: triggerPose.headingRad + headingErrorRad },
-		},
-	];
+		createFault(
+			"startSkewed",
+			Math.abs(toDegrees(normalizeAngle(pose.headingRad))),
+			START_ANGLE_LIMIT_DEG,
+			{ headingRad: 0 },
+		),
+		createFault(
+			lateralM * layout.roadSign > 0 ? "startWide" : "startClose",
+			Math.abs(lateralM),
+			START_OFFSET_LIMIT_M,
+			toWorldPoint(pose, { x: 0, y: -lateralM }),
+		),
+	].filter(({ severity }) => severity > 1);
 };
 
-/**
- * Returns the part of `deltaM` that was not inherited from an earlier fault: a step is at fault
- * only as far as it both missed its reference point and had the wrong length.
- */
-const getOwnErrorM = (deltaM, step, drivenLengthM) => {
-	const lengthErrorM = drivenLengthM - Math.abs(step.distanceM);
-	if (deltaM * lengthErrorM <= 0) return 0;
-	return Math.sign(deltaM) * Math.min(Math.abs(deltaM), Math.abs(lengthErrorM));
-};
-
-const createTimingFault = ({ layout, plan }, step, { action, deltaM, errorM, pathIndex }) => ({
-	cause: `${action}${errorM < 0 ? "Early" : "Late"}`,
-	stepIndex: step.index,
-	amount: Math.abs(deltaM),
-	severity: Math.abs(errorM) / ON_TIME_LIMIT_M,
-	pathIndex,
-	startPose: advancePose(
-		step.triggerPose,
-		step.segments.at(-1).steerRad,
-		Math.sign(step.distanceM) * errorM,
-		layout.vehicle.wheelbaseM,
-	),
-	segments: [],
-	laterSteps: getStepsAfter(plan, step),
-});
-
-/** Compares the steering over `run` with `step`, leaving out the `errorM` at the step's end. */
-const createSteeringFault = ({ plan }, trace, step, run, errorM) => {
-	const samples = trace.slice(run.startIndex + 1, run.endIndex + 1);
-	const lengthScale = (run.lengthM - errorM) / run.lengthM;
-	const lockShares = samples.map(({ steerRad }) => Math.abs(steerRad) / MAX_STEER_RAD);
-	const meanLockShare =
-		samples.reduce(
-			(sum, { distanceM }, index) => sum + Math.abs(distanceM) * lockShares[index],
-			0,
-		) / run.lengthM;
-
-	return {
-		cause: lockShares.some((share) => share >= FULL_LOCK_SHARE) ? "slowSteering" : "partialLock",
-		stepIndex: step.index - 1,
-		amount: meanLockShare,
-		severity: (1 - meanLockShare) / LOCK_SHORTFALL_LIMIT,
-		pathIndex: run.startIndex,
-		startPose: step.startPose,
-		segments: samples.map(({ distanceM, steerRad }) => ({
-			distanceM: distanceM * lengthScale,
-			steerRad,
-		})),
-		laterSteps: getStepsAfter(plan, step),
+/** On an unwind the right steering depends only on the car's heading. */
+const measureUnwindFault = ({ layout, trace }, leg, samples) => {
+	const { startPose, triggerPose, segments } = leg.step;
+	const { wheelbaseM } = layout.vehicle;
+	const poses = sampleSegments(startPose, segments, wheelbaseM, getLengthM(segments));
+	const getErrorRad = ({ headingRad, steerRad }) => {
+		const index = findMinimum(segments.keys(), (key) =>
+			Math.abs(poses[key].headingRad - headingRad),
+		);
+		return Math.abs(steerRad - segments[index].steerRad);
 	};
-};
-
-/** An unwind has no single turning point, so the learner's steering is replayed as a whole. */
-const createUnwindFault = (trace, step, run) => {
-	const samples = trace.slice(run.startIndex + 1);
-	const reversalIndex = samples.findIndex(({ distanceM }) => distanceM * run.direction < 0);
+	const lengthScale =
+		normalizeAngle(trace[leg.startIndex].headingRad - triggerPose.headingRad) /
+		(startPose.headingRad - triggerPose.headingRad);
+	const scaleSegment = (segment) => ({ ...segment, distanceM: segment.distanceM * lengthScale });
 
 	return {
 		cause: "unevenUnwind",
-		stepIndex: step.index - 1,
-		amount: null,
-		severity: 0.5,
-		pathIndex: run.startIndex,
-		startPose: step.startPose,
-		segments: reversalIndex < 0 ? samples : samples.slice(0, reversalIndex),
-		laterSteps: [],
+		severity: getMean(samples, getErrorRad) / UNWIND_ERROR_LIMIT_RAD,
+		needsOutcome: true,
+		correction: { leg, segments: segments.map(scaleSegment) },
 	};
 };
 
-/** Returns the faults of the step that follows `turn`: its steering, and where it ended. */
-const measureStepFaults = (lesson, trace, { nextStep: step, run }, nextTurn) => {
-	if (step.wheel === "unwind") return [createUnwindFault(trace, step, run)];
-	const closingRun = nextTurn?.step === step ? nextTurn.run : null;
-	const endIndex = closingRun?.startIndex ?? run.endIndex;
-	const drivenLengthM = trace
-		.slice(run.startIndex + 1, endIndex + 1)
-		.reduce((sum, { distanceM }) => sum + distanceM * run.direction, 0);
-	const { wheelbaseM } = lesson.layout.vehicle;
-	const deltaM = -measureStepProgress(step, trace[endIndex], wheelbaseM).remainingM;
-	const errorM = getOwnErrorM(deltaM, step, drivenLengthM);
-	const timingFault = createTimingFault(lesson, step, {
-		action: closingRun ? "turn" : "stop",
-		deltaM,
-		errorM,
-		// Overrunning the point can cause a contact on this step; stopping short is its effect.
-		pathIndex: errorM > 0 ? run.startIndex : endIndex,
-	});
+const measureLockFault = (_, leg, samples) => {
+	const { wheel, steerRad } = leg.step;
+	const reversalIndex = samples.findIndex(({ distanceM }) => distanceM * samples[0].distanceM < 0);
+	const maxFraction = Math.max(
+		...samples.slice(0, reversalIndex < 0 ? Infinity : reversalIndex).map(getLockFraction),
+	);
+	const lockCause = maxFraction < FULL_LOCK_FRACTION ? "partialLock" : "slowSteering";
+	// A short straight within the last arc is the taught fix for a corner that would not clear.
+	const isOwnSample = (sample) => hasControls(getControls(leg.step), sample);
+	const lockIndex = leg.step.isTurn ? Infinity : samples.findIndex(isOwnSample);
+	const arcSamples = samples.filter((sample, index) => index < lockIndex || isOwnSample(sample));
+	const errorFraction = Math.abs(getLockFraction(leg.step) - getMean(arcSamples, getLockFraction));
 
-	return step.wheel === "straight"
-		? [timingFault]
-		: [createSteeringFault(lesson, trace, step, run, errorM), timingFault];
+	return {
+		cause: wheel === "straight" ? "notStraight" : lockCause,
+		amount: maxFraction,
+		severity: errorFraction / LOCK_SHORTFALL_LIMIT,
+		needsOutcome: wheel === "straight",
+		correction: { leg, segments: samples.map(({ distanceM }) => ({ distanceM, steerRad })) },
+	};
 };
 
-/** Returns the faults of the entry in driving order. `turns` is the result of `matchTurns`. */
-export const measureFaults = (lesson, trace, turns, contacts) =>
-	turns.flatMap((turn, index) => {
-		const { step, run, deltaM } = turn;
-		const hasApproach = index === 0 && lesson.layout.maneuver.family !== "pullOut";
-		const startPose = trace[run?.startIndex ?? contacts[0]?.pathIndex];
-		const startFaults = hasApproach && startPose ? measureStartFaults(lesson, step, startPose) : [];
-		if (!run) return startFaults;
+const measureSteeringFault = (context, leg) => {
+	const samples = getSamples(context.trace, leg);
+	if (getLengthM(samples) < MIN_STEERING_LENGTH_M) return [];
+	const measureFault = leg.step.wheel === "unwind" ? measureUnwindFault : measureLockFault;
+	const { step, startIndex } = leg;
+	return {
+		...measureFault(context, leg, samples),
+		stepIndex: step.index,
+		startIndex,
+		endIndex: startIndex,
+	};
+};
 
-		const stepFaults = measureStepFaults(lesson, trace, turn, turns[index + 1]);
-		const previousTurn = turns[index - 1];
-		if (previousTurn?.run && previousTurn.nextStep === step) return stepFaults;
+const getTimingCause = ({ step, timing, isCompleted }) => {
+	const isLate = timing.deltaM > 0;
+	if (!step.isTurn) return isLate ? "stopLate" : "stopEarly";
+	if (isCompleted) return isLate ? "turnLate" : "turnEarly";
+	return timing.deltaM > ON_TIME_LIMIT_M && timing.cueIndex !== null ? "turnMissed" : null;
+};
 
-		const pathIndex = deltaM > 0 ? 0 : run.startIndex;
+const measureTimingFault = ({ trace }, leg) => {
+	const { step, timing, endIndex } = leg;
+	const cause = timing && getTimingCause(leg);
+	if (!cause) return [];
+	const lengthErrorM = getLengthM(getSamples(trace, leg)) - Math.abs(step.distanceM);
+	return {
+		cause,
+		stepIndex: step.index,
+		amount: Math.abs(timing.deltaM),
+		severity: Math.abs(timing.deltaM) / ON_TIME_LIMIT_M,
+		needsOutcome: !step.isTurn,
+		isInherited: Math.sign(timing.deltaM) * lengthErrorM < ON_TIME_LIMIT_M,
+		startIndex: timing.cueIndex ?? endIndex,
+		endIndex,
+		...(cause !== "turnMissed" && { correction: { leg, deltaM: 0 } }),
+	};
+};
+
+/**
+ * Returns how each leg of `match` differed from its step, in driving order.
+ * @returns {Fault[]}
+ */
+export const measureLegFaults = (context, { legs, hasApproach }) =>
+	legs.flatMap((leg, index) => {
+		if (index > 0 || !hasApproach)
+			return [measureSteeringFault(context, leg), measureTimingFault(context, leg)].flat();
 		return [
-			...startFaults,
-			createTimingFault(lesson, step, { action: "turn", deltaM, errorM: deltaM, pathIndex }),
-			...stepFaults,
-		];
+			leg.isCompleted ? measureStartFaults(context, leg) : [],
+			measureTimingFault(context, leg),
+		].flat();
 	});

@@ -1,13 +1,15 @@
 import { toDegrees } from "../geometry/angles";
 import { roundToDigits } from "../geometry/scalars";
+import { planRecovery } from "../planner";
 import { CRITERIA } from "../rules/criteria";
 import { countDrivenMoves } from "../rules/moves";
 import { areChecksPassed, checkDrive, findCheck } from "../rules/passChecks";
 import { measurePose } from "../rules/passLimits";
 import { listSafetyChecks } from "../safety/safetyChecks";
-import { findMinimum } from "../search";
+import { analyzeDrive } from "./analyzeDrive";
 import { diagnoseAttempt } from "./diagnosis";
-import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
+import { findFixPose, findResumePoint } from "./practiceStarts";
+import { createTurnTimings } from "./turnTimings";
 
 /** @typedef {{ t: number, x: number, y: number, headingDeg: number }} PathPoint */
 
@@ -16,6 +18,7 @@ import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
  * @property {object} scenario
  * @property {"guided" | "cues" | "test"} level
  * @property {boolean} isPractice The attempt began part of the way through the maneuver.
+ * @property {boolean} isFix It began where a failed attempt had ended, and `plan` is the correction.
  * @property {import("../rules/passChecks").Check[]} checks
  * @property {boolean} passed Every check has passed.
  * @property {import("../safety/safetyChecks").SafetyCheck[]} safetyChecks The signals and looks.
@@ -28,9 +31,10 @@ import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
  * @property {import("../attempt/eventLog").AttemptEvent[]} events
  * @property {object[]} contacts The "contact" events.
  * @property {{ actorType: string, path: PathPoint[] }[]} roadUserTracks
- * @property {{ stepIndex: number, deltaM: ?number, pathIndex: ?number }[]} turnTimings
- * @property {{ cause: string, stepIndex: ?number, amount: ?number, outcome: ?string }} diagnosis
+ * @property {import("./turnTimings").TurnTiming[]} turnTimings
+ * @property {import("./diagnosis").Diagnosis} diagnosis
  * @property {?{ stepIndex: number }} resumePoint Where "Retry from here" starts.
+ * @property {?import("../layout").Pose} fixPose Where "Fix this park" starts.
  * @property {string} carId
  * @property {object} car With `seat`, `layout` and `plan`, the lesson as it was driven.
  * @property {object} seat
@@ -38,29 +42,12 @@ import { matchTurns, ON_TIME_LIMIT_M, TURN_TIMING_CAUSES } from "./turnTimings";
  * @property {object} plan
  */
 
-/** These go wrong on the approach, which a plain retry repeats. */
-const START_CAUSES = ["startWide", "startClose", "startSkewed"];
-
 const toPathPoint = ({ timeS, x, y, headingRad }) => ({
 	t: roundToDigits(timeS, 2),
 	x: roundToDigits(x, 3),
 	y: roundToDigits(y, 3),
 	headingDeg: roundToDigits(toDegrees(headingRad), 2),
 });
-
-/** Returns the timing of the turn that `diagnosis` blames, else of the worst one, or null. */
-export const findMistimedTurn = ({ diagnosis, turnTimings }) =>
-	TURN_TIMING_CAUSES.includes(diagnosis.cause)
-		? turnTimings.find(({ stepIndex }) => stepIndex === diagnosis.stepIndex)
-		: findMinimum(turnTimings, ({ deltaM }) =>
-				Math.abs(deltaM) > ON_TIME_LIMIT_M ? -Math.abs(deltaM) : Infinity,
-			);
-
-const findResumePoint = (diagnosis, turnTimings) => {
-	const faultStepIndex = START_CAUSES.includes(diagnosis.cause) ? null : diagnosis.stepIndex;
-	const stepIndex = faultStepIndex ?? findMistimedTurn({ diagnosis, turnTimings })?.stepIndex;
-	return stepIndex === undefined ? null : { stepIndex };
-};
 
 /**
  * Scores an ended `drive` that began at step `firstStepIndex` of the lesson's plan.
@@ -74,24 +61,18 @@ export const scoreAttempt = ({
 	firstStepIndex,
 	isPractice,
 }) => {
-	const { scenario, car, seat, plan } = lesson;
+	const { scenario, car, seat } = lesson;
 	const { referenceSites, ...layout } = lesson.layout;
 	const { trace, events } = drive;
 	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
 	const contacts = filterEvents("contact");
-	const [firstRecovery = null] = filterEvents("replanned");
-	const checks = checkDrive(drive);
+	const steps = lesson.plan.steps.slice(firstStepIndex);
+	const isFix = steps.length === 0;
+	const plan = (isFix && planRecovery(lesson.layout, trace[0])) || lesson.plan;
+	const checks = checkDrive(drive).filter(({ id }) => !isFix || id !== "moves");
 	const score = { checks, contacts, passed: areChecksPassed(checks) };
-	const turns = matchTurns(lesson, trace, firstStepIndex, firstRecovery);
-	const turnTimings = turns.map(({ step, run, deltaM }) => ({
-		stepIndex: step.index,
-		deltaM,
-		pathIndex: run?.startIndex ?? null,
-	}));
-	const diagnosis = diagnoseAttempt(lesson, trace, turns, {
-		...score,
-		hasRecovered: firstRecovery !== null,
-	});
+	const analysis = analyzeDrive(lesson, drive, steps);
+	const diagnosis = diagnoseAttempt(analysis, score);
 
 	return {
 		...score,
@@ -105,7 +86,8 @@ export const scoreAttempt = ({
 		collided: contacts.some(({ isCollision }) => isCollision),
 		isPractice,
 		safetyChecks: listSafetyChecks(drive),
-		turnTimings,
+		isFix,
+		turnTimings: createTurnTimings(steps, analysis.legs),
 		path: trace.map(toPathPoint),
 		events,
 		roadUserTracks: roadUserTracks.map(({ actorType, samples }) => ({
@@ -117,6 +99,7 @@ export const scoreAttempt = ({
 		layout,
 		plan: { startPose: plan.startPose, segments: plan.segments, steps: plan.steps },
 		diagnosis,
-		resumePoint: findResumePoint(diagnosis, turnTimings),
+		resumePoint: findResumePoint(diagnosis),
+		fixPose: score.passed ? null : findFixPose(lesson.layout, trace.at(-1), diagnosis),
 	};
 };

@@ -6,6 +6,7 @@ import { createFakeStorageServices } from "../fakes/storageServices";
 import { startAttempt } from "../unit/support/attempts";
 import { createSampleLesson } from "../unit/support/cases";
 import { drivePlan, followCoach } from "../unit/support/driving";
+import { driveWithMistakes } from "../unit/support/mistakes";
 import FORMAT_1 from "../unit/support/storageFormat1.json";
 
 jest.mock("../../scene/SeatComparison", () => ({ SeatComparison: () => null }));
@@ -57,8 +58,23 @@ test("the review says why the turns after a recovery have no timing", async () =
 		prepareStore: saveResult(simulation.finish()),
 	});
 
-	expect(await screen.findByText(/^The coach planned a new path/)).toBeOnTheScreen();
-	expect(screen.getByLabelText(/^\d\. /)).toHaveAccessibleName(/^1\. Full right: 40\scm early$/);
+	expect(await screen.findByText(/^Turns are timed as long as/)).toBeOnTheScreen();
+	expect(screen.getByLabelText(/^Step 2, then full right: 40\scm early$/)).toBeEnabled();
+	expect(screen.getByLabelText("Step 3, then straight: Not timed")).toBeDisabled();
+});
+
+test("the card, the timing list and the seat views name the same step", async () => {
+	await renderApp({
+		...REVIEW_ROUTE,
+		profile: { units: "metric" },
+		prepareStore: saveResult(driveWithMistakes(createSampleLesson(), { errorsM: { 3: -0.25 } })),
+	});
+
+	expect(await screen.findByText("Step 4: wait longer to turn")).toBeOnTheScreen();
+	expect(
+		screen.getByLabelText(/^Step 4, then full left: In range, but 25\scm early$/),
+	).toBeOnTheScreen();
+	expect(screen.getByText("End of step 4 from your seat")).toBeOnTheScreen();
 });
 
 test("the history marks an attempt from Retry from here as practice", async () => {

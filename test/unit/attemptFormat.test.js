@@ -67,6 +67,26 @@ describe("migration from version 1", () => {
 		expect(index.recentSummaries[0].car).toEqual(expectedCar);
 	});
 
+	test.each([
+		[{ cause: "partialLock", amount: 0.7 }, 0, { cause: "partialLock", stepIndex: 2 }],
+		[{ cause: "startWide", stepIndex: 0 }, 0, { cause: "startWide", stepIndex: null }],
+		[{ cause: "turnMissed" }, null, { cause: "offCenter", stepIndex: null }],
+		[{ cause: "startSkewed", amount: 39.6 }, null, { cause: "offCenter", amount: null }],
+		[{ amount: 0.11, outcome: "collision" }, 0.11, { stepIndex: null, outcome: null }],
+	])(
+		"the diagnosis %j with a first deltaM of %p becomes %j",
+		(fields, deltaM, expectedDiagnosis) => {
+			const [firstTiming, ...laterTimings] = ATTEMPT_1.turnTimings;
+			const { diagnosis } = parseValidRecord("attempt", {
+				...ATTEMPT_1,
+				diagnosis: { ...ATTEMPT_1.diagnosis, ...fields },
+				turnTimings: [{ ...firstTiming, deltaM }, ...laterTimings],
+			});
+
+			expect(diagnosis).toMatchObject(expectedDiagnosis);
+		},
+	);
+
 	test("the index ranks its failed attempts again", () => {
 		const nearMiss = { ...SUMMARY_1, id: "nearMiss", sequence: 2, centerOffsetCm: 21, moves: 4 };
 		const { levelProgress } = parseValidRecord("attempts", {

@@ -54,7 +54,11 @@ test.each(MANEUVER_IDS)(
 			const simulation = startAttempt("cues", { maneuverId, seed });
 
 			expect(driveByFlashes(simulation)).toHaveLength(simulation.lesson.plan.steps.length);
-			expect(simulation.finish()).toMatchObject({ passed: true, contacts: [] });
+			expect(simulation.finish()).toMatchObject({
+				passed: true,
+				contacts: [],
+				diagnosis: { cause: "none" },
+			});
 		}
 	},
 );

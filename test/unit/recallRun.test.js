@@ -1,7 +1,7 @@
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createLesson, MANEUVERS, SPOT_SIZES } from "../../simulation";
 import { createRecallRun } from "../../simulation/recallRun";
-import { getTimingVerdict } from "../../simulation/scoring/turnTimings";
+import { classifyDelta } from "../../simulation/scoring/turnTimings";
 import { createSampleLesson, createScenario } from "./support/cases";
 
 const FRAME_S = 1 / 60;
@@ -20,7 +20,7 @@ describe.each(MANEUVERS.map(({ id }) => id))("%s", (maneuverId) => {
 				while (run.getDeltaM() !== null) {
 					const { x, y } = run.advance(FRAME_S);
 					const distanceM = Math.hypot(x - step.triggerPose.x, y - step.triggerPose.y);
-					distancesM[getTimingVerdict(run.getDeltaM())].push(distanceM);
+					distancesM[classifyDelta(run.getDeltaM())].push(distanceM);
 				}
 
 				expect(Math.min(...distancesM.onTime)).toBeLessThan(0.01);

@@ -1,7 +1,7 @@
 import { toRadians } from "../../simulation/geometry/angles";
 import { getEndPose } from "../../simulation/kinematics";
 import { buildScenarioLayout } from "../../simulation/layout";
-import { getTimingVerdict } from "../../simulation/scoring/turnTimings";
+import { classifyDelta } from "../../simulation/scoring/turnTimings";
 import { findCheck, isParked } from "../../simulation/rules/passChecks";
 import { finishWithOffset, getOffsetPose, startAttemptAt } from "./support/attempts";
 import { CORNER_CARS, createSampleLesson, createScenario } from "./support/cases";
@@ -159,7 +159,7 @@ describe("turn timing", () => {
 	});
 
 	test("±0.3 m is on time", () => {
-		expect([-0.31, -0.3, 0.3, 0.31, null].map(getTimingVerdict)).toEqual([
+		expect([-0.31, -0.3, 0.3, 0.31, null].map(classifyDelta)).toEqual([
 			"early",
 			"onTime",
 			"onTime",

@@ -4,7 +4,7 @@ import { SAFETY_CHECKS } from "../../../simulation/safety/checkRecords";
 import { ACTOR_SIZES } from "../../../simulation/traffic/bodies";
 import { migrateAttempt, migrateAttemptIndex, migrateAttemptPage } from "./attemptsVersion1";
 import { Car, Count, Level, ManeuverId, RoadTestId, Scenario, Seat, Timestamp } from "./fields";
-import { Layout, Plan } from "./lessonFields";
+import { Layout, Plan, Pose } from "./lessonFields";
 
 const Check = v.object({
 	id: v.picklist(Object.keys(CRITERIA)),
@@ -144,6 +144,7 @@ const Attempt = v.pipe(
 				stepIndex: Count,
 				deltaM: v.nullable(v.number()),
 				pathIndex: v.nullable(Count),
+				cuePose: v.optional(Pose),
 			}),
 		),
 		diagnosis: v.looseObject({
@@ -152,6 +153,7 @@ const Attempt = v.pipe(
 			amount: v.nullable(v.number()),
 			outcome: v.nullable(v.string()),
 		}),
+		fixPose: v.nullish(Pose, null),
 		resumePoint: v.nullable(v.looseObject({ stepIndex: Count })),
 	}),
 	v.check(hasValidIndexes, "A stepIndex or pathIndex is beyond the end of plan.steps or path"),

@@ -4,6 +4,7 @@ import { DEFAULT_CAR } from "../../../catalog/cars";
 import { getManeuver } from "../../../simulation/maneuvers";
 import { areChecksPassed, createCheck } from "../../../simulation/rules/passChecks";
 import { isBetterAttempt, isRankedAttempt } from "../../attemptRanking";
+import { migrateDiagnosis } from "./diagnosisVersion1";
 
 const CATALOG_ID_PATTERN = /^([^/]+)\/(.+)\/\d+\/\d+x\d+x\d+$/;
 
@@ -63,9 +64,11 @@ export const migrateAttempt = (attempt) => {
 		timeS: path[contact.pathIndex].t,
 	}));
 	const maneuver = getManeuver(layout.maneuver.id);
+	const summary = migrateSummary(attempt);
 
 	return {
-		...migrateSummary(attempt),
+		...summary,
+		diagnosis: migrateDiagnosis(attempt, maneuver, summary.checks),
 		hasEarlierRoutine: true,
 		layout: { ...layout, maneuver },
 		plan: {

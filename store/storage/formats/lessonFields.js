@@ -12,7 +12,7 @@ const OUTLINE_KEYS = ["lengthM", "widthM", "cornerRadiusM"];
 
 const Sign = v.picklist([1, -1]);
 const BodyStyle = v.picklist(BODY_STYLES);
-const Pose = createNumericObject(POSE_KEYS);
+export const Pose = createNumericObject(POSE_KEYS);
 const Box = createNumericObject([...POSE_KEYS, ...OUTLINE_KEYS]);
 
 export const Layout = createNumericObject(["roadWidthM"], {

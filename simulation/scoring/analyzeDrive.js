@@ -1,0 +1,61 @@
+import { createBrakeFault, findControlFaults } from "./controlFaults";
+import { measureLegFaults } from "./faults";
+import { matchDrive } from "./matchDrive";
+import { hasControls, splitIntoRuns } from "./runs";
+import { createStepTimer } from "./stepTimer";
+
+/**
+ * @typedef {object} Analysis
+ * @property {{ layout, plan, trace, timer }} context
+ * @property {import("./matchDrive").DrivenLeg[]} legs
+ * @property {import("./faults").Fault[]} faults In driving order.
+ * @property {import("../planner/steps").Step} [unfinishedStep] The drive followed the steps and ended
+ *   in this one, with a turn still to come.
+ */
+
+/** The steps stop applying at a collision, and where the coach replaces them after a mistake. */
+const findLastIndex = (trace, events) => {
+	const brakeIndex = events.find(({ eventType }) => eventType === "coachBraked")?.pathIndex;
+	const lastEvent = events.find(
+		({ eventType, pathIndex, isCollision }) =>
+			isCollision || (eventType === "replanned" && pathIndex >= brakeIndex),
+	);
+	return lastEvent?.pathIndex ?? trace.length - 1;
+};
+
+const findUnfinishedStep = (steps, { setupRuns, legs, laterRuns }) => {
+	if (laterRuns.length > 0) return undefined;
+	const step =
+		legs.at(-1)?.step ?? steps.find((candidate) => hasControls(setupRuns.at(-1), candidate));
+	return steps.some(({ index, isTurn }) => isTurn && index >= step?.index) ? step : undefined;
+};
+
+/**
+ * Compares a drive with `steps`, the part of the lesson's plan that it had to follow.
+ * @returns {Analysis}
+ */
+export const analyzeDrive = ({ layout, plan }, { trace, events }, steps) => {
+	const context = { layout, plan, trace, timer: createStepTimer(layout) };
+	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
+	const lastIndex = findLastIndex(trace, events);
+	const contactIndexes = filterEvents("contact").map(({ pathIndex }) => pathIndex);
+	const match = matchDrive(context, steps, splitIntoRuns(trace, lastIndex, contactIndexes));
+	const legFaults = measureLegFaults(context, match);
+	// After a new plan the coach chose the controls, so only its brake shows a mistake.
+	const replanIndex = filterEvents("replanned")[0]?.pathIndex ?? Infinity;
+	const faults = [
+		...[...legFaults, ...findControlFaults(context, steps, match)].filter(
+			({ startIndex }) => startIndex < replanIndex,
+		),
+		...filterEvents("coachBraked").map((event) =>
+			createBrakeFault(context, steps, legFaults, event),
+		),
+	];
+
+	return {
+		context,
+		legs: match.legs,
+		faults: faults.sort((first, second) => first.endIndex - second.endIndex),
+		unfinishedStep: lastIndex === trace.length - 1 ? findUnfinishedStep(steps, match) : undefined,
+	};
+};
