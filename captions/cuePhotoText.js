@@ -1,9 +1,12 @@
-export const MAX_LABEL_LENGTH = 60;
+/** The number of code points that each text of a photo can have. */
+export const CUE_TEXT_LIMITS = { label: { min: 1, max: 60 }, note: { min: 0, max: 100 } };
 
-/** Returns `text` as a label, or null when it is blank or over MAX_LABEL_LENGTH code points. */
-export const parseCueLabel = (text) => {
-	const label = text.trim();
-	return label && [...label].length <= MAX_LABEL_LENGTH ? label : null;
+/** Returns `text` as the value of the field `fieldName`, or null when it is outside CUE_TEXT_LIMITS. */
+export const parseCueText = (fieldName, text) => {
+	const { min, max } = CUE_TEXT_LIMITS[fieldName];
+	const value = text.trim();
+	const { length } = [...value];
+	return length >= min && length <= max ? value : null;
 };
 
 /**
@@ -12,7 +15,3 @@ export const parseCueLabel = (text) => {
  */
 export const getCueTitle = (t, { label, textKey }) =>
 	label || t([`lesson.stepTitle.${textKey}`, "cues.untitled"]);
-
-/** A step number holds only for one spot size. */
-export const getCueStepName = (t, { stepIndex, spotSize }) =>
-	`${t("cues.step", { number: stepIndex + 1 })} · ${t(`names.spot.${spotSize}`)}`;

@@ -2,35 +2,57 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
-import { Viewfinder } from "../components/cues/Viewfinder";
-import { useRequiredSpeedCheck } from "../components/inCar/SpeedCheckProvider";
-import { useSnackbar } from "../context/SnackbarContext";
 import { useCameraPermission } from "../components/cues/useCameraPermission";
+import { usePhotoStep } from "../components/cues/usePhotoStep";
+import { Viewfinder } from "../components/cues/Viewfinder";
+import { ViewfinderGuide } from "../components/cues/ViewfinderGuide";
+import { useRequiredSpeedCheck } from "../components/inCar/SpeedCheckProvider";
+import { useServices } from "../context/ServicesContext";
+import { useSnackbar } from "../context/SnackbarContext";
 import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
-const CueCamera = ({ navigation, subject, photoId, caption }) => {
+const CueCamera = ({ navigation, subject, photoId, markReturnRouteName }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
+	const { ids } = useServices();
 	const showSnackbar = useSnackbar();
 	const permission = useCameraPermission({ shouldRequest: true });
+	const { lesson, step, caption, placement } = usePhotoStep(subject);
+	const showsObject = Boolean(markReturnRouteName && placement);
 
 	const handleCapture = async (sourceUri) => {
-		const isSaved = await dispatch(
-			photoId
-				? retakeCuePhoto({ ...subject, photoId, sourceUri })
-				: saveCuePhoto({ ...subject, sourceUri }),
-		);
-		if (!isSaved) return;
-		showSnackbar(t("cues.saved"));
-		if (navigation.isFocused()) navigation.goBack();
+		const fields = { ...subject, sourceUri, photoId: photoId ?? ids.createId() };
+		if (!(await dispatch(photoId ? retakeCuePhoto(fields) : saveCuePhoto(fields)))) return;
+		if (!markReturnRouteName) showSnackbar(t("cues.saved"));
+		if (!navigation.isFocused()) return;
+		if (markReturnRouteName) {
+			navigation.replace("CueMark", {
+				photoId: fields.photoId,
+				returnRouteName: markReturnRouteName,
+				showsObject,
+			});
+		} else navigation.goBack();
 	};
 
-	if (permission.status === "granted")
-		return <Viewfinder caption={caption} onCapture={handleCapture} />;
-	return permission.status && <CameraPermissionPrompt permission={permission} />;
+	if (permission.status !== "granted")
+		return permission.status && <CameraPermissionPrompt permission={permission} />;
+
+	// The caption is an instruction to drive, so it is only quoted.
+	const text = showsObject
+		? t(`findPoints.object.${placement.objectType}.aim`)
+		: t("cues.quotedCaption", { caption });
+	return (
+		<Viewfinder
+			guide={<ViewfinderGuide layout={lesson.layout} step={step} text={text} />}
+			onCapture={handleCapture}
+		/>
+	);
 };
 
-/** Takes a photo of `subject`, whose step has `caption`. With a `photoId`, it replaces that photo. */
+/**
+ * Takes a photo of `subject`. With a `photoId`, it replaces that photo. With a `markReturnRouteName`, the
+ * user goes on to mark the photo, and from there to that screen.
+ */
 export const CueCaptureScreen = ({ navigation, route }) => {
 	// The camera's prompt waits for the location's, because Android shows only one at a time.
 	const { isPromptAnswered } = useRequiredSpeedCheck();

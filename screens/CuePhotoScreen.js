@@ -9,18 +9,21 @@ import { ConfirmDialog } from "../components/ConfirmDialog";
 import { CueImage } from "../components/cues/CueImage";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
 import { PictureLayout } from "../components/cues/PictureLayout";
-import { RenameCueForm } from "../components/cues/RenameCueForm";
+import { CueTextForm } from "../components/cues/CueTextForm";
 import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
 import { usePhotoStep } from "../components/cues/usePhotoStep";
+import { useUnitFormat } from "../hooks/useUnitFormat";
+import { summarizePlacement } from "../captions/placementText";
 import { deleteCuePhoto } from "../store/cuePhotoThunks";
 import { selectCuePhoto } from "../store/selectors";
 import { getCueTitle } from "../captions/cuePhotoText";
 
-const CuePhotoDetail = ({ navigation, photo, spotSize = photo.spotSize }) => {
+const CuePhotoDetail = ({ navigation, photo, spot }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
-	const { subject, caption, mismatch } = usePhotoStep(photo, spotSize);
+	const { subject, caption, mismatch, placement } = usePhotoStep(photo, spot);
+	const unitFormat = useUnitFormat();
 	const [dialogName, setDialogName] = useState(null);
 
 	const closeDialog = () => setDialogName(null);
@@ -48,11 +51,22 @@ const CuePhotoDetail = ({ navigation, photo, spotSize = photo.spotSize }) => {
 				<AppText variant="section" style={styles.label}>
 					{getCueTitle(t, photo)}
 				</AppText>
+				{photo.note ? (
+					<AppText style={styles.label}>{t("cues.note.quoted", { note: photo.note })}</AppText>
+				) : null}
 				<AppText variant="secondary" style={styles.label}>
-					{t("cues.quotedCaption", { caption })}
+					{photo.mark && placement
+						? summarizePlacement(placement, { t, ...unitFormat })
+						: t("cues.quotedCaption", { caption })}
 				</AppText>
 				{mismatch && <Notice tone="warning" message={t(`cues.mismatchDetail.${mismatch}`)} />}
 				<ButtonRow>
+					<ActionButton
+						variant="secondary"
+						icon="locate"
+						label={t("cues.mark.action")}
+						onPress={() => navigation.navigate("CueMark", { photoId: photo.id })}
+					/>
 					<ActionButton
 						variant="secondary"
 						icon="pencil"
@@ -64,12 +78,18 @@ const CuePhotoDetail = ({ navigation, photo, spotSize = photo.spotSize }) => {
 						icon="camera"
 						label={t("cues.retake")}
 						onPress={() =>
-							navigation.navigate("CueCapture", { subject, photoId: photo.id, caption })
+							navigation.navigate("CueCapture", {
+								subject,
+								photoId: photo.id,
+								markReturnRouteName: photo.mark && "CuePhoto",
+							})
 						}
 					/>
 				</ButtonRow>
 			</PictureLayout>
-			{dialogName === "rename" && <RenameCueForm photo={photo} onClose={closeDialog} />}
+			{dialogName === "rename" && (
+				<CueTextForm photo={photo} fieldName="label" onClose={closeDialog} />
+			)}
 			{dialogName === "delete" && (
 				<ConfirmDialog
 					title={t("cues.deleteTitle")}
@@ -83,18 +103,16 @@ const CuePhotoDetail = ({ navigation, photo, spotSize = photo.spotSize }) => {
 	);
 };
 
-/** Shows the photo `photoId` with its step at `spotSize`, by default the size that it was taken for. */
+/** Shows the photo `photoId` with its step in `spot`, by default the one that it was taken for. */
 export const CuePhotoScreen = ({ navigation, route }) => {
-	const { photoId, spotSize } = route.params;
+	const { photoId, spot } = route.params;
 	const photo = useSelector((state) => selectCuePhoto(state, photoId));
 
 	useEffect(() => {
 		if (!photo) navigation.goBack();
 	}, [photo, navigation]);
 
-	return photo ? (
-		<CuePhotoDetail navigation={navigation} photo={photo} spotSize={spotSize} />
-	) : null;
+	return photo ? <CuePhotoDetail navigation={navigation} photo={photo} spot={spot} /> : null;
 };
 
 const styles = StyleSheet.create({

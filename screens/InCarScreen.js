@@ -3,55 +3,57 @@ import { CardControls } from "../components/inCar/CardControls";
 import { CompletionCard } from "../components/inCar/CompletionCard";
 import { CopilotNotices } from "../components/inCar/CopilotNotices";
 import { MountLayout } from "../components/inCar/MountLayout";
+import { RehearsalBanner } from "../components/inCar/RehearsalBanner";
 import { SpeedGate } from "../components/inCar/SpeedGate";
 import { StepCard } from "../components/inCar/StepCard";
 import { StepPictures } from "../components/inCar/StepPictures";
 import { VoiceStatus } from "../components/inCar/VoiceStatus";
 import { ScreenLayout } from "../components/ScreenLayout";
-import { useBasicScenario } from "../hooks/useBasicScenario";
+import { useCardDescription } from "../components/inCar/useCardDescription";
 import { useCardPosition } from "../components/inCar/useCardPosition";
 import { useCopilot } from "../components/inCar/useCopilot";
-import { useLesson } from "../hooks/useLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
-import { useStepDescription } from "../hooks/useStepDescription";
-import { DEFAULT_SCENARIO } from "../simulation";
+import { useSpotLesson } from "../hooks/useSpotLesson";
 import { createPhotoSubject } from "../utils/cuePhotos";
 import { joinSentences } from "../utils/text";
 
-export const InCarScreen = ({ navigation, route }) => {
-	const { maneuverId, spotSize = DEFAULT_SCENARIO.spotSize } = route.params;
+export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
-	const lesson = useLesson(useBasicScenario({ maneuverId, spotSize }));
+	const lesson = useSpotLesson(spot);
 	const { steps } = lesson.plan;
 	const { cardIndex, readingId, handleCommand } = useCardPosition(steps.length);
 	const step = steps[cardIndex] ?? null;
-	const description = useStepDescription(step, lesson.layout);
+	const description = useCardDescription(step, lesson);
 
 	const copilot = useCopilot({
 		text: step
-			? joinSentences(description.spokenText, description.nextAction)
+			? joinSentences(
+					cardIndex === 0 && t("inCar.rehearsal.spoken"),
+					description.spokenText,
+					...description.notes.map((note) => t("cues.note.spoken", { note })),
+					description.nextAction,
+				)
 			: t("inCar.completed"),
 		readingId,
 		onCommand: handleCommand,
 	});
 
 	const handlePhoto = () =>
-		navigation.navigate("CueCapture", {
-			subject: createPhotoSubject(lesson, step),
-			caption: description.caption,
-		});
+		navigation.navigate("CueCapture", { subject: createPhotoSubject(lesson, step) });
 
 	const stepCounter = t("inCar.stepCounter", { number: cardIndex + 1, total: steps.length });
 
 	return (
 		<ScreenLayout
 			title={step ? stepCounter : t("inCar.completedTitle")}
-			subtitle={getVariantName(maneuverId)}
+			subtitle={getVariantName(spot.maneuverId)}
 			isScrollable={false}
 		>
 			<SpeedGate onResume={() => handleCommand("repeat")}>
+				<RehearsalBanner />
 				<MountLayout
+					needsPictures={description?.hasMark}
 					cardIndex={cardIndex}
 					card={
 						step ? (
@@ -61,7 +63,7 @@ export const InCarScreen = ({ navigation, route }) => {
 						)
 					}
 					notices={<CopilotNotices copilot={copilot} />}
-					pictures={<StepPictures lesson={lesson} step={step} />}
+					pictures={<StepPictures lesson={lesson} step={step} spot={spot} />}
 					controls={
 						<CardControls
 							isFirst={cardIndex === 0}

@@ -1,50 +1,57 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { AppText } from "../components/AppText";
 import { ChoiceCard } from "../components/ChoiceCard";
+import { InCarSpotPicker } from "../components/inCar/InCarSpotPicker";
 import { SafetyCheckbox } from "../components/inCar/SafetyCheckbox";
 import { VoiceSettings } from "../components/inCar/VoiceSettings";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
 import { RadioSection } from "../components/setup/RadioSection";
-import { SpotSizePicker } from "../components/setup/SpotSizePicker";
-import { VariantPicker } from "../components/setup/VariantPicker";
-import { useLessonNames } from "../hooks/useLessonNames";
+import { SpotFitNotice } from "../components/setup/SpotFitNotice";
+import { useBasicScenario } from "../hooks/useBasicScenario";
+import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
-import { FAMILIES, getManeuver } from "../simulation/maneuvers";
 import { profileChanged } from "../store/profileSlice";
-import { selectProfile, selectScenarioDefaults } from "../store/selectors";
-import { FAMILY_ICONS } from "../theme/lessonIcons";
+import { selectCustomSpot, selectProfile, selectScenarioDefaults } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
-import { getFirstVariant } from "../utils/variants";
+
+/** The icon of each screen that the safety checkbox leads to, by route name. */
+const ACTIVITY_ICONS = {
+	InCar: "albums-outline",
+	FindPoints: "locate",
+	MyRoutine: "list-outline",
+	PracticeLayout: "people-outline",
+};
 
 export const InCarSetupScreen = ({ navigation }) => {
 	const { t } = useTranslation();
-	const { getFamilyTitle } = useLessonNames();
 	const { isWide } = useWindowClass();
 	const dispatch = useDispatch();
 	const defaults = useSelector(selectScenarioDefaults);
 	const choices = useSelector((state) => selectProfile(state).inCarChoices);
 	const { maneuverId, spotSize } = { ...defaults, ...choices };
+	const customSpot = useSelector((state) => selectCustomSpot(state, choices.customSpotId));
+	const [activity, setActivity] = useState("InCar");
 	const [isSafetyConfirmed, setIsSafetyConfirmed] = useState(false);
-	const maneuver = getManeuver(maneuverId);
+	const basicScenario = useBasicScenario({ maneuverId, spotSize });
+	const scenario = useMemo(() => ({ ...basicScenario, customSpot }), [basicScenario, customSpot]);
+	const hasSpotChoice = activity !== "PracticeLayout";
+	const spotLesson = useDeferredLesson(hasSpotChoice && customSpot ? scenario : null);
+	const isImpossible = spotLesson?.plan === null;
+	const spot = { maneuverId, spotSize, customSpotId: customSpot?.id };
 
 	const saveChoices = (changes) =>
-		dispatch(profileChanged({ inCarChoices: { maneuverId, spotSize, ...changes } }));
-
-	const handleFamilyPress = (family) => {
-		if (family === maneuver.family) return;
-		saveChoices({ maneuverId: getFirstVariant(family, maneuver.side).id });
-	};
+		dispatch(profileChanged({ inCarChoices: { ...spot, ...changes } }));
 
 	const handleStart = () => {
-		// Every entry needs its own confirmation, and this screen stays mounted below the cards.
+		// Every entry needs its own confirmation, and this screen stays mounted below the next one.
 		setIsSafetyConfirmed(false);
 		saveChoices();
-		navigation.navigate("InCar", { maneuverId, spotSize });
+		navigation.navigate(activity, { ...spot, isInCar: true });
 	};
 
 	return (
@@ -52,36 +59,38 @@ export const InCarSetupScreen = ({ navigation }) => {
 			title={t("inCar.title")}
 			subtitle={t("inCar.intro")}
 			footer={
-				<View style={[styles.footer, isWide && styles.wideFooter]}>
-					<SafetyCheckbox
-						isChecked={isSafetyConfirmed}
-						onChange={setIsSafetyConfirmed}
-						style={isWide && styles.footerCell}
-					/>
-					<ActionButton
-						label={t("inCar.start")}
-						disabled={!isSafetyConfirmed}
-						onPress={handleStart}
-						style={isWide && styles.footerCell}
-					/>
-				</View>
+				<>
+					{isImpossible && <SpotFitNotice lesson={spotLesson} />}
+					<View style={[styles.footer, isWide && styles.wideFooter]}>
+						<SafetyCheckbox
+							isChecked={isSafetyConfirmed}
+							onChange={setIsSafetyConfirmed}
+							style={isWide && styles.footerCell}
+						/>
+						<ActionButton
+							label={t("inCar.start")}
+							disabled={!isSafetyConfirmed || isImpossible}
+							onPress={handleStart}
+							style={isWide && styles.footerCell}
+						/>
+					</View>
+				</>
 			}
 		>
-			<RadioSection title={t("inCar.maneuver")} columnCount={isWide ? 2 : 1}>
-				{FAMILIES.map((family) => (
+			<RadioSection title={t("inCar.activity.title")} columnCount={isWide ? 2 : 1}>
+				{Object.entries(ACTIVITY_ICONS).map(([name, icon]) => (
 					<ChoiceCard
-						key={family}
-						icon={FAMILY_ICONS[family]}
-						title={getFamilyTitle(family)}
-						description={t(`names.familyDescription.${family}`)}
-						isSelected={family === maneuver.family}
-						onPress={() => handleFamilyPress(family)}
-						style={styles.familyCard}
+						key={name}
+						icon={icon}
+						title={t(`inCar.activity.${name}.title`)}
+						description={t(`inCar.activity.${name}.description`)}
+						isSelected={name === activity}
+						onPress={() => setActivity(name)}
+						style={styles.activityCard}
 					/>
 				))}
 			</RadioSection>
-			<VariantPicker maneuverId={maneuverId} onChange={(id) => saveChoices({ maneuverId: id })} />
-			<SpotSizePicker value={spotSize} onChange={(size) => saveChoices({ spotSize: size })} />
+			<InCarSpotPicker scenario={scenario} hasSpotChoice={hasSpotChoice} onChange={saveChoices} />
 			<Section title={t("settings.section.voice")}>
 				<VoiceSettings />
 			</Section>
@@ -91,7 +100,7 @@ export const InCarSetupScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-	familyCard: { flexGrow: 1, justifyContent: "center" },
+	activityCard: { flexGrow: 1, justifyContent: "center" },
 	footer: { gap: 6 },
 	wideFooter: { flexDirection: "row", gap: GUTTER },
 	footerCell: { flex: 1 },

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { getCueStepName } from "../captions/cuePhotoText";
 import { AppText } from "../components/AppText";
 import { ColumnList } from "../components/ColumnList";
 import { CameraPermissionPrompt } from "../components/cues/CameraPermissionPrompt";
@@ -9,14 +8,15 @@ import { CuePhotoRow } from "../components/cues/CuePhotoRow";
 import { EmptyState } from "../components/EmptyState";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { useCameraPermission } from "../components/cues/useCameraPermission";
+import { useCueStepName } from "../components/cues/useCueStepName";
 import { usePhotoRows } from "../components/cues/usePhotoRows";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { selectCuePhotos } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
 
 const StepHeading = ({ photo, stepIndex, isFirstOfManeuver }) => {
-	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
+	const stepName = useCueStepName({ ...photo, stepIndex });
 
 	return (
 		<View style={[styles.block, isFirstOfManeuver && styles.maneuverBlock]}>
@@ -26,7 +26,7 @@ const StepHeading = ({ photo, stepIndex, isFirstOfManeuver }) => {
 				</AppText>
 			)}
 			<AppText variant="label" role="heading" aria-level={3}>
-				{getCueStepName(t, { stepIndex, spotSize: photo.spotSize })}
+				{stepName}
 			</AppText>
 		</View>
 	);

@@ -1,5 +1,6 @@
 import { Camera, CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
+import { Image } from "react-native";
 
 // Enough for a phone's screen, and it bounds the memory of a list of decoded photos.
 const PICTURE_SIZE = "1280x720";
@@ -30,9 +31,20 @@ const CameraPreview = ({ ref, onReady, onError, style }) => {
 	);
 };
 
+/** Resolves to the width over the height of the photo at `uri` as it is displayed, or to null. */
+const getAspectRatio = (uri) =>
+	new Promise((resolve) => {
+		Image.getSize(
+			uri,
+			(width, height) => resolve(width / height),
+			() => resolve(null),
+		);
+	});
+
 /** A permission is "undetermined", "granted", "denied", or "blocked" when only settings can grant it. */
 export const createCamera = () => ({
 	Preview: CameraPreview,
+	getAspectRatio,
 	getPermission: () =>
 		Camera.getCameraPermissionsAsync().then(getPermissionStatus, () => "undetermined"),
 	requestPermission: () =>

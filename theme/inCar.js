@@ -21,3 +21,6 @@ const CARD_TEXT_STYLES = [
 /** Returns the text styles of a step card, which is read from a mount at arm's length. */
 export const getCardTextStyles = ({ width, height }) =>
 	CARD_TEXT_STYLES.find((size) => width >= size.minWidthPt && height >= size.minHeightPt).styles;
+
+/** A photo looks the same in both color schemes. */
+export const PHOTO_MARK_COLORS = { ring: "#FFB000", outline: "#1B1916" };

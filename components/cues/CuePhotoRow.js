@@ -18,10 +18,11 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo, mismatch }) {
 	const { isNarrow } = useWindowClass();
 	const title = getCueTitle(t, photo);
 	const date = useDateText(photo.createdAt, "PP");
+	const description = photo.note ? t("cues.note.quoted", { note: photo.note }) : date;
 
 	return (
 		<Panel
-			aria-label={[title, date, mismatch && t(`cues.mismatch.${mismatch}`)]
+			aria-label={[title, description, mismatch && t(`cues.mismatch.${mismatch}`)]
 				.filter(Boolean)
 				.join(", ")}
 			onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id })}
@@ -30,7 +31,7 @@ export const CuePhotoRow = memo(function CuePhotoRow({ photo, mismatch }) {
 			<CueImage photo={photo} style={isNarrow ? styles.wideThumbnail : styles.thumbnail} />
 			<View style={[styles.row, isNarrow ? styles.wideDetails : styles.details]}>
 				<View style={styles.texts}>
-					<ListRow title={title} description={date} />
+					<ListRow title={title} description={description} />
 					<MismatchBadge mismatch={mismatch} />
 				</View>
 				<DisclosureIcon />

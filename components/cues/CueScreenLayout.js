@@ -3,21 +3,21 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
-import { getCueStepName } from "../../captions/cuePhotoText";
 import { ContentColumn } from "../ContentColumn";
 import { SpeedGate } from "../inCar/SpeedGate";
 import { ScreenLayout } from "../ScreenLayout";
+import { useCueStepName } from "./useCueStepName";
 
 /** A screen that one step's photo, or the viewfinder for it, fills. */
-export const CueScreenLayout = ({ subject, action, children }) => {
+export const CueScreenLayout = ({ title, subject, action, children }) => {
 	const { t } = useTranslation();
 	const { getVariantName } = useLessonNames();
 	const insets = useSafeAreaInsets();
-	const subtitle = `${getCueStepName(t, subject)} · ${getVariantName(subject.maneuverId)}`;
+	const subtitle = `${useCueStepName(subject)} · ${getVariantName(subject.maneuverId)}`;
 
 	return (
 		<ScreenLayout
-			title={t("cues.captureTitle")}
+			title={title ?? t("cues.captureTitle")}
 			subtitle={subtitle}
 			action={action}
 			isScrollable={false}

@@ -12,10 +12,10 @@ export const PictureLayout = ({ notice, picture, children }) => {
 	const { isLandscapePhone } = useWindowClass();
 
 	return (
-		<View style={[styles.container, isLandscapePhone && styles.row]}>
+		<View collapsable={false} style={[styles.container, isLandscapePhone && styles.row]}>
 			{!isLandscapePhone && notice}
 			<View style={[styles.frame, { backgroundColor: palette.trackColor }]}>{picture}</View>
-			<View style={[styles.details, isLandscapePhone && styles.sideDetails]}>
+			<View collapsable={false} style={[styles.details, isLandscapePhone && styles.sideDetails]}>
 				{isLandscapePhone && notice}
 				{children}
 			</View>

@@ -17,16 +17,13 @@ import { PictureLayout } from "./PictureLayout";
 
 const SHUTTER_SIZE = 76;
 
-/**
- * The camera preview and its shutter, which stays disabled until `onCapture(uri)` settles. The
- * step's `caption` is an instruction to drive, so it is only quoted, after the instruction to stop.
- */
-export const Viewfinder = ({ caption, onCapture }) => {
+/** The camera preview with a `guide`, and the shutter, which stays disabled until `onCapture(uri)` settles. */
+export const Viewfinder = ({ guide, onCapture }) => {
 	const { t } = useTranslation();
 	const { Preview } = useServices().camera;
 	const palette = usePalette();
 	const showSnackbar = useSnackbar();
-	const { isLandscapePhone } = useWindowClass();
+	const { isShort } = useWindowClass();
 	const { isClear } = useSpeedCheck();
 	const previewRef = useRef(null);
 	const [cameraStatus, setCameraStatus] = useState("starting");
@@ -78,12 +75,8 @@ export const Viewfinder = ({ caption, onCapture }) => {
 				/>
 			}
 		>
-			{caption ? (
-				<AppText variant="secondaryStrong" maxFontSizeMultiplier={1.2} style={styles.text}>
-					{t("cues.quotedCaption", { caption })}
-				</AppText>
-			) : null}
-			<View style={[styles.controls, isLandscapePhone && styles.row]}>
+			{guide}
+			<View style={[styles.controls, isShort && styles.row]}>
 				<AppText variant="secondary" maxFontSizeMultiplier={1.2} style={[styles.text, styles.hint]}>
 					{isClear ? t("cues.captureHint") : t("inCar.checking")}
 				</AppText>

@@ -1,19 +1,31 @@
-import { useBasicScenario } from "../../hooks/useBasicScenario";
-import { useLesson } from "../../hooks/useLesson";
+import { useMemo } from "react";
+import { useSpotLesson } from "../../hooks/useSpotLesson";
 import { useStepDescription } from "../../hooks/useStepDescription";
-import { createPhotoSubject, findPhotoStep, getPhotoMismatch } from "../../utils/cuePhotos";
+import { listCuePlacements } from "../../simulation/planner/cuePlacements";
+import { createPhotoSubject, getPhotoMismatch, getSubjectStep } from "../../utils/cuePhotos";
 
 /**
- * Returns the step of `photo` at `spotSize` as it is now, for the active car and seat: the `subject`
- * of a retake, the step's `caption`, and the photo's `mismatch` with it.
+ * Returns the `lesson` and the `step` of a photo, or of a subject, in `spot` as they are now, for the
+ * active car and seat. Also returns the `subject` of a retake, the step's `caption`, its `placement` if it
+ * has one, and the photo's `mismatch` with it.
  */
-export const usePhotoStep = (photo, spotSize) => {
-	const lesson = useLesson(useBasicScenario({ maneuverId: photo.maneuverId, spotSize }));
-	const step = findPhotoStep(lesson, photo);
+export const usePhotoStep = (photo, spot = photo) => {
+	const lesson = useSpotLesson({ ...spot, maneuverId: photo.maneuverId });
+	const photoStep = useMemo(() => {
+		const step = getSubjectStep(lesson, photo);
+		return {
+			step,
+			subject: createPhotoSubject(lesson, step),
+			mismatch: getPhotoMismatch(lesson, step, photo),
+			placement: listCuePlacements(lesson).find(
+				(other) => other.step.index === step.index && other.step.gaze === step.gaze,
+			),
+		};
+	}, [lesson, photo]);
 
 	return {
-		subject: createPhotoSubject(lesson, step),
-		caption: useStepDescription(step, lesson.layout).caption,
-		mismatch: getPhotoMismatch(lesson, step, photo),
+		...photoStep,
+		lesson,
+		caption: useStepDescription(photoStep.step, lesson.layout).caption,
 	};
 };

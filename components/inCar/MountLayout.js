@@ -1,14 +1,14 @@
-import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
+import { useScrollReset } from "./useScrollReset";
+
+/** In portrait the pictures have this share of the window's height, whatever the length of the text. */
+const PICTURE_HEIGHT_FRACTION = 0.21;
 
 const ScrollColumn = ({ cardIndex, children }) => {
-	const scrollViewRef = useRef(null);
-
-	useEffect(() => {
-		scrollViewRef.current.scrollTo({ y: 0, animated: false });
-	}, [cardIndex]);
+	const scrollViewRef = useScrollReset(cardIndex);
 
 	return (
 		<ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.scrollContent}>
@@ -19,10 +19,11 @@ const ScrollColumn = ({ cardIndex, children }) => {
 
 /**
  * One column in portrait and two in landscape. The controls never scroll, and the rest returns to
- * the top when `cardIndex` changes.
+ * the top when `cardIndex` changes. A short window starts with the text, unless that `needsPictures`.
  */
-export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) => {
+export const MountLayout = ({ cardIndex, needsPictures, card, notices, pictures, controls }) => {
 	const { width, height } = useWindowDimensions();
+	const isTextFirst = useWindowClass().isShort && !needsPictures;
 	const insets = useSafeAreaInsets();
 	const padding = {
 		paddingHorizontal: Math.max(GUTTER, insets.left, insets.right),
@@ -34,8 +35,14 @@ export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) =>
 			<View style={[styles.container, padding]}>
 				<ScrollColumn cardIndex={cardIndex}>
 					{notices}
-					<View>{card}</View>
-					{pictures}
+					{isTextFirst && card}
+					<View
+						collapsable={false}
+						style={{ height: Math.round(PICTURE_HEIGHT_FRACTION * height) }}
+					>
+						{pictures}
+					</View>
+					{!isTextFirst && card}
 				</ScrollColumn>
 				{controls}
 			</View>
@@ -50,7 +57,9 @@ export const MountLayout = ({ cardIndex, card, notices, pictures, controls }) =>
 			<View style={styles.sideColumn}>
 				<ScrollColumn>
 					{notices}
-					{pictures}
+					<View collapsable={false} style={styles.sidePictures}>
+						{pictures}
+					</View>
 				</ScrollColumn>
 				{controls}
 			</View>
@@ -64,5 +73,6 @@ const styles = StyleSheet.create({
 	cardColumn: { flex: 1 },
 	// Unlike CSS, Yoga adds a flex share to minWidth, which would make this the wider column.
 	sideColumn: { width: "40%", minWidth: 250, gap: 8 },
+	sidePictures: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
 	scrollContent: { flexGrow: 1, gap: ITEM_GAP },
 });

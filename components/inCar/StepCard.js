@@ -1,50 +1,48 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getCardTextStyles } from "../../theme/inCar";
-import { ITEM_GAP } from "../../theme/metrics";
 import { joinSentences } from "../../utils/text";
 import { AppText } from "../AppText";
-import { IconTile } from "../IconTile";
+import { Icon } from "../Icon";
 import { Panel } from "../Panel";
 
-/** One step in large type. `description` comes from useStepDescription. */
+const CardLine = ({ icon, color = "secondaryText", text }) => {
+	const { detail } = getCardTextStyles(useWindowDimensions());
+	if (!text) return null;
+
+	return (
+		<View style={styles.line}>
+			{icon && <Icon name={icon} size={detail.lineHeight - 1} color={color} />}
+			<AppText color={color} maxFontSizeMultiplier={1.6} style={[detail, styles.lineText]}>
+				{text}
+			</AppText>
+		</View>
+	);
+};
+
+/** One step in large type. `description` comes from useCardDescription. */
 export const StepCard = ({ description }) => {
+	const { t } = useTranslation();
 	const textStyles = getCardTextStyles(useWindowDimensions());
-	const { gazeLabel, observation, preparation, caption, cameraHint, stopRule, nextAction } =
-		description;
-	const detailProps = { maxFontSizeMultiplier: 1.6, style: textStyles.detail };
+	const notes = description.notes.map((note) => t("cues.note.quoted", { note }));
 
 	return (
 		<Panel style={styles.card}>
-			<View style={styles.gazeRow}>
-				<IconTile icon="eye-outline" tone="warning" size={textStyles.detail.fontSize * 2} />
-				<View style={styles.gaze}>
-					<AppText color="warningColor" {...detailProps}>
-						{gazeLabel}
-					</AppText>
-				</View>
-			</View>
-			<AppText color="secondaryText" {...detailProps}>
-				{joinSentences(observation, preparation)}
-			</AppText>
+			<CardLine text={joinSentences(description.observation, description.preparation)} />
+			<CardLine icon="eye-outline" color="warningColor" text={description.gazeLabel} />
 			<AppText maxFontSizeMultiplier={1.3} style={textStyles.caption}>
-				{caption}
+				{description.caption}
 			</AppText>
-			{cameraHint || stopRule ? (
-				<AppText color="secondaryText" {...detailProps}>
-					{joinSentences(cameraHint, stopRule)}
-				</AppText>
-			) : null}
-			{nextAction ? (
-				<AppText color="actionText" {...detailProps}>
-					{nextAction}
-				</AppText>
-			) : null}
+			<CardLine icon="locate" color="warningColor" text={joinSentences(...notes)} />
+			<CardLine color="actionText" text={description.nextAction} />
+			<CardLine icon="hand-left-outline" color="errorColor" text={description.stopRule} />
+			<CardLine icon="videocam-outline" text={description.cameraHint} />
 		</Panel>
 	);
 };
 
 const styles = StyleSheet.create({
-	card: { flexGrow: 1, justifyContent: "center", gap: ITEM_GAP },
-	gazeRow: { flexDirection: "row", alignItems: "center", gap: ITEM_GAP },
-	gaze: { flex: 1 },
+	card: { flexGrow: 1, justifyContent: "center", gap: 8, paddingVertical: 12 },
+	line: { flexDirection: "row", gap: 8 },
+	lineText: { flex: 1 },
 });

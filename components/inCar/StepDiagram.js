@@ -31,7 +31,7 @@ const getStepGeometry = (layout, { startPose, segments, cue }) => {
 };
 
 /** The car at the reference point of `step`, its outline where it parks, and a ring where to look. */
-export const StepDiagram = ({ layout, step, style }) => {
+export const StepDiagram = ({ layout, step, ...diagramProps }) => {
 	const { t } = useTranslation();
 	const { ringPoint, centerPath, region } = useMemo(
 		() => getStepGeometry(layout, step),
@@ -39,7 +39,7 @@ export const StepDiagram = ({ layout, step, style }) => {
 	);
 
 	return (
-		<LayoutDiagram layout={layout} region={region} label={t("inCar.diagram")} style={style}>
+		<LayoutDiagram layout={layout} region={region} label={t("inCar.diagram")} {...diagramProps}>
 			<DiagramCar vehicle={layout.vehicle} pose={layout.targetPose} isGhost />
 			<DiagramPath points={centerPath} isDashed />
 			<DiagramCar vehicle={layout.vehicle} pose={step.triggerPose} steerRad={step.steerRad} />

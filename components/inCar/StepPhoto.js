@@ -7,8 +7,8 @@ import { CueImage } from "../cues/CueImage";
 import { MismatchBadge } from "../cues/MismatchBadge";
 import { Panel } from "../Panel";
 
-/** One of the user's photos on a card at `spotSize`, with its title and its `mismatch`, if any. */
-export const StepPhoto = ({ photo, mismatch, spotSize, style }) => {
+/** One of the user's photos on a card for `spot`, with its title and its `mismatch`, if any. */
+export const StepPhoto = ({ photo, mismatch, spot, style }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const title = getCueTitle(t, photo);
@@ -17,13 +17,13 @@ export const StepPhoto = ({ photo, mismatch, spotSize, style }) => {
 		<Panel
 			aria-label={t("cues.openPhoto")}
 			accessibilityHint={mismatch ? `${title}, ${t(`cues.mismatch.${mismatch}`)}` : title}
-			onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id, spotSize })}
+			onPress={() => navigation.navigate("CuePhoto", { photoId: photo.id, spot })}
 			style={[styles.panel, style]}
 		>
 			<CueImage photo={photo} style={styles.image} />
 			<AppText
 				variant="secondaryStrong"
-				numberOfLines={2}
+				numberOfLines={1}
 				maxFontSizeMultiplier={1.3}
 				style={styles.title}
 			>
@@ -36,6 +36,6 @@ export const StepPhoto = ({ photo, mismatch, spotSize, style }) => {
 
 const styles = StyleSheet.create({
 	panel: { gap: 4, padding: 5, boxShadow: "none" },
-	image: { flexGrow: 1, minHeight: 72 },
+	image: { flexGrow: 1, minHeight: 24 },
 	title: { paddingHorizontal: 6 },
 });

@@ -1,64 +1,70 @@
 import { useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { useWindowClass } from "../../hooks/useWindowClass";
 import { selectCuePhotos } from "../../store/selectors";
-import { ITEM_GAP, PANEL_RADIUS } from "../../theme/metrics";
+import { BUTTON_RADIUS, ITEM_GAP } from "../../theme/metrics";
 import { findStepPhotos } from "../../utils/cuePhotos";
+import { useFrameSize } from "../cues/useFrameSize";
 import { PlanDiagram } from "../diagrams/PlanDiagram";
+import { StepSeatView } from "../StepSeatView";
 import { StepDiagram } from "./StepDiagram";
 import { StepPhoto } from "./StepPhoto";
+import { useScrollReset } from "./useScrollReset";
 
-/** The diagram of `step` with the user's photos of it, or the whole plan without a step. */
-export const StepPictures = ({ lesson, step }) => {
-	const { isWide, isShort } = useWindowClass();
+/** The seat view keeps this share of the row on every card, because a new size needs a new GL context. */
+const LARGE_CELL_FRACTION = 0.6;
+
+/**
+ * A row of the pictures of `step`: the user's marked photos, the seat view, their other photos and the
+ * diagram. Without a step it shows the whole plan. `spot` is the one that `lesson` was planned from.
+ */
+export const StepPictures = ({ lesson, step, spot }) => {
+	const [size, handleLayout] = useFrameSize();
 	const photos = useSelector(selectCuePhotos);
 	const stepPhotos = useMemo(
 		() => (step ? findStepPhotos(photos, lesson, step) : []),
 		[photos, lesson, step],
 	);
-	const isDiagramInRow = stepPhotos.length > 0 && (isShort || !isWide);
+	const scrollViewRef = useScrollReset(step);
+	const largeCell = { width: Math.round(LARGE_CELL_FRACTION * (size?.width ?? 0)) };
 
-	const diagram = (
-		<View style={isDiagramInRow ? styles.cell : styles.block}>
-			{step ? (
-				<StepDiagram layout={lesson.layout} step={step} style={styles.diagram} />
-			) : (
-				<PlanDiagram isAnimated lesson={lesson} style={styles.diagram} />
-			)}
-		</View>
-	);
+	const renderPhotos = (isLeading) =>
+		stepPhotos
+			.filter(({ photo, mismatch }) => Boolean(photo.mark && !mismatch) === isLeading)
+			.map((stepPhoto) => (
+				<StepPhoto
+					key={stepPhoto.photo.id}
+					{...stepPhoto}
+					spot={spot}
+					style={isLeading ? largeCell : styles.cell}
+				/>
+			));
 
 	return (
-		<>
-			{!isDiagramInRow && diagram}
-			{stepPhotos.length > 0 && (
-				<ScrollView
-					key={step.index}
-					horizontal
-					alwaysBounceHorizontal={false}
-					style={styles.block}
-					contentContainerStyle={styles.row}
-				>
-					{isDiagramInRow && diagram}
-					{stepPhotos.map((stepPhoto) => (
-						<StepPhoto
-							key={stepPhoto.photo.id}
-							{...stepPhoto}
-							spotSize={lesson.scenario.spotSize}
-							style={styles.cell}
-						/>
-					))}
-				</ScrollView>
-			)}
-		</>
+		<ScrollView
+			ref={scrollViewRef}
+			horizontal
+			alwaysBounceHorizontal={false}
+			onLayout={handleLayout}
+			contentContainerStyle={styles.row}
+		>
+			{renderPhotos(true)}
+			{step && <StepSeatView layout={lesson.layout} step={step} style={largeCell} />}
+			{renderPhotos(false)}
+			<View style={styles.cell}>
+				{step ? (
+					<StepDiagram layout={lesson.layout} step={step} isUpright style={styles.diagram} />
+				) : (
+					<PlanDiagram isAnimated lesson={lesson} style={styles.diagram} />
+				)}
+			</View>
+		</ScrollView>
 	);
 };
 
 const styles = StyleSheet.create({
-	block: { flexGrow: 1, flexShrink: 0, minHeight: 120 },
 	row: { flexGrow: 1, gap: ITEM_GAP },
-	// Two cells fill the narrowest phone, and the edge of a third shows that the row scrolls.
-	cell: { flexGrow: 1, width: 120 },
-	diagram: { flex: 1, borderRadius: PANEL_RADIUS },
+	// On most phones, the edge of a third cell shows that the row scrolls.
+	cell: { flexGrow: 1, width: 104 },
+	diagram: { flex: 1, borderRadius: BUTTON_RADIUS },
 });

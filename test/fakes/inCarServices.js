@@ -65,6 +65,7 @@ const createFakeCamera = () => {
 		permission: "granted",
 		Preview: FakePreview,
 		takePhoto: jest.fn(async () => "file:///cache/photo.jpg"),
+		getAspectRatio: async () => 4 / 3,
 		getPermission: async () => camera.permission,
 		requestPermission: async () => camera.permission,
 	};

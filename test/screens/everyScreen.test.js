@@ -48,6 +48,10 @@ const ROUTE_PARAMS = {
 	RecallDrill: { maneuverId, spotSize },
 	RoadTest: { roadTestId: "cones" },
 	InCar: { maneuverId },
+	FindPoints: { maneuverId },
+	PointPlacement: { maneuverId, pointIndex: 0 },
+	PracticeLayout: { maneuverId },
+	CueMark: { photoId: RECORD_ID },
 	CueCapture: { subject: PHOTO_SUBJECT },
 	CuePhoto: { photoId: RECORD_ID },
 };

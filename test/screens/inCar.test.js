@@ -32,7 +32,12 @@ describe("In-car mode", () => {
 		const seat = { ...DEFAULT_SEAT, wheelSide: "right", positionStep: 2 };
 		const services = await renderCards({ seat, language: "de" }, { spotSize: "tight" });
 		const car = selectActiveCar(await readStoredState(services));
-		const scenario = { ...DEFAULT_SCENARIO, maneuverId: MANEUVER_ID, spotSize: "tight" };
+		const scenario = {
+			...DEFAULT_SCENARIO,
+			maneuverId: MANEUVER_ID,
+			spotSize: "tight",
+			aid: "guidelines",
+		};
 		const { layout, plan } = createLesson(scenario, car, seat);
 		const { t } = createI18n("de");
 
@@ -239,14 +244,16 @@ describe("the speed check", () => {
 
 	test("the camera runs it without the cards, and first says to stop and secure the car", async () => {
 		const motion = Object.assign(createFakeServices().motion, { initialStatus: null });
-		const params = { subject: PHOTO_SUBJECT, caption: "Reverse until the end." };
+		const params = { subject: PHOTO_SUBJECT };
 		await renderScreen({ screen: "CueCapture", params, services: { motion } });
 		expect(screen.getByLabelText("Take photo")).toBeDisabled();
 		expect(screen.queryByText(/Hold the phone/)).toBeNull();
 
 		await runInAct(() => motion.emit("parked"));
 		expect(screen.getByLabelText("Take photo")).toBeEnabled();
-		const texts = screen.getAllByText(/stop the car and secure it|Reverse until|Hold the phone/);
+		const texts = screen.getAllByText(
+			/stop the car and secure it|Drive forward until|Hold the phone/,
+		);
 		expect(texts).toHaveLength(3);
 		expect(texts[0]).toHaveTextContent(/^First stop the car/);
 	});

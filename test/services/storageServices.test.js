@@ -89,7 +89,10 @@ test("the store saves, reloads and erases through AsyncStorage and expo-file-sys
 
 	expect(await app.dispatch(loadAttempt(attemptId))).toMatchObject({ id: attemptId });
 	expect(app.select(selectCuePhotos)).toMatchObject([{ label: "Line" }]);
-	expect(new Directory(Paths.document, "cues").list()).toHaveLength(1);
+	expect(new Directory(Paths.document, "cues").list().map(({ extension }) => extension)).toEqual([
+		".jpg",
+		".json",
+	]);
 
 	await app.dispatch(eraseAllData());
 	expect(app.select(selectStorageFault)).toBeNull();

@@ -1,6 +1,6 @@
 import {
+	annotateCuePhoto,
 	deleteCuePhoto,
-	renameCuePhoto,
 	retakeCuePhoto,
 	saveCuePhoto,
 } from "../../store/cuePhotoThunks";
@@ -13,11 +13,17 @@ import { PHOTO_SUBJECT } from "./support/cases";
 const FIRST_URI = "file:///cache/first.jpg";
 const SECOND_URI = "file:///cache/second.jpg";
 const RETAKE_SUBJECT = { ...PHOTO_SUBJECT, stepIndex: 1, cueHash: "newCue", carHash: "newCar" };
+const MARK = { xFraction: 0.25, yFraction: 0.6, aspectRatio: 0.5625 };
+const NOTE = 'Two fingers behind the "B" pillar';
 
 let app;
 let photo;
 
-const listFileSources = () => [...app.fileStore.files.values()];
+const listFileSources = () =>
+	[...app.fileStore.files].filter(([path]) => path.endsWith(".jpg")).map(([, source]) => source);
+const markPhoto = () =>
+	app.dispatch(annotateCuePhoto({ photoId: photo.id, mark: MARK, note: NOTE }));
+const loseRecords = () => app.keyValueStorage.values.clear();
 const retakePhoto = () =>
 	app.dispatch(retakeCuePhoto({ ...RETAKE_SUBJECT, photoId: photo.id, sourceUri: SECOND_URI }));
 
@@ -28,7 +34,7 @@ beforeEach(async () => {
 });
 
 test("a photo has a relative fileUri, and its label survives a restart", async () => {
-	app.dispatch(renameCuePhoto({ photoId: photo.id, label: "後輪 🚗" }));
+	await app.dispatch(annotateCuePhoto({ photoId: photo.id, label: "後輪 🚗" }));
 	await app.restart();
 
 	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, ...PHOTO_SUBJECT, label: "後輪 🚗" }]);
@@ -36,13 +42,23 @@ test("a photo has a relative fileUri, and its label survives a restart", async (
 	expect(app.fileStore.files.get(photo.fileUri)).toBe(FIRST_URI);
 });
 
-test("a retake replaces the file and the subject, and keeps the id and the label", async () => {
+test("a retake replaces the file and the subject, keeps the id and the texts, and drops the mark", async () => {
+	await markPhoto();
 	expect(await retakePhoto()).toBe(true);
-	await app.restart();
+	await app.restart(loseRecords);
 
 	const [retakenPhoto] = app.select(selectCuePhotos);
-	expect(retakenPhoto).toMatchObject({ ...RETAKE_SUBJECT, id: photo.id, label: "Mirror" });
-	expect([...app.fileStore.files]).toEqual([[retakenPhoto.fileUri, SECOND_URI]]);
+	expect(retakenPhoto).toMatchObject({
+		...RETAKE_SUBJECT,
+		id: photo.id,
+		label: "Mirror",
+		note: NOTE,
+		mark: null,
+	});
+	expect([...app.fileStore.files]).toEqual([
+		[retakenPhoto.fileUri, SECOND_URI],
+		[`${retakenPhoto.fileUri}.json`, expect.any(String)],
+	]);
 });
 
 test.each([
@@ -53,9 +69,11 @@ test.each([
 		() => app.dispatch(saveCuePhoto({ ...PHOTO_SUBJECT, sourceUri: SECOND_URI })),
 	],
 	["retake", "importFile", "writeFailed", retakePhoto],
+	["retake", "writeText", "writeFailed", retakePhoto],
+	["mark", "writeText", "writeFailed", markPhoto],
 	["delete", "deleteFile", "deleteFailed", () => app.dispatch(deleteCuePhoto(photo.id))],
 ])(
-	"a failed %s is reported and changes nothing",
+	"a %s whose %s fails is reported and changes nothing",
 	async (_, methodName, expectedFault, operation) => {
 		injectFailure(app.fileStore, methodName);
 
@@ -66,11 +84,11 @@ test.each([
 	},
 );
 
-test("a delete removes the record and the file", async () => {
+test("a delete removes the record and both files", async () => {
 	await app.dispatch(deleteCuePhoto(photo.id));
 
 	expect(app.select(selectCuePhotos)).toEqual([]);
-	expect(listFileSources()).toEqual([]);
+	expect([...app.fileStore.files]).toEqual([]);
 });
 
 test("a deleted photo stays deleted after a retake that left its old file", async () => {
@@ -85,10 +103,36 @@ test("a deleted photo stays deleted after a retake that left its old file", asyn
 	expect(listFileSources()).toEqual([]);
 });
 
-test("start-up gives an orphaned file its record back, without the label", async () => {
-	await app.restart(() => app.keyValueStorage.values.clear());
+test("start-up gives an orphaned file its record back, with the label, the note and the mark", async () => {
+	await markPhoto();
+	await app.restart(loseRecords);
 
-	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, label: "" }]);
+	expect(app.select(selectCuePhotos)).toEqual([
+		{ ...photo, label: "Mirror", note: NOTE, mark: MARK },
+	]);
+});
+
+test("start-up keeps the record's mark and note when their file is corrupt", async () => {
+	await markPhoto();
+	await app.restart(() => app.fileStore.files.set(`${photo.fileUri}.json`, "{"));
+
+	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, note: NOTE, mark: MARK }]);
+});
+
+test("start-up does not move a mark to the new picture of an interrupted retake", async () => {
+	await markPhoto();
+	const fileUri = photo.fileUri.replace(/\d+/, (timeMs) => Number(timeMs) + 1);
+	await app.restart(() => app.fileStore.files.set(fileUri, SECOND_URI));
+
+	expect(app.select(selectCuePhotos)).toMatchObject([{ fileUri, note: NOTE, mark: null }]);
+});
+
+test("a photo's saved spot is rebuilt from its file name", async () => {
+	const subject = { ...PHOTO_SUBJECT, customSpotId: "0b9e-41" };
+	await app.dispatch(retakeCuePhoto({ ...subject, photoId: photo.id, sourceUri: SECOND_URI }));
+	await app.restart(loseRecords);
+
+	expect(app.select(selectCuePhotos)).toMatchObject([subject]);
 });
 
 test.each([
@@ -99,7 +143,9 @@ test.each([
 	app = await openTestStore(createFakeStorageServices(storedData));
 	await app.restart();
 
-	expect(app.select(selectCuePhotos)).toEqual([{ ...storedPhoto, label, carHash: null }]);
+	expect(app.select(selectCuePhotos)).toEqual([
+		{ ...storedPhoto, label, note: "", mark: null, carHash: null },
+	]);
 });
 
 test.each(["maneuverId", "spotSize"])(

@@ -151,7 +151,7 @@ test("groupCuePhotos separates one step number at two spot sizes", () => {
 	}));
 
 	expect(
-		groupCuePhotos(photos, []).map(({ photo, isFirstOfStep }) => [photo.spotSize, isFirstOfStep]),
+		groupCuePhotos(photos, {}).map(({ photo, isFirstOfStep }) => [photo.spotSize, isFirstOfStep]),
 	).toEqual([
 		["roomy", true],
 		["tight", true],

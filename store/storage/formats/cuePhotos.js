@@ -7,6 +7,7 @@ export const CuePhotoFile = v.object({
 	id: v.string(),
 	maneuverId: ManeuverId,
 	spotSize: v.picklist(SPOT_SIZES),
+	customSpotId: v.optional(v.string()),
 	stepIndex: Count,
 	textKey: v.string(),
 	cueHash: v.string(),
@@ -16,8 +17,23 @@ export const CuePhotoFile = v.object({
 	createdAt: Timestamp,
 });
 
-/** The fields that the user enters exist only in the record. */
-const CuePhoto = v.object({ ...CuePhotoFile.entries, label: v.string() });
+const Fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+
+/** The reference point in the photo, from its top left corner, and the photo's width over its height. */
+const Mark = v.object({
+	xFraction: Fraction,
+	yFraction: Fraction,
+	aspectRatio: v.pipe(v.number(), v.gtValue(0)),
+});
+
+/** The fields that the user enters. A file beside the photo holds them. */
+export const CueAnnotation = v.object({
+	label: v.optional(v.string(), ""),
+	note: v.optional(v.string(), ""),
+	mark: v.nullish(Mark, null),
+});
+
+const CuePhoto = v.object({ ...CuePhotoFile.entries, ...CueAnnotation.entries });
 
 const addCarHashes = ({ photos }) => ({
 	photos: photos.map((photo) => ({ ...photo, carHash: null })),
@@ -25,4 +41,5 @@ const addCarHashes = ({ photos }) => ({
 
 export const CUE_PHOTO_FORMATS = {
 	cuePhotos: { schema: v.object({ photos: v.array(CuePhoto) }), migrations: { 1: addCarHashes } },
+	cueAnnotation: { schema: CueAnnotation, migrations: {} },
 };

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
+import { EmptyState } from "../components/EmptyState";
+import { PointRow } from "../components/findPoints/PointRow";
+import { useCuePoints } from "../components/findPoints/useCuePoints";
+import { InCarScreenLayout } from "../components/inCar/InCarScreenLayout";
+import { InstructionList } from "../components/inCar/InstructionList";
+import { Notice } from "../components/Notice";
+import { RowGroup } from "../components/RowGroup";
+import { Section } from "../components/Section";
+import { useSpotLesson } from "../hooks/useSpotLesson";
+
+const Preparation = ({ lesson: { layout, plan } }) => {
+	const { t } = useTranslation();
+	const createRow = (name, icon) => ({
+		icon,
+		...t(`findPoints.preparation.${name}`, { returnObjects: true }),
+	});
+	const mirrorName = layout.siteType === "lot" ? "both" : layout.maneuver.side;
+	const rows = [
+		createRow("park", "car-outline"),
+		createRow("tools", "bag-handle-outline"),
+		plan.steps.some(({ gear }) => gear === "reverse") &&
+			createRow(`mirror.${mirrorName}`, "eye-outline"),
+	];
+
+	return (
+		<>
+			<AppText>{t("findPoints.intro")}</AppText>
+			<InstructionList title={t("findPoints.preparation.title")} rows={rows.filter(Boolean)} />
+		</>
+	);
+};
+
+/** The reference points of the spot in `route.params`, with those that the user has found in their car. */
+export const FindPointsScreen = ({ navigation, route: { params: spot } }) => {
+	const { t } = useTranslation();
+	const lesson = useSpotLesson(spot);
+	const points = useCuePoints(lesson);
+	const foundCount = points.filter(({ photo }) => photo).length;
+	const nextIndex = points.findIndex(({ photo }) => !photo);
+
+	const openPoint = (pointIndex) => navigation.navigate("PointPlacement", { ...spot, pointIndex });
+
+	return (
+		<InCarScreenLayout
+			title={t("findPoints.title")}
+			maneuverId={spot.maneuverId}
+			footer={
+				nextIndex < 0 ? (
+					<ActionButton
+						label={t("inCar.activity.InCar.title")}
+						onPress={() => navigation.navigate("InCar", spot)}
+					/>
+				) : (
+					<ActionButton
+						label={t(foundCount > 0 ? "findPoints.findNext" : "findPoints.findFirst")}
+						onPress={() => openPoint(nextIndex)}
+					/>
+				)
+			}
+		>
+			{points.length === 0 ? (
+				<EmptyState icon="locate" {...t("findPoints.empty", { returnObjects: true })} />
+			) : (
+				<>
+					{foundCount === 0 && <Preparation lesson={lesson} />}
+					{nextIndex < 0 && <Notice tone="success" message={t("findPoints.completed")} />}
+					<Section title={t("findPoints.progress", { number: foundCount, total: points.length })}>
+						<RowGroup>
+							{points.map((point, index) => (
+								<PointRow key={index} point={point} onPress={() => openPoint(index)} />
+							))}
+						</RowGroup>
+					</Section>
+					{foundCount > 0 && <Preparation lesson={lesson} />}
+				</>
+			)}
+		</InCarScreenLayout>
+	);
+};

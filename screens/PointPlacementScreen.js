@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "../components/ActionButton";
+import { AppText } from "../components/AppText";
+import { PlacementDiagram } from "../components/findPoints/PlacementDiagram";
+import { PlacementInstructions } from "../components/findPoints/PlacementInstructions";
+import { useCuePoints } from "../components/findPoints/useCuePoints";
+import { InCarScreenLayout } from "../components/inCar/InCarScreenLayout";
+import { useSpotLesson } from "../hooks/useSpotLesson";
+import { createPhotoSubject } from "../utils/cuePhotos";
+
+/** Says where to put the object for the point `pointIndex` of Find my points. */
+export const PointPlacementScreen = ({ navigation, route }) => {
+	const { maneuverId, pointIndex } = route.params;
+	const { t } = useTranslation();
+	const lesson = useSpotLesson(route.params);
+	const points = useCuePoints(lesson);
+	const point = points[pointIndex];
+
+	const openCamera = () =>
+		navigation.navigate("CueCapture", {
+			subject: createPhotoSubject(lesson, point.step),
+			photoId: point.photo?.id,
+			markReturnRouteName: "FindPoints",
+		});
+
+	return (
+		<InCarScreenLayout
+			title={t("findPoints.pointCounter", { number: pointIndex + 1, total: points.length })}
+			maneuverId={maneuverId}
+			preview={<PlacementDiagram vehicle={lesson.layout.vehicle} placement={point} />}
+			footer={<ActionButton icon="camera" label={t("findPoints.seated")} onPress={openCamera} />}
+		>
+			<PlacementInstructions placement={point} />
+			<AppText variant="secondary">{t("findPoints.measuringHint")}</AppText>
+		</InCarScreenLayout>
+	);
+};
