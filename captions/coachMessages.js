@@ -80,7 +80,7 @@ const GUIDED_MESSAGE_FACTORIES = {
 		snapshot.checkAction
 			? getCheckMessage(t, snapshot)
 			: getCaptionMessage(t, snapshot, description, {
-					detail: getDrivingDetail(description),
+					hint: getDrivingDetail(description),
 				}),
 	reached: (t, snapshot) =>
 		snapshot.reachedStep.cue.featurePoint && !snapshot.mistake && !snapshot.contact

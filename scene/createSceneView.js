@@ -10,6 +10,8 @@ export const createSceneView = () => {
 		/** Where the head turns to: "gaze", the cue of "step", an "actor", or "free" after a drag. */
 		headTarget: "gaze",
 		gaze: "windshield",
+		/** The gaze of the latest look if that is a glance, which `endLook` ends. */
+		glanceGaze: null,
 		step: null,
 		actorType: null,
 		/** The drag that the next frame turns into a head rotation. */
@@ -30,7 +32,9 @@ export const createSceneView = () => {
 		requestFrame();
 	};
 
-	const lookAtGaze = (gaze) => changeState({ headTarget: "gaze", gaze });
+	const lookAtGaze = (gaze) => changeState({ headTarget: "gaze", gaze, glanceGaze: null });
+
+	const isGlancing = () => state.headTarget === "gaze" && state.glanceGaze !== null;
 
 	return {
 		state,
@@ -53,14 +57,17 @@ export const createSceneView = () => {
 			requestFrame();
 		},
 		lookAtGaze,
+		isGlancing,
+		glanceAt: (gaze) => changeState({ headTarget: "gaze", gaze, glanceGaze: gaze }),
 		lookAhead: () => lookAtGaze("windshield"),
 		/** Turns the head back to the cue that is shown, or else ahead. */
 		endLook: () => (state.step ? changeState({ headTarget: "step" }) : lookAtGaze("windshield")),
 		/** Makes the head follow the road user of `actorType`. */
 		lookAtActor: (actorType) => changeState({ headTarget: "actor", actorType }),
-		/** Turns the head to the cue of `step` and highlights it; null only removes the highlight. */
+		/** Highlights the cue of `step` and turns to it, after any glance; null removes the highlight. */
 		showStep: (step) => {
-			if (step) changeState({ step, headTarget: "step" });
+			if (isGlancing()) changeState({ step });
+			else if (step) changeState({ step, headTarget: "step" });
 			else changeState({ step, headTarget: state.headTarget === "gaze" ? "gaze" : "free" });
 		},
 		setMainView: (mainViewName) => changeState({ mainViewName }),

@@ -11,20 +11,24 @@ import { VoiceNotice } from "./VoiceNotice";
 const VERTICAL_PADDING = 8;
 const MIN_WIDTH_FOR_BODY_TEXT = 340;
 const MIN_WIDTH_FOR_ICON = 366;
+/** About five lines of a narrow caption. */
+const MAX_NARROW_LENGTH = 170;
 /** Larger text would need scrolling, and both thumbs are on the controls. */
 const MAX_FONT_SCALE = 1.3;
 
 /**
- * Shows and speaks `message`: { icon, tone, heading, intro?, text, detail?, spokenText }. It reports
- * its text's height to `screenLayout`, and scrolls only when the layout cannot grant that height.
+ * Shows and speaks `message`: { icon, tone, heading, intro?, text, detail?, hint?, spokenText }. A
+ * narrow caption omits a `hint` that would make it long. It reports its text's height to
+ * `screenLayout`, and scrolls only when the layout cannot grant that height.
  */
 export const CoachCaption = ({ message, screenLayout, isAudible, onNarrationEnd }) => {
 	const { t } = useTranslation();
-	const { icon, tone, heading, intro, text, detail } = message;
+	const { icon, tone, heading, intro, text, detail, hint } = message;
 	const { frames, isLandscape, reportCaptionHeight } = screenLayout;
 	const { fontScale } = useWindowDimensions();
 	const scaledWidth = frames.caption.width / Math.min(fontScale, MAX_FONT_SCALE);
 	const isNarrow = scaledWidth < MIN_WIDTH_FOR_BODY_TEXT;
+	const isHintShown = hint && (!isNarrow || text.length + hint.length <= MAX_NARROW_LENGTH);
 	const toneColor = TONES[tone].foreground;
 
 	const voiceFault = useNarration(isAudible ? message.spokenText : null, onNarrationEnd);
@@ -78,7 +82,7 @@ export const CoachCaption = ({ message, screenLayout, isAudible, onNarrationEnd 
 						</AppText>
 						{renderParagraph(intro, "secondary")}
 						{renderParagraph(text, isNarrow ? "secondaryStrong" : "bodyStrong")}
-						{renderParagraph(detail, "secondary")}
+						{renderParagraph(detail ?? (isHintShown && hint), "secondary")}
 					</View>
 				</ScrollView>
 			</View>

@@ -10,7 +10,7 @@ import { createRectangle, getFrameStyle, getRight } from "./layout/rectangles";
 import { useFrameValue } from "./useFrameValue";
 
 const ARROW_PATHS = { left: "M2 12L12 3V8H22V16H12V21Z", right: "M22 12L12 3V8H2V16H12V21Z" };
-const UNLIT_OPACITY = 0.25;
+const UNLIT_OPACITY = 0.35;
 const INDICATOR_SIZE = 26;
 
 const Arrow = ({ side, size, fill = "none" }) => (
@@ -86,6 +86,10 @@ export const SignalIndicator = ({ drivingModel, wheelFrame, signal }) => {
 };
 
 const styles = StyleSheet.create({
-	activeButton: { backgroundColor: DRIVING_PALETTE.successTint },
+	activeButton: {
+		backgroundColor: DRIVING_PALETTE.successTint,
+		borderWidth: 1,
+		borderColor: DRIVING_PALETTE.successColor,
+	},
 	indicator: { ...OVERLAY_STYLE, alignItems: "center", justifyContent: "center" },
 });

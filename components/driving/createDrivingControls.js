@@ -15,7 +15,6 @@ export const createDrivingControls = ({ simulation, view }) => {
 	let isReleasePending = false;
 	let turnDirection = 0;
 	let turnTimeS = 0;
-	let glanceGaze = null;
 
 	const setWheel = (wheelRad) => {
 		input.wheelRad = clamp(wheelRad, -MAX_WHEEL_RAD, MAX_WHEEL_RAD);
@@ -43,12 +42,11 @@ export const createDrivingControls = ({ simulation, view }) => {
 
 	const updateGaze = () => {
 		const gaze = view.getChosenGaze();
-		const tappedGaze = view.state.headTarget === "gaze" ? view.state.gaze : null;
-		// A mirror that the coach asks for is a glance too, so the head returns to the reference point.
-		if (tappedGaze !== glanceGaze)
-			glanceGaze = tappedGaze === simulation.getSnapshot().checkAction?.gaze ? tappedGaze : null;
+		const isRequested = gaze === simulation.getSnapshot().checkAction?.gaze;
+		// A mirror that the coach asks for is a glance too, so the head comes back by itself.
+		if (isRequested && view.state.headTarget === "gaze" && !view.isGlancing()) view.glanceAt(gaze);
 		const isHeld = gaze === "rearWindow" && input.gear === "reverse" && !view.state.step;
-		if (hasGlanceElapsed(glanceGaze) && !isHeld) view.endLook();
+		if (view.isGlancing() && hasGlanceElapsed(gaze) && !isHeld) view.endLook();
 		if (input.gaze === gaze) return;
 		input.gaze = gaze;
 		view.requestFrame();
@@ -85,9 +83,8 @@ export const createDrivingControls = ({ simulation, view }) => {
 		 * the next call.
 		 */
 		glanceAt: (gaze) => {
-			glanceGaze = gaze;
 			if (hasGlanceElapsed(gaze)) view.endLook();
-			else view.lookAtGaze(gaze);
+			else view.glanceAt(gaze);
 		},
 
 		/**

@@ -18,5 +18,7 @@ export const useGuidance = (layout, snapshot) => {
 	const description = useStepDescription(describedStep, layout);
 
 	if (!instruction) return { message: null, shownStep: null };
-	return { message: getGuidedMessage(t, snapshot, description), shownStep: reachedStep ?? step };
+	// During a check, the reference point would be a second thing to look at.
+	const shownStep = snapshot.checkAction ? null : (reachedStep ?? step);
+	return { message: getGuidedMessage(t, snapshot, description), shownStep };
 };

@@ -47,7 +47,7 @@ export const useViewDirection = ({ drivingModel, step, isCameraOn }) => {
 	useEffect(() => {
 		view.showStep(step);
 		if (hazard) view.lookAtActor(hazard);
-		else if (!step) view.lookAhead();
+		else if (!step && !view.isGlancing()) view.lookAhead();
 	}, [view, step, hazard]);
 
 	useEffect(() => view.setMainView(mainViewName), [view, mainViewName]);

@@ -131,6 +131,17 @@ describe.each([8, 17, 33])("createDrivingControls with frames of %i ms", (frameM
 		expect(simulation.getSnapshot().checkAction.gaze).toBe("mirrorR");
 	});
 
+	test("lets a glance finish before the head turns to a new step", () => {
+		const { simulation, view, controls, runFrames } = createFrameLoop(frameMs, "guided");
+		controls.glanceAt("shoulderL");
+		runFrames(200);
+		view.showStep(simulation.state.step);
+		runFrames(SETTLE_DURATION_MS);
+
+		expect(getCountedGazes(simulation)).toEqual(["shoulderL"]);
+		expect(view.state.headTarget).toBe("step");
+	});
+
 	test("holds no input after its touch has ended", () => {
 		const property = fc.property(
 			fc.constantFrom("guided", "cues", "test"),
