@@ -33,3 +33,6 @@ export const releaseSceneGraph = (sceneGraph) => {
 	sceneGraph.dispose();
 	idleSceneGraph = sceneGraph;
 };
+
+/** Builds the meshes of `layout` ahead of their first use. */
+export const preloadSceneGraph = (layout) => releaseSceneGraph(acquireSceneGraph(layout));

@@ -2,12 +2,23 @@ export const SKY_PART_INDEX = 1;
 /** The sky is drawn at infinity. At this radius, culling it as geometry gives the same result. */
 export const SKY_RADIUS_M = 1e6;
 
+const SELECT_CHANNEL = /* glsl */ `
+float selectChannel(vec4 values, float index) {
+	return dot(values, vec4(equal(vec4(index), vec4(1.0, 2.0, 3.0, 4.0))));
+}
+`;
+
 const vertexShader = /* glsl */ `
+${SELECT_CHANNEL}
 // Repeats per meter of the asphalt, paving, soil and curb patterns.
 const vec4 PATTERN_FREQUENCIES = vec4(0.45, 0.38, 0.2, 0.25);
+// The center (xy) and the inverse half size (zw) of the ground that the cabin hides.
+uniform vec4 blindArea;
 out vec3 shadedColor;
 out vec2 patternPoint;
-out vec4 patternWeights;
+flat out float patternIndex;
+// Within the unit square where the pattern is hidden or absent.
+out vec2 blindPoint;
 #ifdef IS_NIGHT
 out vec3 lampLitColor;
 out vec4 lampOffsets;
@@ -18,7 +29,8 @@ void shadeSky() {
 	vec3 direction = position / SKY_RADIUS_M;
 	shadedColor = mix(getSkyColor(direction.z), color.rgb, color.a);
 	patternPoint = vec2(0.0);
-	patternWeights = vec4(0.0);
+	patternIndex = 0.0;
+	blindPoint = vec2(0.0);
 #ifdef IS_NIGHT
 	lampLitColor = vec3(0.0);
 	lampOffsets = vec4(0.0);
@@ -38,9 +50,9 @@ void shadeGround() {
 	hazeRatio = mix(hazeRatio, 1.0, 0.45 * wetness * smoothstep(2.0, 26.0, distanceM / cameraPosition.z));
 #endif
 	shadedColor = mix(albedo * getDaylight(normalize(normal)), HAZE_COLOR, hazeRatio);
-	patternWeights = vec4(equal(vec4(finish.z), vec4(1.0, 2.0, 3.0, 4.0)));
-	patternPoint = position.xy * dot(patternWeights, PATTERN_FREQUENCIES);
-	patternWeights *= 2.0 * (1.0 - hazeRatio);
+	patternIndex = finish.z;
+	patternPoint = position.xy * selectChannel(PATTERN_FREQUENCIES, patternIndex);
+	blindPoint = sign(patternIndex) * (toOwnCarFrame(position) - blindArea.xy) * blindArea.zw;
 #ifdef IS_NIGHT
 	lampLitColor = albedo * STREET_LAMP_LIGHT * (1.0 - hazeRatio);
 	lampOffsets = (streetLampRows.xzyw - position.xxyy) / STREET_LAMP_SPACING_M;
@@ -56,10 +68,12 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 precision highp float;
+${SELECT_CHANNEL}
 uniform sampler2D patternTexture;
 in vec3 shadedColor;
 in vec2 patternPoint;
-in vec4 patternWeights;
+flat in float patternIndex;
+in vec2 blindPoint;
 #ifdef IS_NIGHT
 in vec3 lampLitColor;
 in vec4 lampOffsets;
@@ -73,10 +87,10 @@ void main() {
 	vec2 falloff = max(1.0 - 4.0 * along * along - 3.0 * lampOffsets.zw * lampOffsets.zw, 0.0);
 	litColor += lampLitColor * dot(falloff, falloff);
 #endif
-	// The condition is constant over a triangle, so the derivatives of the lookup are defined.
-	if (patternWeights != vec4(0.0)) {
+	// The condition changes only behind the cabin, so each visible lookup has defined derivatives.
+	if (max(abs(blindPoint.x), abs(blindPoint.y)) > 1.0) {
 		// The negative bias keeps joints visible at a low angle without anisotropic filtering.
-		litColor *= 1.0 + dot(texture(patternTexture, patternPoint, -0.9) - 0.5, patternWeights);
+		litColor *= 2.0 * selectChannel(texture(patternTexture, patternPoint, -0.9), patternIndex);
 	}
 	outputColor = vec4(litColor, 1.0);
 }

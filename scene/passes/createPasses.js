@@ -1,10 +1,12 @@
-import { Color } from "three";
+import { Color, Vector2 } from "three";
 import { MIRROR_GAZES } from "../../simulation/body";
 import { isMirrorTilted } from "../cameras/mirrorTilt";
 import { aimSurroundCamera, aimTopDownCamera } from "../cameras/overheadCameras";
 import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
-import { getLayerMask } from "../renderLayers";
+import { getLayerMask, RENDER_LAYERS } from "../renderLayers";
+import { getGroundZ } from "../world/ground";
+import { listWindowOutlines, updateBlindArea, updateWindowBand } from "./cabinOcclusion";
 
 /**
  * Android has a 16-bit depth buffer, too coarse for one frustum from the headrest to the horizon.
@@ -26,17 +28,24 @@ const PASS_MASKS = {
 	view360: getLayerMask("world", "ownExterior", "ownWheels", "guidelines"),
 };
 
+const screenSize = new Vector2();
+
 const getInsetsMask = ({ hasInsets }) => (hasInsets ? INSETS_MASK : 0);
 
 /**
  * Returns the passes over a scene graph. `drawView` draws the view that `renderView.name` selects
  * into the current target. `renderView.hasInsets` adds the insets, and is only valid on the screen.
  */
-export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
+export const createPasses = (renderer, { layout, driverView, scene, cameras, cue }) => {
 	const context = renderer.getContext();
 	renderer.autoClear = false;
 	renderer.sortObjects = false;
 	const hazeColor = new Color(getAtmosphere(layout.scenario).hazeColor);
+	const windowOutlines = listWindowOutlines(driverView.body);
+	const windowBand = {};
+	const maxGroundZ = Math.max(...layout.curbs.map(({ y }) => getGroundZ(layout.curbs, y)));
+	const blindArea = {};
+	cameras.seatWorld.userData.blindArea = blindArea;
 
 	/** Selects `renderTarget`, or the screen for null. expo-gl leaves depth undefined until cleared. */
 	const clearTarget = (renderTarget, color = hazeColor) => {
@@ -88,6 +97,20 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		drawLayers(cameras.topDown, PASS_MASKS.topDown | getInsetsMask(renderView));
 	};
 
+	/** Draws the world from the seat; on the screen, only the rows that a window can show. */
+	const drawSeatWorld = ({ hasInsets: isOnScreen }, head) => {
+		updateBlindArea(blindArea, driverView.body, head, maxGroundZ);
+		if (isOnScreen) {
+			updateWindowBand(windowBand, windowOutlines, cameras.seatWorld);
+			const { width, height } = renderer.getSize(screenSize);
+			const { bottom, top } = windowBand;
+			renderer.setScissor(0, bottom * height, width, (top - bottom) * height);
+			renderer.setScissorTest(true);
+		}
+		drawLayers(cameras.seatWorld, PASS_MASKS.seatWorld);
+		renderer.setScissorTest(false);
+	};
+
 	const drawSeatView = (renderView, state, { head, step }) => {
 		const isCueInWindow =
 			step !== null && step.gaze !== "camera" && !MIRROR_GAZES.includes(step.gaze);
@@ -97,7 +120,8 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		context.depthRange(0, CABIN_MAX_DEPTH);
 		drawLayers(cameras.cabin, PASS_MASKS.cabin);
 		context.depthRange(CABIN_MAX_DEPTH, 1);
-		drawLayers(cameras.seatWorld, PASS_MASKS.seatWorld | overlayMask);
+		drawSeatWorld(renderView, head);
+		drawLayers(cameras.seatWorld, overlayMask);
 		context.depthRange(0, 1);
 	};
 
@@ -121,7 +145,7 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 	};
 
 	/**
-	 * Draws every mesh once. Unlike `renderer.compile`, this also uploads the buffers and makes the
+	 * Draws every mesh once. Unlike `renderer.compile` alone, this also uploads the buffers and makes the
 	 * blocking queries of a program's first use, so none of that can stall a later frame.
 	 */
 	const precompileShaders = () => {
@@ -130,7 +154,12 @@ export const createPasses = (renderer, { layout, scene, cameras, cue }) => {
 		renderer.setRenderTarget(null);
 		renderer.setScissor(0, 0, 1, 1);
 		renderer.setScissorTest(true);
-		drawLayers(cameras.topDown, ~0);
+		// The driver links all programs in parallel, and prepares each layer while the next is issued.
+		renderer.compile(scene, cameras.topDown);
+		for (const layerName in RENDER_LAYERS) {
+			drawLayers(cameras.topDown, getLayerMask(layerName));
+			context.flush();
+		}
 		renderer.setScissorTest(false);
 		for (const mesh of hiddenMeshes) mesh.visible = false;
 	};

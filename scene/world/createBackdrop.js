@@ -4,14 +4,14 @@ import { hasOverheadLayer } from "../renderLayers";
 import { addSky } from "./sky";
 
 /** Returns the culler of the mesh with the sky, which a garage lacks, and the ground of `scenery`. */
-export const createBackdrop = (scenery, layout, materials, groundTexture) => {
+export const createBackdrop = (scenery, layout, materials, { groundTexture, blindArea }) => {
 	const sky = new MeshBuilder();
 	if (!layout.ceilingHeightM) {
 		sky.withTransform({ scale: SKY_RADIUS_M }, () =>
 			sky.withPart(SKY_PART_INDEX, () => addSky(sky, layout)),
 		);
 	}
-	const uniforms = { patternTexture: { value: groundTexture } };
+	const uniforms = { patternTexture: { value: groundTexture }, blindArea: { value: blindArea } };
 	const material = materials.createMaterial({ ...BACKDROP_SHADER, uniforms });
 	const backdrop = createMeshCuller(createMesh("backdrop", undefined, material));
 	backdrop.setSections([createSection(sky, hasOverheadLayer), createSection(scenery.ground)]);

@@ -1,5 +1,6 @@
-import { Group } from "three";
+import { Group, Vector4 } from "three";
 import { getSituation } from "../../simulation/situations";
+import { getCenterOffsetM } from "../../simulation/vehicle";
 import { createMesh, createMeshCuller, createSection, createUnboundedCluster } from "../geometry";
 import {
 	createGroundTexture,
@@ -19,6 +20,9 @@ import { addObstacles } from "./obstacles";
 import { createScenery, listSolidSections } from "./scenery";
 import { addSurroundings, getStreetLampRows } from "./surroundings";
 
+/** Car-frame ground that no camera sees. `camera.userData.blindArea` can name a larger rectangle. */
+const AREA_UNDER_CAR = { minX: 0, maxX: 1.5, minY: -0.5, maxY: 0.5 };
+
 /**
  * Returns everything around the own car for `layout`. `update` takes the simulation's state,
  * `setCamera` precedes each pass, and `setObstacles` replaces the obstacles and keeps the rest.
@@ -27,6 +31,7 @@ export const createWorld = (layout) => {
 	const { night, rain } = layout.scenario;
 	const materials = createSceneMaterials(layout);
 	const groundTexture = createGroundTexture();
+	const blindArea = new Vector4();
 	const timeUniform = { value: 0 };
 	materials.streetLampRows.fromArray(getStreetLampRows(layout));
 
@@ -45,7 +50,7 @@ export const createWorld = (layout) => {
 		createMesh(name, geometry, materials.createMaterial(shader), layerName);
 	const { groundLight: movingLight, lightMatrices: partMatrices } = movingScenery;
 	const solids = createMeshCuller(createMesh("scenery", undefined, materials.exterior));
-	const backdrop = createBackdrop(scenery, layout, materials, groundTexture);
+	const backdrop = createBackdrop(scenery, layout, materials, { groundTexture, blindArea });
 	const groundLight = createMeshCuller(
 		createShaderMesh("groundLight", undefined, { ...GROUND_LIGHT_SHADER, partMatrices }),
 	);
@@ -78,12 +83,18 @@ export const createWorld = (layout) => {
 	};
 	setObstacles(layout.obstacles);
 
+	const setBlindArea = ({ minX, maxX, minY, maxY }) => {
+		const centerX = (minX + maxX) / 2 - getCenterOffsetM(layout.vehicle);
+		blindArea.set(centerX, (minY + maxY) / 2, 2 / (maxX - minX), 2 / (maxY - minY));
+	};
+
 	return {
 		group: Object.assign(new Group().add(...meshes), { matrixAutoUpdate: false }),
 		materials,
 		setObstacles,
 		setCamera: (camera) => {
 			materials.setCamera(camera);
+			setBlindArea(camera.userData.blindArea ?? AREA_UNDER_CAR);
 			for (let index = 0; index < cullers.length; index++) cullers[index].cull(camera);
 		},
 		update: (state) => {

@@ -34,6 +34,9 @@ const POINTS_BEHIND = {
 /** Half the width of a door mirror, the deepest landmark whose point is at its center. */
 const MARKER_OFFSET_M = 0.12;
 
+/** The contrast ratio that WCAG asks of a graphic. */
+const MIN_GRAPHIC_CONTRAST = 3;
+
 /** Returns the scene page with `drawMarker`, which takes a point in the frame of the starting car. */
 const openScene = async (page, lesson) => {
 	const scene = await openScenePage(page);
@@ -115,6 +118,50 @@ test("the curb-side mirror tilts only in reverse with the setting on", async ({ 
 		const expectedYFraction = 1 - projectToMirror(mirrorR, point).upFraction;
 		const { yFraction } = await findColor("marker", "mirrorR");
 		expect(Math.abs(yFraction - expectedYFraction), gear).toBeLessThan(0.02);
+	}
+});
+
+test("at night in rain, the tilted mirror shows the curb, a bay line and the door handle", async ({
+	page,
+}) => {
+	const { openLesson, drawFrame, getLuminance } = await openScenePage(page);
+
+	for (const maneuverId of ["parallel-right-three", "perpendicular-right-reverse"]) {
+		const lesson = createSampleLesson({ maneuverId, night: true, rain: true });
+		const { targetPose, siteType, spot } = lesson.layout;
+		const { mirrors, body } = getDriverViewWithTilt(lesson.layout, true);
+		await openLesson(lesson);
+		await drawFrame({
+			windowSize: LANDSCAPE,
+			isMirrorTiltEnabled: true,
+			state: { renderPose: targetPose, gear: "reverse" },
+		});
+		const getContrast = async (...points) => {
+			const [light, dark] = await Promise.all(
+				points.map((point) => {
+					const { acrossFraction, upFraction } = projectToMirror(mirrors.mirrorR, point);
+					return getLuminance({
+						viewportName: "mirrorR",
+						xFraction: acrossFraction,
+						yFraction: 1 - upFraction,
+					});
+				}),
+			);
+			return (light + 0.05) / (dark + 0.05);
+		};
+
+		const y = siteType === "lot" ? -spot.widthM / 2 : -targetPose.y - 0.09;
+		const z = siteType === "lot" ? 0 : lesson.layout.curbs[0].heightM;
+		const handle = body.features.frontHandleR;
+		const handleMiddle = { ...handle, y: handle.y + 0.01 };
+		const doorPoint = { ...handle, y: handle.y + 0.06, z: handle.z - 0.15 };
+		expect(
+			await getContrast({ x: -0.5, y, z }, { x: -0.5, y: y + 0.16, z: 0 }),
+			maneuverId,
+		).toBeGreaterThan(MIN_GRAPHIC_CONTRAST);
+		expect(await getContrast(handleMiddle, doorPoint), maneuverId).toBeGreaterThan(
+			MIN_GRAPHIC_CONTRAST,
+		);
 	}
 });
 

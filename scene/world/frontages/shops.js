@@ -34,12 +34,18 @@ const SHOPS = [
 	{ name: "DELI", color: 0x2b4a7a, awningColor: 0x3d78b8 },
 ];
 
+const SETBACKS_M = [0, 0.25, 0.5];
+const PARTY_WALL = {
+	minY: FACADE_Y + Math.max(...SETBACKS_M) + 0.1,
+	maxZ: SHOP_HEIGHT_M + Math.min(...FLOOR_COUNTS) * FLOOR_HEIGHT_M,
+};
+
 const addBlock = (scenery, plot, wallColor, floorCount, shop) => {
-	const { minX, maxX, isNear } = plot;
-	const y = FACADE_Y + scenery.random.getItem([0, 0.25, 0.5]);
+	const { minX, maxX, isNear, party } = plot;
+	const y = FACADE_Y + scenery.random.getItem(SETBACKS_M);
 	const heightM = SHOP_HEIGHT_M + floorCount * FLOOR_HEIGHT_M + 0.7;
 	const molding = createSurface(mixColors(wallColor, TRIM_COLOR, 0.65));
-	addWalls(scenery, { minX, maxX, minY: y, maxY: y + 11, heightM }, wallColor);
+	addWalls(scenery, { minX, maxX, minY: y, maxY: y + 11, heightM, party }, wallColor);
 	scenery.structures.addBox(
 		[minX, y - 0.45, heightM - 0.3],
 		[maxX, y + 0.3, heightM + 0.15],
@@ -70,8 +76,10 @@ export const SHOP_FRONTAGE = {
 		const getWallColor = createCycle(scenery.random, WALL_COLORS);
 		const getFloorCount = createCycle(scenery.random, FLOOR_COUNTS);
 		const getShop = createCycle(scenery.random, SHOPS);
-		for (const plot of getPlots(range, 9))
-			addBlock(scenery, plot, getWallColor(), getFloorCount(), getShop());
+		getPlots(range, 9).forEach((plot, index, plots) => {
+			const party = index > 0 && index < plots.length - 1 ? PARTY_WALL : undefined;
+			addBlock(scenery, { ...plot, party }, getWallColor(), getFloorCount(), getShop());
+		});
 	},
 	addTree: addStreetTree,
 	addFurniture: (scenery, range, lampPhaseM) => {

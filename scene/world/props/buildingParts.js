@@ -53,22 +53,24 @@ export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, dec
 	);
 };
 
-/** Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. */
+/**
+ * Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. In a
+ * terrace, the neighbors hide the side walls behind `block.party.minY` and below `block.party.maxZ`.
+ */
 export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
-	const outline = getRectangleOutline(block.minX, block.minY, block.maxX, block.maxY);
-	const surfaces = createGradient(scaleColor(color, 0.88), color);
-	outline.forEach((start, index) => {
-		const end = outline[(index + 1) % outline.length];
-		scenery.structures.addPolygon(
-			[
-				[start[0], start[1], FOUNDATION_Z],
-				[end[0], end[1], FOUNDATION_Z],
-				[end[0], end[1], block.heightM],
-				[start[0], start[1], block.heightM],
-			],
-			surfaces,
-		);
-	});
+	const { minX, minY, maxX, maxY, heightM, party } = block;
+	const getSurface = ([, , z]) =>
+		createSurface(scaleColor(color, 1 - (0.12 * (heightM - z)) / (heightM - FOUNDATION_Z)));
+	const addWall = (start, end, minZ = FOUNDATION_Z) => {
+		const corners = [...getRing([start, end], minZ), ...getRing([end, start], heightM)];
+		scenery.structures.addPolygon(corners, corners.map(getSurface));
+	};
+	const outline = getRectangleOutline(minX, minY, maxX, maxY);
+	const frontOutline = getRectangleOutline(minX, minY, maxX, party?.minY ?? maxY);
+	for (const index of [0, 1, 3]) addWall(frontOutline[index], frontOutline[(index + 1) % 4]);
+	addWall(outline[2], outline[3]);
+	if (party)
+		for (const index of [1, 3]) addWall(outline[index], outline[(index + 1) % 4], party.maxZ);
 	scenery.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
 	addPrismShadow(scenery, outline, block.heightM);
 };

@@ -1,4 +1,5 @@
 import {
+	Color,
 	ColorManagement,
 	LinearSRGBColorSpace,
 	Mesh,
@@ -94,16 +95,21 @@ const drawFrame = ({
 	drivingRenderer.drawFrame(simulation, view.state, viewports, canvasSize, 0);
 };
 
+const readPixels = ({ x, y, width, height }) => {
+	const context = renderer.getContext();
+	const pixels = new Uint8Array(4 * width * height);
+	const bottomY = context.drawingBufferHeight - y - height;
+	context.readPixels(x, bottomY, width, height, context.RGBA, context.UNSIGNED_BYTE, pixels);
+	return pixels;
+};
+
 /**
  * Returns the bounds of the pixels of `colorName` in the viewport `viewportName`, in pixels from its
  * top left, with their center as fractions of its size. Returns null when there are none.
  */
 const findColor = ({ colorName, viewportName }) => {
-	const { x, y, width, height } = viewports[viewportName];
-	const context = renderer.getContext();
-	const pixels = new Uint8Array(4 * width * height);
-	const bottomY = context.drawingBufferHeight - y - height;
-	context.readPixels(x, bottomY, width, height, context.RGBA, context.UNSIGNED_BYTE, pixels);
+	const { width, height } = viewports[viewportName];
+	const pixels = readPixels(viewports[viewportName]);
 
 	const hasColor = COLOR_TESTS[colorName];
 	const columns = new Set();
@@ -122,4 +128,20 @@ const findColor = ({ colorName, viewportName }) => {
 	return { left, right, top, bottom, xFraction, yFraction };
 };
 
-globalThis.sceneHarness = { openLesson, closeLesson, drawFrame, findColor };
+/** Returns the relative luminance of the pixel at these fractions of the viewport `viewportName`. */
+const getLuminance = ({ viewportName, xFraction, yFraction }) => {
+	const { x, y, width, height } = viewports[viewportName];
+	const pixel = readPixels({
+		x: Math.floor(x + xFraction * width),
+		y: Math.floor(y + yFraction * height),
+		width: 1,
+		height: 1,
+	});
+	const { r, g, b } = new Color()
+		.fromArray(pixel)
+		.multiplyScalar(1 / 255)
+		.convertSRGBToLinear();
+	return 0.2126 * r + 0.7152 * g + 0.0722 * b;
+};
+
+globalThis.sceneHarness = { openLesson, closeLesson, drawFrame, findColor, getLuminance };

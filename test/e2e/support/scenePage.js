@@ -27,6 +27,7 @@ export const openScenePage = async (page) => {
 		openLesson: bindFunction("openLesson"),
 		closeLesson: bindFunction("closeLesson"),
 		drawFrame: bindFunction("drawFrame"),
+		getLuminance: bindFunction("getLuminance"),
 		findColor: (colorName, viewportName) => bindFunction("findColor")({ colorName, viewportName }),
 	};
 };
