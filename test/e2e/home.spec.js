@@ -1,7 +1,7 @@
 import { FAMILIES } from "../../simulation/maneuvers";
 import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, SMALL_SCREEN } from "./support/page";
+import { getButton, getHeading, SMALL_SCREEN } from "./support/page";
 
 test.use(SMALL_SCREEN);
 
@@ -38,4 +38,18 @@ test("the start card opens a Demo, and Continue reopens the last Demo or drive a
 	await getButton(page, "Continue: Parallel, right, three moves, Guided · Roomy spot").tap();
 	await waitForSimulator(page);
 	await expect(page.getByText("Guided · Spot 6.08 m")).toBeVisible();
+});
+
+test("the Demo's last step leads to the fixes, and Home then suggests Guided", async ({ page }) => {
+	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted", profile: { voiceOn: false } });
+	await getButton(page, /^Start here/).tap();
+	await expect(async () => {
+		await getButton(page, /^(Next|Fixes)$/).tap();
+		await expect(getHeading(page, "My routine")).toBeVisible({ timeout: 500 });
+	}).toPass({ intervals: [0] });
+	await expect(getHeading(page, "If it goes wrong")).toBeInViewport();
+
+	await page.reload();
+	await getButton(page, /^Up next: Guided level/).tap();
+	await waitForSimulator(page);
 });

@@ -1,0 +1,72 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { DEFAULT_SCENARIO } from "../../simulation";
+import { finishAttempt } from "../../store/attemptThunks";
+import { lessonOpened } from "../../store/profileSlice";
+import { renderApp } from "../fakes/renderApp";
+import { createResult } from "../unit/support/results";
+import { getButton, pressButton } from "./support/actions";
+
+const mockEvents = [];
+
+jest.mock("../../scene/SceneCanvas", () => ({ SceneCanvas: "SceneCanvas" }));
+jest.mock("three", () => {
+	mockEvents.push("three");
+	return jest.requireActual("three");
+});
+jest.mock("../../catalog/carCatalog", () => {
+	mockEvents.push("catalog");
+	return jest.requireActual("../../catalog/carCatalog");
+});
+jest.mock("../../simulation/lesson", () => ({
+	createLesson: (...parameters) => {
+		mockEvents.push("plan");
+		return jest.requireActual("../../simulation/lesson").createLesson(...parameters);
+	},
+}));
+jest.mock("../../screens/HomeScreen", () => {
+	const { useLayoutEffect } = require("react");
+	const { HomeScreen } = jest.requireActual("../../screens/HomeScreen");
+	const ObservedHomeScreen = (props) => {
+		useLayoutEffect(() => {
+			mockEvents.push("commit");
+		}, []);
+		return <HomeScreen {...props} />;
+	};
+	return { HomeScreen: ObservedHomeScreen };
+});
+
+/** Renders Home after the attempts with `resultFields`, oldest first. */
+const renderHome = (resultFields) =>
+	renderApp({
+		prepareStore: async ({ dispatch }) => {
+			for (const [index, fields] of resultFields.entries()) {
+				const result = createResult({ ...fields, scenario: { ...fields.scenario, seed: index } });
+				const startedAt = new Date(index).toISOString();
+				dispatch(lessonOpened({ scenario: result.scenario, level: result.level, isDemo: false }));
+				await dispatch(finishAttempt({ attemptId: `attempt-${index}`, startedAt, result }));
+			}
+		},
+	});
+
+test("Home suggests the drill for a repeated mistake before it loads three, the catalog or a plan", async () => {
+	const diagnosis = { cause: "turnLate", stepIndex: 3, amount: 0.5, outcome: "curbTouch" };
+	await renderHome(Array(2).fill({ scenario: DEFAULT_SCENARIO, passed: false, diagnosis }));
+
+	await waitFor(() => expect([...new Set(mockEvents)]).toEqual(["commit", "plan"]));
+
+	pressButton(/^Up next: Recall drill, Turning late at step 4 .* 2 of your last 2 /);
+	expect(getButton("Start moving")).toBeOnTheScreen();
+});
+
+test("Progress shows the readiness of each variant and road test that has a result", async () => {
+	const roadTest = { level: "test", scenario: { roadTestId: "de" } };
+	await renderHome([{ level: "test" }, ...Array(4).fill(roadTest)]);
+	expect(getButton(/You are ready in the simulator: Germany/)).toBeOnTheScreen();
+
+	pressButton("Progress");
+	const [roadTestCard, variantCard] = screen.getAllByLabelText(/^Readiness: /);
+
+	expect(roadTestCard).toHaveTextContent(/^Road test · Germany.*Ready.*4 of your last 4 Tests/);
+	expect(variantCard).toHaveTextContent(/^Parallel, right, three moves1 of 4/);
+	expect(screen.getByText(/This is readiness in the simulator/)).toBeOnTheScreen();
+});
