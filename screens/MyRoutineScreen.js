@@ -7,18 +7,17 @@ import { ContentColumn } from "../components/ContentColumn";
 import { FixList } from "../components/routine/FixList";
 import { RoutineScreenLayout } from "../components/routine/RoutineScreenLayout";
 import { StepList } from "../components/routine/StepList";
-import { useBasicScenario } from "../hooks/useBasicScenario";
-import { useLesson } from "../hooks/useLesson";
+import { useSpotLesson } from "../hooks/useSpotLesson";
 import { GUTTER } from "../theme/metrics";
 
 /**
- * The route has `maneuverId` and `spotSize`. `opensAtFixes` scrolls past the steps, and `nextDrive`
- * holds the Simulator's parameters for a button that leads there.
+ * The route has the parameters of useSpotLesson. `opensAtFixes` scrolls past the steps, and
+ * `nextDrive` holds the Simulator's parameters for a button that leads there.
  */
 export const MyRoutineScreen = ({ navigation, route }) => {
 	const { isInCar, opensAtFixes, nextDrive } = route.params;
 	const { t } = useTranslation();
-	const lesson = useLesson(useBasicScenario(route.params));
+	const lesson = useSpotLesson(route.params);
 	const scrollViewRef = useRef(null);
 
 	const scrollToFixes = ({ nativeEvent }) =>

@@ -5,14 +5,13 @@ import { DrillResult } from "../components/routine/DrillResult";
 import { DrillTurn } from "../components/routine/DrillTurn";
 import { RoutineScreenLayout } from "../components/routine/RoutineScreenLayout";
 import { useRecallDrill } from "../components/routine/useRecallDrill";
-import { useBasicScenario } from "../hooks/useBasicScenario";
-import { useLesson } from "../hooks/useLesson";
+import { useSpotLesson } from "../hooks/useSpotLesson";
 
 /** The route's parameters are those of MyRoutineScreen. */
 export const RecallDrillScreen = ({ navigation, route }) => {
 	const { isInCar, nextDrive } = route.params;
 	const { t } = useTranslation();
-	const lesson = useLesson(useBasicScenario(route.params));
+	const lesson = useSpotLesson(route.params);
 	const drill = useRecallDrill(lesson);
 	const isFinished = drill.phase === "finished";
 

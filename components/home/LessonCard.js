@@ -44,8 +44,9 @@ export const LessonCard = ({ label, title, description, onPress, children }) => 
 };
 
 const styles = StyleSheet.create({
-	frame: { padding: 0, borderWidth: 0 },
-	card: { gap: 12, padding: GUTTER, borderRadius: PANEL_RADIUS },
+	frame: { padding: 0 },
+	// The margin puts the card over the border of the frame.
+	card: { margin: -1, gap: 12, padding: GUTTER, borderRadius: PANEL_RADIUS },
 	footer: { paddingHorizontal: 14, paddingVertical: 11 },
 	row: { flexDirection: "row", alignItems: "center" },
 	texts: { flexGrow: 1, flexShrink: 1, gap: 2 },

@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { describeReason } from "../../captions/progressText";
 import { useLessonNames } from "../../hooks/useLessonNames";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { LinkRow } from "../LinkRow";
+
+/** Below this width, the reason needs the room of the icon. */
+const MIN_ICON_ROW_WIDTH = 360;
 
 const getRoutineParams = (nextDrive) => {
 	const { maneuverId, spotSize } = nextDrive.scenario;
@@ -25,7 +29,9 @@ export const SuggestionRow = ({ suggestion, lastScenario }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { getLevelName, getVariantName } = useLessonNames();
+	const { scaledWidth } = useWindowClass();
 	const isReady = reason.reasonType === "ready";
+	const icon = isReady ? "ribbon-outline" : "bulb-outline";
 	const lastName = lastScenario.roadTestId
 		? t(`roadTest.name.${lastScenario.roadTestId}`)
 		: getVariantName(lastScenario.maneuverId);
@@ -36,7 +42,7 @@ export const SuggestionRow = ({ suggestion, lastScenario }) => {
 
 	return (
 		<LinkRow
-			icon={isReady ? "ribbon-outline" : "bulb-outline"}
+			icon={scaledWidth >= MIN_ICON_ROW_WIDTH && icon}
 			tone={isReady ? "success" : "action"}
 			title={t("suggestion.title", { drill: names.filter(Boolean).join(" · ") })}
 			description={describeReason(t, reason, lastName)}

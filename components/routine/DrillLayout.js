@@ -10,7 +10,7 @@ export const DrillLayout = ({ view, controls, children }) => {
 	const { isShort } = useWindowClass();
 	const insets = useSafeAreaInsets();
 	const isLandscape = width > height;
-	const portraitViewStyle = { height: isShort ? "34%" : "48%" };
+	const portraitViewStyle = { height: isShort ? "42%" : "48%" };
 
 	return (
 		<ContentColumn

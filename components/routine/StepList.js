@@ -2,7 +2,6 @@ import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { usePalette } from "../../context/PaletteContext";
-import { useWindowClass } from "../../hooks/useWindowClass";
 import { selectCuePhotos } from "../../store/selectors";
 import { BUTTON_RADIUS } from "../../theme/metrics";
 import { findStepPhotos } from "../../utils/cuePhotos";
@@ -21,7 +20,6 @@ const ROW_PADDING = 10;
 export const StepList = ({ lesson }) => {
 	const { layout, plan } = lesson;
 	const { borderColor } = usePalette();
-	const { isNarrow } = useWindowClass();
 	const windowWidth = useWindowDimensions().width;
 	const allPhotos = useSelector(selectCuePhotos);
 	const [rowHeights, setRowHeights] = useState({});
@@ -39,11 +37,9 @@ export const StepList = ({ lesson }) => {
 	const pictureStyle = { width, height, borderRadius: BUTTON_RADIUS };
 	const viewSteps = plan.steps.filter(({ isTurn, index }) => isTurn && !photos[index]);
 	const isMeasured = plan.steps.every(({ index }) => rowHeights[index]);
-	// A picture is in the bottom right corner of its row.
+	// A picture is in the top right corner of its row.
 	const pictureTops = viewSteps.map(({ index }) =>
-		plan.steps
-			.slice(0, index + 1)
-			.reduce((top, step) => top + rowHeights[step.index], -ROW_PADDING - height),
+		plan.steps.slice(0, index).reduce((top, step) => top + rowHeights[step.index], ROW_PADDING),
 	);
 
 	const renderPicture = (step) => {
@@ -79,14 +75,14 @@ export const StepList = ({ lesson }) => {
 						onLayout={({ nativeEvent: { layout: frame } }) =>
 							setRowHeights((heights) => ({ ...heights, [step.index]: frame.height }))
 						}
-						style={[
-							styles.step,
-							!isNarrow && styles.row,
-							step.index > 0 && [styles.divider, { borderColor }],
-						]}
+						style={[styles.step, step.index > 0 && [styles.divider, { borderColor }]]}
 					>
-						<RoutineStep layout={layout} step={step} note={photos[step.index]?.note} />
-						{step.isTurn && <View style={styles.picture}>{renderPicture(step)}</View>}
+						<RoutineStep
+							layout={layout}
+							step={step}
+							note={photos[step.index]?.note}
+							picture={step.isTurn && renderPicture(step)}
+						/>
 					</View>
 				))}
 			</View>
@@ -97,8 +93,6 @@ export const StepList = ({ lesson }) => {
 const styles = StyleSheet.create({
 	panel: { paddingHorizontal: 14, paddingVertical: 2 },
 	canvas: { position: "absolute", right: 0 },
-	step: { gap: 10, paddingVertical: ROW_PADDING },
-	row: { flexDirection: "row" },
+	step: { paddingVertical: ROW_PADDING },
 	divider: { borderTopWidth: 1 },
-	picture: { alignSelf: "flex-end" },
 });

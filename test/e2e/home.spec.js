@@ -1,4 +1,5 @@
 import { FAMILIES } from "../../simulation/maneuvers";
+import { PHOTO_SUBJECT } from "../unit/support/cases";
 import { DRIVING_PARAMETERS, waitForSimulator } from "./support/driving";
 import { expect, openApp, test } from "./support/fixtures";
 import { getButton, getHeading, SMALL_SCREEN } from "./support/page";
@@ -52,4 +53,20 @@ test("the Demo's last step leads to the fixes, and Home then suggests Guided", a
 	await page.reload();
 	await getButton(page, /^Up next: Guided level/).tap();
 	await waitForSimulator(page);
+});
+
+test("a snackbar covers neither the title nor Back", async ({ page }) => {
+	await openApp(page, {
+		seed: "accepted",
+		screen: "CueCapture",
+		params: { subject: PHOTO_SUBJECT },
+		camera: "blocked",
+	});
+	await getButton(page, /settings/i).tap();
+	const snackbarBox = await page.getByRole("alert").last().boundingBox();
+
+	for (const element of [getButton(page, "Back"), page.getByText(/three moves$/).last()]) {
+		const { y, height } = await element.boundingBox();
+		expect(snackbarBox.y).toBeGreaterThan(y + height);
+	}
 });
