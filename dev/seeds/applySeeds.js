@@ -8,6 +8,7 @@ const SEED_LOADERS = {
 	accepted: () => () => {},
 	unlocked: () => require("./attemptSeeds").seedUnlockedLevels,
 	history: () => require("./attemptSeeds").seedHistory,
+	roadTests: () => require("./roadTestSeed").seedRoadTests,
 	photos: () => require("./photoSeed").seedPhotos,
 };
 

@@ -39,6 +39,14 @@ const SCREEN_SEQUENCE = [
 	{ labels: ["Pause"], text: "Resume" },
 ];
 
+const ROAD_TEST_SEQUENCE = [
+	{ labels: [], text: "Score sheet" },
+	{ labels: ["Back", "Road test"], text: "Where is your test?" },
+	{ labels: ["Next"], text: "Mock road test" },
+	{ labels: ["My test center"], text: "Moves allowed" },
+	{ labels: ["Close", "Back", "Spain", "Next", "Start the test"], text: "Please reverse" },
+];
+
 test.use({ ...SMALL_SCREEN, permissions: ["camera"] });
 
 const findSeriousViolations = async (page, colorScheme, axeOptions) => {
@@ -64,16 +72,8 @@ const expectAccessible = async (page, text) => {
 	expect.soft(violations, `axe violations on the screen with "${text}"`).toEqual([]);
 };
 
-test("no screen has a serious axe violation, in light or dark", async ({ page }) => {
-	await page.emulateMedia({ reducedMotion: "reduce" });
-	await openApp(page, {
-		...DRIVING_PARAMETERS,
-		seed: "history,photos",
-		count: 2,
-		profile: { disclaimerAccepted: false },
-	});
-
-	for (const { labels, text } of SCREEN_SEQUENCE) {
+const auditScreens = async (page, sequence) => {
+	for (const { labels, text } of sequence) {
 		for (const label of labels) {
 			await page
 				.getByLabel(RegExp(`^${label}`))
@@ -83,4 +83,23 @@ test("no screen has a serious axe violation, in light or dark", async ({ page })
 		}
 		await expectAccessible(page, text);
 	}
+};
+
+test("no screen has a serious axe violation, in light or dark", async ({ page }) => {
+	await page.emulateMedia({ reducedMotion: "reduce" });
+	await openApp(page, {
+		...DRIVING_PARAMETERS,
+		seed: "history,photos",
+		count: 2,
+		profile: { disclaimerAccepted: false },
+	});
+
+	await auditScreens(page, SCREEN_SEQUENCE);
+});
+
+test("no screen of a road test has a serious axe violation", async ({ page }) => {
+	await page.emulateMedia({ reducedMotion: "reduce" });
+	await openApp(page, { seed: "roadTests", screen: "Review", params: { attemptId: "seed-cones" } });
+
+	await auditScreens(page, ROAD_TEST_SEQUENCE);
 });
