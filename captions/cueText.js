@@ -29,7 +29,7 @@ export const describeDistance = (distanceM, { t, formatDistance }) =>
 export const describeAngle = (angleDeg) => `${roundToMultiple(angleDeg, 5)}°`;
 
 const getOwnerKey = (cue, { textKey, gaze }, owner) => {
-	if (cue.obstacleType === "van") return "van";
+	if (cue.obstacleType === "van" || OBSTACLE_TYPES[cue.obstacleType]?.isFixture) return cue.obstacleType;
 	if (cue.obstacleType && textKey === "enterBay")
 		return `beside${/[LR]$/.exec(gaze) ?? /[LR]$/.exec(cue.partId) ?? ""}`;
 	return cue.obstacleType && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;
@@ -37,7 +37,9 @@ const getOwnerKey = (cue, { textKey, gaze }, owner) => {
 
 const writeSubject = (cue, step, t) => {
 	const [owner, featureName] = cue.featureId.split(".");
-	if (OBSTACLE_TYPES[cue.obstacleType]?.shape === "column")
+	const { shape } = OBSTACLE_TYPES[cue.obstacleType] ?? {};
+	// A column that stands in for a car's corner is named as a whole, and a wall for a curb by its foot.
+	if (shape === "column" ? featureName !== "innerEdge" : shape === "wall" && !featureName)
 		return t(`lesson.subject.${cue.obstacleType}`, { context: owner });
 	// Through a window a line is long, so the caption has to say which part of it.
 	const isSeenThroughWindow = cue.cueType === "edge" && !MIRROR_GAZES.includes(step.gaze);

@@ -9,7 +9,7 @@ import { ModalPanel } from "./ModalPanel";
  * discarding the input; `confirmation` (ConfirmDialog's props) asks another question. A question
  * replaces the form, because iOS can leave a modal open that unmounts together with a nested one.
  */
-export const FormSheet = ({ title, isDirty, confirmation, onClose, children }) => {
+export const FormSheet = ({ title, isDirty, confirmation, preview, onClose, children }) => {
 	const { t } = useTranslation();
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -31,6 +31,7 @@ export const FormSheet = ({ title, isDirty, confirmation, onClose, children }) =
 		<ModalPanel
 			title={questionTitle ?? title}
 			placement="bottom"
+			preview={question ? null : preview}
 			onClose={question?.onCancel ?? handleClose}
 		>
 			{question ? <ConfirmPrompt {...question} /> : children}

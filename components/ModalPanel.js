@@ -49,18 +49,22 @@ const DialogFrame = ({ children }) => {
 	return <Panel style={[styles.panel, styles.dialog, { marginBottom }]}>{children}</Panel>;
 };
 
-/** A titled modal, visible while mounted. `placement` is "center" (dialogs) or "bottom" (forms). */
-export const ModalPanel = ({ title, placement = "center", onClose, children }) => {
+/**
+ * A titled modal, visible while mounted. `placement` is "center" (dialogs) or "bottom" (forms). A
+ * `preview` stays above the content or beside it, and scrolls with it only in a short portrait window.
+ */
+export const ModalPanel = ({ title, placement = "center", preview, onClose, children }) => {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
 	const entryProgress = useSharedValue(useReducedMotion() ? 1 : 0);
 	const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
-	const { isLandscapePhone } = useWindowClass();
+	const { isLandscapePhone, isShort } = useWindowClass();
 	const isSheet = placement === "bottom";
 	const Frame = isSheet ? SheetFrame : DialogFrame;
 	// Above a landscape keyboard, a fixed title would leave no room for a field and its error.
 	const isTitleFixed = !(isSheet && isLandscapePhone);
+	const isPreviewPinned = Boolean(preview) && (isLandscapePhone || !isShort);
 
 	useEffect(() => {
 		entryProgress.set(withTiming(1, ENTRY_CONFIG));
@@ -99,14 +103,17 @@ export const ModalPanel = ({ title, placement = "center", onClose, children }) =
 					>
 						<Frame entryProgress={entryProgress} onClose={onClose}>
 							{isTitleFixed && titleRow}
-							<ScrollView keyboardShouldPersistTaps="handled">
+							<View style={[styles.body, isPreviewPinned && isLandscapePhone && styles.row]}>
+{isPreviewPinned && <View style={[isLandscapePhone ? styles.sidePreview : styles.topPreview, { borderColor: palette.borderColor }]}>{preview}</View>}
+<ScrollView keyboardShouldPersistTaps="handled">
 								{!isTitleFixed && titleRow}
 								<View
 									style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}
 								>
-									{children}
+{!isPreviewPinned && preview}
+{children}
 								</View>
-							</ScrollView>
+							</ScrollView></View>
 						</Frame>
 					</KeyboardAvoidingView>
 				</Animated.View>
@@ -124,6 +131,10 @@ const styles = StyleSheet.create({
 	dialog: { width: "100%", maxWidth: 480 },
 	sheetFrame: { width: "100%", maxWidth: 600, flexShrink: 1 },
 	sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+	body: { flexShrink: 1 },
+	row: { flexDirection: "row" },
+	topPreview: { paddingHorizontal: GUTTER, paddingVertical: 6, borderBottomWidth: 1 },
+	sidePreview: { width: "42%", padding: GUTTER, paddingRight: 0, overflow: "hidden" },
 	titleRow: {
 		flexDirection: "row",
 		alignItems: "center",

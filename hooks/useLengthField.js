@@ -15,7 +15,7 @@ export const useLengthField = ({ limits, initialMm, hint, isMeasured = false }) 
 	const formatInitial = isMeasured ? formatMm : formatDimension;
 	const [initial] = useState({
 		lengthMm: initialMm,
-		text: initialMm ? formatInitial(initialMm) : "",
+		text: Number.isFinite(initialMm) ? formatInitial(initialMm) : "",
 	});
 	const [text, setText] = useState(initial.text);
 	const [isErrorVisible, setIsErrorVisible] = useState(false);

@@ -15,6 +15,7 @@ import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
+import { useSpotAssessment } from "../hooks/useSpotAssessment";
 import { profileChanged } from "../store/profileSlice";
 import { selectCustomSpot, selectProfile, selectScenarioDefaults } from "../store/selectors";
 import { GUTTER } from "../theme/metrics";
@@ -41,6 +42,7 @@ export const InCarSetupScreen = ({ navigation }) => {
 	const scenario = useMemo(() => ({ ...basicScenario, customSpot }), [basicScenario, customSpot]);
 	const hasSpotChoice = activity !== "PracticeLayout";
 	const spotLesson = useDeferredLesson(hasSpotChoice && customSpot ? scenario : null);
+	const { assessment } = useSpotAssessment(scenario);
 	const isImpossible = spotLesson?.plan === null;
 	const spot = { maneuverId, spotSize, customSpotId: customSpot?.id };
 
@@ -60,7 +62,7 @@ export const InCarSetupScreen = ({ navigation }) => {
 			subtitle={t("inCar.intro")}
 			footer={
 				<>
-					{isImpossible && <SpotFitNotice lesson={spotLesson} />}
+					{isImpossible && <SpotFitNotice assessment={assessment} maxFontSizeMultiplier={1.3} />}
 					<View style={[styles.footer, isWide && styles.wideFooter]}>
 						<SafetyCheckbox
 							isChecked={isSafetyConfirmed}

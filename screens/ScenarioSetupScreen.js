@@ -9,9 +9,11 @@ import { MySpotPicker } from "../components/setup/MySpotPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
+import { useScenePreload } from "../components/useScenePreload";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
-import { resolveScenario } from "../simulation";
+import { useSpotAssessment } from "../hooks/useSpotAssessment";
+import { hasSpotSize, resolveScenario } from "../simulation";
 import { scenarioChosen } from "../store/profileSlice";
 import { selectCustomSpot, selectScenarioDefaults } from "../store/selectors";
 
@@ -29,7 +31,10 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 			resolveScenario({ ...lastChoices, maneuverId, spotSize, ...(customSpot && { customSpot }) }),
 		[lastChoices, maneuverId, spotSize, customSpot],
 	);
-	const lesson = useDeferredLesson(scenario);
+	const { assessment, isPending } = useSpotAssessment(scenario);
+	// The assessment leaves its search in a cache, without which planning a small spot would block.
+	const lesson = useDeferredLesson(isPending ? null : scenario);
+	useScenePreload(lesson);
 
 	const isImpossible = lesson?.plan === null;
 
@@ -46,7 +51,7 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 			preview={<LessonPreview lesson={lesson} hasConditions />}
 			footer={
 				<>
-					{isImpossible && <SpotFitNotice lesson={lesson} />}
+					{isImpossible && <SpotFitNotice assessment={assessment} maxFontSizeMultiplier={1.3} />}
 					<ButtonRow>
 						<ActionButton
 							variant="secondary"
@@ -63,8 +68,12 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 				</>
 			}
 		>
-			<SpotSizePicker value={customSpot ? null : spotSize} onChange={handleSpotSizeChange} />
-			<MySpotPicker scenario={scenario} onSelect={setCustomSpotId} />
+			{hasSpotSize(scenario) && (
+				<SpotSizePicker value={customSpot ? null : spotSize} onChange={handleSpotSizeChange} />
+			)}
+			<MySpotPicker scenario={scenario} onSelect={setCustomSpotId}>
+				{assessment?.fit && <SpotFitNotice assessment={assessment} />}
+			</MySpotPicker>
 			<ConditionPickers
 				scenario={scenario}
 				onChange={(choices) => dispatch(scenarioChosen(choices))}

@@ -5,5 +5,5 @@ export { createLesson } from "./lesson";
 export { planManeuver, planRecovery } from "./planner";
 export { ROAD_TESTS } from "./roadTests";
 export * from "./scenario";
-export { findSmallestSpot } from "./smallestSpot";
+export { assessSpot, findSmallestSpot } from "./spotFit";
 export { createVehicle } from "./vehicle";

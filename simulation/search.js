@@ -20,3 +20,10 @@ export const findFirstResult = (items, getResult) => {
 	}
 	return null;
 };
+
+/** A task is a generator that yields between short pieces of work. This runs one without a pause. */
+export const runTask = (task) => {
+	let step = task.next();
+	while (!step.done) step = task.next();
+	return step.value;
+};

@@ -32,6 +32,7 @@ const normalizeLengthText = (text) =>
 		.toLowerCase()
 		.replace(/\s+/g, " ")
 		.replace(/^[ ~≈]+|[ .,]+$/g, "")
+		.replace(/^[.,](?=\d)/, "0.")
 		.replace(/(\d) ?([.,]) ?(?=\d)/g, "$1$2")
 		.replace(/ (\d)[/⁄](\d)\b/g, (fraction, numerator, denominator) => {
 			const digits = FRACTION_DIGITS[`${numerator}/${denominator}`];
@@ -47,11 +48,11 @@ const parseNumber = (numberText, unit) => {
 };
 
 /** Cars and spots measure 1 to 25 m, so the magnitude of a bare number identifies its unit. */
-const inferUnit = (numberText, units) => {
+const inferUnit = (numberText, units, minSubunitCount = 50) => {
 	const value = parseNumber(numberText);
 	if (value >= 1000 || /^\d\D\d{3}$/.test(numberText)) return MILLIMETER;
 	const mainUnit = units === "imperial" ? FOOT : METER;
-	return value < 50 ? mainUnit : mainUnit.subunit;
+	return value < minSubunitCount ? mainUnit : mainUnit.subunit;
 };
 
 /** A gap to a curb is less than 1 m, which identifies the unit of a bare number in the same way. */
@@ -62,7 +63,15 @@ const inferShortUnit = (numberText, units) => {
 	return value < 100 ? CENTIMETER : MILLIMETER;
 };
 
+/** A position along a bay lies between 0 and 9 m, so "30" means centimeters or inches. */
+const inferPositionUnit = (numberText, units) => inferUnit(numberText, units, units === "imperial" ? 18 : 10);
+
 export const isShortRange = ({ max }) => max < METER.sizeMm;
+
+const selectUnitInference = (limits) => {
+	if (isShortRange(limits)) return inferShortUnit;
+	return limits.min === 0 ? inferPositionUnit : inferUnit;
+};
 
 const parseLengthWith = (inferBareUnit, text, units) => {
 	const match = LENGTH_PATTERN.exec(normalizeLengthText(text));
@@ -85,7 +94,7 @@ export const parseLengthMm = (text, units) => parseLengthWith(inferUnit, text, u
 
 /** Returns `{ lengthMm }` within `limits` (millimeters), or `{ errorType }`. */
 export const validateLength = (text, units, { min, max }) => {
-	const lengthMm = parseLengthWith(isShortRange({ max }) ? inferShortUnit : inferUnit, text, units);
+	const lengthMm = parseLengthWith(selectUnitInference({ min, max }), text, units);
 	if (lengthMm === null) return { errorType: "unreadable" };
 
 	const clampedMm = clamp(lengthMm, min, max);

@@ -15,10 +15,10 @@ import { IconButton } from "../IconButton";
 import { ListRow } from "../ListRow";
 import { Panel } from "../Panel";
 import { Section } from "../Section";
-import { MySpotForm } from "./MySpotForm";
+import { MySpotForm } from "./mySpot/MySpotForm";
 
-/** The saved spots that suit the maneuver of `scenario`: gaps at the curb, or bays. */
-export const MySpotPicker = ({ scenario, onSelect }) => {
+/** The saved spots that suit the maneuver of `scenario`: gaps at the curb, or bays. `children` follow them. */
+export const MySpotPicker = ({ scenario, hasLevels = true, onSelect, children }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { ids } = useServices();
@@ -66,7 +66,8 @@ export const MySpotPicker = ({ scenario, onSelect }) => {
 					/>
 				</View>
 			))}
-			{scenario.customSpot && <AppText variant="secondary">{t("mySpot.noUnlock")}</AppText>}
+			{children}
+			{hasLevels && scenario.customSpot && <AppText variant="secondary">{t("mySpot.noUnlock")}</AppText>}
 			<Panel
 				aria-label={t("mySpot.add")}
 				onPress={() => setEditedSpot({ id: ids.createId() })}

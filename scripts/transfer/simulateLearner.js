@@ -5,7 +5,8 @@ import { createRandom } from "../../simulation/random";
 import { DRIVER_ERRORS } from "../../simulation/referencePoints/driverErrors";
 import { followRoutine, getRouteSegments } from "../../simulation/routines/followRoutine";
 import { createReturnLegs } from "../../simulation/routines/recovery";
-import { solveLayout, createLayoutSpace } from "../../simulation/routines/solveLayout";
+import { createLayoutSpace } from "../../simulation/routines/layoutSpace";
+import { solveLayout } from "../../simulation/routines/solveLayout";
 import { createRoutine, createTemplate } from "../../simulation/routines/templates";
 import { createLearner } from "./createLearner";
 

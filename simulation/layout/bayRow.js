@@ -20,7 +20,7 @@ const BAYS_PER_SIDE = 5;
 const MIN_LINE_GAP_M = 0.05;
 const MIN_NEIGHBOR_GAP_M = 0.25;
 const MIN_END_GAP_M = 0.05;
-const FIXTURE_WIDTHS_M = { pillar: 0.36, wall: 0.24 };
+export const FIXTURE_WIDTHS_M = { pillar: 0.36, wall: 0.24 };
 const FIXTURE_CORNER_RADIUS_M = 0.04;
 
 /** The parked cars on each side of the bay, nearest first. Near is the side that is passed first. */
@@ -80,8 +80,8 @@ const parkNeighbor = (row, vehicle, offsetM, rowIndex, variation) => {
 };
 
 /**
- * Returns the obstacles on one side of the bay. A garage has a pillar beyond the first car, unless
- * one stands beside the bay itself.
+ * Returns the obstacles on one side of the bay. A garage has a pillar beyond the first car, or beyond
+ * the last where the bay has its own or was measured without one.
  * @param {BaySide} baySide
  */
 export const createRowSide = (row, { sideSign, roles, bodyStyles }, baySide, variation) => {
@@ -106,7 +106,7 @@ export const createRowSide = (row, { sideSign, roles, bodyStyles }, baySide, var
 			freeOffsetM + halfExtentM,
 		);
 		freeOffsetM = offsetM + halfExtentM + MIN_NEIGHBOR_GAP_M;
-		if (row.isGarage && index === (fixtureType ? roles.length - 1 : 0)) {
+		if (row.isGarage && index === (fixtureType || row.isMeasured ? roles.length - 1 : 0)) {
 			const lineEdgeM = (index + 1.5) * row.widthM - FIXTURE_WIDTHS_M.pillar / 2;
 			addFixture("pillar", Math.max(lineEdgeM, offsetM + halfExtentM + MIN_LINE_GAP_M));
 		}

@@ -5,7 +5,7 @@ import { getSituation, SITUATION_RECORDS } from "../situations";
 import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
 import { createVehicle } from "../vehicle";
 import { mirrorLayout } from "./mirrorLayout";
-import { buildParkingLot } from "./parkingLot";
+import { buildParkingLot, hasFixture } from "./parkingLot";
 import { buildStreet } from "./street";
 import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
 
@@ -46,14 +46,13 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
 
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
-/** @returns {Layout} The geometry of a scenario for the CarModel `car`, as JSON-serializable data. */
-export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) => {
+/** @returns {Layout} The geometry of a scenario for `vehicle`, as JSON-serializable data. */
+export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 	const scenario = resolveScenario(chosenScenario);
 	const task = scenario.roadTestId ? getRoadTestTask(scenario) : null;
 	const maneuver = task?.maneuver ?? getManeuver(scenario.maneuverId);
 	const { siteType } = maneuver;
 	const { aid, customSpot, seed } = scenario;
-	const vehicle = createVehicle(car);
 	const buildSite = (options) =>
 		SITE_BUILDERS[siteType]({
 			maneuver,
@@ -68,7 +67,8 @@ export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) =>
 		? { size, situation: task.site }
 		: { size, customSpot, situation: getSituation(scenario) };
 	const typicalSite = buildSite(options);
-	const plainSizes = listReferenceSizes(siteType, customSpot ? null : size);
+	// A measured bay with its own wall or pillar gets a routine that can use them.
+	const plainSizes = customSpot && hasFixture(customSpot) ? [] : listReferenceSizes(siteType, customSpot ? null : size);
 
 	const rightSideLayout = {
 		scenario,
@@ -86,3 +86,7 @@ export const buildScenarioLayout = (chosenScenario, car, seat = DEFAULT_SEAT) =>
 	};
 	return maneuver.side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
 };
+
+/** @returns {Layout} The same for the CarModel `car`. */
+export const buildScenarioLayout = (scenario, car, seat = DEFAULT_SEAT) =>
+	buildVehicleLayout(scenario, createVehicle(car), seat);

@@ -47,6 +47,7 @@ const COLUMN_TYPE = {
 
 const WALL_TYPE = {
 	shape: "wall",
+	isFixture: true,
 	getFeatures: ({ lengthM, widthM }) =>
 		[1, -1].flatMap((xSign) =>
 			[1, -1].map((ySign) => ({
@@ -62,7 +63,8 @@ export const OBSTACLE_TYPES = {
 	car: VEHICLE_TYPE,
 	van: VEHICLE_TYPE,
 	post: COLUMN_TYPE,
-	pillar: COLUMN_TYPE,
+	// A fixture belongs to the building, so unlike a neighbor it is in the same position every day.
+	pillar: { ...COLUMN_TYPE, isFixture: true },
 	cone: COLUMN_TYPE,
 	// It marks an open end from the sidewalk, so it is a landmark and nothing to keep a gap to.
 	sign: { ...COLUMN_TYPE, isRoadside: true },

@@ -20,8 +20,11 @@ export const BAY_SIDE_RECORDS = {
 	none: { isEmpty: true },
 };
 
+export const hasFixture = ({ leftSide, rightSide }) =>
+	[leftSide, rightSide].some((name) => BAY_SIDE_RECORDS[name]?.fixtureType);
+
 /** Returns the length of a bay that nobody has measured. */
-export const getStandardBayLengthM = (vehicle, neighborStyle) =>
+const getStandardBayLengthM = (vehicle, neighborStyle) =>
 	Math.max(5, (PARKED_SIZES[neighborStyle]?.lengthM ?? 0) + 0.3, vehicle.lengthM + 0.7);
 
 const getBaySize = ({ maneuver, vehicle, size, customSpot }) => {
@@ -74,6 +77,7 @@ export const buildParkingLot = (options) => {
 		angleRad,
 		isPerpendicular: maneuver.bayAngleDeg === 90,
 		isGarage,
+		isMeasured: Boolean(customSpot),
 	};
 	const spot = {
 		...getRowPoint(row, 0, -depthM / 2),

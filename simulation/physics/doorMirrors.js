@@ -33,3 +33,6 @@ export const getBoxAtMirrorHeight = (obstacle, { bottomZ }) => {
 	const { x, y } = toWorldPoint(obstacle, { x: (cowlX + deckX - frontX - rearX) / 2, y: 0 });
 	return { ...obstacle, x, y, lengthM: cowlX - deckX, widthM: 2 * cabinHalfWidthM };
 };
+
+/** Returns `layout` for a driver who folds the mirrors in before they reach anything. */
+export const foldMirrors = (layout) => ({ ...layout, vehicle: { ...layout.vehicle, areMirrorsFolded: true } });

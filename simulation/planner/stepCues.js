@@ -1,4 +1,5 @@
 import { normalizeAngle, toDegrees } from "../geometry/angles";
+import { getTargetType } from "../layout/elements";
 import { getCuePoint, getTaughtCue, isCueVisible } from "../routines/cues";
 import {
 	findAlignmentSubject,
@@ -33,7 +34,8 @@ const ALIGNMENT_FEATURE_IDS = { curb: "curb", bay: "bayLines", lane: "road" };
 const describeCue = (space, cue, { endPose, segments }) => {
 	const { cueType, sightLine, featureId, targetId, gapM } = cue;
 	if (sightLine && space.features.has(featureId)) {
-		const { obstacleType } = space.features.get(featureId).obstacle ?? {};
+		const feature = space.features.get(featureId);
+		const { obstacleType } = feature.obstacle ?? feature;
 		return {
 			cueType,
 			featureId,
@@ -43,7 +45,8 @@ const describeCue = (space, cue, { endPose, segments }) => {
 		};
 	}
 	if (targetId) {
-		const curbType = space.targets[targetId].curbProbes[0]?.curb.isHigh ? "highCurb" : undefined;
+		const curb = space.targets[targetId].curbProbes[0]?.curb;
+		const curbType = curb?.isHigh ? getTargetType(curb) : undefined;
 		// A bay has no car in front or behind.
 		const isBayNeighbor =
 			space.layout.siteType === "lot" && space.targets[targetId].shapes.length > 0;
@@ -62,7 +65,7 @@ const describeCue = (space, cue, { endPose, segments }) => {
 	}
 	return sightLine || cueType === "geometric"
 		? { cueType: "distance", distanceM: Math.abs(segments[0].distanceM) }
-		: { cueType };
+		: { cueType, gapM };
 };
 
 const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) => {

@@ -6,7 +6,7 @@
 // `spread` is how far the feature moves from one street or lot to the next.
 import { toDegrees, toRadians } from "../geometry/angles";
 import { getPointClearanceM } from "../geometry/boxes";
-import { toWorldPoint } from "../geometry/frames";
+import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
 import { findMinimum } from "../search";
 
@@ -14,6 +14,11 @@ const NO_SPREAD = { x: 0, y: 0 };
 /** An obstacle further than this from an anchor does not provide its feature. */
 const MAX_ANCHOR_DISTANCE_M = 1.2;
 const BAY_WIDTH_SPREAD_M = 0.15;
+/** Above the roofs of most cars. */
+const FIXTURE_EDGE_Z = 1.65;
+const MAX_FIXTURE_BAY_COUNT = 2;
+/** A tall edge is easier to find than paint between parked cars, so the ranking favors it. */
+const FIXTURE_COST = -1;
 const CURB_LENGTH_M = 400;
 
 /** An anchor is where the obstacle is expected, and the name and direction of the feature to take. */
@@ -118,6 +123,22 @@ const createBayLineFeatures = ({ lineNumber, x1, y1, x2, y2 }) => {
 	];
 };
 
+/** Returns the corner toward the aisle and the bay of the nearest wall or pillar on each side. */
+const findFixtureFeatures = (site) => {
+	const bay = getBayFrame(site);
+	return Object.entries({ nearFixture: -1, farFixture: 1 }).flatMap(([owner, sideSign]) => {
+		const getOffsetM = (box) => sideSign * toLocalPoint(bay, box).y;
+		const obstacle = findMinimum(
+			site.obstacles.filter((box) => OBSTACLE_TYPES[box.obstacleType].isFixture && getOffsetM(box) > 0),
+			getOffsetM,
+		);
+		if (!obstacle || getOffsetM(obstacle) > MAX_FIXTURE_BAY_COUNT * bay.widthM) return [];
+		const corner = { x: -obstacle.lengthM / 2, y: (-sideSign * obstacle.widthM) / 2, z: FIXTURE_EDGE_Z };
+		const spread = { x: (BAY_WIDTH_SPREAD_M * getOffsetM(obstacle)) / bay.widthM, y: 0 };
+		return [{ id: `${owner}.innerEdge`, obstacle, point: toWorldPoint(obstacle, corner), spread, cost: FIXTURE_COST }];
+	});
+};
+
 /** Returns the features of `layout` by id. */
 export const collectFeatures = (layout) => {
 	const curbLine = {
@@ -128,7 +149,8 @@ export const collectFeatures = (layout) => {
 	};
 	const features = [
 		{ id: "road", spread: NO_SPREAD },
-		{ id: "curb", line: curbLine, spread: NO_SPREAD },
+		{ id: "curb", line: curbLine, obstacleType: layout.curbs[0].obstacleType, spread: NO_SPREAD },
+		...findFixtureFeatures(layout),
 		...findAnchorFeatures(layout, ANCHOR_GETTERS[layout.siteType](layout)),
 		...layout.obstacles.flatMap(createRoadsideFeatures),
 		...layout.markings

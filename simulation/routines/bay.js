@@ -185,6 +185,8 @@ const createTemplate = (space, parameters) => {
 			{
 				ruleId: "findTurn",
 				featureIds: [
+					"farFixture.innerEdge",
+					"nearFixture.innerEdge",
 					...lineIds.flatMap((id) => [id, `${id}.aisleEnd`]),
 					direction < 0 ? "farNeighbor.outerCorner" : "nearNeighbor.outerCorner",
 				],
@@ -227,7 +229,7 @@ const createTemplate = (space, parameters) => {
 				errorScaleM: 0.4,
 				getDistanceM: (pose) => direction * EXTRA_DEPTH_M - toLocalPoint(layout.targetPose, pose).x,
 			},
-		],
+		].filter(({ ruleId }) => !rules[ruleId].cue),
 	};
 };
 

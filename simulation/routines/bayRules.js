@@ -80,9 +80,18 @@ const estimateLineGaps = ({ layout, vehicle }, pose, estimateM) => {
 	};
 };
 
+/** In a garage the gap to the wall ends the maneuver. Outdoors this is undefined, and a cue is fitted. */
+const createEndWallCue = ({ layout: { ceilingHeightM, spot }, vehicle }) => {
+	if (!ceilingHeightM) return undefined;
+	const { shoeLength, handLength } = MEASURES_M;
+	const hasRoom = spot.lengthM - vehicle.lengthM >= shoeLength + handLength;
+	return createStop("curb", hasRoom ? shoeLength : handLength).cue;
+};
+
 /** Returns the rules from the first turn on. The entry rule's own `next` leads into them. */
 export const createBayRules = (space, direction, gapM) => {
 	const [innerId, outerId] = direction < 0 ? ["front", "rear"] : ["rear", "front"];
+	const wallCue = createEndWallCue(space);
 	const turnStops = [
 		createStop(outerId, gapM, "correct"),
 		createStop(innerId, MEASURES_M.handWidth, "clearCorner"),
@@ -118,9 +127,10 @@ export const createBayRules = (space, direction, gapM) => {
 			next: "straighten",
 		}),
 		enterBay: createRule("enterBay", direction, 0, {
+			cue: wallCue,
 			stops: [
 				createStop("neighbors", MEASURES_M.handWidth, "checkNeighbors"),
-				...(space.layout.curbs[0].isHigh
+				...(space.layout.curbs[0].isHigh && !wallCue
 					? [createStop("curb", MEASURES_M.handLength, "checkLines")]
 					: []),
 			],

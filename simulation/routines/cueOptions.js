@@ -55,7 +55,8 @@ export const listCueOptions = (space, stage, { direction }) => {
 			)
 			.map((sightLine) => ({
 				cue: { cueType, sightLine, featureId },
-				cost: rank * FEATURE_RANK_COST + (sightLine.offsetM ? OFFSET_COST : 0),
+				cost:
+					(feature.cost ?? 0) + rank * FEATURE_RANK_COST + (sightLine.offsetM ? OFFSET_COST : 0),
 				errorCost: ERROR_COST_PER_RAD * (sightLine.partErrorRad + sightLine.offsetErrorRad),
 			}));
 	});

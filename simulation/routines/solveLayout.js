@@ -1,9 +1,11 @@
-import { mirrorLayout } from "../layout/mirrorLayout";
-import { mirrorName } from "../maneuvers";
+import { runTask } from "../search";
+import { adoptWitness } from "./adoptWitness";
 import { adaptFit, applyFit, findCheapEnough } from "./applyFit";
 import { fitCues } from "./fitCues";
-import { createSights, createSpace } from "./space";
+import { createLayoutSpace, getCached, getSights, toRightSideGeometry } from "./layoutSpace";
+import { createSpace } from "./space";
 import { createTemplate, END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
+import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
 
 /**
  * @typedef {object} Solution With the spot on the right, whatever the layout's side.
@@ -12,46 +14,6 @@ import { createTemplate, END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } fro
  * @property {object} routine That of the ideal path, for followRoutine.
  * @property {import("./followRoutine").Route} route The ideal path.
  */
-
-const MAX_CACHE_SIZE = 48;
-
-const cache = new Map();
-
-/** `geometry` is all that `compute` may read, so no other input can make a cached value wrong. */
-const getCached = (name, geometry, compute) => {
-	const key = name + JSON.stringify(geometry);
-	const value = cache.has(key) ? cache.get(key) : compute(geometry);
-	cache.delete(key);
-	cache.set(key, value);
-	if (cache.size > MAX_CACHE_SIZE) cache.delete(cache.keys().next().value);
-	return value;
-};
-
-/** A left-side maneuver is the mirror image of a right-side one, driven from the other seat. */
-const toRightSideGeometry = (layout) => {
-	const isMirrored = layout.roadSign < 0;
-	const {
-		scenario,
-		aid,
-		ruleSet,
-		minSignalLeadS,
-		seat,
-		maneuver: { id, side, ...maneuver },
-		...geometry
-	} = isMirrored ? mirrorLayout(layout) : layout;
-	return {
-		...geometry,
-		maneuver: { ...maneuver, side: "right" },
-		seat: {
-			...seat,
-			wheelSide: isMirrored ? mirrorName(seat.wheelSide) : seat.wheelSide,
-			isCurbMirrorTilted: true,
-		},
-	};
-};
-
-const getSights = ({ maneuver, seat, vehicle }) =>
-	getCached("sights", { maneuver, seat, vehicle }, createSights);
 
 const fitSite = (layout) => {
 	const space = createSpace(layout, getSights(layout));
@@ -113,11 +75,20 @@ const solveGeometry = (geometry) => {
 	};
 };
 
+const solveSite = (layout) => getCached("solution", toRightSideGeometry(layout), solveGeometry);
+
+const solveMeasuredSpot = (layout) => {
+	const witness = runTask(findWitness(layout));
+	if (!witness || (witness.areMirrorsFolded && !layout.vehicle.areMirrorsFolded)) return null;
+	const solution = solveSite(layout);
+	// The witness has the typical neighbors, so its path proves nothing beside seeded ones.
+	if (solution || Number.isInteger(layout.scenario.seed)) return solution;
+	return adoptWitness(
+		createLayoutSpace(layout),
+		createLayoutSpace(buildWitnessLayout(layout, witness)),
+	);
+};
+
 /** @returns {Solution | null} Null when the spot is impossible. */
 export const solveLayout = (layout) =>
-	getCached("solution", toRightSideGeometry(layout), solveGeometry);
-
-export const createLayoutSpace = (layout) => {
-	const geometry = toRightSideGeometry(layout);
-	return createSpace(geometry, getSights(geometry));
-};
+	isMeasured(layout) ? getCached("measured", layout, solveMeasuredSpot) : solveSite(layout);

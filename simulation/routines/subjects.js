@@ -16,6 +16,7 @@ const OBSTACLE_GAZES = {
 	reverse: ["mirrorL", "mirrorR", "interior", ...FORWARD_GAZES, "shoulderR", "shoulderL"],
 };
 const CURB_OFFSETS_M = [0.4, 0.2, 0.1, 0, 0.8, 1.2, 2, 3, 5, 8, 12, 20];
+const MAX_WALL_SUBJECT_Z = 1.1;
 const LINE_FRACTIONS = [0.5, 0.75, 0.95, 0.3];
 /** From the nearest point of an obstacle toward its middle: the fraction of the way, and the height. */
 const OBSTACLE_SAMPLES = [
@@ -40,7 +41,7 @@ const findSubject = (space, pose, direction, gazes, features) => {
 const getCurbFeatures = (curb, { x }, signs) =>
 	CURB_OFFSETS_M.flatMap((offsetM) =>
 		signs.map((sign) => ({
-			point: { x: x + sign * offsetM, y: curb.y, z: curb.isHigh ? curb.heightM : 0 },
+			point: { x: x + sign * offsetM, y: curb.y, z: curb.isHigh ? Math.min(curb.heightM, MAX_WALL_SUBJECT_Z) : 0 },
 		})),
 	);
 

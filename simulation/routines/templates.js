@@ -1,5 +1,6 @@
 import { isParked } from "../rules/passChecks";
 import { measurePose } from "../rules/passLimits";
+import { runTask } from "../search";
 import { BAY_TEMPLATE } from "./bay";
 import { countRouteCorrections, followRoutine } from "./followRoutine";
 import { FORWARD_PARALLEL_TEMPLATE } from "./forwardParallel";
@@ -88,19 +89,31 @@ export const getRouteCost = ({ layout }, route) => {
 	);
 };
 
-/** Returns `{ parameters, template, route, cost }` for the best template of `space`, or null. */
-export const findTemplate = (space) => {
+/** Each trial's `run()` drives one template exactly and returns `{ parameters, template, route, cost }`. */
+export const listTemplateTrials = (space) =>
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space).map((parameters) => ({
+		parameters,
+		run: () => {
+			const template = createTemplate(space, parameters);
+			const route = followRoutine(space, createRoutine(template, template.sideGaps[0].sideGapM));
+			return { parameters, template, route, cost: getRouteCost(space, route) };
+		},
+	}));
+
+/** A task that returns the result of the best trial of `space`, or null. */
+export function* searchTemplates(space) {
 	let best = null;
 	let bestCost = Infinity;
-	for (const parameters of TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space)) {
+	for (const { parameters, run } of listTemplateTrials(space)) {
 		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
 		if (bestCost <= minCorrectionCount + extraCost) continue;
-		const template = createTemplate(space, parameters);
-		const route = followRoutine(space, createRoutine(template, template.sideGaps[0].sideGapM));
-		const cost = getRouteCost(space, route);
-		if (cost + extraCost >= bestCost) continue;
-		best = { parameters, template, route, cost };
-		bestCost = cost + extraCost;
+		yield;
+		const result = run();
+		if (result.cost + extraCost >= bestCost) continue;
+		best = result;
+		bestCost = result.cost + extraCost;
 	}
 	return best;
-};
+}
+
+export const findTemplate = (space) => runTask(searchTemplates(space));

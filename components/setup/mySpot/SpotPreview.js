@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DIFFICULTY_STYLES } from "../../../theme/spotFit";
+import { AppText } from "../../AppText";
+import { StatusBadge } from "../../StatusBadge";
+import { SpotDrawing } from "./SpotDrawing";
+
+const FitBadges = ({ fit }) => {
+	const { t } = useTranslation();
+	if (!fit) return <StatusBadge tone="error" icon="close-circle" label={t("mySpot.tooSmall")} />;
+
+	return (
+		<>
+			<StatusBadge {...DIFFICULTY_STYLES[fit.difficulty]} label={t(`mySpot.difficulty.${fit.difficulty}`)} />
+			<StatusBadge label={t("names.moveCount", { count: fit.moveCount })} />
+		</>
+	);
+};
+
+/** The live drawing of the form, and the short answer below it. */
+export const SpotPreview = ({ scenario, spotFields: { draftSpot, fields }, assessment, isPending }) => {
+	const { t } = useTranslation();
+
+	return (
+		<View style={styles.preview}>
+			<SpotDrawing
+				scenario={scenario}
+				customSpot={draftSpot}
+				lengthMm={fields.lengthMm.lengthMm}
+				widthMm={fields.widthMm.lengthMm}
+				depthMm={fields.depthMm.lengthMm}
+				aisleMm={fields.aisleMm.lengthMm}
+				style={draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing}
+			/>
+			<View style={styles.answer}>
+				{assessment && !isPending ? (
+					<FitBadges fit={assessment.fit} />
+				) : (
+					<AppText variant="secondary">{t(isPending ? "mySpot.checking" : "mySpot.incomplete")}</AppText>
+				)}
+			</View>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	preview: { gap: 6 },
+	bayDrawing: { height: 168 },
+	gapDrawing: { height: 130 },
+	answer: { minHeight: 26, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+});

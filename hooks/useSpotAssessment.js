@@ -1,0 +1,37 @@
+import { useEffect, useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+import { assessSpot } from "../simulation";
+import { selectActiveCar, selectSeat } from "../store/selectors";
+
+/** After this much work, input and rendering get their turn. */
+const SLICE_DURATION_MS = 12;
+
+/**
+ * Assesses the memoized `customSpot` for the active car and seat, in time slices. `assessment` is
+ * null without a spot, and while `isPending` it is that of the previous one.
+ */
+export const useSpotAssessment = ({ maneuverId, customSpot }) => {
+	const car = useSelector(selectActiveCar);
+	const seat = useSelector(selectSeat);
+	const inputs = useMemo(
+		() => (customSpot ? [{ maneuverId, customSpot }, car, seat] : null),
+		[maneuverId, customSpot, car, seat],
+	);
+	const [result, setResult] = useState({ inputs: null, assessment: null });
+
+	useEffect(() => {
+		if (!inputs) return undefined;
+		const task = assessSpot(...inputs);
+		const runSlice = () => {
+			const deadlineMs = performance.now() + SLICE_DURATION_MS;
+			let step = task.next();
+			while (!step.done && performance.now() < deadlineMs) step = task.next();
+			if (step.done) setResult({ inputs, assessment: step.value });
+			else timeoutId = setTimeout(runSlice);
+		};
+		let timeoutId = setTimeout(runSlice);
+		return () => clearTimeout(timeoutId);
+	}, [inputs]);
+
+	return { assessment: inputs && result.assessment, isPending: Boolean(inputs) && inputs !== result.inputs };
+};

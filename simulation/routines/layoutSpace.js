@@ -1,0 +1,41 @@
+import { mirrorLayout } from "../layout/mirrorLayout";
+import { mirrorName } from "../maneuvers";
+import { createCache } from "./cache";
+import { createSights, createSpace } from "./space";
+
+const cache = createCache(48);
+
+/** `geometry` is all that `compute` may read, so no other input can make a cached value wrong. */
+export const getCached = (name, geometry, compute) =>
+	cache.get(name + JSON.stringify(geometry), () => compute(geometry));
+
+/** A left-side maneuver is the mirror image of a right-side one, driven from the other seat. */
+export const toRightSideGeometry = (layout) => {
+	const isMirrored = layout.roadSign < 0;
+	const {
+		scenario,
+		aid,
+		ruleSet,
+		minSignalLeadS,
+		seat,
+		maneuver: { id, side, ...maneuver },
+		...geometry
+	} = isMirrored ? mirrorLayout(layout) : layout;
+	return {
+		...geometry,
+		maneuver: { ...maneuver, side: "right" },
+		seat: {
+			...seat,
+			wheelSide: isMirrored ? mirrorName(seat.wheelSide) : seat.wheelSide,
+			isCurbMirrorTilted: true,
+		},
+	};
+};
+
+export const getSights = ({ maneuver, seat, vehicle }) =>
+	getCached("sights", { maneuver, seat, vehicle }, createSights);
+
+export const createLayoutSpace = (layout) => {
+	const geometry = toRightSideGeometry(layout);
+	return createSpace(geometry, getSights(geometry));
+};
