@@ -51,7 +51,7 @@ export const PracticeLayoutScreen = ({ route }) => {
 		<InCarScreenLayout
 			title={t("practiceLayout.title")}
 			maneuverId={maneuverId}
-			preview={<MarkerDiagram layout={layout} markers={markers} />}
+			preview={<MarkerDiagram layout={layout} points={markers.points} />}
 		>
 			{roadTestOptions.length > 0 && (
 				<Section title={t("practiceLayout.size")}>

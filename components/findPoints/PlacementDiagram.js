@@ -9,8 +9,9 @@ import { DiagramPath } from "../diagrams/DiagramPath";
 import { DiagramMeasure, GroundDiagram } from "../inCar/GroundDiagram";
 
 const CAR_POSE = { x: 0, y: 0, headingRad: 0 };
-const MARGIN_M = { x: 1.9, y: 0.8 };
 export const ROPE_END_NAMES = ["A", "B"];
+
+const getLabelSign = ({ forwardM }) => (forwardM < 0 ? -1 : 1);
 
 /** The tape from the tire to one position. Each label lies outside the corner that the two runs make. */
 const TapeRuns = ({ position }) => {
@@ -29,7 +30,7 @@ const TapeRuns = ({ position }) => {
 				<DiagramMeasure
 					from={corner}
 					to={point}
-					side={{ x: forwardM < 0 ? -1 : 1, y: 0 }}
+					side={{ x: getLabelSign(position), y: 0 }}
 					label={formatLength(outwardM)}
 				/>
 			)}
@@ -48,7 +49,7 @@ export const PlacementDiagram = ({ vehicle, placement }) => {
 	return (
 		<GroundDiagram
 			points={[...getCornerCenters(vehicle), ...points]}
-			marginM={MARGIN_M}
+			labelSign={getLabelSign(positions[0])}
 			label={t("findPoints.diagram", {
 				summary: summarizePlacement(placement, { t, ...unitFormat }),
 			})}

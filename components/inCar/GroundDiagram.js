@@ -1,35 +1,52 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { G, Rect, Text } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
-import { useWindowClass } from "../../hooks/useWindowClass";
 import { PANEL_RADIUS } from "../../theme/metrics";
 import { TEXT_STYLES } from "../../theme/typography";
+import { useFrameSize } from "../cues/useFrameSize";
 import { DiagramPath } from "../diagrams/DiagramPath";
 import { LayoutDiagram } from "../diagrams/LayoutDiagram";
+import { createProjection } from "../diagrams/projection";
 import { useProjection } from "../diagrams/ProjectionContext";
 import { formatSvg } from "../diagrams/svgPaths";
 
 const EMPTY_LOT = { curbs: [], markings: [], obstacles: [], scenario: {} };
 const LABEL_SIZE_PT = { character: 7.2, padding: 12, height: 22, gap: 11 };
 
-/** A drawing of bare ground that shows all of `points`, with `marginM` around them. */
-export const GroundDiagram = ({ points, marginM, ...diagramProps }) => {
-	const { isShort } = useWindowClass();
-	const [xValues, yValues] = ["x", "y"].map((axis) => points.map((point) => point[axis]));
-	const region = {
-		minX: Math.min(...xValues) - marginM.x,
-		maxX: Math.max(...xValues) + marginM.x,
-		minY: Math.min(...yValues) - marginM.y,
-		maxY: Math.max(...yValues) + marginM.y,
+const MARGINS_PT = { labelSide: 78, otherSide: 24, vertical: 38 };
+
+/** Returns the region that leaves MARGINS_PT around `points` in a view of `size`. */
+const getRegion = (points, { width, height }, labelSign) => {
+	const { labelSide, otherSide, vertical } = MARGINS_PT;
+	const [[minX, maxX], [minY, maxY]] = ["x", "y"].map((axis) => {
+		const values = points.map((point) => point[axis]);
+		return [Math.min(...values), Math.max(...values)];
+	});
+	const { scale } = createProjection(
+		{ minX, maxX, minY, maxY },
+		{ width: width - labelSide - otherSide, height: height - 2 * vertical },
+	);
+	return {
+		minX: minX - (labelSign < 0 ? labelSide : otherSide) / scale,
+		maxX: maxX + (labelSign < 0 ? otherSide : labelSide) / scale,
+		minY: minY - vertical / scale,
+		maxY: maxY + vertical / scale,
 	};
+};
+
+/** A drawing of bare ground around `points`, with room for a label on the left or, by default, the right. */
+export const GroundDiagram = ({ points, labelSign = 1, ...diagramProps }) => {
+	const [size, handleLayout] = useFrameSize();
 
 	return (
-		<LayoutDiagram
-			layout={EMPTY_LOT}
-			region={region}
-			style={[styles.diagram, { height: isShort ? 200 : 230 }]}
-			{...diagramProps}
-		/>
+		<View onLayout={handleLayout}>
+			<LayoutDiagram
+				layout={EMPTY_LOT}
+				region={size && getRegion(points, size, labelSign)}
+				style={styles.diagram}
+				{...diagramProps}
+			/>
+		</View>
 	);
 };
 
@@ -69,5 +86,5 @@ export const DiagramMeasure = ({ from, to, side, label }) => {
 };
 
 const styles = StyleSheet.create({
-	diagram: { borderRadius: PANEL_RADIUS },
+	diagram: { height: 224, borderRadius: PANEL_RADIUS },
 });

@@ -11,7 +11,6 @@ import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { DiagramPath } from "../diagrams/DiagramPath";
 import { DiagramMeasure, GroundDiagram } from "./GroundDiagram";
 
-const MARGIN_FRACTIONS = { x: 0.22, y: 0.24 };
 const BASELINE_POINTS = [
 	{ x: -40, y: 0 },
 	{ x: 60, y: 0 },
@@ -23,8 +22,8 @@ const getSide = (points, index) => {
 	return { from, to, side: normalizeVector(subtractPoints(to, next)) };
 };
 
-/** The four `markers` of getPracticeMarkers around the parked car, on the line of the curb or the aisle. */
-export const MarkerDiagram = ({ layout, markers: { box, points } }) => {
+/** The four `points` of getPracticeMarkers around the parked car, on the line of the curb or the aisle. */
+export const MarkerDiagram = ({ layout, points }) => {
 	const { t } = useTranslation();
 	const { formatLength } = useUnitFormat();
 	// Of two opposite sides, the one away from the road, or else the right one, has the label.
@@ -34,14 +33,9 @@ export const MarkerDiagram = ({ layout, markers: { box, points } }) => {
 			({ side }) => layout.roadSign * side.y - side.x,
 		),
 	);
-	const labelPoint = { x: box.x + box.lengthM * 0.7, y: box.y };
 
 	return (
-		<GroundDiagram
-			points={[...points, labelPoint]}
-			marginM={{ x: MARGIN_FRACTIONS.x * box.lengthM, y: MARGIN_FRACTIONS.y * box.lengthM }}
-			label={t("practiceLayout.diagram")}
-		>
+		<GroundDiagram points={points} label={t("practiceLayout.diagram")}>
 			<DiagramPath
 				points={BASELINE_POINTS}
 				color="marking"

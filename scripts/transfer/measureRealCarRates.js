@@ -5,8 +5,8 @@ import { measureRates } from "./measureRates";
 import { createOwnMarksAdapter, MEASURING_ERRORS } from "./ownMarks";
 import { createRealCarAdapter, createRealSights, drawDeviations } from "./realCar";
 
-const createMarksMethod = (options) => (lesson, deviations, random) =>
-	createOwnMarksAdapter(lesson, deviations, { ...options, random });
+const createMarksMethod = (errors, markType) => (lesson, deviations, random) =>
+	createOwnMarksAdapter(lesson, deviations, { random, errors, markType });
 
 /** What the learner drives by. Each returns the `adaptRoutine` for one car. */
 const METHODS = {
@@ -15,9 +15,10 @@ const METHODS = {
 		const demo = solveLayout(layout);
 		return createRealCarAdapter(demo, createRealSights(demo, deviations));
 	},
-	tape: createMarksMethod({ errors: MEASURING_ERRORS.tape }),
-	tapeWithoutEdges: createMarksMethod({ errors: MEASURING_ERRORS.tape, ignoresEdges: true }),
-	paces: createMarksMethod({ errors: MEASURING_ERRORS.paces }),
+	tape: createMarksMethod(MEASURING_ERRORS.tape, "nearestEdge"),
+	tapeAndStickers: createMarksMethod(MEASURING_ERRORS.tape, "sticker"),
+	tapeWithoutEdges: createMarksMethod(MEASURING_ERRORS.tape, "unmarked"),
+	paces: createMarksMethod(MEASURING_ERRORS.paces, "nearestEdge"),
 };
 
 /** For one `seed`, every method gets the same cars, deviations and streets. */

@@ -110,6 +110,20 @@ const getEdgeErrors = (view, line) => {
 		: null;
 };
 
+/** A sticker is an edge, and it is put on with the error of lining up two edges. */
+const STICKER_ERRORS = {
+	partErrorRad: DRIVER_ERRORS.edgeRad,
+	offsetErrorRad: DRIVER_ERRORS.edgeRad,
+};
+
+/** Each returns the errors of a mark's sight line, or null for those of an unmarked position. */
+const MARK_ERRORS = {
+	nearestEdge: getEdgeErrors,
+	sticker: (view, line) =>
+		WINDOW_GAZES.includes(line.gaze) ? STICKER_ERRORS : getEdgeErrors(view, line),
+	unmarked: () => null,
+};
+
 /**
  * The app has the driver raise a tilted mirror until it shows the foot of the object, and set one whose
  * cue is the top of the glass so that the foot only just shows.
@@ -119,11 +133,11 @@ const listMirrorRaisesRad = (placements) =>
 		toRadians,
 	);
 
-const createMarkLine = (view, { partId, offsetM, onlyCueType }, { gaze, point }, ignoresEdges) => {
+const createMarkLine = (view, { partId, offsetM, onlyCueType }, { gaze, point }, markType) => {
 	const line = createSightLine(view, { id: partId, gaze, point });
 	return {
 		...line,
-		...(!ignoresEdges && getEdgeErrors(view, line)),
+		...MARK_ERRORS[markType](view, line),
 		offsetM,
 		onlyCueType,
 		groundPoint: point,
@@ -132,10 +146,10 @@ const createMarkLine = (view, { partId, offsetM, onlyCueType }, { gaze, point },
 
 /**
  * Returns the `adaptRoutine` of a driver who has found the points of `lesson` in a car with `deviations`,
- * with one of MEASURING_ERRORS. A point that they cannot see keeps its taught words. With `ignoresEdges`,
- * every mark is an unmarked position.
+ * with one of MEASURING_ERRORS. A point that they cannot see keeps its taught words.
+ * `markType` is a key of MARK_ERRORS.
  */
-export const createOwnMarksAdapter = (lesson, deviations, { random, errors, ignoresEdges }) => {
+export const createOwnMarksAdapter = (lesson, deviations, { random, errors, markType }) => {
 	const demo = solveLayout(lesson.layout);
 	const placements = listCuePlacements(lesson).map(({ positions, ...placement }) => ({
 		...placement,
@@ -150,7 +164,7 @@ export const createOwnMarksAdapter = (lesson, deviations, { random, errors, igno
 			const { sightLine } = getTaughtCue(demo.route.legs[index].cue);
 			const observation = OBSERVERS[objectType](view, sightLine.gaze, points);
 			return observation
-				? { ruleId, sightLine: createMarkLine(view, sightLine, observation, ignoresEdges) }
+				? { ruleId, sightLine: createMarkLine(view, sightLine, observation, markType) }
 				: [];
 		});
 
