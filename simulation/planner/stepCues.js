@@ -25,13 +25,15 @@ import { findCameraCue } from "./cameraCue";
  * @property {"before" | "at" | "past"} [timing] Where the line is relative to that bar.
  * @property {number} [gapM]
  * @property {number} [distanceM]
- * @property {number} [angleDeg] The car's angle to the road, or for "angle" in a bay to its lines.
+ * @property {number} [angleDeg] The car's angle to the road, or for "angle" in a fix to its final direction.
  */
 
 const ALIGNMENT_FEATURE_IDS = { curb: "curb", bay: "bayLines", lane: "road" };
 
+const toStatedDegrees = (angleRad) => Math.round(Math.abs(toDegrees(normalizeAngle(angleRad))));
+
 /** Returns what a caption says of `cue`. */
-const describeCue = (space, cue, { endPose, segments }) => {
+const describeCue = (space, cue, { rule, endPose, segments }) => {
 	const { cueType, sightLine, featureId, targetId, gapM } = cue;
 	if (sightLine && space.features.has(featureId)) {
 		const feature = space.features.get(featureId);
@@ -56,6 +58,10 @@ const describeCue = (space, cue, { endPose, segments }) => {
 			obstacleType: findNearestObstacle(space, targetId, endPose)?.obstacleType ?? curbType,
 			gapM,
 		};
+	}
+	if (cueType === "angle") {
+		const baseRad = rule.fixId ? 0 : space.layout.targetPose.headingRad;
+		return { cueType, angleDeg: toStatedDegrees(baseRad + cue.angleRad) };
 	}
 	if (cueType === "parallel") {
 		return {
@@ -117,16 +123,14 @@ export const createStepCues = (space, leg, aid) => {
 		isReversing &&
 		hasAid({ aid }, "guidelines") &&
 		findCameraCue(space.vehicle, space.features.get(cue.featureId).line, leg);
-	const angleRad =
-		rule.fixId && cue.cueType === "angle" ? cue.angleRad : normalizeAngle(endPose.headingRad);
 
 	return {
 		gaze,
 		cue: {
+			angleDeg: toStatedDegrees(endPose.headingRad),
 			...describeCue(space, cue, leg),
 			featurePoint: point,
 			partPoint,
-			angleDeg: Math.round(Math.abs(toDegrees(angleRad))),
 		},
 		stopCues: [rule.cue, ...rule.stops.map((stop) => stop.cue)]
 			.filter((other) => other !== leg.cue && hasTarget(space, other))

@@ -11,7 +11,7 @@ import { createRoutine, getRouteCost, PASSING_EXTRA_COST } from "./templates";
  */
 
 const MAX_TRIAL_COUNT = 8;
-const MAX_SIDE_GAP_TRIAL_COUNT = 3;
+export const MAX_SIDE_GAP_TRIAL_COUNT = 3;
 /** Where no visible cue is near a turn, the ranking tries again with these. */
 const WIDE_TOLERANCE_FACTOR = 2.5;
 const NO_CUE_COST = 100;

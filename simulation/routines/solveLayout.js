@@ -1,7 +1,7 @@
 import { runTask } from "../search";
 import { adoptWitness } from "./adoptWitness";
 import { adaptFit, applyFit, findCheapEnough } from "./applyFit";
-import { fitCues } from "./fitCues";
+import { fitCues, MAX_SIDE_GAP_TRIAL_COUNT } from "./fitCues";
 import { createLayoutSpace, getCached, getSights, toRightSideGeometry } from "./layoutSpace";
 import { createSpace } from "./space";
 import { createTemplate, END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
@@ -62,7 +62,11 @@ const solveGeometry = (geometry) => {
 	const { parameters, template } = nominal;
 	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : fitCues(space, nominal);
 	const exactFit = { ...ownFit, sideGapM: template.sideGaps[0].sideGapM };
-	const trimmed = applyFit(space, ownFit, template, nominal.cost);
+	const trimmed = findCheapEnough(
+		[ownFit, ...template.sideGaps.slice(0, MAX_SIDE_GAP_TRIAL_COUNT)],
+		({ sideGapM }) => applyFit(space, { ...ownFit, sideGapM }, template, nominal.cost),
+		nominal.cost + END_OFFSET_COST,
+	);
 	const centeredSpace = {
 		...space,
 		layout: { ...geometry, startOffset: referenceSites[0].startOffset },

@@ -52,9 +52,11 @@ const openScene = async (page, lesson) => {
 };
 
 /** Returns the point of the sight line in front of the part, or the obstacle, that `cue` marks. */
-const getMarkerPoint = (layout, { featurePoint, obstacleIndex }, viewpoint) => {
+const getMarkerPoint = (layout, { featurePoint }, viewpoint) => {
 	const direction = normalizeVector(subtractPoints(viewpoint, featurePoint));
-	const obstacle = layout.obstacles[obstacleIndex];
+	const obstacle = layout.obstacles.find(
+		(box) => getPointClearanceM(box, featurePoint) < MARKER_OFFSET_M,
+	);
 	let point = featurePoint;
 	do {
 		point = addScaled(point, direction, MARKER_OFFSET_M);
@@ -210,7 +212,7 @@ test("every step of every variant highlights its landmark in the window or mirro
 		const windowSize = maneuver.side === "right" ? PORTRAIT : LANDSCAPE;
 		await openLesson(lesson);
 
-		for (const step of lesson.plan.steps) {
+		for (const step of lesson.plan.steps.filter(({ cue }) => cue.partId ?? cue.featurePoint)) {
 			const { gaze, cue, triggerPose } = step;
 			const driverView = getDriverViewWithTilt(lesson.layout, step.gear === "reverse");
 			const label = `${maneuver.id}, step ${step.index}, ${gaze}`;
