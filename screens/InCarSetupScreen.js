@@ -13,7 +13,6 @@ import { Section } from "../components/Section";
 import { RadioSection } from "../components/setup/RadioSection";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { useBasicScenario } from "../hooks/useBasicScenario";
-import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { useSpotAssessment } from "../hooks/useSpotAssessment";
 import { profileChanged } from "../store/profileSlice";
@@ -41,9 +40,8 @@ export const InCarSetupScreen = ({ navigation }) => {
 	const basicScenario = useBasicScenario({ maneuverId, spotSize });
 	const scenario = useMemo(() => ({ ...basicScenario, customSpot }), [basicScenario, customSpot]);
 	const hasSpotChoice = activity !== "PracticeLayout";
-	const spotLesson = useDeferredLesson(hasSpotChoice && customSpot ? scenario : null);
 	const { assessment } = useSpotAssessment(scenario);
-	const isImpossible = spotLesson?.plan === null;
+	const isImpossible = hasSpotChoice && assessment?.fit === null;
 	const spot = { maneuverId, spotSize, customSpotId: customSpot?.id };
 
 	const saveChoices = (changes) =>

@@ -69,7 +69,11 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 			}
 		>
 			{hasSpotSize(scenario) && (
-				<SpotSizePicker value={customSpot ? null : spotSize} onChange={handleSpotSizeChange} />
+				<SpotSizePicker
+					maneuverId={maneuverId}
+					value={customSpot ? null : spotSize}
+					onChange={handleSpotSizeChange}
+				/>
 			)}
 			<MySpotPicker scenario={scenario} onSelect={setCustomSpotId}>
 				{assessment?.fit && <SpotFitNotice assessment={assessment} />}

@@ -4,8 +4,12 @@
  * @property {number} widthMarginM A bay's width beyond the car's.
  * @property {Record<string, number>} aisleFactors The aisle for each `aisleType` of a maneuver, as
  *   a multiple of the radius that the outer front corner sweeps at full lock.
+ * @property {string} [ordinaryAisleType] The `aisleType` that meets an ordinary aisle at this size.
  * @property {{ min: number, max: number }} correctionCounts Those of an ideal reverse parallel park.
  */
+
+/** The width of most aisles between perpendicular bays. */
+export const ORDINARY_AISLE_M = 6;
 
 /** @type {Record<string, SpotSize>} */
 export const SPOT_SIZE_RECORDS = {
@@ -25,6 +29,7 @@ export const SPOT_SIZE_RECORDS = {
 		lengthMarginM: 0.9,
 		widthMarginM: 0.65,
 		aisleFactors: { forward: 1, reverse: 0.9, angled: 0.62 },
+		ordinaryAisleType: "forward",
 		correctionCounts: { min: 1, max: 1 },
 	},
 	veryTight: {

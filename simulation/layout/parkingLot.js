@@ -1,5 +1,6 @@
 import { toRadians } from "../geometry/angles";
 import { mirrorName } from "../maneuvers";
+import { ORDINARY_AISLE_M } from "../spotSizes";
 import { createBayLines, createRowSide, getRowPoint, ROW_SIDES } from "./bayRow";
 import {
 	CEILING_HEIGHT_M,
@@ -11,6 +12,8 @@ import {
 
 /** The pillar of the "post" situation stands clear of the painted line. */
 const POST_GAP_M = 0.1;
+/** A very small or large car keeps the aisle that is in proportion to it. */
+const ORDINARY_AISLE_RANGE_M = 0.6;
 
 /** @type {Record<string, import("./bayRow").BaySide>} By `customSpot.leftSide` or `rightSide`. */
 export const BAY_SIDE_RECORDS = {
@@ -33,9 +36,16 @@ const getBaySize = ({ maneuver, vehicle, size, customSpot }) => {
 		vehicle.turningRadiusM + vehicle.widthM / 2,
 		vehicle.wheelbaseM + vehicle.frontOverhangM,
 	);
+	const aisleM = Math.max(
+		vehicle.widthM + 1.2,
+		size.aisleFactors[maneuver.aisleType] * sweepRadiusM,
+	);
+	const isOrdinary =
+		size.ordinaryAisleType === maneuver.aisleType &&
+		Math.abs(aisleM - ORDINARY_AISLE_M) <= ORDINARY_AISLE_RANGE_M;
 	return {
 		widthM: vehicle.widthM + size.widthMarginM,
-		aisleM: Math.max(vehicle.widthM + 1.2, size.aisleFactors[maneuver.aisleType] * sweepRadiusM),
+		aisleM: isOrdinary ? ORDINARY_AISLE_M : aisleM,
 	};
 };
 
