@@ -4,7 +4,7 @@ import { assessSpot } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
 
 /** After this much work, input and rendering get their turn. */
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 8;
 
 /**
  * Assesses the memoized `customSpot` for the active car and seat, in time slices. `assessment` is
@@ -33,5 +33,8 @@ export const useSpotAssessment = ({ maneuverId, customSpot }) => {
 		return () => clearTimeout(timeoutId);
 	}, [inputs]);
 
-	return { assessment: inputs && result.assessment, isPending: Boolean(inputs) && inputs !== result.inputs };
+	return {
+		assessment: inputs && result.assessment,
+		isPending: Boolean(inputs) && inputs !== result.inputs,
+	};
 };

@@ -18,6 +18,7 @@ import { useLessonNames } from "../hooks/useLessonNames";
 import { useStoredAttempt } from "../components/review/useStoredAttempt";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { isRoadTestAttempt } from "../simulation/roadTests";
+import { getManeuver } from "../simulation";
 import { getUnlockedLevel } from "../store/attemptRanking";
 import { requestRatingIfDue } from "../store/attemptThunks";
 
@@ -41,7 +42,16 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const scrollToReplay = () => scrollRef.current.scrollTo({ y: 0 });
 	const openSimulator = (params) => navigation.replace("Simulator", { scenario, level, ...params });
 
-	const retryButton = (
+	// Rehearsing a measured spot includes leaving it.
+	const exitManeuverId =
+		passed && scenario.customSpot && getManeuver(scenario.maneuverId).exitManeuverId;
+	const mainButton = exitManeuverId ? (
+		<ActionButton
+			icon="exit-outline"
+			label={t("mySpot.driveOut")}
+			onPress={() => openSimulator({ scenario: { ...scenario, maneuverId: exitManeuverId } })}
+		/>
+	) : (
 		<ActionButton icon="refresh" label={t("common.retry")} onPress={() => openSimulator()} />
 	);
 	const resultIcon = (
@@ -54,7 +64,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 	const footer = (
 		<ButtonRow>
 			<ActionButton variant="secondary" label={t("common.back")} onPress={navigation.goBack} />
-			{retryButton}
+			{mainButton}
 		</ButtonRow>
 	);
 
@@ -69,7 +79,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 				isLandscapePhone ? (
 					<>
 						{resultIcon}
-						{retryButton}
+						{mainButton}
 					</>
 				) : (
 					resultIcon
