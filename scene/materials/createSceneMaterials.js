@@ -1,10 +1,10 @@
 import { GLSL3, Matrix4, RawShaderMaterial, Vector4 } from "three";
+import { isSignalLit } from "../../simulation/safety/turnSignal";
 import { LAMPS } from "../geometry";
 import { getAtmosphere } from "./atmosphere";
 import { createAtmosphereDefines, VERTEX_PRELUDE } from "./shaderChunks";
 import { SOLID_SHADER } from "./solidShader";
 
-const SIGNAL_PERIOD_S = 0.8;
 const TAIL_LAMP_LEVEL = 0.45;
 
 /**
@@ -53,8 +53,9 @@ export const createSceneMaterials = (layout) => {
 		createSolidMaterial,
 		setCamera: ({ projectionMatrix, matrixWorldInverse }) =>
 			viewProjectionMatrix.multiplyMatrices(projectionMatrix, matrixWorldInverse),
-		updateLamps: ({ timeS, gear, isBraking, signal }) => {
-			const signalLevel = timeS % SIGNAL_PERIOD_S < SIGNAL_PERIOD_S / 2 ? 1 : 0;
+		updateLamps: (state) => {
+			const { gear, isBraking, signal } = state;
+			const signalLevel = isSignalLit(state) ? 1 : 0;
 			lampLevels[LAMPS.tail] = isBraking ? 1 : headLampLevel * TAIL_LAMP_LEVEL;
 			lampLevels[LAMPS.reverse] = gear === "reverse" ? 1 : 0;
 			lampLevels[LAMPS.signalLeft] = signal === "left" ? signalLevel : 0;
