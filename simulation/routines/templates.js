@@ -1,5 +1,7 @@
+import { CRITERIA } from "../rules/criteria";
 import { isParked } from "../rules/passChecks";
 import { measurePose } from "../rules/passLimits";
+import { getRuleSet } from "../rules/ruleSets";
 import { runTask } from "../search";
 import { BAY_TEMPLATE } from "./bay";
 import { countRouteCorrections, followRoutine } from "./followRoutine";
@@ -67,12 +69,20 @@ export const createRoutine = (template, sideGapM, cues = {}) => {
 	};
 };
 
+/** In a short gap, the fixes of a forward entry can amount to reversing in, which does not pass. */
+const hasWrongEntry = (layout, { legs }) => {
+	if (!getRuleSet(layout).entry) return false;
+	const legEnds = legs.map(({ endPose, rule }) => ({ ...endPose, distanceM: rule.direction }));
+	return CRITERIA.entry.measureDrive({ layout, trace: legEnds }) > 0;
+};
+
 /**
  * Returns 0 for a route that is as an ideal path should be, and Infinity for one that does not park.
  * Each correction beyond the prescribed ones, or short of them, costs 1.
  */
 export const getRouteCost = ({ layout }, route) => {
-	if (route.outcome !== "finished" || !isParked(layout, route.pose)) return Infinity;
+	if (route.outcome !== "finished" || !isParked(layout, route.pose) || hasWrongEntry(layout, route))
+		return Infinity;
 	const { maneuver, targetPose } = layout;
 	const { min, max } = layout.correctionCounts ?? { min: 0, max: 0 };
 	const count = countRouteCorrections(maneuver, route);

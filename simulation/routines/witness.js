@@ -17,8 +17,9 @@ import { listTemplateTrials } from "./templates";
  */
 const WIDTH_MARGINS_MM = [0, 110, 160, 210, 300, 400, 490, 700, 1000, 1500];
 const AISLES_MM = [...createRange(2300, 5500, 100), ...createRange(5750, 7000, 250), 8000, 9000];
-/** A bay is this much longer than the car, at least. */
+/** A bay or a gap is this much longer than the car, at least. */
 const DEPTH_MARGINS_MM = { outdoors: 50, garage: 200 };
+const GAP_MARGIN_MM = 100;
 const GAP_INCREMENT_MM = 10;
 const MAX_GAP_MM = 20000;
 
@@ -76,7 +77,9 @@ function* bisectCandidates(layout, { field, count, getCandidate }, maxMm) {
 }
 
 const getGapCandidates = ({ vehicle }) => {
-	const firstMm = Math.ceil(toMillimeters(vehicle.lengthM) / GAP_INCREMENT_MM) * GAP_INCREMENT_MM;
+	const firstMm =
+		Math.ceil((toMillimeters(vehicle.lengthM) + GAP_MARGIN_MM) / GAP_INCREMENT_MM) *
+		GAP_INCREMENT_MM;
 	return {
 		field: "lengthMm",
 		count: (MAX_GAP_MM - firstMm) / GAP_INCREMENT_MM,
@@ -144,6 +147,9 @@ export function* findSmallestWitness(layout) {
 		return yield* bisectCandidates(layout, getGapCandidates(layout), Infinity);
 	const widthsMm = listWidthsMm(layout);
 	const measuredMm = layout.scenario.customSpot?.widthMm;
-	const firstIndex = Math.max(0, widthsMm.findLastIndex((widthMm) => widthMm <= measuredMm));
+	const firstIndex = Math.max(
+		0,
+		widthsMm.findLastIndex((widthMm) => widthMm <= measuredMm),
+	);
 	return yield* findFirstBayWitness(layout, widthsMm.slice(firstIndex), Infinity);
 }
