@@ -18,7 +18,7 @@ const ORDINARY_AISLE_RANGE_M = 0.6;
 /** @type {Record<string, import("./bayRow").BaySide>} By `customSpot.leftSide` or `rightSide`. */
 export const BAY_SIDE_RECORDS = {
 	car: {},
-	wall: { fixtureType: "wall" },
+	wall: { fixtureType: "wall", isEmpty: true },
 	pillar: { fixtureType: "pillar" },
 	none: { isEmpty: true },
 };

@@ -21,9 +21,17 @@ const LABEL_BOX = { width: 120, height: 40 };
 const DimensionLines = ({ dimensions }) => {
 	const palette = usePalette();
 	const widthM = LINE_WIDTH_PT / useProjection().scale;
-	const formatDimension = ({ ends }) => formatPolyline(ends) + ends.map(({ x, y }) => formatCircle(x, y, widthM)).join("");
+	const formatDimension = ({ ends }) =>
+		formatPolyline(ends) + ends.map(({ x, y }) => formatCircle(x, y, widthM)).join("");
 
-	return <Path d={dimensions.map(formatDimension).join("")} fill={palette.primaryText} stroke={palette.primaryText} strokeWidth={widthM} />;
+	return (
+		<Path
+			d={dimensions.map(formatDimension).join("")}
+			fill={palette.primaryText}
+			stroke={palette.primaryText}
+			strokeWidth={widthM}
+		/>
+	);
 };
 
 const DimensionLabel = ({ point, text, style }) => {
@@ -31,8 +39,19 @@ const DimensionLabel = ({ point, text, style }) => {
 	const { x, y } = projectPoint(useProjection(), point);
 
 	return (
-		<View aria-hidden style={[styles.labelBox, { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 }, style]}>
-			<AppText variant="secondaryStrong" maxFontSizeMultiplier={1} style={[styles.label, { backgroundColor: palette.panelBackground }]}>
+		<View
+			aria-hidden
+			style={[
+				styles.labelBox,
+				{ left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 },
+				style,
+			]}
+		>
+			<AppText
+				variant="secondaryStrong"
+				maxFontSizeMultiplier={1}
+				style={[styles.label, { backgroundColor: palette.panelBackground }]}
+			>
 				{text}
 			</AppText>
 		</View>
@@ -43,12 +62,19 @@ const DimensionLabel = ({ point, text, style }) => {
  * `customSpot` from above with the parked car, and a bay as it is seen from the aisle. `lengthsMm`
  * holds the entered lengths; a dimension without one shows a question mark.
  */
-export const SpotDrawing = memo(function SpotDrawing({ scenario, customSpot, style, ...lengthsMm }) {
+export const SpotDrawing = memo(function SpotDrawing({
+	scenario,
+	customSpot,
+	style,
+	...lengthsMm
+}) {
 	const { t } = useTranslation();
 	const { formatLength } = useUnitFormat();
 	const car = useSelector(selectActiveCar);
-	const layout = useMemo(() => buildScenarioLayout({ ...scenario, customSpot }, car), [scenario, customSpot, car]);
-	const { region, parkedPose, dimensions, isUpsideDown } = useMemo(() => getSpotGeometry(layout), [layout]);
+	const { layout, region, parkedPose, dimensions, isUpsideDown } = useMemo(
+		() => getSpotGeometry(buildScenarioLayout({ ...scenario, customSpot }, car)),
+		[scenario, customSpot, car],
+	);
 	const rotation = isUpsideDown && styles.halfTurn;
 
 	return (
@@ -58,7 +84,12 @@ export const SpotDrawing = memo(function SpotDrawing({ scenario, customSpot, sty
 			label={t("mySpot.drawing")}
 			style={[style, rotation]}
 			overlay={dimensions.map(({ key, labelPoint }) => (
-				<DimensionLabel key={key} point={labelPoint} text={lengthsMm[key] ? formatLength(lengthsMm[key] / 1000) : "?"} style={rotation} />
+				<DimensionLabel
+					key={key}
+					point={labelPoint}
+					text={lengthsMm[key] ? formatLength(lengthsMm[key] / 1000) : "?"}
+					style={rotation}
+				/>
 			))}
 		>
 			<DiagramCar vehicle={layout.vehicle} pose={parkedPose} />

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "../../../hooks/useWindowClass";
 import { DIFFICULTY_STYLES } from "../../../theme/spotFit";
 import { AppText } from "../../AppText";
 import { StatusBadge } from "../../StatusBadge";
@@ -11,15 +12,24 @@ const FitBadges = ({ fit }) => {
 
 	return (
 		<>
-			<StatusBadge {...DIFFICULTY_STYLES[fit.difficulty]} label={t(`mySpot.difficulty.${fit.difficulty}`)} />
+			<StatusBadge
+				{...DIFFICULTY_STYLES[fit.difficulty]}
+				label={t(`mySpot.difficulty.${fit.difficulty}`)}
+			/>
 			<StatusBadge label={t("names.moveCount", { count: fit.moveCount })} />
 		</>
 	);
 };
 
 /** The live drawing of the form, and the short answer below it. */
-export const SpotPreview = ({ scenario, spotFields: { draftSpot, fields }, assessment, isPending }) => {
+export const SpotPreview = ({
+	scenario,
+	spotFields: { draftSpot, fields },
+	assessment,
+	isPending,
+}) => {
 	const { t } = useTranslation();
+	const { isLandscapePhone } = useWindowClass();
 
 	return (
 		<View style={styles.preview}>
@@ -30,13 +40,18 @@ export const SpotPreview = ({ scenario, spotFields: { draftSpot, fields }, asses
 				widthMm={fields.widthMm.lengthMm}
 				depthMm={fields.depthMm.lengthMm}
 				aisleMm={fields.aisleMm.lengthMm}
-				style={draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing}
+				style={[
+					draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing,
+					isLandscapePhone && styles.sideDrawing,
+				]}
 			/>
 			<View style={styles.answer}>
 				{assessment && !isPending ? (
 					<FitBadges fit={assessment.fit} />
 				) : (
-					<AppText variant="secondary">{t(isPending ? "mySpot.checking" : "mySpot.incomplete")}</AppText>
+					<AppText variant="secondary">
+						{t(isPending ? "mySpot.checking" : "mySpot.incomplete")}
+					</AppText>
 				)}
 			</View>
 		</View>
@@ -45,7 +60,8 @@ export const SpotPreview = ({ scenario, spotFields: { draftSpot, fields }, asses
 
 const styles = StyleSheet.create({
 	preview: { gap: 6 },
-	bayDrawing: { height: 168 },
+	bayDrawing: { height: 180 },
+	sideDrawing: { height: 220 },
 	gapDrawing: { height: 130 },
 	answer: { minHeight: 26, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
 });
