@@ -1,7 +1,8 @@
 // A cue without a sight line still has something to watch. A subject is the `gaze` that shows it and
 // a visible `point` of it, or a null `point` and the gaze in the direction of travel.
+import { isPointVisible } from "../body";
 import { getBoxClearanceM, getInnerCorners } from "../geometry/boxes";
-import { toWorldPoint } from "../geometry/frames";
+import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { interpolate } from "../geometry/scalars";
 import { isFeatureVisible } from "../referencePoints/occlusion";
 import { findFirstResult, findMinimum } from "../search";
@@ -17,6 +18,7 @@ const OBSTACLE_GAZES = {
 };
 const CURB_OFFSETS_M = [0.4, 0.2, 0.1, 0, 0.8, 1.2, 2, 3, 5, 8, 12, 20];
 const MAX_WALL_SUBJECT_Z = 1.1;
+const FLANK_MARGIN_M = 0.1;
 const LINE_FRACTIONS = [0.5, 0.75, 0.95, 0.3];
 /** From the nearest point of an obstacle toward its middle: the fraction of the way, and the height. */
 const OBSTACLE_SAMPLES = [
@@ -26,12 +28,21 @@ const OBSTACLE_SAMPLES = [
 	[0.9, 1.35],
 ];
 
+/** A door mirror shows only a sliver of an obstacle that is straight behind the car. */
+const isBesideFlank = (view, pose, gaze, { point, obstacle }) => {
+	if (!obstacle || !DOOR_MIRROR_GAZES.includes(gaze)) return true;
+	const { x, y, z } = toLocalPoint(pose, point);
+	return isPointVisible(view, gaze, { x, y: y - Math.sign(y) * FLANK_MARGIN_M, z });
+};
+
 const findSubject = (space, pose, direction, gazes, features) => {
 	const { view } = space.sights[getGear(direction)];
 	return (
 		findFirstResult(gazes, (gaze) => {
-			const feature = features.find((candidate) =>
-				isFeatureVisible(view, space.occluders, pose, gaze, candidate),
+			const feature = features.find(
+				(candidate) =>
+					isFeatureVisible(view, space.occluders, pose, gaze, candidate) &&
+					isBesideFlank(view, pose, gaze, candidate),
 			);
 			return feature && { gaze, point: feature.point };
 		}) ?? { gaze: direction > 0 ? "windshield" : "interior", point: null }
@@ -41,7 +52,11 @@ const findSubject = (space, pose, direction, gazes, features) => {
 const getCurbFeatures = (curb, { x }, signs) =>
 	CURB_OFFSETS_M.flatMap((offsetM) =>
 		signs.map((sign) => ({
-			point: { x: x + sign * offsetM, y: curb.y, z: curb.isHigh ? Math.min(curb.heightM, MAX_WALL_SUBJECT_Z) : 0 },
+			point: {
+				x: x + sign * offsetM,
+				y: curb.y,
+				z: curb.isHigh ? Math.min(curb.heightM, MAX_WALL_SUBJECT_Z) : 0,
+			},
 		})),
 	);
 

@@ -9,6 +9,7 @@ import {
 } from "../../simulation/geometry/vectors";
 import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../../simulation/geometry/frames";
+import { collectFeatures } from "../../simulation/referencePoints/features";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 import { createSampleLesson } from "../unit/support/cases";
 import { LANDSCAPE, PORTRAIT } from "../unit/support/screenLayout";
@@ -33,6 +34,8 @@ const POINTS_BEHIND = {
 
 /** Half the width of a door mirror, the deepest landmark whose point is at its center. */
 const MARKER_OFFSET_M = 0.12;
+const GAUGE_MARKER_DISTANCE_M = 0.5;
+const LINE_OFFSETS_M = [0, 0.35, -0.35, 1, -1, 1.5, -1.5];
 
 /** The contrast ratio that WCAG asks of a graphic. */
 const MIN_GRAPHIC_CONTRAST = 3;
@@ -63,6 +66,13 @@ const getMarkerPoint = (layout, { featurePoint }, viewpoint) => {
 	} while (obstacle && getPointClearanceM(obstacle, point) <= 0);
 	return point;
 };
+
+const getGaugeMarkerPoint = ({ center, virtualEye }, { featurePoint }, viewpoint) =>
+	addScaled(
+		viewpoint,
+		normalizeVector(subtractPoints(featurePoint, viewpoint)),
+		getLength(subtractPoints(center, virtualEye)) + GAUGE_MARKER_DISTANCE_M,
+	);
 
 for (const wheelSide of ["left", "right"]) {
 	test(`with the wheel on the ${wheelSide}, the mirrors keep left and right and have blind spots`, async ({
@@ -216,11 +226,18 @@ test("every step of every variant highlights its landmark in the window or mirro
 			const { gaze, cue, triggerPose } = step;
 			const driverView = getDriverViewWithTilt(lesson.layout, step.gear === "reverse");
 			const label = `${maneuver.id}, step ${step.index}, ${gaze}`;
-			const featurePoint = toLocalPoint(triggerPose, cue.featurePoint);
 			const viewpoint = toWorldPoint(triggerPose, getViewpoint(driverView, gaze));
-			const markerPoint = getMarkerPoint(lesson.layout, cue, viewpoint);
-			const distanceM = getLength(subtractPoints(markerPoint, viewpoint));
 			const isMirror = MIRROR_GAZES.includes(gaze);
+			const { line } = collectFeatures(lesson.layout).get(cue.featureId) ?? {};
+			// The own car hides a line where it meets the part, so the marker goes in front of both.
+			const isGauge = isMirror && cue.cueType === "edge";
+			const markerPoint = isGauge
+				? getGaugeMarkerPoint(driverView.mirrors[gaze], cue, viewpoint)
+				: getMarkerPoint(lesson.layout, cue, viewpoint);
+			const featurePoints = isGauge
+				? LINE_OFFSETS_M.map((x) => toWorldPoint({ ...line, ...cue.featurePoint }, { x, y: 0 }))
+				: [cue.featurePoint];
+			const distanceM = getLength(subtractPoints(markerPoint, viewpoint));
 			await drawFrame({
 				windowSize,
 				isGuided: true,
@@ -234,7 +251,9 @@ test("every step of every variant highlights its landmark in the window or mirro
 
 			const viewportName = isMirror ? gaze : "main";
 			const marker = await findColor("marker", viewportName);
-			expect.soft(isPointVisible(driverView, gaze, featurePoint), label).toBe(true);
+			const isVisible = (point) =>
+				isPointVisible(driverView, gaze, toLocalPoint(triggerPose, point));
+			expect.soft(featurePoints.some(isVisible), label).toBe(true);
 			expect.soft(marker, `${label}: the feature is not hidden`).not.toBeNull();
 			if (!marker) continue;
 
