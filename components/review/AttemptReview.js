@@ -1,3 +1,4 @@
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { findBlamedTiming } from "../../simulation/scoring/turnTimings";
 import { CoachingCard } from "./CoachingCard";
 import { MetricTiles } from "./MetricTiles";
@@ -11,8 +12,10 @@ import { useReplay } from "./useReplay";
 
 /** The review, in two columns when the window is wide. `onSeek` scrolls the replay into view. */
 export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
+	const { isWide } = useWindowClass();
 	const blamedTiming = findBlamedTiming(attempt);
 	const replay = useReplay(attempt);
+	const seatViews = blamedTiming && <SeatComparisonPanel attempt={attempt} timing={blamedTiming} />;
 
 	const showMoment = (moment) => {
 		replay.seekToMoment(moment);
@@ -31,10 +34,11 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 				}
 			>
 				<CoachingCard attempt={attempt}>{coachingActions}</CoachingCard>
+				{!isWide && seatViews}
 				<TurnTimings attempt={attempt} onShowMoment={showMoment} />
 				<SafetyChecks attempt={attempt} onShowMoment={showMoment} />
 			</ReviewColumns>
-			{blamedTiming && <SeatComparisonPanel attempt={attempt} timing={blamedTiming} />}
+			{isWide && seatViews}
 		</>
 	);
 };

@@ -14,21 +14,24 @@ const HISTORY_MANEUVER_IDS = [
 	"parallel-right-three",
 ];
 
-/** A learner's way through one variant; `turnErrorM` mistimes the first turn (positive is late). */
+/** A learner's way through one variant; `turnErrorM` mistimes turn `turnIndex` (positive is late). */
 const HISTORY_STAGES = [
 	{ level: "guided", spotSize: "roomy" },
 	{ level: "cues", spotSize: "roomy", turnErrorM: 0.7 },
 	{ level: "cues", spotSize: "roomy", turnErrorM: 0.08 },
-	{ level: "test", spotSize: "medium", turnErrorM: -0.5 },
+	{ level: "test", spotSize: "medium", turnErrorM: -0.5, turnIndex: -1 },
 	{ level: "test", spotSize: "medium", turnErrorM: 0.04 },
 	{ level: "test", spotSize: "tight" },
 ];
 
-const simulateAttempt = (state, { level, turnErrorM = 0, ...choices }) => {
+/** With these, the first variant has passed four of its last five Tests. */
+const READINESS_STAGES = Array(2).fill({ level: "test", spotSize: "medium" });
+
+const simulateAttempt = (state, { level, turnErrorM = 0, turnIndex = 0, ...choices }) => {
 	const scenario = { ...DEFAULT_SCENARIO, ...choices };
 	const lesson = createLesson(scenario, selectActiveCar(state), selectSeat(state));
 	if (level !== "guided") {
-		const errorsM = turnErrorM ? { [getTurnSteps(lesson)[0].index]: turnErrorM } : {};
+		const errorsM = turnErrorM ? { [getTurnSteps(lesson).at(turnIndex).index]: turnErrorM } : {};
 		return driveWithMistakes(lesson, { level, errorsM, isAiming: false });
 	}
 	const simulation = createAttemptSimulation({ lesson, level });
@@ -62,8 +65,11 @@ export const seedUnlockedLevels = (store) => {
 };
 
 export const seedHistory = (store, count) => {
-	const scripts = HISTORY_MANEUVER_IDS.flatMap((maneuverId) =>
-		HISTORY_STAGES.map((stage) => ({ maneuverId, ...stage })),
-	);
+	const scripts = HISTORY_MANEUVER_IDS.flatMap((maneuverId, index) =>
+		[...HISTORY_STAGES, ...(index === 0 ? READINESS_STAGES : [])].map((stage) => ({
+			maneuverId,
+			...stage,
+		})),
+	).map((script, index) => (script.level === "guided" ? script : { ...script, seed: index }));
 	return recordAttempts(store, scripts, count ?? scripts.length);
 };

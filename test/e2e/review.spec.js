@@ -46,11 +46,9 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 	// With reduced motion the replay waits for the user.
 	await page.emulateMedia({ reducedMotion: "reduce" });
 	await openApp(page, LATE_TURN_REVIEW);
-	await expect(getHeading(page, "Start turn 1 sooner")).toBeVisible();
+	await expect(getHeading(page, "Step 2: turn sooner")).toBeVisible();
 	await expect(page.getByText(/^You turned full right 70\scm late\./)).toBeVisible();
-	await expect(page.getByRole("listitem").first()).toHaveAccessibleName(
-		/^1\. Full right: 70\scm late$/,
-	);
+	const turnRow = getButton(page, /^Step 2, then full right: 70\scm late$/);
 
 	await test.step("replay controls", async () => {
 		const scrubber = page.getByRole("slider", { name: "Replay position" });
@@ -66,6 +64,10 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 		await getButton(page, "Play the replay").tap();
 		await expect(scrubber).toHaveAttribute("aria-valuenow", "100");
 		await expect(getButton(page, "Play the replay")).toBeVisible();
+
+		await turnRow.tap();
+		await expect(scrubber).not.toHaveAttribute("aria-valuenow", "100");
+		await expect(diagram).toBeInViewport({ ratio: 1 });
 	});
 
 	await test.step("seat comparison", async () => {
@@ -84,8 +86,19 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 		await finishAttempt(page);
 
 		await expect(page.getByText(/^This was practice\./)).toBeVisible();
-		await expect(page.getByText("You finished before you reached turn 1.")).toBeVisible();
+		await expect(page.getByText("You finished before step 3.")).toBeVisible();
 	});
+});
+
+test("Fix this park coaches the car from where it stood into the bay", async ({ page }) => {
+	await openApp(page, LATE_TURN_REVIEW);
+	await getButton(page, "Fix this park").tap();
+	await followCoach(page);
+	await finishAttempt(page);
+
+	await expect(getHeading(page, "Passed")).toBeVisible();
+	await expect(page.getByText(/^The same correction works in a real car\./)).toBeVisible();
+	await expect(page.getByText("Turn timing")).toBeHidden();
 });
 
 test("acceptance check 12: the rating prompt appears on the review after the fifth pass, and never again", async ({
