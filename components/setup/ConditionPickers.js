@@ -27,6 +27,7 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 	// On a phone in landscape, the preview takes about half of the width.
 	const columnWidth = isLandscapePhone ? scaledWidth / 2 : scaledWidth;
 	const siteType = getManeuver(scenario.maneuverId).siteType;
+	const descriptionGroups = scenario.customSpot ? ["mySpot", siteType] : [siteType];
 	const settings = listSettings(scenario);
 	// Every row has the same number of tiles.
 	const settingColumnCount =
@@ -42,7 +43,9 @@ export const ConditionPickers = ({ scenario, onChange }) => {
 						key={obstacle}
 						icon={SITUATION_ICONS[obstacle]}
 						title={t(`names.situation.${obstacle}`)}
-						description={t(`setup.situationDescription.${siteType}.${obstacle}`)}
+						description={t(
+							descriptionGroups.map((group) => `setup.situationDescription.${group}.${obstacle}`),
+						)}
 						isSelected={obstacle === scenario.obstacle}
 						onPress={() => onChange({ obstacle })}
 					/>
