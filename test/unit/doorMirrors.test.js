@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { advancePose, createVehicle } from "../../simulation";
+import { createAttemptSimulation } from "../../simulation/attempt";
 import { createRange } from "../../simulation/geometry/scalars";
 import { createParkedVehicle, createWallCurb } from "../../simulation/layout/elements";
 import {
@@ -12,7 +13,7 @@ import { foldMirrors } from "../../simulation/physics/doorMirrors";
 import { createSweepTargets, sweepSegment } from "../../simulation/physics/sweep";
 import { createSampleLesson } from "./support/cases";
 import { GARAGE_BAY } from "./support/customSpots";
-import { drivePlan } from "./support/driving";
+import { driveSegments } from "./support/driving";
 
 const vehicle = createVehicle(DEFAULT_CAR);
 const START_POSE = { x: -8, y: 0, headingRad: 0 };
@@ -97,14 +98,20 @@ test("a mirror touches a garage wall before the body does", () => {
 	});
 });
 
-test("an attempt that needs folded mirrors fails on a mirror without them", () => {
+test("an attempt that needs folded mirrors hits a mirror without them", () => {
 	const lesson = createSampleLesson({
 		maneuverId: "perpendicular-right-reverse",
 		customSpot: { ...GARAGE_BAY, widthMm: 2150 },
 	});
 
-	expect(drivePlan({ ...lesson, layout: { ...lesson.layout, vehicle } })).toMatchObject({
-		passed: false,
-		contacts: [{ carPart: expect.stringMatching(/^mirror/) }],
+	const simulation = createAttemptSimulation({
+		lesson: { ...lesson, layout: { ...lesson.layout, vehicle } },
+		level: "test",
+	});
+	driveSegments(simulation, lesson.plan.segments);
+
+	expect(simulation.getSnapshot().contact).toMatchObject({
+		isCollision: true,
+		carPart: expect.stringMatching(/^mirror/),
 	});
 });

@@ -113,14 +113,14 @@ test.each(["street", "lot"])(
 			.flatMap(({ maneuver, car, spot, marginMm, aisleMm }, caseIndex) => {
 				const customSpot =
 					siteType === "street"
-						? { lengthMm: car.lengthMm + 2.5 * marginMm }
+						? { lengthMm: (maneuver.entry === "forward" ? 3 : 1) * car.lengthMm + 2.5 * marginMm }
 						: {
 								...spot,
 								widthMm: car.widthMm + marginMm,
 								depthMm: car.lengthMm + marginMm,
 								aisleMm,
 							};
-				if (getAssessment(maneuver.id, customSpot, car).fit.difficulty !== "easy") return [];
+				if (getAssessment(maneuver.id, customSpot, car).fit?.difficulty !== "easy") return [];
 				const scenario = createScenario({ maneuverId: maneuver.id, customSpot });
 				const { plan } = createLesson(scenario, car);
 				return createRange(1, 15, 1).map((runIndex) =>
