@@ -9,10 +9,15 @@ const WHEEL_SIDES = { fullLeft: "left", fullRight: "right" };
 export const describeControls = ({ gear, wheel }, t) =>
 	t(`routine.controls.${gear}`, { wheel: t(`lesson.wheel.${wheel}`) });
 
-/** Returns `{ controls, gazeLabel, text }`: one step of the plan in a line. */
-export const describeRoutineStep = (step, layout, format) => {
+/** Returns `{ controls, gazeLabel, text }`: the step with `description` in a line. */
+export const describeRoutineStep = (
+	step,
+	layout,
+	format,
+	description = describeStep(step, layout, format),
+) => {
 	const { t } = format;
-	const { gazeLabel, caption } = describeStep(step, layout, format);
+	const { gazeLabel, caption } = description;
 	return {
 		controls: describeControls(step, t),
 		gazeLabel,

@@ -34,6 +34,7 @@ export const MyRoutineScreen = ({ navigation, route }) => {
 					<ActionButton
 						variant={nextDrive ? "secondary" : "primary"}
 						label={t("drill.title")}
+						disabled={!lesson.plan.steps.some(({ isTurn }) => isTurn)}
 						onPress={() => navigation.navigate("RecallDrill", route.params)}
 					/>
 					{nextDrive && (

@@ -5,19 +5,25 @@ import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { useCardDescription } from "../inCar/useCardDescription";
 import { StepNumber } from "./StepNumber";
 
 /** Below this width, the sentence goes under the picture. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
-/** One step in a line, with the user's own `note`. A turn has its gaze, and `picture` at the top right. */
-export const RoutineStep = ({ layout, step, note, picture }) => {
+/** One step in a line, by the user's own mark and words. A turn has its gaze, and `picture` at the top right. */
+export const RoutineStep = ({ lesson, step, picture }) => {
 	const { scaledWidth, isNarrow } = useWindowClass();
 	const { t } = useTranslation();
-	const { controls, gazeLabel, text } = describeRoutineStep(step, layout, {
-		t,
-		...useUnitFormat(),
-	});
+	const description = useCardDescription(step, lesson);
+	const format = { t, ...useUnitFormat() };
+	const { controls, gazeLabel, text } = describeRoutineStep(
+		step,
+		lesson.layout,
+		format,
+		description,
+	);
+	const note = description.notes.join("\n");
 
 	const isSideBySide = scaledWidth >= MIN_SIDE_BY_SIDE_WIDTH;
 	const sentences = (

@@ -77,12 +77,7 @@ export const StepList = ({ lesson }) => {
 						}
 						style={[styles.step, step.index > 0 && [styles.divider, { borderColor }]]}
 					>
-						<RoutineStep
-							layout={layout}
-							step={step}
-							note={photos[step.index]?.note}
-							picture={step.isTurn && renderPicture(step)}
-						/>
+						<RoutineStep lesson={lesson} step={step} picture={step.isTurn && renderPicture(step)} />
 					</View>
 				))}
 			</View>
