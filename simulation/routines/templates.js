@@ -1,7 +1,6 @@
-import { CRITERIA } from "../rules/criteria";
+import { sampleSegments } from "../kinematics";
 import { isParked } from "../rules/passChecks";
-import { measurePose } from "../rules/passLimits";
-import { getRuleSet } from "../rules/ruleSets";
+import { isCenterInSpot, measurePose } from "../rules/passLimits";
 import { runTask } from "../search";
 import { BAY_TEMPLATE } from "./bay";
 import { countRouteCorrections, followRoutine } from "./followRoutine";
@@ -44,6 +43,7 @@ const TEMPLATE_TYPES = {
 	bay: BAY_TEMPLATE,
 };
 
+const ENTRY_SAMPLE_SPACING_M = 0.1;
 const FIX_COST = 0.6;
 export const END_OFFSET_COST = 0.3;
 /** A route that costs this much more than the ideal one still passes: it takes one more move. */
@@ -70,10 +70,21 @@ export const createRoutine = (template, sideGapM, cues = {}) => {
 };
 
 /** In a short gap, the fixes of a forward entry can amount to reversing in, which does not pass. */
-const hasWrongEntry = (layout, { legs }) => {
-	if (!getRuleSet(layout).entry) return false;
-	const legEnds = legs.map(({ endPose, rule }) => ({ ...endPose, distanceM: rule.direction }));
-	return CRITERIA.entry.measureDrive({ layout, trace: legEnds }) > 0;
+const reversesOutsideSpot = (layout, { legs }) => {
+	const isInside = (pose) => isCenterInSpot(layout, pose);
+	return (
+		layout.maneuver.passedEnd === "rear" &&
+		legs.some(
+			({ rule, startPose, segments }) =>
+				rule.direction < 0 &&
+				!sampleSegments(
+					startPose,
+					segments,
+					layout.vehicle.wheelbaseM,
+					ENTRY_SAMPLE_SPACING_M,
+				).every(isInside),
+		)
+	);
 };
 
 /**
@@ -81,7 +92,11 @@ const hasWrongEntry = (layout, { legs }) => {
  * Each correction beyond the prescribed ones, or short of them, costs 1.
  */
 export const getRouteCost = ({ layout }, route) => {
-	if (route.outcome !== "finished" || !isParked(layout, route.pose) || hasWrongEntry(layout, route))
+	if (
+		route.outcome !== "finished" ||
+		!isParked(layout, route.pose) ||
+		reversesOutsideSpot(layout, route)
+	)
 		return Infinity;
 	const { maneuver, targetPose } = layout;
 	const { min, max } = layout.correctionCounts ?? { min: 0, max: 0 };
