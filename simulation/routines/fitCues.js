@@ -110,7 +110,7 @@ export const fitCues = (space, nominal) => {
 		cost,
 		pose: space.layout.maneuver.hasApproach
 			? template.getStartPose(sideGapM)
-			: findLastLeg(nominal.route, template.stages[0].ruleId).startPose,
+			: (findLastLeg(nominal.route, template.stages[0].ruleId) ?? nominal.route.legs[0]).startPose,
 	}));
 	const ranking = rankWidening(space, template, starts);
 	const isPassing = ({ start, cues }) =>
