@@ -38,8 +38,10 @@ export const describeDiagnosis = (t, { formatDistance, formatAngle }, attempt, s
 		findBlamedTiming(attempt) &&
 		amount <= ON_TIME_LIMIT_M &&
 		![null, "passed", "addedUp"].includes(outcome);
+	const hasOnlyMissedChecks =
+		cause === "none" && attempt.safetyChecks.some(({ isMade }) => !isMade);
 	const message = joinSentences(
-		t(`review.cause.${cause}.message`, values),
+		t(hasOnlyMissedChecks ? "review.onlyChecksMissed" : `review.cause.${cause}.message`, values),
 		outcome && t(`review.outcome.${outcome}`),
 		isSmallError && t("review.smallError"),
 	);

@@ -91,7 +91,8 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 });
 
 test("Fix this park coaches the car from where it stood into the bay", async ({ page }) => {
-	await openApp(page, LATE_TURN_REVIEW);
+	// This attempt straightens too early and ends at an angle.
+	await openApp(page, { ...LATE_TURN_REVIEW, count: 4, params: { attemptId: "seed-3" } });
 	await getButton(page, "Fix this park").tap();
 	await followCoach(page);
 	await finishAttempt(page);

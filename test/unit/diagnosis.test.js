@@ -225,6 +225,15 @@ describe("describeDiagnosis", () => {
 		});
 	});
 
+	test("a faultless path with a missed check does not say that there is nothing to correct", () => {
+		const format = createFormat("en");
+		const getMessage = (isMade) =>
+			describeDiagnosis(format.t, format, { ...attempt, safetyChecks: [{ isMade }] }).message;
+
+		expect(getMessage(true)).toBe("Nothing to correct.");
+		expect(getMessage(false)).toMatch(/^Your path needs no correction, but you missed/);
+	});
+
 	test.each(["guided", "cues"])("a %s pass at a custom spot names no next level", (level) => {
 		const format = createFormat("en");
 		const getFix = (scenario) =>
