@@ -30,6 +30,8 @@ export const createSceneGraph = (layout) => {
 	for (const [meshName, layerNames] of Object.entries(OWN_CAR_LAYERS)) {
 		ownCar[meshName].layers.mask = getLayerMask(...layerNames);
 	}
+	// The interior is all part 0, which is fixed, so it needs no shader program of its own.
+	ownCar.interior.material = ownCar.controls.material;
 	const path = createPathOverlay(layout);
 	const guidelines = createGuidelineOverlay(layout);
 	const cue = createCueOverlay(tiltedView);

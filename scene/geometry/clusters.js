@@ -7,7 +7,7 @@ const UNBOUNDED_M = 1e9;
  * @typedef {object} Cluster A run of triangles that is drawn or culled as a whole.
  * @property {number} start The offset of its first index.
  * @property {number} end The offset after its last index.
- * @property {number[]} bounds The center (x, y, z) and the half sizes of its bounding box.
+ * @property {object} bounds Its bounding box: { x, y, z, halfX, halfY, halfZ }.
  */
 
 const getBounds = (positions, indices, start, end) => {
@@ -29,9 +29,8 @@ const getBounds = (positions, indices, start, end) => {
 		if (z < minZ) minZ = z;
 		if (z > maxZ) maxZ = z;
 	}
-	return [maxX + minX, maxY + minY, maxZ + minZ, maxX - minX, maxY - minY, maxZ - minZ].map(
-		(value) => value / 2,
-	);
+	const [halfX, halfY, halfZ] = [(maxX - minX) / 2, (maxY - minY) / 2, (maxZ - minZ) / 2];
+	return { x: minX + halfX, y: minY + halfY, z: minZ + halfZ, halfX, halfY, halfZ };
 };
 
 /** @returns {Cluster[]} The clusters of the first `indexCount` of `indices`. */
@@ -46,5 +45,5 @@ export const listClusters = ({ positions, indices, indexCount = indices.length }
 export const createUnboundedCluster = ({ indexCount }) => ({
 	start: 0,
 	end: indexCount,
-	bounds: [0, 0, 0, UNBOUNDED_M, UNBOUNDED_M, UNBOUNDED_M],
+	bounds: { x: 0, y: 0, z: 0, halfX: UNBOUNDED_M, halfY: UNBOUNDED_M, halfZ: UNBOUNDED_M },
 });

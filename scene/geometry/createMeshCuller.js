@@ -4,6 +4,7 @@ import { VertexWriter } from "./VertexWriter";
 
 /** The four sides of a frustum. They exclude what is behind it, and the sky is beyond its far plane. */
 const PLANE_COUNT = 4;
+const VISIBLE = PLANE_COUNT;
 
 /**
  * @typedef {object} Section A part of a mesh.
@@ -22,25 +23,45 @@ export const createSection = (builder, isDrawn) => ({
 const clipMatrix = new Matrix4();
 const frustum = new Frustum();
 
-/** Sets each of `flags` to 0 whose cluster is entirely behind `plane`. */
-const cullBehindPlane = (clusters, flags, { normal: { x, y, z }, constant }) => {
-	const absoluteX = Math.abs(x);
-	const absoluteY = Math.abs(y);
-	const absoluteZ = Math.abs(z);
-	for (let index = 0; index < flags.length; index++) {
-		if (flags[index] === 0) continue;
-		const { bounds } = clusters[index];
-		const distanceM = x * bounds[0] + y * bounds[1] + z * bounds[2] + constant;
-		const radiusM = absoluteX * bounds[3] + absoluteY * bounds[4] + absoluteZ * bounds[5];
-		if (distanceM < -radiusM) flags[index] = 0;
+/** For each side of `frustum`: its normal, its constant, and the absolute values of the normal. */
+const planes = Array.from({ length: PLANE_COUNT }, () => Array(7).fill(0));
+
+const updatePlanes = ({ projectionMatrix, matrixWorldInverse }, { matrixWorld }) => {
+	clipMatrix.multiplyMatrices(projectionMatrix, matrixWorldInverse).multiply(matrixWorld);
+	frustum.setFromProjectionMatrix(clipMatrix);
+	for (let index = 0; index < PLANE_COUNT; index++) {
+		const { normal, constant } = frustum.planes[index];
+		const plane = normal.toArray(planes[index]);
+		plane[3] = constant;
+		for (let axis = 0; axis < 3; axis++) plane[4 + axis] = Math.abs(plane[axis]);
 	}
 };
 
-const areFlagsEqual = (flags, otherFlags) => {
-	for (let index = 0; index < flags.length; index++) {
-		if (flags[index] !== otherFlags[index]) return false;
+/**
+ * Sets each of `results` in `range` to the index of a plane that excludes its cluster, or to
+ * VISIBLE. Returns true when a cluster has entered or left the view. The plane that excluded a
+ * cluster before is tested first, so most clusters take one test.
+ */
+const testClusters = (clusters, results, { startIndex, endIndex }) => {
+	let hasChanged = false;
+	for (let index = startIndex; index < endIndex; index++) {
+		const { x, y, z, halfX, halfY, halfZ } = clusters[index].bounds;
+		const previousResult = results[index];
+		let result = VISIBLE;
+		for (let count = 0; count < PLANE_COUNT; count++) {
+			const planeIndex = (previousResult + count) % PLANE_COUNT;
+			const plane = planes[planeIndex];
+			const distanceM = plane[0] * x + plane[1] * y + plane[2] * z + plane[3];
+			if (distanceM < 0 && distanceM + plane[4] * halfX + plane[5] * halfY + plane[6] * halfZ < 0) {
+				result = planeIndex;
+				break;
+			}
+		}
+		if (result === previousResult) continue;
+		results[index] = result;
+		hasChanged ||= result === VISIBLE || previousResult === VISIBLE;
 	}
-	return true;
+	return hasChanged;
 };
 
 /**
@@ -53,7 +74,6 @@ export const createMeshCuller = (mesh) => {
 	let source;
 	let clusters;
 	let ranges;
-	let flags;
 
 	const dispose = () => {
 		selectionsByCamera.forEach(({ geometry }) => geometry.dispose());
@@ -77,7 +97,6 @@ export const createMeshCuller = (mesh) => {
 			offset += section.clusters.at(-1)?.end ?? 0;
 			return { startIndex, endIndex: clusters.length, isDrawn: section.isDrawn };
 		});
-		flags = new Uint8Array(clusters.length);
 	};
 
 	/** Replaces the mesh's triangles with those of `sections`. */
@@ -92,16 +111,15 @@ export const createMeshCuller = (mesh) => {
 		const index = new BufferAttribute(new array.constructor(array.length), 1);
 		const geometry = new BufferGeometry().setIndex(index.setUsage(DynamicDrawUsage));
 		for (const name in source.attributes) geometry.setAttribute(name, source.attributes[name]);
-		geometry.setDrawRange(0, 0);
-		const selection = { geometry, drawnFlags: new Uint8Array(flags.length) };
+		const selection = { geometry, results: new Uint8Array(clusters.length), layerMask: null };
 		selectionsByCamera.set(camera, selection);
 		return selection;
 	};
 
-	const writeIndices = (geometry) => {
+	const writeIndices = ({ geometry, results }) => {
 		let indexCount = 0;
-		for (let index = 0; index < flags.length; index++) {
-			if (flags[index] === 0) continue;
+		for (let index = 0; index < results.length; index++) {
+			if (results[index] !== VISIBLE) continue;
 			geometry.index.array.set(clusters[index].indices, indexCount);
 			indexCount += clusters[index].indices.length;
 		}
@@ -111,21 +129,18 @@ export const createMeshCuller = (mesh) => {
 
 	const cull = (camera) => {
 		if (!mesh.layers.test(camera.layers)) return;
-		for (let index = 0; index < ranges.length; index++) {
-			const { isDrawn, startIndex, endIndex } = ranges[index];
-			flags.fill(!isDrawn || isDrawn(camera.layers) ? 1 : 0, startIndex, endIndex);
-		}
-		clipMatrix.multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
-		frustum.setFromProjectionMatrix(clipMatrix.multiply(mesh.matrixWorld));
-		for (let index = 0; index < PLANE_COUNT; index++) {
-			cullBehindPlane(clusters, flags, frustum.planes[index]);
-		}
+		const selection = selectionsByCamera.get(camera) ?? addSelection(camera);
+		let hasChanged = selection.layerMask !== camera.layers.mask;
+		if (hasChanged) selection.results.fill(0);
+		selection.layerMask = camera.layers.mask;
 
-		const { geometry, drawnFlags } = selectionsByCamera.get(camera) ?? addSelection(camera);
-		mesh.geometry = geometry;
-		if (areFlagsEqual(flags, drawnFlags)) return;
-		drawnFlags.set(flags);
-		writeIndices(geometry);
+		updatePlanes(camera, mesh);
+		for (let index = 0; index < ranges.length; index++) {
+			if (ranges[index].isDrawn?.(camera.layers) === false) continue;
+			if (testClusters(clusters, selection.results, ranges[index])) hasChanged = true;
+		}
+		if (hasChanged) writeIndices(selection);
+		mesh.geometry = selection.geometry;
 	};
 
 	const { index, attributes } = mesh.geometry;

@@ -87,12 +87,13 @@ void main() {
 	vec2 falloff = max(1.0 - 4.0 * along * along - 3.0 * lampOffsets.zw * lampOffsets.zw, 0.0);
 	litColor += lampLitColor * dot(falloff, falloff);
 #endif
+	float patternLevel = 0.5;
 	// The condition changes only behind the cabin, so each visible lookup has defined derivatives.
 	if (max(abs(blindPoint.x), abs(blindPoint.y)) > 1.0) {
 		// The negative bias keeps joints visible at a low angle without anisotropic filtering.
-		litColor *= 2.0 * selectChannel(texture(patternTexture, patternPoint, -0.9), patternIndex);
+		patternLevel = selectChannel(texture(patternTexture, patternPoint, -0.9), patternIndex);
 	}
-	outputColor = vec4(litColor, 1.0);
+	outputColor = vec4(2.0 * patternLevel * litColor, 1.0);
 }
 `;
 

@@ -41,11 +41,15 @@ const PARTY_WALL = {
 };
 
 const addBlock = (scenery, plot, wallColor, floorCount, shop) => {
-	const { minX, maxX, isNear, party } = plot;
+	const { minX, maxX, isNear, partyWall } = plot;
 	const y = FACADE_Y + scenery.random.getItem(SETBACKS_M);
 	const heightM = SHOP_HEIGHT_M + floorCount * FLOOR_HEIGHT_M + 0.7;
 	const molding = createSurface(mixColors(wallColor, TRIM_COLOR, 0.65));
-	addWalls(scenery, { minX, maxX, minY: y, maxY: y + 11, heightM, party }, wallColor);
+	addWalls(
+		scenery,
+		{ minX, maxX, minY: y, maxY: y + 11, heightM, hasShop: true, partyWall },
+		wallColor,
+	);
 	scenery.structures.addBox(
 		[minX, y - 0.45, heightM - 0.3],
 		[maxX, y + 0.3, heightM + 0.15],
@@ -77,8 +81,8 @@ export const SHOP_FRONTAGE = {
 		const getFloorCount = createCycle(scenery.random, FLOOR_COUNTS);
 		const getShop = createCycle(scenery.random, SHOPS);
 		getPlots(range, 9).forEach((plot, index, plots) => {
-			const party = index > 0 && index < plots.length - 1 ? PARTY_WALL : undefined;
-			addBlock(scenery, { ...plot, party }, getWallColor(), getFloorCount(), getShop());
+			const partyWall = index > 0 && index < plots.length - 1 ? PARTY_WALL : undefined;
+			addBlock(scenery, { ...plot, partyWall }, getWallColor(), getFloorCount(), getShop());
 		});
 	},
 	addTree: addStreetTree,

@@ -10,6 +10,10 @@ const DECAL_STEP_M = 0.015;
 const FOUNDATION_Z = -0.3;
 /** The mirrors aim low, so they miss the upper floors even of distant buildings. */
 const MAX_MIRRORED_SILL_Z = 5.5;
+export const SHOP_HEIGHT_M = 4.1;
+const SHOP_PIER_WIDTH_M = 0.35;
+/** The wall continues this far behind a shop front, which stands out from it. */
+const SHOP_OVERLAP_M = 0.25;
 export const TRIM_COLOR = 0xf7f2e8;
 
 const createGradient = (bottomColor, topColor, options) => {
@@ -54,11 +58,12 @@ export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, dec
 };
 
 /**
- * Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. In a
- * terrace, the neighbors hide the side walls behind `block.party.minY` and below `block.party.maxZ`.
+ * Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. It omits
+ * what a shop front covers with `block.hasShop`, and in a terrace the part of the side walls that is
+ * behind `block.partyWall.minY` and below `block.partyWall.maxZ`.
  */
 export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
-	const { minX, minY, maxX, maxY, heightM, party } = block;
+	const { minX, minY, maxX, maxY, heightM, hasShop, partyWall } = block;
 	const getSurface = ([, , z]) =>
 		createSurface(scaleColor(color, 1 - (0.12 * (heightM - z)) / (heightM - FOUNDATION_Z)));
 	const addWall = (start, end, minZ = FOUNDATION_Z) => {
@@ -66,11 +71,21 @@ export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
 		scenery.structures.addPolygon(corners, corners.map(getSurface));
 	};
 	const outline = getRectangleOutline(minX, minY, maxX, maxY);
-	const frontOutline = getRectangleOutline(minX, minY, maxX, party?.minY ?? maxY);
-	for (const index of [0, 1, 3]) addWall(frontOutline[index], frontOutline[(index + 1) % 4]);
-	addWall(outline[2], outline[3]);
-	if (party)
-		for (const index of [1, 3]) addWall(outline[index], outline[(index + 1) % 4], party.maxZ);
+	const [left, right, rearRight, rearLeft] = outline;
+	const leftPier = [minX + SHOP_PIER_WIDTH_M + SHOP_OVERLAP_M, minY];
+	const rightPier = [maxX - SHOP_PIER_WIDTH_M - SHOP_OVERLAP_M, minY];
+	addWall(left, right, hasShop ? SHOP_HEIGHT_M - SHOP_OVERLAP_M : FOUNDATION_Z);
+	if (hasShop) {
+		addWall(left, leftPier);
+		addWall(rightPier, right);
+	}
+	addWall(rearRight, rearLeft);
+	addWall(right, rearRight, partyWall?.maxZ);
+	addWall(rearLeft, left, partyWall?.maxZ);
+	if (partyWall) {
+		addWall(right, [maxX, partyWall.minY]);
+		addWall([minX, partyWall.minY], left);
+	}
 	scenery.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
 	addPrismShadow(scenery, outline, block.heightM);
 };
@@ -150,8 +165,6 @@ const addAwning = ({ structures, details }, { minX, maxX, isNear }, y, z, color)
 	});
 };
 
-export const SHOP_HEIGHT_M = 4.1;
-
 /** Adds display windows, a door and the sign `name` across `plot`, on the facade at `y`. */
 export const addShopFront = (scenery, plot, y, { name, color, awningColor }) => {
 	const { structures, details, random } = scenery;
@@ -160,8 +173,8 @@ export const addShopFront = (scenery, plot, y, { name, color, awningColor }) => 
 	const glazingBar = createDecal(3, color);
 	addFacadeRectangle(
 		structures,
-		minX + 0.35,
-		maxX - 0.35,
+		minX + SHOP_PIER_WIDTH_M,
+		maxX - SHOP_PIER_WIDTH_M,
 		0,
 		SHOP_HEIGHT_M,
 		y,
