@@ -57,8 +57,6 @@ const getPreparationMessage = (t, snapshot, description, checkText) => {
 	};
 };
 
-const getDrivingDetail = ({ cameraHint, stopRule }) => cameraHint ?? stopRule;
-
 const describeAction = (t, { gaze, signal }) =>
 	t(gaze ? `lesson.look.${gaze}` : `safety.signal.${signal}.instruction`);
 
@@ -80,7 +78,7 @@ const GUIDED_MESSAGE_FACTORIES = {
 		snapshot.checkAction
 			? getCheckMessage(t, snapshot)
 			: getCaptionMessage(t, snapshot, description, {
-					hint: getDrivingDetail(description),
+					hint: description.cameraHint ?? description.stopRule,
 				}),
 	reached: (t, snapshot) =>
 		snapshot.reachedStep.cue.featurePoint && !snapshot.mistake && !snapshot.contact
@@ -132,13 +130,14 @@ export const getDemoMessage = (t, snapshot, description, { layout, isBrief }) =>
 	const { caption, spokenCaption, nextAction, stopRule, cameraHint, explanation } = description;
 	const checkText = describeChecks(t, snapshot.checkIds, layout);
 	const opening = getPreparationMessage(t, snapshot, description, checkText);
-	if (snapshot.status === "playing")
-		return { ...opening, detail: isBrief ? getDrivingDetail(description) : null };
+	if (snapshot.status === "playing") return { ...opening, detail: isBrief ? stopRule : null };
 
 	return getCaptionMessage(t, snapshot, description, {
 		intro: isBrief ? null : joinSentences(opening.intro, opening.text),
 		text: joinSentences(caption, nextAction),
-		detail: isBrief ? explanation : joinSentences(cameraHint, stopRule, explanation),
+		detail: isBrief
+			? (cameraHint ?? explanation)
+			: joinSentences(cameraHint, stopRule, explanation),
 		spokenText: joinSentences(spokenCaption, cameraHint, stopRule, nextAction, explanation),
 	});
 };

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { GLANCE_GAZES, MIN_LOOK_S } from "../../simulation/safety/looks";
 import { DRIVING_PALETTE, HIGHLIGHT_STYLE } from "../../theme/driving";
@@ -47,11 +47,13 @@ export const GlanceButtons = ({ drivingModel, frame, highlightedGaze, onSelect }
 					onPress={() => onSelect(gaze)}
 					style={[GROUP_ITEM_STYLE, gaze === highlightedGaze && HIGHLIGHT_STYLE]}
 				>
-					{gaze === countedGaze ? (
-						<Icon name="checkmark-circle" size={ICON_SIZE} color="successColor" />
-					) : (
-						<GlanceIcon gaze={gaze} />
-					)}
+					<View style={styles.icon}>
+						{gaze === countedGaze ? (
+							<Icon name="checkmark-circle" size={ICON_SIZE} color="successColor" />
+						) : (
+							<GlanceIcon gaze={gaze} />
+						)}
+					</View>
 					<ControlText isSmall style={styles.text}>
 						{t(`safety.glance.${gaze}.text`)}
 					</ControlText>
@@ -62,5 +64,6 @@ export const GlanceButtons = ({ drivingModel, frame, highlightedGaze, onSelect }
 };
 
 const styles = StyleSheet.create({
+	icon: { height: ICON_SIZE, justifyContent: "center" },
 	text: { letterSpacing: -0.3 },
 });

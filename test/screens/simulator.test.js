@@ -5,7 +5,13 @@ import { selectLastLesson } from "../../store/selectors";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { readStoredState, renderApp } from "../fakes/renderApp";
 import { getButton, pressButton } from "./support/actions";
-import { drawFramesUntil, drawFramesUntilIdle, getState, mockScene } from "./support/mockScene";
+import {
+	drawFrame,
+	drawFramesUntil,
+	drawFramesUntilIdle,
+	getState,
+	mockScene,
+} from "./support/mockScene";
 
 jest.mock("../../scene/DrivingScene", () => jest.requireActual("./support/mockScene"));
 
@@ -37,7 +43,7 @@ const renderSimulator = async ({ scenario, profile, ...params }) => {
 	const { services } = await renderApp({
 		screen: "Simulator",
 		params: { scenario: { ...DEFAULT_SCENARIO, ...scenario }, seed: null, ...params },
-		profile,
+		profile: { cuePulseHelpSeen: true, ...profile },
 	});
 	await act(async () => pressButton("Got it"));
 	return services;
@@ -230,4 +236,25 @@ test("a spot that the car does not fit shows a message instead of the scene", as
 	});
 
 	expect(screen.getByText("Your car does not fit this spot")).toBeOnTheScreen();
+});
+
+test("a screen reader hears each requested check and makes it with the button of that name", async () => {
+	await renderSimulator({ level: "guided", profile: { voiceOn: false } });
+	selectGear("D, forward");
+	for (const [instruction, buttonName] of [
+		["Look in the interior mirror.", "Interior mirror"],
+		["Look in the right mirror.", "Right mirror"],
+		["Signal right.", "Signal right"],
+	]) {
+		drawFrame();
+		drawFramesUntilIdle();
+		await waitFor(() =>
+			expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(instruction),
+		);
+		performAction(getButton(buttonName), "activate");
+	}
+	drawFrame();
+
+	expect(getButton("Cancel the right signal")).toBeOnTheScreen();
+	expect(screen.getByText(/^Drive forward until/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { getGuidedMessage } from "../../captions/coachMessages";
+import { getDemoMessage, getGuidedMessage } from "../../captions/coachMessages";
 import { createI18n } from "../../locales";
 import { describeContactExit } from "../../captions/contactText";
 
@@ -48,3 +48,19 @@ test.each([
 ])("a contact with %s and backOffGear %s advises %j", (target, backOffGear, expectedText) => {
 	expect(describeContactExit(t, { target, backOffGear })).toBe(expectedText);
 });
+
+test.each([
+	["paused", false, "Camera.", "Camera. Stop. Why."],
+	["paused", true, "Camera.", "Camera."],
+	["paused", true, null, "Why."],
+	["playing", true, "Camera.", "Stop."],
+])(
+	"a %s Demo with isBrief %s and cameraHint %j has the detail %j",
+	(status, isBrief, cameraHint, expectedDetail) => {
+		const description = { cameraHint, stopRule: "Stop.", explanation: "Why." };
+
+		expect(getDemoMessage(t, { status, checkIds: [] }, description, { isBrief }).detail).toBe(
+			expectedDetail,
+		);
+	},
+);

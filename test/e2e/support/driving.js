@@ -155,7 +155,9 @@ export const followCoach = async (page, endPattern = /Press Finish/) => {
 	let text = await getCaption(page).innerText();
 
 	while (!endPattern.test(text)) {
-		const instruction = text.split("\n").at(-1);
+		const instruction = text
+			.split("\n")
+			.findLast((line) => !/^(Stop sooner|On the camera)/.test(line));
 		if (instructions.push(instruction) > MAX_INSTRUCTION_COUNT) {
 			throw new Error(`The coach did not finish:\n${instructions.join("\n")}`);
 		}
