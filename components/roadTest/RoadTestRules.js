@@ -1,29 +1,10 @@
-import { StyleSheet, View } from "react-native";
 import { describeRule, describeSite, getCriterionName } from "../../captions/roadTestText";
 import { ASSUMED_COUNT_GRADES, FAILING_FAULT_COUNTS } from "../../simulation/rules/faultGrades";
 import { AppText } from "../AppText";
 import { RowGroup } from "../RowGroup";
 import { Section } from "../Section";
-import { StatusBadge } from "../StatusBadge";
+import { RuleRow } from "./RuleRow";
 import { useTextFormat } from "./useTextFormat";
-
-/** `assumed` is the part of the rule that no source gives, if any. */
-const RuleRow = ({ title, text, detail, assumed }) => {
-	const { t } = useTextFormat();
-
-	return (
-		<View accessible style={styles.row}>
-			<View style={styles.heading}>
-				<AppText variant="bodyStrong" style={styles.title}>
-					{title}
-				</AppText>
-				{assumed && <StatusBadge tone="warning" label={t(`roadTest.assumed.${assumed}`)} />}
-			</View>
-			<AppText>{text}</AppText>
-			{detail && <AppText variant="secondary">{detail}</AppText>}
-		</View>
-	);
-};
 
 const listGrades = (ruleSet) =>
 	Object.keys(FAILING_FAULT_COUNTS).filter((candidate) =>
@@ -42,6 +23,8 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 	const { t } = format;
 	const site = describeSite(layout, format);
 	const authorityHosts = listSourceHosts(roadTest, true);
+	const getBadge = (assumed) =>
+		assumed && { tone: "warning", label: t(`roadTest.assumed.${assumed}`) };
 
 	return (
 		<>
@@ -51,7 +34,7 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 					<RuleRow
 						title={t("roadTest.site.name")}
 						text={site.text}
-						assumed={site.isAssumed && "size"}
+						badge={getBadge(site.isAssumed && "size")}
 					/>
 					{Object.entries(layout.ruleSet).map(([id, limit]) => {
 						const { requirement, grading } = describeRule(id, limit, format);
@@ -61,14 +44,14 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 								title={getCriterionName(id, format)}
 								text={requirement}
 								detail={grading}
-								assumed={limit.assumed}
+								badge={getBadge(limit.assumed)}
 							/>
 						);
 					})}
 					<RuleRow
 						title={t("setup.aid")}
 						text={t("roadTest.aidRule")}
-						assumed={roadTest.isAidRuleAssumed && "rule"}
+						badge={getBadge(roadTest.isAidRuleAssumed && "rule")}
 					/>
 				</RowGroup>
 			</Section>
@@ -79,7 +62,7 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 							key={grade}
 							title={t(`roadTest.grade.${grade}`)}
 							text={t("roadTest.verdict.failingCount", { count: FAILING_FAULT_COUNTS[grade] })}
-							assumed={ASSUMED_COUNT_GRADES.includes(grade) && "limit"}
+							badge={getBadge(ASSUMED_COUNT_GRADES.includes(grade) && "limit")}
 						/>
 					))}
 				</RowGroup>
@@ -96,16 +79,3 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 		</>
 	);
 };
-
-const styles = StyleSheet.create({
-	row: { gap: 2 },
-	heading: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: 8,
-		rowGap: 2,
-	},
-	title: { flexShrink: 1 },
-});

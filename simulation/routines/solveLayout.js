@@ -42,16 +42,27 @@ const selectFit = ({ referenceSites, ...driver }) => {
 	return isKept ? known : { fit: fitCues(space, nominal), cost: nominal.cost };
 };
 
-const solveGeometry = (geometry) => {
-	const { maneuver, seat, vehicle, siteType, roadSign, referenceSites } = geometry;
-	const selection = getCached(
-		"selection",
-		{ maneuver, seat, vehicle, siteType, roadSign, referenceSites },
-		selectFit,
+/** Selects on the typical site, or on this very one if it lacks a feature that those cues name. */
+const selectSiteFit = ({ layout: { referenceSites, ...site }, features }) => {
+	const { maneuver, seat, vehicle, siteType, roadSign } = site;
+	const selectOn = (sites) =>
+		getCached(
+			"selection",
+			{ maneuver, seat, vehicle, siteType, roadSign, referenceSites: sites },
+			selectFit,
+		);
+	const selection = selectOn(referenceSites);
+	const lacksFeature = Object.values(selection?.fit.cues ?? {}).some(
+		(cue) => cue?.featureId && !features.has(cue.featureId),
 	);
+	return lacksFeature ? selectOn([...referenceSites, site]) : selection;
+};
+
+const solveGeometry = (geometry) => {
+	const space = createSpace(geometry, getSights(geometry));
+	const selection = selectSiteFit(space);
 	if (!selection) return null;
 	const { fit, cost } = selection;
-	const space = createSpace(geometry, getSights(geometry));
 	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
 	if (applied.cost <= cost + END_OFFSET_COST) return { space, ...applied };
 
@@ -69,7 +80,7 @@ const solveGeometry = (geometry) => {
 	);
 	const centeredSpace = {
 		...space,
-		layout: { ...geometry, startOffset: referenceSites[0].startOffset },
+		layout: { ...geometry, startOffset: geometry.referenceSites[0].startOffset },
 	};
 	return {
 		space,

@@ -69,6 +69,23 @@ export const findNearestObstacle = ({ targets, vehicle }, targetId, pose) => {
 	);
 };
 
+const getObstacleFeatures = (space, obstacle, pose) => {
+	const nearest = {};
+	getBoxClearanceM(obstacle, getVehicleBox(space.vehicle, pose), nearest);
+	const { heightM } = space.occluders.find((occluder) => occluder.obstacle === obstacle);
+	// A pillar of the own car can hide the nearest point, but not also the corners on either side of it.
+	return [nearest, ...getInnerCorners(obstacle)].flatMap(({ x, y }) =>
+		OBSTACLE_SAMPLES.map(([fraction, z]) => ({
+			obstacle,
+			point: {
+				x: interpolate(x, obstacle.x, fraction),
+				y: interpolate(y, obstacle.y, fraction),
+				z: Math.min(z, heightM),
+			},
+		})),
+	);
+};
+
 /** `firstGazes` are tried before the windows and mirrors. */
 export const findGapSubject = (space, { targetId }, pose, direction, firstGazes = []) => {
 	const obstacle = findNearestObstacle(space, targetId, pose);
@@ -84,19 +101,12 @@ export const findGapSubject = (space, { targetId }, pose, direction, firstGazes 
 			curbs.flatMap((curb) => getCurbFeatures(curb, pose, [-1, 1])),
 		);
 	}
-	const nearest = {};
-	getBoxClearanceM(obstacle, getVehicleBox(space.vehicle, pose), nearest);
-	const { heightM } = space.occluders.find((occluder) => occluder.obstacle === obstacle);
-	// A pillar of the own car can hide the nearest point, but not also the corners on either side of it.
-	const features = [nearest, ...getInnerCorners(obstacle)].flatMap(({ x, y }) =>
-		OBSTACLE_SAMPLES.map(([fraction, z]) => ({
-			obstacle,
-			point: {
-				x: interpolate(x, obstacle.x, fraction),
-				y: interpolate(y, obstacle.y, fraction),
-				z: Math.min(z, heightM),
-			},
-		})),
+	// Each cone of a row shows where the whole row is.
+	const rowObstacles = space.targets[targetId].shapes
+		.map(({ box }) => box)
+		.filter((box) => box !== obstacle && box.x === obstacle.x && box.role === obstacle.role);
+	const features = [obstacle, ...rowObstacles].flatMap((box) =>
+		getObstacleFeatures(space, box, pose),
 	);
 	return findSubject(space, pose, direction, gazes, features);
 };
