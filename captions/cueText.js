@@ -28,12 +28,15 @@ export const describeDistance = (distanceM, { t, formatDistance }) =>
 
 export const describeAngle = (angleDeg) => `${roundToMultiple(angleDeg, 5)}°`;
 
-const getOwnerKey = (cue, { textKey, gaze }, owner) => {
+const getOwnerKey = (cue, { textKey, gaze, leavesBay }, owner) => {
+	const side = /[LR]$/.exec(gaze) ?? /[LR]$/.exec(cue.partId) ?? "";
 	if (cue.obstacleType === "van" || OBSTACLE_TYPES[cue.obstacleType]?.isFixture) return cue.obstacleType;
-	if (cue.obstacleType && textKey === "enterBay")
-		return `beside${/[LR]$/.exec(gaze) ?? /[LR]$/.exec(cue.partId) ?? ""}`;
+	if (cue.obstacleType && (leavesBay || textKey === "enterBay")) return `beside${side}`;
+	if (leavesBay && side) return owner.replace("-", "") + side;
 	return cue.obstacleType && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;
 };
+
+const getRoadOptions = ({ leavesBay }) => ({ context: leavesBay ? "aisle" : undefined });
 
 const writeSubject = (cue, step, t) => {
 	const [owner, featureName] = cue.featureId.split(".");
@@ -44,7 +47,7 @@ const writeSubject = (cue, step, t) => {
 	// Through a window a line is long, so the caption has to say which part of it.
 	const isSeenThroughWindow = cue.cueType === "edge" && !MIRROR_GAZES.includes(step.gaze);
 	if (!featureName && !isSeenThroughWindow)
-		return t([`lesson.subject.${owner}`, "lesson.subject.line"]);
+		return t([`lesson.subject.${owner}`, "lesson.subject.line"], getRoadOptions(step));
 	return t("lesson.subject.feature", {
 		feature: t(getSidedKeys("feature", featureName ?? "nearestPart")),
 		owner: t(`lesson.owner.${getOwnerKey(cue, step, owner)}`),
@@ -92,7 +95,8 @@ const CONDITION_WRITERS = {
 	midLane: (_, __, { t }) => t("lesson.condition.midLane"),
 	angle: ({ angleDeg }, _, { t }) =>
 		t("lesson.condition.angle", { angle: describeAngle(angleDeg) }),
-	parallel: ({ featureId }, _, { t }) => t(`lesson.condition.parallel.${featureId}`),
+	parallel: ({ featureId }, step, { t }) =>
+		t(`lesson.condition.parallel.${featureId}`, getRoadOptions(step)),
 	centered: (_, __, { t }) => t("lesson.condition.centered"),
 	coach: (_, __, { t }) => t("lesson.condition.coach"),
 };

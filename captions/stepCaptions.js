@@ -42,7 +42,8 @@ const writeStopRule = (step, format) => {
 
 const getPreparationKey = ({ sideGapM, gear, wheel, changesGear, changesWheel }, { siteType }) => {
 	if (sideGapM) return siteType;
-	if (!changesWheel && wheel === "straight") return `${gear}Straight`;
+	if (!changesWheel && wheel === "straight")
+		return changesGear ? `${gear}Straight` : "keepStraight";
 	return changesGear ? gear : "sameGear";
 };
 

@@ -7,11 +7,15 @@
  * @property {boolean} [hasPrescribedMoves] The spot's size sets the ideal number of moves.
  * @property {"front" | "rear"} [passedEnd] On a street, the end of the spot that the path goes around.
  * @property {number} [bayAngleDeg] In a lot, the angle between the aisle and the bays.
+ * @property {{ spotSize: string, obstacle: string }[]} [referenceScenarios] The sites that its
+ *   routines are fitted on, where these are not the plain sites of two sizes.
+ * @property {{ family: string, method?: string }} [exit] The maneuver that leaves the spot again.
  * @property {Method[]} methods Each gives one maneuver on either side.
  *
  * @typedef {object} Method
  * @property {string} [method] Its name, in a family that has several.
- * @property {"forward" | "reverse"} entry
+ * @property {"forward" | "reverse"} entry The direction of its first turn.
+ * @property {"forward" | "reverse"} [parkingEntry] For leaving a bay, how the car was parked in it.
  * @property {"two" | "three"} [moves]
  * @property {string} [aisleType] In a lot, the key of SpotSize.aisleFactors.
  */
@@ -25,6 +29,7 @@ export const FAMILY_RECORDS = {
 		hasApproach: true,
 		hasPrescribedMoves: true,
 		passedEnd: "front",
+		exit: { family: "pullOut" },
 		methods: [
 			{ method: "three", entry: "reverse", moves: "three" },
 			{ method: "two", entry: "reverse", moves: "two" },
@@ -44,6 +49,7 @@ export const FAMILY_RECORDS = {
 		templateId: "forwardParallel",
 		hasApproach: true,
 		passedEnd: "rear",
+		exit: { family: "pullOut" },
 		methods: [{ entry: "forward" }],
 	},
 	perpendicular: {
@@ -53,8 +59,18 @@ export const FAMILY_RECORDS = {
 		hasApproach: true,
 		bayAngleDeg: 90,
 		methods: [
-			{ method: "reverse", entry: "reverse", aisleType: "reverse" },
-			{ method: "forward", entry: "forward", aisleType: "forward" },
+			{
+				method: "reverse",
+				entry: "reverse",
+				aisleType: "reverse",
+				exit: { family: "bayExit", method: "forward" },
+			},
+			{
+				method: "forward",
+				entry: "forward",
+				aisleType: "forward",
+				exit: { family: "bayExit", method: "perpendicular" },
+			},
 		],
 	},
 	angled: {
@@ -63,6 +79,31 @@ export const FAMILY_RECORDS = {
 		templateId: "bay",
 		hasApproach: true,
 		bayAngleDeg: 60,
+		exit: { family: "bayExit", method: "angled" },
 		methods: [{ entry: "forward", aisleType: "angled" }],
+	},
+	bayExit: {
+		siteType: "lot",
+		goalRegion: "lane",
+		templateId: "bayExit",
+		hasApproach: false,
+		bayAngleDeg: 90,
+		// A close van hides the most, so its routine is the likeliest to hold everywhere.
+		referenceScenarios: [
+			{ spotSize: "veryTight", obstacle: "van" },
+			{ spotSize: "veryTight", obstacle: "none" },
+			{ spotSize: "veryTight", obstacle: "markedSpot" },
+		],
+		methods: [
+			{ method: "perpendicular", entry: "reverse", parkingEntry: "forward", aisleType: "forward" },
+			{
+				method: "angled",
+				entry: "reverse",
+				parkingEntry: "forward",
+				aisleType: "angled",
+				bayAngleDeg: 60,
+			},
+			{ method: "forward", entry: "forward", parkingEntry: "reverse", aisleType: "reverse" },
+		],
 	},
 };

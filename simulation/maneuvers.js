@@ -13,20 +13,24 @@ export const mirrorName = (name) =>
 
 export const FAMILIES = Object.keys(FAMILY_RECORDS);
 
+const getManeuverId = ({ family, method }, side) =>
+	[family, side, method].filter(Boolean).join("-");
+
 /** A maneuver's steps depend on the car, so they are in its plan. */
 export const MANEUVERS = FAMILIES.flatMap((family) => {
 	const { methods, ...familyFields } = FAMILY_RECORDS[family];
-	return methods.flatMap(({ method = null, moves = "n/a", ...methodFields }) =>
-		["right", "left"].map((side) => ({
-			id: [family, side, method].filter(Boolean).join("-"),
+	return methods.flatMap((methodFields) => {
+		const { method = null, moves = "n/a", exit, ...fields } = { ...familyFields, ...methodFields };
+		return ["right", "left"].map((side) => ({
+			id: getManeuverId({ family, method }, side),
+			exitManeuverId: exit ? getManeuverId(exit, side) : null,
 			family,
 			side,
 			method,
 			moves,
-			...familyFields,
-			...methodFields,
-		})),
-	);
+			...fields,
+		}));
+	});
 });
 
 export const getManeuver = (maneuverId) => {

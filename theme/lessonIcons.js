@@ -41,4 +41,5 @@ export const FAMILY_ICONS = {
 	forwardParallel: "return-down-forward",
 	perpendicular: "arrow-down",
 	angled: "trending-down",
+	bayExit: "return-up-back",
 };

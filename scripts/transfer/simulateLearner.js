@@ -13,7 +13,7 @@ import { createLearner } from "./createLearner";
 /** The drive ends 1 cm inside whatever the car hits. A normal curb only stops the tire. */
 const CONTACT_CLEARANCES = { obstacleM: -0.01, curbM: 0 };
 /** A car that pulls out starts anywhere within the pass limits of a parked one. */
-const PARKED_SIDE_ERROR_M = 0.1;
+const PARKED_SIDE_ERRORS_M = { street: 0.1, lot: 0.2 };
 
 /** Returns `pose` misjudged as seen `runM` further on, where the driver lines up. */
 const misjudgePose = (random, pose, sideErrorM, runM) => {
@@ -46,7 +46,7 @@ export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught
 
 	const { hasApproach } = layout.maneuver;
 	const approachM = hasApproach ? demoLegs[0].segments[0].distanceM : layout.vehicle.wheelbaseM / 2;
-	const sideErrorM = hasApproach ? DRIVER_ERRORS.sideGapM : PARKED_SIDE_ERROR_M;
+	const sideErrorM = hasApproach ? DRIVER_ERRORS.sideGapM : PARKED_SIDE_ERRORS_M[layout.siteType];
 	const startPose = misjudgePose(random, routine.startPose, sideErrorM, approachM);
 	const route = driveFrom(startPose);
 	const linePose = misjudgePose(

@@ -4,6 +4,7 @@ import { DEFAULT_SEAT, isGarageScenario, resolveScenario } from "../scenario";
 import { getSituation, SITUATION_RECORDS } from "../situations";
 import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
 import { createVehicle } from "../vehicle";
+import { buildBayExitLot } from "./bayExit";
 import { mirrorLayout } from "./mirrorLayout";
 import { buildParkingLot, hasFixture } from "./parkingLot";
 import { buildStreet } from "./street";
@@ -46,6 +47,15 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
 
 const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
 
+const getSiteBuilder = ({ siteType, parkingEntry }) =>
+	parkingEntry ? buildBayExitLot : SITE_BUILDERS[siteType];
+
+const listReferenceOptions = ({ siteType, referenceScenarios }, size) =>
+	referenceScenarios?.map((scenario) => ({
+		size: SPOT_SIZE_RECORDS[scenario.spotSize],
+		situation: getSituation(scenario),
+	})) ?? listReferenceSizes(siteType, size).map((plainSize) => ({ size: plainSize }));
+
 /** @returns {Layout} The geometry of a scenario for `vehicle`, as JSON-serializable data. */
 export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 	const scenario = resolveScenario(chosenScenario);
@@ -54,7 +64,7 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 	const { siteType } = maneuver;
 	const { aid, customSpot, seed } = scenario;
 	const buildSite = (options) =>
-		SITE_BUILDERS[siteType]({
+		getSiteBuilder(maneuver)({
 			maneuver,
 			vehicle,
 			situation: SITUATION_RECORDS.none,
@@ -68,7 +78,7 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 		: { size, customSpot, situation: getSituation(scenario) };
 	const typicalSite = buildSite(options);
 	// A measured bay with its own wall or pillar gets a routine that can use them.
-	const plainSizes = customSpot && hasFixture(customSpot) ? [] : listReferenceSizes(siteType, customSpot ? null : size);
+	const referenceOptions = customSpot && hasFixture(customSpot) ? [] : listReferenceOptions(maneuver, customSpot ? null : size);
 
 	const rightSideLayout = {
 		scenario,
@@ -82,7 +92,7 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 		...(Number.isInteger(seed)
 			? buildSite({ ...options, variation: createSeededVariation(seed) })
 			: typicalSite),
-		referenceSites: [...plainSizes.map((plainSize) => buildSite({ size: plainSize })), typicalSite],
+		referenceSites: [...referenceOptions.map(buildSite), typicalSite],
 	};
 	return maneuver.side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
 };

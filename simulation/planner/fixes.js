@@ -1,4 +1,5 @@
 import { MEASURES_M } from "../referencePoints/measures";
+import { MIN_ROW_GAP_M } from "../routines/bayExitRules";
 import { getMaxCurbGapM } from "../routines/curbRules";
 import { RESTART } from "../routines/rules";
 import { solveLayout } from "../routines/solveLayout";
@@ -18,7 +19,7 @@ import { createSteps } from "./steps";
 /** Names the stops that lead to a rule without a `fixId`, by the site and by what comes close. */
 const STOP_FIX_IDS = {
 	street: { curb: "tireNearCurb", rear: "noseOut", front: "noseBlocked" },
-	lot: { front: "outerCorner", rear: "outerCorner" },
+	lot: { front: "outerCorner", rear: "outerCorner", oppositeCurb: "farSideClose" },
 };
 
 /** The faults that a driver looks for in a standing car, with the limits of the check rules. */
@@ -27,6 +28,7 @@ const CHECK_LIMITS_M = {
 	farFromCurb: getMaxCurbGapM,
 	closeToCurb: () => PASS_LIMITS.minCurbDistanceCm / 100,
 	offCenter: () => MEASURES_M.shoeLength,
+	closeToBays: () => MIN_ROW_GAP_M,
 };
 
 /** Returns the ids of the driving rules that follow from `firstRuleId` when no stop comes first. */

@@ -68,6 +68,10 @@ const getLotAnchors = (site) => {
 				x: 0.3,
 				y: 0.6,
 			}),
+			createAnchor(`${owner}.aisleCorner`, "corner", position, bayDeg - 135 * sideSign, {
+				x: 0.2,
+				y: 0.6,
+			}),
 			createAnchor(`${owner}.middle`, "middle", position, bayDeg - 90 * sideSign, {
 				x: 0.2,
 				y: 0.4,

@@ -38,7 +38,12 @@ const getCueType = ({ point, line }) => (point && "landmark") ?? (line ? "edge" 
 /** Returns every pair of a feature and a gaze of `stage` as `{ cue, cost }`, visible or not. */
 export const listCueOptions = (space, stage, { direction }) => {
 	const { view, sightLines } = space.sights[getGear(direction)];
-	const { gazes = [], featureIds = [], fixedOptions = [] } = stage;
+	const {
+		gazes = [],
+		featureIds = [],
+		fixedOptions = [],
+		featureRankCost = FEATURE_RANK_COST,
+	} = stage;
 	const usableLines = sightLines.filter(
 		({ gaze }) => gazes.includes(gaze) && (direction < 0 || FORWARD_GAZES.includes(gaze)),
 	);
@@ -56,7 +61,7 @@ export const listCueOptions = (space, stage, { direction }) => {
 			.map((sightLine) => ({
 				cue: { cueType, sightLine, featureId },
 				cost:
-					(feature.cost ?? 0) + rank * FEATURE_RANK_COST + (sightLine.offsetM ? OFFSET_COST : 0),
+					(feature.cost ?? 0) + rank * featureRankCost + (sightLine.offsetM ? OFFSET_COST : 0),
 				errorCost: ERROR_COST_PER_RAD * (sightLine.partErrorRad + sightLine.offsetErrorRad),
 			}));
 	});

@@ -18,7 +18,7 @@ export const toRightSideGeometry = (layout) => {
 		ruleSet,
 		minSignalLeadS,
 		seat,
-		maneuver: { id, side, ...maneuver },
+		maneuver: { id, exitManeuverId, side, ...maneuver },
 		...geometry
 	} = isMirrored ? mirrorLayout(layout) : layout;
 	return {

@@ -3,6 +3,7 @@ import { isParked } from "../rules/passChecks";
 import { isCenterInSpot, measurePose } from "../rules/passLimits";
 import { runTask } from "../search";
 import { BAY_TEMPLATE } from "./bay";
+import { BAY_EXIT_TEMPLATE } from "./bayExit";
 import { countRouteCorrections, followRoutine } from "./followRoutine";
 import { FORWARD_PARALLEL_TEMPLATE } from "./forwardParallel";
 import { PARALLEL_TEMPLATE } from "./parallel";
@@ -25,6 +26,7 @@ import { PULL_OUT_TEMPLATE } from "./pullOut";
  * @property {(pose) => number} getDistanceM The signed distance to the exact point.
  * @property {number} toleranceM How far from that point a cue may come true.
  * @property {string[]} [featureIds] Best first.
+ * @property {number} [featureRankCost] The cost of each position down `featureIds`.
  * @property {string[]} [gazes]
  * @property {{ cue: object, cost: number }[]} [fixedOptions] Further cues to consider.
  * @property {number} [minLengthM] The shortest leg.
@@ -41,6 +43,7 @@ const TEMPLATE_TYPES = {
 	pullOut: PULL_OUT_TEMPLATE,
 	forwardParallel: FORWARD_PARALLEL_TEMPLATE,
 	bay: BAY_TEMPLATE,
+	bayExit: BAY_EXIT_TEMPLATE,
 };
 
 const ENTRY_SAMPLE_SPACING_M = 0.1;

@@ -46,7 +46,7 @@ export const measurePose = (layout, pose) => {
 	const laneOverhangM = Math.max(lane.minY - minY, maxY - lane.maxY);
 
 	return {
-		angleDeg: toDegrees(normalizeAngle(pose.headingRad - spot.headingRad)),
+		angleDeg: toDegrees(normalizeAngle(pose.headingRad - layout.targetPose.headingRad)),
 		curbDistanceM: roadSign * box.y - (vehicle.widthM / 2) * Math.abs(Math.cos(pose.headingRad)),
 		centerOffsetM: toLocalPoint(spot, box).y,
 		endOverhangM,
