@@ -3,6 +3,7 @@ import { toRadians } from "./geometry/angles";
 export const MAX_STEER_RAD = toRadians(35);
 /** The steering wheel angle that gives MAX_STEER_RAD. */
 export const MAX_WHEEL_RAD = toRadians(540);
+export const WHEEL_RATE_RAD_PER_S = toRadians(1080);
 /** With sharp corners, a very tight spot would need 7 to 8 gear changes. */
 export const CORNER_RADIUS_M = 0.28;
 export const DEFAULT_WHEELBASE_RATIO = 0.6;

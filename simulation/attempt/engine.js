@@ -1,9 +1,8 @@
 import { createSensors } from "../aids/sensors";
-import { toRadians } from "../geometry/angles";
 import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { createTraffic } from "../traffic";
-import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad } from "../vehicle";
+import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad, WHEEL_RATE_RAD_PER_S } from "../vehicle";
 import {
 	createBoxCollider,
 	createContact,
@@ -17,7 +16,6 @@ import { stepToward, TIME_STEP_S } from "../physics/timeStep";
 const MAX_CATCH_UP_S = 0.25;
 /** Absorbs the rounding of summed frame times, so that every frame rate runs the same steps. */
 const TIME_TOLERANCE_S = 1e-9;
-const WHEEL_RATE_RAD_PER_S = toRadians(1080);
 const CONTACT_TOLERANCE_M = 0.0005;
 /** Below the range from which colliders report Infinity. */
 const MAX_CLEARANCE_BOUND_M = 0.5;

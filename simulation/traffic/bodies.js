@@ -9,6 +9,8 @@ export const ACTOR_SIZES = {
 	pedestrian: { lengthM: 0.5, widthM: 0.5 },
 };
 
+export const WALKING_SPEED_MPS = 1.4;
+
 /** A pedestrian or a cyclist who is blocked for this long turns back. */
 export const BLOCKED_TIMEOUT_S = 1.2;
 

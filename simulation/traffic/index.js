@@ -1,144 +1,51 @@
-import { blendPoses, copyPose } from "../geometry/poses";
+import { createRange } from "../geometry/scalars";
 import { TIME_STEP_S } from "../physics/timeStep";
-import { getBoxBounds, getBoxClearanceM } from "../geometry/boxes";
+import { planManeuver } from "../planner";
 import { getSituation } from "../situations";
-import { GEAR_DIRECTIONS, getVehicleBox } from "../vehicle";
+import { createAisleWalker } from "./aisleWalker";
 import { createCyclist } from "./cyclist";
+import { driveNonStop } from "./nonStopDrive";
 import { createPassingCar } from "./passingCar";
-import { isInPathZone } from "./pathZone";
 import { createPedestrian } from "./pedestrian";
+import { createScheduledTraffic } from "./schedule";
 
-/** Road users take turns, so they never meet. Each starts when the last one has passed. */
-const SCHEDULES = {
-	street: [createCyclist, createPedestrian, createPassingCar],
-	lot: [createCyclist, createPedestrian],
+const NO_TRAFFIC = { schedule: [], delayS: 0 };
+const DELAYS_S = createRange(0, 8, 0.5);
+/** A meeting of this length survives the difference between the dry run and a real drive. */
+const MIN_MEETING_DURATION_S = 0.1;
+
+const isMetWithoutStop = (layout, plan, timing) => {
+	const traffic = createScheduledTraffic(layout, plan.startPose, timing);
+	let meetingDurationS = 0;
+	driveNonStop(layout.vehicle, plan, (state, targetSteerRad) => {
+		traffic.update(state, targetSteerRad);
+		if (state.speedMps !== 0 && traffic.findBodyInPath(Math.sign(state.speedMps)) >= 0)
+			meetingDurationS += TIME_STEP_S;
+		return meetingDurationS >= MIN_MEETING_DURATION_S;
+	});
+	return meetingDurationS >= MIN_MEETING_DURATION_S;
 };
 
-/** A warning outlasts its cause by this long, so that it does not flicker. */
-const HAZARD_HOLD_S = 0.4;
-const TOUCHING_M = 0.1;
-
-/**
- * Returns the road users of `layout`, which has none outside the traffic situation. `bodies` are
- * their boxes at the latest time step, and `actors` their interpolated poses for drawing.
- */
-export const createTraffic = (layout, startPose) => {
-	const schedule = getSituation(layout.scenario).hasTraffic ? SCHEDULES[layout.siteType] : [];
-	const roadUsers = schedule.map((createRoadUser) => createRoadUser(layout));
-	const bodies = roadUsers.map(({ body }) => body);
-	const previousPoses = bodies.map((body) => copyPose(body));
-	const actors = bodies.map(({ actorType }) => ({ actorType }));
-	const learner = {
-		vehicle: layout.vehicle,
-		pose: {},
-		steerRad: 0,
-		targetSteerRad: 0,
-		box: {},
-		minX: 0,
-		maxX: 0,
-		outerOffsetM: 0,
-		direction: 0,
-		speedMps: 0,
-	};
-	let isScheduleRunning = false;
-	let turnIndex = 0;
-	let isTurnStarted = false;
-	let hazard = null;
-	let hazardAgeS = 0;
-
-	const locateLearner = (pose) => {
-		const { minX, maxX, minY, maxY } = getBoxBounds(
-			getVehicleBox(layout.vehicle, pose, learner.box),
-		);
-		copyPose(pose, learner.pose);
-		learner.minX = minX;
-		learner.maxX = maxX;
-		learner.outerOffsetM = layout.roadSign > 0 ? maxY : -minY;
-	};
-
-	const beginWaitFor = (index) => {
-		turnIndex = index;
-		isTurnStarted = false;
-	};
-
-	const reset = (pose) => {
-		locateLearner(pose);
-		beginWaitFor(0);
-		hazard = null;
-		roadUsers.forEach((roadUser, index) => {
-			roadUser.reset();
-			copyPose(roadUser.body, previousPoses[index]);
-		});
-	};
-
-	const updateSchedule = () => {
-		const roadUser = roadUsers[turnIndex];
-		if (isTurnStarted) {
-			if (roadUser.hasPassed(learner)) beginWaitFor((turnIndex + 1) % roadUsers.length);
-		} else if (roadUser.canStart()) {
-			roadUser.start(learner);
-			isTurnStarted = true;
-		}
-	};
-
-	const update = ({ pose, gear, speedMps, steerRad }, targetSteerRad) => {
-		if (roadUsers.length === 0) return;
-		locateLearner(pose);
-		learner.direction = Math.sign(speedMps) || GEAR_DIRECTIONS[gear];
-		learner.speedMps = speedMps;
-		learner.steerRad = steerRad;
-		learner.targetSteerRad = targetSteerRad;
-		hazardAgeS += TIME_STEP_S;
-		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
-		// Starting with the first gear, the cyclist arrives before any maneuver can be finished.
-		isScheduleRunning ||= learner.direction !== 0;
-		if (isScheduleRunning) updateSchedule();
-
-		for (let index = 0; index < roadUsers.length; index++) {
-			const roadUser = roadUsers[index];
-			if (!roadUser.body.isActive) continue;
-			copyPose(roadUser.body, previousPoses[index]);
-			roadUser.update(learner);
-			if (roadUser.isHazard(learner, learner.direction)) {
-				hazard = roadUser.body.actorType;
-				hazardAgeS = 0;
-			}
-		}
-	};
-
-	/** Returns the index of a pedestrian or a cyclist in the path zone for `direction`, or -1. */
-	const findBodyInPath = (direction) => {
-		for (let index = 0; index < bodies.length; index++) {
-			const body = bodies[index];
-			if (body.actorType !== "car" && isInPathZone(body, learner, direction, layout.curbs)) {
-				return index;
-			}
-		}
-		return -1;
-	};
-
-	/** True while a road user still touches the car or is in its path zone for `direction`. */
-	const isBodyNear = (index, direction) =>
-		findBodyInPath(direction) === index ||
-		(bodies[index].isActive && getBoxClearanceM(learner.box, bodies[index]) < TOUCHING_M);
-
-	const blendActors = (fraction) => {
-		for (let index = 0; index < bodies.length; index++) {
-			blendPoses(previousPoses[index], bodies[index], fraction, actors[index]);
-			actors[index].travelledM = bodies[index].travelledM;
-			actors[index].isActive = bodies[index].isActive;
-		}
-	};
-
-	reset(startPose);
-	return {
-		bodies,
-		actors,
-		reset,
-		update,
-		findBodyInPath,
-		isBodyNear,
-		blendActors,
-		getHazard: () => hazard,
-	};
+/** Returns the possible orders of the road users, the usual one first. */
+const listSchedules = ({ siteType, maneuver, ceilingHeightM }) => {
+	const listOrders = (createWalker, ...others) => [
+		[createCyclist, createWalker, ...others],
+		[createWalker, ...others, createCyclist],
+	];
+	if (siteType === "street") return listOrders(createPedestrian, createPassingCar);
+	// A garage has no sidewalks, and a car that leaves a bay meets the people who walk behind it.
+	const isCrossed = maneuver.hasApproach && !ceilingHeightM;
+	return [...(isCrossed ? listOrders(createPedestrian) : []), ...listOrders(createAisleWalker)];
 };
+
+/** Returns the first timing at which someone is in the way of a driver who never stops. */
+const findTiming = (layout) => {
+	if (!getSituation(layout.scenario).hasTraffic) return NO_TRAFFIC;
+	const plan = planManeuver(layout);
+	const timings = DELAYS_S.flatMap((delayS) => listSchedules(layout).map((schedule) => ({ schedule, delayS })));
+	return timings.find((timing) => plan && isMetWithoutStop(layout, plan, timing)) ?? timings[0];
+};
+
+/** Returns the road users of `layout`, timed for its plan. See createScheduledTraffic. */
+export const createTraffic = (layout, startPose) =>
+	createScheduledTraffic(layout, startPose, findTiming(layout));

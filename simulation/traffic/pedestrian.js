@@ -1,33 +1,15 @@
 import { stepToward, TIME_STEP_S } from "../physics/timeStep";
-import { getLocalBounds } from "../geometry/boxes";
-import { toLocalPoint } from "../geometry/frames";
-import { createRange } from "../geometry/scalars";
 import { findMinimum } from "../search";
-import { BLOCKED_TIMEOUT_S, createBody, tryMoveBody } from "./bodies";
+import { BLOCKED_TIMEOUT_S, createBody, tryMoveBody, WALKING_SPEED_MPS } from "./bodies";
+import { findCrossings } from "./crossings";
 import { isEnteringPathZone } from "./pathZone";
 
-const WALKING_SPEED_MPS = 1.4;
 const SIDEWALK_OFFSET_M = 1.3;
 /** With the walk to the curb, the pedestrian faces the road for 3 s before stepping onto it. */
 const LOOK_DURATION_S = 2.2;
 /** The pedestrian crosses at the spot, or up to this much further away to be in the car's path. */
 const MAX_DETOUR_M = 6;
 const MIN_BUMPER_DISTANCE_M = 0.75;
-const CORRIDOR_HALF_WIDTH_M = 0.35;
-const CROSSING_SPACING_M = 0.2;
-
-/** Returns each x at y = 0 from which a line along `axisRad` passes between the obstacles. */
-const findCrossings = ({ obstacles, bounds }, axisRad) => {
-	const frame = { x: 0, y: 0, headingRad: axisRad };
-	const obstacleBounds = obstacles.map((obstacle) => getLocalBounds(frame, obstacle));
-
-	return createRange(bounds.minX, bounds.maxX, CROSSING_SPACING_M).filter((x) => {
-		const { y } = toLocalPoint(frame, { x, y: 0 });
-		return obstacleBounds.every(
-			({ minY, maxY }) => y < minY - CORRIDOR_HALF_WIDTH_M || y > maxY + CORRIDOR_HALF_WIDTH_M,
-		);
-	});
-};
 
 /** Returns a pedestrian who stays in sight on a sidewalk and crosses in the learner's path. */
 export const createPedestrian = (layout) => {
@@ -104,7 +86,7 @@ export const createPedestrian = (layout) => {
 			// In a lot, the near sidewalk is behind the bays: out of sight and far from the aisle.
 			destinationIndex = siteType === "lot" ? 1 : 0;
 			body.y = sidewalkYs[destinationIndex];
-			body.x = spotEntranceX - WALKING_SPEED_MPS;
+			body.x = spotEntranceX;
 			body.headingRad = 0;
 			body.isActive = true;
 			enterPhase("standing");
