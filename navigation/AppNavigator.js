@@ -18,6 +18,7 @@ const SCREEN_LOADERS = {
 	Simulator: () => require("../screens/SimulatorScreen").SimulatorScreen,
 	Demo: () => require("../screens/DemoScreen").DemoScreen,
 	ToyCar: () => require("../screens/ToyCarScreen").ToyCarScreen,
+	GapDrill: () => require("../screens/GapDrillScreen").GapDrillScreen,
 	Review: () => require("../screens/ReviewScreen").ReviewScreen,
 	RoadTests: () => require("../screens/RoadTestsScreen").RoadTestsScreen,
 	RoadTest: () => require("../screens/RoadTestScreen").RoadTestScreen,

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { ButtonRow } from "../components/ButtonRow";
+import { LinkRow } from "../components/LinkRow";
+import { RowGroup } from "../components/RowGroup";
 import { LessonPreview } from "../components/setup/LessonPreview";
 import { LevelPicker } from "../components/setup/LevelPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
@@ -12,6 +14,7 @@ import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
+import { getManeuver } from "../simulation/maneuvers";
 import { scenarioChosen } from "../store/profileSlice";
 import {
 	selectDefaultSide,
@@ -82,6 +85,12 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 				onChange={(size) => dispatch(scenarioChosen({ spotSize: size }))}
 			/>
 			<LevelPicker maneuverId={maneuverId} value={level} onChange={setChosenLevel} />
+			<RowGroup>
+				<LinkRow icon="list-outline" title={t("routine.title")} description={t("routine.entryDescription")} onPress={() => navigation.navigate("MyRoutine", { maneuverId, spotSize })} />
+				{getManeuver(maneuverId).hasGapDrill && (
+					<LinkRow icon="resize-outline" title={t("gapDrill.title")} description={t("gapDrill.entryDescription")} onPress={() => navigation.navigate("GapDrill", { maneuverId })} />
+				)}
+			</RowGroup>
 		</PreviewLayout>
 	);
 };

@@ -5,6 +5,7 @@
  * @property {string} templateId Selects the routine's template in routines/templates.js.
  * @property {boolean} hasApproach False when the car starts in the spot.
  * @property {boolean} [hasPrescribedMoves] The spot's size sets the ideal number of moves.
+ * @property {boolean} [hasGapDrill] It offers the drill of simulation/gapDrill.
  * @property {"front" | "rear"} [passedEnd] On a street, the end of the spot that the path goes around.
  * @property {number} [bayAngleDeg] In a lot, the angle between the aisle and the bays.
  * @property {{ spotSize: string, obstacle: string }[]} [referenceScenarios] The sites that its
@@ -28,6 +29,7 @@ export const FAMILY_RECORDS = {
 		templateId: "parallel",
 		hasApproach: true,
 		hasPrescribedMoves: true,
+		hasGapDrill: true,
 		passedEnd: "front",
 		exit: { family: "pullOut" },
 		methods: [

@@ -1,6 +1,7 @@
 import app from "./app.json";
 import driving from "./driving.json";
 import findPoints from "./findPoints.json";
+import gapDrill from "./gapDrill.json";
 import home from "./home.json";
 import inCar from "./inCar.json";
 import lesson from "./lesson.json";
@@ -15,6 +16,7 @@ export default {
 	...app,
 	...driving,
 	...findPoints,
+	...gapDrill,
 	...home,
 	...inCar,
 	...lesson,

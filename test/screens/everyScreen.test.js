@@ -43,6 +43,7 @@ const ROUTE_PARAMS = {
 	Simulator: LESSON,
 	Demo: LESSON,
 	ToyCar: { maneuverId, spotSize },
+	GapDrill: { maneuverId },
 	Review: { attemptId: RECORD_ID },
 	MyRoutine: { maneuverId, spotSize, isInCar: true },
 	RecallDrill: { maneuverId, spotSize },

@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { describeGapFit, describeGapRule, describeNeededLength } from "../../captions/gapText";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { joinSentences } from "../../utils/text";
+import { ListRow } from "../ListRow";
+import { RowGroup } from "../RowGroup";
+import { StatusBadge } from "../StatusBadge";
+
+export const GapScore = ({ street, answers }) => {
+	const { gaps } = street;
+	const { t } = useTranslation();
+	const format = { ...useUnitFormat(), t };
+	const verdicts = gaps.map(({ fits }, index) => answers[index] === fits);
+	const correctCount = verdicts.filter(Boolean).length;
+	const isPerfect = correctCount === gaps.length;
+	const score = t("gapDrill.score", { correctCount, gapCount: gaps.length });
+
+	useAnnouncement(score);
+
+	return (
+		<>
+			<RowGroup>
+				<ListRow
+					icon={isPerfect ? "ribbon-outline" : "refresh"}
+					tone={isPerfect ? "success" : "warning"}
+					title={score}
+					description={t(isPerfect ? "gapDrill.perfect" : "gapDrill.imperfect")}
+				/>
+				<ListRow
+					icon="resize-outline"
+					title={describeNeededLength(street, format)}
+					description={joinSentences(...Object.values(describeGapRule(street, format)), t("gapDrill.caveat"))}
+				/>
+			</RowGroup>
+			<RowGroup>
+				{verdicts.map((isCorrect, index) => (
+					<ListRow
+						key={gaps[index].startX}
+						title={t("gapDrill.gapName", { gapNumber: index + 1 })}
+						description={describeGapFit(street, gaps[index], format)}
+					>
+						<StatusBadge
+							label={t(isCorrect ? "gapDrill.correctBadge" : "gapDrill.incorrectBadge")}
+							icon={isCorrect ? "checkmark-circle" : "close-circle"}
+							tone={isCorrect ? "success" : "error"}
+						/>
+					</ListRow>
+				))}
+			</RowGroup>
+		</>
+	);
+};
