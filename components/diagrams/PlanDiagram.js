@@ -12,13 +12,14 @@ import { extendRegionBehindSpot, getPathRegion } from "../../simulation/layout/r
 const STILL_PATH_FRACTION = 0.14;
 
 /** Drops a final move against the entry direction, which only straightens or centers the car. */
-const omitCentering = (poses, { entry }) => {
+const omitCentering = (poses, { entry, goalRegion }) => {
+	if (goalRegion === "lane") return poses;
 	const lastIndex = poses.findLastIndex(({ isReversing }) => isReversing === (entry === "reverse"));
 	return poses.slice(0, lastIndex + 1);
 };
 
 const getPlanGeometry = ({ layout, plan }, sceneryDepthM) => {
-	const poses = plan ? getEntryPoses(plan, layout.vehicle) : [layout.startPose, layout.targetPose];
+	const poses = plan ? getEntryPoses(plan, layout) : [layout.startPose, layout.targetPose];
 	return {
 		poses,
 		region: extendRegionBehindSpot(getPathRegion(layout, poses), layout, sceneryDepthM),

@@ -7,7 +7,7 @@ const REGION_MARGIN_M = 1.6;
 
 /** The toy starts where the lesson's first turn begins, and its goal is where the lesson ends. */
 export const createBoard = ({ layout, plan }) => {
-	const poses = getEntryPoses(plan, layout.vehicle);
+	const poses = getEntryPoses(plan, layout);
 	const goalPose = poses.at(-1);
 
 	return {

@@ -44,7 +44,7 @@ test("interpolatePose blends neighbors and clamps its index", () => {
 
 test.each(MANEUVERS)("the diagram of $id keeps the car in view and ends parked", ({ id }) => {
 	const { layout, plan } = createSampleLesson({ maneuverId: id });
-	const poses = getEntryPoses(plan, layout.vehicle);
+	const poses = getEntryPoses(plan, layout);
 	const projection = createProjection(getPathRegion(layout, poses), SIZE);
 	const coordinates = poses.flatMap((pose) =>
 		getCornerCenters(layout.vehicle).flatMap((corner) =>
