@@ -1,10 +1,9 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeGapFit, describeGapRule, describeNeededLength } from "../../captions/gapText";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
-import { frameGap } from "../../scene/cameras/frameGap";
 import { joinSentences } from "../../utils/text";
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
@@ -21,10 +20,6 @@ export const GapQuestion = ({ street, drill }) => {
 	const { t } = useTranslation();
 	const format = { ...useUnitFormat(), t };
 	const [isViewReady, setIsViewReady] = useState(false);
-	const adjustHead = useCallback(
-		(head, renderView) => frameGap(head, rule, renderView),
-		[rule],
-	);
 
 	const isExampleStart = phase === "exampleStart";
 	const isExample = gap === street.exampleGap;
@@ -55,20 +50,19 @@ export const GapQuestion = ({ street, drill }) => {
 		<DrillLayout
 			view={
 				<>
-					<View aria-hidden={isAnswered} collapsable={false} style={StyleSheet.absoluteFill}>
+					<View aria-hidden={isViewReady} collapsable={false} style={StyleSheet.absoluteFill}>
 						<StepSeatView
 							layout={layout}
 							step={isExampleStart ? gap.startStep : gap.endStep}
 							getPose={drill.getPose}
-							adjustHead={isExampleStart ? undefined : adjustHead}
 							isHighlightHidden={!isExample}
-							label={viewLabel}
 							fallback={<Notice tone="error" message={t("drill.unavailable")} />}
 							onReady={() => setIsViewReady(true)}
 							style={StyleSheet.absoluteFill}
 						/>
 					</View>
-					{isAnswered && (
+					{isViewReady && !isAnswered && (<View accessible role="img" aria-label={viewLabel} style={StyleSheet.absoluteFill} />)}
+{isAnswered && (
 						<GapDiagram
 							street={street}
 							gap={gap}

@@ -13,7 +13,7 @@ import { CORNER_INSET_M, findGapRule } from "./gapRule";
  * @property {boolean} fits
  * @property {object} startStep The look at its start, from where the car stops; the fields of a Step
  *   that a seat view and a caption read.
- * @property {object} endStep The look at its end, from the same pose.
+ * @property {object} endStep The look at the rule's end mark, so that the view gives no answer away.
  *
  * @typedef {object} GapStreet
  * @property {import("../layout").Layout} layout With the parked cars of every gap.
@@ -40,7 +40,7 @@ const drawAnswers = (random) => {
 		.map(({ fits }) => fits);
 };
 
-const createSteps = ({ vehicle, roadSign }, rule, startX, lengthM) => {
+const createSteps = ({ vehicle, roadSign }, rule, startX) => {
 	const triggerPose = {
 		x: startX - CORNER_INSET_M - rule.start.corner.x,
 		y: roadSign * (ROW_EDGE_M + rule.sideGapM + vehicle.widthM / 2),
@@ -63,7 +63,7 @@ const createSteps = ({ vehicle, roadSign }, rule, startX, lengthM) => {
 	});
 	return {
 		startStep: createStep(rule.start, startX - CORNER_INSET_M),
-		endStep: createStep(rule.end, startX + lengthM + CORNER_INSET_M),
+		endStep: createStep(rule.end, startX + rule.lengthM + CORNER_INSET_M),
 	};
 };
 
@@ -96,7 +96,7 @@ export const createGapStreet = ({ scenario, car, seat, seed }) => {
 		const startX = endX;
 		endX += lengthM;
 		parkCar();
-		const steps = createSteps(site, rule, startX, lengthM);
+		const steps = createSteps(site, rule, startX);
 		return { startX, lengthM, fits: lengthM >= minLengthM, ...steps };
 	});
 

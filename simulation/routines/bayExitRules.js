@@ -55,7 +55,6 @@ export const createBayExitRules = (direction, { gapM, hasLookStop, hasPause }) =
 		creepOut: createRule("creepOut", direction, 0, {
 			signal,
 			observation: "leaveBay",
-			stops: straightStops,
 			next: "findTurn",
 		}),
 		findTurn: createRule(hasLookStop ? turnPointKey : "creepToTurn", direction, 0, {
