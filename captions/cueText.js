@@ -30,7 +30,8 @@ export const describeAngle = (angleDeg) => `${roundToMultiple(angleDeg, 5)}°`;
 
 const getOwnerKey = (cue, { textKey, gaze, leavesBay }, owner) => {
 	const side = /[LR]$/.exec(gaze) ?? /[LR]$/.exec(cue.partId) ?? "";
-	if (cue.obstacleType === "van" || OBSTACLE_TYPES[cue.obstacleType]?.isFixture) return cue.obstacleType;
+	if (cue.obstacleType === "van" || OBSTACLE_TYPES[cue.obstacleType]?.isFixture)
+		return cue.obstacleType;
 	if (cue.obstacleType && (leavesBay || textKey === "enterBay")) return `beside${side}`;
 	if (leavesBay && side) return owner.replace("-", "") + side;
 	return cue.obstacleType && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;

@@ -86,9 +86,19 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 			/>
 			<LevelPicker maneuverId={maneuverId} value={level} onChange={setChosenLevel} />
 			<RowGroup>
-				<LinkRow icon="list-outline" title={t("routine.title")} description={t("routine.entryDescription")} onPress={() => navigation.navigate("MyRoutine", { maneuverId, spotSize })} />
+				<LinkRow
+					icon="list-outline"
+					title={t("routine.title")}
+					description={t("routine.entryDescription")}
+					onPress={() => navigation.navigate("MyRoutine", { maneuverId, spotSize })}
+				/>
 				{getManeuver(maneuverId).hasGapDrill && (
-					<LinkRow icon="resize-outline" title={t("gapDrill.title")} description={t("gapDrill.entryDescription")} onPress={() => navigation.navigate("GapDrill", { maneuverId })} />
+					<LinkRow
+						icon="resize-outline"
+						title={t("gapDrill.title")}
+						description={t("gapDrill.entryDescription")}
+						onPress={() => navigation.navigate("GapDrill", { maneuverId })}
+					/>
 				)}
 			</RowGroup>
 		</PreviewLayout>

@@ -30,7 +30,10 @@ export const GapDiagram = ({ street: { layout, minLengthM }, gap, label, style }
 
 	return (
 		<LayoutDiagram layout={layout} region={region} label={label} style={style}>
-			<DiagramCar vehicle={vehicle} pose={getCenteredPose(vehicle, { ...targetPose, x: centerX })} />
+			<DiagramCar
+				vehicle={vehicle}
+				pose={getCenteredPose(vehicle, { ...targetPose, x: centerX })}
+			/>
 			<LengthBar
 				startX={gap.startX}
 				y={roadSign * OFFSETS_M.gapBar}

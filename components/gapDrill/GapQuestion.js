@@ -41,7 +41,10 @@ export const GapQuestion = ({ street, drill }) => {
 	const buttonProps = {
 		exampleStart: { label: t("gapDrill.continue"), onPress: drill.showExampleEnd },
 		exampleEnd: { label: t("gapDrill.start"), onPress: drill.goToNextGap },
-		answered: { label: t(isLastGap ? "drill.showResult" : "gapDrill.next"), onPress: drill.goToNextGap },
+		answered: {
+			label: t(isLastGap ? "drill.showResult" : "gapDrill.next"),
+			onPress: drill.goToNextGap,
+		},
 	}[phase];
 
 	useAnnouncement({ asking: joinSentences(viewLabel, heading), answered: verdict }[phase]);
@@ -61,8 +64,10 @@ export const GapQuestion = ({ street, drill }) => {
 							style={StyleSheet.absoluteFill}
 						/>
 					</View>
-					{isViewReady && !isAnswered && (<View accessible role="img" aria-label={viewLabel} style={StyleSheet.absoluteFill} />)}
-{isAnswered && (
+					{isViewReady && !isAnswered && (
+						<View accessible role="img" aria-label={viewLabel} style={StyleSheet.absoluteFill} />
+					)}
+					{isAnswered && (
 						<GapDiagram
 							street={street}
 							gap={gap}
@@ -73,7 +78,8 @@ export const GapQuestion = ({ street, drill }) => {
 				</>
 			}
 			controls={
-				buttonProps ? (<ActionButton {...buttonProps} disabled={!isViewReady} />
+				buttonProps ? (
+					<ActionButton {...buttonProps} disabled={!isViewReady} />
 				) : (
 					<ButtonRow>
 						{[false, true].map((fits) => (

@@ -30,7 +30,10 @@ export const GapScore = ({ street, answers }) => {
 				<ListRow
 					icon="resize-outline"
 					title={describeNeededLength(street, format)}
-					description={joinSentences(...Object.values(describeGapRule(street, format)), t("gapDrill.caveat"))}
+					description={joinSentences(
+						...Object.values(describeGapRule(street, format)),
+						t("gapDrill.caveat"),
+					)}
 				/>
 			</RowGroup>
 			<RowGroup>

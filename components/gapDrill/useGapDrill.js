@@ -9,7 +9,12 @@ import { createGapRoll } from "../../simulation/gapDrill/gapRoll";
  */
 export const useGapDrill = ({ exampleGap, gaps }) => {
 	const isMotionReduced = useReducedMotion();
-	const [state, setState] = useState({ phase: "exampleStart", gapIndex: -1, answers: [], roll: null });
+	const [state, setState] = useState({
+		phase: "exampleStart",
+		gapIndex: -1,
+		answers: [],
+		roll: null,
+	});
 	const { phase, gapIndex, answers, roll } = state;
 	const gap = gaps[gapIndex] ?? exampleGap;
 	const nextGap = gaps[gapIndex + 1];

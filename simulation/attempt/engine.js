@@ -2,7 +2,13 @@ import { createSensors } from "../aids/sensors";
 import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { createTraffic } from "../traffic";
-import { GEAR_DIRECTIONS, getGear, MAX_WHEEL_RAD, toSteerRad, WHEEL_RATE_RAD_PER_S } from "../vehicle";
+import {
+	GEAR_DIRECTIONS,
+	getGear,
+	MAX_WHEEL_RAD,
+	toSteerRad,
+	WHEEL_RATE_RAD_PER_S,
+} from "../vehicle";
 import {
 	createBoxCollider,
 	createContact,

@@ -23,7 +23,11 @@ import { CORNER_RADIUS_M } from "../vehicle";
 /** The middle of a rounded corner is this far inside a car's end and its side. */
 export const CORNER_INSET_M = CORNER_RADIUS_M * (1 - Math.SQRT1_2);
 
-const START = { featureId: "rearNeighbor.frontCorner", z: 0.7, gazePattern: /^(shoulder|sideWindow)/ };
+const START = {
+	featureId: "rearNeighbor.frontCorner",
+	z: 0.7,
+	gazePattern: /^(shoulder|sideWindow)/,
+};
 const END = { featureId: "frontNeighbor.rearCorner", z: 0.88, gazePattern: /^windshield/ };
 /** The rule's length exceeds the planner's minimum by about this much, and is never below it. */
 const IDEAL_RESERVE_M = 0.15;
@@ -46,7 +50,10 @@ export const findGapRule = (layout, minLengthM) => {
 			const { gaze, origin, directionX, directionY } = sightLine;
 			const y = -roadSign * (vehicle.widthM / 2 + sideGapM + CORNER_INSET_M);
 			const x = origin.x + ((y - origin.y) * directionX) / directionY;
-			const corner = [{ x, y, z }, { x, y, z: z + UPPER_BODY_M }].find((point) => gazePattern.test(gaze) && isPointVisible(view, gaze, point));
+			const corner = [
+				{ x, y, z },
+				{ x, y, z: z + UPPER_BODY_M },
+			].find((point) => gazePattern.test(gaze) && isPointVisible(view, gaze, point));
 			if (!corner) return [];
 			const cost = (sightLine.offsetM ? OFFSET_COST : 0) + (corner.z > z ? UPPER_BODY_COST : 0);
 			return { featureId, sightLine, corner, cost };
@@ -54,7 +61,12 @@ export const findGapRule = (layout, minLengthM) => {
 	const rules = SIDE_GAPS_M.flatMap((sideGapM) => {
 		const starts = listMarks(START, sideGapM);
 		return listMarks(END, sideGapM).flatMap((end) =>
-			starts.map((start) => ({ start, end, sideGapM, lengthM: end.corner.x - start.corner.x - 2 * CORNER_INSET_M })),
+			starts.map((start) => ({
+				start,
+				end,
+				sideGapM,
+				lengthM: end.corner.x - start.corner.x - 2 * CORNER_INSET_M,
+			})),
 		);
 	});
 
@@ -63,6 +75,7 @@ export const findGapRule = (layout, minLengthM) => {
 			? Infinity
 			: Math.abs(lengthM - minLengthM - IDEAL_RESERVE_M) +
 				SIDE_GAP_COST * Math.abs(sideGapM - MEASURES_M.doorWidth) +
-				start.cost + end.cost,
+				start.cost +
+				end.cost,
 	);
 };

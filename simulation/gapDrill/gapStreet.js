@@ -80,7 +80,10 @@ export const createGapStreet = ({ scenario, car, seat, seed }) => {
 	const variation = createSeededVariation(seed);
 	const lengthsM = drawAnswers(random).map((fits) => {
 		const { min, max } = fits ? LONG_MARGINS_M : SHORT_MARGINS_M;
-		return roundToMultiple((fits ? rule.lengthM : minLengthM) + random.getNumber(min, max), LENGTH_INCREMENT_M);
+		return roundToMultiple(
+			(fits ? rule.lengthM : minLengthM) + random.getNumber(min, max),
+			LENGTH_INCREMENT_M,
+		);
 	});
 
 	const obstacles = [];

@@ -78,7 +78,10 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 		: { size, customSpot, situation: getSituation(scenario) };
 	const typicalSite = buildSite(options);
 	// A measured bay with its own wall or pillar gets a routine that can use them.
-	const referenceOptions = customSpot && hasFixture(customSpot) ? [] : listReferenceOptions(maneuver, customSpot ? null : size);
+	const referenceOptions =
+		customSpot && hasFixture(customSpot)
+			? []
+			: listReferenceOptions(maneuver, customSpot ? null : size);
 
 	const rightSideLayout = {
 		scenario,

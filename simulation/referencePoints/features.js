@@ -133,13 +133,27 @@ const findFixtureFeatures = (site) => {
 	return Object.entries({ nearFixture: -1, farFixture: 1 }).flatMap(([owner, sideSign]) => {
 		const getOffsetM = (box) => sideSign * toLocalPoint(bay, box).y;
 		const obstacle = findMinimum(
-			site.obstacles.filter((box) => OBSTACLE_TYPES[box.obstacleType].isFixture && getOffsetM(box) > 0),
+			site.obstacles.filter(
+				(box) => OBSTACLE_TYPES[box.obstacleType].isFixture && getOffsetM(box) > 0,
+			),
 			getOffsetM,
 		);
 		if (!obstacle || getOffsetM(obstacle) > MAX_FIXTURE_BAY_COUNT * bay.widthM) return [];
-		const corner = { x: -obstacle.lengthM / 2, y: (-sideSign * obstacle.widthM) / 2, z: FIXTURE_EDGE_Z };
+		const corner = {
+			x: -obstacle.lengthM / 2,
+			y: (-sideSign * obstacle.widthM) / 2,
+			z: FIXTURE_EDGE_Z,
+		};
 		const spread = { x: (BAY_WIDTH_SPREAD_M * getOffsetM(obstacle)) / bay.widthM, y: 0 };
-		return [{ id: `${owner}.innerEdge`, obstacle, point: toWorldPoint(obstacle, corner), spread, cost: FIXTURE_COST }];
+		return [
+			{
+				id: `${owner}.innerEdge`,
+				obstacle,
+				point: toWorldPoint(obstacle, corner),
+				spread,
+				cost: FIXTURE_COST,
+			},
+		];
 	});
 };
 

@@ -18,6 +18,15 @@ const PAUSE_RAD = toRadians(45);
 const ROW_GAP_FRACTION = 0.42;
 /** Other turning points, for a spot in which the nominal one does not work; nearest first. */
 const TURN_DELAYS_M = [0, ...createRange(0.15, 1.8, 0.15).flatMap((delayM) => [delayM, -delayM])];
+/** In an aisle that is shorter than the car, few combinations of these work. */
+const LAST_RESORTS = [1, 0.5, 2].flatMap((correctionM) =>
+	createRange(-2.45, 0.55, 0.1).map((turnDelayM) => ({
+		gapM: MEASURES_M.handWidth,
+		turnDelayM,
+		correctionM,
+		extraCost: 20,
+	})),
+);
 /** The car stops to look at least this far before its turning point. */
 const MIN_LOOK_LEAD_M = 0.85;
 
@@ -117,8 +126,9 @@ export const BAY_EXIT_TEMPLATE = {
 		// In an angled bay the turn begins before the driver is level with the ends of the neighbors.
 		const hasLookStop = maneuver.bayAngleDeg === 90;
 		const hasPause = hasLookStop && maneuver.entry === "reverse";
-		return TURN_DELAYS_M.flatMap((turnDelayM) =>
-			GAPS_M.map((gapM) => ({ gapM, hasLookStop, hasPause, turnDelayM })),
-		);
+		return [
+			...TURN_DELAYS_M.flatMap((turnDelayM) => GAPS_M.map((gapM) => ({ gapM, turnDelayM }))),
+			...LAST_RESORTS,
+		].map((parameters) => ({ ...parameters, hasLookStop, hasPause }));
 	},
 };

@@ -60,8 +60,7 @@ export const listCueOptions = (space, stage, { direction }) => {
 			)
 			.map((sightLine) => ({
 				cue: { cueType, sightLine, featureId },
-				cost:
-					(feature.cost ?? 0) + rank * featureRankCost + (sightLine.offsetM ? OFFSET_COST : 0),
+				cost: (feature.cost ?? 0) + rank * featureRankCost + (sightLine.offsetM ? OFFSET_COST : 0),
 				errorCost: ERROR_COST_PER_RAD * (sightLine.partErrorRad + sightLine.offsetErrorRad),
 			}));
 	});

@@ -89,6 +89,12 @@ export const createAisleWalker = (layout) => {
 		waypoints = waypoints.slice(remainingCount - 1);
 	};
 
+	const isOffRoute = (other) =>
+		other === body ||
+		!other.isActive ||
+		other.x < backEnd.inAisle.x ||
+		other.x > frontEnd.inAisle.x;
+
 	const isWaiting = () => waypoints.length === 0;
 
 	return {
@@ -107,7 +113,7 @@ export const createAisleWalker = (layout) => {
 			if (!isWaiting()) walk(learner);
 			body.speedMps = isWaiting() ? 0 : WALKING_SPEED_MPS;
 		},
-		canStart: isWaiting,
+		canStart: (bodies) => isWaiting() && bodies.every(isOffRoute),
 		hasPassed: isWaiting,
 		isHazard: (learner, learnerDirection) =>
 			isEnteringPathZone(body, learner, learnerDirection, curbs),

@@ -42,7 +42,9 @@ const listSchedules = ({ siteType, maneuver, ceilingHeightM }) => {
 const findTiming = (layout) => {
 	if (!getSituation(layout.scenario).hasTraffic) return NO_TRAFFIC;
 	const plan = planManeuver(layout);
-	const timings = DELAYS_S.flatMap((delayS) => listSchedules(layout).map((schedule) => ({ schedule, delayS })));
+	const timings = DELAYS_S.flatMap((delayS) =>
+		listSchedules(layout).map((schedule) => ({ schedule, delayS })),
+	);
 	return timings.find((timing) => plan && isMetWithoutStop(layout, plan, timing)) ?? timings[0];
 };
 

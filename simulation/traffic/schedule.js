@@ -66,7 +66,7 @@ export const createScheduledTraffic = (layout, startPose, { schedule, delayS }) 
 		const roadUser = roadUsers[turnIndex];
 		if (isTurnStarted) {
 			if (roadUser.hasPassed(learner)) beginWaitFor((turnIndex + 1) % roadUsers.length);
-		} else if (roadUser.canStart()) {
+		} else if (roadUser.canStart(bodies)) {
 			roadUser.start(learner);
 			isTurnStarted = true;
 		}

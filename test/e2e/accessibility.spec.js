@@ -36,7 +36,10 @@ const SCREEN_SEQUENCE = [
 	{ labels: ["Back", "Back", "Parallel"], text: "Take the Wheel" },
 	{ labels: ["Will it fit"], text: "First, stop alongside" },
 	{ labels: ["Next", "Start", "It fits"], text: "Next gap" },
-	{ labels: [...Array(5).fill(["Next gap", "It fits"]).flat(), "See the result"], text: "of 6 correct" },
+	{
+		labels: [...Array(5).fill(["Next gap", "It fits"]).flat(), "See the result"],
+		text: "of 6 correct",
+	},
 	{ labels: ["Done", "Toy Car"], text: "Rear-axle pivot" },
 	{ labels: ["Back", "Take the Wheel", "360"], text: "Set up your drive" },
 	{ labels: ["Demo"], text: "Step 1 of" },

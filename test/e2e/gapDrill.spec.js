@@ -7,8 +7,15 @@ const DECISIVE_LENGTH_M = 4.9;
 
 test.use(SMALL_SCREEN);
 
-test("the gap drill stands while the app is left, keeps one canvas and can be answered from its labels", async ({ page }) => {
-	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted", screen: "ManeuverDetail", params: { family: "parallel" } });
+test("the gap drill stands while the app is left, keeps one canvas and can be answered from its labels", async ({
+	page,
+}) => {
+	await openApp(page, {
+		...DRIVING_PARAMETERS,
+		seed: "accepted",
+		screen: "ManeuverDetail",
+		params: { family: "parallel" },
+	});
 	await page.getByLabel(/^Will it fit/).tap();
 	await getButton(page, "Next").tap();
 	const canvas = await page.locator("canvas").elementHandle();

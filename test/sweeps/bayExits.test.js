@@ -9,7 +9,11 @@ import { drivePlan } from "../unit/support/driving";
 const random = createRandom(17);
 const EXIT_IDS = MANEUVERS.filter(({ parkingEntry }) => parkingEntry).map(({ id }) => id);
 const ENTRY_IDS = MANEUVERS.filter(({ goalRegion }) => goalRegion === "bay").map(({ id }) => id);
-const CARS = [DEFAULT_CAR, ...CORNER_CARS, ...Array.from({ length: 3 }, () => random.getItem(CAR_MODELS))];
+const CARS = [
+	DEFAULT_CAR,
+	...CORNER_CARS,
+	...Array.from({ length: 3 }, () => random.getItem(CAR_MODELS)),
+];
 const SIDE_TYPES = ["car", "wall", "pillar", "none"];
 const GARAGE_BAY = { widthMm: 2300, depthMm: 5000, aisleMm: 5500, isGarage: true };
 const CUSTOM_SPOTS = [
@@ -26,7 +30,9 @@ const CUSTOM_SPOTS = [
 
 describe.each(EXIT_IDS)("%s", (maneuverId) => {
 	test("a car has at most three turning points over all sizes and situations, and no judged distance", () => {
-		const scenarios = SITUATIONS.flatMap((obstacle) => createSizedScenarios({ maneuverId, obstacle }));
+		const scenarios = SITUATIONS.flatMap((obstacle) =>
+			createSizedScenarios({ maneuverId, obstacle }),
+		);
 		for (const car of CARS) {
 			const steps = scenarios.flatMap((scenario) => createLesson(scenario, car).plan.steps);
 			const turnCues = steps
@@ -43,7 +49,11 @@ describe.each(EXIT_IDS)("%s", (maneuverId) => {
 		["roomy", "passed", 0.9, 0.01],
 		["veryTight", "parked", 0.8, 0.03],
 	])("an imprecise learner leaves a %s bay", (spotSize, rateName, minRate, maxCollisionRate) => {
-		const rates = measureRates(createScenario({ maneuverId, spotSize }), { seed: 41, carCount: 15, streetCount: 10 });
+		const rates = measureRates(createScenario({ maneuverId, spotSize }), {
+			seed: 41,
+			carCount: 15,
+			streetCount: 10,
+		});
 
 		expect(rates[rateName]).toBeGreaterThanOrEqual(minRate);
 		expect(rates.collided).toBeLessThanOrEqual(maxCollisionRate);
@@ -51,11 +61,17 @@ describe.each(EXIT_IDS)("%s", (maneuverId) => {
 });
 
 test.each(ENTRY_IDS)("a measured bay that %s enters is left again by its exit", (maneuverId) => {
-	const createSpotLesson = (id, customSpot) => createLesson(createScenario({ maneuverId: id, customSpot }), DEFAULT_CAR);
-	const entries = CUSTOM_SPOTS.map((spot) => createSpotLesson(maneuverId, spot)).filter(({ plan }) => plan);
+	const createSpotLesson = (id, customSpot) =>
+		createLesson(createScenario({ maneuverId: id, customSpot }), DEFAULT_CAR);
+	const entries = CUSTOM_SPOTS.map((spot) => createSpotLesson(maneuverId, spot)).filter(
+		({ plan }) => plan,
+	);
 	const unleftSpots = entries.flatMap(({ scenario: { customSpot }, layout }) => {
 		const exit = createSpotLesson(getManeuver(maneuverId).exitManeuverId, customSpot);
-		expect(exit.layout).toMatchObject({ obstacles: layout.obstacles, startPose: layout.targetPose });
+		expect(exit.layout).toMatchObject({
+			obstacles: layout.obstacles,
+			startPose: layout.targetPose,
+		});
 		return exit.plan && drivePlan(exit).passed ? [] : [customSpot];
 	});
 

@@ -15,14 +15,16 @@ import { createFormat } from "./support/format";
 
 const random = createRandom(11);
 const DRILL_MANEUVERS = MANEUVERS.filter(({ hasGapDrill }) => hasGapDrill);
-const CASES = [DEFAULT_CAR, ...CORNER_CARS, ...Array.from({ length: 5 }, () => random.getItem(CAR_MODELS))].map(
-	(car, index) => ({
-		scenario: createScenario({ maneuverId: DRILL_MANEUVERS[index % DRILL_MANEUVERS.length].id }),
-		car,
-		seat: { ...DEFAULT_SEAT, ...(index > 0 && random.getItem(EXTREME_SEATS)) },
-		seed: index,
-	}),
-);
+const CASES = [
+	DEFAULT_CAR,
+	...CORNER_CARS,
+	...Array.from({ length: 5 }, () => random.getItem(CAR_MODELS)),
+].map((car, index) => ({
+	scenario: createScenario({ maneuverId: DRILL_MANEUVERS[index % DRILL_MANEUVERS.length].id }),
+	car,
+	seat: { ...DEFAULT_SEAT, ...(index > 0 && random.getItem(EXTREME_SEATS)) },
+	seed: index,
+}));
 
 /** Returns how far ahead of the part of `step` the driver sees the road-side corner of `obstacle`. */
 const getLeadRad = (layout, { gaze, cue, triggerPose }, obstacle, endSign) => {
@@ -30,8 +32,14 @@ const getLeadRad = (layout, { gaze, cue, triggerPose }, obstacle, endSign) => {
 	const getBearingRad = ({ x, y }) => Math.abs(Math.atan2(y - eye.y, x - eye.x));
 	const { point } = OBSTACLE_TYPES.car
 		.getFeatures(obstacle)
-		.find(({ name, normal }) => name === "corner" && normal.x * endSign > 0 && normal.y * layout.roadSign > 0);
-	return getBearingRad(cue.partPoint) - getBearingRad(toLocalPoint(triggerPose, toWorldPoint(obstacle, point)));
+		.find(
+			({ name, normal }) =>
+				name === "corner" && normal.x * endSign > 0 && normal.y * layout.roadSign > 0,
+		);
+	return (
+		getBearingRad(cue.partPoint) -
+		getBearingRad(toLocalPoint(triggerPose, toWorldPoint(obstacle, point)))
+	);
 };
 
 describe.each(CASES)("$car.id, $scenario.maneuverId", (options) => {
@@ -44,7 +52,9 @@ describe.each(CASES)("$car.id, $scenario.maneuverId", (options) => {
 			const [rearCar, frontCar] = layout.obstacles.slice(index + 1);
 			const customSpot = { lengthMm: Math.round(1000 * lengthM) };
 
-			expect(frontCar.x - rearCar.x - (frontCar.lengthM + rearCar.lengthM) / 2).toBeCloseTo(lengthM);
+			expect(frontCar.x - rearCar.x - (frontCar.lengthM + rearCar.lengthM) / 2).toBeCloseTo(
+				lengthM,
+			);
 			expect(Boolean(createLesson({ ...scenario, customSpot }, car, seat).plan)).toBe(fits);
 			expect(Math.abs(lengthM - minLengthM)).toBeGreaterThanOrEqual(0.35);
 		});
@@ -69,7 +79,9 @@ describe.each(CASES)("$car.id, $scenario.maneuverId", (options) => {
 
 test("a seed gives the same street again, with both answers at least twice in a varying order", () => {
 	const orders = Array.from({ length: 12 }, (_, seed) =>
-		createGapStreet({ ...CASES[0], seed }).gaps.map(({ fits }) => Number(fits)).join(""),
+		createGapStreet({ ...CASES[0], seed })
+			.gaps.map(({ fits }) => Number(fits))
+			.join(""),
 	);
 
 	expect(createGapStreet(CASES[0])).toEqual(createGapStreet(CASES[0]));
