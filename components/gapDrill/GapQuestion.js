@@ -16,7 +16,7 @@ import { GapDiagram } from "./GapDiagram";
 /** The current gap of `drill`, which comes from useGapDrill. One Canvas serves every gap. */
 export const GapQuestion = ({ street, drill }) => {
 	const { phase, gap, gapIndex, answers, isLastGap } = drill;
-	const { layout, rule } = street;
+	const { layout } = street;
 	const { t } = useTranslation();
 	const format = { ...useUnitFormat(), t };
 	const [isViewReady, setIsViewReady] = useState(false);

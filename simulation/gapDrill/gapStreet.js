@@ -3,7 +3,7 @@ import { buildScenarioLayout } from "../layout";
 import { createNeighbor } from "../layout/elements";
 import { createSeededVariation } from "../layout/variation";
 import { createRandom } from "../random";
-import { findSmallestSpot } from "../smallestSpot";
+import { findSmallestSpot } from "../spotFit";
 import { CORNER_INSET_M, findGapRule } from "./gapRule";
 
 /**
@@ -71,7 +71,7 @@ const createSteps = ({ vehicle, roadSign }, rule, startX) => {
 export const createGapStreet = ({ scenario, car, seat, seed }) => {
 	const buildStreet = (lengthMm) =>
 		buildScenarioLayout({ ...scenario, customSpot: { lengthMm } }, car, seat);
-	const { lengthMm: minLengthMm } = findSmallestSpot(scenario, car);
+	const { lengthMm: minLengthMm } = findSmallestSpot(scenario, car, seat);
 	const minLengthM = minLengthMm / 1000;
 	const site = buildStreet(minLengthMm);
 	const rule = findGapRule(site, minLengthM);

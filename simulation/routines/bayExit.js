@@ -6,6 +6,7 @@ import { MEASURES_M } from "../referencePoints/measures";
 import { getEntryDirection } from "../rules/moves";
 import { getSweepRadiusM } from "../vehicle";
 import { createBayExitRules } from "./bayExitRules";
+import { retraceEntry } from "./retraceEntry";
 import { createAngleCue } from "./rules";
 
 const GAPS_M = [MEASURES_M.shoeLength, MEASURES_M.handLength, MEASURES_M.handWidth];
@@ -18,15 +19,8 @@ const PAUSE_RAD = toRadians(45);
 const ROW_GAP_FRACTION = 0.42;
 /** Other turning points, for a spot in which the nominal one does not work; nearest first. */
 const TURN_DELAYS_M = [0, ...createRange(0.15, 1.8, 0.15).flatMap((delayM) => [delayM, -delayM])];
-/** In an aisle that is shorter than the car, few combinations of these work. */
-const LAST_RESORTS = [1, 0.5, 2].flatMap((correctionM) =>
-	createRange(-2.45, 0.55, 0.1).map((turnDelayM) => ({
-		gapM: MEASURES_M.handWidth,
-		turnDelayM,
-		correctionM,
-		extraCost: 20,
-	})),
-);
+/** Its stated angles are hard to follow, so it costs more than any number of corrections. */
+const RETRACE = { entryType: "retrace", gapM: MEASURES_M.handWidth, turnDelayM: 0, extraCost: 20 };
 /** The car stops to look at least this far before its turning point. */
 const MIN_LOOK_LEAD_M = 0.85;
 
@@ -121,14 +115,19 @@ const createTemplate = (space, parameters) => {
 
 export const BAY_EXIT_TEMPLATE = {
 	maxEndOffsetM: Infinity,
-	createTemplate,
+	createTemplate: (space, parameters, findTemplate) => {
+		const template = createTemplate(space, parameters);
+		return parameters.entryType === RETRACE.entryType
+			? retraceEntry(space, template, findTemplate)
+			: template;
+	},
 	listParameters: ({ layout: { maneuver } }) => {
 		// In an angled bay the turn begins before the driver is level with the ends of the neighbors.
 		const hasLookStop = maneuver.bayAngleDeg === 90;
 		const hasPause = hasLookStop && maneuver.entry === "reverse";
 		return [
 			...TURN_DELAYS_M.flatMap((turnDelayM) => GAPS_M.map((gapM) => ({ gapM, turnDelayM }))),
-			...LAST_RESORTS,
+			RETRACE,
 		].map((parameters) => ({ ...parameters, hasLookStop, hasPause }));
 	},
 };

@@ -13,8 +13,6 @@ import {
 const { handWidth, shoeLength, doorWidth } = MEASURES_M;
 
 export const MIN_ROW_GAP_M = MEASURES_M.handLength;
-/** More than an entry may take, so that a car gets out of any bay that it got into. */
-const MAX_CORRECTION_COUNT = 16;
 const SIDESTEP_RAD = toRadians(25);
 
 /** Moves a car that is parallel, but close to the ends of the bays' lines, out into the aisle. */
@@ -44,10 +42,7 @@ const createSidestepRules = (gapM) => {
  * Returns the rules for leaving a bay in `direction`. With `hasLookStop`, the car stops once before its
  * turning point. With `hasPause`, the first arc ends on its own cue and the other gear finishes the turn.
  */
-export const createBayExitRules = (
-	direction,
-	{ gapM, hasLookStop, hasPause, correctionM = doorWidth },
-) => {
+export const createBayExitRules = (direction, { gapM, hasLookStop, hasPause }) => {
 	const signal = "right";
 	const isReversing = direction < 0;
 	const turnPointKey = isReversing ? "freeNose" : "freeFlank";
@@ -78,18 +73,16 @@ export const createBayExitRules = (
 			next: hasPause ? "changeLock" : "checkAisle",
 		}),
 		changeLock: createRule(isReversing ? "joinAisle" : "correct", -direction, FULL_LEFT, {
-			maxCount: MAX_CORRECTION_COUNT,
 			// Reversing until parallel would bring the car back against the row.
 			...(isReversing
 				? { cue: PARALLEL_CUE, next: "checkAisle" }
-				: { cue: createRollCue(correctionM), next: "resumeTurn" }),
+				: { cue: createRollCue(doorWidth), next: "resumeTurn" }),
 			stops: [
 				createStop("neighbors", gapM, "resumeTurn"),
 				createStop("oppositeCurb", handWidth, "resumeTurn"),
 			],
 		}),
 		resumeTurn: createRule(isReversing ? "correct" : "straighten", direction, FULL_RIGHT, {
-			maxCount: MAX_CORRECTION_COUNT,
 			cue: PARALLEL_CUE,
 			stops: turnStops,
 			next: "checkAisle",

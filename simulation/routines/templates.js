@@ -53,7 +53,7 @@ export const END_OFFSET_COST = 0.3;
 export const PASSING_EXTRA_COST = 1.95;
 
 export const createTemplate = (space, parameters) =>
-	TEMPLATE_TYPES[space.layout.maneuver.templateId].createTemplate(space, parameters);
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].createTemplate(space, parameters, findTemplate);
 
 /** Returns the arguments of followRoutine for `template`. A stage without one of `cues` is exact. */
 export const createRoutine = (template, sideGapM, cues = {}) => {

@@ -19,6 +19,9 @@ const GARAGE_BAY = { widthMm: 2300, depthMm: 5000, aisleMm: 5500, isGarage: true
 const CUSTOM_SPOTS = [
 	{ ...GARAGE_BAY, leftSide: "wall", rightSide: "pillar" },
 	{ ...GARAGE_BAY, leftSide: "pillar", rightSide: "wall" },
+	// Only the entry driven backward gets out of these aisles.
+	{ widthMm: 2647, aisleMm: 3221, leftSide: "pillar" },
+	{ widthMm: 2538, aisleMm: 3628 },
 	...Array.from({ length: 8 }, () => ({
 		widthMm: Math.round(random.getNumber(2000, 3000)),
 		aisleMm: Math.round(random.getNumber(3500, 6500)),
