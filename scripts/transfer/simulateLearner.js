@@ -1,5 +1,6 @@
 import { mirrorPose, toWorldPoint } from "../../simulation/geometry/frames";
 import { buildScenarioLayout } from "../../simulation/layout";
+import { createStaticColliders, getClearanceM } from "../../simulation/physics/colliders";
 import { mirrorSegment } from "../../simulation/planner/steps";
 import { createRandom } from "../../simulation/random";
 import { DRIVER_ERRORS } from "../../simulation/referencePoints/driverErrors";
@@ -20,6 +21,14 @@ const misjudgePose = (random, pose, sideErrorM, runM) => {
 	const headingRad = random.getError(DRIVER_ERRORS.headingRad);
 	const { x, y } = toWorldPoint(pose, { x: 0, y: random.getError(sideErrorM) - runM * headingRad });
 	return { x, y, headingRad: pose.headingRad + headingRad };
+};
+
+/** Returns a result of `drawPose` that overlaps nothing, because no car can have parked otherwise. */
+const drawParkedPose = (layout, drawPose) => {
+	const pose = drawPose();
+	return getClearanceM(createStaticColliders(layout), layout.vehicle, pose) < 0
+		? drawParkedPose(layout, drawPose)
+		: pose;
 };
 
 /** Returns the learner's `route` and `startPose` with the spot on the right. See simulateLearner. */
@@ -47,7 +56,8 @@ export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught
 	const { hasApproach } = layout.maneuver;
 	const approachM = hasApproach ? demoLegs[0].segments[0].distanceM : layout.vehicle.wheelbaseM / 2;
 	const sideErrorM = hasApproach ? DRIVER_ERRORS.sideGapM : PARKED_SIDE_ERRORS_M[layout.siteType];
-	const startPose = misjudgePose(random, routine.startPose, sideErrorM, approachM);
+	const drawStartPose = () => misjudgePose(random, routine.startPose, sideErrorM, approachM);
+	const startPose = hasApproach ? drawStartPose() : drawParkedPose(space.layout, drawStartPose);
 	const route = driveFrom(startPose);
 	const linePose = misjudgePose(
 		random,
