@@ -149,8 +149,15 @@ const runUntilTextChanges = (element, oldText) =>
 		resolveIfChanged();
 	});
 
-/** Does only what the English Guided captions say, until one matches `endPattern`, and returns them. */
-export const followCoach = async (page, endPattern = /Press Finish/) => {
+/**
+ * Does only what the English Guided captions say, until one matches `endPattern`, and returns them.
+ * With `skipsChecks`, it drives on instead of signaling or looking.
+ */
+export const followCoach = async (
+	page,
+	endPattern = /Press Finish/,
+	{ skipsChecks = false } = {},
+) => {
 	const instructions = [];
 	let text = await getCaption(page).innerText();
 
@@ -169,12 +176,13 @@ export const followCoach = async (page, endPattern = /Press Finish/) => {
 			.split("\n")
 			.map((line) => CHECK_BUTTON_NAMES[line])
 			.find(Boolean);
-		if (checkButtonName) await getButton(page, checkButtonName).tap();
+		if (checkButtonName && !skipsChecks) await getButton(page, checkButtonName).tap();
 		if (gearLetter) await selectGear(page, gearLetter);
 		if (wheel) await turnWheel(page, wheel);
-		const finger = /\b(drive forward|reverse)\b/i.test(instruction)
-			? await pressThrottle(page)
-			: null;
+		const finger =
+			(checkButtonName && skipsChecks) || /\b(drive forward|reverse)\b/i.test(instruction)
+				? await pressThrottle(page)
+				: null;
 		text = await getCaption(page).evaluate(runUntilTextChanges, text);
 		await finger?.release();
 	}
