@@ -1,4 +1,5 @@
 import { describeAngle } from "./cueText";
+import { describeMirrorTilt } from "./mirrorTiltText";
 import { describePaces } from "./placementText";
 
 /** Returns `{ name, title, description }` for each thing to measure or place for the marker `box` of `layout`. */
@@ -27,15 +28,17 @@ export const describeMarkerSetup = ({ siteType, maneuver, roadWidthM }, box, for
 
 /** Returns the same for each thing that the supervising driver watches. */
 export const describeSupervision = ({ maneuver }, { t }) => {
-	const keys = {
-		safety: "safety",
-		speed: "speed",
-		looks: "looks",
-		corners: `corners.${maneuver.entry}`,
-		result: `result.${maneuver.goalRegion}`,
-	};
-	return Object.entries(keys).map(([name, key]) => ({
+	const createRow = (name, key = name) => ({
 		name,
 		...t(`practiceLayout.watch.${key}`, { returnObjects: true }),
-	}));
+	});
+	const mirrorTilt = describeMirrorTilt(maneuver, t);
+	return [
+		createRow("safety"),
+		mirrorTilt && { name: "mirror", ...mirrorTilt },
+		createRow("speed"),
+		createRow("looks"),
+		createRow("corners", `corners.${maneuver.entry}`),
+		createRow("result", `result.${maneuver.goalRegion}`),
+	].filter(Boolean);
 };

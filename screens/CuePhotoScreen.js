@@ -63,13 +63,13 @@ const CuePhotoDetail = ({ navigation, photo, spot }) => {
 				<ButtonRow>
 					<ActionButton
 						variant="secondary"
-						icon="locate"
+
 						label={t("cues.mark.action")}
 						onPress={() => navigation.navigate("CueMark", { photoId: photo.id })}
 					/>
 					<ActionButton
 						variant="secondary"
-						icon="pencil"
+
 						label={t("cues.rename")}
 						onPress={() => setDialogName("rename")}
 					/>

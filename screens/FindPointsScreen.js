@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { describeMirrorTilt } from "../captions/mirrorTiltText";
 import { ActionButton } from "../components/ActionButton";
 import { AppText } from "../components/AppText";
 import { EmptyState } from "../components/EmptyState";
@@ -11,18 +12,17 @@ import { RowGroup } from "../components/RowGroup";
 import { Section } from "../components/Section";
 import { useSpotLesson } from "../hooks/useSpotLesson";
 
-const Preparation = ({ lesson: { layout, plan } }) => {
+const Preparation = ({ maneuver }) => {
 	const { t } = useTranslation();
 	const createRow = (name, icon) => ({
 		icon,
 		...t(`findPoints.preparation.${name}`, { returnObjects: true }),
 	});
-	const mirrorName = layout.siteType === "lot" ? "both" : layout.maneuver.side;
+	const mirrorTilt = describeMirrorTilt(maneuver, t);
 	const rows = [
 		createRow("park", "car-outline"),
 		createRow("tools", "bag-handle-outline"),
-		plan.steps.some(({ gear }) => gear === "reverse") &&
-			createRow(`mirror.${mirrorName}`, "eye-outline"),
+		mirrorTilt && { icon: "eye-outline", ...mirrorTilt },
 	];
 
 	return (
@@ -65,7 +65,7 @@ export const FindPointsScreen = ({ navigation, route: { params: spot } }) => {
 				<EmptyState icon="locate" {...t("findPoints.empty", { returnObjects: true })} />
 			) : (
 				<>
-					{foundCount === 0 && <Preparation lesson={lesson} />}
+					{foundCount === 0 && <Preparation maneuver={lesson.layout.maneuver} />}
 					{nextIndex < 0 && <Notice tone="success" message={t("findPoints.completed")} />}
 					<Section title={t("findPoints.progress", { number: foundCount, total: points.length })}>
 						<RowGroup>
@@ -74,7 +74,7 @@ export const FindPointsScreen = ({ navigation, route: { params: spot } }) => {
 							))}
 						</RowGroup>
 					</Section>
-					{foundCount > 0 && <Preparation lesson={lesson} />}
+					{foundCount > 0 && <Preparation maneuver={lesson.layout.maneuver} />}
 				</>
 			)}
 		</InCarScreenLayout>

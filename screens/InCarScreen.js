@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { describeMirrorTilt } from "../captions/mirrorTiltText";
 import { CardControls } from "../components/inCar/CardControls";
 import { CompletionCard } from "../components/inCar/CompletionCard";
 import { CopilotNotices } from "../components/inCar/CopilotNotices";
@@ -25,11 +26,14 @@ export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 	const { cardIndex, readingId, handleCommand } = useCardPosition(steps.length);
 	const step = steps[cardIndex] ?? null;
 	const description = useCardDescription(step, lesson);
+	const mirrorTilt = cardIndex === 0 && describeMirrorTilt(lesson.layout.maneuver, t);
+	const preface = mirrorTilt && `${mirrorTilt.title}.`;
 
 	const copilot = useCopilot({
 		text: step
 			? joinSentences(
 					cardIndex === 0 && t("inCar.rehearsal.spoken"),
+					preface,
 					description.spokenText,
 					...description.notes.map((note) => t("cues.note.spoken", { note })),
 					description.nextAction,
@@ -57,7 +61,7 @@ export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 					cardIndex={cardIndex}
 					card={
 						step ? (
-							<StepCard description={description} />
+							<StepCard preface={preface} description={description} />
 						) : (
 							<CompletionCard onRestart={() => handleCommand("restart")} />
 						)

@@ -6,12 +6,14 @@ import { PlacementInstructions } from "../components/findPoints/PlacementInstruc
 import { useCuePoints } from "../components/findPoints/useCuePoints";
 import { InCarScreenLayout } from "../components/inCar/InCarScreenLayout";
 import { useSpotLesson } from "../hooks/useSpotLesson";
+import { useWindowClass } from "../hooks/useWindowClass";
 import { createPhotoSubject } from "../utils/cuePhotos";
 
 /** Says where to put the object for the point `pointIndex` of Find my points. */
 export const PointPlacementScreen = ({ navigation, route }) => {
 	const { maneuverId, pointIndex } = route.params;
 	const { t } = useTranslation();
+	const { isShort } = useWindowClass();
 	const lesson = useSpotLesson(route.params);
 	const points = useCuePoints(lesson);
 	const point = points[pointIndex];
@@ -23,15 +25,19 @@ export const PointPlacementScreen = ({ navigation, route }) => {
 			markReturnRouteName: "FindPoints",
 		});
 
+	// In a short window, a sticky button would skip the instructions that are below the fold.
+	const button = <ActionButton icon="camera" label={t("findPoints.seated")} onPress={openCamera} />;
+
 	return (
 		<InCarScreenLayout
 			title={t("findPoints.pointCounter", { number: pointIndex + 1, total: points.length })}
 			maneuverId={maneuverId}
 			preview={<PlacementDiagram vehicle={lesson.layout.vehicle} placement={point} />}
-			footer={<ActionButton icon="camera" label={t("findPoints.seated")} onPress={openCamera} />}
+			footer={!isShort && button}
 		>
 			<PlacementInstructions placement={point} />
 			<AppText variant="secondary">{t("findPoints.measuringHint")}</AppText>
+			{isShort && button}
 		</InCarScreenLayout>
 	);
 };

@@ -21,6 +21,7 @@ const ROW_ICONS = {
 	room: "expand-outline",
 	markers: "flag-outline",
 	safety: "shield-checkmark-outline",
+	mirror: "car-outline",
 	speed: "speedometer-outline",
 	looks: "eye-outline",
 	corners: "warning-outline",

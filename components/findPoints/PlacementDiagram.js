@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { summarizePlacement } from "../../captions/placementText";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { getBoxBounds } from "../../simulation/geometry/boxes";
 import { getPositionPoint } from "../../simulation/planner/cuePlacements";
-import { getCornerCenters } from "../../simulation/vehicle";
+import { getVehicleBox } from "../../simulation/vehicle";
 import { DiagramCar } from "../diagrams/DiagramCar";
 import { DiagramMarker } from "../diagrams/DiagramMarker";
 import { DiagramPath } from "../diagrams/DiagramPath";
@@ -44,11 +45,12 @@ export const PlacementDiagram = ({ vehicle, placement }) => {
 	const unitFormat = useUnitFormat();
 	const { positions, objectType } = placement;
 	const points = positions.map(getPositionPoint);
+	const { minX, maxX, minY, maxY } = getBoxBounds(getVehicleBox(vehicle, CAR_POSE));
 	const isRope = objectType === "rope";
 
 	return (
 		<GroundDiagram
-			points={[...getCornerCenters(vehicle), ...points]}
+			points={[{ x: minX, y: minY }, { x: maxX, y: maxY }, ...points]}
 			labelSign={getLabelSign(positions[0])}
 			label={t("findPoints.diagram", {
 				summary: summarizePlacement(placement, { t, ...unitFormat }),

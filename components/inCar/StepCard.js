@@ -21,14 +21,14 @@ const CardLine = ({ icon, color = "secondaryText", text }) => {
 };
 
 /** One step in large type. `description` comes from useCardDescription. */
-export const StepCard = ({ description }) => {
+export const StepCard = ({ preface, description }) => {
 	const { t } = useTranslation();
 	const textStyles = getCardTextStyles(useWindowDimensions());
 	const notes = description.notes.map((note) => t("cues.note.quoted", { note }));
 
 	return (
 		<Panel style={styles.card}>
-			<CardLine text={joinSentences(description.observation, description.preparation)} />
+			<CardLine text={joinSentences(preface, description.observation, description.preparation)} />
 			<CardLine icon="eye-outline" color="warningColor" text={description.gazeLabel} />
 			<AppText maxFontSizeMultiplier={1.3} style={textStyles.caption}>
 				{description.caption}

@@ -114,3 +114,11 @@ test("the layout card gives the size of the chosen road test in the user's units
 	expect(screen.getByText(`24' 0" long`)).toBeOnTheScreen();
 	expect(screen.getByText(`8' 0" wide`)).toBeOnTheScreen();
 });
+
+test("the first card says that the car stays parked, and to tilt the mirror first", async () => {
+	const { speech } = await startActivity(/^Rehearse the steps/);
+
+	expect(screen.getByText("Rehearsal only: the car stays parked")).toBeOnTheScreen();
+	expect(screen.getByText(/^First tilt the right mirror/)).toBeOnTheScreen();
+	expect(speech.utterances[0].text).toMatch(/^This is a rehearsal, so keep the car parked/);
+});
