@@ -8,7 +8,7 @@ import { getMarkPoint, getPhotoRectangle } from "../../utils/photoFrames";
 import { Icon } from "../Icon";
 import { MarkRing } from "./MarkRing";
 import { useFileUri } from "./useFileUri";
-import { useFrameSize } from "./useFrameSize";
+import { useFrameSize } from "../../hooks/useFrameSize";
 
 const getRingSizePt = (frameSize) => clamp(frameSize.height / 3, 24, 48);
 

@@ -9,7 +9,7 @@ import { createMark, getMarkPoint, getPhotoRectangle } from "../../utils/photoFr
 import { IconButton } from "../IconButton";
 import { CueImage } from "./CueImage";
 import { PictureLayout } from "./PictureLayout";
-import { useFrameSize } from "./useFrameSize";
+import { useFrameSize } from "../../hooks/useFrameSize";
 
 const NUDGE_PT = 3;
 const NUDGE_DIRECTIONS = [

@@ -1,6 +1,7 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
+import { useFrameSize } from "../../hooks/useFrameSize";
 import { createProjection } from "./projection";
 import { ProjectionContext } from "./ProjectionContext";
 import { StaticLayer } from "./StaticLayer";
@@ -13,17 +14,11 @@ import { WorldSvg } from "./WorldSvg";
  */
 export const LayoutDiagram = ({ layout, region, isUpright, label, overlay, style, children }) => {
 	const colors = useDiagramColors();
-	const [size, setSize] = useState(null);
+	const [size, handleLayout] = useFrameSize();
 	const projection = useMemo(
 		() => (size && region ? createProjection(region, size, isUpright) : null),
 		[region, size, isUpright],
 	);
-
-	const handleLayout = ({ nativeEvent }) => {
-		const { width, height } = nativeEvent.layout;
-		// A covered screen measures 0 × 0 in a browser.
-		if (width > 0 && height > 0) setSize({ width, height });
-	};
 
 	return (
 		<View onLayout={handleLayout} style={[styles.frame, { backgroundColor: colors.road }, style]}>

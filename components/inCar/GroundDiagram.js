@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { G, Rect, Text } from "react-native-svg";
+import { Rect } from "react-native-svg";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { PANEL_RADIUS } from "../../theme/metrics";
 import { TEXT_STYLES } from "../../theme/typography";
-import { useFrameSize } from "../cues/useFrameSize";
+import { useFrameSize } from "../../hooks/useFrameSize";
+import { DiagramLabel } from "../diagrams/DiagramLabel";
 import { DiagramPath } from "../diagrams/DiagramPath";
 import { LayoutDiagram } from "../diagrams/LayoutDiagram";
 import { createProjection } from "../diagrams/projection";
 import { useProjection } from "../diagrams/ProjectionContext";
-import { formatSvg } from "../diagrams/svgPaths";
 
 const EMPTY_LOT = { curbs: [], markings: [], obstacles: [], scenario: {} };
 const LABEL_SIZE_PT = { character: 7.2, padding: 12, height: 22, gap: 11 };
@@ -62,7 +62,7 @@ export const DiagramMeasure = ({ from, to, side, label }) => {
 	return (
 		<>
 			<DiagramPath points={[from, to]} color="post" widthPt={2} />
-			<G transform={`${formatSvg`translate(${x} ${y})`} scale(${1 / scale} ${-1 / scale})`}>
+			<DiagramLabel point={{ x, y }} text={label} fontSize={TEXT_STYLES.secondary.fontSize}>
 				<Rect
 					x={-width / 2}
 					y={-height / 2}
@@ -71,16 +71,7 @@ export const DiagramMeasure = ({ from, to, side, label }) => {
 					rx={height / 2}
 					fill={colors.post}
 				/>
-				<Text
-					y={4.5}
-					fill={colors.markerText}
-					fontFamily={TEXT_STYLES.label.fontFamily}
-					fontSize={TEXT_STYLES.secondary.fontSize}
-					textAnchor="middle"
-				>
-					{label}
-				</Text>
-			</G>
+			</DiagramLabel>
 		</>
 	);
 };

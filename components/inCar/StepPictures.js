@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import { selectCuePhotos } from "../../store/selectors";
 import { BUTTON_RADIUS, ITEM_GAP } from "../../theme/metrics";
 import { findStepPhotos } from "../../utils/cuePhotos";
-import { useFrameSize } from "../cues/useFrameSize";
+import { useFrameSize } from "../../hooks/useFrameSize";
 import { PlanDiagram } from "../diagrams/PlanDiagram";
 import { StepSeatView } from "../StepSeatView";
 import { StepDiagram } from "./StepDiagram";

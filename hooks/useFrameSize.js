@@ -4,6 +4,8 @@ import { useState } from "react";
 export const useFrameSize = () => {
 	const [size, setSize] = useState(null);
 	// A covered screen measures 0 × 0 in a browser.
-	const handleLayout = ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout);
+	const handleLayout = ({ nativeEvent: { layout } }) => {
+		if (layout.width > 0 && layout.height > 0) setSize(layout);
+	};
 	return [size, handleLayout];
 };
