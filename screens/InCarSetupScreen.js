@@ -40,8 +40,8 @@ export const InCarSetupScreen = ({ navigation }) => {
 	const basicScenario = useBasicScenario({ maneuverId, spotSize });
 	const scenario = useMemo(() => ({ ...basicScenario, customSpot }), [basicScenario, customSpot]);
 	const hasSpotChoice = activity !== "PracticeLayout";
-	const { assessment } = useSpotAssessment(scenario);
-	const isImpossible = hasSpotChoice && assessment?.fit === null;
+	const { assessment, isPending } = useSpotAssessment(hasSpotChoice ? scenario : basicScenario);
+	const isImpossible = assessment?.fit === null;
 	const spot = { maneuverId, spotSize, customSpotId: customSpot?.id };
 
 	const saveChoices = (changes) =>
@@ -69,7 +69,7 @@ export const InCarSetupScreen = ({ navigation }) => {
 						/>
 						<ActionButton
 							label={t("inCar.start")}
-							disabled={!isSafetyConfirmed || isImpossible}
+							disabled={!isSafetyConfirmed || isPending || isImpossible}
 							onPress={handleStart}
 							style={isWide && styles.footerCell}
 						/>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { CueImage } from "../cues/CueImage";
 import { DisclosureIcon } from "../DisclosureIcon";
 import { IconTile } from "../IconTile";
@@ -16,9 +17,15 @@ const STATUS_BADGES = {
 /** One result of useCuePoints. */
 export const PointRow = ({ point: { step, photo, status }, onPress }) => {
 	const { t } = useTranslation();
+	const { isNarrow } = useWindowClass();
 	const title = t(`lesson.stepTitle.${step.textKey}`);
 	const description = `${t("cues.step", { number: step.index + 1 })} · ${t(`lesson.gaze.${step.gaze}`)}`;
 	const statusLabel = t(`findPoints.status.${status}`);
+	const thumbnail = photo ? (
+		<CueImage photo={photo} style={styles.thumbnail} />
+	) : (
+		<IconTile icon="locate" tone="warning" size={THUMBNAIL_SIZE} />
+	);
 
 	return (
 		<SpringPressable
@@ -26,11 +33,7 @@ export const PointRow = ({ point: { step, photo, status }, onPress }) => {
 			onPress={onPress}
 			style={styles.row}
 		>
-			{photo ? (
-				<CueImage photo={photo} style={styles.thumbnail} />
-			) : (
-				<IconTile icon="locate" tone="warning" size={THUMBNAIL_SIZE} />
-			)}
+			{!isNarrow && thumbnail}
 			<View style={styles.texts}>
 				<ListRow title={title} description={description} />
 				{status in STATUS_BADGES && (

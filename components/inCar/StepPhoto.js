@@ -23,7 +23,7 @@ export const StepPhoto = ({ photo, mismatch, spot, style }) => {
 			<CueImage photo={photo} style={styles.image} />
 			<AppText
 				variant="secondaryStrong"
-				numberOfLines={1}
+				numberOfLines={mismatch ? 1 : 2}
 				maxFontSizeMultiplier={1.3}
 				style={styles.title}
 			>

@@ -65,6 +65,6 @@ export const StepPictures = ({ lesson, step, spot }) => {
 const styles = StyleSheet.create({
 	row: { flexGrow: 1, gap: ITEM_GAP },
 	// On most phones, the edge of a third cell shows that the row scrolls.
-	cell: { flexGrow: 1, width: 104 },
+	cell: { flexGrow: 1, width: 108 },
 	diagram: { flex: 1, borderRadius: BUTTON_RADIUS },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createLesson } from "../../simulation";
 import { selectCuePhotos } from "../../store/selectors";
@@ -14,7 +14,9 @@ const startActivity = async (activityName, profile) => {
 	const services = await renderScreen({ screen: "InCarSetup", profile });
 	await pressAndFlush(activityName);
 	expect(screen.getByLabelText("Start")).toBeDisabled();
-	for (const label of [/My car is parked/, "Start"]) await pressAndFlush(label);
+	await pressAndFlush(/My car is parked/);
+	await waitFor(() => expect(screen.getByLabelText("Start")).toBeEnabled());
+	await pressAndFlush("Start");
 	return services;
 };
 
@@ -101,6 +103,8 @@ test("a saved spot that the car does not fit cannot be started", async () => {
 	};
 	await renderScreen({ screen: "InCarSetup", profile });
 	await pressAndFlush(/My car is parked/);
+	expect(screen.getByLabelText("Start")).toBeDisabled();
+	expect(await screen.findByText(/too (small|short)/)).toBeOnTheScreen();
 	expect(screen.getByLabelText("Start")).toBeDisabled();
 
 	await pressAndFlush("Angled");
