@@ -33,5 +33,7 @@ export const hasOverheadLayer = (layers) => layers.isEnabled(RENDER_LAYERS.overh
 
 export const hasSeatDetailLayer = (layers) => layers.isEnabled(RENDER_LAYERS.seatDetail);
 
+export const lacksSeatDetailLayer = (layers) => !hasSeatDetailLayer(layers);
+
 /** The far plane of every pass that draws the world in perspective. */
 export const WORLD_FAR_M = 200;

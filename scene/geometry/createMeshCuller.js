@@ -1,5 +1,5 @@
 import { BufferAttribute, BufferGeometry, DynamicDrawUsage, Frustum, Matrix4 } from "three";
-import { listClusters } from "./clusters";
+import { createUnboundedCluster, listClusters } from "./clusters";
 import { VertexWriter } from "./VertexWriter";
 
 /** The four sides of a frustum. They exclude what is behind it, and the sky is beyond its far plane. */
@@ -17,6 +17,13 @@ const VISIBLE = PLANE_COUNT;
 export const createSection = (builder, isDrawn) => ({
 	builder,
 	clusters: listClusters(builder),
+	isDrawn,
+});
+
+/** @returns {Section} One whose vertices the shader moves, so that no frustum excludes it. */
+export const createMovingSection = (builder, isDrawn) => ({
+	builder,
+	clusters: [createUnboundedCluster(builder)],
 	isDrawn,
 });
 

@@ -11,5 +11,4 @@ export {
 	getRing,
 	roundCorners,
 } from "./outlines";
-export { createUnboundedCluster } from "./clusters";
-export { createMeshCuller, createSection } from "./createMeshCuller";
+export { createMeshCuller, createMovingSection, createSection } from "./createMeshCuller";

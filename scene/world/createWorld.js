@@ -1,13 +1,14 @@
 import { Group, Vector4 } from "three";
 import { getSituation } from "../../simulation/situations";
 import { getCenterOffsetM } from "../../simulation/vehicle";
-import { createMesh, createMeshCuller, createSection, createUnboundedCluster } from "../geometry";
+import { createMesh, createMeshCuller, createMovingSection, createSection } from "../geometry";
 import {
 	createGroundTexture,
 	createSceneMaterials,
 	GLOW_SHADER,
 	GROUND_LIGHT_SHADER,
 } from "../materials";
+import { lacksSeatDetailLayer } from "../renderLayers";
 import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
@@ -41,7 +42,7 @@ export const createWorld = (layout) => {
 	if (rain) addPuddles(scenery, layout);
 
 	const movingScenery = createScenery(layout);
-	const moveOwnCarLight = createOwnCarLight(movingScenery, layout.vehicle, materials);
+	const ownCarLight = createOwnCarLight(movingScenery, layout.vehicle, materials);
 	const traffic = getSituation(layout.scenario).hasTraffic
 		? createTrafficActors(movingScenery, layout, materials)
 		: null;
@@ -68,7 +69,8 @@ export const createWorld = (layout) => {
 	const solidSections = listSolidSections(scenery);
 	const lightSections = [
 		createSection(scenery.groundLight),
-		{ builder: movingLight, clusters: [createUnboundedCluster(movingLight)] },
+		createMovingSection(ownCarLight.shadows, lacksSeatDetailLayer),
+		createMovingSection(movingLight),
 	];
 	let obstaclesKey = null;
 
@@ -100,7 +102,7 @@ export const createWorld = (layout) => {
 		update: (state) => {
 			timeUniform.value = state.timeS;
 			materials.updateLamps(state);
-			moveOwnCarLight(state.renderPose);
+			ownCarLight.moveTo(state.renderPose);
 			traffic?.update(state);
 		},
 		dispose: () => {

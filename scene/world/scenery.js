@@ -3,7 +3,7 @@ import { createRandom } from "../../simulation/random";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { createSection, MeshBuilder } from "../geometry";
 import { SUN_DIRECTION } from "../materials";
-import { hasOverheadLayer, hasSeatDetailLayer } from "../renderLayers";
+import { hasOverheadLayer, hasSeatDetailLayer, lacksSeatDetailLayer } from "../renderLayers";
 
 /** Scenery outside this stretch of the street, measured from the spot, gets no small parts. */
 export const DETAIL_RANGE = { minX: -34, maxX: 34 };
@@ -61,7 +61,7 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 /** Returns the mesh sections of everything in `scenery` that stands on the ground. */
 export const listSolidSections = ({ structures, details, proxies, ceiling }) => [
 	createSection(details, hasSeatDetailLayer),
-	createSection(proxies, (layers) => !hasSeatDetailLayer(layers)),
+	createSection(proxies, lacksSeatDetailLayer),
 	createSection(structures),
 	createSection(ceiling, hasOverheadLayer),
 ];
