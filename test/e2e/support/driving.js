@@ -180,7 +180,8 @@ export const followCoach = async (
 		if (gearLetter) await selectGear(page, gearLetter);
 		if (wheel) await turnWheel(page, wheel);
 		const finger =
-			(checkButtonName && skipsChecks) || /\b(drive forward|reverse)\b/i.test(instruction)
+			(checkButtonName && skipsChecks) ||
+			/\b(drive (forward|on)|roll (forward|back)|reverse)\b/i.test(instruction)
 				? await pressThrottle(page)
 				: null;
 		text = await getCaption(page).evaluate(runUntilTextChanges, text);
