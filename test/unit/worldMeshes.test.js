@@ -31,6 +31,7 @@ const CASES = [
 	["downtown", "angled-left", "markedSpot", {}, CORNER_CARS[3]],
 	["residential", "forwardParallel-right", "van", { rain: true }, CORNER_CARS[3]],
 	["residential", "parallel-left-two", "angledCar"],
+	["residential", "parallel-left-three", "cones"],
 	["residential", "angled-right", "post"],
 	["residential", "perpendicular-left-forward", "highCurb", {}, CORNER_CARS[0]],
 	["seaside", "parallel-right-two", "markedSpot", { night: true }],

@@ -5,7 +5,6 @@ import { addContactShadow, addPoleShadow } from "../groundLight";
 const RUBBER = createSurface(0x2b2c30);
 const ORANGE = createSurface(0xf4511e, { gloss: 0.3, lamp: LAMPS.night });
 const WHITE = createSurface(0xf1f2f4, { lamp: LAMPS.night });
-const STEEL = createSurface(0xb9c1c7, { lamp: LAMPS.night });
 const SIGN_RED = createSurface(0xd63a30, { lamp: LAMPS.night });
 const SIGN_BLUE = createSurface(0x1d55b8, { decalLayer: 1, lamp: LAMPS.night });
 const SIGN_BAR = createSurface(0xd63a30, { decalLayer: 2, lamp: LAMPS.night });
@@ -57,7 +56,8 @@ export const addNoParkingSign = (scenery, sign) => {
 			outline.map(([offsetX, offsetZ]) => [x + offsetX, y, heightM + SIGN_RADIUS_M + offsetZ]),
 			surface,
 		);
-	scenery.structures.addPrism(getBoxOutline(sign, 3), 0, heightM, STEEL);
+	// The pole is the reference point, and a plain one is lost against a fence.
+	addBands(scenery.structures, sign, [0, cornerRadiusM], [heightM, cornerRadiusM], POLE_BAND_COUNT);
 	addFace(getCircleOutline(SIGN_RADIUS_M, 16), SIGN_RED);
 	addFace(getCircleOutline(0.8 * SIGN_RADIUS_M, 16), SIGN_BLUE);
 	addFace(SIGN_BAR_OUTLINE, SIGN_BAR);
