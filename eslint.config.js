@@ -18,6 +18,24 @@ const PRODUCT_DIRECTORIES = [
 	"locales",
 	"simulation",
 ];
+const SIMULATION_DIRECTORIES = [
+	"attempt",
+	"scoring",
+	"coach",
+	"traffic",
+	"spotFit",
+	"planner",
+	"routines",
+	"referencePoints",
+	"aids",
+	"physics",
+	"layout",
+	"roadTests",
+	"rules",
+	"safety",
+	"body",
+	"geometry",
+];
 const TOOLING_DIRECTORIES = ["dev", "test", "scripts"];
 
 const DEVICE_LIBRARIES = [
@@ -41,6 +59,7 @@ const createOrderZones = (parentDirectory, names) => {
 
 const importZones = [
 	...createOrderZones(".", ["index.js", "App.js", ...PRODUCT_DIRECTORIES]),
+	...createOrderZones("simulation", SIMULATION_DIRECTORIES),
 	{ target: ["index.js", "App.js", "services", ...PRODUCT_DIRECTORIES], from: TOOLING_DIRECTORIES },
 	{ target: ["App.js", ...PRODUCT_DIRECTORIES], from: "services" },
 	{ target: "services", from: PRODUCT_DIRECTORIES.slice(0, PRODUCT_DIRECTORIES.indexOf("utils")) },

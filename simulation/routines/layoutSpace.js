@@ -23,6 +23,7 @@ export const toRightSideGeometry = (layout) => {
 	} = isMirrored ? mirrorLayout(layout) : layout;
 	return {
 		...geometry,
+		isSeeded: Number.isInteger(scenario.seed),
 		maneuver: { ...maneuver, side: "right" },
 		seat: {
 			...seat,

@@ -15,6 +15,9 @@ import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
  * @property {import("./followRoutine").Route} route The ideal path.
  */
 
+/** Three corrections. */
+const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
+
 const fitSite = (layout) => {
 	const space = createSpace(layout, getSights(layout));
 	const nominal = findTemplate(space);
@@ -64,7 +67,10 @@ const solveGeometry = (geometry) => {
 	if (!selection) return null;
 	const { fit, cost } = selection;
 	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
-	if (applied.cost <= cost + END_OFFSET_COST) return { space, ...applied };
+	// A bay has no move limit, so other neighbors are met with the routine's fixes, not with other cues.
+	const maxExtraCost =
+		geometry.isSeeded && geometry.siteType === "lot" ? MAX_FIXES_COST : END_OFFSET_COST;
+	if (applied.cost <= cost + maxExtraCost) return { space, ...applied };
 
 	// Beside an unusual neighbor, the ideal path may have to be planned for this very site.
 	const nominal = findTemplate(space);
