@@ -63,6 +63,7 @@ test("My spot validates, refuses a gap that is too small, and can be edited and 
 	await expect(getButton(page, "Start driving")).toBeEnabled();
 
 	await getButton(page, "Edit Bakery").tap();
+	await expect(page.getByRole("dialog").getByText(/^Your car fits/)).toBeVisible();
 	await getButton(page, "Delete").tap();
 	await getButton(page.getByRole("dialog", { name: "Delete Bakery?" }), "Delete").tap();
 	await expect(getChoice(page, "Bakery")).toHaveCount(0);
