@@ -88,12 +88,11 @@ const solveGeometry = (geometry) => {
 		...space,
 		layout: { ...geometry, startOffset: geometry.referenceSites[0].startOffset },
 	};
-	return {
-		space,
-		...(trimmed.cost <= nominal.cost + END_OFFSET_COST
+	const best =
+		trimmed.cost <= nominal.cost + END_OFFSET_COST
 			? trimmed
-			: applyFit(centeredSpace, exactFit, template, nominal.cost, { trimsM: [Infinity] })),
-	};
+			: applyFit(centeredSpace, exactFit, template, nominal.cost, { trimsM: [Infinity] });
+	return best.route ? { space, ...best } : null;
 };
 
 const solveSite = (layout) => getCached("solution", toRightSideGeometry(layout), solveGeometry);
