@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { describeControls } from "../../captions/routineText";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useStepDescription } from "../../hooks/useStepDescription";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { joinSentences } from "../../utils/text";
 import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
@@ -18,6 +19,7 @@ import { WheelQuestion } from "./WheelQuestion";
 export const DrillTurn = ({ layout, drill }) => {
 	const { phase, step, results, isLastTurn, viewProps } = drill;
 	const { t } = useTranslation();
+	const { isShort } = useWindowClass();
 	const listVerdicts = useTurnVerdicts();
 	const { caption } = useStepDescription(step, layout);
 	const [isViewReady, setIsViewReady] = useState(false);
@@ -58,7 +60,7 @@ export const DrillTurn = ({ layout, drill }) => {
 				{t("routine.step", { stepNumber: step.index + 1 })}: {describeControls(step, t)}
 			</AppText>
 			{isTimed && <VerdictBadges verdicts={verdicts} />}
-			<AppText>
+			<AppText variant={isShort ? "secondary" : "body"} color="primaryText">
 				{isTimed ? caption : joinSentences(t(`lesson.look.${step.gaze}`), t("drill.instruction"))}
 			</AppText>
 		</DrillLayout>

@@ -2,8 +2,9 @@ import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { usePalette } from "../../context/PaletteContext";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { selectCuePhotos } from "../../store/selectors";
-import { BUTTON_RADIUS } from "../../theme/metrics";
+import { BUTTON_RADIUS, GUTTER } from "../../theme/metrics";
 import { findStepPhotos } from "../../utils/cuePhotos";
 import { CueImage } from "../cues/CueImage";
 import { StepDiagram } from "../inCar/StepDiagram";
@@ -14,6 +15,7 @@ import { TurnSeatViews } from "./TurnSeatViews";
 const PICTURE_WIDTH_FRACTION = 0.36;
 const MAX_PICTURE_WIDTH = 170;
 const PICTURE_ASPECT_RATIO = 4 / 3;
+const PANEL_PADDING = 14;
 const ROW_PADDING = 10;
 
 /** The steps of the lesson. A turn has the user's own photo, or else the view from the seat. */
@@ -21,6 +23,7 @@ export const StepList = ({ lesson }) => {
 	const { layout, plan } = lesson;
 	const { borderColor } = usePalette();
 	const windowWidth = useWindowDimensions().width;
+	const { isNarrow } = useWindowClass();
 	const allPhotos = useSelector(selectCuePhotos);
 	const [rowHeights, setRowHeights] = useState({});
 	const [hasSceneFailed, setHasSceneFailed] = useState(false);
@@ -32,7 +35,9 @@ export const StepList = ({ lesson }) => {
 		[allPhotos, lesson],
 	);
 
-	const width = Math.min(MAX_PICTURE_WIDTH, Math.round(PICTURE_WIDTH_FRACTION * windowWidth));
+	const width = isNarrow
+		? windowWidth - 2 * (GUTTER + PANEL_PADDING + 1)
+		: Math.min(MAX_PICTURE_WIDTH, Math.round(PICTURE_WIDTH_FRACTION * windowWidth));
 	const height = Math.round(width / PICTURE_ASPECT_RATIO);
 	const pictureStyle = { width, height, borderRadius: BUTTON_RADIUS };
 	const viewSteps = plan.steps.filter(({ isTurn, index }) => isTurn && !photos[index]);
@@ -86,7 +91,7 @@ export const StepList = ({ lesson }) => {
 };
 
 const styles = StyleSheet.create({
-	panel: { paddingHorizontal: 14, paddingVertical: 2 },
+	panel: { paddingHorizontal: PANEL_PADDING, paddingVertical: 2 },
 	canvas: { position: "absolute", right: 0 },
 	step: { paddingVertical: ROW_PADDING },
 	divider: { borderTopWidth: 1 },

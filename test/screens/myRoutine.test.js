@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
+import { cuePhotoChanged } from "../../store/cuePhotosSlice";
 import { saveCuePhoto } from "../../store/cuePhotoThunks";
 import { createPhotoSubject } from "../../utils/cuePhotos";
 import { getButton, pressButton, reportLayout } from "./support/actions";
@@ -40,17 +41,24 @@ const rollUntil = (isReached) => {
 
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
-test("MyRoutine shows the user's photo of a turn, and the other turns in one Canvas", async () => {
+test("MyRoutine shows the user's marked photo of a turn, and the other turns in one Canvas", async () => {
 	const subject = createPhotoSubject(LESSON, TURNS[1]);
 	await renderRoute("MyRoutine", undefined, {
-		prepareStore: ({ dispatch }) =>
-			dispatch(saveCuePhoto({ ...subject, sourceUri: "file:///cache/photo.jpg" })),
+		prepareStore: async ({ dispatch }) => {
+			await dispatch(
+				saveCuePhoto({ ...subject, photoId: "photo", sourceUri: "file:///cache/photo.jpg" }),
+			);
+			const mark = { xFraction: 0.4, yFraction: 0.5, aspectRatio: 1.5 };
+			dispatch(cuePhotoChanged({ id: "photo", mark, note: "At the sticker" }));
+		},
 	});
 	for (const text of screen.getAllByText(/^[1-6]$/))
 		reportLayout(text, { width: 330, height: 130 });
 	const { steps, viewports } = drawFrame();
 
-	expect(screen.getAllByRole("img", { name: /photo/i })).toHaveLength(1);
+	expect(screen.getAllByRole("img", { name: /photo with your mark/ })).toHaveLength(1);
+	expect(screen.getByText(/is at your mark/)).toBeOnTheScreen();
+	expect(screen.getByText("At the sticker")).toBeOnTheScreen();
 	expect(steps.map(({ index }) => index)).toEqual([TURNS[0].index, TURNS[2].index]);
 	expect(viewports.map(({ y }) => y)).toEqual([0, 2 * 130]);
 	expect(screen.getByText("Tire about to touch the curb")).toBeOnTheScreen();
