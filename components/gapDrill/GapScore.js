@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { describeGapFit, describeGapRule, describeNeededLength } from "../../captions/gapText";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { GUTTER } from "../../theme/metrics";
 import { joinSentences } from "../../utils/text";
 import { ListRow } from "../ListRow";
 import { RowGroup } from "../RowGroup";
@@ -19,7 +21,8 @@ export const GapScore = ({ street, answers }) => {
 	useAnnouncement(score);
 
 	return (
-		<>
+		// Without a focusable child, a keyboard could not scroll the page.
+		<View tabIndex={0} style={styles.page}>
 			<RowGroup>
 				<ListRow
 					icon={isPerfect ? "ribbon-outline" : "refresh"}
@@ -51,6 +54,10 @@ export const GapScore = ({ street, answers }) => {
 					</ListRow>
 				))}
 			</RowGroup>
-		</>
+		</View>
 	);
 };
+
+const styles = StyleSheet.create({
+	page: { gap: GUTTER },
+});
