@@ -23,6 +23,7 @@ const SIMULATION_DIRECTORIES = [
 	"scoring",
 	"coach",
 	"traffic",
+	"gapDrill",
 	"spotFit",
 	"planner",
 	"routines",
