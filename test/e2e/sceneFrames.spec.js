@@ -48,22 +48,22 @@ const expectFrameBudget = async (page, maxDrawCallCount) => {
 	expect(programLinkCount).toBe(initialProbe.programLinkCount);
 };
 
-test("a lesson draws at most 60 calls a frame, no late shader, and nothing while idle", async ({
+test("a lesson draws at most 40 calls a frame, no late shader, and nothing while idle", async ({
 	page,
 }) => {
 	await openSimulator(page, { scenario: { aid: "guidelines" } });
-	await expectFrameBudget(page, 60);
+	await expectFrameBudget(page, 40);
 	await waitForStandstill(page);
 	expect(await countDrawnFrames(page)).toBe(0);
 });
 
-test("the heaviest scenario draws at most 90 calls a frame, and nothing while hidden", async ({
+test("the heaviest scenario draws at most 57 calls a frame, and nothing while hidden", async ({
 	page,
 }) => {
 	await openSimulator(page, {
 		scenario: { setting: "downtown", night: true, rain: true, obstacle: "traffic", aid: "view360" },
 	});
-	await expectFrameBudget(page, 90);
+	await expectFrameBudget(page, 57);
 	await setVisibility(page, "hidden");
 	expect(await countDrawnFrames(page)).toBe(0);
 	await expectNewFrame(page, () => setVisibility(page, "visible"));
