@@ -45,7 +45,7 @@ export const getDimensionLimits = (dimension, catalogCar) => {
 	return { min: Math.min(min, catalogMm), max: Math.max(max, catalogMm) };
 };
 
-/** A length within this share of the catalog's is the same chassis with other overhangs. */
+/** A length within this fraction of the catalog's is the same chassis with other overhangs. */
 const SAME_CHASSIS_TOLERANCE = 0.05;
 
 /** Returns the wheelbase of a car of `lengthMm`, which corrects `catalogCar` or is custom. */

@@ -33,7 +33,7 @@ export const GapQuestion = ({ street, drill }) => {
 		gapLength: format.formatSpokenDistance(gap.lengthM),
 		carLength: format.formatSpokenDistance(layout.vehicle.lengthM),
 	});
-	const verdict = joinSentences(
+	const feedbackText = joinSentences(
 		t(isCorrect ? "gapDrill.correct" : "gapDrill.incorrect"),
 		describeGapFit(street, gap, format),
 	);
@@ -47,7 +47,7 @@ export const GapQuestion = ({ street, drill }) => {
 		},
 	}[phase];
 
-	useAnnouncement({ asking: joinSentences(viewLabel, heading), answered: verdict }[phase]);
+	useAnnouncement({ asking: joinSentences(viewLabel, heading), answered: feedbackText }[phase]);
 
 	return (
 		<DrillLayout
@@ -99,7 +99,7 @@ export const GapQuestion = ({ street, drill }) => {
 			<AppText variant="section" role="heading" aria-level={2}>
 				{heading}
 			</AppText>
-			{isAnswered && <Notice tone={isCorrect ? "success" : "warning"} message={verdict} />}
+			{isAnswered && <Notice tone={isCorrect ? "success" : "warning"} message={feedbackText} />}
 			{(isExample || isAnswered) && (
 				<AppText variant="bodyStrong">{describeNeededLength(street, format)}</AppText>
 			)}

@@ -13,8 +13,8 @@ export const GapScore = ({ street, answers }) => {
 	const { gaps } = street;
 	const { t } = useTranslation();
 	const format = { ...useUnitFormat(), t };
-	const verdicts = gaps.map(({ fits }, index) => answers[index] === fits);
-	const correctCount = verdicts.filter(Boolean).length;
+	const correctFlags = gaps.map(({ fits }, index) => answers[index] === fits);
+	const correctCount = correctFlags.filter(Boolean).length;
 	const isPerfect = correctCount === gaps.length;
 	const score = t("gapDrill.score", { correctCount, gapCount: gaps.length });
 
@@ -40,7 +40,7 @@ export const GapScore = ({ street, answers }) => {
 				/>
 			</RowGroup>
 			<RowGroup>
-				{verdicts.map((isCorrect, index) => (
+				{correctFlags.map((isCorrect, index) => (
 					<ListRow
 						key={gaps[index].startX}
 						title={t("gapDrill.gapName", { gapNumber: index + 1 })}

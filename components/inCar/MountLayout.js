@@ -4,7 +4,7 @@ import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 import { useScrollReset } from "./useScrollReset";
 
-/** In portrait the pictures have this share of the window's height, whatever the length of the text. */
+/** In portrait the pictures have this fraction of the window's height, whatever the length of the text. */
 const PICTURE_HEIGHT_FRACTION = 0.21;
 
 const ScrollColumn = ({ cardIndex, children }) => {

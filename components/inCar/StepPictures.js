@@ -11,7 +11,7 @@ import { StepDiagram } from "./StepDiagram";
 import { StepPhoto } from "./StepPhoto";
 import { useScrollReset } from "./useScrollReset";
 
-/** The seat view keeps this share of the row on every card, because a new size needs a new GL context. */
+/** The seat view keeps this fraction of the row on every card, because a new size needs a new GL context. */
 const LARGE_CELL_FRACTION = 0.6;
 
 /**

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../AppText";
 import { ListRow } from "../ListRow";
 import { RowGroup } from "../RowGroup";
-import { useTurnVerdicts } from "./useTurnVerdicts";
-import { VerdictBadges } from "./VerdictBadges";
+import { useTurnGrades } from "./useTurnGrades";
+import { GradeBadges } from "./GradeBadges";
 
 export const DrillResult = ({ results }) => {
 	const { t } = useTranslation();
-	const turnVerdicts = results.map(useTurnVerdicts());
-	const isKnown = turnVerdicts.flat().every(({ passed }) => passed);
+	const turnGrades = results.map(useTurnGrades());
+	const isKnown = turnGrades.flat().every(({ passed }) => passed);
 
 	return (
 		<RowGroup>
@@ -18,8 +18,8 @@ export const DrillResult = ({ results }) => {
 				tone={isKnown ? "success" : "warning"}
 				title={t(isKnown ? "drill.known" : "drill.notKnown")}
 				description={t("drill.score", {
-					onTimeCount: turnVerdicts.filter(([timing]) => timing.passed).length,
-					correctCount: turnVerdicts.filter(([, answer]) => answer.passed).length,
+					onTimeCount: turnGrades.filter(([timing]) => timing.passed).length,
+					correctCount: turnGrades.filter(([, answer]) => answer.passed).length,
 					turnCount: results.length,
 				})}
 			/>
@@ -29,7 +29,7 @@ export const DrillResult = ({ results }) => {
 						{t("routine.step", { stepNumber: step.index + 1 })}:{" "}
 						{t(`lesson.stepTitle.${step.textKey}`)}
 					</AppText>
-					<VerdictBadges verdicts={turnVerdicts[turnIndex]} />
+					<GradeBadges grades={turnGrades[turnIndex]} />
 				</View>
 			))}
 		</RowGroup>

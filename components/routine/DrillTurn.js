@@ -11,8 +11,8 @@ import { AppText } from "../AppText";
 import { Notice } from "../Notice";
 import { StepSeatView } from "../StepSeatView";
 import { DrillLayout } from "./DrillLayout";
-import { useTurnVerdicts } from "./useTurnVerdicts";
-import { VerdictBadges } from "./VerdictBadges";
+import { useTurnGrades } from "./useTurnGrades";
+import { GradeBadges } from "./GradeBadges";
 import { WheelQuestion } from "./WheelQuestion";
 
 /** One turn of `drill`, which comes from useRecallDrill. */
@@ -20,11 +20,11 @@ export const DrillTurn = ({ layout, drill }) => {
 	const { phase, step, results, isLastTurn, viewProps } = drill;
 	const { t } = useTranslation();
 	const { isShort } = useWindowClass();
-	const listVerdicts = useTurnVerdicts();
+	const listGrades = useTurnGrades();
 	const { caption } = useStepDescription(step, layout);
 	const [isViewReady, setIsViewReady] = useState(false);
 	const isTimed = phase === "asking" || phase === "answered";
-	const verdicts = isTimed ? listVerdicts(results.at(-1)) : [];
+	const grades = isTimed ? listGrades(results.at(-1)) : [];
 	const buttonProps = {
 		waiting: { label: t("drill.start"), icon: "play", variant: "secondary", onPress: drill.start },
 		moving: { label: t("drill.now"), onPress: drill.stop },
@@ -34,7 +34,7 @@ export const DrillTurn = ({ layout, drill }) => {
 		},
 	}[phase];
 
-	useAnnouncement(verdicts.at(-1)?.label);
+	useAnnouncement(grades.at(-1)?.label);
 
 	return (
 		<DrillLayout
@@ -59,7 +59,7 @@ export const DrillTurn = ({ layout, drill }) => {
 			<AppText variant="section" role="heading" aria-level={2}>
 				{t("routine.step", { stepNumber: step.index + 1 })}: {describeControls(step, t)}
 			</AppText>
-			{isTimed && <VerdictBadges verdicts={verdicts} />}
+			{isTimed && <GradeBadges grades={grades} />}
 			<AppText variant={isShort ? "secondary" : "body"} color="primaryText">
 				{isTimed ? caption : joinSentences(t(`lesson.look.${step.gaze}`), t("drill.instruction"))}
 			</AppText>

@@ -113,7 +113,7 @@ export const getOccluders = (body, { driverSeat, passengerSeat, rearBench, instr
 		min: createPoint(body.rearX + rearInsetM, sideInsetM - body.halfWidthM, body.sillZ),
 		max: createPoint(body.cowlX, body.halfWidthM - sideInsetM, maxZ),
 	});
-	const deck = createBodyBox(TOP_INSETS_M.rear, TOP_INSETS_M.side, body.beltZ);
+	const lowerBody = createBodyBox(TOP_INSETS_M.rear, TOP_INSETS_M.side, body.beltZ);
 	const passenger = [getHeadrestOccluder(passengerSeat.headrest), passengerSeat.backrest];
 	return {
 		front: [instrumentHood],
@@ -121,10 +121,10 @@ export const getOccluders = (body, { driverSeat, passengerSeat, rearBench, instr
 		rear: [
 			...passenger,
 			getHeadrestOccluder(driverSeat.headrest),
-			deck,
+			lowerBody,
 			...(rearBench?.headrests ?? []),
 		],
-		flank: [createBodyBox(CORNER_RADIUS_M * 0.8, 0, body.beltZ - 0.07), deck],
+		flank: [createBodyBox(CORNER_RADIUS_M * 0.8, 0, body.beltZ - 0.07), lowerBody],
 	};
 };
 

@@ -11,7 +11,7 @@ const { abs, cos, max, min, sign, sin, sqrt, tan } = Math;
 /** A straight is swept as an arc of this radius, which deviates by 0.05 mm over 10 m. */
 const STRAIGHT_RADIUS_M = 1e6;
 const TOLERANCE_M = 0.0005;
-/** A driver sees a door mirror and what it passes directly, so it keeps this share of a clearance. */
+/** A driver sees a door mirror and what it passes directly, so it keeps this fraction of a clearance. */
 const MIRROR_CLEARANCE_FRACTION = 0.5;
 
 const mirrorCenters = [

@@ -81,7 +81,7 @@ test.each([
 	["wrongGear", "reverseToTurn", 0, "drive"],
 	["notStraight", "reverseDiagonally", -MAX_WHEEL_RAD, "reverse"],
 ])(
-	"the coach brakes, names the mistake %s at %s and talks the learner in",
+	"the coach brakes, names the mistake %s at %s and guides to a pass",
 	(mistake, textKey, wheelRad, gear) => {
 		const simulation = startAttempt("guided");
 		followCoachUntil(simulation, (step) => step.textKey === textKey);

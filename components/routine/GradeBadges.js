@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { StatusBadge } from "../StatusBadge";
 
-export const VerdictBadges = ({ verdicts }) => (
+export const GradeBadges = ({ grades }) => (
 	<View style={styles.row}>
-		{verdicts.map((verdict) => (
-			<StatusBadge key={verdict.label} {...verdict} />
+		{grades.map((grade) => (
+			<StatusBadge key={grade.label} {...grade} />
 		))}
 	</View>
 );

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
 import { classifyDelta } from "../../simulation/scoring/turnTimings";
 
-const createVerdict = (passed, label) => ({
+const createGrade = (passed, label) => ({
 	passed,
 	label,
 	tone: passed ? "success" : "warning",
@@ -13,7 +13,7 @@ const createVerdict = (passed, label) => ({
  * Returns a function from a result of the recall drill to the StatusBadge props of its timing and,
  * once it has one, of its answer. Each also has `passed`.
  */
-export const useTurnVerdicts = () => {
+export const useTurnGrades = () => {
 	const { t } = useTranslation();
 	const { formatDistance } = useUnitFormat();
 
@@ -25,8 +25,8 @@ export const useTurnVerdicts = () => {
 			wheel: t(`lesson.wheel.${step.wheelTarget}`),
 		});
 		return [
-			createVerdict(timing === "onTime", timingText),
-			...(wheel ? [createVerdict(isCorrect, answerText)] : []),
+			createGrade(timing === "onTime", timingText),
+			...(wheel ? [createGrade(isCorrect, answerText)] : []),
 		];
 	};
 };
