@@ -52,8 +52,20 @@ export const END_OFFSET_COST = 0.3;
 /** A route that costs this much more than the ideal one still passes: it takes one more move. */
 export const PASSING_EXTRA_COST = 1.95;
 
-export const createTemplate = (space, parameters) =>
-	TEMPLATE_TYPES[space.layout.maneuver.templateId].createTemplate(space, parameters, findTemplate);
+export const createTemplate = (space, parameters, findBase = findTemplate) =>
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].createTemplate(space, parameters, findBase);
+
+/** createTemplate as a task. A template that builds on the route of another space is created twice. */
+function* buildTemplate(space, parameters) {
+	let baseSpace = null;
+	const template = createTemplate(space, parameters, (requestedSpace) => {
+		baseSpace = requestedSpace;
+		return null;
+	});
+	if (!baseSpace) return template;
+	const base = yield* searchTemplates(baseSpace);
+	return createTemplate(space, parameters, () => base);
+}
 
 /** Returns the arguments of followRoutine for `template`. A stage without one of `cues` is exact. */
 export const createRoutine = (template, sideGapM, cues = {}) => {
@@ -117,12 +129,13 @@ export const getRouteCost = ({ layout }, route) => {
 	);
 };
 
-/** Each trial's `run()` drives one template exactly and returns `{ parameters, template, route, cost }`. */
+/** Each trial's `run()` is a task that drives one template exactly and returns `{ parameters, template, route, cost }`. */
 export const listTemplateTrials = (space) =>
 	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space).map((parameters) => ({
 		parameters,
-		run: () => {
-			const template = createTemplate(space, parameters);
+		*run() {
+			yield;
+			const template = yield* buildTemplate(space, parameters);
 			const route = followRoutine(space, createRoutine(template, template.sideGaps[0].sideGapM));
 			return { parameters, template, route, cost: getRouteCost(space, route) };
 		},
@@ -135,8 +148,7 @@ export function* searchTemplates(space) {
 	for (const { parameters, run } of listTemplateTrials(space)) {
 		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
 		if (bestCost <= minCorrectionCount + extraCost) continue;
-		yield;
-		const result = run();
+		const result = yield* run();
 		if (result.cost + extraCost >= bestCost) continue;
 		best = result;
 		bestCost = result.cost + extraCost;

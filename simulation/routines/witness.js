@@ -50,8 +50,7 @@ function* probeCandidate(layout, candidate) {
 	if (!probeCache.has(key)) {
 		const space = createLayoutSpace(buildWitnessLayout(layout, candidate));
 		for (const { run } of listTemplateTrials(space)) {
-			yield;
-			isPossible = run().cost < Infinity;
+			isPossible = (yield* run()).cost < Infinity;
 			if (isPossible) break;
 		}
 	}
