@@ -114,7 +114,7 @@ test.each(["right", "left"])("a bay on the %s has an offCenter fix toward either
 		.map((fix) => describeFix(fix, lesson.layout, createFormat("en")));
 
 	expect(descriptions.map(({ title, moves }) => [title, moves[1].controls]).sort()).toEqual([
-		["Off-center to the left", "R · Full right"],
-		["Off-center to the right", "R · Full left"],
+		["Off center to the left", "R · Full right"],
+		["Off center to the right", "R · Full left"],
 	]);
 });

@@ -21,7 +21,7 @@ test.each([
 	],
 	[
 		"de",
-		"Fahre rückwärts, bis die vordere Ecke des hinteren Autos in der Mitte deines linken Spiegels steht.",
+		"Fahr rückwärts, bis die vordere Ecke des hinteren Autos in der Mitte deines linken Spiegels steht.",
 	],
 ])("a landmark caption in %s is one sentence", (language, expectedCaption) => {
 	const step = createStep({

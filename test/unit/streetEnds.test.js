@@ -161,7 +161,7 @@ describe.each(PARALLEL_IDS)("%s", (maneuverId) => {
 		expect(
 			-getFrontGapM(layout, plan.steps[0].triggerPose) - layout.vehicle.lengthM,
 		).toBeGreaterThan(1);
-		expect(getText(lesson)).toContain("Drive forward until your whole car is well past the space.");
+		expect(getText(lesson)).toContain("Drive forward until your whole car is well past the spot.");
 	});
 
 	test.each(WHEEL_SIDES)(
