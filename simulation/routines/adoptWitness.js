@@ -21,7 +21,11 @@ export const moveWitnessRoute = (space, witnessSpace, route) => {
 	return {
 		...route,
 		pose: shift(route.pose),
-		legs: route.legs.map((leg) => ({ ...leg, startPose: shift(leg.startPose), endPose: shift(leg.endPose) })),
+		legs: route.legs.map((leg) => ({
+			...leg,
+			startPose: shift(leg.startPose),
+			endPose: shift(leg.endPose),
+		})),
 	};
 };
 
@@ -32,7 +36,12 @@ const remeasureGap = (space, { cue, startPose, segments: [{ steerRad, distanceM 
 		const errorM = Math.abs(getCueDistanceM(space, gapCue, startPose, segment) - distanceM);
 		return errorM <= MAX_CUE_ERROR_M ? errorM : Infinity;
 	};
-	return findMinimum(Object.values(MEASURES_M).map((gapM) => ({ ...cue, gapM })), getErrorM) ?? { cueType: "geometric" };
+	return (
+		findMinimum(
+			Object.values(MEASURES_M).map((gapM) => ({ ...cue, gapM })),
+			getErrorM,
+		) ?? { cueType: "geometric" }
+	);
 };
 
 /** @returns {import("./solveLayout").Solution} The witness's path, with cues that hold in `space`. */
@@ -46,17 +55,27 @@ export const adoptWitness = (space, witnessSpace) => {
 	);
 	const fit = fitCues(
 		{ ...witnessSpace, features, occluders },
-		{ ...nominal, template: { ...nominal.template, sideGaps: nominal.template.sideGaps.slice(0, 1) } },
+		{
+			...nominal,
+			template: { ...nominal.template, sideGaps: nominal.template.sideGaps.slice(0, 1) },
+		},
 	);
 	const teachLeg = (leg) => {
 		const { cue, rule, ruleId } = leg;
 		const taughtCue = cue.cueType === "gap" ? remeasureGap(space, leg) : fit.cues[ruleId];
 		const ownCue = { ...cue, taughtCue };
 		const stops = rule.stops.filter((stop) => stop.cue !== cue);
-		return { ...leg, cue: ownCue, rule: { ...rule, stops, cue: rule.cue === cue ? ownCue : rule.cue } };
+		return {
+			...leg,
+			cue: ownCue,
+			rule: { ...rule, stops, cue: rule.cue === cue ? ownCue : rule.cue },
+		};
 	};
 	const route = moveWitnessRoute(space, witnessSpace, nominal.route);
-	const routine = createRoutine(createTemplate(space, fit.parameters), fit.sideGapM, fit.cues);
+	const template = createTemplate(space, fit.parameters);
+	// A template that derives its rules from a route has other rules in another spot.
+	const hasEveryRule = route.legs.every(({ ruleId }) => template.rules[ruleId]);
+	const routine = createRoutine(hasEveryRule ? template : nominal.template, fit.sideGapM, fit.cues);
 
 	return {
 		space,

@@ -15,7 +15,13 @@ import { createLayoutSpace } from "../../simulation/routines/layoutSpace";
 import { buildWitnessLayout, findWitness } from "../../simulation/routines/witness";
 import { isParked } from "../../simulation/rules/passChecks";
 import { runTask } from "../../simulation/search";
-import { carArbitrary, createSampleLesson, createScenario, MANEUVER_IDS } from "./support/cases";
+import {
+	carArbitrary,
+	createCar,
+	createSampleLesson,
+	createScenario,
+	MANEUVER_IDS,
+} from "./support/cases";
 import { customSpotArbitrary, GARAGE_BAY } from "./support/customSpots";
 import { drivePlan } from "./support/driving";
 
@@ -79,6 +85,20 @@ test("the path of a witness is clear and parks in the spot that contains it", ()
 		}),
 		{ seed: 11, numRuns: 60, endOnFailure: true },
 	);
+});
+
+test("an exit that retraces the entry into its witness is scored", () => {
+	const customSpot = {
+		widthMm: 4543,
+		depthMm: 5843,
+		aisleMm: 4000,
+		leftSide: "pillar",
+		leftPillarMm: 2293,
+		rightSide: "wall",
+	};
+	const scenario = createScenario({ maneuverId: "bayExit-left-forward", customSpot });
+
+	expect(drivePlan(createLesson(scenario, createCar(5656, 1733)))).toMatchObject(CLEAN_PASS);
 });
 
 test.each(["parallel-right-three", "parallel-left-two", "pullOut-right", "forwardParallel-right"])(
