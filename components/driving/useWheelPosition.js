@@ -21,7 +21,7 @@ export const useWheelPosition = (drivingModel, getIntendedRad) => {
 	const side = quarterTurnCount > 0 ? "Left" : "Right";
 	const amount = magnitude === MAX_QUARTER_TURNS ? "full" : "partial";
 	const position = magnitude === 0 ? "straight" : `${amount}${side}`;
-	const values = { turns: TURN_FRACTIONS[magnitude] };
+	const values = { turns: TURN_FRACTIONS[magnitude], count: Math.ceil(magnitude / 4) };
 
 	return {
 		wheelRad,

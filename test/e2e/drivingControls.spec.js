@@ -36,7 +36,7 @@ test("one thumb steers, looks around and shifts while the other holds the thrott
 	const steeringFinger = await touchscreen.press(getRimPoint(0));
 	for (const count of [1, 2, 3, 4, 5]) await steeringFinger.moveTo(getRimPoint(count));
 	await steeringFinger.release();
-	await expectWheelPosition(page, "1¼ turn right");
+	await expectWheelPosition(page, "1¼ turns right");
 
 	const lookingFinger = await touchscreen.press({ x: 300, y: 350 });
 	for (const x of [250, 150]) await lookingFinger.moveTo({ x, y: 350 });
