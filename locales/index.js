@@ -9,7 +9,7 @@ import es from "./es";
 
 export const DEFAULT_LANGUAGE = "en";
 
-/** The language registry. A new language is its JSON file and one entry here. */
+/** The language registry. A new language is its directory and one entry here. */
 export const LANGUAGES = {
 	en: { translation: en, dateLocale: enDateLocale },
 	es: { translation: es, dateLocale: esDateLocale },
