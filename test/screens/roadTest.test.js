@@ -33,7 +33,7 @@ test("a test center is rejected until it is valid, and then sets the rules", asy
 	const { services } = await renderRoadTest("cones", { units: "imperial" });
 	pressButton(/^My test center/);
 	saveTestCenter({
-		"Length of the space": "22 ft",
+		"Length of the spot": "22 ft",
 		"Greatest distance from the curb": "12",
 		"Moves allowed": "3.5",
 		"Time allowed": "3 min",
@@ -56,9 +56,9 @@ test("a test center is rejected until it is valid, and then sets the rules", asy
 test("a space that is too short for the car cannot be started", async () => {
 	await renderRoadTest("cones");
 	pressButton(/^My test center/);
-	saveTestCenter({ "Length of the space": "4,2 m" });
+	saveTestCenter({ "Length of the spot": "4,2 m" });
 
-	expect(screen.getByText("This space is too small for your car.")).toBeOnTheScreen();
+	expect(screen.getByText("This spot is too small for your car.")).toBeOnTheScreen();
 	expect(getButton("Start the test")).toBeDisabled();
 });
 
