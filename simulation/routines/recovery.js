@@ -3,11 +3,16 @@ import { getEntryDirection } from "../rules/moves";
 import { isParked } from "../rules/passChecks";
 import { findMinimum } from "../search";
 import { areCuesVisible } from "./cues";
-import { countRouteCorrections, followRoutine } from "./followRoutine";
+import { countRouteCorrections, EXACT_DRIVER, followRoutine } from "./followRoutine";
 import { findPathToLine } from "./returnToLine";
 import { createRule, PARALLEL_CUE } from "./rules";
 
 const RECOVERY_CLEARANCES = { obstacleM: 0.06, curbM: 0.012 };
+/** Accepts three quarters of each stated gap, so that a centimeter less does not start a fix. */
+const CLOSE_DRIVER = {
+	...EXACT_DRIVER,
+	drawError: ({ cueType }) => (cueType === "gap" ? -0.25 : 0),
+};
 /** A maneuver that enters forward starts again at least this far before its first turn. */
 const RUN_UP_M = 1;
 /** Relative to the cost of one leg. */
@@ -47,11 +52,12 @@ export const createReturnLegs = (space, startPose, linePose) => {
 	return legs;
 };
 
-const followToGoal = ({ space, routine }, startPose, firstRuleId) => {
+const followToGoal = ({ space, routine }, startPose, firstRuleId, driver) => {
 	const route = followRoutine(space, {
 		...routine,
 		startPose,
 		firstRuleId,
+		driver,
 		clearances: RECOVERY_CLEARANCES,
 	});
 	return route.outcome === "finished" && isParked(space.layout, route.pose) ? route : null;
@@ -81,15 +87,13 @@ export const findRecoveryRoute = (solution, pose, ruleId) => {
 	const { space, routine } = solution;
 	const { maneuver } = space.layout;
 	const continuation = ruleId && followToGoal(solution, pose, ruleId);
-	const hasOnlyOwnFix = (route) =>
-		route.legs.every(({ rule }) => !rule.fixId || rule.fixId === routine.rules[ruleId].fixId);
-	if (
-		continuation &&
-		hasOnlyOwnFix(continuation) &&
-		countRouteCorrections(maneuver, continuation) <=
-			countRouteCorrections(maneuver, solution.route) + 1
-	) {
-		return continuation;
+	const isPlain = (route) =>
+		route?.legs.every(({ rule }) => !rule.fixId || rule.fixId === routine.rules[ruleId].fixId) &&
+		countRouteCorrections(maneuver, route) <= countRouteCorrections(maneuver, solution.route) + 1;
+	if (ruleId) {
+		if (isPlain(continuation)) return continuation;
+		const closeRoute = followToGoal(solution, pose, ruleId, CLOSE_DRIVER);
+		if (isPlain(closeRoute)) return closeRoute;
 	}
 	if (isParked(space.layout, pose)) return { legs: [], pose };
 

@@ -20,6 +20,7 @@ const findRejectedImports = (directory, modulePaths) => {
 test.each([
 	["scene", ["App", "components/Icon", "services", "dev"], ["hooks/useIsAppActive", "simulation"]],
 	["store", ["context/ServicesContext", "hooks/useIsAppActive"], ["catalog/cars", "locales"]],
+	["simulation/coach", ["attempt", "scoring/diagnosis"], ["planner", "geometry/angles"]],
 	["services", ["catalog/cars", "test/sequencer"], ["utils/appState"]],
 ])("ESLint forbids %s to import %j and allows %j", (directory, rejectedPaths, allowedPaths) => {
 	expect(findRejectedImports(directory, [...rejectedPaths, ...allowedPaths])).toEqual(

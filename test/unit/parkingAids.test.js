@@ -86,7 +86,8 @@ describe("sensors", () => {
 				aid: "beeps",
 			});
 			const { x, y } = getEdge(lesson.layout);
-			const startPose = { x, y: y + lesson.layout.vehicle.widthM / 2 + 0.15, headingRad: 0 };
+			// From any closer, the door mirror would touch first.
+			const startPose = { x, y: y + lesson.layout.vehicle.widthM / 2 + 0.4, headingRad: 0 };
 			const simulation = startAttemptAt(lesson, startPose);
 			const { front } = simulation.state.sensors;
 			expect(front[3]).toBeGreaterThan(0.3);

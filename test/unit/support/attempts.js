@@ -43,3 +43,8 @@ export const releaseThrottle = (simulation) => {
 	simulation.input.isThrottlePressed = false;
 	advanceFor(simulation, 1);
 };
+
+export const waitInGear = (simulation, durationS) => {
+	simulation.input.gear = "drive";
+	advanceFor(simulation, durationS);
+};

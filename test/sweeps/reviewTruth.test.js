@@ -4,19 +4,19 @@ import { SPOT_SIZES } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { classifyTiming } from "../../simulation/scoring/turnTimings";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
-import { holdThrottleFor, releaseThrottle, startAttempt } from "./support/attempts";
-import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { holdThrottleFor, releaseThrottle, startAttempt } from "../unit/support/attempts";
+import { createSampleLesson, MANEUVER_IDS } from "../unit/support/cases";
 import {
 	advanceUntil,
 	drivePlan,
 	followCoach,
 	getTurnSteps,
 	obeyInstruction,
-} from "./support/driving";
-import { createFormat } from "./support/format";
-import { driveWithMistakes } from "./support/mistakes";
-import { drawMistakes, driveAsLearner } from "./support/randomDrives";
-import { findFalseStatements } from "./support/reviewOracle";
+} from "../unit/support/driving";
+import { createFormat } from "../unit/support/format";
+import { driveWithMistakes } from "../unit/support/mistakes";
+import { drawMistakes, driveAsLearner } from "../unit/support/randomDrives";
+import { findFalseStatements } from "../unit/support/reviewOracle";
 
 const DRIVES_PER_LESSON = 8;
 

@@ -1,5 +1,5 @@
 import { measureRealCarRates } from "../../scripts/transfer/measureRealCarRates";
-import { createScenario } from "./support/cases";
+import { createScenario } from "../unit/support/cases";
 
 const SAMPLE = { seed: 7, pairCount: 15, streetCount: 6, methodNames: ["words", "tape"] };
 

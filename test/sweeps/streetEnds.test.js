@@ -19,9 +19,9 @@ import {
 	createScenario,
 	getLessonLabel,
 	MANEUVER_IDS,
-} from "./support/cases";
-import { drivePlan } from "./support/driving";
-import { createFormat } from "./support/format";
+} from "../unit/support/cases";
+import { drivePlan } from "../unit/support/driving";
+import { createFormat } from "../unit/support/format";
 
 const FORMATS = Object.keys(LANGUAGES).map((language) => createFormat(language));
 const STREET_IDS = MANEUVER_IDS.filter((id) => getManeuver(id).siteType === "street");

@@ -21,9 +21,9 @@ import {
 	createSampleLesson,
 	createScenario,
 	MANEUVER_IDS,
-} from "./support/cases";
-import { customSpotArbitrary, GARAGE_BAY } from "./support/customSpots";
-import { drivePlan } from "./support/driving";
+} from "../unit/support/cases";
+import { customSpotArbitrary, GARAGE_BAY } from "../unit/support/customSpots";
+import { drivePlan } from "../unit/support/driving";
 
 const CLEAN_PASS = { passed: true, contacts: [] };
 const GROWN_FIELDS = ["lengthMm", "widthMm", "depthMm", "aisleMm"];
