@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { usePalette } from "../context/PaletteContext";
+import { useWindowClass } from "../hooks/useWindowClass";
 import { BUTTON_RADIUS } from "../theme/metrics";
 import { TONES } from "../theme/palettes";
 import { AppText } from "./AppText";
@@ -15,6 +16,7 @@ const VARIANTS = {
 
 export const ActionButton = ({ label, icon, variant = "primary", disabled, style, ...props }) => {
 	const palette = usePalette();
+	const { isNarrow } = useWindowClass();
 	const { foreground, background } = VARIANTS[disabled ? "disabled" : variant];
 
 	return (
@@ -24,7 +26,7 @@ export const ActionButton = ({ label, icon, variant = "primary", disabled, style
 			style={[styles.button, { backgroundColor: palette[background] }, style]}
 			{...props}
 		>
-			{icon && <Icon name={icon} color={foreground} />}
+			{icon && !isNarrow && <Icon name={icon} color={foreground} />}
 			<AppText variant="button" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
 				{label}
 			</AppText>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../context/PaletteContext";
+import { useWindowClass } from "../hooks/useWindowClass";
 import { BUTTON_RADIUS, ITEM_GAP } from "../theme/metrics";
 import { TONES } from "../theme/palettes";
 import { AppText } from "./AppText";
@@ -14,6 +15,7 @@ const TONE_ICONS = {
 
 export const Notice = ({ tone = "action", message, style, ...textProps }) => {
 	const palette = usePalette();
+	const { isNarrow } = useWindowClass();
 	const { foreground, background } = TONES[tone];
 
 	return (
@@ -25,7 +27,7 @@ export const Notice = ({ tone = "action", message, style, ...textProps }) => {
 				style,
 			]}
 		>
-			<Icon name={TONE_ICONS[tone]} color={foreground} />
+			{!isNarrow && <Icon name={TONE_ICONS[tone]} color={foreground} />}
 			<AppText variant="secondaryStrong" style={styles.message} {...textProps}>
 				{message}
 			</AppText>

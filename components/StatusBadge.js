@@ -20,6 +20,7 @@ export const StatusBadge = ({ label, icon, tone = "action" }) => {
 
 const styles = StyleSheet.create({
 	badge: {
+		maxWidth: "100%",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 4,

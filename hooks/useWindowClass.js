@@ -12,7 +12,8 @@ export const useWindowClass = () => {
 	return {
 		scaledWidth: width / textScale,
 		// Only large text makes a phone this narrow; decoration then gives its width to the text.
-		isNarrow: width / textScale < MIN_REGULAR_WIDTH,
+		// In landscape, each of two columns is about as wide as the window is high.
+		isNarrow: textScale > 1 && Math.min(width, height) / textScale < MIN_REGULAR_WIDTH,
 		isWide: width / textScale >= MIN_TABLET_SIZE,
 		isShort: height / textScale < MIN_TALL_HEIGHT,
 		isLandscapePhone: width > height && height < MIN_TABLET_SIZE,

@@ -7,7 +7,7 @@ export const ControlText = ({ isSmall, style, ...textProps }) => (
 		variant="secondaryStrong"
 		adjustsFontSizeToFit
 		numberOfLines={1}
-		maxFontSizeMultiplier={1.2}
+		maxFontSizeMultiplier={isSmall ? 1 : 1.2}
 		style={[styles.text, isSmall && styles.smallText, style]}
 		{...textProps}
 	/>

@@ -51,6 +51,7 @@ export const GapQuestion = ({ street, drill }) => {
 
 	return (
 		<DrillLayout
+			phase={phase}
 			view={
 				<>
 					<View aria-hidden={isViewReady} collapsable={false} style={StyleSheet.absoluteFill}>

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
-import { useScrollReset } from "./useScrollReset";
+import { useScrollReset } from "../../hooks/useScrollReset";
 
 /** In portrait the pictures have this fraction of the window's height, whatever the length of the text. */
 const PICTURE_HEIGHT_FRACTION = 0.21;

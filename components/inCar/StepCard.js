@@ -13,7 +13,7 @@ const CardLine = ({ icon, color = "secondaryText", text }) => {
 	return (
 		<View style={styles.line}>
 			{icon && <Icon name={icon} size={detail.lineHeight - 1} color={color} />}
-			<AppText color={color} maxFontSizeMultiplier={1.6} style={[detail, styles.lineText]}>
+			<AppText color={color} maxFontSizeMultiplier={1.4} style={[detail, styles.lineText]}>
 				{text}
 			</AppText>
 		</View>

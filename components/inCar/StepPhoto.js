@@ -24,7 +24,7 @@ export const StepPhoto = ({ photo, mismatch, spot, style }) => {
 			<AppText
 				variant="secondaryStrong"
 				numberOfLines={mismatch ? 1 : 2}
-				maxFontSizeMultiplier={1.3}
+				maxFontSizeMultiplier={1.1}
 				style={styles.title}
 			>
 				{title}

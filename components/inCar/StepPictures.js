@@ -9,7 +9,7 @@ import { PlanDiagram } from "../diagrams/PlanDiagram";
 import { StepSeatView } from "../StepSeatView";
 import { StepDiagram } from "./StepDiagram";
 import { StepPhoto } from "./StepPhoto";
-import { useScrollReset } from "./useScrollReset";
+import { useScrollReset } from "../../hooks/useScrollReset";
 
 /** The seat view keeps this fraction of the row on every card, because a new size needs a new GL context. */
 const LARGE_CELL_FRACTION = 0.6;

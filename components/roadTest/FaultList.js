@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { describeFault } from "../../captions/roadTestText";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { FAILING_FAULT_COUNTS } from "../../simulation/rules/faultGrades";
 import { formatDuration } from "../../utils/durations";
 import { AppText } from "../AppText";
@@ -13,6 +14,7 @@ import { useTextFormat } from "./useTextFormat";
 
 const FaultRow = ({ fault, onShowMoment }) => {
 	const format = useTextFormat();
+	const { isNarrow } = useWindowClass();
 	const { letter, grade, elapsedS, pathIndex } = fault;
 	const text = describeFault(fault, format);
 	const detail = `${format.t(`roadTest.grade.${grade}`)} · ${formatDuration(elapsedS)}`;
@@ -22,14 +24,16 @@ const FaultRow = ({ fault, onShowMoment }) => {
 			aria-label={`${letter}, ${text}, ${detail}`}
 			accessibilityHint={format.t("roadTest.sheet.showMoment")}
 			onPress={() => onShowMoment({ pathIndex })}
-			style={styles.row}
+			style={isNarrow ? styles.stack : styles.row}
 		>
 			<StatusBadge tone={FAILING_FAULT_COUNTS[grade] === 1 ? "error" : "warning"} label={letter} />
-			<View style={styles.texts}>
+			<View style={isNarrow ? styles.stackedTexts : styles.texts}>
 				<AppText variant="bodyStrong">{text}</AppText>
 				<AppText variant="secondary">{detail}</AppText>
 			</View>
-			<Icon name="play-circle-outline" size={24} color="actionText" />
+			<View style={isNarrow && styles.cornerIcon}>
+				<Icon name="play-circle-outline" size={24} color="actionText" />
+			</View>
 		</SpringPressable>
 	);
 };
@@ -52,4 +56,7 @@ export const FaultList = ({ faults, onShowMoment }) => {
 const styles = StyleSheet.create({
 	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
 	texts: { flex: 1 },
+	stack: { alignItems: "flex-start", gap: 4 },
+	stackedTexts: { alignSelf: "stretch" },
+	cornerIcon: { position: "absolute", top: 8, right: 0 },
 });

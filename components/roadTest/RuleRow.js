@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
 		columnGap: 8,
 		rowGap: 2,
 	},
-	title: { flexShrink: 1 },
+	title: { flexShrink: 1, maxWidth: "100%" },
 });

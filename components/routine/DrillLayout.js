@@ -1,16 +1,22 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 import { ContentColumn } from "../ContentColumn";
 
-/** `view` keeps its size whatever the text is, because a new size needs a new GL context. */
-export const DrillLayout = ({ view, controls, children }) => {
+/**
+ * `view` keeps its size whatever the text is, because a new size needs a new GL context. The text
+ * scrolls back to its start in each `phase`.
+ */
+export const DrillLayout = ({ phase, view, controls, children }) => {
 	const { width, height } = useWindowDimensions();
-	const { isShort } = useWindowClass();
+	const { isShort, isNarrow } = useWindowClass();
 	const insets = useSafeAreaInsets();
 	const isLandscape = width > height;
-	const portraitViewStyle = { height: isShort ? "42%" : "48%" };
+	const regularViewHeight = isShort ? "42%" : "48%";
+	const portraitViewStyle = { height: isNarrow ? "34%" : regularViewHeight };
+	const scrollViewRef = useScrollReset(phase);
 
 	return (
 		<ContentColumn
@@ -25,7 +31,12 @@ export const DrillLayout = ({ view, controls, children }) => {
 				{view}
 			</View>
 			<View style={styles.panel}>
-				<ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+				<ScrollView
+					ref={scrollViewRef}
+					tabIndex={0}
+					alwaysBounceVertical={false}
+					contentContainerStyle={styles.texts}
+				>
 					{children}
 				</ScrollView>
 				{controls}

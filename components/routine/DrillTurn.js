@@ -38,6 +38,7 @@ export const DrillTurn = ({ layout, drill }) => {
 
 	return (
 		<DrillLayout
+			phase={phase}
 			view={
 				<StepSeatView
 					layout={layout}

@@ -22,7 +22,7 @@ const ROW_PADDING = 10;
 export const StepList = ({ lesson }) => {
 	const { layout, plan } = lesson;
 	const { borderColor } = usePalette();
-	const windowWidth = useWindowDimensions().width;
+	const { width: windowWidth, height: windowHeight } = useWindowDimensions();
 	const { isNarrow } = useWindowClass();
 	const allPhotos = useSelector(selectCuePhotos);
 	const [rowHeights, setRowHeights] = useState({});
@@ -36,7 +36,7 @@ export const StepList = ({ lesson }) => {
 	);
 
 	const width = isNarrow
-		? windowWidth - 2 * (GUTTER + PANEL_PADDING + 1)
+		? Math.min(windowWidth, windowHeight) - 2 * (GUTTER + PANEL_PADDING + 1)
 		: Math.min(MAX_PICTURE_WIDTH, Math.round(PICTURE_WIDTH_FRACTION * windowWidth));
 	const height = Math.round(width / PICTURE_ASPECT_RATIO);
 	const pictureStyle = { width, height, borderRadius: BUTTON_RADIUS };

@@ -31,6 +31,7 @@ export const WheelQuestion = ({ step, onAnswer }) => {
 						key={wheel}
 						icon={WHEEL_ICONS[wheel]}
 						label={t(`lesson.wheel.${wheel}`)}
+						maxFontSizeMultiplier={1.2}
 						onPress={() => onAnswer(wheel)}
 					/>
 				))}
