@@ -33,9 +33,9 @@ export const ReplayLegend = ({ markers }) => {
 
 const styles = StyleSheet.create({
 	legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 14 },
-	entry: { flexDirection: "row", alignItems: "center", gap: 3 },
+	entry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 3 },
 	line: { width: 16, height: 3, borderRadius: 2 },
 	dash: { width: 6, height: 3, borderRadius: 2 },
 	dot: { width: 10, height: 10, borderRadius: 5 },
-	label: { marginLeft: 2 },
+	label: { flexShrink: 1, marginLeft: 2 },
 });

@@ -69,6 +69,13 @@ const styles = StyleSheet.create({
 	panel: { gap: 6, padding: 6 },
 	diagram: { height: 150 },
 	largeDiagram: { height: 180 },
-	caption: { minHeight: 26, flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 8 },
-	measure: { flex: 1 },
+	caption: {
+		minHeight: 26,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: 8,
+		paddingLeft: 8,
+	},
+	measure: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
 });

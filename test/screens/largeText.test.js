@@ -2,9 +2,12 @@ import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { renderApp } from "../fakes/renderApp";
 
-test.each([[320, 568], [844, 390]])("large text takes the width of a row's icon at %i × %i", async (width, height) => {
-const setFontScale = (fontScale) =>
-	act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale } }));
+test.each([
+	[320, 568],
+	[844, 390],
+])("large text takes the width of a row's icon at %i × %i", async (width, height) => {
+	const setFontScale = (fontScale) =>
+		act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale } }));
 	const countLanguageIcons = () =>
 		screen.UNSAFE_queryAllByProps({ name: "language-outline" }).length;
 	await renderApp({ screen: "Settings" });
