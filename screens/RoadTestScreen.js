@@ -3,18 +3,17 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { ButtonRow } from "../components/ButtonRow";
-import { ChoiceChips } from "../components/ChoiceChips";
 import { Notice } from "../components/Notice";
 import { RoadTestPreview } from "../components/roadTest/RoadTestPreview";
 import { RoadTestRules } from "../components/roadTest/RoadTestRules";
 import { TaskPicker } from "../components/roadTest/TaskPicker";
 import { TestCenterRow } from "../components/roadTest/TestCenterRow";
-import { Section } from "../components/Section";
+import { RowGroup } from "../components/RowGroup";
+import { AidRow } from "../components/setup/AidRow";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
-import { AIDS } from "../simulation";
 import { getRoadTest, listRoadTestManeuvers, ROAD_TEST_SPOT_SIZE } from "../simulation/roadTests";
 import { scenarioChosen } from "../store/profileSlice";
 import { selectFirstManeuverId, selectProfile } from "../store/selectors";
@@ -73,14 +72,9 @@ export const RoadTestScreen = ({ navigation, route }) => {
 				<TestCenterRow defaultTestCenter={roadTest.defaultTestCenter} />
 			)}
 			<TaskPicker maneuvers={maneuvers} value={maneuver} onChange={setManeuver} />
-			<Section title={t("setup.aid")}>
-				<ChoiceChips
-					label={t("setup.aid")}
-					options={AIDS.map((aid) => ({ value: aid, label: t(`names.aid.${aid}`) }))}
-					value={scenario.aid}
-					onChange={(aid) => dispatch(scenarioChosen({ aid }))}
-				/>
-			</Section>
+			<RowGroup>
+				<AidRow value={scenario.aid} onChange={(aid) => dispatch(scenarioChosen({ aid }))} />
+			</RowGroup>
 			{lesson && <RoadTestRules roadTest={roadTest} layout={lesson.layout} />}
 		</PreviewLayout>
 	);

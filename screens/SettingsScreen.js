@@ -10,7 +10,7 @@ import { ModalPanel } from "../components/ModalPanel";
 import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { Section } from "../components/Section";
-import { ChoiceSettingRow } from "../components/settings/ChoiceSettingRow";
+import { ChoiceRow } from "../components/ChoiceRow";
 import { SETTINGS_SECTIONS } from "../components/settings/settingsSections";
 import { SwitchRow } from "../components/SwitchRow";
 import { useServices } from "../context/ServicesContext";
@@ -39,7 +39,7 @@ export const SettingsScreen = ({ navigation }) => {
 			onChange: (value) => dispatch(profileChanged({ [name]: value })),
 		};
 		if (rowType === "choice") {
-			return <ChoiceSettingRow key={name} {...rowProps} {...valueProps} options={getOptions(t)} />;
+			return <ChoiceRow key={name} {...rowProps} {...valueProps} options={getOptions(t)} />;
 		}
 
 		const description = t(`settings.${name}.description`);

@@ -17,12 +17,21 @@ const openSetup = async (page, familyName) => {
 test.use({ ...SMALL_SCREEN, contextOptions: { reducedMotion: "reduce" } });
 
 test("Scenario setup previews the chosen size and remembers every choice", async ({ page }) => {
-	const choiceNames = ["Tight", "Marked spot", "Seaside", "Night", "Beeps"];
+	const choiceNames = ["Tight", "Night"];
+	const rowChoices = Object.entries({
+		Situation: "Marked spot",
+		Setting: "Seaside",
+		"Parking aid": "Beeps",
+	});
 	await openApp(page, { seed: "accepted" });
 	await openSetup(page, "Parallel");
-	await expect(getChoice(page, "Camera with guidelines")).toBeChecked();
+	await expect(getButton(page, "Parking aid, Camera with guidelines")).toBeVisible();
 
 	for (const name of choiceNames) await getChoice(page, name).tap();
+	for (const [title, name] of rowChoices) {
+		await getButton(page, RegExp(`^${title},`)).tap();
+		await getChoice(page, name).tap();
+	}
 	await page.getByRole("switch", { name: "Rain" }).check();
 	await expect(page.getByText("Spot 5.18 m").last()).toBeVisible();
 	await expect(page.getByText("4 moves").last()).toBeVisible();
@@ -30,6 +39,8 @@ test("Scenario setup previews the chosen size and remembers every choice", async
 	await page.reload();
 	await openSetup(page, "Parallel");
 	for (const name of choiceNames) await expect(getChoice(page, name)).toBeChecked();
+	for (const [title, name] of rowChoices)
+		await expect(getButton(page, `${title}, ${name}`)).toBeVisible();
 	await expect(page.getByRole("switch", { name: "Rain" })).toBeChecked();
 });
 

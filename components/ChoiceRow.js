@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ITEM_GAP } from "../../theme/metrics";
-import { ChoiceCard } from "../ChoiceCard";
-import { LinkRow } from "../LinkRow";
-import { ModalPanel } from "../ModalPanel";
+import { ITEM_GAP } from "../theme/metrics";
+import { ChoiceCard } from "./ChoiceCard";
+import { LinkRow } from "./LinkRow";
+import { ModalPanel } from "./ModalPanel";
 
-/** A row that shows the selected one of `options` (`[{ value, label }]`) and opens a sheet of all. */
-export const ChoiceSettingRow = ({ options, value, onChange, ...rowProps }) => {
+/**
+ * A row that shows the selected one of `options` and opens a sheet of all. An option is
+ * `{ value, label }`, with an optional `icon` and `description`.
+ */
+export const ChoiceRow = ({ options, value, onChange, ...rowProps }) => {
 	const [isOpen, setIsOpen] = useState(false);
+	const selectedOption = options.find((option) => option.value === value);
 
 	const handleSelect = (option) => {
 		setIsOpen(false);
@@ -17,8 +21,9 @@ export const ChoiceSettingRow = ({ options, value, onChange, ...rowProps }) => {
 	return (
 		<>
 			<LinkRow
+				icon={selectedOption.icon}
 				{...rowProps}
-				description={options.find((option) => option.value === value).label}
+				description={selectedOption.label}
 				onPress={() => setIsOpen(true)}
 			/>
 			{isOpen && (
@@ -27,7 +32,9 @@ export const ChoiceSettingRow = ({ options, value, onChange, ...rowProps }) => {
 						{options.map((option) => (
 							<ChoiceCard
 								key={option.label}
+								icon={option.icon}
 								title={option.label}
+								description={option.description}
 								isSelected={option.value === value}
 								onPress={() => handleSelect(option)}
 							/>
