@@ -3,10 +3,9 @@ import { useSelector } from "react-redux";
 import { useLessonNames } from "../../hooks/useLessonNames";
 import { LEVELS } from "../../simulation/scenario";
 import { selectLevelProgress, selectUnlockedLevels } from "../../store/selectors";
-import { LEVEL_ICONS } from "../../theme/lessonIcons";
-import { ChoiceCard } from "../ChoiceCard";
-import { Icon } from "../Icon";
-import { RadioSection } from "./RadioSection";
+import { AppText } from "../AppText";
+import { ChoiceChips } from "../ChoiceChips";
+import { Section } from "../Section";
 
 /** The levels of one variant; each is locked until the one before it has been passed. */
 export const LevelPicker = ({ maneuverId, value, onChange }) => {
@@ -15,35 +14,35 @@ export const LevelPicker = ({ maneuverId, value, onChange }) => {
 	const unlockedLevels = useSelector((state) => selectUnlockedLevels(state, maneuverId));
 	const progress = useSelector((state) => selectLevelProgress(state)[maneuverId]);
 
-	const getStatusProps = (level, index) => {
+	const getStatus = (level, index) => {
 		if (!unlockedLevels.includes(level)) {
 			return {
-				disabled: true,
+				isDisabled: true,
+				icon: "lock-closed",
 				description: t("setup.levelLocked", { level: getLevelName(LEVELS[index - 1]) }),
-				trailing: <Icon name="lock-closed" size={22} color="secondaryText" />,
 			};
 		}
 		const description = t(`setup.levelDescription.${level}`);
-		if (!progress?.[level]?.passedAt) return { description };
-		return {
-			description: `${t("progress.passed")} · ${description}`,
-			trailing:
-				level === value ? null : <Icon name="checkmark-done" size={24} color="successColor" />,
-		};
+		return progress?.[level]?.passedAt
+			? { icon: "checkmark-done", description: `${t("progress.passed")} · ${description}` }
+			: { description };
 	};
+	const options = LEVELS.map((level, index) => ({
+		value: level,
+		label: getLevelName(level),
+		...getStatus(level, index),
+	}));
+	const firstLockedOption = options.find(({ isDisabled }) => isDisabled);
 
 	return (
-		<RadioSection title={t("setup.level")}>
-			{LEVELS.map((level, index) => (
-				<ChoiceCard
-					key={level}
-					icon={LEVEL_ICONS[level]}
-					title={getLevelName(level)}
-					isSelected={level === value}
-					onPress={() => onChange(level)}
-					{...getStatusProps(level, index)}
-				/>
-			))}
-		</RadioSection>
+		<Section title={t("setup.level")}>
+			<ChoiceChips label={t("setup.level")} options={options} value={value} onChange={onChange} />
+			<AppText variant="secondary">
+				{options
+					.filter((option) => option.value === value || option === firstLockedOption)
+					.map(({ label, description }) => `${label}: ${description}`)
+					.join("\n")}
+			</AppText>
+		</Section>
 	);
 };

@@ -37,6 +37,16 @@ test("a screen reader can steer and roll the toy car, and hears what it touches"
 	expect(console.error).not.toHaveBeenCalled();
 });
 
+test("the level picker describes the chosen level and how to unlock the next", async () => {
+	await renderApp({ screen: "ManeuverDetail", params: { family: "parallel" } });
+
+	expect(screen.getByRole("radio", { name: /^Guided/ })).toBeChecked();
+	expect(screen.getByRole("radio", { name: "Test, Pass Cues once to unlock" })).toBeDisabled();
+	expect(
+		screen.getByText(/^Guided: Arrows.*\sCues: Pass Guided once to unlock$/),
+	).toBeOnTheScreen();
+});
+
 test("a bay that is too small names a size in feet and inches that then fits", async () => {
 	await renderApp({
 		screen: "ScenarioSetup",
