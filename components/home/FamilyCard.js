@@ -11,7 +11,7 @@ import { FamilyDiagram } from "../diagrams/FamilyDiagram";
 import { Panel } from "../Panel";
 import { SegmentBar } from "../progress/SegmentBar";
 
-/** The bar and its label show the highest level that is passed in any variant of the family. */
+/** The bar and its label show the highest passed level, if any, among the family's variants. */
 export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const { t } = useTranslation();
 	const { getFamilyName, getLevelName } = useLessonNames();
@@ -36,10 +36,12 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 			/>
 			<View style={styles.details}>
 				<AppText variant="bodyStrong">{familyName}</AppText>
-				<View style={styles.progress}>
-					<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
-					<AppText variant="secondary">{status}</AppText>
-				</View>
+				{passedLevels.length > 0 && (
+					<View style={styles.progress}>
+						<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
+						<AppText variant="secondary">{status}</AppText>
+					</View>
+				)}
 			</View>
 		</Panel>
 	);
@@ -48,7 +50,7 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, padding: 6 },
 	horizontalCard: { flexDirection: "row", alignItems: "center", gap: 6 },
-	diagram: { width: "100%", aspectRatio: 1.75 },
+	diagram: { width: "100%", aspectRatio: 1.9 },
 	horizontalDiagram: { width: "46.5%" },
 	details: { flexGrow: 1, flexShrink: 1, justifyContent: "space-between", gap: 7, padding: 7 },
 	progress: { gap: 4 },
