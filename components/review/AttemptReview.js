@@ -28,8 +28,8 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 				replayColumn={
 					<>
 						<ReplayPanel layout={attempt.layout} replay={replay} />
-						<MetricTiles checks={attempt.checks} />
 						<ResultNotices attempt={attempt} />
+						<MetricTiles checks={attempt.checks} />
 					</>
 				}
 			>

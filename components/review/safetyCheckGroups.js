@@ -9,12 +9,10 @@ export const groupSafetyChecks = (safetyChecks, field) =>
 		};
 	});
 
-const MADE_MARKER = { label: "✓", color: "idealPath", legendKey: "safety.review.madeMarker" };
 const MISSED_MARKER = { label: "×", color: "pivot", legendKey: "safety.review.missedMarker" };
 
-/** Returns one ReplayMarker for each moment. A miss comes first, in case there are too many to show. */
+/** Returns one ReplayMarker for each moment with a missed check. */
 export const getSafetyMarkers = ({ safetyChecks }) =>
 	groupSafetyChecks(safetyChecks, "pathIndex")
-		.map(({ moment }) => moment)
-		.sort((first, second) => first.isMade - second.isMade)
-		.map(({ pathIndex, isMade }) => ({ pathIndex, ...(isMade ? MADE_MARKER : MISSED_MARKER) }));
+		.filter(({ moment }) => !moment.isMade)
+		.map(({ moment }) => ({ pathIndex: moment.pathIndex, ...MISSED_MARKER }));

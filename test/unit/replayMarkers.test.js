@@ -1,5 +1,6 @@
 import { separatePoints } from "../../components/review/markerLayout";
 import { getReplayFraction, getReplayGeometry } from "../../components/review/replayGeometry";
+import { getSafetyMarkers } from "../../components/review/safetyCheckGroups";
 import { createSampleLesson } from "./support/cases";
 import { drivePlan, getTurnSteps } from "./support/driving";
 
@@ -11,6 +12,17 @@ test("each turn's marker has the number of its step", () => {
 	expect(geometry.markers.filter(({ color }) => color === "cue").map(({ label }) => label)).toEqual(
 		getTurnSteps(lesson).map(({ index }) => `${index + 1}`),
 	);
+});
+
+test("only a moment with a missed check gets a safety marker", () => {
+	const safetyChecks = [
+		{ pathIndex: 2, isMade: true },
+		{ pathIndex: 7, isMade: true },
+		{ pathIndex: 7, isMade: false },
+		{ pathIndex: 7, isMade: false },
+	];
+
+	expect(getSafetyMarkers({ safetyChecks })).toMatchObject([{ pathIndex: 7, label: "×" }]);
 });
 
 test("markers on one point in a corner move apart and stay in view", () => {
