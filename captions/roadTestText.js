@@ -39,10 +39,10 @@ export const describeRule = (id, limit, format) => {
 	};
 };
 
-/** Returns the `requirement` of `check` and its `value`, which is null where it says nothing more. */
+/** Returns the `requirement` of `check` and its `value`, which is null without a tolerance to compare it with. */
 export const describeCheck = (check, format) => {
 	const formatValue = createValueFormatter(check, format);
-	const hasFigure = CRITERIA[check.id].unit && (check.limit.max > 0 || !check.passed);
+	const hasFigure = CRITERIA[check.id].unit && check.limit.max > 0;
 	return {
 		requirement: describeLimit(check, formatValue, format),
 		value: hasFigure ? formatValue(check.value) : null,
@@ -54,7 +54,9 @@ export const describeFault = ({ check, safetyCheckId, contact }, format) => {
 	if (contact) return describeContact(t, contact);
 	return safetyCheckId
 		? t("roadTest.missedCheck", { name: t(`safety.check.${safetyCheckId}`) })
-		: t(`roadTest.criterion.${check.id}.fault`, { value: describeCheck(check, format).value });
+		: t(`roadTest.criterion.${check.id}.fault`, {
+				value: createValueFormatter(check, format)(check.value),
+			});
 };
 
 const getSiteKey = ({ siteType, ends, obstacles }) => {

@@ -1,4 +1,5 @@
 import {
+	describeCheck,
 	describeFault,
 	describeRule,
 	describeSite,
@@ -44,6 +45,14 @@ test("a rule is written in the user's units, with both of its grades", () => {
 	expect(describeCurbRule("gb").grading).toMatch(
 		/^Otherwise: Driving fault · Over 24\sin: Serious fault$/,
 	);
+});
+
+test("an overhang is a figure in the fault, not beside the criterion's name", () => {
+	const format = createFormat("en");
+	const check = { id: "insideSpot", limit: { max: 0 }, value: 40, passed: false };
+
+	expect(describeCheck(check, format).value).toBeNull();
+	expect(describeFault({ check }, format)).toMatch(/^40\scm beyond the end/);
 });
 
 test.each(Object.keys(LANGUAGES))("every rule, task and fault has words in %s", (language) => {
