@@ -7,6 +7,9 @@ const staticUrl = `http://127.0.0.1:${STATIC_PORT}`;
 // APP_URL points the tests at a running `npm run dev` instead of the export in dev/dist.
 const appUrl = process.env.APP_URL;
 
+/** The tests over every screen or lesson, and the long drives. */
+const SWEEP_PATTERN = /(accessibility|randomInput|sceneOptics)\.spec|@sweep/;
+
 module.exports = defineConfig({
 	testDir: "test/e2e",
 	fullyParallel: true,
@@ -14,6 +17,10 @@ module.exports = defineConfig({
 	timeout: 180_000,
 	expect: { timeout: 30_000 },
 	reporter: "list",
+	projects: [
+		{ name: "flows", grepInvert: SWEEP_PATTERN },
+		{ name: "sweeps", grep: SWEEP_PATTERN },
+	],
 	use: {
 		baseURL: appUrl ?? staticUrl,
 		viewport: { width: 390, height: 844 },

@@ -181,7 +181,7 @@ export const followCoach = async (
 		if (wheel) await turnWheel(page, wheel);
 		const finger =
 			(checkButtonName && skipsChecks) ||
-			/\b(drive (forward|on)|roll (forward|back)|reverse)\b/i.test(instruction)
+			/\b(drive (forward|on)|roll (forward|back)|go straight|reverse)\b/i.test(instruction)
 				? await pressThrottle(page)
 				: null;
 		text = await getCaption(page).evaluate(runUntilTextChanges, text);
