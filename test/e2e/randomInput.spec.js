@@ -26,13 +26,22 @@ const START_SCREENS = [
 	{ screen: "Simulator", params: LESSON, text: "Hold to drive" },
 	{ screen: "ToyCar", params: { maneuverId, spotSize }, text: "Rear-axle pivot" },
 	{ screen: "Review", params: { attemptId: "seed-0" }, seed: "history", text: "Turn timing" },
+	{ screen: "GapDrill", params: { maneuverId }, text: "First, stop alongside" },
+	{ screen: "MyRoutine", params: { maneuverId, spotSize }, text: "If it goes wrong" },
+	{ screen: "RecallDrill", params: { maneuverId, spotSize }, text: "Start moving" },
+	{ screen: "RoadTests", text: "Where is your test?" },
+	{ screen: "RoadTest", params: { roadTestId: "cones" }, text: "Mock road test" },
 	{ screen: "Progress", seed: "history", text: "Best results" },
 	{ screen: "MyCar", text: "Enter a custom car" },
 	{ screen: "MySeat", text: "Your height" },
 	{ screen: "InCarSetup", text: "My car is parked" },
 	{ screen: "InCar", params: { maneuverId }, text: "Step 1 of" },
+	{ screen: "FindPoints", params: { maneuverId }, text: "Get ready" },
+	{ screen: "PointPlacement", params: { maneuverId, pointIndex: 0 }, text: "Point 1 of" },
+	{ screen: "PracticeLayout", params: { maneuverId }, text: "Lay it out" },
 	{ screen: "MyCues", seed: "photos", text: "2 photos" },
 	{ screen: "Settings", text: "Coach voice" },
+	{ screen: "Privacy", text: "Crash reports" },
 ];
 
 test.use({ ...SMALL_SCREEN, permissions: ["camera"] });
