@@ -19,7 +19,7 @@ export const ListRow = ({ icon, tone, title, titleColor, description, children }
 			<View>
 				{titleText}
 				<View style={styles.descriptionRow}>
-					<AppText variant="secondary" style={styles.texts}>
+					<AppText variant="secondary" style={styles.description}>
 						{description}
 					</AppText>
 					{children}
@@ -42,6 +42,7 @@ export const ListRow = ({ icon, tone, title, titleColor, description, children }
 
 const styles = StyleSheet.create({
 	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 12 },
-	descriptionRow: { flexDirection: "row", alignItems: "center", gap: 12 },
+	descriptionRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
+	description: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
 	texts: { flex: 1, gap: 1 },
 });
