@@ -42,7 +42,7 @@ const SCREEN_SEQUENCE = [
 	},
 	{ labels: ["Done", "Toy Car"], text: "Rear-axle pivot" },
 	{ labels: ["Back", "Take the Wheel", "Add my spot", "Save"], text: "Give this spot a name" },
-	{ labels: ["Close", "360"], text: "Set up your drive" },
+	{ labels: ["Close", "Parking aid", "360"], text: "Set up your drive" },
 	{ labels: ["Demo"], text: "Step 1 of" },
 	{ labels: ["Take the Wheel", "R, reverse"], text: "Hold to drive" },
 	{ labels: ["Pause"], text: "Resume" },
