@@ -45,14 +45,27 @@ const LoadedReview = ({ attempt, navigation }) => {
 	// Rehearsing a measured spot includes leaving it.
 	const exitManeuverId =
 		passed && scenario.customSpot && getManeuver(scenario.maneuverId).exitManeuverId;
-	const mainButton = exitManeuverId ? (
+	const nextButton = exitManeuverId ? (
 		<ActionButton
 			icon="exit-outline"
 			label={t("mySpot.driveOut")}
 			onPress={() => openSimulator({ scenario: { ...scenario, maneuverId: exitManeuverId } })}
 		/>
 	) : (
-		<ActionButton icon="refresh" label={t("common.retry")} onPress={() => openSimulator()} />
+		unlockedLevel && (
+			<ActionButton
+				label={t("review.nextLevel", { level: getLevelName(unlockedLevel) })}
+				onPress={() => openSimulator({ level: unlockedLevel })}
+			/>
+		)
+	);
+	const retryButton = (
+		<ActionButton
+			variant={nextButton ? "secondary" : "primary"}
+			icon="refresh"
+			label={t("common.retry")}
+			onPress={() => openSimulator()}
+		/>
 	);
 	const resultIcon = (
 		<Icon
@@ -63,8 +76,11 @@ const LoadedReview = ({ attempt, navigation }) => {
 	);
 	const footer = (
 		<ButtonRow>
-			<ActionButton variant="secondary" label={t("common.back")} onPress={navigation.goBack} />
-			{mainButton}
+			{!nextButton && (
+				<ActionButton variant="secondary" label={t("common.back")} onPress={navigation.goBack} />
+			)}
+			{retryButton}
+			{nextButton}
 		</ButtonRow>
 	);
 
@@ -79,7 +95,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 				isLandscapePhone ? (
 					<>
 						{resultIcon}
-						{mainButton}
+						{retryButton}
 					</>
 				) : (
 					resultIcon
@@ -102,14 +118,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 					coachingActions={
 						<>
 							<PracticeButtons attempt={attempt} onOpen={openSimulator} />
-							{unlockedLevel && (
-								<ActionButton
-									variant="secondary"
-									icon="lock-open"
-									label={t("review.nextLevel", { level: getLevelName(unlockedLevel) })}
-									onPress={() => openSimulator({ level: unlockedLevel })}
-								/>
-							)}
+							{isLandscapePhone && nextButton}
 						</>
 					}
 				/>

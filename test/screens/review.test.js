@@ -41,6 +41,16 @@ test("the review of the sixth pass requests no second rating", async () => {
 	expect(services.ratingPrompt.request).not.toHaveBeenCalled();
 });
 
+test("the footer of a Guided pass offers Retry and the next level", async () => {
+	const result = { ...drivePlan(createSampleLesson()), level: "guided" };
+	await renderApp({ ...REVIEW_ROUTE, prepareStore: saveResult(result) });
+	await screen.findByText("Well done");
+	const [retryButton, nextButton] = screen.getAllByRole("button").slice(-2);
+
+	expect(retryButton).toHaveAccessibleName("Retry");
+	expect(nextButton).toHaveAccessibleName("Next level: Cues");
+});
+
 test("the replay starts by itself, and can be paused and resumed", async () => {
 	await renderPassedReview();
 	fireEvent.press(screen.getByLabelText("Pause the replay"));
