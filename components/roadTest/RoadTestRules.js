@@ -23,8 +23,7 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 	const { t } = format;
 	const site = describeSite(layout, format);
 	const authorityHosts = listSourceHosts(roadTest, true);
-	const getBadge = (assumed) =>
-		assumed && { tone: "warning", label: t(`roadTest.assumed.${assumed}`) };
+	const describeAssumption = (assumed) => (assumed ? t(`roadTest.assumed.${assumed}`) : null);
 
 	return (
 		<>
@@ -34,7 +33,7 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 					<RuleRow
 						title={t("roadTest.site.name")}
 						text={site.text}
-						badge={getBadge(site.isAssumed && "size")}
+						detail={describeAssumption(site.isAssumed && "size")}
 					/>
 					{Object.entries(layout.ruleSet).map(([id, limit]) => {
 						const { requirement, grading } = describeRule(id, limit, format);
@@ -43,15 +42,14 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 								key={id}
 								title={getCriterionName(id, format)}
 								text={requirement}
-								detail={grading}
-								badge={getBadge(limit.assumed)}
+								detail={[grading, describeAssumption(limit.assumed)].filter(Boolean).join(" · ")}
 							/>
 						);
 					})}
 					<RuleRow
 						title={t("setup.aid")}
 						text={t("roadTest.aidRule")}
-						badge={getBadge(roadTest.isAidRuleAssumed && "rule")}
+						detail={describeAssumption(roadTest.isAidRuleAssumed && "rule")}
 					/>
 				</RowGroup>
 			</Section>
@@ -62,7 +60,7 @@ export const RoadTestRules = ({ roadTest, layout }) => {
 							key={grade}
 							title={t(`roadTest.grade.${grade}`)}
 							text={t("roadTest.verdict.failingCount", { count: FAILING_FAULT_COUNTS[grade] })}
-							badge={getBadge(ASSUMED_COUNT_GRADES.includes(grade) && "limit")}
+							detail={describeAssumption(ASSUMED_COUNT_GRADES.includes(grade) && "limit")}
 						/>
 					))}
 				</RowGroup>
