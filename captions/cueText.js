@@ -37,7 +37,7 @@ const getOwnerKey = (cue, { textKey, gaze, leavesBay }, owner) => {
 	return cue.obstacleType && ALONGSIDE_TEXT_KEYS.includes(textKey) ? "beside" : owner;
 };
 
-const getRoadOptions = ({ leavesBay }) => ({ context: leavesBay ? "aisle" : undefined });
+const getRoadOptions = ({ siteType }) => ({ context: siteType === "lot" ? "aisle" : undefined });
 
 const writeSubject = (cue, step, t) => {
 	const [owner, featureName] = cue.featureId.split(".");

@@ -23,6 +23,7 @@ import { createStepCues } from "./stepCues";
  * @property {boolean} changesGear
  * @property {boolean} changesWheel
  * @property {boolean} isLast
+ * @property {string} siteType That of the layout; in a lot, its captions call the road an aisle.
  * @property {boolean} leavesBay Its captions name things as seen from inside the bay.
  * @property {number | null} sideGapM On the approach, the distance to keep from the row.
  * @property {string | null} observation
@@ -89,6 +90,7 @@ export const createSteps = (layout, { space, routine }, legs, firstIndex = 0) =>
 			changesGear: rule.direction !== previousRule?.direction,
 			changesWheel: rule.steerRad !== (previousRule?.steerRad ?? 0),
 			isLast: legIndex === legs.length - 1,
+			siteType: layout.siteType,
 			leavesBay: Boolean(layout.maneuver.parkingEntry),
 			sideGapM: ruleId === routine.firstRuleId ? routine.sideGapM : null,
 			observation:

@@ -44,6 +44,18 @@ test.each(["metric", "imperial"])(
 	},
 );
 
+test.each([
+	["parallel-right-three", "road"],
+	["perpendicular-right-reverse", "aisle"],
+])("a bearing cue of %s names the far end of the %s", (maneuverId, expectedName) => {
+	const lesson = createSampleLesson({ maneuverId });
+	const step = lesson.plan.steps.find(({ cue }) => cue.cueType === "bearing");
+
+	expect(describeStep(step, lesson.layout, createFormat("en")).caption).toContain(
+		`the far end of the ${expectedName}`,
+	);
+});
+
 test("a caption is spoken after where to look, and before its stop rule", () => {
 	const { spokenText } = describeStep(plan.steps[3], layout, createFormat("en"));
 
