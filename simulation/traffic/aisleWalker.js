@@ -55,7 +55,9 @@ export const createAisleWalker = (layout) => {
 	const getTarget = (learner) => {
 		const headwayM = getHeadwayM(body, direction, learner);
 		const passingOffsetM = learner.outerOffsetM + PASSING_OFFSET_M;
+		const isBetweenCarAndRow = headwayM < 0 && roadSign * body.y < learner.innerOffsetM;
 		const isGoingAround =
+			!isBetweenCarAndRow &&
 			waypoints.length === 2 &&
 			learner.innerOffsetM < ROW_OFFSET_M + PASSING_OFFSET_M &&
 			passingOffsetM > ROW_OFFSET_M &&
