@@ -1,30 +1,19 @@
 import { TIME_STEP_S } from "../physics/timeStep";
 import { findMinimum } from "../search";
-import {
-	BLOCKED_TIMEOUT_S,
-	createBody,
-	getHeadwayM,
-	getLeadM,
-	tryMoveBody,
-	WALKING_SPEED_MPS,
-} from "./bodies";
+import { BLOCKED_TIMEOUT_S, createBody, tryMoveBody, WALKING_SPEED_MPS } from "./bodies";
 import { findCrossings } from "./crossings";
 import { isEnteringPathZone } from "./pathZone";
 
 /** From the ends of the bays to the line that the pedestrian walks along. */
 const ROW_OFFSET_M = 0.6;
-/** From the learner's car to the pedestrian's center while they go around it. */
-const PASSING_OFFSET_M = 0.75;
-const FAR_SIDE_OFFSET_M = 0.35;
-const SWERVE_DISTANCE_M = 3;
 /** Between walks, the pedestrian stands this deep in a free bay, at least this far from the spot. */
 const WAITING_DEPTH_M = 2.4;
 const MIN_WAITING_DISTANCE_M = 7;
 const STRIDE_M = WALKING_SPEED_MPS * TIME_STEP_S;
 
-/** Returns a pedestrian who walks along the row of bays, across the spot's entrance. */
+/** Returns a pedestrian who walks along the row of bays, across the spot's entrance, and turns back at the car. */
 export const createAisleWalker = (layout) => {
-	const { curbs, roadSign, roadWidthM, spot } = layout;
+	const { curbs, roadSign, spot } = layout;
 	const body = createBody("pedestrian");
 	const crossings = findCrossings(layout, spot.headingRad);
 	const [backEnd, frontEnd] = [-1, 1].map((sign) => {
@@ -37,7 +26,6 @@ export const createAisleWalker = (layout) => {
 			inBay: getPoint(-roadSign * WAITING_DEPTH_M),
 		};
 	});
-	const detourPoint = { x: 0, y: 0 };
 	/** The points still to reach: out of one bay, along the aisle and into the other bay. */
 	let waypoints = [];
 	let direction = -1;
@@ -52,37 +40,19 @@ export const createAisleWalker = (layout) => {
 		blockedDurationS = 0;
 	};
 
-	const getTarget = (learner) => {
-		const headwayM = getHeadwayM(body, direction, learner);
-		const passingOffsetM = learner.outerOffsetM + PASSING_OFFSET_M;
-		const isBetweenCarAndRow = headwayM < 0 && roadSign * body.y < learner.innerOffsetM;
-		const isGoingAround =
-			!isBetweenCarAndRow &&
-			waypoints.length === 2 &&
-			learner.innerOffsetM < ROW_OFFSET_M + PASSING_OFFSET_M &&
-			passingOffsetM > ROW_OFFSET_M &&
-			passingOffsetM < roadWidthM - FAR_SIDE_OFFSET_M &&
-			headwayM < SWERVE_DISTANCE_M &&
-			getLeadM(body, direction, learner) < PASSING_OFFSET_M;
-		if (!isGoingAround) return waypoints[0];
-		detourPoint.x = body.x + direction * Math.max(2 * STRIDE_M, headwayM - PASSING_OFFSET_M);
-		detourPoint.y = roadSign * passingOffsetM;
-		return detourPoint;
-	};
-
 	const walk = (learner) => {
-		const { x, y } = getTarget(learner);
+		const { x, y } = waypoints[0];
 		if (Math.hypot(x - body.x, y - body.y) < STRIDE_M) {
 			waypoints.shift();
 			return;
 		}
 		body.headingRad = Math.atan2(y - body.y, x - body.x);
-		const hasMoved = tryMoveBody(
-			body,
-			body.x + STRIDE_M * Math.cos(body.headingRad),
-			body.y + STRIDE_M * Math.sin(body.headingRad),
-			learner,
-		);
+		const nextX = body.x + STRIDE_M * Math.cos(body.headingRad);
+		const isInAisle = waypoints.length === 2;
+		// Close beside the car, the least drift toward it would block both directions.
+		const hasMoved =
+			tryMoveBody(body, nextX, body.y + STRIDE_M * Math.sin(body.headingRad), learner) ||
+			(isInAisle && tryMoveBody(body, nextX, body.y, learner));
 		blockedDurationS = hasMoved ? 0 : blockedDurationS + TIME_STEP_S;
 		if (blockedDurationS <= BLOCKED_TIMEOUT_S) return;
 		// Blocked between the bay and the aisle, the way back is along the bay, not across the row.
