@@ -21,7 +21,9 @@ const describeSmallestSpot = (smallestSpot, { t, units, formatLength }) => {
 
 const describeDoor = (doorGapM, { t, formatDistance }) => {
 	if (doorGapM === Infinity) return t("mySpot.door.free");
-	return t(`mySpot.door.${isDoorUsable(doorGapM) ? "usable" : "blocked"}`, { distance: formatDistance(doorGapM) });
+	return t(`mySpot.door.${isDoorUsable(doorGapM) ? "usable" : "blocked"}`, {
+		distance: formatDistance(doorGapM),
+	});
 };
 
 const describeFit = ({ moveCount, clearanceM, doorGapM, areMirrorsFolded }, isBay, format) => {
@@ -42,7 +44,9 @@ const describeAlternative = ({ maneuverId, advantage, fit }, { t }) =>
 /** Returns the answer to "Does my car fit?". `format` is a unit format with `t`. */
 export const describeAssessment = ({ siteType, fit, smallestSpot, alternative }, format) =>
 	[
-		...(fit ? describeFit(fit, siteType === "lot", format) : describeSmallestSpot(smallestSpot, format)),
+		...(fit
+			? describeFit(fit, siteType === "lot", format)
+			: describeSmallestSpot(smallestSpot, format)),
 		alternative && describeAlternative(alternative, format),
 	]
 		.filter(Boolean)

@@ -104,16 +104,26 @@ export const ModalPanel = ({ title, placement = "center", preview, onClose, chil
 						<Frame entryProgress={entryProgress} onClose={onClose}>
 							{isTitleFixed && titleRow}
 							<View style={[styles.body, isPreviewPinned && isLandscapePhone && styles.row]}>
-{isPreviewPinned && <View style={[isLandscapePhone ? styles.sidePreview : styles.topPreview, { borderColor: palette.borderColor }]}>{preview}</View>}
-<ScrollView keyboardShouldPersistTaps="handled">
-								{!isTitleFixed && titleRow}
-								<View
-									style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}
-								>
-{!isPreviewPinned && preview}
-{children}
-								</View>
-							</ScrollView></View>
+								{isPreviewPinned && (
+									<View
+										style={[
+											isLandscapePhone ? styles.sidePreview : styles.topPreview,
+											{ borderColor: palette.borderColor },
+										]}
+									>
+										{preview}
+									</View>
+								)}
+								<ScrollView keyboardShouldPersistTaps="handled">
+									{!isTitleFixed && titleRow}
+									<View
+										style={[styles.content, isSheet && { paddingBottom: insets.bottom + GUTTER }]}
+									>
+										{!isPreviewPinned && preview}
+										{children}
+									</View>
+								</ScrollView>
+							</View>
 						</Frame>
 					</KeyboardAvoidingView>
 				</Animated.View>

@@ -64,7 +64,8 @@ const inferShortUnit = (numberText, units) => {
 };
 
 /** A position along a bay lies between 0 and 9 m, so "30" means centimeters or inches. */
-const inferPositionUnit = (numberText, units) => inferUnit(numberText, units, units === "imperial" ? 18 : 10);
+const inferPositionUnit = (numberText, units) =>
+	inferUnit(numberText, units, units === "imperial" ? 18 : 10);
 
 export const isShortRange = ({ max }) => max < METER.sizeMm;
 

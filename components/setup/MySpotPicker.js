@@ -67,7 +67,9 @@ export const MySpotPicker = ({ scenario, hasLevels = true, onSelect, children })
 				</View>
 			))}
 			{children}
-			{hasLevels && scenario.customSpot && <AppText variant="secondary">{t("mySpot.noUnlock")}</AppText>}
+			{hasLevels && scenario.customSpot && (
+				<AppText variant="secondary">{t("mySpot.noUnlock")}</AppText>
+			)}
 			<Panel
 				aria-label={t("mySpot.add")}
 				onPress={() => setEditedSpot({ id: ids.createId() })}

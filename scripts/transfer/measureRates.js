@@ -4,7 +4,9 @@ import { createRandom } from "../../simulation/random";
 import { scoreRun } from "./scoreRun";
 import { simulateLearner } from "./simulateLearner";
 
-export const LEARNER_CARS = CAR_MODELS.filter(({ lengthMm }) => lengthMm >= 3600 && lengthMm <= 5100);
+export const LEARNER_CARS = CAR_MODELS.filter(
+	({ lengthMm }) => lengthMm >= 3600 && lengthMm <= 5100,
+);
 
 /**
  * Returns the fraction of runs of `scenario` that `passed`, `parked`, `collided` and `touchedCurb`, for

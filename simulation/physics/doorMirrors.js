@@ -35,4 +35,7 @@ export const getBoxAtMirrorHeight = (obstacle, { bottomZ }) => {
 };
 
 /** Returns `layout` for a driver who folds the mirrors in before they reach anything. */
-export const foldMirrors = (layout) => ({ ...layout, vehicle: { ...layout.vehicle, areMirrorsFolded: true } });
+export const foldMirrors = (layout) => ({
+	...layout,
+	vehicle: { ...layout.vehicle, areMirrorsFolded: true },
+});

@@ -29,13 +29,17 @@ const findOtherEntry = (maneuver) =>
 		(other) =>
 			other.hasApproach &&
 			other.entry !== maneuver.entry &&
-			["hasApproach", "siteType", "side", "bayAngleDeg"].every((key) => other[key] === maneuver[key]),
+			["hasApproach", "siteType", "side", "bayAngleDeg"].every(
+				(key) => other[key] === maneuver[key],
+			),
 	);
 
 function* findAlternative(layout, car, ownFit) {
 	const maneuverId = findOtherEntry(layout.maneuver)?.id;
 	if (!maneuverId) return null;
-	const fit = yield* measureFit(buildScenarioLayout({ ...layout.scenario, maneuverId }, car, layout.seat));
+	const fit = yield* measureFit(
+		buildScenarioLayout({ ...layout.scenario, maneuverId }, car, layout.seat),
+	);
 	if (!fit) return null;
 	if (!ownFit) return { maneuverId, advantage: "fits", fit };
 	const advantage = Object.keys(ADVANTAGES).find(

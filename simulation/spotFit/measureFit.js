@@ -48,7 +48,11 @@ export function* measureFit(layout) {
 	const { areMirrorsFolded = false } = witness;
 	const space = createLayoutSpace(areMirrorsFolded ? foldMirrors(layout) : layout);
 	const route = yield* findRoute(layout, space, witness);
-	const drive = { layout: space.layout, startPose: route.legs[0].startPose, segments: getRouteSegments(route) };
+	const drive = {
+		layout: space.layout,
+		startPose: route.legs[0].startPose,
+		segments: getRouteSegments(route),
+	};
 	const fit = {
 		moveCount: countDrivenMoves(drive),
 		correctionCount: countRouteCorrections(layout.maneuver, route),

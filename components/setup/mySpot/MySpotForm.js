@@ -45,7 +45,14 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 			isDirty={isDirty}
 			confirmation={isConfirmingDelete ? deleteConfirmation : null}
 			onClose={onClose}
-			preview={<SpotPreview scenario={scenario} spotFields={spotFields} assessment={assessment} isPending={isPending} />}
+			preview={
+				<SpotPreview
+					scenario={scenario}
+					spotFields={spotFields}
+					assessment={assessment}
+					isPending={isPending}
+				/>
+			}
 		>
 			<SpotInputs isBay={isBay} spotFields={spotFields} />
 			<SpotFitNotice assessment={assessment} />
@@ -61,7 +68,10 @@ export const MySpotForm = ({ spot, scenario, isBay, onSave, onDelete, onClose })
 			/>
 			{wasSubmitted && invalidKey && isBay && (
 				// The field and its own error may have scrolled out of view.
-				<Notice tone="warning" message={t("mySpot.checkField", { field: t(`mySpot.field.${invalidKey}`) })} />
+				<Notice
+					tone="warning"
+					message={t("mySpot.checkField", { field: t(`mySpot.field.${invalidKey}`) })}
+				/>
 			)}
 			<ButtonRow>
 				{spot.name && (

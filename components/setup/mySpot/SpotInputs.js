@@ -51,7 +51,9 @@ export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }
 					{choices[`${side}Side`] === "pillar" && renderLength(`${side}PillarMm`)}
 				</Fragment>
 			))}
-			{renderChoice("isGarage", [false, true], (isGarage) => t(isGarage ? "names.setting.garage" : "mySpot.outdoors"))}
+			{renderChoice("isGarage", [false, true], (isGarage) =>
+				t(isGarage ? "names.setting.garage" : "mySpot.outdoors"),
+			)}
 		</>
 	);
 };

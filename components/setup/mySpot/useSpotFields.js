@@ -18,7 +18,13 @@ const EXAMPLE_LENGTHS_MM = {
 export const BAY_SIDE_NAMES = ["left", "right"];
 
 const getInitialChoices = (spot, isBay) => {
-	const { leftSide = "car", rightSide = "car", isGarage = false, frontEnd = "car", rearEnd = "car" } = spot;
+	const {
+		leftSide = "car",
+		rightSide = "car",
+		isGarage = false,
+		frontEnd = "car",
+		rearEnd = "car",
+	} = spot;
 	return isBay ? { leftSide, rightSide, isGarage } : { frontEnd, rearEnd };
 };
 
@@ -46,7 +52,8 @@ export const useSpotFields = (spot, isBay) => {
 	const depthField = useLengthField(getOptions("depthMm"));
 	const getPillarOptions = (key) => {
 		const { min, max } = CUSTOM_SPOT_LIMITS[key];
-		const bayEndMm = (depthField.lengthMm ?? EXAMPLE_LENGTHS_MM.depthMm) - 1000 * FIXTURE_WIDTHS_M.pillar;
+		const bayEndMm =
+			(depthField.lengthMm ?? EXAMPLE_LENGTHS_MM.depthMm) - 1000 * FIXTURE_WIDTHS_M.pillar;
 		return { ...getOptions(key, "pillarMm"), limits: { min, max: Math.min(max, bayEndMm) } };
 	};
 	const fields = {
@@ -58,10 +65,16 @@ export const useSpotFields = (spot, isBay) => {
 		rightPillarMm: useLengthField(getPillarOptions("rightPillarMm")),
 	};
 
-	const pillarKeys = BAY_SIDE_NAMES.filter((side) => choices[`${side}Side`] === "pillar").map((side) => `${side}PillarMm`);
-	const usedKeys = isBay ? ["widthMm", ...(depthField.isEmpty ? [] : ["depthMm"]), "aisleMm", ...pillarKeys] : ["lengthMm"];
+	const pillarKeys = BAY_SIDE_NAMES.filter((side) => choices[`${side}Side`] === "pillar").map(
+		(side) => `${side}PillarMm`,
+	);
+	const usedKeys = isBay
+		? ["widthMm", ...(depthField.isEmpty ? [] : ["depthMm"]), "aisleMm", ...pillarKeys]
+		: ["lengthMm"];
 	const draftSpot = useStableValue({
-		...Object.fromEntries(usedKeys.map((key) => [key, fields[key].lengthMm ?? EXAMPLE_LENGTHS_MM[key]])),
+		...Object.fromEntries(
+			usedKeys.map((key) => [key, fields[key].lengthMm ?? EXAMPLE_LENGTHS_MM[key]]),
+		),
 		...choices,
 	});
 	const invalidKey = usedKeys.find((key) => fields[key].lengthMm === null);
