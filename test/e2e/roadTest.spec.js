@@ -55,18 +55,16 @@ for (const [roadTestId, viewport] of [
 	["cones", { width: 390, height: 844 }],
 	["de", { width: 844, height: 390 }],
 ]) {
-	test(
-		`passes the road test ${roadTestId} by touch at a width of ${viewport.width}`,
-		{ tag: "@sweep" },
-		async ({ page }) => {
-			await page.setViewportSize(viewport);
-			await driveWithChecks(page, await openRoadTest(page, roadTestId));
-			await finishAttempt(page);
+	test(`passes the road test ${roadTestId} by touch at a width of ${viewport.width}`, async ({
+		page,
+	}) => {
+		await page.setViewportSize(viewport);
+		await driveWithChecks(page, await openRoadTest(page, roadTestId));
+		await finishAttempt(page);
 
-			await expect(getHeading(page, "Passed")).toBeVisible();
-			await expect(page.getByText(/^No faults/)).toBeVisible();
-		},
-	);
+		await expect(getHeading(page, "Passed")).toBeVisible();
+		await expect(page.getByText(/^No faults/)).toBeVisible();
+	});
 }
 
 test("the clock of a timed test runs at a standstill, but not in Pause", async ({ page }) => {

@@ -113,36 +113,34 @@ test("My spot runs in the Demo and the simulator, enters the history and unlocks
 	await expect(getChoice(page, "Cues")).toBeDisabled();
 });
 
-test(
-	"a garage bay between a pillar and a wall is parked in and left by touch",
-	{ tag: "@sweep" },
-	async ({ page }) => {
-		const chooseSide = (side, name) =>
-			getChoice(page.getByRole("radiogroup", { name: `On the ${side}` }), name).tap();
-		const driveToPass = async () => {
-			await waitForSimulator(page);
-			const instructions = await followCoach(page);
-			await finishAttempt(page);
-			await expect(getHeading(page, "Passed")).toBeVisible();
-			return instructions.join(" ");
-		};
-		await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted" });
-		await openSetup(page, "Perpendicular");
-		await getButton(page, "Add my spot").tap();
-		await getField(page, "Bay width").fill("2,3");
-		await getField(page, "Bay length").fill("5");
-		await getField(page, "Aisle width").fill("5 m 50");
-		await chooseSide("left", "Pillar");
-		await getField(page, "Distance to the left pillar").fill("80");
-		await chooseSide("right", "Wall");
-		await getChoice(page.getByRole("dialog"), "Garage").tap();
-		await getField(page, "Name").fill("Home");
-		await expect(page.getByText(/^Your car fits.*Your door has only 2[56]\scm/)).toBeVisible();
-		await getButton(page, "Save").tap();
+test("a garage bay between a pillar and a wall is parked in and left by touch", async ({
+	page,
+}) => {
+	const chooseSide = (side, name) =>
+		getChoice(page.getByRole("radiogroup", { name: `On the ${side}` }), name).tap();
+	const driveToPass = async () => {
+		await waitForSimulator(page);
+		const instructions = await followCoach(page);
+		await finishAttempt(page);
+		await expect(getHeading(page, "Passed")).toBeVisible();
+		return instructions.join(" ");
+	};
+	await openApp(page, { ...DRIVING_PARAMETERS, seed: "accepted" });
+	await openSetup(page, "Perpendicular");
+	await getButton(page, "Add my spot").tap();
+	await getField(page, "Bay width").fill("2,3");
+	await getField(page, "Bay length").fill("5");
+	await getField(page, "Aisle width").fill("5 m 50");
+	await chooseSide("left", "Pillar");
+	await getField(page, "Distance to the left pillar").fill("80");
+	await chooseSide("right", "Wall");
+	await getChoice(page.getByRole("dialog"), "Garage").tap();
+	await getField(page, "Name").fill("Home");
+	await expect(page.getByText(/^Your car fits.*Your door has only 2[56]\scm/)).toBeVisible();
+	await getButton(page, "Save").tap();
 
-		await getButton(page, "Start driving").tap();
-		expect(await driveToPass()).toMatch(/the inner edge of the pillar.*the gap to the wall/);
-		await getButton(page, "Drive out").tap();
-		await driveToPass();
-	},
-);
+	await getButton(page, "Start driving").tap();
+	expect(await driveToPass()).toMatch(/the inner edge of the pillar.*the gap to the wall/);
+	await getButton(page, "Drive out").tap();
+	await driveToPass();
+});

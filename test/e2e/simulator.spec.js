@@ -116,7 +116,7 @@ test("acceptance check 7: reversing while the pedestrian crosses ends a Test wit
 	).toBeVisible();
 });
 
-test("a learner who waits for the pedestrian passes", { tag: "@sweep" }, async ({ page }) => {
+test("a learner who waits for the pedestrian passes", async ({ page }) => {
 	await openSimulator(page, { scenario: { obstacle: "traffic" }, stopClockAfterMs: 0 });
 	// The pedestrian crosses on a timer, which a drive without stops meets.
 	const instructions = await followCoach(page, /Press Finish/, { skipsChecks: true });
