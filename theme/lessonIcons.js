@@ -34,12 +34,3 @@ export const AID_ICONS = {
 export const ROAD_TEST_ICON = "clipboard-outline";
 
 export const MY_SPOT_ICON = "location-outline";
-
-export const FAMILY_ICONS = {
-	parallel: "return-down-back",
-	pullOut: "trending-up",
-	forwardParallel: "return-down-forward",
-	perpendicular: "arrow-down",
-	angled: "trending-down",
-	bayExit: "return-up-back",
-};

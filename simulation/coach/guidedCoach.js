@@ -5,10 +5,8 @@ import { ARRIVAL_TOLERANCE_M, guideStep } from "../planner/stepProgress";
 import { CRITERIA } from "../rules/criteria";
 import { isParked } from "../rules/passChecks";
 import { GEAR_DIRECTIONS, getGear } from "../vehicle";
-import { createDualBrake } from "./dualBrake";
+import { createDualBrake, WHEEL_TOLERANCE_RAD } from "./dualBrake";
 
-/** Every control reaches straight and full lock exactly. */
-const WHEEL_TOLERANCE_RAD = toRadians(1);
 /** On an unwind, the car slows as the wheel error grows from the first angle to the second. */
 const UNWIND_TOLERANCE_RAD = toRadians(30);
 const UNWIND_STOP_RAD = toRadians(60);

@@ -21,7 +21,7 @@ const KEPT_STOP_COST = -2;
 const MAX_EXTRA_LEG_COUNT = 7;
 export const NEAR_MISS_CLEARANCES = { obstacleM: 0.05, curbM: 0.02 };
 
-const findLastLeg = ({ legs }, ruleId) => legs.filter((leg) => leg.ruleId === ruleId).at(-1);
+const findLastLeg = ({ legs }, ruleId) => legs.findLast((leg) => leg.ruleId === ruleId);
 
 const widenStages = (template) => ({
 	...template,
