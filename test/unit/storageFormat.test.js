@@ -2,9 +2,12 @@ import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
 import { loadAttempt } from "../../store/attemptThunks";
 import {
 	selectActiveCar,
+	selectAttemptSummaries,
 	selectCuePhotos,
+	selectCustomSpot,
 	selectLevelProgress,
 	selectProfile,
+	selectRoadTestProgress,
 	selectSeat,
 	selectStorageFault,
 	selectUnlockedLevels,
@@ -13,6 +16,7 @@ import { migrateRecord } from "../../store/storage/records";
 import { findPhotoStep } from "../../utils/cuePhotos";
 import { createFakeStorageServices } from "../fakes/storageServices";
 import FORMAT_1 from "./support/storageFormat1.json";
+import FORMAT_2 from "./support/storageFormat2.json";
 import { openTestStore } from "./support/store";
 
 // storageFormat1.json is what version 1 wrote. Never edit it: a failure here calls for a migration.
@@ -73,6 +77,72 @@ describe("data of format version 1", () => {
 		expect(JSON.parse(progressJson, omitMigratedFields)).toEqual(
 			JSON.parse(FORMAT_1.values.attempts, omitMigratedFields).levelProgress,
 		);
+	});
+});
+
+// storageFormat2.json is what version 2 wrote, less the attempt files of its full page. Never edit it.
+describe("data of format version 2", () => {
+	const parseFields = (text) => {
+		const { formatVersion, ...fields } = JSON.parse(text, (key, value) =>
+			// Only the catalog's search reads these fields of a car.
+			["keywords", "markets"].includes(key) ? undefined : value,
+		);
+		return fields;
+	};
+	const openFormat2 = () => openTestStore(createFakeStorageServices(FORMAT_2));
+
+	test("loads every stored value of the profile, the progress and the photos", async () => {
+		const app = await openFormat2();
+		const { levelProgress, roadTestProgress } = parseFields(FORMAT_2.values.attempts);
+
+		expect(app.select(selectProfile)).toMatchObject(parseFields(FORMAT_2.values.profile));
+		expect(app.select(selectLevelProgress)).toMatchObject(levelProgress);
+		expect(app.select(selectRoadTestProgress)).toMatchObject(roadTestProgress);
+		expect({ photos: app.select(selectCuePhotos) }).toMatchObject(
+			parseFields(FORMAT_2.values.cuePhotos),
+		);
+		expect(app.select(selectStorageFault)).toBeNull();
+	});
+
+	test("loads every stored value of the history and its attempts, and changes no file", async () => {
+		const app = await openFormat2();
+		const attemptIds = await app.loadHistoryIds();
+
+		expect(attemptIds).toHaveLength(57);
+		expect({ summaries: app.select(selectAttemptSummaries).slice(7) }).toMatchObject(
+			parseFields(FORMAT_2.files["attempts/0/index.json"]),
+		);
+		for (const attemptId of attemptIds.slice(0, 7)) {
+			expect(await app.dispatch(loadAttempt(attemptId))).toMatchObject(
+				parseFields(FORMAT_2.files[`attempts/1/${attemptId}.json`]),
+			);
+		}
+		expect(app.copyStorage().files).toEqual(FORMAT_2.files);
+	});
+
+	test("gives the same photos from its files alone", async () => {
+		const app = await openTestStore(createFakeStorageServices({ files: FORMAT_2.files }));
+
+		expect({ photos: app.select(selectCuePhotos) }).toMatchObject(
+			parseFields(FORMAT_2.values.cuePhotos),
+		);
+	});
+
+	test("has photos that each still belong to a step", async () => {
+		const app = await openFormat2();
+
+		for (const photo of app.select(selectCuePhotos)) {
+			const { maneuverId, spotSize, customSpotId } = photo;
+			const customSpot = app.select(selectCustomSpot, customSpotId);
+			const lesson = createLesson(
+				{ ...DEFAULT_SCENARIO, maneuverId, spotSize, customSpot },
+				app.select(selectActiveCar),
+				app.select(selectSeat),
+			);
+
+			expect(lesson.plan.steps).toContain(findPhotoStep(lesson, photo));
+		}
+		expect.assertions(3);
 	});
 });
 
