@@ -8,7 +8,7 @@ import { ButtonRow } from "../components/ButtonRow";
 import { ConfirmDialog } from "../components/ConfirmDialog";
 import { CueImage } from "../components/cues/CueImage";
 import { CueScreenLayout } from "../components/cues/CueScreenLayout";
-import { PictureLayout } from "../components/cues/PictureLayout";
+import { ImageLayout } from "../components/cues/ImageLayout";
 import { CueTextForm } from "../components/cues/CueTextForm";
 import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
@@ -45,8 +45,8 @@ const CuePhotoDetail = ({ navigation, photo, spot }) => {
 				/>
 			}
 		>
-			<PictureLayout
-				picture={<CueImage photo={photo} resizeMode="contain" style={StyleSheet.absoluteFill} />}
+			<ImageLayout
+				image={<CueImage photo={photo} resizeMode="contain" style={StyleSheet.absoluteFill} />}
 			>
 				<AppText variant="section" style={styles.label}>
 					{getCueTitle(t, photo)}
@@ -86,7 +86,7 @@ const CuePhotoDetail = ({ navigation, photo, spot }) => {
 						}
 					/>
 				</ButtonRow>
-			</PictureLayout>
+			</ImageLayout>
 			{dialogName === "rename" && (
 				<CueTextForm photo={photo} fieldName="label" onClose={closeDialog} />
 			)}

@@ -7,7 +7,7 @@ import { MountLayout } from "../components/inCar/MountLayout";
 import { RehearsalBanner } from "../components/inCar/RehearsalBanner";
 import { SpeedGate } from "../components/inCar/SpeedGate";
 import { StepCard } from "../components/inCar/StepCard";
-import { StepPictures } from "../components/inCar/StepPictures";
+import { StepImages } from "../components/inCar/StepImages";
 import { VoiceStatus } from "../components/inCar/VoiceStatus";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { useCardDescription } from "../components/inCar/useCardDescription";
@@ -57,7 +57,7 @@ export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 			<SpeedGate onResume={() => handleCommand("repeat")}>
 				<RehearsalBanner />
 				<MountLayout
-					needsPictures={description?.hasMark}
+					needsImages={description?.hasMark}
 					cardIndex={cardIndex}
 					card={
 						step ? (
@@ -67,7 +67,7 @@ export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 						)
 					}
 					notices={<CopilotNotices copilot={copilot} />}
-					pictures={<StepPictures lesson={lesson} step={step} spot={spot} />}
+					images={<StepImages lesson={lesson} step={step} spot={spot} />}
 					controls={
 						<CardControls
 							isFirst={cardIndex === 0}

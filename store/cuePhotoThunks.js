@@ -87,7 +87,7 @@ export const reconcileCuePhotos = createStorageThunk(
 			const supersededPhoto = photosById.get(fields.id);
 			if (supersededPhoto) await deletePhotoFiles(fileStore, supersededPhoto);
 			const record = recordsById.get(fields.id) ?? supersededPhoto;
-			// A mark belongs to one picture.
+			// A mark belongs to one image.
 			const mark = record?.fileUri === fields.fileUri ? record.mark : null;
 			photosById.set(fields.id, {
 				...fields,

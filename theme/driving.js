@@ -1,6 +1,6 @@
 import { DARK_PALETTE } from "./palettes";
 
-/** The driving screens are always dark; their controls float above a picture of any brightness. */
+/** The driving screens are always dark; their controls float above an image of any brightness. */
 export const DRIVING_PALETTE = {
 	...DARK_PALETTE,
 	secondaryText: "#B4C0D4",

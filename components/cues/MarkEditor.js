@@ -8,7 +8,7 @@ import { ITEM_GAP } from "../../theme/metrics";
 import { createMark, getMarkPoint, getPhotoRectangle } from "../../utils/photoFrames";
 import { IconButton } from "../IconButton";
 import { CueImage } from "./CueImage";
-import { PictureLayout } from "./PictureLayout";
+import { ImageLayout } from "./ImageLayout";
 import { useFrameSize } from "../../hooks/useFrameSize";
 
 const NUDGE_PT = 3;
@@ -42,9 +42,9 @@ export const MarkEditor = ({ photo, mark, onChange, notice, children }) => {
 	};
 
 	return (
-		<PictureLayout
+		<ImageLayout
 			notice={notice}
-			picture={
+			image={
 				<GestureDetector gesture={pan}>
 					<View collapsable={false} onLayout={handleLayout} style={StyleSheet.absoluteFill}>
 						<CueImage photo={{ ...photo, mark }} resizeMode="contain" style={styles.image} />
@@ -65,7 +65,7 @@ export const MarkEditor = ({ photo, mark, onChange, notice, children }) => {
 				))}
 			</View>
 			{children}
-		</PictureLayout>
+		</ImageLayout>
 	);
 };
 

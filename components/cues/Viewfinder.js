@@ -13,7 +13,7 @@ import { Icon } from "../Icon";
 import { useSpeedCheck } from "../inCar/SpeedCheckProvider";
 import { Notice } from "../Notice";
 import { SpringPressable } from "../SpringPressable";
-import { PictureLayout } from "./PictureLayout";
+import { ImageLayout } from "./ImageLayout";
 
 const SHUTTER_SIZE = 76;
 
@@ -57,7 +57,7 @@ export const Viewfinder = ({ guide, onCapture }) => {
 	}
 
 	return (
-		<PictureLayout
+		<ImageLayout
 			notice={
 				<Notice
 					tone="warning"
@@ -66,7 +66,7 @@ export const Viewfinder = ({ guide, onCapture }) => {
 					style={styles.notice}
 				/>
 			}
-			picture={
+			image={
 				<Preview
 					ref={previewRef}
 					onReady={handleReady}
@@ -92,7 +92,7 @@ export const Viewfinder = ({ guide, onCapture }) => {
 					<Icon name="camera" size={32} color={canCapture ? "actionForeground" : "secondaryText"} />
 				</SpringPressable>
 			</View>
-		</PictureLayout>
+		</ImageLayout>
 	);
 };
 

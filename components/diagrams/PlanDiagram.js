@@ -8,7 +8,7 @@ import { LoopingCar } from "./LoopingCar";
 import { getEntryPoses } from "./planPoses";
 import { extendRegionBehindSpot, getPathRegion } from "../../simulation/layout/regions";
 
-/** A still picture shows the car this far along its path, where it has visibly begun to turn. */
+/** A still image shows the car this far along its path, where it has visibly begun to turn. */
 const STILL_PATH_FRACTION = 0.14;
 
 /** Drops a final move against the entry direction, which only straightens or centers the car. */

@@ -4,7 +4,7 @@ import { Icon } from "../Icon";
 import { ControlText } from "./ControlText";
 import { GestureButton } from "./GestureButton";
 
-/** A button above the 3D picture that shows `icon` or `text`; `label` defaults to `text`. */
+/** A button above the 3D image that shows `icon` or `text`; `label` defaults to `text`. */
 export const OverlayButton = ({ icon, text, isPrimary, isHighlighted, style, ...buttonProps }) => (
 	<GestureButton
 		label={text}

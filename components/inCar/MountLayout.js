@@ -4,8 +4,8 @@ import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 import { useScrollReset } from "../../hooks/useScrollReset";
 
-/** In portrait the pictures have this fraction of the window's height, whatever the length of the text. */
-const PICTURE_HEIGHT_FRACTION = 0.21;
+/** In portrait the images have this fraction of the window's height, whatever the length of the text. */
+const IMAGE_HEIGHT_FRACTION = 0.21;
 
 const ScrollColumn = ({ cardIndex, children }) => {
 	const scrollViewRef = useScrollReset(cardIndex);
@@ -19,11 +19,11 @@ const ScrollColumn = ({ cardIndex, children }) => {
 
 /**
  * One column in portrait and two in landscape. The controls never scroll, and the rest returns to
- * the top when `cardIndex` changes. A short window starts with the text, unless that `needsPictures`.
+ * the top when `cardIndex` changes. A short window starts with the text, unless that `needsImages`.
  */
-export const MountLayout = ({ cardIndex, needsPictures, card, notices, pictures, controls }) => {
+export const MountLayout = ({ cardIndex, needsImages, card, notices, images, controls }) => {
 	const { width, height } = useWindowDimensions();
-	const isTextFirst = useWindowClass().isShort && !needsPictures;
+	const isTextFirst = useWindowClass().isShort && !needsImages;
 	const insets = useSafeAreaInsets();
 	const padding = {
 		paddingHorizontal: Math.max(GUTTER, insets.left, insets.right),
@@ -36,11 +36,8 @@ export const MountLayout = ({ cardIndex, needsPictures, card, notices, pictures,
 				<ScrollColumn cardIndex={cardIndex}>
 					{notices}
 					{isTextFirst && card}
-					<View
-						collapsable={false}
-						style={{ height: Math.round(PICTURE_HEIGHT_FRACTION * height) }}
-					>
-						{pictures}
+					<View collapsable={false} style={{ height: Math.round(IMAGE_HEIGHT_FRACTION * height) }}>
+						{images}
 					</View>
 					{!isTextFirst && card}
 				</ScrollColumn>
@@ -57,8 +54,8 @@ export const MountLayout = ({ cardIndex, needsPictures, card, notices, pictures,
 			<View style={styles.sideColumn}>
 				<ScrollColumn>
 					{notices}
-					<View collapsable={false} style={styles.sidePictures}>
-						{pictures}
+					<View collapsable={false} style={styles.sideImages}>
+						{images}
 					</View>
 				</ScrollColumn>
 				{controls}
@@ -73,6 +70,6 @@ const styles = StyleSheet.create({
 	cardColumn: { flex: 1 },
 	// Unlike CSS, Yoga adds a flex share to minWidth, which would make this the wider column.
 	sideColumn: { width: "40%", minWidth: 250, gap: 8 },
-	sidePictures: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
+	sideImages: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
 	scrollContent: { flexGrow: 1, gap: ITEM_GAP },
 });

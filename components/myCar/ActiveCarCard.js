@@ -9,7 +9,7 @@ import { ActionButton } from "../ActionButton";
 import { AppText } from "../AppText";
 import { Panel } from "../Panel";
 import { StatusBadge } from "../StatusBadge";
-import { CarPicture } from "./CarPicture";
+import { CarImage } from "./CarImage";
 
 export const ActiveCarCard = ({ car, onEdit }) => {
 	const { t } = useTranslation();
@@ -36,7 +36,7 @@ export const ActiveCarCard = ({ car, onEdit }) => {
 				</View>
 				{subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
 			</View>
-			<CarPicture car={car} />
+			<CarImage car={car} />
 			<View style={styles.figures}>
 				{figures.map(({ label, value }) => (
 					<View key={label} accessible style={styles.figure}>

@@ -3,7 +3,7 @@ import { usePalette } from "../../context/PaletteContext";
 import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { getCarProfilePaths } from "./carProfilePaths";
 
-/** A car seen from the right, in meters, for a picture whose background is `actionTint`. */
+/** A car seen from the right, in meters, for an image whose background is `actionTint`. */
 export const CarProfileShape = ({ body, opacity }) => {
 	const palette = usePalette();
 	const colors = useDiagramColors();

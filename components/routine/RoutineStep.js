@@ -8,11 +8,11 @@ import { Icon } from "../Icon";
 import { useCardDescription } from "../inCar/useCardDescription";
 import { StepNumber } from "./StepNumber";
 
-/** Below this width, the sentence goes under the picture. */
+/** Below this width, the sentence goes under the image. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
-/** One step in a line, by the user's own mark and words. A turn has its gaze, and `picture` at the top right. */
-export const RoutineStep = ({ lesson, step, picture }) => {
+/** One step in a line, by the user's own mark and words. A turn has its gaze, and `image` at the top right. */
+export const RoutineStep = ({ lesson, step, image }) => {
 	const { scaledWidth, isNarrow } = useWindowClass();
 	const { t } = useTranslation();
 	const description = useCardDescription(step, lesson);
@@ -55,7 +55,7 @@ export const RoutineStep = ({ lesson, step, picture }) => {
 					)}
 					{isSideBySide && sentences}
 				</View>
-				{picture}
+				{image}
 			</View>
 			{!isSideBySide && sentences}
 		</View>

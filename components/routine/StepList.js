@@ -12,9 +12,9 @@ import { Panel } from "../Panel";
 import { RoutineStep } from "./RoutineStep";
 import { TurnSeatViews } from "./TurnSeatViews";
 
-const PICTURE_WIDTH_FRACTION = 0.36;
-const MAX_PICTURE_WIDTH = 170;
-const PICTURE_ASPECT_RATIO = 4 / 3;
+const IMAGE_WIDTH_FRACTION = 0.36;
+const MAX_IMAGE_WIDTH = 170;
+const IMAGE_ASPECT_RATIO = 4 / 3;
 const PANEL_PADDING = 14;
 const ROW_PADDING = 10;
 
@@ -37,20 +37,20 @@ export const StepList = ({ lesson }) => {
 
 	const width = isNarrow
 		? Math.min(windowWidth, windowHeight) - 2 * (GUTTER + PANEL_PADDING + 1)
-		: Math.min(MAX_PICTURE_WIDTH, Math.round(PICTURE_WIDTH_FRACTION * windowWidth));
-	const height = Math.round(width / PICTURE_ASPECT_RATIO);
-	const pictureStyle = { width, height, borderRadius: BUTTON_RADIUS };
+		: Math.min(MAX_IMAGE_WIDTH, Math.round(IMAGE_WIDTH_FRACTION * windowWidth));
+	const height = Math.round(width / IMAGE_ASPECT_RATIO);
+	const imageStyle = { width, height, borderRadius: BUTTON_RADIUS };
 	const viewSteps = plan.steps.filter(({ isTurn, index }) => isTurn && !photos[index]);
 	const isMeasured = plan.steps.every(({ index }) => rowHeights[index]);
-	// A picture is in the top right corner of its row.
-	const pictureTops = viewSteps.map(({ index }) =>
+	// An image is in the top right corner of its row.
+	const imageTops = viewSteps.map(({ index }) =>
 		plan.steps.slice(0, index).reduce((top, step) => top + rowHeights[step.index], ROW_PADDING),
 	);
 
-	const renderPicture = (step) => {
-		if (photos[step.index]) return <CueImage photo={photos[step.index]} style={pictureStyle} />;
-		if (hasSceneFailed) return <StepDiagram layout={layout} step={step} style={pictureStyle} />;
-		return <View style={pictureStyle} />;
+	const renderImage = (step) => {
+		if (photos[step.index]) return <CueImage photo={photos[step.index]} style={imageStyle} />;
+		if (hasSceneFailed) return <StepDiagram layout={layout} step={step} style={imageStyle} />;
+		return <View style={imageStyle} />;
 	};
 
 	return (
@@ -60,9 +60,9 @@ export const StepList = ({ lesson }) => {
 					<TurnSeatViews
 						layout={layout}
 						steps={viewSteps}
-						viewports={pictureTops.map((top) => ({
+						viewports={imageTops.map((top) => ({
 							x: 0,
-							y: top - pictureTops[0],
+							y: top - imageTops[0],
 							width,
 							height,
 							radius: BUTTON_RADIUS,
@@ -70,7 +70,7 @@ export const StepList = ({ lesson }) => {
 						onError={() => setHasSceneFailed(true)}
 						style={[
 							styles.canvas,
-							{ top: pictureTops[0], width, height: pictureTops.at(-1) - pictureTops[0] + height },
+							{ top: imageTops[0], width, height: imageTops.at(-1) - imageTops[0] + height },
 						]}
 					/>
 				)}
@@ -82,7 +82,7 @@ export const StepList = ({ lesson }) => {
 						}
 						style={[styles.step, step.index > 0 && [styles.divider, { borderColor }]]}
 					>
-						<RoutineStep lesson={lesson} step={step} picture={step.isTurn && renderPicture(step)} />
+						<RoutineStep lesson={lesson} step={step} image={step.isTurn && renderImage(step)} />
 					</View>
 				))}
 			</View>

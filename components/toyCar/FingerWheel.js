@@ -5,7 +5,7 @@ import { useDiagramColors } from "../../hooks/useDiagramColors";
 import { formatRotation } from "../formatRotation";
 
 const SIZE = 104;
-/** Less than the real ratio, so that the direction of the lock can be read from the picture. */
+/** Less than the real ratio, so that the direction of the lock can be read from the image. */
 const WHEEL_RAD_PER_STEER_RAD = 3;
 
 /** A steering wheel around the finger that steers. `point` is a shared value, null when lifted. */

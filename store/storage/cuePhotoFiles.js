@@ -68,7 +68,7 @@ export const deletePhotoFiles = async (fileStore, { fileUri }) => {
 	await fileStore.deleteFile(fileUri);
 };
 
-/** Stores the picture at `sourceUri` and the texts of the new `photo`: both or neither. */
+/** Stores the image at `sourceUri` and the texts of the new `photo`: both or neither. */
 export const importPhotoFiles = async (fileStore, sourceUri, photo) => {
 	await fileStore.importFile(sourceUri, photo.fileUri);
 	if (!photo.label && !photo.note) return;

@@ -119,7 +119,7 @@ test("start-up keeps the record's mark and note when their file is corrupt", asy
 	expect(app.select(selectCuePhotos)).toEqual([{ ...photo, note: NOTE, mark: MARK }]);
 });
 
-test("start-up does not move a mark to the new picture of an interrupted retake", async () => {
+test("start-up does not move a mark to the new image of an interrupted retake", async () => {
 	await markPhoto();
 	const fileUri = photo.fileUri.replace(/\d+/, (timeMs) => Number(timeMs) + 1);
 	await app.restart(() => app.fileStore.files.set(fileUri, SECOND_URI));

@@ -11,7 +11,7 @@ const SURFACE_KEYS = ["pageBackground", "panelBackground", "fieldBackground"];
 const PLAIN_TEXT_KEYS = ["primaryText", "secondaryText"];
 const TEXT_KEYS = ["secondaryText", ...Object.values(TONES).map(({ foreground }) => foreground)];
 
-/** A translucent color is blended over white, the brightest picture that an overlay can cover. */
+/** A translucent color is blended over white, the brightest image that an overlay can cover. */
 const parseChannels = (color) => {
 	if (color.startsWith("#")) return color.match(/\w\w/g).map((digits) => parseInt(digits, 16));
 	const [red, green, blue, alpha] = color.match(/[\d.]+/g).map(Number);
@@ -68,7 +68,7 @@ describe.each([
 	});
 });
 
-test("the driving overlays have a text contrast of 4.5 above a white picture", () => {
+test("the driving overlays have a text contrast of 4.5 above a white image", () => {
 	const pairs = [
 		...createPairs(TEXT_KEYS, ["overlayBackground"]),
 		["primaryText", "pressedActionBackground"],

@@ -15,10 +15,10 @@ import { useScrollReset } from "../../hooks/useScrollReset";
 const LARGE_CELL_FRACTION = 0.6;
 
 /**
- * A row of the pictures of `step`: the user's marked photos, the seat view, their other photos and the
+ * A row of the images of `step`: the user's marked photos, the seat view, their other photos and the
  * diagram. Without a step it shows the whole plan. `spot` is the one that `lesson` was planned from.
  */
-export const StepPictures = ({ lesson, step, spot }) => {
+export const StepImages = ({ lesson, step, spot }) => {
 	const [size, handleLayout] = useFrameSize();
 	const photos = useSelector(selectCuePhotos);
 	const stepPhotos = useMemo(

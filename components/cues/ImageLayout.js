@@ -4,17 +4,17 @@ import { useWindowClass } from "../../hooks/useWindowClass";
 import { ITEM_GAP, PANEL_RADIUS } from "../../theme/metrics";
 
 /**
- * A `picture` in all the space that `children` leave: above them, or beside them on a phone in
+ * An `image` in all the space that `children` leave: above them, or beside them on a phone in
  * landscape. The `notice` is the first text in both orientations.
  */
-export const PictureLayout = ({ notice, picture, children }) => {
+export const ImageLayout = ({ notice, image, children }) => {
 	const palette = usePalette();
 	const { isLandscapePhone } = useWindowClass();
 
 	return (
 		<View collapsable={false} style={[styles.container, isLandscapePhone && styles.row]}>
 			{!isLandscapePhone && notice}
-			<View style={[styles.frame, { backgroundColor: palette.trackColor }]}>{picture}</View>
+			<View style={[styles.frame, { backgroundColor: palette.trackColor }]}>{image}</View>
 			<View collapsable={false} style={[styles.details, isLandscapePhone && styles.sideDetails]}>
 				{isLandscapePhone && notice}
 				{children}

@@ -9,7 +9,7 @@ import { CarProfileShape } from "./CarProfileShape";
 /** Cars up to this size share one scale, so a small car looks small. */
 const MIN_VIEW_M = { width: 5.4, height: 2 };
 
-export const CarPicture = ({ car }) => {
+export const CarImage = ({ car }) => {
 	const palette = usePalette();
 	const body = getCarBody(createVehicle(car));
 	const viewWidthM = Math.max(MIN_VIEW_M.width, body.lengthM + 0.7);
