@@ -2,7 +2,7 @@
 import { toLocalPoint, toWorldPoint } from "./frames";
 import { clamp } from "./scalars";
 
-const CORNER_SIGNS = [
+export const CORNER_SIGNS = [
 	{ x: 1, y: 1 },
 	{ x: -1, y: 1 },
 	{ x: -1, y: -1 },

@@ -1,7 +1,17 @@
 // While the steering is constant, every point of the car orbits one center, and in the car's frame
 // every point of the world orbits that center the other way. These functions return the exact
 // rotation after which such a point comes within `marginM` of a shape, or Infinity.
-// An orbit is { centerX, centerY, turnSign, toleranceRad }; turnSign is 1 for counterclockwise.
+
+/**
+ * @typedef {object} Orbit
+ * @property {number} centerX
+ * @property {number} centerY
+ * @property {number} turnSign 1 for counterclockwise.
+ * @property {number} toleranceRad
+ * @property {number} cos Of the whole signed rotation.
+ * @property {number} sin
+ * @property {number} sagittaRatio No arc is further from its chord than this fraction of its radius.
+ */
 
 const { abs, atan2, max, min, sqrt, PI } = Math;
 
@@ -22,19 +32,22 @@ export const getLineEntryRad = (orbit, pointX, pointY, lineY, sideSign) => {
 	return getRotationRad(orbit, fromX, fromY, -orbit.turnSign * sideSign * sqrt(squaredX), toY);
 };
 
-/** For an axis-aligned rectangle at the origin. Rotations above `maxRad` may give Infinity. */
-export const getRectangleEntryRad = (orbit, pointX, pointY, halfX, halfY, marginM, maxRad) => {
+const getRectangleDistanceM = (x, y, halfX, halfY) => {
+	const outsideX = max(0, abs(x) - halfX);
+	const outsideY = max(0, abs(y) - halfY);
+	return sqrt(outsideX * outsideX + outsideY * outsideY);
+};
+
+/** For an axis-aligned rectangle at the origin, in whose frame `orbit` and the point are given. */
+const getRectangleEntryRad = (orbit, pointX, pointY, halfX, halfY, marginM) => {
 	const { centerX, centerY, turnSign } = orbit;
 	const fromX = pointX - centerX;
 	const fromY = pointY - centerY;
 	const radiusM = sqrt(fromX * fromX + fromY * fromY);
-	const outsideX = max(0, abs(pointX) - halfX);
-	const outsideY = max(0, abs(pointY) - halfY);
-	const distanceM = sqrt(outsideX * outsideX + outsideY * outsideY);
-	if (distanceM - marginM > radiusM * maxRad) return Infinity;
+	if (getRectangleDistanceM(centerX, centerY, halfX, halfY) > radiusM + marginM) return Infinity;
 
 	// A point that is already inside the margin may leave but not come closer.
-	const offsetM = min(marginM, distanceM);
+	const offsetM = min(marginM, getRectangleDistanceM(pointX, pointY, halfX, halfY));
 	let entryRad = Infinity;
 	for (let sign = -1; sign <= 1; sign += 2) {
 		const edgeX = sign * (halfX + offsetM) - centerX;
@@ -65,6 +78,46 @@ export const getRectangleEntryRad = (orbit, pointX, pointY, halfX, halfY, margin
 			const toY = alongM * cornerY - acrossM * cornerX;
 			entryRad = min(entryRad, getRotationRad(orbit, fromX, fromY, toX, toY));
 		}
+	}
+	return entryRad;
+};
+
+/**
+ * For the first of `points` and the rectangle `{ x, y, cos, sin, halfX, halfY }`. The points go along
+ * `orbit` if `direction` is 1, and against it if -1. An entry past its end may give Infinity.
+ */
+export const getShapeEntryRad = (orbit, direction, points, shape, marginM) => {
+	const { x, y, cos, sin, halfX, halfY } = shape;
+	const centerX = (orbit.centerX - x) * cos + (orbit.centerY - y) * sin;
+	const centerY = (orbit.centerY - y) * cos - (orbit.centerX - x) * sin;
+	const { toleranceRad, cos: turnCos } = orbit;
+	const turnSin = direction * orbit.sin;
+	const paddingRatio = orbit.sagittaRatio + toleranceRad;
+	let entryRad = Infinity;
+	for (let index = 0; index < points.length; index++) {
+		const deltaX = points[index].x - x;
+		const deltaY = points[index].y - y;
+		const startX = deltaX * cos + deltaY * sin;
+		const startY = deltaY * cos - deltaX * sin;
+		const fromX = startX - centerX;
+		const fromY = startY - centerY;
+
+		// Most arcs have both ends beyond one side of the rectangle.
+		const paddingM = marginM + paddingRatio * sqrt(fromX * fromX + fromY * fromY);
+		const limitX = halfX + paddingM;
+		const endX = centerX + fromX * turnCos - fromY * turnSin;
+		if (startX > 0 ? startX > limitX && endX > limitX : -startX > limitX && -endX > limitX)
+			continue;
+		const limitY = halfY + paddingM;
+		const endY = centerY + fromX * turnSin + fromY * turnCos;
+		if (startY > 0 ? startY > limitY && endY > limitY : -startY > limitY && -endY > limitY)
+			continue;
+
+		const localOrbit = { centerX, centerY, turnSign: direction * orbit.turnSign, toleranceRad };
+		entryRad = min(
+			entryRad,
+			getRectangleEntryRad(localOrbit, startX, startY, halfX, halfY, marginM),
+		);
 	}
 	return entryRad;
 };

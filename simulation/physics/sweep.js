@@ -1,9 +1,14 @@
-// Clearance along an arc is exact, not sampled: see geometry/orbits.js.
-import { getInnerCorners, getInnerHalfLengthM, getInnerHalfWidthM } from "../geometry/boxes";
-import { toWorldPoint } from "../geometry/frames";
-import { getLineEntryRad, getRectangleEntryRad } from "../geometry/orbits";
-import { getTurnCenter } from "../kinematics";
-import { getCurbProbe, getVehicleBox } from "../vehicle";
+// Clearance along an arc is exact, not sampled: see geometry/orbits.js. This is the planner's inner
+// loop, so it converts between frames with the sine and cosine that each shape keeps.
+import {
+	CORNER_SIGNS,
+	getBoxBounds,
+	getInnerCorners,
+	getInnerHalfLengthM,
+	getInnerHalfWidthM,
+} from "../geometry/boxes";
+import { getLineEntryRad, getShapeEntryRad } from "../geometry/orbits";
+import { getCenterOffsetM, getCurbProbe, getVehicleBox } from "../vehicle";
 import { getBoxAtMirrorHeight, getMirrorProbe, MIRROR_REACH_M } from "./doorMirrors";
 
 const { abs, cos, max, min, sign, sin, sqrt, tan } = Math;
@@ -11,30 +16,30 @@ const { abs, cos, max, min, sign, sin, sqrt, tan } = Math;
 /** A straight is swept as an arc of this radius, which deviates by 0.05 mm over 10 m. */
 const STRAIGHT_RADIUS_M = 1e6;
 const TOLERANCE_M = 0.0005;
+/** More than the tolerances of the narrow phase add up to. */
+const BROAD_PHASE_MARGIN_M = 0.005;
 /** A driver sees a door mirror and what it passes directly, so it keeps this fraction of a clearance. */
 const MIRROR_CLEARANCE_FRACTION = 0.5;
 
 const mirrorCenters = [
-	{ x: 0, y: 0, z: 0 },
-	{ x: 0, y: 0, z: 0 },
+	{ x: 0, y: 0 },
+	{ x: 0, y: 0 },
 ];
 
-const createShape = (box, mirrorShape = null) => {
-	const halfX = getInnerHalfLengthM(box);
-	const halfY = getInnerHalfWidthM(box);
-	return {
-		box,
-		halfX,
-		halfY,
-		cos: cos(box.headingRad),
-		sin: sin(box.headingRad),
-		reachM: sqrt(halfX * halfX + halfY * halfY) + box.cornerRadiusM,
-		corners: getInnerCorners(box),
-		mirrorShape,
-	};
-};
+const createShape = (box, mirrorShape = null) => ({
+	box,
+	x: box.x,
+	y: box.y,
+	halfX: getInnerHalfLengthM(box),
+	halfY: getInnerHalfWidthM(box),
+	cos: cos(box.headingRad),
+	sin: sin(box.headingRad),
+	corners: getInnerCorners(box),
+	bounds: getBoxBounds(box),
+	mirrorShape,
+});
 
-/** Prepares `obstacles` and `curbs` for sweeps of `vehicle`. */
+/** Prepares `obstacles` and `curbs` for sweeps of `vehicle`. Each sweep moves `body` to its start. */
 export const createSweepTargets = ({ vehicle, obstacles, curbs }) => {
 	const mirrorProbe = getMirrorProbe(vehicle);
 	const createMirrorShape = (obstacle) => {
@@ -44,6 +49,7 @@ export const createSweepTargets = ({ vehicle, obstacles, curbs }) => {
 	return {
 		vehicle,
 		mirrorProbe,
+		body: createShape(getVehicleBox(vehicle, { x: 0, y: 0, headingRad: 0 })),
 		shapes: obstacles.map((obstacle) => createShape(obstacle, createMirrorShape(obstacle))),
 		curbProbes: curbs.map((curb) => ({
 			curb,
@@ -55,37 +61,83 @@ export const createSweepTargets = ({ vehicle, obstacles, curbs }) => {
 	};
 };
 
-/** Returns `orbit` in the frame of `shape`, with the range of radii that the shape covers. */
-const getLocalOrbit = (shape, orbit, turnSign) => {
-	const deltaX = orbit.centerX - shape.box.x;
-	const deltaY = orbit.centerY - shape.box.y;
-	const centerX = deltaX * shape.cos + deltaY * shape.sin;
-	const centerY = deltaY * shape.cos - deltaX * shape.sin;
-	const nearX = max(0, abs(centerX) - shape.halfX);
-	const nearY = max(0, abs(centerY) - shape.halfY);
-	const farX = abs(centerX) + shape.halfX;
-	const farY = abs(centerY) + shape.halfY;
+const moveBody = ({ body, vehicle }, pose) => {
+	const offsetM = getCenterOffsetM(vehicle);
+	body.cos = cos(pose.headingRad);
+	body.sin = sin(pose.headingRad);
+	body.x = pose.x + offsetM * body.cos;
+	body.y = pose.y + offsetM * body.sin;
+};
+
+const moveCornersAndMirrors = ({ body, mirrorProbe: { points } }, pose) => {
+	const { corners, cos: bodyCos, sin: bodySin } = body;
+	for (let index = 0; index < corners.length; index++) {
+		const x = CORNER_SIGNS[index].x * body.halfX;
+		const y = CORNER_SIGNS[index].y * body.halfY;
+		corners[index].x = body.x + x * bodyCos - y * bodySin;
+		corners[index].y = body.y + x * bodySin + y * bodyCos;
+	}
+	for (let index = 0; index < points.length; index++) {
+		const { x, y } = points[index];
+		mirrorCenters[index].x = pose.x + x * bodyCos - y * bodySin;
+		mirrorCenters[index].y = pose.y + x * bodySin + y * bodyCos;
+	}
+};
+
+/** Returns an axis-aligned extent that holds the car, its mirrors and `marginM` all along `orbit`. */
+const getSweptBounds = ({ body, vehicle }, orbit, marginM) => {
+	const halfX = vehicle.lengthM / 2;
+	const halfY = vehicle.widthM / 2 + MIRROR_REACH_M;
+	const fromX = body.x - orbit.centerX;
+	const fromY = body.y - orbit.centerY;
+	const endX = orbit.centerX + fromX * orbit.cos - fromY * orbit.sin;
+	const endY = orbit.centerY + fromX * orbit.sin + fromY * orbit.cos;
+	const startCos = abs(body.cos);
+	const startSin = abs(body.sin);
+	const endCos = abs(body.cos * orbit.cos - body.sin * orbit.sin);
+	const endSin = abs(body.sin * orbit.cos + body.cos * orbit.sin);
+	const paddingM =
+		marginM + (sqrt(fromX * fromX + fromY * fromY) + halfX + halfY) * orbit.sagittaRatio;
+	const startExtentX = halfX * startCos + halfY * startSin + paddingM;
+	const startExtentY = halfX * startSin + halfY * startCos + paddingM;
+	const endExtentX = halfX * endCos + halfY * endSin + paddingM;
+	const endExtentY = halfX * endSin + halfY * endCos + paddingM;
 	return {
-		centerX,
-		centerY,
-		turnSign,
-		toleranceRad: orbit.toleranceRad,
-		minRadiusM: sqrt(nearX * nearX + nearY * nearY),
-		maxRadiusM: sqrt(farX * farX + farY * farY),
+		minX: min(body.x - startExtentX, endX - endExtentX),
+		maxX: max(body.x + startExtentX, endX + endExtentX),
+		minY: min(body.y - startExtentY, endY - endExtentY),
+		maxY: max(body.y + startExtentY, endY + endExtentY),
 	};
 };
 
-const getCornersEntryRad = (corners, shape, localOrbit, marginM, maxRad) => {
-	let entryRad = maxRad;
-	for (let index = 0; index < corners.length; index++) {
-		const deltaX = corners[index].x - shape.box.x;
-		const deltaY = corners[index].y - shape.box.y;
-		const x = deltaX * shape.cos + deltaY * shape.sin;
-		const y = deltaY * shape.cos - deltaX * shape.sin;
-		entryRad = min(
-			entryRad,
-			getRectangleEntryRad(localOrbit, x, y, shape.halfX, shape.halfY, marginM, entryRad),
-		);
+const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clearanceM) => {
+	const marginM = clearanceM + 2 * TOLERANCE_M + vehicle.cornerRadiusM + shape.box.cornerRadiusM;
+	const entryRad = min(
+		getShapeEntryRad(orbit, 1, body.corners, shape, marginM),
+		getShapeEntryRad(orbit, -1, shape.corners, body, marginM),
+	);
+	const { mirrorShape } = shape;
+	if (!mirrorShape) return entryRad;
+	const mirrorMarginM =
+		MIRROR_CLEARANCE_FRACTION * clearanceM +
+		2 * TOLERANCE_M +
+		mirrorProbe.radiusM +
+		mirrorShape.box.cornerRadiusM;
+	return min(entryRad, getShapeEntryRad(orbit, 1, mirrorCenters, mirrorShape, mirrorMarginM));
+};
+
+const getCurbEntryRad = ({ body }, pose, { curb, probes }, orbit, clearanceM) => {
+	let entryRad = Infinity;
+	for (let probeIndex = 0; probeIndex < probes.length; probeIndex++) {
+		const { points, radiusM } = probes[probeIndex];
+		const lineY = curb.y + curb.roadSign * (clearanceM + 2 * TOLERANCE_M + radiusM);
+		for (let index = 0; index < points.length; index++) {
+			const point = points[index];
+			const x = pose.x + point.x * body.cos - point.y * body.sin;
+			const y = pose.y + point.x * body.sin + point.y * body.cos;
+			const pointRad = getLineEntryRad(orbit, x, y, lineY, curb.roadSign);
+			if (pointRad < entryRad) entryRad = pointRad;
+		}
 	}
 	return entryRad;
 };
@@ -103,65 +155,45 @@ export const sweepSegment = (
 	clearanceM,
 	curbClearanceM = clearanceM,
 ) => {
-	const { vehicle, mirrorProbe, shapes, curbProbes } = targets;
+	const { vehicle, body, shapes, curbProbes } = targets;
+	moveBody(targets, pose);
 	const radiusM = steerRad === 0 ? STRAIGHT_RADIUS_M : vehicle.wheelbaseM / tan(steerRad);
-	const center = getTurnCenter(pose, radiusM);
-	const turnSign = sign(distanceM * radiusM);
-	const toleranceRad = TOLERANCE_M / abs(radiusM);
-	const orbit = { centerX: center.x, centerY: center.y, turnSign, toleranceRad };
-	const body = createShape(getVehicleBox(vehicle, pose));
-	const bodyOrbit = getLocalOrbit(body, orbit, -turnSign);
-	let freeRad = abs(distanceM / radiusM) - toleranceRad;
+	const turnRad = distanceM / radiusM;
+	const orbit = {
+		centerX: pose.x - radiusM * body.sin,
+		centerY: pose.y + radiusM * body.cos,
+		turnSign: sign(turnRad),
+		toleranceRad: TOLERANCE_M / abs(radiusM),
+		cos: cos(turnRad),
+		sin: sin(turnRad),
+		sagittaRatio: (turnRad * turnRad) / 8,
+	};
+	const marginM = max(clearanceM, curbClearanceM) + BROAD_PHASE_MARGIN_M;
+	const { minX, maxX, minY, maxY } = getSweptBounds(targets, orbit, marginM);
+	let freeRad = abs(turnRad) - orbit.toleranceRad;
 	let limit = null;
-	for (let index = 0; index < mirrorProbe.points.length; index++)
-		toWorldPoint(pose, mirrorProbe.points[index], mirrorCenters[index]);
-	const mirrorMarginM =
-		MIRROR_CLEARANCE_FRACTION * clearanceM + 2 * TOLERANCE_M + mirrorProbe.radiusM;
+	let areCornersMoved = false;
 
-	for (let obstacleIndex = 0; obstacleIndex < shapes.length; obstacleIndex++) {
-		const shape = shapes[obstacleIndex];
-		const deltaX = shape.box.x - body.box.x;
-		const deltaY = shape.box.y - body.box.y;
-		const rangeM = shape.reachM + body.reachM + clearanceM + bodyOrbit.maxRadiusM * freeRad;
-		if (deltaX * deltaX + deltaY * deltaY > rangeM * rangeM) continue;
-		const marginM = clearanceM + 2 * TOLERANCE_M + vehicle.cornerRadiusM + shape.box.cornerRadiusM;
-		const shapeOrbit = getLocalOrbit(shape, orbit, turnSign);
-		if (shapeOrbit.minRadiusM - bodyOrbit.maxRadiusM >= marginM + MIRROR_REACH_M) continue;
-		if (bodyOrbit.minRadiusM - shapeOrbit.maxRadiusM >= marginM + MIRROR_REACH_M) continue;
-		let entryRad = getCornersEntryRad(body.corners, shape, shapeOrbit, marginM, freeRad);
-		entryRad = getCornersEntryRad(shape.corners, body, bodyOrbit, marginM, entryRad);
-		const { mirrorShape } = shape;
-		if (mirrorShape) {
-			entryRad = getCornersEntryRad(
-				mirrorCenters,
-				mirrorShape,
-				getLocalOrbit(mirrorShape, orbit, turnSign),
-				mirrorMarginM + mirrorShape.box.cornerRadiusM,
-				entryRad,
-			);
-		}
+	for (let index = 0; index < shapes.length && freeRad > 0; index++) {
+		const { bounds, box } = shapes[index];
+		if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY)
+			continue;
+		if (!areCornersMoved) moveCornersAndMirrors(targets, pose);
+		areCornersMoved = true;
+		const entryRad = getObstacleEntryRad(targets, shapes[index], orbit, clearanceM);
 		if (entryRad < freeRad) {
 			freeRad = entryRad;
-			limit = shape.box;
+			limit = box;
 		}
 	}
 
-	for (let curbIndex = 0; curbIndex < curbProbes.length; curbIndex++) {
-		const { curb, probes } = curbProbes[curbIndex];
-		if (abs(body.box.y - curb.y) > body.reachM + curbClearanceM + bodyOrbit.maxRadiusM * freeRad)
-			continue;
-		for (let probeIndex = 0; probeIndex < probes.length; probeIndex++) {
-			const { points, radiusM: probeRadiusM } = probes[probeIndex];
-			const lineY = curb.y + curb.roadSign * (curbClearanceM + 2 * TOLERANCE_M + probeRadiusM);
-			for (let index = 0; index < points.length; index++) {
-				const x = pose.x + points[index].x * body.cos - points[index].y * body.sin;
-				const y = pose.y + points[index].x * body.sin + points[index].y * body.cos;
-				const entryRad = getLineEntryRad(orbit, x, y, lineY, curb.roadSign);
-				if (entryRad < freeRad) {
-					freeRad = entryRad;
-					limit = curb;
-				}
-			}
+	for (let index = 0; index < curbProbes.length; index++) {
+		const { curb } = curbProbes[index];
+		if (curb.roadSign > 0 ? curb.y < minY : curb.y > maxY) continue;
+		const entryRad = getCurbEntryRad(targets, pose, curbProbes[index], orbit, curbClearanceM);
+		if (entryRad < freeRad) {
+			freeRad = entryRad;
+			limit = curb;
 		}
 	}
 
