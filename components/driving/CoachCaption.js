@@ -11,6 +11,8 @@ import { VoiceNotice } from "./VoiceNotice";
 const VERTICAL_PADDING = 8;
 const MIN_WIDTH_FOR_BODY_TEXT = 340;
 const MIN_WIDTH_FOR_ICON = 366;
+/** Longer text takes the width of the icon, which saves a line. */
+const MAX_LENGTH_WITH_ICON = 120;
 /** About five lines of a narrow caption. */
 const MAX_NARROW_LENGTH = 170;
 /** Larger text would need scrolling, and both thumbs are on the controls. */
@@ -29,6 +31,9 @@ export const CoachCaption = ({ message, screenLayout, isAudible, onNarrationEnd 
 	const scaledWidth = frames.caption.width / Math.min(fontScale, MAX_FONT_SCALE);
 	const isNarrow = scaledWidth < MIN_WIDTH_FOR_BODY_TEXT;
 	const isHintShown = hint && (!isNarrow || text.length + hint.length <= MAX_NARROW_LENGTH);
+	const hasIcon =
+		scaledWidth >= MIN_WIDTH_FOR_ICON &&
+		[intro, text, detail ?? hint].join("").length <= MAX_LENGTH_WITH_ICON;
 	const toneColor = TONES[tone].foreground;
 
 	const voiceFault = useNarration(isAudible ? message.spokenText : null, onNarrationEnd);
@@ -70,7 +75,7 @@ export const CoachCaption = ({ message, screenLayout, isAudible, onNarrationEnd 
 					]}
 					contentContainerStyle={styles.content}
 				>
-					{scaledWidth >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} size={36} />}
+					{hasIcon && <IconTile icon={icon} tone={tone} size={36} />}
 					<View accessible onLayout={handleTextLayout} style={styles.texts}>
 						<AppText
 							variant="label"

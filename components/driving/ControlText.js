@@ -1,6 +1,12 @@
 import { StyleSheet } from "react-native";
 import { AppText } from "../AppText";
 
+/**
+ * adjustsFontSizeToFit does not scale lineHeight, so iOS draws 4-point text in a frame that is any
+ * shorter than it, even by a rounding error. react-native-web's StyleSheet.create would drop the null.
+ */
+const FONT_LINE_HEIGHT_STYLE = { lineHeight: null };
+
 /** A label inside a control of fixed size: large text grows only as far as the control allows. */
 export const ControlText = ({ isSmall, style, ...textProps }) => (
 	<AppText
@@ -8,14 +14,12 @@ export const ControlText = ({ isSmall, style, ...textProps }) => (
 		adjustsFontSizeToFit
 		numberOfLines={1}
 		maxFontSizeMultiplier={isSmall ? 1 : 1.2}
-		style={[styles.text, isSmall && styles.smallText, style]}
+		style={[styles.text, FONT_LINE_HEIGHT_STYLE, isSmall && styles.smallText, style]}
 		{...textProps}
 	/>
 );
 
 const styles = StyleSheet.create({
-	// adjustsFontSizeToFit does not scale lineHeight, so iOS draws 4-point text in a frame that is any
-	// shorter than it, even by a rounding error.
-	text: { flexShrink: 1, lineHeight: null, textAlign: "center" },
+	text: { flexShrink: 1, textAlign: "center" },
 	smallText: { fontSize: 11 },
 });

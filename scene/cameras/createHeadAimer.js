@@ -3,56 +3,38 @@ import { MIRROR_GAZES } from "../../simulation/body";
 import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { clamp, interpolate } from "../../simulation/geometry/scalars";
+import { interpolate } from "../../simulation/geometry/scalars";
 import { getFarShoulderGaze } from "../../simulation/safety/looks";
+import { frameCabinMirror } from "./cabinMirrorFraming";
+import { includePitch, includeYaw } from "./focusLimits";
 import { getPitchRad, getYawRad, moveEye } from "./headPose";
 import { getApparentGlassSize } from "./mirrorAspects";
 import { getFocalLengthPt } from "./perspectiveCameras";
-import { getWindowFieldScale } from "./windowFraming";
+import { getWindowFieldScale, getWindowPitchRad } from "./windowFraming";
 
 /** The fractions of the focus, from its center, that each kind of target stays within. */
 const FEATURE_FRACTION = 0.5;
 const COMPARISON_FRACTION = 0.8;
-const CABIN_MIRROR_FRACTION = 0.85;
 
 /** The head leaves the direction of travel as the feature closes in on the part by these angles. */
 const NEAR_SEPARATION_RAD = toRadians(12);
 const FAR_SEPARATION_RAD = toRadians(55);
 /** The driver leans to see a road user beyond this yaw. */
 const SHOULDER_YAW_RAD = toRadians(100);
-/** A look back between the seats spans the blind spot and part of the rear window. */
-const REAR_GAZE_YAW_RAD = toRadians(144);
-const REAR_GAZE_FOV_RAD = toRadians(50);
+/** A look back between the seats spans the rear side windows, which show the blind spot. */
+const REAR_GAZE_YAW_RAD = toRadians(134);
 const REAR_WINDOW_YAW_RAD = toRadians(175);
-const REAR_WINDOW_PITCH_RAD = toRadians(-2);
 const ACTOR_CENTER_Z_M = 1;
 
+const FORWARD_GAZES = ["windshield", "camera"];
+
 const localPoint = {};
-
-const clampAround = (value, center, radius) => clamp(value, center - radius, center + radius);
-
-/** Returns the angle from the center of the focus to an end of a centered span of `lengthPt`. */
-const getHalfAngleRad = (head, renderView, lengthPt) =>
-	Math.atan((lengthPt * head.fieldScale) / (2 * getFocalLengthPt(renderView)));
-
-/** Turns `head` by the least angle that brings `yawRad` within `fraction` of the focus. */
-const includeYaw = (head, yawRad, fraction, renderView) => {
-	const rangeRad = getHalfAngleRad(head, renderView, fraction * renderView.focus.width);
-	head.yawRad = clampAround(head.yawRad, yawRad, rangeRad);
-};
-
-const includePitch = (head, point, fraction, renderView) => {
-	const rangeRad = getHalfAngleRad(head, renderView, fraction * renderView.focus.height);
-	head.pitchRad = clampAround(head.pitchRad, getPitchRad(head, point), rangeRad);
-};
 
 /**
  * Returns functions that write into `head` the pose that shows a target in `renderView.focus`. A
  * mirror is magnified until its glass fills `glassFraction` of the focus.
  */
 export const createHeadAimer = (driverView, glassFraction) => {
-	const { topLeft, topRight } = driverView.mirrors.interior.corners;
-	const farMirrorCorner = driverView.eye.y > 0 ? topRight : topLeft;
 	const rearGaze = getFarShoulderGaze(driverView.seat);
 	const glassAngles = Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => {
@@ -79,29 +61,31 @@ export const createHeadAimer = (driverView, glassFraction) => {
 		head.pitchRad = getPitchRad(head, point);
 	};
 
-	const aimAtGaze = (head, gaze, renderView) => {
-		if (gaze === "rearWindow") {
-			aimAtGaze(head, rearGaze, renderView);
-			head.yawRad = Math.sign(head.yawRad) * REAR_WINDOW_YAW_RAD;
-			head.pitchRad = REAR_WINDOW_PITCH_RAD;
-			frameWindow(head, renderView);
-			return;
-		}
-		faceFrom(head, driverView.getEye(gaze), driverView.gazeTargets[gaze]);
-		frameWindow(head, renderView);
+	const uncoverCabinMirror = (head, subjectPoint, renderView) => {
+		if (!renderView.hasSideInsets) return;
+		frameCabinMirror(driverView.mirrors.interior, head, subjectPoint, renderView);
+	};
+
+	const faceGaze = (head, gaze, renderView) => {
+		const eyeGaze = gaze === "rearWindow" ? rearGaze : gaze;
+		faceFrom(head, driverView.getEye(eyeGaze), driverView.gazeTargets[eyeGaze]);
 		if (glassAngles[gaze]) {
 			const naturalWidthPt = glassAngles[gaze].widthRad * getFocalLengthPt(renderView);
 			head.fieldScale = Math.min(1, naturalWidthPt / getGlassWidthPt(gaze, renderView));
-		} else if (gaze === rearGaze) {
-			const spanPt = 2 * Math.tan(REAR_GAZE_FOV_RAD / 2) * getFocalLengthPt(renderView);
-			head.yawRad = Math.sign(head.yawRad) * REAR_GAZE_YAW_RAD;
-			head.fieldScale = Math.max(head.fieldScale, spanPt / renderView.focus.width);
-		} else if (gaze === "windshield" && renderView.hasSideInsets) {
-			// The cabin's mirror moves clear of the insets, as far as the road ahead allows.
-			includeYaw(head, getYawRad(head, farMirrorCorner), CABIN_MIRROR_FRACTION, renderView);
-			includePitch(head, farMirrorCorner, CABIN_MIRROR_FRACTION, renderView);
-			includeYaw(head, 0, FEATURE_FRACTION, renderView);
-			includePitch(head, driverView.gazeTargets[gaze], CABIN_MIRROR_FRACTION, renderView);
+			return;
+		}
+		if (eyeGaze === rearGaze) {
+			const yawRad = gaze === rearGaze ? REAR_GAZE_YAW_RAD : REAR_WINDOW_YAW_RAD;
+			head.yawRad = Math.sign(head.yawRad) * yawRad;
+		}
+		if (!FORWARD_GAZES.includes(gaze)) head.pitchRad = getWindowPitchRad(driverView.body, head);
+		frameWindow(head, renderView);
+	};
+
+	const aimAtGaze = (head, gaze, renderView) => {
+		faceGaze(head, gaze, renderView);
+		if (FORWARD_GAZES.includes(gaze)) {
+			uncoverCabinMirror(head, driverView.gazeTargets[gaze], renderView);
 		}
 	};
 
@@ -130,10 +114,13 @@ export const createHeadAimer = (driverView, glassFraction) => {
 
 	/** Follows the feature of `step` from `pose` to where it lines up. Going forward, it starts ahead. */
 	const aimAtStep = (head, step, pose, renderView) => {
-		aimAtGaze(head, "windshield", renderView);
+		if (!isCueInWindow(step)) {
+			aimAtGaze(head, step.gaze, renderView);
+			return;
+		}
+		faceGaze(head, "windshield", renderView);
 		const { yawRad: aheadYawRad, pitchRad: aheadPitchRad } = head;
-		aimAtGaze(head, step.gaze, renderView);
-		if (!isCueInWindow(step)) return;
+		faceGaze(head, step.gaze, renderView);
 		const featureYawRad = faceAlignment(head, step, pose, renderView);
 		if (step.gear === "drive") {
 			const separationRad = Math.abs(featureYawRad - head.yawRad);
@@ -147,12 +134,9 @@ export const createHeadAimer = (driverView, glassFraction) => {
 		frameWindow(head, renderView);
 		head.yawRad = preferredYawRad;
 		includeYaw(head, featureYawRad, FEATURE_FRACTION, renderView);
-		includePitch(
-			head,
-			toLocalPoint(pose, step.cue.featurePoint, localPoint),
-			FEATURE_FRACTION,
-			renderView,
-		);
+		toLocalPoint(pose, step.cue.featurePoint, localPoint);
+		includePitch(head, localPoint, FEATURE_FRACTION, renderView);
+		uncoverCabinMirror(head, localPoint, renderView);
 	};
 
 	/** Faces `actor`, a road user in world coordinates, from the car's `pose`. */

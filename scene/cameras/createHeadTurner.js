@@ -28,7 +28,10 @@ const findActor = (actors, actorType) => {
 /** Moves `head` by `fraction` of the way to `target`, and returns the largest remaining error. */
 const approachTarget = (head, target, fraction) => {
 	const turnRad = Math.abs(target.yawRad - head.yawRad);
-	const fieldScale = Math.min(1, target.fieldScale + turnRad / MAGNIFICATION_RANGE_RAD);
+	const fieldScale = Math.min(
+		Math.max(1, target.fieldScale),
+		target.fieldScale + turnRad / MAGNIFICATION_RANGE_RAD,
+	);
 	let maxError = 0;
 	for (let index = 0; index < POSE_FIELDS.length; index++) {
 		const field = POSE_FIELDS[index];

@@ -38,7 +38,7 @@ test("the start card opens a Demo, and Continue reopens the last Demo or drive a
 	await page.reload();
 	await getButton(page, "Continue: Parallel, right, three moves, Guided · Roomy spot").tap();
 	await waitForSimulator(page);
-	await expect(page.getByText("Guided · Spot 6.08 m")).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Guided · Spot 6.08 m" })).toBeVisible();
 });
 
 test("the Demo's last step leads to the fixes, and Home then suggests Guided", async ({ page }) => {

@@ -26,7 +26,7 @@ test("acceptance check 5: a custom car of 4200 × 1800 mm gets a tight spot of 5
 	await getButton(page, "Take the Wheel").tap();
 	await getButton(page, "Start driving").tap();
 
-	await expect(page.getByText("Guided · Spot 5.1 m")).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Guided" }).getByText("Spot 5.1 m")).toBeVisible();
 });
 
 test("acceptance check 6: a width of 2500 mm is rejected with the range", async ({ page }) => {

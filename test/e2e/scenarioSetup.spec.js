@@ -94,10 +94,10 @@ test("My spot runs in the Demo and the simulator, enters the history and unlocks
 	await getButton(page, "Save").tap();
 
 	await getButton(page, "Demo").tap();
-	await expect(page.getByText("Demo · Bay 2.95 m")).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Demo · Bay 2.95 m" })).toBeVisible();
 	await getButton(page, "Take the Wheel").tap();
 	await waitForSimulator(page);
-	await expect(page.getByText("Guided · Bay 2.95 m")).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Guided · Bay 2.95 m" })).toBeVisible();
 	await followCoach(page);
 	await finishAttempt(page);
 	await expect(getHeading(page, "Passed")).toBeVisible();

@@ -221,7 +221,8 @@ test("practice resumes with the stored attempt's car and is not recorded as the 
 		practice: { car, seat: DEFAULT_SEAT, resumePoint: { stepIndex: 2 } },
 	});
 
-	expect(screen.getByText(/^Practice · Spot 5.1\sm$/)).toBeOnTheScreen();
+	expect(screen.getByRole("heading", { name: /^Practice · Spot 5.1\sm$/ })).toBeOnTheScreen();
+	expect(screen.getByText(/^Spot 5.1\sm$/)).toHaveProp("numberOfLines", 1);
 	expect(screen.getByText(/^Step 3 of/)).toBeOnTheScreen();
 	expect(screen.getByRole("radio", { name: "R, reverse" })).toBeChecked();
 	expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "Full right" });

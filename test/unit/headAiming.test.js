@@ -1,10 +1,12 @@
 import { PerspectiveCamera, Vector3 } from "three";
+import { getBottom } from "../../components/driving/layout/rectangles";
 import { createHeadAimer } from "../../scene/cameras/createHeadAimer";
 import { createHeadTurner } from "../../scene/cameras/createHeadTurner";
 import { getDriverViewWithTilt, isMirrorTilted } from "../../scene/cameras/mirrorTilt";
 import { aimSeatCamera } from "../../scene/cameras/perspectiveCameras";
 import { createSceneView } from "../../scene/createSceneView";
 import { MIRROR_GAZES } from "../../simulation/body";
+import { getWindowMiddle } from "../../simulation/body/parts";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { sampleSegments } from "../../simulation/kinematics";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
@@ -12,19 +14,23 @@ import { getSampleScreenLayout, LANDSCAPE, PORTRAIT } from "./support/screenLayo
 
 const ORIGIN = { x: 0, y: 0, headingRad: 0 };
 
+const getRenderView = (lesson, windowSize, isGuided) => {
+	const { frames, sceneHeight, isLandscape } = getSampleScreenLayout(lesson, windowSize, isGuided);
+	return {
+		width: windowSize.width,
+		height: sceneHeight,
+		focus: frames.main,
+		hasSideInsets: isLandscape,
+	};
+};
+
 /**
  * Aims the head for the first frame after `directView(view)`. Returns a function that projects a
  * car-frame point to `{ x, y, offset }`, which are ±1 at the edges of the uncovered view.
  */
 const aimHead = (lesson, windowSize, state, directView, isGuided = true) => {
-	const { frames, sceneHeight, isLandscape } = getSampleScreenLayout(lesson, windowSize, isGuided);
-	const focus = frames.main;
-	const renderView = {
-		width: windowSize.width,
-		height: sceneHeight,
-		focus,
-		hasSideInsets: isLandscape,
-	};
+	const renderView = getRenderView(lesson, windowSize, isGuided);
+	const { focus } = renderView;
 	const driverView = getDriverViewWithTilt(lesson.layout, false);
 	const view = createSceneView();
 	directView(view);
@@ -110,6 +116,62 @@ describe.each([PORTRAIT, LANDSCAPE])("the head at $width x $height", (windowSize
 			expect((bottom.y - top.y) / 2).toBeGreaterThan(0.4);
 		},
 	);
+
+	test.each([
+		["shoulderR", "rearDoorR"],
+		["rearWindow", "rearWindow"],
+	])("fills 0.35 of the height with the window of the %s glance", (gaze, windowName) => {
+		const { body } = getDriverViewWithTilt(lesson.layout, false);
+		const glass = body.windows[windowName];
+		const project = aimHead(lesson, windowSize, {}, (view) => view.glanceAt(gaze), false);
+		const [bottom, top] = [glass.bottom, glass.top].map(({ z }) =>
+			project(getWindowMiddle(glass, z)),
+		);
+
+		expect((bottom.y - top.y) / 2).toBeGreaterThan(0.35);
+		expect(Math.max(bottom.offset, top.offset)).toBeLessThan(1);
+	});
+});
+
+test.each([PORTRAIT, LANDSCAPE, { width: 568, height: 320 }])(
+	"the head comes to rest after a turn at $width x $height",
+	(windowSize) => {
+		const lesson = createSampleLesson({ aid: "view360" });
+		const driverView = getDriverViewWithTilt(lesson.layout, false);
+		const turnHead = createHeadTurner(driverView, createHeadAimer(driverView, 0.75), false);
+		const renderView = getRenderView(lesson, windowSize, true);
+		const view = createSceneView();
+
+		for (const gaze of ["mirrorR", "shoulderR", "windshield"]) {
+			view.lookAtGaze(gaze);
+			const results = Array.from({ length: 120 }, () =>
+				turnHead(view.state, {}, renderView, 1 / 60),
+			);
+			expect(results.at(-1)).toBe(false);
+		}
+	},
+);
+
+test.each([
+	[8, 1, 0],
+	[8, -2, 0],
+	[6, -3, 0.6],
+	[30, -26, 1.2],
+])("no landscape inset covers the cabin's mirror beside a cue at (%d, %d, %d)", (x, y, z) => {
+	const lesson = createSampleLesson({ aid: "view360" });
+	const { frames } = getSampleScreenLayout(lesson, LANDSCAPE, true);
+	const { corners } = getDriverViewWithTilt(lesson.layout, false).mirrors.interior;
+	const cue = { featurePoint: { x, y, z } };
+	const step = { gear: "drive", gaze: "windshield", cue, triggerPose: ORIGIN };
+	const project = aimHead(lesson, LANDSCAPE, { renderPose: ORIGIN }, (view) => view.showStep(step));
+
+	for (const corner of Object.values(corners).map(project)) {
+		expect(Math.abs(corner.x)).toBeLessThan(1);
+		expect(frames.main.y + (frames.main.height * (1 + corner.y)) / 2).toBeGreaterThan(
+			getBottom(frames.interior),
+		);
+	}
+	expect(project(cue.featurePoint).offset).toBeLessThan(0.65);
 });
 
 test.each(["left", "right"])(

@@ -18,13 +18,15 @@ import {
 	MAX_CAPTION_WIDTH,
 	MIN_MAIN_HEIGHT,
 	SIGNAL_BUTTONS_LENGTH,
+	STATUS_HEIGHT,
 	TWO_LINE_STATUS_HEIGHT,
+	TWO_LINE_STATUS_WIDTH,
 } from "./sharedFrames";
 
-const STATUS_HEIGHT = 24;
 const STATUS_WIDTH = 156;
 const GEAR_INDICATOR_HEIGHT = 32;
 const MIN_INSET_HEIGHT = 64;
+const MIN_INTERIOR_HEIGHT = 36;
 const MIN_CAPTION_HEIGHT = 56;
 
 /**
@@ -75,18 +77,9 @@ const getSlotFrames = (insetNames, slot, side, gap) => {
 	return getInsetFrames(insetNames, { right, top: slot.y, height, gap });
 };
 
-/**
- * Puts the glances, or the Demo's status, above the wheel, and the status above the pedal. What finds
- * its slot taken by an inset goes in `topRow`.
- */
-const getStatusAndGlanceFrames = ({ freeLeftSlot, freeRightSlot, topRow }, { gap, isDemo }) => {
-	const fitStatus = (slot, width) => ({ ...slot, width, height: STATUS_HEIGHT });
-	if (isDemo)
-		return {
-			status: fitStatus(freeLeftSlot ?? topRow, Math.max(STATUS_WIDTH, freeLeftSlot?.width ?? 0)),
-		};
-
-	const glanceButtons = freeLeftSlot
+/** Puts the glances above the wheel, or in `topRow` when an inset has taken that slot. */
+const getGlanceFrame = (freeLeftSlot, topRow) =>
+	freeLeftSlot
 		? createRectangle(
 				freeLeftSlot.x,
 				getBottom(freeLeftSlot) - MIN_TOUCH_SIZE,
@@ -94,11 +87,29 @@ const getStatusAndGlanceFrames = ({ freeLeftSlot, freeRightSlot, topRow }, { gap
 				MIN_TOUCH_SIZE,
 			)
 		: { ...topRow, width: BUTTON_GROUP_LENGTH };
-	const x = freeLeftSlot ? topRow.x : getRight(glanceButtons) + gap;
-	const status = freeRightSlot
-		? { ...freeRightSlot, height: TWO_LINE_STATUS_HEIGHT }
-		: fitStatus({ ...topRow, x }, Math.min(STATUS_WIDTH, getRight(topRow) - x));
-	return { status, glanceButtons };
+
+/** Returns the frame in `topRow` of a status that fits neither the bar nor a column. */
+const getRowStatusFrame = (topRow, glanceButtons, gap) => {
+	const x = glanceButtons?.y === topRow.y ? getRight(glanceButtons) + gap : topRow.x;
+	return createRectangle(x, topRow.y, Math.min(STATUS_WIDTH, getRight(topRow) - x), STATUS_HEIGHT);
+};
+
+/** Returns the buttons of `bar` with the interior mirror between them, and the status if it fits. */
+const getBarFrames = (bar, options) => {
+	const { area, gap, isDemo, mirrorAspects } = options;
+	const buttons = getBarButtonFrames(bar, options);
+	const left = getRight(buttons.lookButton) + gap;
+	const right = isDemo ? getRight(bar) : buttons.finishButton.x - gap;
+	const statusX = right - TWO_LINE_STATUS_WIDTH;
+	const hasStatus = statusX - gap - left >= MIN_INTERIOR_HEIGHT * mirrorAspects.interior;
+	const interiorRight = hasStatus ? statusX - gap : right;
+	const mirrorRow = { ...bar, height: Math.max(2 * bar.height, 0.25 * area.height) };
+
+	return {
+		...buttons,
+		interior: getInteriorMirrorFrame(mirrorRow, left, interiorRight, mirrorAspects.interior),
+		...(hasStatus && { status: { ...bar, x: statusX, width: TWO_LINE_STATUS_WIDTH } }),
+	};
 };
 
 /**
@@ -131,19 +142,7 @@ export const getLandscapeLayout = (options) => {
 		mirrorR.x - gap,
 		area.y + MIN_TOUCH_SIZE,
 	);
-	const buttons = getBarButtonFrames(bar, options);
-	const buttonsWidth = getRight(buttons.lookButton) + gap - bar.x;
-	// An interior mirror that is taller than the bar leaves room for the status beside it.
-	const interiorMargin = Math.max(
-		buttonsWidth,
-		Math.min(STATUS_WIDTH + gap, (bar.width - bar.height * mirrorAspects.interior) / 2),
-	);
-	const interior = getInteriorMirrorFrame(
-		mirrorRow,
-		bar.x + interiorMargin,
-		getRight(bar) - interiorMargin,
-		mirrorAspects.interior,
-	);
+	const barFrames = getBarFrames(bar, options);
 
 	const insetTop = getBottom(mirrorR) + gap;
 	const rightEdge = Math.min(mirrorR.x, rightColumn.x);
@@ -159,21 +158,24 @@ export const getLandscapeLayout = (options) => {
 		...getSlotFrames(rightInsetNames, rightSlot, "right", gap),
 	};
 
-	const rowTop = Math.max(getBottom(bar), getBottom(interior)) + BUTTON_GAP;
+	const rowTop = Math.max(getBottom(bar), getBottom(barFrames.interior)) + BUTTON_GAP;
 	const columnRight = Math.max(getRight(mirrorL), getRight(wheelRow), area.x + STATUS_WIDTH);
-	const slotFrames = getStatusAndGlanceFrames(
-		{
-			freeLeftSlot: hasLeftInset ? null : leftSlot,
-			freeRightSlot: rightInsetNames.length > 0 ? null : rightSlot,
-			topRow: createRectangleFromEdges(
-				hasLeftInset ? bar.x : columnRight + gap,
-				rowTop,
-				rightEdge - gap,
-				rowTop + MIN_TOUCH_SIZE,
-			),
-		},
-		options,
+	const topRow = createRectangleFromEdges(
+		hasLeftInset ? bar.x : columnRight + gap,
+		rowTop,
+		rightEdge - gap,
+		rowTop + MIN_TOUCH_SIZE,
 	);
+	const glanceButtons = !options.isDemo && getGlanceFrame(!hasLeftInset && leftSlot, topRow);
+	const statusSlot = options.isDemo
+		? !hasLeftInset && { ...leftSlot, width: STATUS_WIDTH, height: STATUS_HEIGHT }
+		: rightInsetNames.length === 0 && { ...rightSlot, height: TWO_LINE_STATUS_HEIGHT };
+	const slotFrames = {
+		...(glanceButtons && { glanceButtons }),
+		...(!barFrames.status && {
+			status: statusSlot || getRowStatusFrame(topRow, glanceButtons, gap),
+		}),
+	};
 	const mainTop = Math.max(
 		rowTop,
 		...Object.values(slotFrames)
@@ -203,10 +205,9 @@ export const getLandscapeLayout = (options) => {
 		sceneHeight: options.windowHeight,
 		controlPanelTop: options.windowHeight,
 		frames: {
-			...buttons,
+			...barFrames,
 			...slotFrames,
 			mirrorL,
-			interior,
 			mirrorR,
 			main: createRectangleFromEdges(columnRight + gap, mainTop, rightEdge - gap, mainBottom),
 			...insetFrames,

@@ -19,6 +19,7 @@ import {
 	MIN_MAIN_HEIGHT,
 	SIGNAL_BUTTONS_LENGTH,
 	TWO_LINE_STATUS_HEIGHT,
+	TWO_LINE_STATUS_WIDTH,
 } from "./sharedFrames";
 
 const MIN_CAPTION_HEIGHT = 72;
@@ -127,7 +128,7 @@ export const getPortraitLayout = (options) => {
 		mirrorAspects.interior,
 	);
 	const status = isDemo
-		? middle
+		? { ...middle, x: getRight(middle) - TWO_LINE_STATUS_WIDTH, width: TWO_LINE_STATUS_WIDTH }
 		: { ...interior, y: getBottom(interior) + BUTTON_GAP, height: TWO_LINE_STATUS_HEIGHT };
 	const mainTop = Math.max(getBottom(mirrorL), getBottom(status)) + gap;
 

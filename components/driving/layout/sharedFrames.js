@@ -12,7 +12,9 @@ export const MAX_CAPTION_WIDTH = 680;
 export const INSET_ASPECTS = { topDown: 1.3, sensors: 0.7, camera: 1.5 };
 
 export const SIGNAL_BUTTONS_LENGTH = 2 * MIN_TOUCH_SIZE + BUTTON_GAP;
+export const STATUS_HEIGHT = 24;
 export const TWO_LINE_STATUS_HEIGHT = 34;
+export const TWO_LINE_STATUS_WIDTH = 104;
 
 const FINISH_BUTTON_WIDTH = 88;
 
