@@ -1,31 +1,42 @@
-import { useEffect, useEffectEvent } from "react";
-
-/** Each task runs in its own idle period, so that a touch waits for at most one of them. */
-const PRELOAD_TASKS = [
-	() => require("../scene/sceneGraphPool"),
-	() => require("./driving/AttemptView"),
-	(layout) => require("../scene/sceneGraphPool").preloadSceneGraph(layout),
-];
+import { useIsFocused } from "@react-navigation/native";
+import { use, useEffect, useEffectEvent } from "react";
+import { SceneHostContext } from "../scene/sceneHostContexts";
 
 /**
- * Loads the driving view and builds the scene of the first `lesson` that has a plan, while the user
- * reads the screen. A later lesson is built on Start, because each build would delay the next tap.
+ * Loads the driving view, and builds and compiles the scene of the first `lesson` that has a plan,
+ * while the user reads the screen. The meshes of a later lesson are built on Start, because each
+ * build would delay the next tap.
  */
 export const useScenePreload = (lesson) => {
-	const hasPlan = Boolean(lesson?.plan);
-	const runTask = useEffectEvent((task) => task(lesson.layout));
+	const { preloadScene } = use(SceneHostContext);
+	const isEnabled = useIsFocused() && Boolean(lesson?.plan);
+	const getLayout = useEffectEvent(() => lesson.layout);
 
 	useEffect(() => {
 		// Safari has no idle callbacks.
-		if (!hasPlan || !globalThis.requestIdleCallback) return undefined;
+		if (!isEnabled || !globalThis.requestIdleCallback) return undefined;
 		let callbackId;
+		let cancelPreload;
+		// Each task runs in its own idle period, so that a touch waits for at most one of them.
+		const tasks = [
+			() => require("../scene/sceneGraphPool"),
+			() => require("./sceneHost/HostCanvas"),
+			() => {
+				require("../scene/sceneGraphPool").preloadSceneGraph(getLayout());
+				cancelPreload = preloadScene(getLayout());
+			},
+			() => require("./driving/AttemptView"),
+		];
 		const scheduleTask = (index) => {
 			callbackId = requestIdleCallback(() => {
-				runTask(PRELOAD_TASKS[index]);
-				if (index + 1 < PRELOAD_TASKS.length) scheduleTask(index + 1);
+				tasks[index]();
+				if (index + 1 < tasks.length) scheduleTask(index + 1);
 			});
 		};
 		scheduleTask(0);
-		return () => cancelIdleCallback(callbackId);
-	}, [hasPlan]);
+		return () => {
+			cancelIdleCallback(callbackId);
+			cancelPreload?.();
+		};
+	}, [isEnabled, preloadScene]);
 };

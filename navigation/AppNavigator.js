@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useSelector } from "react-redux";
 import { SpeedCheckProvider } from "../components/inCar/SpeedCheckProvider";
+import { SceneHost } from "../components/sceneHost/SceneHost";
 import { TapGuardRoot } from "../components/tapGuard/TapGuardRoot";
 import { usePalette } from "../context/PaletteContext";
 import { DisclaimerScreen } from "../screens/DisclaimerScreen";
@@ -42,14 +43,32 @@ const SCREEN_LOADERS = {
 };
 
 // A drag on these screens steers or looks around, so it must not start the back gesture.
-const DRAG_SCREEN_NAMES = ["Simulator", "Demo", "ToyCar"];
+const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
+
+// SceneHost's canvas shows through these screens, and would not move with them in a transition.
+const DRIVING_SCREEN_OPTIONS = {
+	...DRAG_SCREEN_OPTIONS,
+	animation: "none",
+	contentStyle: { backgroundColor: "transparent" },
+};
+
+const OPTIONS_BY_SCREEN_NAME = {
+	Simulator: DRIVING_SCREEN_OPTIONS,
+	Demo: DRIVING_SCREEN_OPTIONS,
+	ToyCar: DRAG_SCREEN_OPTIONS,
+};
 
 // iOS 26 starts the back swipe anywhere on a screen by default, which takes the drags of a slider.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const renderLayout = ({ state, children }) => (
-	<TapGuardRoot contentKey={state.routes[state.index].key}>{children}</TapGuardRoot>
-);
+const renderLayout = ({ state, children }) => {
+	const { key, name } = state.routes[state.index];
+	return (
+		<TapGuardRoot contentKey={key}>
+			<SceneHost isEnabled={name !== "Home"}>{children}</SceneHost>
+		</TapGuardRoot>
+	);
+};
 
 export const AppNavigator = ({ initialState }) => {
 	const palette = usePalette();
@@ -60,18 +79,24 @@ export const AppNavigator = ({ initialState }) => {
 		<NavigationContainer
 			initialState={initialState}
 			documentTitle={{ enabled: false }}
-			theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.pageBackground } }}
+			theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: "transparent" } }}
 		>
 			<StatusBar style={palette.isDark ? "light" : "dark"} />
 			<SpeedCheckProvider>
-				<Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
+				<Stack.Navigator
+					layout={renderLayout}
+					screenOptions={{
+						...SCREEN_OPTIONS,
+						contentStyle: { backgroundColor: palette.pageBackground },
+					}}
+				>
 					{disclaimerAccepted ? (
 						Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
 							<Stack.Screen
 								key={name}
 								name={name}
 								getComponent={loadScreen}
-								options={{ gestureEnabled: !DRAG_SCREEN_NAMES.includes(name) }}
+								options={OPTIONS_BY_SCREEN_NAME[name]}
 							/>
 						))
 					) : (

@@ -1,26 +1,34 @@
-import { useFrame, useThree } from "@react-three/fiber";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
+import { useServices } from "../context/ServicesContext";
+import { useIsScreenActive } from "../hooks/useIsScreenActive";
 import { isAppActive } from "../utils/appState";
+import { setSceneViewport } from "./canvasOptions";
 
 /** The delta of a frame that follows a pause in drawing, however long the pause was. */
 const FIRST_DELTA_S = 1 / 60;
-/** A positive priority stops fiber from rendering its own scene. */
-const FRAME_PRIORITY = 1;
 
-/** Runs the frames of one GL context. SceneCanvas documents the props. */
+/**
+ * Draws a scene of `size` points on `surface`, on demand.
+ *
+ * - `createSceneRenderer(renderer)` runs once for each GL context and returns an object with
+ *   `dispose()`.
+ * - `drawFrame(sceneRenderer, size, deltaS)` draws, and returns true to get another frame.
+ * - `subscribe(requestFrame)` reports other reasons to draw, and returns the unsubscribe function.
+ *
+ * It belongs to the screen's React tree and not to fiber's, so that a closing screen releases the
+ * pooled scene graph before the next screen acquires it.
+ */
 export const FrameLoop = ({
+	surface,
+	size,
 	createSceneRenderer,
 	drawFrame,
 	subscribe,
-	size,
-	clock,
-	isActive,
 	onReady,
-	onContextLost,
 }) => {
-	const renderer = useThree((state) => state.gl);
-	const invalidate = useThree((state) => state.invalidate);
-	const sceneRendererRef = useRef(null);
+	const { renderer, invalidate, subscribeToFrames } = surface;
+	const { clock } = useServices();
+	const isActive = useIsScreenActive();
 	const previousTimeMsRef = useRef(null);
 	const isFrameRequestedRef = useRef(false);
 	const hasDrawnRef = useRef(false);
@@ -30,32 +38,9 @@ export const FrameLoop = ({
 		invalidate();
 	}, [invalidate]);
 
-	useEffect(() => {
-		const sceneRenderer = createSceneRenderer(renderer);
-		sceneRendererRef.current = sceneRenderer;
-		return () => {
-			sceneRendererRef.current = null;
-			sceneRenderer.dispose();
-		};
-	}, [createSceneRenderer, renderer]);
-
-	useEffect(() => {
-		renderer.domElement.addEventListener("webglcontextlost", onContextLost);
-		return () => renderer.domElement.removeEventListener("webglcontextlost", onContextLost);
-	}, [renderer, onContextLost]);
-
-	useEffect(() => subscribe?.(requestFrame), [subscribe, requestFrame]);
-
-	// A frame requested before the app left the foreground runs when it returns.
-	useEffect(() => {
-		previousTimeMsRef.current = null;
-	}, [isActive]);
-
-	useEffect(requestFrame, [requestFrame, createSceneRenderer, drawFrame, size, isActive]);
-
-	useFrame(() => {
+	const runFrame = useEffectEvent((sceneRenderer) => {
 		// `isActive` lags by one commit, and a GL query blocks for as long as iOS is inactive.
-		if (!sceneRendererRef.current || !isActive || !isAppActive()) return;
+		if (!isActive || !isAppActive()) return;
 
 		const timeMs = clock.getTimeMs();
 		const previousTimeMs = previousTimeMsRef.current;
@@ -65,7 +50,8 @@ export const FrameLoop = ({
 		const context = renderer.getContext();
 		context.flushEXP?.();
 		isFrameRequestedRef.current = false;
-		if (drawFrame(sceneRendererRef.current, size, deltaS)) requestFrame();
+		setSceneViewport(renderer, size);
+		if (drawFrame(sceneRenderer, size, deltaS)) requestFrame();
 		context.endFrameEXP?.();
 
 		previousTimeMsRef.current = isFrameRequestedRef.current ? timeMs : null;
@@ -73,7 +59,25 @@ export const FrameLoop = ({
 			hasDrawnRef.current = true;
 			onReady?.();
 		}
-	}, FRAME_PRIORITY);
+	});
+
+	useEffect(() => {
+		const sceneRenderer = createSceneRenderer(renderer);
+		const unsubscribe = subscribeToFrames(() => runFrame(sceneRenderer));
+		return () => {
+			unsubscribe();
+			sceneRenderer.dispose();
+		};
+	}, [createSceneRenderer, renderer, subscribeToFrames]);
+
+	useEffect(() => subscribe?.(requestFrame), [subscribe, requestFrame]);
+
+	// A frame requested before the app left the foreground runs when it returns.
+	useEffect(() => {
+		previousTimeMsRef.current = null;
+	}, [isActive]);
+
+	useEffect(requestFrame, [requestFrame, createSceneRenderer, drawFrame, size, isActive]);
 
 	return null;
 };

@@ -1,11 +1,12 @@
 import { PixelRatio, Platform } from "react-native";
-import { WebGLRenderer } from "three";
+import { Vector2, WebGLRenderer } from "three";
 import { SUPERSAMPLING_FACTOR } from "./passes/renderViews";
 
 /** About two pixels per point on a phone in landscape. */
 const MAX_PIXEL_COUNT = 1_400_000;
 
 const originalRenderMethods = new WeakMap();
+const canvasSize = new Vector2();
 
 /**
  * Returns the drawn pixels per device pixel, along one axis. Within MAX_PIXEL_COUNT, supersampling
@@ -16,27 +17,39 @@ const getResolutionScale = ({ width, height }) => {
 	return maxScale >= SUPERSAMPLING_FACTOR ? SUPERSAMPLING_FACTOR : Math.min(1, maxScale);
 };
 
-/** Creates the renderer of a Canvas of `size` from the `parameters` of fiber's `gl` factory. */
-export const createGlRenderer = (parameters, size) => {
-	const antialias = getResolutionScale(size) <= 1;
+/** Returns the "width" or "height" in the Canvas's own layout of a scene of `sceneSize` points. */
+const getLayoutLength = (sceneSize, dimension) =>
+	Math.floor(sceneSize[dimension] * getResolutionScale(sceneSize));
+
+/** Creates the renderer of a Canvas for `sceneSizes` from the `parameters` of fiber's `gl` factory. */
+export const createGlRenderer = (parameters, sceneSizes) => {
+	const antialias = sceneSizes.some((size) => getResolutionScale(size) <= 1);
 	const renderer = new WebGLRenderer({ ...parameters, antialias, alpha: false });
 	originalRenderMethods.set(renderer, renderer.render);
 	return renderer;
 };
 
 /** Fiber's native Canvas presents after every `render`, which would show each pass of a frame. */
-const restoreRenderMethod = ({ gl }) => {
-	gl.render = originalRenderMethods.get(gl);
+export const restoreRenderMethod = (renderer) => {
+	renderer.render = originalRenderMethods.get(renderer);
+};
+
+/** Selects the part of the Canvas that a scene of `sceneSize` points is drawn in. */
+export const setSceneViewport = (renderer, sceneSize) => {
+	const height = getLayoutLength(sceneSize, "height");
+	const bottom = renderer.getSize(canvasSize).height - height;
+	renderer.setViewport(0, bottom, getLayoutLength(sceneSize, "width"), height);
 };
 
 /**
- * Returns the props of a Canvas that covers `width` by `height` points. The native Canvas always
- * uses the device's pixel ratio, so another resolution takes a scaled layout and a transform.
+ * Returns the props of a Canvas that can hold any of `sceneSizes`, and whose viewport for `sceneSize`
+ * covers that many points. The native Canvas always uses the device's pixel ratio, so another
+ * resolution takes a scaled layout and a transform.
  */
-export const getCanvasProps = ({ width, height }) => {
-	const scale = getResolutionScale({ width, height });
-	const layoutWidth = Math.floor(width * scale);
-	const layoutHeight = Math.floor(height * scale);
+export const getCanvasProps = (sceneSize, sceneSizes) => {
+	const getMaxLength = (dimension) =>
+		Math.max(...sceneSizes.map((size) => getLayoutLength(size, dimension)));
+	const getScale = (dimension) => sceneSize[dimension] / getLayoutLength(sceneSize, dimension);
 
 	return {
 		frameloop: "demand",
@@ -44,15 +57,15 @@ export const getCanvasProps = ({ width, height }) => {
 		linear: true,
 		flat: true,
 		legacy: true,
-		onCreated: restoreRenderMethod,
 		style: {
 			position: "absolute",
-			left: (width - layoutWidth) / 2,
-			top: (height - layoutHeight) / 2,
-			width: layoutWidth,
-			height: layoutHeight,
+			left: 0,
+			top: 0,
+			width: getMaxLength("width"),
+			height: getMaxLength("height"),
 			pointerEvents: "none",
-			transform: `scaleX(${width / layoutWidth}) scaleY(${height / layoutHeight})`,
+			transformOrigin: "left top",
+			transform: `scaleX(${getScale("width")}) scaleY(${getScale("height")})`,
 		},
 		// Fiber's two Canvas components take different props.
 		...Platform.select({

@@ -99,5 +99,5 @@ export const createDrivingRenderer = (renderer, { layout, plan }, isMotionReduce
 		return isAnimating;
 	};
 
-	return { drawFrame, dispose };
+	return { scene: sceneGraph.scene, drawFrame, dispose };
 };

@@ -2,19 +2,21 @@ import { createSceneGraph } from "./createSceneGraph";
 
 /**
  * The one scene graph that no GL context draws. A rotation, a restart, the review and a retry each
- * need a new context for the same site, and building the meshes is most of that work.
+ * draw the same site again, and reuse its meshes.
  */
 let idleSceneGraph = null;
 
-/** Returns equal keys for layouts that differ only in what a seed varies. */
+/** Returns equal keys for layouts that differ only in what a seed varies, or in a road test's rules. */
 const getSiteKey = (layout) =>
 	JSON.stringify({
 		...layout,
 		scenario: Object.entries(layout.scenario)
-			.filter(([name]) => name !== "seed")
+			.filter(([name, value]) => name !== "seed" && value !== null)
 			.sort(),
 		obstacles: null,
 		startOffset: null,
+		ruleSet: undefined,
+		minSignalLeadS: undefined,
 	});
 
 /** Returns a scene graph of `layout`. It builds only the obstacles when the idle one has that site. */

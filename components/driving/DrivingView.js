@@ -64,7 +64,7 @@ export const DrivingView = ({
 
 	return (
 		<PaletteContext value={DRIVING_PALETTE}>
-			<View collapsable={false} style={styles.screen}>
+			<View collapsable={false} style={[styles.screen, hasFailed && styles.page]}>
 				<StatusBar style="light" />
 				{hasFailed && <ScreenHeader title={modeName} />}
 				<View collapsable={false} style={hasFailed ? styles.screen : { height: sceneHeight }}>
@@ -74,11 +74,11 @@ export const DrivingView = ({
 						<DrivingScene
 							simulation={simulation}
 							view={view}
+							height={sceneHeight}
 							viewports={viewports}
 							onFrame={drivingModel.notifyFrameListeners}
 							onReady={() => setSceneStatus("ready")}
 							onError={() => setSceneStatus("failed")}
-							style={StyleSheet.absoluteFill}
 						/>
 					)}
 					{sceneStatus === "ready" && (
@@ -88,6 +88,7 @@ export const DrivingView = ({
 						/>
 					)}
 				</View>
+				{!hasFailed && <View style={styles.page} />}
 				{sceneStatus === "loading" && (
 					<ActivityIndicator
 						size="large"
@@ -142,7 +143,9 @@ export const DrivingView = ({
 };
 
 const styles = StyleSheet.create({
-	screen: { flex: 1, overflow: "hidden", backgroundColor: DRIVING_PALETTE.pageBackground },
+	// The scene lies under the navigator, so a background here would hide it.
+	screen: { flex: 1, overflow: "hidden" },
+	page: { flex: 1, backgroundColor: DRIVING_PALETTE.pageBackground },
 	statusBarScrim: {
 		position: "absolute",
 		top: 0,

@@ -1,10 +1,10 @@
-import { Color, Vector2 } from "three";
+import { Color, Vector4 } from "three";
 import { MIRROR_GAZES } from "../../simulation/body";
 import { isMirrorTilted } from "../cameras/mirrorTilt";
 import { aimSurroundCamera, aimTopDownCamera } from "../cameras/overheadCameras";
 import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
-import { getLayerMask, RENDER_LAYERS } from "../renderLayers";
+import { getLayerMask } from "../renderLayers";
 import { getGroundZ } from "../world/ground";
 import { listWindowOutlines, updateBlindArea, updateWindowBand } from "./cabinOcclusion";
 
@@ -28,7 +28,7 @@ const PASS_MASKS = {
 	view360: getLayerMask("world", "ownExterior", "ownWheels", "guidelines"),
 };
 
-const screenSize = new Vector2();
+const viewport = new Vector4();
 
 const getInsetsMask = ({ hasInsets }) => (hasInsets ? INSETS_MASK : 0);
 
@@ -102,9 +102,9 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 		updateBlindArea(blindArea, driverView.body, head, maxGroundZ);
 		if (isOnScreen) {
 			updateWindowBand(windowBand, windowOutlines, cameras.seatWorld);
-			const { width, height } = renderer.getSize(screenSize);
+			const { y, width, height } = renderer.getViewport(viewport);
 			const { bottom, top } = windowBand;
-			renderer.setScissor(0, bottom * height, width, (top - bottom) * height);
+			renderer.setScissor(0, y + bottom * height, width, (top - bottom) * height);
 			renderer.setScissorTest(true);
 		}
 		drawLayers(cameras.seatWorld, PASS_MASKS.seatWorld);
@@ -144,25 +144,5 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 		drawLayers(cameras.topDown, INSETS_MASK);
 	};
 
-	/**
-	 * Draws every mesh once. Unlike `renderer.compile` alone, this also uploads the buffers and makes the
-	 * blocking queries of a program's first use, so none of that can stall a later frame.
-	 */
-	const precompileShaders = () => {
-		const hiddenMeshes = scene.getObjectsByProperty("visible", false);
-		for (const mesh of hiddenMeshes) mesh.visible = true;
-		renderer.setRenderTarget(null);
-		renderer.setScissor(0, 0, 1, 1);
-		renderer.setScissorTest(true);
-		// The driver links all programs in parallel, and prepares each layer while the next is issued.
-		renderer.compile(scene, cameras.topDown);
-		for (const layerName in RENDER_LAYERS) {
-			drawLayers(cameras.topDown, getLayerMask(layerName));
-			context.flush();
-		}
-		renderer.setScissorTest(false);
-		for (const mesh of hiddenMeshes) mesh.visible = false;
-	};
-
-	return { clearTarget, drawView, drawInsets, precompileShaders };
+	return { clearTarget, drawView, drawInsets };
 };

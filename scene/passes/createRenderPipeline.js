@@ -14,7 +14,6 @@ export const createRenderPipeline = (renderer, layout) => {
 	const insets = createViewAtlas(renderer, passes);
 	sceneGraph.carFrame.add(mirrors.glassMesh);
 	sceneGraph.scene.add(mirrors.insetMesh, insets.mesh);
-	passes.precompileShaders();
 
 	const dispose = () => {
 		sceneGraph.carFrame.remove(mirrors.glassMesh);

@@ -1,4 +1,4 @@
-import { Vector2 } from "three";
+import { Vector4 } from "three";
 
 export const SUPERSAMPLING_FACTOR = 1.5;
 
@@ -23,5 +23,5 @@ export const createRenderView = (name, { width, height }, options) => ({
 export const getPixelsPerPoint = (renderer, canvasSize) =>
 	Math.max(
 		SUPERSAMPLING_FACTOR,
-		renderer.getDrawingBufferSize(new Vector2()).width / canvasSize.width,
+		(renderer.getViewport(new Vector4()).width * renderer.getPixelRatio()) / canvasSize.width,
 	);

@@ -1,6 +1,10 @@
+import { PNG } from "pngjs";
 import { installGlProbe } from "../../scripts/bench/installGlProbe";
 import {
+	DRIVING_PARAMETERS,
+	finishAttempt,
 	holdThrottleFor,
+	moveOff,
 	openSimulator,
 	selectGear,
 	turnWheel,
@@ -69,7 +73,7 @@ test("the heaviest scenario draws at most 57 calls a frame, and nothing while hi
 	await expectNewFrame(page, () => setVisibility(page, "visible"));
 });
 
-test("the scene survives a lost context and a rotation, and releases its context on Finish", async ({
+test("the scene survives a lost context and a rotation, and releases its context on Home", async ({
 	page,
 }) => {
 	const expectNewContext = async (performAction) => {
@@ -92,6 +96,50 @@ test("the scene survives a lost context and a rotation, and releases its context
 
 	await getButton(page, "Finish").tap();
 	await expect.poll(async () => (await getGlProbe(page)).liveResourceCounts).toEqual([]);
+});
+
+test.describe(() => {
+	// In portrait, the Demo and the Simulator have scenes of different heights.
+	test.use({ viewport: { width: 320, height: 568 } });
+
+	/** A cover or an opaque screen over the canvas would leave one color in the middle of the view. */
+	const expectVisibleScene = async (page) => {
+		const clip = { x: 100, y: 180, width: 120, height: 40 };
+		const { data } = PNG.sync.read(await page.screenshot({ clip }));
+		expect(new Set(new Uint32Array(new Uint8Array(data).buffer)).size).toBeGreaterThan(50);
+	};
+
+	test("the Demo, Take the Wheel and Retry share one context and its programs", async ({
+		page,
+	}) => {
+		await openApp(page, {
+			...DRIVING_PARAMETERS,
+			seed: "unlocked",
+			screen: "ScenarioSetup",
+			params: { ...DEFAULT_SCENARIO, level: "test" },
+		});
+		await expect.poll(async () => (await getGlProbe(page)).programLinkCount).toBeGreaterThan(0);
+		expect((await getGlProbe(page)).frames).toEqual([]);
+
+		await getButton(page, "Demo").tap();
+		await getButton(page, "Take the Wheel").waitFor();
+		await expectVisibleScene(page);
+		const { programLinkCount } = await getGlProbe(page);
+
+		await getButton(page, "Take the Wheel").tap();
+		await moveOff(page);
+		await finishAttempt(page);
+		await getButton(page, "Retry").waitFor();
+		expect(await countDrawnFrames(page)).toBe(0);
+
+		await getButton(page, "Retry").tap();
+		await waitForSimulator(page);
+		await expectVisibleScene(page);
+		expect(await getGlProbe(page)).toMatchObject({
+			programLinkCount,
+			liveResourceCounts: [expect.any(Number)],
+		});
+	});
 });
 
 test.describe(() => {

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { getScreenLayout } from "../../components/driving/layout/getScreenLayout";
+import { listSceneSizes } from "../../components/driving/layout/listSceneSizes";
 import { getBottom, getRight } from "../../components/driving/layout/rectangles";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 
@@ -65,6 +66,9 @@ test("getScreenLayout keeps all frames disjoint and inside the safe area of any 
 			);
 			expect([...findOverlappingPairs(frames), ...invalidFrames]).toEqual([]);
 			expect(sceneHeight).toBeGreaterThanOrEqual(controlPanelTop);
+			// The Demo always has a caption.
+			if (options.isDemo && !options.hasCaption) return;
+			expect(listSceneSizes(options)).toContainEqual({ width, height: sceneHeight });
 		}),
 		{ seed: 1, numRuns: 2000 },
 	);

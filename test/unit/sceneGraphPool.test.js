@@ -2,6 +2,7 @@ import { DEFAULT_CAR } from "../../catalog/cars";
 import { createSceneGraph } from "../../scene/createSceneGraph";
 import { acquireSceneGraph, releaseSceneGraph } from "../../scene/sceneGraphPool";
 import { buildScenarioLayout, MANEUVERS } from "../../simulation";
+import { omitRoadTestRules } from "../../simulation/roadTests";
 import { CORNER_CARS, createScenario } from "./support/cases";
 
 const FAMILY_MANEUVER_IDS = [...new Map(MANEUVERS.map(({ family, id }) => [family, id])).values()];
@@ -45,6 +46,12 @@ test.each([
 ])("another %s gets a new scene", (_, layout) => {
 	const { scene } = acquireAndRelease(createLayout());
 	expect(acquireAndRelease(layout).scene.id).not.toBe(scene.id);
+});
+
+test("a road test's preloaded scene also serves its practice without the rules", () => {
+	const { scene } = acquireAndRelease(createLayout({ roadTestId: "de", testCenter: null }));
+	const { layout } = omitRoadTestRules({ layout: createLayout({ roadTestId: "de" }) });
+	expect(acquireAndRelease(layout).scene.id).toBe(scene.id);
 });
 
 test("a scene graph in use is not handed out again", () => {

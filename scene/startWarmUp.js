@@ -1,0 +1,45 @@
+import { DRIVING_PALETTE } from "../theme/driving";
+import { isAppActive } from "../utils/appState";
+import { createRenderPipeline } from "./passes/createRenderPipeline";
+
+/** The time between two steps, in which the driver links a program and the app handles touches. */
+const STEP_INTERVAL_MS = 16;
+
+const cacheProgramsOfLayout = ({ renderer, programCache }, layout) => {
+	const { sceneGraph, dispose } = createRenderPipeline(renderer, layout);
+	programCache.setScene(sceneGraph.scene);
+	dispose();
+};
+
+/**
+ * Prepares the covered `surface` for the next lesson: erases the last frame, and compiles one program
+ * in each step. They are the programs of `layout`, or without it those of the last scene. Returns the
+ * function that stops it.
+ */
+export const startWarmUp = (surface, layout) => {
+	const { renderer, programCache } = surface;
+	const context = renderer.getContext();
+	let timeoutId;
+
+	const scheduleStep = (runStep) => {
+		timeoutId = setTimeout(() => {
+			// A GL query blocks for as long as iOS is inactive.
+			if (isAppActive()) runStep();
+		}, STEP_INTERVAL_MS);
+	};
+
+	const compileNextProgram = () => {
+		if (programCache.compileNext(renderer)) scheduleStep(compileNextProgram);
+		renderer.setClearColor(DRIVING_PALETTE.pageBackground);
+		renderer.clear(true, true, false);
+		context.flush();
+		// This is the only call that sends expo-gl's queue to the GL thread without waiting for it.
+		context.endFrameEXP?.();
+	};
+
+	scheduleStep(() => {
+		if (layout) cacheProgramsOfLayout(surface, layout);
+		compileNextProgram();
+	});
+	return () => clearTimeout(timeoutId);
+};
