@@ -4,14 +4,10 @@ import { IconTile } from "./IconTile";
 import { Panel } from "./Panel";
 
 /** A pressable cell of TileGrid with an icon above its label. */
-export const MenuTile = ({ icon, label, maxFontSizeMultiplier = 2, style, ...panelProps }) => (
+export const MenuTile = ({ icon, label, style, ...panelProps }) => (
 	<Panel aria-label={label} style={[styles.tile, style]} {...panelProps}>
 		<IconTile icon={icon} />
-		<AppText
-			variant="secondaryStrong"
-			maxFontSizeMultiplier={maxFontSizeMultiplier}
-			style={styles.label}
-		>
+		<AppText variant="secondaryStrong" maxFontSizeMultiplier={1.2} style={styles.label}>
 			{label}
 		</AppText>
 	</Panel>

@@ -31,7 +31,6 @@ export const WheelQuestion = ({ step, onAnswer }) => {
 						key={wheel}
 						icon={WHEEL_ICONS[wheel]}
 						label={t(`lesson.wheel.${wheel}`)}
-						maxFontSizeMultiplier={1.2}
 						onPress={() => onAnswer(wheel)}
 					/>
 				))}

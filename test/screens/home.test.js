@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { Dimensions, ScrollView } from "react-native";
 import { DEFAULT_SCENARIO } from "../../simulation";
 import { finishAttempt } from "../../store/attemptThunks";
 import { lessonOpened } from "../../store/profileSlice";
@@ -69,4 +70,18 @@ test("Progress shows the readiness of each variant and road test that has a resu
 	expect(roadTestCard).toHaveTextContent(/^Road test · Germany.*Ready.*4 of your last 4 Tests/);
 	expect(variantCard).toHaveTextContent(/^Parallel, right, three moves1 of 4/);
 	expect(screen.getByText(/This is readiness in the simulator/)).toBeOnTheScreen();
+});
+
+test.each([
+	[320, 568],
+	[844, 390],
+])("Home keeps its entries outside the scrolling content at %i × %i", async (width, height) => {
+	await renderHome([{ level: "guided" }]);
+	act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+	const content = within(screen.UNSAFE_getByType(ScrollView));
+
+	for (const name of ["Road test", "My Car", "In-car", "My Cues", "Progress", "Settings"]) {
+		expect(getButton(name)).toBeOnTheScreen();
+		expect(content.queryByRole("button", { name })).toBeNull();
+	}
 });
