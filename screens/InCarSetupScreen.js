@@ -7,9 +7,9 @@ import { AppText } from "../components/AppText";
 import { ChoiceCard } from "../components/ChoiceCard";
 import { InCarSpotPicker } from "../components/inCar/InCarSpotPicker";
 import { SafetyCheckbox } from "../components/inCar/SafetyCheckbox";
-import { VoiceSettings } from "../components/inCar/VoiceSettings";
+import { VoiceRow } from "../components/inCar/VoiceRow";
+import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
-import { Section } from "../components/Section";
 import { RadioSection } from "../components/setup/RadioSection";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { useBasicScenario } from "../hooks/useBasicScenario";
@@ -77,6 +77,7 @@ export const InCarSetupScreen = ({ navigation }) => {
 				</>
 			}
 		>
+			<InCarSpotPicker scenario={scenario} hasSpotChoice={hasSpotChoice} onChange={saveChoices} />
 			<RadioSection title={t("inCar.activity.title")} columnCount={isWide ? 2 : 1}>
 				{Object.entries(ACTIVITY_ICONS).map(([name, icon]) => (
 					<ChoiceCard
@@ -90,10 +91,9 @@ export const InCarSetupScreen = ({ navigation }) => {
 					/>
 				))}
 			</RadioSection>
-			<InCarSpotPicker scenario={scenario} hasSpotChoice={hasSpotChoice} onChange={saveChoices} />
-			<Section title={t("settings.section.voice")}>
-				<VoiceSettings />
-			</Section>
+			<RowGroup>
+				<VoiceRow />
+			</RowGroup>
 			<AppText variant="secondary">{t("inCar.speedCheck")}</AppText>
 		</ScreenLayout>
 	);

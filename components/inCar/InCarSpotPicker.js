@@ -3,17 +3,21 @@ import { useLessonNames } from "../../hooks/useLessonNames";
 import { FAMILIES, getManeuver } from "../../simulation/maneuvers";
 import { getFirstVariant } from "../../utils/variants";
 import { ChoiceChips } from "../ChoiceChips";
-import { Section } from "../Section";
+import { CollapsibleSection } from "../CollapsibleSection";
 import { MySpotPicker } from "../setup/MySpotPicker";
 import { SpotSizePicker } from "../setup/SpotSizePicker";
 import { VariantPicker } from "../setup/VariantPicker";
 
-/** Chooses the maneuver and the spot of `scenario`. `onChange` gets the changed fields of `inCarChoices`. */
+/**
+ * A row that names the maneuver and the spot of `scenario`, and expands to choose them. `onChange` gets
+ * the changed fields of `inCarChoices`.
+ */
 export const InCarSpotPicker = ({ scenario, hasSpotChoice, onChange }) => {
 	const { t } = useTranslation();
-	const { getFamilyName } = useLessonNames();
+	const { getFamilyName, getVariantName, getSpotName } = useLessonNames();
 	const { maneuverId, spotSize, customSpot } = scenario;
 	const maneuver = getManeuver(maneuverId);
+	const names = [getVariantName(maneuverId), hasSpotChoice && getSpotName(scenario)];
 
 	const handleFamilyChange = (family) => {
 		if (family === maneuver.family) return;
@@ -25,15 +29,17 @@ export const InCarSpotPicker = ({ scenario, hasSpotChoice, onChange }) => {
 	};
 
 	return (
-		<>
-			<Section title={t("inCar.maneuver")}>
-				<ChoiceChips
-					label={t("inCar.maneuver")}
-					options={FAMILIES.map((family) => ({ value: family, label: getFamilyName(family) }))}
-					value={maneuver.family}
-					onChange={handleFamilyChange}
-				/>
-			</Section>
+		<CollapsibleSection
+			icon="car-outline"
+			title={t("inCar.maneuver")}
+			description={names.filter(Boolean).join("\n")}
+		>
+			<ChoiceChips
+				label={t("inCar.maneuver")}
+				options={FAMILIES.map((family) => ({ value: family, label: getFamilyName(family) }))}
+				value={maneuver.family}
+				onChange={handleFamilyChange}
+			/>
 			<VariantPicker maneuverId={maneuverId} onChange={(id) => onChange({ maneuverId: id })} />
 			{hasSpotChoice && (
 				<>
@@ -48,6 +54,6 @@ export const InCarSpotPicker = ({ scenario, hasSpotChoice, onChange }) => {
 					/>
 				</>
 			)}
-		</>
+		</CollapsibleSection>
 	);
 };

@@ -6,9 +6,8 @@ import { selectProfile } from "../../store/selectors";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
-import { ModalPanel } from "../ModalPanel";
 import { SpringPressable } from "../SpringPressable";
-import { VoiceSettings } from "./VoiceSettings";
+import { VoiceSettingsSheet } from "./VoiceSettingsSheet";
 
 const LISTENING_LINE = { icon: "mic", color: "successColor", textKey: "inCar.listening" };
 const COACH_OFF_LINE = {
@@ -58,15 +57,7 @@ export const VoiceStatus = ({ copilot, isLast }) => {
 				</View>
 				<Icon name="options-outline" size={22} color="actionText" />
 			</SpringPressable>
-			{isSheetOpen && (
-				<ModalPanel
-					title={t("inCar.voice.open")}
-					placement="bottom"
-					onClose={() => setIsSheetOpen(false)}
-				>
-					<VoiceSettings />
-				</ModalPanel>
-			)}
+			{isSheetOpen && <VoiceSettingsSheet onClose={() => setIsSheetOpen(false)} />}
 		</>
 	);
 };

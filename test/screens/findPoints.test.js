@@ -12,6 +12,7 @@ const STREET_SPOT = { id: "street", name: "Outside the bakery", lengthMm: 5300 }
 
 const startActivity = async (activityName, profile) => {
 	const services = await renderScreen({ screen: "InCarSetup", profile });
+	await pressAndFlush(/^Maneuver,/);
 	await pressAndFlush(activityName);
 	expect(screen.getByLabelText("Start")).toBeDisabled();
 	await pressAndFlush(/My car is parked/);
@@ -107,6 +108,7 @@ test("a saved spot that the car does not fit cannot be started", async () => {
 	expect(await screen.findByText(/too (small|short)/)).toBeOnTheScreen();
 	expect(screen.getByLabelText("Start")).toBeDisabled();
 
+	await pressAndFlush(/^Maneuver,/);
 	await pressAndFlush("Angled");
 	expect(screen.getByLabelText("Start")).toBeEnabled();
 });

@@ -28,6 +28,18 @@ describe("In-car mode", () => {
 		expect(screen.getByLabelText("Start")).toBeDisabled();
 	});
 
+	test("folds the maneuver and the voice switches into one row each", async () => {
+		await renderScreen({ screen: "InCarSetup" });
+		expect(screen.getAllByRole("radio")).toHaveLength(4);
+		expect(screen.queryByRole("switch")).toBeNull();
+
+		await pressAndFlush("Voice, Voice commands are off");
+		await runInAct(() => fireEvent(screen.getByLabelText("Voice commands"), "valueChange", true));
+		await pressAndFlush("Close");
+
+		expect(screen.getByText("Voice commands are on")).toBeOnTheScreen();
+	});
+
 	test("shows and speaks the lesson's steps for the active car and seat", async () => {
 		const seat = { ...DEFAULT_SEAT, wheelSide: "right", positionStep: 2 };
 		const services = await renderCards({ seat, language: "de" }, { spotSize: "tight" });
@@ -93,7 +105,7 @@ describe("In-car mode", () => {
 
 	test("remembers the maneuver and the spot size after a restart, but not the checkbox", async () => {
 		const services = await renderScreen({ screen: "InCarSetup" });
-		for (const label of [/^Angled/, /^Left/, /^Tight/, /My car is parked/])
+		for (const label of [/^Maneuver,/, /^Angled/, /^Left/, /^Tight/, /My car is parked/])
 			await pressAndFlush(label);
 		await waitFor(async () =>
 			expect((await readStoredState(services)).profile.inCarChoices).toEqual({
@@ -104,6 +116,7 @@ describe("In-car mode", () => {
 		screen.unmount();
 		await renderScreen({ screen: "InCarSetup", services });
 
+		await pressAndFlush(/^Maneuver, Angled, left\sTight spot$/);
 		for (const name of [/^Angled/, /^Left/, /^Tight/])
 			expect(screen.getByRole("radio", { name })).toBeChecked();
 		expect(screen.getByRole("checkbox")).not.toBeChecked();
