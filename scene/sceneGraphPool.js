@@ -6,18 +6,24 @@ import { createSceneGraph } from "./createSceneGraph";
  */
 let idleSceneGraph = null;
 
-/** Returns equal keys for layouts that differ only in what a seed varies, or in a road test's rules. */
-const getSiteKey = (layout) =>
-	JSON.stringify({
-		...layout,
-		scenario: Object.entries(layout.scenario)
-			.filter(([name, value]) => name !== "seed" && value !== null)
-			.sort(),
-		obstacles: null,
-		startOffset: null,
-		ruleSet: undefined,
-		minSignalLeadS: undefined,
-	});
+/** What a seed varies, and what only the planner and the examiner read. */
+const IGNORED_FIELD_NAMES = [
+	"seed",
+	"obstacles",
+	"startOffset",
+	"referenceSites",
+	"ruleSet",
+	"minSignalLeadS",
+];
+
+/** A stored layout has its fields in another order, and null for some that were absent. */
+const normalizeFields = (_, value) => {
+	if (!value || typeof value !== "object") return value ?? undefined;
+	const names = Object.keys(value).filter((name) => !IGNORED_FIELD_NAMES.includes(name));
+	return Object.fromEntries(names.sort().map((name) => [name, value[name]]));
+};
+
+const getSiteKey = (layout) => JSON.stringify(layout, normalizeFields);
 
 /** Returns a scene graph of `layout`. It builds only the obstacles when the idle one has that site. */
 export const acquireSceneGraph = (layout) => {

@@ -1,8 +1,10 @@
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createSceneGraph } from "../../scene/createSceneGraph";
 import { acquireSceneGraph, releaseSceneGraph } from "../../scene/sceneGraphPool";
-import { buildScenarioLayout, MANEUVERS } from "../../simulation";
+import { buildScenarioLayout, createLesson, MANEUVERS } from "../../simulation";
+import { createAttemptSimulation } from "../../simulation/attempt";
 import { omitRoadTestRules } from "../../simulation/roadTests";
+import { parseRecord, serializeRecord } from "../../store/storage/records";
 import { CORNER_CARS, createScenario } from "./support/cases";
 
 const FAMILY_MANEUVER_IDS = [...new Map(MANEUVERS.map(({ family, id }) => [family, id])).values()];
@@ -51,6 +53,23 @@ test.each([
 test("a road test's preloaded scene also serves its practice without the rules", () => {
 	const { scene } = acquireAndRelease(createLayout({ roadTestId: "de", testCenter: null }));
 	const { layout } = omitRoadTestRules({ layout: createLayout({ roadTestId: "de" }) });
+	expect(acquireAndRelease(layout).scene.id).toBe(scene.id);
+});
+
+test.each([
+	...FAMILY_MANEUVER_IDS.map((maneuverId) => ({ maneuverId })),
+	{ maneuverId: "perpendicular-right-reverse", setting: "garage" },
+	{ obstacle: "traffic", night: true, rain: true },
+	{ customSpot: { id: "spot-1", name: "Home", lengthMm: 6000, frontEnd: "car", rearEnd: "car" } },
+	{ roadTestId: "de" },
+	{ roadTestId: "cones" },
+])("the review of a stored attempt keeps the scene of %j", (choices) => {
+	const lesson = createLesson(createScenario({ ...choices, seed: 5 }), DEFAULT_CAR);
+	const result = createAttemptSimulation({ lesson, level: "test" }).finish();
+	const attempt = { ...result, id: "attempt-1", startedAt: new Date(0).toISOString(), sequence: 0 };
+	const { layout } = parseRecord("attempt", serializeRecord(attempt)).fields;
+
+	const { scene } = acquireAndRelease(lesson.layout);
 	expect(acquireAndRelease(layout).scene.id).toBe(scene.id);
 });
 
