@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ROAD_TEST_ICON } from "../../theme/lessonIcons";
-import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { SpringPressable } from "../SpringPressable";
@@ -52,6 +51,6 @@ export const ShortcutBar = ({ style }) => {
 
 const styles = StyleSheet.create({
 	bar: { flexDirection: "row" },
-	shortcut: { flex: 1, minWidth: MIN_TOUCH_SIZE, alignItems: "center", gap: 3 },
+	shortcut: { flex: 1, alignItems: "center", gap: 3 },
 	label: { maxWidth: "100%", fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
 });
