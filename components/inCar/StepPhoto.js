@@ -37,5 +37,5 @@ export const StepPhoto = ({ photo, mismatch, spot, style }) => {
 const styles = StyleSheet.create({
 	panel: { gap: 4, padding: 5, boxShadow: "none" },
 	image: { flexGrow: 1, minHeight: 24 },
-	title: { paddingHorizontal: 6 },
+	title: { paddingHorizontal: 3 },
 });

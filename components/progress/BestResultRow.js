@@ -9,18 +9,24 @@ import { DisclosureIcon } from "../DisclosureIcon";
 import { Icon } from "../Icon";
 import { SpringPressable } from "../SpringPressable";
 
-/** The best attempt of one level or road test, and how many of its last five attempts passed. */
-export const BestResultRow = ({ progress: { bestSummary, recentResults }, onOpen }) => {
+/**
+ * The best attempt of one level or road test, and how many of its last five attempts passed. With
+ * `isBrief`, it omits that count and the lesson's name, which its card already shows.
+ */
+export const BestResultRow = ({ progress: { bestSummary, recentResults }, isBrief, onOpen }) => {
 	const { t } = useTranslation();
-	const title = useLessonNames().getLessonSummary(bestSummary.scenario, bestSummary.level);
+	const { getLessonSummary } = useLessonNames();
+	const title = isBrief
+		? t("progress.bestResult")
+		: getLessonSummary(bestSummary.scenario, bestSummary.level);
 	const { outcome, measures } = useResultText(bestSummary);
 	const { attemptCount, passedCount } = countRecentPasses(recentResults);
-	const recentText = t("progress.recentPasses", { count: attemptCount, passedCount });
+	const recentText = !isBrief && t("progress.recentPasses", { count: attemptCount, passedCount });
 	const color = bestSummary.passed ? "successColor" : "errorColor";
 
 	return (
 		<SpringPressable
-			aria-label={[title, outcome, measures, recentText].join(", ")}
+			aria-label={[title, outcome, measures, recentText].filter(Boolean).join(", ")}
 			onPress={() => onOpen(bestSummary.id)}
 			style={styles.row}
 		>
@@ -37,7 +43,7 @@ export const BestResultRow = ({ progress: { bestSummary, recentResults }, onOpen
 					</AppText>
 				</AppText>
 				<AppText variant="secondary">{measures}</AppText>
-				<AppText variant="secondary">{recentText}</AppText>
+				{recentText && <AppText variant="secondary">{recentText}</AppText>}
 			</View>
 			<DisclosureIcon />
 		</SpringPressable>

@@ -34,7 +34,7 @@ export const Readiness = ({ onOpen }) => {
 						mistake={mistake}
 					>
 						{roadTestId && (
-							<BestResultRow progress={roadTestProgress[roadTestId]} onOpen={onOpen} />
+							<BestResultRow isBrief progress={roadTestProgress[roadTestId]} onOpen={onOpen} />
 						)}
 					</ReadinessCard>
 				))}

@@ -19,3 +19,12 @@ test.each([
 	expect(countLanguageIcons()).toBe(0);
 	expect(screen.getByRole("button", { name: /^Language/ })).toBeOnTheScreen();
 });
+
+test("large text breaks a long German word at its joint, and its label stays whole", async () => {
+	Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+	await renderApp({ screen: "Settings", profile: { language: "de" } });
+	const text = screen.getByText("Sicherheits\u00adhinweis");
+
+	expect(text).toHaveProp("accessibilityLabel", "Sicherheitshinweis");
+	expect(text).toHaveProp("android_hyphenationFrequency", "normal");
+});

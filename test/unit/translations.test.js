@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { DEFAULT_LANGUAGE, LANGUAGES } from "../../locales";
+import { createHyphenator } from "../../utils/hyphenation";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const SOURCE_DIRECTORIES = [
@@ -75,6 +76,14 @@ describe.each(Object.entries(LANGUAGES))("%s", (language, { translation }) => {
 			.map(([key]) => key);
 
 		expect(countKeys.filter((key) => !PLURAL_SUFFIX.test(key) && !isInvariant(key))).toEqual([]);
+	});
+
+	test("has a hyphenation prefix for every word that overflows a line of the largest text", () => {
+		const hyphenateText = createHyphenator(translation.common.hyphenationPrefixes.split(", "));
+		const findLongWords = ([, text]) =>
+			hyphenateText(text.replace(/{{[^{}]+}}|\$t\([^)]*\)/g, "")).match(/\p{L}{16,}/gu) ?? [];
+
+		expect(strings.flatMap(findLongWords)).toEqual([]);
 	});
 
 	test("has no empty string and no malformed placeholder", () => {

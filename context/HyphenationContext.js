@@ -1,0 +1,18 @@
+import { createContext, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowClass } from "../hooks/useWindowClass";
+import { createHyphenator } from "../utils/hyphenation";
+
+/** The function that hyphenates a text in the user's language; null unless large text needs it. */
+export const HyphenationContext = createContext(null);
+
+export const HyphenationProvider = ({ children }) => {
+	const { t } = useTranslation();
+	const { isNarrow } = useWindowClass();
+	const hyphenateText = useMemo(
+		() => (isNarrow ? createHyphenator(t("common.hyphenationPrefixes").split(", ")) : null),
+		[isNarrow, t],
+	);
+
+	return <HyphenationContext value={hyphenateText}>{children}</HyphenationContext>;
+};
