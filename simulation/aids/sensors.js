@@ -1,6 +1,7 @@
 import { normalizeAngle, toRadians } from "../geometry/angles";
 import {
-	areBoxesNear,
+	areBoundsNear,
+	getBoxBounds,
 	getBoxClearanceM,
 	getInnerHalfLengthM,
 	getInnerHalfWidthM,
@@ -58,10 +59,14 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 		...createBumperSensors("reverse", -1, readings.rear),
 	];
 	const isFitted = hasAid(scenario, "beeps");
-	const boxes = [...obstacles, ...movingBodies];
+	const createTarget = (box) => ({ box, bounds: getBoxBounds(box) });
+	const movingTargets = movingBodies.map(createTarget);
+	const targets = [...obstacles.map(createTarget), ...movingTargets];
 	const highCurbs = curbs.filter(({ isHigh }) => isHigh);
-	const nearBoxes = [];
+	const nearTargets = [];
 	const carBox = {};
+	const carBounds = {};
+	const sensorBounds = {};
 	const origin = { x: 0, y: 0, z: 0 };
 	const localOrigin = { x: 0, y: 0, z: 0 };
 	const flankPoint = { x: 0, y: 0, z: 0 };
@@ -80,16 +85,22 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 		const halfWidthM = getInnerHalfWidthM(box);
 		const deltaX = clamp(x, -halfLengthM, halfLengthM) - x;
 		const deltaY = clamp(y, -halfWidthM, halfWidthM) - y;
-		const bearingRad = box.headingRad + Math.atan2(deltaY, deltaX);
-		return getEchoM(axisRad, bearingRad, Math.hypot(deltaX, deltaY) - box.cornerRadiusM);
+		const rangeM = Math.sqrt(deltaX * deltaX + deltaY * deltaY) - box.cornerRadiusM;
+		return getEchoM(axisRad, box.headingRad + Math.atan2(deltaY, deltaX), rangeM);
 	};
 
 	const measureDistanceM = (sensor) => {
 		const axisRad = carBox.headingRad + sensor.axisRad;
 		toWorldPoint(carBox, sensor, origin);
+		sensorBounds.minX = sensorBounds.maxX = origin.x;
+		sensorBounds.minY = sensorBounds.maxY = origin.y;
 		let distanceM = Infinity;
-		for (let index = 0; index < nearBoxes.length; index++) {
-			distanceM = Math.min(distanceM, getBoxEchoM(axisRad, nearBoxes[index]));
+		let maxGapM = SENSOR_RANGE_M;
+		for (let index = 0; index < nearTargets.length; index++) {
+			const { box, bounds } = nearTargets[index];
+			if (!areBoundsNear(sensorBounds, bounds, maxGapM + vehicle.cornerRadiusM)) continue;
+			const echoM = getBoxEchoM(axisRad, box);
+			if (echoM < distanceM) distanceM = maxGapM = echoM;
 		}
 		for (let index = 0; index < highCurbs.length; index++) {
 			const { y, roadSign } = highCurbs[index];
@@ -110,8 +121,10 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 	};
 
 	const measureFlanks = () => {
-		for (let index = 0; index < nearBoxes.length; index++) {
-			recordFlankGap(getBoxClearanceM(carBox, nearBoxes[index], flankPoint));
+		for (let index = 0; index < nearTargets.length; index++) {
+			const { box, bounds } = nearTargets[index];
+			if (areBoundsNear(carBounds, bounds, FLANK_RANGE_M))
+				recordFlankGap(getBoxClearanceM(carBox, box, flankPoint));
 		}
 		for (let curbIndex = 0; curbIndex < highCurbs.length; curbIndex++) {
 			const { y, roadSign } = highCurbs[curbIndex];
@@ -122,15 +135,22 @@ export const createSensors = ({ scenario, vehicle, obstacles, curbs }, movingBod
 		}
 	};
 
-	const collectIfNear = (box) => {
-		if (box.isActive !== false && areBoxesNear(carBox, box, SENSOR_RANGE_M)) nearBoxes.push(box);
+	const collectNearTargets = () => {
+		getBoxBounds(carBox, carBounds);
+		for (let index = 0; index < movingTargets.length; index++)
+			getBoxBounds(movingTargets[index].box, movingTargets[index].bounds);
+		nearTargets.length = 0;
+		for (let index = 0; index < targets.length; index++) {
+			const target = targets[index];
+			if (areBoundsNear(carBounds, target.bounds, SENSOR_RANGE_M) && target.box.isActive !== false)
+				nearTargets.push(target);
+		}
 	};
 
 	const update = ({ pose, gear }) => {
 		if (!isFitted) return;
 		getVehicleBox(vehicle, pose, carBox);
-		nearBoxes.length = 0;
-		boxes.forEach(collectIfNear);
+		collectNearTargets();
 		readings.nearestM = Infinity;
 		for (let index = 0; index < sensors.length; index++) {
 			const sensor = sensors[index];

@@ -10,7 +10,7 @@ import {
 	WHEEL_RATE_RAD_PER_S,
 } from "../vehicle";
 import {
-	createBoxCollider,
+	createBodyCollider,
 	createContact,
 	createStaticColliders,
 	getClearanceM,
@@ -37,7 +37,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 	const traffic = createTraffic(layout, startPose);
 	const sensors = createSensors(layout, traffic.bodies);
 	const staticColliders = createStaticColliders(layout);
-	const bodyColliders = traffic.bodies.map((body) => createBoxCollider(body.target, body));
+	const bodyColliders = traffic.bodies.map(createBodyCollider);
 	const colliders = [...staticColliders, ...bodyColliders];
 	const state = {
 		timeS: 0,
@@ -143,6 +143,7 @@ export const createEngine = ({ layout, plan }, startPose, input) => {
 		state.timeS += TIME_STEP_S;
 		state.gear = input.gear;
 		traffic.update(state, toSteerRad(getTargetWheelRad()));
+		traffic.updateHazard();
 
 		limits.stopDistanceM = Infinity;
 		limits.speedMps = Infinity;

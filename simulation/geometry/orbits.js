@@ -1,6 +1,7 @@
 // While the steering is constant, every point of the car orbits one center, and in the car's frame
 // every point of the world orbits that center the other way. These functions return the exact
 // rotation after which such a point comes within `marginM` of a shape, or Infinity.
+import { getRectangleDistanceM } from "./boxes";
 
 /**
  * @typedef {object} Orbit
@@ -30,12 +31,6 @@ export const getLineEntryRad = (orbit, pointX, pointY, lineY, sideSign) => {
 	const squaredX = fromX * fromX + (fromY - toY) * (fromY + toY);
 	if (squaredX <= 0) return Infinity;
 	return getRotationRad(orbit, fromX, fromY, -orbit.turnSign * sideSign * sqrt(squaredX), toY);
-};
-
-const getRectangleDistanceM = (x, y, halfX, halfY) => {
-	const outsideX = max(0, abs(x) - halfX);
-	const outsideY = max(0, abs(y) - halfY);
-	return sqrt(outsideX * outsideX + outsideY * outsideY);
 };
 
 /** For an axis-aligned rectangle at the origin, in whose frame `orbit` and the point are given. */

@@ -7,6 +7,7 @@ import {
 	getInnerHalfLengthM,
 	getInnerHalfWidthM,
 	getPointClearanceM,
+	isSmallBoxNear,
 } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { getTargetType } from "../layout/elements";
@@ -24,12 +25,17 @@ const carBox = {};
 const scratchPoint = { x: 0, y: 0, z: 0 };
 const contactPoint = { x: 0, y: 0 };
 
-export const createBoxCollider = (target, box) => ({
+const createBoxCollider = (target, box) => ({
 	target,
 	isCollision: true,
-	isNear: (vehicleBox) =>
-		box.isActive !== false && areBoxesNear(vehicleBox, box, BROAD_PHASE_MARGIN_M),
+	isNear: (vehicleBox) => areBoxesNear(vehicleBox, box, BROAD_PHASE_MARGIN_M),
 	getClearanceM: (pose, vehicleBox, outputPoint) => getBoxClearanceM(vehicleBox, box, outputPoint),
+});
+
+/** A road user's collider only has to detect an overlap. */
+export const createBodyCollider = (body) => ({
+	...createBoxCollider(body.target, body),
+	isNear: (vehicleBox) => body.isActive && isSmallBoxNear(vehicleBox, body, 0),
 });
 
 /** The circles at the car-frame `points` stay on the side of `line` that its normal points to. */

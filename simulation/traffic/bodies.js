@@ -1,7 +1,7 @@
 // A body is the box of one road user at the latest time step. Its behaviour reads the learner's car
 // as `learner`: { vehicle, pose, box, minX, maxX, outerOffsetM, direction, speedMps, steerRad,
 // targetSteerRad }.
-import { areBoxesNear, getBoxClearanceM } from "../geometry/boxes";
+import { getBoxClearanceM, isSmallBoxNear } from "../geometry/boxes";
 
 export const ACTOR_SIZES = {
 	car: { lengthM: 4.3, widthM: 1.8 },
@@ -37,7 +37,7 @@ const getLearnerGapM = (body, x, y, learner) => {
 	footprint.y = y;
 	footprint.lengthM = body.lengthM;
 	footprint.widthM = body.widthM;
-	return areBoxesNear(footprint, learner.box, MIN_LEARNER_GAP_M)
+	return isSmallBoxNear(learner.box, footprint, MIN_LEARNER_GAP_M)
 		? getBoxClearanceM(footprint, learner.box)
 		: Infinity;
 };

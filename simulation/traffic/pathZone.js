@@ -17,27 +17,30 @@ const futureBody = {};
 const sweptPose = {};
 const sweptBox = {};
 
-/** Returns the signed travel of the rear axle that takes the outer leading corner ZONE_REACH_M. */
-const getAxleReachM = (
-	{ wheelbaseM, frontOverhangM, rearOverhangM, widthM },
-	direction,
-	steerRad,
-) => {
+/** Returns the speed of the outer corner that is `leadM` from the rear axle, over that of the axle. */
+const getCornerSpeedRatio = ({ wheelbaseM, widthM }, steerRad, leadM) => {
 	const curvature = Math.abs(Math.tan(steerRad)) / wheelbaseM;
-	const leadM = direction > 0 ? wheelbaseM + frontOverhangM : rearOverhangM;
-	return (direction * ZONE_REACH_M) / Math.hypot(1 + (curvature * widthM) / 2, curvature * leadM);
+	return Math.hypot(1 + (curvature * widthM) / 2, curvature * leadM);
 };
 
 const isNearSweep = (body, { pose, vehicle, box }, direction, steerRad, marginM) => {
 	const radiusM = body.widthM / 2 + marginM;
-	if (getPointClearanceM(box, body) > ZONE_REACH_M + radiusM) return false;
-	const spacingM = getAxleReachM(vehicle, direction, steerRad) / ZONE_INTERVAL_COUNT;
-	for (let index = 0; index <= ZONE_INTERVAL_COUNT; index++) {
-		advancePose(pose, steerRad, index * spacingM, vehicle.wheelbaseM, sweptPose);
-		getVehicleBox(vehicle, sweptPose, sweptBox);
-		if (getPointClearanceM(sweptBox, body) <= radiusM) return true;
+	let gapM = getPointClearanceM(box, body) - radiusM;
+	if (gapM > ZONE_REACH_M) return false;
+	const { lengthM, wheelbaseM, frontOverhangM, rearOverhangM } = vehicle;
+	const leadM = direction > 0 ? wheelbaseM + frontOverhangM : rearOverhangM;
+	const spacingM =
+		ZONE_REACH_M / getCornerSpeedRatio(vehicle, steerRad, leadM) / ZONE_INTERVAL_COUNT;
+	const maxApproachM = spacingM * getCornerSpeedRatio(vehicle, steerRad, lengthM);
+	let index = 0;
+	while (gapM > 0) {
+		// The gap cannot close in fewer intervals.
+		index += Math.ceil(gapM / maxApproachM);
+		if (index > ZONE_INTERVAL_COUNT) return false;
+		advancePose(pose, steerRad, direction * index * spacingM, wheelbaseM, sweptPose);
+		gapM = getPointClearanceM(getVehicleBox(vehicle, sweptPose, sweptBox), body) - radiusM;
 	}
-	return false;
+	return true;
 };
 
 const isOnRoadway = ({ isActive, y }, curbs) =>
@@ -51,7 +54,8 @@ export const isInPathZone = (body, learner, direction, curbs) =>
 export const isEnteringPathZone = (body, learner, direction, curbs) => {
 	const { speedMps, steerRad, targetSteerRad } = learner;
 	const marginM = WARNING_MARGIN_M + speedMps ** 2 / BRAKE_DECELERATION_MPS2;
-	Object.assign(futureBody, body);
+	futureBody.widthM = body.widthM;
+	futureBody.isActive = body.isActive;
 	for (let index = 0; index < WARNING_HORIZONS_S.length; index++) {
 		const leadM = body.speedMps * WARNING_HORIZONS_S[index];
 		futureBody.x = body.x + leadM * Math.cos(body.headingRad);

@@ -79,8 +79,6 @@ export const createScheduledTraffic = (layout, startPose, { schedule, delayS }) 
 		learner.speedMps = speedMps;
 		learner.steerRad = steerRad;
 		learner.targetSteerRad = targetSteerRad;
-		hazardAgeS += TIME_STEP_S;
-		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
 		isScheduleRunning ||= learner.direction !== 0;
 		if (isScheduleRunning) remainingDelayS -= TIME_STEP_S;
 		if (remainingDelayS < 0) updateSchedule();
@@ -90,7 +88,15 @@ export const createScheduledTraffic = (layout, startPose, { schedule, delayS }) 
 			if (!roadUser.body.isActive) continue;
 			copyPose(roadUser.body, previousPoses[index]);
 			roadUser.update(learner);
-			if (roadUser.isHazard(learner, learner.direction)) {
+		}
+	};
+
+	const updateHazard = () => {
+		hazardAgeS += TIME_STEP_S;
+		if (hazardAgeS > HAZARD_HOLD_S) hazard = null;
+		for (let index = 0; index < roadUsers.length; index++) {
+			const roadUser = roadUsers[index];
+			if (roadUser.body.isActive && roadUser.isHazard(learner, learner.direction)) {
 				hazard = roadUser.body.actorType;
 				hazardAgeS = 0;
 			}
@@ -127,6 +133,7 @@ export const createScheduledTraffic = (layout, startPose, { schedule, delayS }) 
 		actors,
 		reset,
 		update,
+		updateHazard,
 		findBodyInPath,
 		isBodyNear,
 		blendActors,

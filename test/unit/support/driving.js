@@ -26,11 +26,15 @@ export const advanceFor = (simulation, durationS, frameS = TIME_STEP_S) => {
 	for (let index = 0; index < Math.round(durationS / frameS); index++) simulation.advance(frameS);
 };
 
+const isWaitingInGarageBay = ({ ceilingHeightM, roadSign }, { y }) =>
+	Boolean(ceilingHeightM) && roadSign * y < -2;
+
 const isRoadUserNear = ({ lesson: { layout }, state }) =>
 	state.actors.some(
 		(actor) =>
 			actor.isActive &&
 			actor.actorType !== "car" &&
+			!isWaitingInGarageBay(layout, actor) &&
 			layout.curbs.every((curb) => curb.roadSign * (actor.y - curb.y) > -0.5) &&
 			getPointClearanceM(getVehicleBox(layout.vehicle, state.pose), actor) < YIELD_DISTANCE_M,
 	);
