@@ -4,8 +4,7 @@
 import { MIRROR_GAZES } from "../simulation/body";
 import { roundToMultiple } from "../simulation/geometry/scalars";
 import { OBSTACLE_TYPES } from "../simulation/layout/obstacleTypes";
-import { MEASURES_M } from "../simulation/referencePoints/measures";
-import { findMinimum } from "../simulation/search";
+import { findNearestMeasure } from "../simulation/referencePoints/measures";
 
 /** In these steps the feature's car is alongside, whatever its role. */
 const ALONGSIDE_TEXT_KEYS = ["pullAlongside", "reverseToTurn", "approachGap"];
@@ -22,9 +21,7 @@ const getSidedKeys = (group, id) => [
 export const describeDistance = (distanceM, { t, formatDistance }) =>
 	distanceM > MAX_MEASURE_M
 		? formatDistance(roundToMultiple(distanceM, STATED_GAP_INCREMENT_M))
-		: t(
-				`lesson.measure.${findMinimum(Object.keys(MEASURES_M), (name) => Math.abs(MEASURES_M[name] - distanceM))}`,
-			);
+		: t(`lesson.measure.${findNearestMeasure(distanceM)}`);
 
 export const describeAngle = (angleDeg) => `${roundToMultiple(angleDeg, 5)}°`;
 

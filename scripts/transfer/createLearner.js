@@ -55,6 +55,7 @@ export const createLearner = (random, cues, demoLegs) => {
 			getCueErrorLimits(cue).reduce((sum, limit) => sum + random.getError(limit), 0),
 		drawOverrunM: () => random.getError(DRIVER_ERRORS.stopM),
 		estimateM,
+		uncertaintyFraction: DRIVER_ERRORS.statedDistanceFraction,
 		findStopDistanceM,
 		findCueDistanceM,
 	};

@@ -1,6 +1,6 @@
 import { MEASURES_M } from "../referencePoints/measures";
 import { MIN_ROW_GAP_M } from "../routines/bayExitRules";
-import { getMaxCurbGapM } from "../routines/curbRules";
+import { getMaxCurbGapM } from "../routines/curbFixes";
 import { RESTART } from "../routines/rules";
 import { solveLayout } from "../routines/solveLayout";
 import { PASS_LIMITS } from "../rules/passLimits";

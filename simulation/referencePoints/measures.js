@@ -1,3 +1,5 @@
+import { findMinimum } from "../search";
+
 /** The distances that a caption states, because a driver can picture them. */
 export const MEASURES_M = {
 	oneFinger: 0.017,
@@ -10,3 +12,9 @@ export const MEASURES_M = {
 	armLength: 0.6,
 	doorWidth: 1,
 };
+
+/** Returns the key of MEASURES_M that is nearest to `distanceM`. */
+export const findNearestMeasure = (distanceM) =>
+	findMinimum(Object.keys(MEASURES_M), (name) => Math.abs(MEASURES_M[name] - distanceM));
+
+export const roundToMeasureM = (distanceM) => MEASURES_M[findNearestMeasure(distanceM)];

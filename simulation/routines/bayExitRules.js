@@ -20,7 +20,7 @@ const createSidestepRules = (gapM) => {
 	const fix = { fixId: "closeToBays" };
 	return {
 		checkAisle: {
-			getNext: ({ vehicle }, pose, estimateM) =>
+			getNext: ({ vehicle }, pose, { estimateM }) =>
 				estimateM(pose.y - vehicle.widthM / 2) < MIN_ROW_GAP_M ? "leaveRow" : "driveOn",
 		},
 		leaveRow: createRule("leaveRow", 1, FULL_LEFT, {

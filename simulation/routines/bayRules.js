@@ -69,7 +69,7 @@ const createSidestepRules = (space, direction, gapM, { side, steerRad }) => {
 };
 
 /** Returns the gaps to the bay's lines as the driver judges them in the mirrors. */
-const estimateLineGaps = ({ layout, vehicle }, pose, estimateM) => {
+const estimateLineGaps = ({ layout, vehicle }, pose, { estimateM }) => {
 	const { centerOffsetM } = measurePose(layout, pose);
 	const gapM = (layout.spot.widthM - vehicle.widthM) / 2;
 	const [leftM, rightM] = [gapM - centerOffsetM, gapM + centerOffsetM].map(estimateM);

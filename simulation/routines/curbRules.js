@@ -1,19 +1,9 @@
 // How every maneuver at a curb ends: get parallel, check the curb distance, fix it, center the car.
 import { MEASURES_M } from "../referencePoints/measures";
-import { getEndGapM, getFrontGapM, measurePose, PASS_LIMITS } from "../rules/passLimits";
-import {
-	createAngleCue,
-	createRollCue,
-	createRule,
-	createStop,
-	FULL_LEFT,
-	FULL_RIGHT,
-	PARALLEL_CUE,
-} from "./rules";
-import { createMirrorCue } from "./cueOptions";
+import { getEndGapM, getFrontGapM } from "../rules/passLimits";
+import { createCurbFixRules, createCurbStop, findCurbFixRuleId } from "./curbFixes";
+import { createRollCue, createRule, createStop, FULL_LEFT, FULL_RIGHT, PARALLEL_CUE } from "./rules";
 
-/** Two opposite arcs of this angle move a typical car about 7 cm sideways. */
-const SIDESTEP_RAD = 0.14;
 /** In a spot with more room than this at each end, the car need not be centered. */
 const MAX_CENTERED_END_GAP_M = 1.2;
 /** With more room than this at each end, the car behind plays no part in a reverse entry. */
@@ -21,12 +11,6 @@ const MAX_NEIGHBOR_END_GAP_M = 2.5;
 /** The gap to a single neighbor in front, which leaves room to pull out in one move. */
 const SPACING_M = 1.5;
 const SETTLING_M = 0.3;
-const MAX_RUN_UP_M = 1.5;
-const MAX_FIX_COUNT = 5;
-
-/** Returns the stop that keeps the rear tire, or at a high curb the bumper, off the curb. */
-export const createCurbStop = ({ layout }, tireGapM, next) =>
-	createStop("curb", layout.curbs[0].isHigh ? MEASURES_M.threeFingers : tireGapM, next);
 
 /** Returns the last straight: its `textKey`, its `cue` and the gap that it leaves ahead, if any. */
 const getFinalStraight = ({ layout, targets }) => {
@@ -54,17 +38,6 @@ const endsForward = (space, pose) => {
 	return hasRoom ? layout.maneuver.entry === "reverse" : aheadM > 0;
 };
 
-/**
- * Returns the gap to the curb that calls for a fix. It is short of the pass limit in a tight spot,
- * where a fix gains little, and after a forward entry, where it costs no move. A road test can have a
- * lower limit.
- */
-export const getMaxCurbGapM = ({ correctionCounts, maneuver, maxCurbDistanceM }) =>
-	Math.min(
-		correctionCounts?.min > 0 || maneuver.entry === "forward" ? 0.25 : MEASURES_M.shoeLength,
-		maxCurbDistanceM ?? Infinity,
-	);
-
 /** Changing both gear and lock keeps the car turning. `steerRad` is the lock in D. */
 const createAlignmentRules = (space, [forwardId, reverseId], steerRad, gapM, fields) => ({
 	[forwardId]: createRule("straighten", 1, steerRad, {
@@ -87,60 +60,6 @@ const createAlignmentRules = (space, [forwardId, reverseId], steerRad, gapM, fie
 	}),
 });
 
-const createCurbFixRules = (space, gapM) => {
-	const endGapM = getEndGapM(space.layout);
-	const halfwayM = Math.min(endGapM, MEASURES_M.armLength);
-	return {
-		advanceForFix: createRule("makeRoomBehind", 1, 0, {
-			fixId: "farFromCurb",
-			maxCount: MAX_FIX_COUNT,
-			cue: createRollCue(MAX_RUN_UP_M),
-			stops: [createStop("front", gapM, "reverseToCurb")],
-			next: "reverseToCurb",
-		}),
-		reverseToCurb: createRule("reverseToCurb", -1, FULL_RIGHT, {
-			fixId: "farFromCurb",
-			maxCount: MAX_FIX_COUNT,
-			cue: createMirrorCue(space, "R", "curb"),
-			stops: [
-				createStop("rear", halfwayM, "correct"),
-				// The tail keeps closing on the curb after the wheel is turned back.
-				...(space.layout.curbs[0].isHigh
-					? [createStop("curb", MEASURES_M.wideHand, "correct")]
-					: []),
-			],
-			next: "correct",
-		}),
-		reverseForFix: createRule("makeRoom", -1, 0, {
-			fixId: "closeToCurb",
-			cue: createRollCue(MAX_RUN_UP_M),
-			stops: [createStop("rear", gapM, "leaveCurb")],
-			onCurb: "leaveCurb",
-			next: "leaveCurb",
-		}),
-		leaveCurb: createRule("leaveCurb", 1, FULL_LEFT, {
-			fixId: "closeToCurb",
-			maxCount: MAX_FIX_COUNT,
-			cue: createAngleCue(SIDESTEP_RAD),
-			stops: [createStop("front", halfwayM, "straighten")],
-			next: "straighten",
-		}),
-		checkCurb: {
-			getNext: ({ layout }, pose, estimateM) => {
-				const distanceM = estimateM(measurePose(layout, pose).curbDistanceM);
-				const aheadM = layout.targetPose.x - pose.x;
-				if (distanceM > getMaxCurbGapM(layout)) {
-					return endGapM - aheadM > 2 * halfwayM ? "reverseToCurb" : "advanceForFix";
-				}
-				if (distanceM < PASS_LIMITS.minCurbDistanceCm / 100) {
-					return endGapM + aheadM > 2 * halfwayM - gapM ? "leaveCurb" : "reverseForFix";
-				}
-				return endsForward(space, pose) ? "center" : "centerBack";
-			},
-		},
-	};
-};
-
 /** `gapM` is how near the car comes to its neighbors. */
 export const createCurbRules = (space, gapM) => {
 	const { textKey, cue } = getFinalStraight(space);
@@ -150,6 +69,11 @@ export const createCurbRules = (space, gapM) => {
 			fixId: "tailOut",
 		}),
 		...createCurbFixRules(space, gapM),
+		checkCurb: {
+			getNext: (checkedSpace, pose, ...parameters) =>
+				findCurbFixRuleId(checkedSpace, pose, ...parameters) ??
+				(endsForward(space, pose) ? "center" : "centerBack"),
+		},
 		center: createRule(textKey, 1, 0, { cue }),
 		centerBack: createRule(textKey, -1, 0, { cue }),
 	};

@@ -39,6 +39,7 @@ export const EXACT_DRIVER = {
 	findCueDistanceM: getCueDistanceM,
 	findStopDistanceM: getCueDistanceM,
 	estimateM: (distanceM) => distanceM,
+	uncertaintyFraction: 0,
 };
 
 /** Returns the length along `segments` at which `findDistanceM(pose, segment)` is a number. */
@@ -140,7 +141,7 @@ export const followRoutine = (
 			return { legs, pose, outcome: "restart" };
 		}
 		if (rule.getNext) {
-			ruleId = rule.getNext(space, pose, driver.estimateM);
+			ruleId = rule.getNext(space, pose, driver, useCounts);
 			continue;
 		}
 		const { next, isBlocked, ...leg } = driveRule(space, rule, pose, { driver, clearances });

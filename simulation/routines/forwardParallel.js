@@ -6,7 +6,6 @@ import { getEndPose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getNoseLeadM } from "../vehicle";
 import { createStarts, getPassedCorner } from "./approach";
-import { createLateCurbCue } from "./cueOptions";
 import { createCurbRules } from "./curbRules";
 import { EXACT_DRIVER } from "./followRoutine";
 import {
@@ -99,12 +98,8 @@ const createRules = (space, gapM, getSegments) => {
 			next: "checkCurb",
 		}),
 		...curbRules,
-		// Here the reverse is part of the routine. Its gap is larger, so it turns back a little later.
-		reverseToCurb: {
-			...curbRules.reverseToCurb,
-			fixId: undefined,
-			cue: createLateCurbCue(space),
-		},
+		// Here the reverse is part of the routine.
+		reverseToCurb: { ...curbRules.reverseToCurb, fixId: undefined },
 	};
 };
 

@@ -8,7 +8,8 @@ import { MEASURES_M } from "../referencePoints/measures";
 import { getSweepRadiusM } from "../vehicle";
 import { createFurtherRule, createStarts, getPassedCorner } from "./approach";
 import { createLateCurbCue, createMirrorCue } from "./cueOptions";
-import { createCurbRules, createCurbStop } from "./curbRules";
+import { createCurbStop } from "./curbFixes";
+import { createCurbRules } from "./curbRules";
 import {
 	createAngleCue,
 	createRollCue,

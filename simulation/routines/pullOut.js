@@ -1,7 +1,7 @@
 // Pulling out: make room, swing the nose out, pass the corner on a straight and steer into the lane.
 import { toRadians } from "../geometry/angles";
 import { MEASURES_M } from "../referencePoints/measures";
-import { createCurbStop } from "./curbRules";
+import { createCurbStop } from "./curbFixes";
 import {
 	createAngleCue,
 	createRollCue,

@@ -20,7 +20,8 @@ import { MAX_STEER_RAD } from "../vehicle";
  * @property {"left" | "right"} [signal]
  *
  * @typedef {object} CheckRule
- * @property {(space, pose, estimateM) => string | null} getNext `estimateM` judges a distance.
+ * @property {(space, pose, driver, useCounts) => string | null} getNext `driver.estimateM` judges a
+ *   distance to within `driver.uncertaintyFraction`, and `useCounts` is by rule id.
  */
 
 export const FULL_LEFT = MAX_STEER_RAD;

@@ -23,7 +23,7 @@ const findRuleAfterCheck = (lesson, checkRuleId, offsetM) => {
 	const { space, routine } = solveLayout(lesson.layout);
 	const { targetPose } = space.layout;
 	const pose = { ...targetPose, ...toWorldPoint(targetPose, { x: 0, y: offsetM }) };
-	return routine.rules[routine.rules[checkRuleId].getNext(space, pose, (distanceM) => distanceM)];
+	return routine.rules[routine.rules[checkRuleId].getNext(space, pose, EXACT_DRIVER, {})];
 };
 
 describe.each(MANEUVERS.flatMap(({ id }) => ["roomy", "veryTight"].map((size) => [id, size])))(
