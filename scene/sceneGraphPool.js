@@ -11,7 +11,7 @@ const IGNORED_FIELD_NAMES = [
 	"seed",
 	"obstacles",
 	"startOffset",
-	"referenceSites",
+	"fitting",
 	"ruleSet",
 	"minSignalLeadS",
 ];

@@ -8,10 +8,15 @@
  * @property {boolean} [hasGapDrill] It offers the drill of simulation/gapDrill.
  * @property {"front" | "rear"} [passedEnd] On a street, the end of the spot that the path goes around.
  * @property {number} [bayAngleDeg] In a lot, the angle between the aisle and the bays.
- * @property {{ spotSize: string, obstacle: string }[]} [referenceScenarios] The sites that its
- *   routines are fitted on, where these are not the plain sites of two sizes.
+ * @property {ReferenceScenario[]} referenceScenarios The sites that its routines are fitted on.
  * @property {{ family: string, method?: string }} [exit] The maneuver that leaves the spot again.
  * @property {Method[]} methods Each gives one maneuver on either side.
+ *
+ * @typedef {object} ReferenceScenario See layout/references.js.
+ * @property {string} spotSize A key of REFERENCE_SIZE_RECORDS.
+ * @property {string} obstacle
+ * @property {number} [baseIndex] Of the scenario whose cues it keeps, all but one.
+ * @property {string} [firstFor] The sites that try it first.
  *
  * @typedef {object} Method
  * @property {string} [method] Its name, in a family that has several.
@@ -20,6 +25,12 @@
  * @property {"two" | "three"} [moves]
  * @property {string} [aisleType] In a lot, the key of SpotSize.aisleFactors.
  */
+
+const ORDINARY = { spotSize: "ordinary", obstacle: "none" };
+const VERY_TIGHT = { spotSize: "veryTight", obstacle: "none" };
+const GAP_REFERENCES = [ORDINARY, { ...VERY_TIGHT, baseIndex: 0, firstFor: "tight" }];
+/** A narrow aisle takes another entry, which has no cue in common with the ordinary one. */
+const BAY_REFERENCES = [ORDINARY, { ...VERY_TIGHT, firstFor: "veryTight" }];
 
 /** @type {Record<string, Family>} */
 export const FAMILY_RECORDS = {
@@ -31,6 +42,7 @@ export const FAMILY_RECORDS = {
 		hasPrescribedMoves: true,
 		hasGapDrill: true,
 		passedEnd: "front",
+		referenceScenarios: [...GAP_REFERENCES, { ...VERY_TIGHT, obstacle: "van", baseIndex: 1 }],
 		exit: { family: "pullOut" },
 		methods: [
 			{ method: "three", entry: "reverse", moves: "three" },
@@ -43,6 +55,7 @@ export const FAMILY_RECORDS = {
 		templateId: "pullOut",
 		hasApproach: false,
 		passedEnd: "front",
+		referenceScenarios: GAP_REFERENCES,
 		methods: [{ entry: "forward" }],
 	},
 	forwardParallel: {
@@ -51,6 +64,10 @@ export const FAMILY_RECORDS = {
 		templateId: "forwardParallel",
 		hasApproach: true,
 		passedEnd: "rear",
+		referenceScenarios: [
+			VERY_TIGHT,
+			{ ...VERY_TIGHT, obstacle: "highCurb", firstFor: "blockedOverhang" },
+		],
 		exit: { family: "pullOut" },
 		methods: [{ entry: "forward" }],
 	},
@@ -60,6 +77,7 @@ export const FAMILY_RECORDS = {
 		templateId: "bay",
 		hasApproach: true,
 		bayAngleDeg: 90,
+		referenceScenarios: [...BAY_REFERENCES, { spotSize: "tight", obstacle: "none" }],
 		methods: [
 			{
 				method: "reverse",
@@ -81,6 +99,7 @@ export const FAMILY_RECORDS = {
 		templateId: "bay",
 		hasApproach: true,
 		bayAngleDeg: 60,
+		referenceScenarios: [...BAY_REFERENCES, { spotSize: "tight", obstacle: "van" }],
 		exit: { family: "bayExit", method: "angled" },
 		methods: [{ entry: "forward", aisleType: "angled" }],
 	},
@@ -91,11 +110,10 @@ export const FAMILY_RECORDS = {
 		hasApproach: false,
 		bayAngleDeg: 90,
 		// A close van hides the most, so its routine is the likeliest to hold everywhere.
-		referenceScenarios: [
-			{ spotSize: "veryTight", obstacle: "van" },
-			{ spotSize: "veryTight", obstacle: "none" },
-			{ spotSize: "veryTight", obstacle: "markedSpot" },
-		],
+		referenceScenarios: ["van", "none", "markedSpot"].map((obstacle) => ({
+			...VERY_TIGHT,
+			obstacle,
+		})),
 		methods: [
 			{ method: "perpendicular", entry: "reverse", parkingEntry: "forward", aisleType: "forward" },
 			{

@@ -40,17 +40,8 @@ export const SPOT_SIZE_RECORDS = {
 	},
 };
 
-/** The routine of this size serves both roomy and medium: the shorter gap, a bay between the two. */
-const SHARED_SPOT_SIZE = { ...SPOT_SIZE_RECORDS.medium, widthMarginM: 0.9 };
-
-/** Below this length margin a spot begins with the routine of the very tight one. */
-const SHARED_ROUTINE_MARGINS_M = {
-	street: SPOT_SIZE_RECORDS.medium.lengthMarginM,
-	lot: SPOT_SIZE_RECORDS.tight.lengthMarginM,
-};
-
-/** Returns the two sizes that routines are fitted on, in the order in which `size` tries them. */
-export const listReferenceSizes = (siteType, size) => {
-	const sizes = [SHARED_SPOT_SIZE, SPOT_SIZE_RECORDS.veryTight];
-	return size?.lengthMarginM < SHARED_ROUTINE_MARGINS_M[siteType] ? sizes.reverse() : sizes;
+export const REFERENCE_SIZE_RECORDS = {
+	...SPOT_SIZE_RECORDS,
+	/** Its routine serves both roomy and medium: the shorter gap, and a bay between the two. */
+	ordinary: { ...SPOT_SIZE_RECORDS.medium, widthMarginM: 0.9 },
 };

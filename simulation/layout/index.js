@@ -1,14 +1,14 @@
 import { getManeuver } from "../maneuvers";
 import { getRoadTestTask, ROAD_TEST_SPOT_SIZE } from "../roadTests";
 import { DEFAULT_SEAT, isGarageScenario, resolveScenario } from "../scenario";
-import { getSituation, SITUATION_RECORDS } from "../situations";
-import { listReferenceSizes, SPOT_SIZE_RECORDS } from "../spotSizes";
+import { getSituation } from "../situations";
+import { SPOT_SIZE_RECORDS } from "../spotSizes";
 import { createVehicle } from "../vehicle";
-import { buildBayExitLot } from "./bayExit";
 import { mirrorLayout } from "./mirrorLayout";
-import { buildParkingLot, hasFixture } from "./parkingLot";
-import { buildStreet } from "./street";
-import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
+import { hasFixture } from "./parkingLot";
+import { listReferences } from "./references";
+import { buildSite } from "./sites";
+import { createSeededVariation } from "./variation";
 
 /**
  * @typedef {{ x: number, y: number, headingRad: number }} Pose The center of the rear axle.
@@ -41,20 +41,11 @@ import { createSeededVariation, TYPICAL_VARIATION } from "./variation";
  * @property {import("../rules/ruleSets").RuleSet} [ruleSet] Grades an attempt in place of the lesson's.
  * @property {"street" | "lot"} siteType
  * @property {1 | -1} roadSign 1 for a spot on the right.
- * @property {Site[]} referenceSites Typical sites, always with the spot on the right, on which the
- *   routine may be fitted. The most general is first, and this site without its variation last.
+ * @property {object} fitting What its routine is chosen on, always with the spot on the right.
+ * @property {Site} fitting.typicalSite This site without its variation.
+ * @property {import("./references").Reference[]} fitting.references
+ * @property {boolean} fitting.isStandard It is neither a measured spot nor that of a road test.
  */
-
-const SITE_BUILDERS = { street: buildStreet, lot: buildParkingLot };
-
-const getSiteBuilder = ({ siteType, parkingEntry }) =>
-	parkingEntry ? buildBayExitLot : SITE_BUILDERS[siteType];
-
-const listReferenceOptions = ({ siteType, referenceScenarios }, size) =>
-	referenceScenarios?.map((scenario) => ({
-		size: SPOT_SIZE_RECORDS[scenario.spotSize],
-		situation: getSituation(scenario),
-	})) ?? listReferenceSizes(siteType, size).map((plainSize) => ({ size: plainSize }));
 
 /** @returns {Layout} The geometry of a scenario for `vehicle`, as JSON-serializable data. */
 export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
@@ -63,25 +54,20 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 	const maneuver = task?.maneuver ?? getManeuver(scenario.maneuverId);
 	const { siteType } = maneuver;
 	const { aid, customSpot, seed } = scenario;
-	const buildSite = (options) =>
-		getSiteBuilder(maneuver)({
-			maneuver,
-			vehicle,
-			situation: SITUATION_RECORDS.none,
-			variation: TYPICAL_VARIATION,
-			isGarage: isGarageScenario(scenario),
-			...options,
-		});
 	const size = SPOT_SIZE_RECORDS[task ? ROAD_TEST_SPOT_SIZE : scenario.spotSize];
-	const options = task
-		? { size, situation: task.site }
-		: { size, customSpot, situation: getSituation(scenario) };
+	const options = {
+		maneuver,
+		vehicle,
+		size,
+		isGarage: isGarageScenario(scenario),
+		...(task ? { situation: task.site } : { customSpot, situation: getSituation(scenario) }),
+	};
 	const typicalSite = buildSite(options);
 	// A measured bay with its own wall or pillar gets a routine that can use them.
-	const referenceOptions =
+	const references =
 		customSpot && hasFixture(customSpot)
 			? []
-			: listReferenceOptions(maneuver, customSpot ? null : size);
+			: listReferences(maneuver, { ...options, size: customSpot ? null : size });
 
 	const rightSideLayout = {
 		scenario,
@@ -95,7 +81,7 @@ export const buildVehicleLayout = (chosenScenario, vehicle, seat) => {
 		...(Number.isInteger(seed)
 			? buildSite({ ...options, variation: createSeededVariation(seed) })
 			: typicalSite),
-		referenceSites: [...referenceOptions.map(buildSite), typicalSite],
+		fitting: { typicalSite, references, isStandard: !task && !customSpot },
 	};
 	return maneuver.side === "left" ? mirrorLayout(rightSideLayout) : rightSideLayout;
 };

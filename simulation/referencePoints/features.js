@@ -19,6 +19,8 @@ const FIXTURE_EDGE_Z = 1.65;
 const MAX_FIXTURE_BAY_COUNT = 2;
 /** A tall edge is easier to find than paint between parked cars, so the ranking favors it. */
 const FIXTURE_COST = -1;
+/** The next bay can be empty, so a turn uses its car only where no line will do. */
+const BAY_NEIGHBOR_COST = 5;
 const CURB_LENGTH_M = 400;
 
 /** An anchor is where the obstacle is expected, and the name and direction of the feature to take. */
@@ -64,10 +66,13 @@ const getLotAnchors = (site) => {
 				x: 0.2,
 				y: 0.2,
 			}),
-			createAnchor(`${owner}.outerCorner`, "corner", position, bayDeg + 135 * sideSign, {
-				x: 0.3,
-				y: 0.6,
-			}),
+			{
+				...createAnchor(`${owner}.outerCorner`, "corner", position, bayDeg + 135 * sideSign, {
+					x: 0.3,
+					y: 0.6,
+				}),
+				cost: BAY_NEIGHBOR_COST,
+			},
 			createAnchor(`${owner}.aisleCorner`, "corner", position, bayDeg - 135 * sideSign, {
 				x: 0.2,
 				y: 0.6,
@@ -84,7 +89,7 @@ const ANCHOR_GETTERS = { street: getStreetAnchors, lot: getLotAnchors };
 
 const findAnchorFeatures = ({ obstacles }, anchors) => {
 	const featureLists = new Map();
-	return anchors.flatMap(({ id, name, facingRad, spread, ...position }) => {
+	return anchors.flatMap(({ id, name, facingRad, spread, cost, ...position }) => {
 		const obstacle = findMinimum(obstacles, (box) => {
 			const distanceM = getPointClearanceM(box, position);
 			return distanceM < MAX_ANCHOR_DISTANCE_M ? distanceM : Infinity;
@@ -104,7 +109,9 @@ const findAnchorFeatures = ({ obstacles }, anchors) => {
 				: 0,
 		);
 		const worldNormal = normal && toWorldPoint({ ...obstacle, x: 0, y: 0 }, normal);
-		return [{ id, obstacle, point: toWorldPoint(obstacle, point), normal: worldNormal, spread }];
+		return [
+			{ id, obstacle, point: toWorldPoint(obstacle, point), normal: worldNormal, spread, cost },
+		];
 	});
 };
 

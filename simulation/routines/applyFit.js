@@ -8,9 +8,11 @@ import { createRoutine, createTemplate, getRouteCost } from "./templates";
 
 /**
  * One routine serves many spots, so driven exactly it can end a little off or need the spare move.
- * The ideal path then turns up to this far from each cue, which is still on time.
+ * The ideal path then turns up to this far from each cue, which is still on time. The smallest trim
+ * is for the last turn alone, which sets where the car ends.
  */
-const TRIMS_M = [0, 0.06, 0.14, 0.25];
+const LAST_TURN_TRIM_M = 0.1;
+const TRIMS_M = [0, LAST_TURN_TRIM_M, 0.12, 0.25];
 /** Another spot keeps the cues, but may need the car closer to its neighbors or to the row. */
 const SIDE_GAP_CHANGES_M = [0, 0.1, -0.1, 0.2, -0.2];
 const GAPS_M = [MEASURES_M.handLength, MEASURES_M.handWidth, MEASURES_M.shoeLength];
@@ -19,13 +21,13 @@ const GAPS_M = [MEASURES_M.handLength, MEASURES_M.handWidth, MEASURES_M.shoeLeng
 const trimCues = (space, { rules, stages, stopStages }, cues, trimM) => {
 	const trimCue = ({ ruleId, getDistanceM, isApproach }) => {
 		const taughtCue = cues[ruleId];
+		const isTrimmed =
+			trimM > LAST_TURN_TRIM_M ? !isApproach : trimM > 0 && ruleId === stages.at(-1)?.ruleId;
 		const segment = { steerRad: rules[ruleId].steerRad, distanceM: rules[ruleId].direction };
 		const getTrimmedDistanceM = (pose) => {
 			const cueM = taughtCue ? getCueDistanceM(space, taughtCue, pose, segment) : NaN;
 			if (Number.isNaN(cueM)) return getDistanceM(pose);
-			return trimM === 0 || isApproach
-				? cueM
-				: clamp(getDistanceM(pose), cueM - trimM, cueM + trimM);
+			return isTrimmed ? clamp(getDistanceM(pose), cueM - trimM, cueM + trimM) : cueM;
 		};
 		return [ruleId, { cueType: "geometric", ruleId, getDistanceM: getTrimmedDistanceM, taughtCue }];
 	};

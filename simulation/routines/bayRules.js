@@ -14,7 +14,7 @@ import {
 } from "./rules";
 
 /** Nose first, the hood hides both lines, so a sidestep ends at a stated angle. */
-const SIDESTEP_RAD = toRadians(10);
+const SIDESTEP_RAD = toRadians(15);
 /** How far the car leaves the bay for a sidestep, as a fraction of its length. */
 const PULL_OUT_FRACTION = 0.8;
 /** The gaps to the two lines look uneven from this difference. */

@@ -2,7 +2,14 @@
 import { MEASURES_M } from "../referencePoints/measures";
 import { getEndGapM, getFrontGapM } from "../rules/passLimits";
 import { createCurbFixRules, createCurbStop, findCurbFixRuleId } from "./curbFixes";
-import { createRollCue, createRule, createStop, FULL_LEFT, FULL_RIGHT, PARALLEL_CUE } from "./rules";
+import {
+	createRollCue,
+	createRule,
+	createStop,
+	FULL_LEFT,
+	FULL_RIGHT,
+	PARALLEL_CUE,
+} from "./rules";
 
 /** In a spot with more room than this at each end, the car need not be centered. */
 const MAX_CENTERED_END_GAP_M = 1.2;

@@ -1,5 +1,5 @@
 import { followRoutine } from "./followRoutine";
-import { rankCues } from "./rankCues";
+import { compareCosts, rankCues } from "./rankCues";
 import { createRoutine, getRouteCost, PASSING_EXTRA_COST } from "./templates";
 
 /**
@@ -17,11 +17,15 @@ const WIDE_TOLERANCE_FACTOR = 2.5;
 const NO_CUE_COST = 100;
 
 const KEPT_STOP_COST = -2;
+const KEPT_TURN_COST = -0.3;
 /** A route with more legs than this beyond the ideal path has too many moves to pass. */
 const MAX_EXTRA_LEG_COUNT = 7;
 export const NEAR_MISS_CLEARANCES = { obstacleM: 0.05, curbM: 0.02 };
 
 const findLastLeg = ({ legs }, ruleId) => legs.findLast((leg) => leg.ruleId === ruleId);
+
+const hasOnlyVisibleCues = ({ cues }) =>
+	Object.values(cues).every((cue) => cue && cue.cueType !== "geometric");
 
 const widenStages = (template) => ({
 	...template,
@@ -41,6 +45,31 @@ const widenStages = (template) => ({
 const rankWidening = (space, template, starts) => {
 	const ranking = rankCues(space, template, starts);
 	return ranking.length > 0 ? ranking : rankCues(space, widenStages(template), starts);
+};
+
+/** Ranks the sets of cues that differ from `baseCues` in one stage at most. */
+const rankShifts = (space, template, starts, baseCues) => {
+	const getKeptOption = ({ ruleId }) => ({ cue: baseCues[ruleId], cost: KEPT_TURN_COST });
+	const keepCue = (stage) => ({
+		...stage,
+		featureIds: [],
+		fixedOptions: [getKeptOption(stage)],
+		toleranceM: Infinity,
+	});
+	const shiftCue = (stage) => ({
+		...stage,
+		fixedOptions: [...(stage.fixedOptions ?? []), getKeptOption(stage)],
+		toleranceM: WIDE_TOLERANCE_FACTOR * stage.toleranceM,
+	});
+	return template.stages
+		.filter(({ featureIds }) => featureIds)
+		.flatMap((shiftedStage) => {
+			const stages = template.stages.map((stage) =>
+				stage === shiftedStage ? shiftCue(stage) : keepCue(stage),
+			);
+			return rankCues(space, { ...template, stages }, starts);
+		})
+		.sort(compareCosts);
 };
 
 export const getMaxLegCount = (nominal) => nominal.route.legs.length + MAX_EXTRA_LEG_COUNT;
@@ -101,9 +130,10 @@ export const fitStops = (space, template, route, fit) => {
 
 /**
  * Returns the cues that survive a driver's errors best. `nominal` is the result of findTemplate.
+ * All but one of the optional `baseCues` are kept where that parks the car.
  * @returns {Fit}
  */
-export const fitCues = (space, nominal) => {
+export const fitCues = (space, nominal, baseCues) => {
 	const { parameters, template } = nominal;
 	const starts = template.sideGaps.map(({ sideGapM, cost }) => ({
 		sideGapM,
@@ -112,15 +142,27 @@ export const fitCues = (space, nominal) => {
 			? template.getStartPose(sideGapM)
 			: (findLastLeg(nominal.route, template.stages[0].ruleId) ?? nominal.route.legs[0]).startPose,
 	}));
-	const ranking = rankWidening(space, template, starts);
 	const isPassing = ({ start, cues }) =>
 		isRoutinePassing(space, createRoutine(template, start.sideGapM, cues), nominal);
 	const findPassing = (candidates) => listTrials(template, candidates, starts).find(isPassing);
-	const hasOnlyVisibleCues = ({ cues }) =>
-		Object.values(cues).every(({ cueType }) => cueType !== "geometric");
-	const { start, cues } = findPassing(ranking) ??
-		findPassing(rankCues(space, widenStages(template), starts).filter(hasOnlyVisibleCues)) ??
-		ranking[0] ?? { start: starts[0], cues: {} };
+	const chooseFreely = () => {
+		const ranking = rankCues(space, template, starts);
+		const passing = findPassing(ranking);
+		if (passing) return passing;
+		const wideRanking = rankCues(space, widenStages(template), starts);
+		const candidates = ranking.length > 0 ? wideRanking.filter(hasOnlyVisibleCues) : wideRanking;
+		return findPassing(candidates) ?? ranking[0] ?? wideRanking[0];
+	};
+	const canShift = baseCues && hasOnlyVisibleCues({ cues: baseCues });
+	const { start = starts[0], cues = {} } =
+		(canShift && findPassing(rankShifts(space, template, starts, baseCues))) ||
+		chooseFreely() ||
+		{};
 	const route = followRoutine(space, createRoutine(template, start.sideGapM));
-	return fitStops(space, template, route, { parameters, sideGapM: start.sideGapM, cues });
+	const fit = {
+		parameters,
+		sideGapM: start.sideGapM,
+		cues: { ...(canShift && baseCues), ...cues },
+	};
+	return fitStops(space, template, route, fit);
 };

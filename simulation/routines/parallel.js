@@ -215,11 +215,7 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 			const sweepRadiusM = getSweepRadiusM({ ...space.vehicle, turningRadiusM: radiusM }, "front");
 			const noseErrorM =
 				Math.hypot(corner.x - x, corner.y - y) - corner.radiusM - sweepRadiusM - clearanceM;
-			return [
-				(curbErrorM + 0.85 * noseErrorM + (space.layout.correctionCounts?.min ? 0.06 : 0)) / 0.1,
-				noseErrorM / 0.2,
-				curbErrorM / 0.15,
-			];
+			return [(curbErrorM + 0.85 * noseErrorM) / 0.1, noseErrorM / 0.2, curbErrorM / 0.15];
 		},
 		stopStages: [
 			{

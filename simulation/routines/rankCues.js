@@ -114,7 +114,7 @@ const getVariance = (space, template, chain) =>
 		return sum + UNIFORM_VARIANCE * (Number.isNaN(squaredError) ? MISSED_CUE_COST : squaredError);
 	}, 0);
 
-const compareCosts = (first, second) => first.cost - second.cost;
+export const compareCosts = (first, second) => first.cost - second.cost;
 
 /**
  * Returns the visible cues for `template.stages` from any of `starts` ({ pose, cost }), best first, as

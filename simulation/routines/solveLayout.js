@@ -1,10 +1,11 @@
 import { runTask } from "../search";
 import { adoptWitness } from "./adoptWitness";
-import { adaptFit, applyFit, findCheapEnough } from "./applyFit";
+import { applyFit, findCheapEnough } from "./applyFit";
 import { fitCues, MAX_SIDE_GAP_TRIAL_COUNT } from "./fitCues";
 import { createLayoutSpace, getCached, getSights, toRightSideGeometry } from "./layoutSpace";
+import { MAX_FIXES_COST, selectFit } from "./selectFit";
 import { createSpace } from "./space";
-import { createTemplate, END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
+import { createTemplate, END_OFFSET_COST, findTemplate } from "./templates";
 import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
 
 /**
@@ -15,55 +16,9 @@ import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
  * @property {import("./followRoutine").Route} route The ideal path.
  */
 
-/** Three corrections. */
-const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
-
-const fitSite = (layout) => {
-	const space = createSpace(layout, getSights(layout));
-	const nominal = findTemplate(space);
-	return nominal && fitCues(space, nominal);
-};
-
-/** Returns the fit that is taught on the last of `referenceSites`, and the cost of its ideal path. */
-const selectFit = ({ referenceSites, ...driver }) => {
-	const space = createSpace({ ...driver, ...referenceSites.at(-1) }, getSights(driver));
-	const nominal = findTemplate(space);
-	if (!nominal) return null;
-	const adaptSite = (site) => {
-		const fit = getCached("fit", { ...driver, ...site }, fitSite);
-		return fit ? adaptFit(space, fit, nominal, nominal.cost) : { cost: Infinity };
-	};
-	const known = findCheapEnough(
-		referenceSites.slice(0, -1),
-		adaptSite,
-		nominal.cost + END_OFFSET_COST,
-	);
-	// A routine that the learner already has is worth a move, unless the spot's size prescribes them.
-	// In a bay, one that needs a fix is aimed at a neighbor.
-	const isStrict = space.layout.correctionCounts || (driver.siteType === "lot" && known.hasFix);
-	const isKept = known.cost <= nominal.cost + (isStrict ? END_OFFSET_COST : PASSING_EXTRA_COST);
-	return isKept ? known : { fit: fitCues(space, nominal), cost: nominal.cost };
-};
-
-/** Selects on the typical site, or on this very one if it lacks a feature that those cues name. */
-const selectSiteFit = ({ layout: { referenceSites, ...site }, features }) => {
-	const { maneuver, seat, vehicle, siteType, roadSign } = site;
-	const selectOn = (sites) =>
-		getCached(
-			"selection",
-			{ maneuver, seat, vehicle, siteType, roadSign, referenceSites: sites },
-			selectFit,
-		);
-	const selection = selectOn(referenceSites);
-	const lacksFeature = Object.values(selection?.fit.cues ?? {}).some(
-		(cue) => cue?.featureId && !features.has(cue.featureId),
-	);
-	return lacksFeature ? selectOn([...referenceSites, site]) : selection;
-};
-
 const solveGeometry = (geometry) => {
 	const space = createSpace(geometry, getSights(geometry));
-	const selection = selectSiteFit(space);
+	const selection = selectFit(space);
 	if (!selection) return null;
 	const { fit, cost } = selection;
 	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
@@ -86,7 +41,7 @@ const solveGeometry = (geometry) => {
 	);
 	const centeredSpace = {
 		...space,
-		layout: { ...geometry, startOffset: geometry.referenceSites[0].startOffset },
+		layout: { ...geometry, startOffset: geometry.fitting.typicalSite.startOffset },
 	};
 	const best =
 		trimmed.cost <= nominal.cost + END_OFFSET_COST

@@ -62,7 +62,7 @@ export const scoreAttempt = ({
 	isPractice,
 }) => {
 	const { scenario, car, seat } = lesson;
-	const { referenceSites, ...layout } = lesson.layout;
+	const { fitting, ...layout } = lesson.layout;
 	const { trace, events } = drive;
 	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
 	const contacts = filterEvents("contact");

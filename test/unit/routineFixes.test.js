@@ -4,6 +4,7 @@ import { LANGUAGES } from "../../locales";
 import { createLesson, MANEUVERS } from "../../simulation";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { listFixes } from "../../simulation/planner/fixes";
+import { EXACT_DRIVER } from "../../simulation/routines/followRoutine";
 import { solveLayout } from "../../simulation/routines/solveLayout";
 import { createScenario } from "./support/cases";
 import { createFormat } from "./support/format";

@@ -1,0 +1,57 @@
+// Which of a maneuver's routines a site is taught with.
+import { buildSite } from "../layout/sites";
+import { adaptFit, findCheapEnough } from "./applyFit";
+import { fitCues } from "./fitCues";
+import { getCached, getSights } from "./layoutSpace";
+import { createSpace } from "./space";
+import { END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
+
+/** Three corrections. */
+export const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
+
+const createSiteSpace = (driver, site) => createSpace({ ...driver, ...site }, getSights(driver));
+
+const getReferenceFit = (referenceDriver, reference) =>
+	getCached("fit", { driver: referenceDriver, ...reference }, ({ driver, base, ...options }) => {
+		const space = createSiteSpace(driver, buildSite({ ...driver, ...options }));
+		const nominal = findTemplate(space);
+		return nominal && fitCues(space, nominal, base && getReferenceFit(driver, base)?.cues);
+	});
+
+/** Returns by how much the ideal path may cost more, for the sake of a routine that the learner has. */
+const getToleratedCost = ({ correctionCounts, siteType }, isStandard, hasFix) => {
+	if (correctionCounts) return END_OFFSET_COST;
+	if (isStandard) return MAX_FIXES_COST;
+	// The user parks in a measured bay every day, so it is worth cues that need no fix.
+	return siteType === "lot" && hasFix ? END_OFFSET_COST : PASSING_EXTRA_COST;
+};
+
+const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
+	const space = createSiteSpace(driver, typicalSite);
+	const nominal = findTemplate(space);
+	if (!nominal) return null;
+	const adaptReference = (reference) => {
+		const fit = getReferenceFit(driver, reference);
+		return fit ? adaptFit(space, fit, nominal, nominal.cost) : { cost: Infinity };
+	};
+	const known = findCheapEnough(references, adaptReference, nominal.cost + END_OFFSET_COST);
+	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.hasFix)
+		? known
+		: { fit: fitCues(space, nominal), cost: nominal.cost };
+};
+
+/**
+ * Returns the `fit` that is taught in `space` and the `cost` of its ideal path, or null. It is selected on
+ * the typical site, or on this very one if that lacks a feature which those cues name.
+ */
+export const selectFit = ({ layout: { fitting, ...site }, features }) => {
+	const { maneuver, seat, vehicle, siteType, roadSign } = site;
+	const driver = { maneuver, seat, vehicle, siteType, roadSign };
+	const selectOn = (typicalSite) =>
+		getCached("selection", { driver, ...fitting, typicalSite }, selectOnSite);
+	const selection = selectOn(fitting.typicalSite);
+	const lacksFeature = Object.values(selection?.fit.cues ?? {}).some(
+		(cue) => cue?.featureId && !features.has(cue.featureId),
+	);
+	return lacksFeature ? selectOn(site) : selection;
+};
