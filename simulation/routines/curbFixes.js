@@ -7,6 +7,7 @@ import { createRollCue, createRule, createStop, FULL_LEFT, FULL_RIGHT } from "./
 
 const MAX_RUN_UP_M = 1.5;
 const MAX_FIX_COUNT = 6;
+const MIN_CURB_GAP_M = PASS_LIMITS.minCurbDistanceCm / 100;
 /** Short of the pass limit, because a driver who underestimates the gap would else stay too far out. */
 const MAX_CURB_GAP_M = 0.25;
 /**
@@ -33,16 +34,25 @@ export const createCurbFixRules = (space, gapM) => {
 	const lockChangeGapM = roundToMeasureM(
 		Math.min(LOCK_CHANGE_FRACTION * getEndGapM(layout), MEASURES_M.armLength),
 	);
+	const getCurbDistanceM = (pose) => measurePose(layout, pose).curbDistanceM;
+	const farFix = {
+		fixId: "farFromCurb",
+		hasFault: (pose) => getCurbDistanceM(pose) > getMaxCurbGapM(layout),
+	};
+	const closeFix = {
+		fixId: "closeToCurb",
+		hasFault: (pose) => getCurbDistanceM(pose) < MIN_CURB_GAP_M,
+	};
 	return {
 		advanceForFix: createRule("makeRoomBehind", 1, 0, {
-			fixId: "farFromCurb",
+			...farFix,
 			maxCount: MAX_FIX_COUNT,
 			cue: createRollCue(MAX_RUN_UP_M),
 			stops: [createStop("front", gapM, "reverseToCurb")],
 			next: "reverseToCurb",
 		}),
 		reverseToCurb: createRule("reverseToCurb", -1, FULL_RIGHT, {
-			fixId: "farFromCurb",
+			...farFix,
 			maxCount: MAX_FIX_COUNT,
 			// At this small angle the curb has to come nearer than on the entry.
 			cue: createLateCurbCue(space),
@@ -54,14 +64,14 @@ export const createCurbFixRules = (space, gapM) => {
 			next: "correct",
 		}),
 		reverseForFix: createRule("makeRoom", -1, 0, {
-			fixId: "closeToCurb",
+			...closeFix,
 			cue: createRollCue(MAX_RUN_UP_M),
 			stops: [createStop("rear", gapM, "leaveCurb")],
 			onCurb: "leaveCurb",
 			next: "leaveCurb",
 		}),
 		leaveCurb: createRule("leaveCurb", 1, FULL_LEFT, {
-			fixId: "closeToCurb",
+			...closeFix,
 			maxCount: MAX_FIX_COUNT,
 			cue: createRollCue(MEASURES_M.armLength),
 			stops: [createStop("front", getHalfwayM(layout), "straighten")],
@@ -76,11 +86,13 @@ export const createCurbFixRules = (space, gapM) => {
  * tight spot a fix gains so little that several are normal.
  */
 const getAcceptedGapsM = (layout, { uncertaintyFraction }, useCounts) => {
-	const minM = PASS_LIMITS.minCurbDistanceCm / 100;
 	if (!useCounts.correct || layout.correctionCounts?.max !== 0)
-		return { minM, maxM: getMaxCurbGapM(layout) };
+		return { minM: MIN_CURB_GAP_M, maxM: getMaxCurbGapM(layout) };
 	const maxM = Math.min(PASS_LIMITS.maxCurbDistanceCm / 100, layout.maxCurbDistanceM ?? Infinity);
-	return { minM: minM * (1 - uncertaintyFraction), maxM: maxM * (1 + uncertaintyFraction) };
+	return {
+		minM: MIN_CURB_GAP_M * (1 - uncertaintyFraction),
+		maxM: maxM * (1 + uncertaintyFraction),
+	};
 };
 
 /** Returns the first rule of the fix that the car at `pose` needs, or null. See CheckRule. */

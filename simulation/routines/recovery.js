@@ -17,6 +17,8 @@ const CLOSE_DRIVER = {
 const RUN_UP_M = 1;
 /** Relative to the cost of one leg. */
 const CORRECTION_COST = 5;
+/** The coach names the fault with which a fix begins, so the car should have it. */
+const FALSE_FAULT_COST = 8;
 /** Up to two corrections are worth making even where starting again would be quicker. */
 const MAX_FIX_COST = 20;
 
@@ -106,6 +108,7 @@ export const findRecoveryRoute = (solution, pose, ruleId) => {
 	const getCost = (route) =>
 		route
 			? route.legs.length +
+				(route.legs[0]?.rule.hasFault?.(pose) === false ? FALSE_FAULT_COST : 0) +
 				CORRECTION_COST * countRouteCorrections(maneuver, { legs: [entryLeg, ...route.legs] })
 			: Infinity;
 	const best = findMinimum([continuation, ...routes], getCost);

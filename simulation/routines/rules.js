@@ -16,6 +16,7 @@ import { MAX_STEER_RAD } from "../vehicle";
  * @property {number} [maxCount] After this many uses, the driver starts again.
  * @property {boolean} [isTurn] The wheel changes at `cue`, and the review times that change.
  * @property {string} [fixId] The fault that it corrects; the ideal path avoids such rules.
+ * @property {(pose) => boolean} [hasFault] Tells whether a car at `pose` has that fault.
  * @property {string} [observation] The safety check before moving.
  * @property {"left" | "right"} [signal]
  *
