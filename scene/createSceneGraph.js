@@ -2,20 +2,11 @@ import { Group, Scene } from "three";
 import { createOwnCar } from "./cabin";
 import { createCameras } from "./cameras/createCameras";
 import { getDriverViewWithTilt } from "./cameras/mirrorTilt";
-import { createMeshCuller } from "./geometry";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
 import { disposeMesh } from "./overlays/createOverlayMesh";
 import { createPathOverlay } from "./overlays/createPathOverlay";
-import { getLayerMask } from "./renderLayers";
 import { createWorld } from "./world";
-
-const OWN_CAR_LAYERS = {
-	exterior: ["ownExterior", "cabin"],
-	frontWheels: ["ownWheels"],
-	interior: ["cabin", "rearCabin"],
-	controls: ["cabin"],
-};
 
 /**
  * Returns everything that is drawn for `layout`, in drawing order, and the cameras. Children of
@@ -27,11 +18,6 @@ export const createSceneGraph = (layout) => {
 	const world = createWorld(layout);
 	const { scenario } = layout;
 	const ownCar = createOwnCar({ view: driverView, scenario, materials: world.materials });
-	for (const [meshName, layerNames] of Object.entries(OWN_CAR_LAYERS)) {
-		ownCar[meshName].layers.mask = getLayerMask(...layerNames);
-	}
-	// The interior is all part 0, which is fixed, so it needs no shader program of its own.
-	ownCar.interior.material = ownCar.controls.material;
 	const path = createPathOverlay(layout);
 	const guidelines = createGuidelineOverlay(layout);
 	const cue = createCueOverlay(tiltedView);
@@ -42,10 +28,9 @@ export const createSceneGraph = (layout) => {
 	// Matrices are updated once for each frame, not once for each pass.
 	scene.matrixWorldAutoUpdate = false;
 	scene.matrixAutoUpdate = false;
-	const carCullers = [ownCar.exterior, ownCar.interior].map(createMeshCuller);
 	scene.onBeforeRender = (renderer, renderedScene, camera) => {
 		world.setCamera(camera);
-		for (let index = 0; index < carCullers.length; index++) carCullers[index].cull(camera);
+		ownCar.setCamera(camera);
 	};
 
 	const cameras = createCameras(driverView, tiltedView, carFrame);
@@ -64,7 +49,6 @@ export const createSceneGraph = (layout) => {
 
 	const dispose = () => {
 		[path.mesh, guidelines.mesh, cue.mesh].forEach(disposeMesh);
-		carCullers.forEach((culler) => culler.dispose());
 		ownCar.dispose();
 		world.dispose();
 	};

@@ -1,5 +1,13 @@
-import { Group } from "three";
-import { createMesh, createSurface, MeshBuilder } from "../geometry";
+import { Group, Matrix4 } from "three";
+import {
+	createCullingViewCache,
+	createMesh,
+	createMeshCuller,
+	createSection,
+	createSurface,
+	MeshBuilder,
+} from "../geometry";
+import { getLayerMask } from "../renderLayers";
 import { addCar } from "../vehicles";
 import { addWheel, TIRE_WIDTH_M } from "../vehicles/wheelMesh";
 import { addCabinShell } from "./cabinShell";
@@ -13,7 +21,9 @@ import { addSeats } from "./seats";
 import { addSteeringWheel } from "./steeringWheel";
 import { addWipers } from "./wipers";
 
-const addFrontWheels = (builder, body, parts) => {
+const cameraMatrix = new Matrix4();
+
+const addFrontWheels = (body, parts) => {
 	for (const ySign of [1, -1]) {
 		// A part turns about its frame's x axis, so the frame is pitched to make that axis vertical.
 		const kingpin = {
@@ -25,65 +35,86 @@ const addFrontWheels = (builder, body, parts) => {
 		parts.addRotating(
 			kingpin,
 			(state) => state.steerRad,
-			() => builder.withTransform({ ySign }, () => addWheel(builder, body.wheelRadiusM, "near")),
+			(builder) =>
+				builder.withTransform({ ySign }, () => addWheel(builder, body.wheelRadiusM, "near")),
 		);
 	}
 };
 
+const buildSolidSection = (addShapes) => {
+	const builder = new MeshBuilder();
+	addShapes(builder);
+	return createSection(builder, { isSolid: true, fineness: 2 });
+};
+
 /**
- * Returns the learner's car in the car frame, as four meshes that the render passes pick from:
- * `exterior`, `frontWheels`, `interior` (what the interior mirror can show) and `controls` (what is
- * in front of the driver). The mirror glass is drawn by the passes. `view` is from
- * `getDriverView`. The owner of `materials` disposes of them.
+ * Returns the learner's car in the car frame, as the meshes `exterior`, `frontWheels` and
+ * `interior`. The mirror glass is drawn by the passes. `view` is from `getDriverView`. `setCamera`
+ * precedes each pass. The owner of `materials` disposes of them.
  */
 export const createOwnCar = ({ view, scenario, materials }) => {
 	const { body } = view;
-	const partSets = [];
+	const group = new Group();
+	const cullers = [];
 
-	const createCarMesh = (isInterior, addShapes) => {
-		const builder = new MeshBuilder();
-		const parts = createMovingParts(builder);
-		addShapes(builder, parts);
-		const partMatrices = parts.matrices.length > 1 ? parts.matrices : undefined;
-		if (partMatrices) partSets.push(parts);
-		const material =
-			isInterior || partMatrices
-				? materials.createSolidMaterial({ isInterior, partMatrices })
-				: materials.exterior;
-		return createMesh("ownCar", builder.createGeometry(), material);
+	const addMesh = (material, sections, layerNames, cullerOptions) => {
+		const culler = createMeshCuller(createMesh("ownCar", undefined, material), cullerOptions);
+		culler.mesh.layers.mask = getLayerMask(...layerNames);
+		culler.setSections(sections);
+		cullers.push(culler);
+		group.add(culler.mesh);
+		return culler.mesh;
 	};
 
-	const exterior = createCarMesh(false, (builder) => {
-		addCar(builder, { body, paintColor: OWN_PAINT_COLOR, detail: "near", isOwnCar: true });
-		addDoorMirrorHousings(builder, view, createSurface(OWN_PAINT_COLOR, { gloss: 0.6 }));
-	});
-	const frontWheels = createCarMesh(false, (builder, parts) =>
-		addFrontWheels(builder, body, parts),
-	);
-	const interior = createCarMesh(true, (builder) => {
+	const controls = createMovingParts();
+	const cabinSection = buildSolidSection((builder) => {
+		addSteeringWheel(builder, view, controls);
+		addInstruments(builder, view, controls);
+		addInteriorMirrorHousing(builder, view);
 		addSeats(builder, view);
+		addDashboard(builder, view);
 		addCabinShell(builder, body);
 		builder.withSymmetry(() => addDoors(builder, body));
 	});
-	const controls = createCarMesh(true, (builder, parts) => {
-		addSteeringWheel(builder, view, parts);
-		addInstruments(builder, view, parts);
-		addDashboard(builder, view);
-		addInteriorMirrorHousing(builder, view);
-		addWipers(builder, view, parts, scenario.rain);
-	});
+	addWipers(view, controls, scenario.rain);
+	const interior = addMesh(
+		materials.createSolidMaterial({ isInterior: true, partMatrices: controls.matrices }),
+		[...controls.sections, cabinSection],
+		["cabin", "rearCabin"],
+		{ isOccluder: true },
+	);
 
-	const group = new Group().add(exterior, frontWheels, interior, controls);
+	const wheels = createMovingParts();
+	addFrontWheels(body, wheels);
+	const wheelMaterial = materials.createSolidMaterial({ partMatrices: wheels.matrices });
+	const frontWheels = addMesh(wheelMaterial, wheels.sections, ["ownWheels"]);
+
+	const bodySection = buildSolidSection((builder) => {
+		addCar(builder, { body, paintColor: OWN_PAINT_COLOR, detail: "near", isOwnCar: true });
+		addDoorMirrorHousings(builder, view, createSurface(OWN_PAINT_COLOR, { gloss: 0.6 }));
+	});
+	const exterior = addMesh(materials.exterior, [bodySection], ["ownExterior", "cabin"]);
+
+	const getCullingView = createCullingViewCache(({ userData }) => userData.occluders ?? []);
+
+	/** The parent of a camera that has one is the car frame. */
+	const getCarFrameMatrix = ({ parent, matrix }) =>
+		parent ? matrix : cameraMatrix.copy(group.matrixWorld).invert().multiply(matrix);
 
 	return {
 		group,
 		exterior,
 		frontWheels,
 		interior,
-		controls,
-		update: (state) => {
-			for (let index = 0; index < partSets.length; index++) partSets[index].update(state);
+		setCamera: (camera) => {
+			const cullingView = getCullingView(camera);
+			cullingView.update(getCarFrameMatrix(camera));
+			for (let index = 0; index < cullers.length; index++) cullers[index].cull(cullingView);
 		},
-		dispose: () => group.traverse((object) => object.geometry?.dispose()),
+		update: (state) => {
+			controls.update(state);
+			wheels.update(state);
+		},
+		dispose: () => cullers.forEach((culler) => culler.dispose()),
 	};
 };

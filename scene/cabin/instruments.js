@@ -99,7 +99,7 @@ export const addInstruments = (builder, view, parts) => {
 		parts.addRotating(
 			frame,
 			(state) => DIAL_SWEEP_RAD * getFraction(state),
-			() => addFaceStroke(builder, [[0, 0], getDialPoint(0.038, 0)], 0.004, displayText),
+			(part) => addFaceStroke(part, [[0, 0], getDialPoint(0.038, 0)], 0.004, displayText),
 		);
 	}
 
@@ -107,7 +107,7 @@ export const addInstruments = (builder, view, parts) => {
 		parts.addSwitched(
 			{ ...getFrame(0, 0.012), scale: GLYPH_SCALE_M },
 			(state) => state.gear === gear,
-			() => strokes.forEach((stroke) => addFaceStroke(builder, stroke, 0.3, displayText)),
+			(part) => strokes.forEach((stroke) => addFaceStroke(part, stroke, 0.3, displayText)),
 		);
 	}
 	for (const [signal, uSign, surface] of [
@@ -118,7 +118,7 @@ export const addInstruments = (builder, view, parts) => {
 		parts.addSwitched(
 			getFrame(uSign * 0.026, 0.046),
 			(state) => state.signal === signal,
-			() => builder.addPolygon(mapToDriverPlane(arrow), surface),
+			(part) => part.addPolygon(mapToDriverPlane(arrow), surface),
 		);
 	}
 	addCenterScreen(builder, view);

@@ -78,10 +78,10 @@ export const addSteeringWheel = (builder, { interior }, parts) => {
 	parts.addRotating(
 		frame,
 		(state) => -toWheelRad(state.steerRad),
-		() => {
-			addRim(builder, radiusM);
-			builder.withSymmetry(() => addSpokes(builder, radiusM));
-			addHub(builder);
+		(part) => {
+			addRim(part, radiusM);
+			part.withSymmetry(() => addSpokes(part, radiusM));
+			addHub(part);
 		},
 	);
 };

@@ -13,7 +13,7 @@ const getSweepFraction = (timeS) => {
 };
 
 /** Adds two wipers that rest along the base of the windshield, pointing away from the driver. */
-export const addWipers = (builder, { body, interior: { driverSign } }, parts, isRaining) => {
+export const addWipers = ({ body, interior: { driverSign } }, parts, isRaining) => {
 	const { panel, bottom } = body.windows.windshield;
 	const lengthM = bottom.max * 0.8;
 	const getPoint = (fraction, v) => [driverSign * lengthM * fraction, v];
@@ -28,7 +28,7 @@ export const addWipers = (builder, { body, interior: { driverSign } }, parts, is
 		parts.addRotating(
 			{ ...pivot, pitchRad: Math.atan(panel.rake) },
 			(state) => (isRaining ? -driverSign * SWEEP_RAD * getSweepFraction(state.timeS) : 0),
-			() => {
+			(builder) => {
 				const arm = [getPoint(0, 0), getPoint(0.25, 0.02), getPoint(0.65, 0.036)];
 				addFaceStroke(builder, arm, 0.011, CABIN_SURFACES.lowerTrim);
 				addFaceStroke(

@@ -11,4 +11,6 @@ export {
 	getRing,
 	roundCorners,
 } from "./outlines";
-export { createMeshCuller, createMovingSection, createSection } from "./createMeshCuller";
+export { createCullingViewCache } from "./culling/createCullingView";
+export { createMeshCuller } from "./culling/createMeshCuller";
+export { createMovingSection, createSection } from "./culling/sections";

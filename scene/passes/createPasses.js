@@ -6,7 +6,12 @@ import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
 import { getLayerMask } from "../renderLayers";
 import { getGroundZ } from "../world/ground";
-import { listWindowOutlines, updateBlindArea, updateWindowBand } from "./cabinOcclusion";
+import {
+	listCabinOccluders,
+	listWindowOutlines,
+	updateBlindArea,
+	updateWindowBand,
+} from "./cabinOcclusion";
 
 /**
  * Android has a 16-bit depth buffer, too coarse for one frustum from the headrest to the horizon.
@@ -45,7 +50,9 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 	const windowBand = {};
 	const maxGroundZ = Math.max(...layout.curbs.map(({ y }) => getGroundZ(layout.curbs, y)));
 	const blindArea = {};
-	cameras.seatWorld.userData.blindArea = blindArea;
+	const occluders = listCabinOccluders(driverView.body);
+	cameras.seatWorld.userData = { blindArea, occluders };
+	cameras.cabin.userData = { occluders };
 
 	/** Selects `renderTarget`, or the screen for null. expo-gl leaves depth undefined until cleared. */
 	const clearTarget = (renderTarget, color = hazeColor) => {

@@ -1,6 +1,5 @@
-import { Matrix4 } from "three";
 import { ACTOR_SIZES } from "../../simulation/traffic/bodies";
-import { createMesh, MeshBuilder } from "../geometry";
+import { createMesh, createMeshCuller, createMovingSection, MeshBuilder } from "../geometry";
 import { getGroundZ } from "../world/ground";
 import { addContactShadow, addHeadlightBeams } from "../world/groundLight";
 import { addCarAtBox } from "../world/obstacles";
@@ -9,8 +8,9 @@ import { createSkeleton } from "./joints";
 import { addPedestrian } from "./pedestrian";
 
 const PASSING_CAR_COLOR = 0xe9e4d8;
-/** An inactive actor is beyond the far plane of every camera. */
-const INACTIVE_MATRIX = new Matrix4().setPosition(0, 0, -1000);
+/** Limbs, handlebars and door mirrors reach less than this beyond the outline of an actor. */
+const MAX_OVERHANG_M = 0.5;
+const MAX_HEIGHT_M = 2.2;
 
 const getActorBox = (actorType) => ({
 	...ACTOR_SIZES[actorType],
@@ -18,6 +18,15 @@ const getActorBox = (actorType) => ({
 	y: 0,
 	headingRad: 0,
 	cornerRadiusM: 0.1,
+});
+
+const getActorBounds = ({ lengthM, widthM }) => ({
+	x: 0,
+	y: 0,
+	z: MAX_HEIGHT_M / 2,
+	halfX: lengthM / 2 + MAX_OVERHANG_M,
+	halfY: widthM / 2 + MAX_OVERHANG_M,
+	halfZ: MAX_HEIGHT_M / 2,
 });
 
 const addPassingCar = ({ builder, addPart }, { night, rain }) => {
@@ -29,7 +38,6 @@ const addPassingCar = ({ builder, addPart }, { night, rain }) => {
 	};
 };
 
-/** The pedestrian is always active, so its position in the middle keeps the draw range contiguous. */
 const ACTOR_BUILDERS = { cyclist: addCyclist, pedestrian: addPedestrian, car: addPassingCar };
 
 const findActiveActor = (actors, actorType) => {
@@ -39,42 +47,41 @@ const findActiveActor = (actors, actorType) => {
 	return null;
 };
 
-/** Returns one mesh of all road users and its `update(state)`, and adds their shadows to `scenery`. */
-export const createTrafficActors = (scenery, { scenario, curbs }, materials) => {
-	const builder = new MeshBuilder();
-	const skeleton = createSkeleton(builder);
+/** Returns the culler of one mesh of all road users and its `update(state)`, and adds their light. */
+export const createTrafficActors = ({ addLight }, { scenario, curbs }, materials) => {
+	const partMatrices = [];
+	const sections = [];
 	const models = Object.entries(ACTOR_BUILDERS).map(([actorType, addActor]) => {
-		const startOffset = builder.indexCount;
-		const model = addActor(skeleton, scenario);
+		const builder = new MeshBuilder();
+		const skeleton = createSkeleton(builder, partMatrices);
+		const model = { ...addActor(skeleton, scenario), actorType, isActive: false };
+		const { matrix } = model;
+		const isDrawn = () => model.isActive;
 		const box = getActorBox(actorType);
-		scenery.withMovingLight(model.matrix, () => {
-			addContactShadow(scenery, actorType === "car" ? box : { ...box, widthM: 0.4 });
-			if (actorType === "car") addHeadlightBeams(scenery, box.lengthM / 2);
-		});
-		return { ...model, actorType, startOffset, endOffset: builder.indexCount };
+		const shadowBox = actorType === "car" ? box : { ...box, widthM: 0.4 };
+		sections.push(createMovingSection(builder, { matrix, isDrawn, bounds: getActorBounds(box) }));
+		addLight(matrix, (scenery) => addContactShadow(scenery, shadowBox), isDrawn);
+		if (actorType === "car") {
+			addLight(matrix, (scenery) => addHeadlightBeams(scenery, box.lengthM / 2), isDrawn);
+		}
+		return model;
 	});
-	const material = materials.createSolidMaterial({ partMatrices: skeleton.matrices });
-	const mesh = createMesh("traffic", builder.createGeometry(), material);
+	const material = materials.createSolidMaterial({ partMatrices });
+	const culler = createMeshCuller(createMesh("traffic", undefined, material));
+	culler.setSections(sections);
 
 	const update = ({ actors, timeS }) => {
-		let startOffset = builder.indexCount;
-		let endOffset = 0;
 		for (let index = 0; index < models.length; index++) {
 			const model = models[index];
 			const actor = findActiveActor(actors, model.actorType);
-			if (!actor) {
-				model.matrix.copy(INACTIVE_MATRIX);
-				continue;
-			}
+			model.isActive = actor !== null;
+			if (!actor) continue;
 			model.matrix
 				.makeRotationZ(actor.headingRad)
 				.setPosition(actor.x, actor.y, getGroundZ(curbs, actor.y));
 			model.animate?.(actor.travelledM, timeS);
-			startOffset = Math.min(startOffset, model.startOffset);
-			endOffset = model.endOffset;
 		}
-		mesh.geometry.setDrawRange(startOffset, Math.max(0, endOffset - startOffset));
 	};
 
-	return { mesh, update };
+	return { culler, update };
 };

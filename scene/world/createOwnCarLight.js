@@ -1,6 +1,6 @@
 import { Matrix4 } from "three";
 import { getVehicleBox } from "../../simulation/vehicle";
-import { MeshBuilder } from "../geometry";
+import { lacksSeatDetailLayer } from "../renderLayers";
 import {
 	addContactShadow,
 	addHeadlightBeams,
@@ -9,27 +9,23 @@ import {
 	getVehicleShadowOffset,
 } from "./groundLight";
 
-/**
- * Adds the lamp light of the own car. Returns the builder of its `shadows`, which the driver cannot
- * see, and `moveTo(pose)` for both.
- */
-export const createOwnCarLight = (scenery, vehicle, { ownCarAxis }) => {
+/** Adds the lamp light of the own car and its shadows, which the driver cannot see. */
+export const createOwnCarLight = (scenery, { addLight }, vehicle, { ownCarAxis }) => {
 	const halfLengthM = vehicle.lengthM / 2;
 	const box = { ...vehicle, x: 0, y: 0, headingRad: 0 };
 	const sunOffset = getVehicleShadowOffset(scenery);
 	const carMatrix = new Matrix4();
 	const sunShadowMatrix = new Matrix4();
-	scenery.withMovingLight(carMatrix, () => {
-		addHeadlightBeams(scenery, halfLengthM);
-		addRearLight(scenery, -halfLengthM);
-	});
-	const shadows = new MeshBuilder();
 	const addShadow = (matrix, addShape) =>
-		shadows.withPart(scenery.lightMatrices.push(matrix) - 1, () =>
-			addShape({ ...scenery, groundLight: shadows }, box, { x: 0, y: 0 }),
+		addLight(
+			matrix,
+			(carScenery) => addShape(carScenery, box, { x: 0, y: 0 }),
+			lacksSeatDetailLayer,
 		);
 	addShadow(carMatrix, addContactShadow);
 	addShadow(sunShadowMatrix, addVehicleSunShadow);
+	addLight(carMatrix, (carScenery) => addHeadlightBeams(carScenery, halfLengthM));
+	addLight(carMatrix, (carScenery) => addRearLight(carScenery, -halfLengthM));
 
 	const moveTo = (pose) => {
 		const { x, y, headingRad } = getVehicleBox(vehicle, pose, box);
@@ -37,5 +33,5 @@ export const createOwnCarLight = (scenery, vehicle, { ownCarAxis }) => {
 		sunShadowMatrix.copy(carMatrix).setPosition(x + sunOffset.x, y + sunOffset.y, 0);
 		ownCarAxis.set(x, y, halfLengthM * Math.cos(headingRad), halfLengthM * Math.sin(headingRad));
 	};
-	return { shadows, moveTo };
+	return { moveTo };
 };

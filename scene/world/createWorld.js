@@ -1,21 +1,21 @@
 import { Group, Vector4 } from "three";
 import { getSituation } from "../../simulation/situations";
 import { getCenterOffsetM } from "../../simulation/vehicle";
-import { createMesh, createMeshCuller, createMovingSection, createSection } from "../geometry";
+import { createCullingViewCache, createMesh, createMeshCuller, createSection } from "../geometry";
 import {
 	createGroundTexture,
 	createSceneMaterials,
 	GLOW_SHADER,
 	GROUND_LIGHT_SHADER,
 } from "../materials";
-import { lacksSeatDetailLayer } from "../renderLayers";
 import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
 import { createBackdrop } from "./createBackdrop";
+import { createMovingLights } from "./createMovingLights";
 import { createOwnCarLight } from "./createOwnCarLight";
 import { addGarage } from "./garage";
-import { buildGlows } from "./glows";
+import { listGlowSections } from "./glows";
 import { addPuddles } from "./groundLight";
 import { addObstacles } from "./obstacles";
 import { createScenery, listSolidSections } from "./scenery";
@@ -23,6 +23,9 @@ import { addSurroundings, getStreetLampRows } from "./surroundings";
 
 /** Car-frame ground that no camera sees. `camera.userData.blindArea` can name a larger rectangle. */
 const AREA_UNDER_CAR = { minX: 0, maxX: 1.5, minY: -0.5, maxY: 0.5 };
+
+/** A camera of a car that reverses at full speed and full lock stays within this for three frames. */
+const CULLING_TOLERANCE = { toleranceM: 0.1, toleranceRad: 0.02 };
 
 /**
  * Returns everything around the own car for `layout`. `update` takes the simulation's state,
@@ -41,37 +44,37 @@ export const createWorld = (layout) => {
 	else addSurroundings(scenery, layout);
 	if (rain) addPuddles(scenery, layout);
 
-	const movingScenery = createScenery(layout);
-	const ownCarLight = createOwnCarLight(movingScenery, layout.vehicle, materials);
+	const movingLights = createMovingLights(scenery);
+	const ownCarLight = createOwnCarLight(scenery, movingLights, layout.vehicle, materials);
 	const traffic = getSituation(layout.scenario).hasTraffic
-		? createTrafficActors(movingScenery, layout, materials)
+		? createTrafficActors(movingLights, layout, materials)
 		: null;
 
-	const createShaderMesh = (name, geometry, shader, layerName) =>
-		createMesh(name, geometry, materials.createMaterial(shader), layerName);
-	const { groundLight: movingLight, lightMatrices: partMatrices } = movingScenery;
+	const createShaderCuller = (name, shader, layerName) =>
+		createMeshCuller(createMesh(name, undefined, materials.createMaterial(shader), layerName));
+	const { partMatrices } = movingLights;
 	const solids = createMeshCuller(createMesh("scenery", undefined, materials.exterior));
 	const backdrop = createBackdrop(scenery, layout, materials, { groundTexture, blindArea });
-	const groundLight = createMeshCuller(
-		createShaderMesh("groundLight", undefined, { ...GROUND_LIGHT_SHADER, partMatrices }),
-	);
-	const cullers = [solids, backdrop, groundLight];
+	const groundLight = createShaderCuller("groundLight", { ...GROUND_LIGHT_SHADER, partMatrices });
+	const glows = night ? createShaderCuller("glows", GLOW_SHADER, "seatDetail") : null;
+	glows?.setSections(listGlowSections(scenery));
 	// In drawing order: the backdrop and the light on the ground write no depth, and cover each other.
+	const cullers = [traffic?.culler, solids, backdrop, groundLight, glows].filter(Boolean);
 	const meshes = [
-		traffic?.mesh,
 		...cullers.map(({ mesh }) => mesh),
-		night &&
-			createShaderMesh("glows", buildGlows(scenery).createGeometry(), GLOW_SHADER, "seatDetail"),
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
+	const getCullingView = createCullingViewCache(
+		({ parent, userData: { occluders = [] } }) => [
+			...occluders.map((occluder) => ({ ...occluder, matrix: parent.matrixWorld })),
+			...scenery.occluders,
+		],
+		CULLING_TOLERANCE,
+	);
 
 	const solidSections = listSolidSections(scenery);
-	const lightSections = [
-		createSection(scenery.groundLight),
-		createMovingSection(ownCarLight.shadows, lacksSeatDetailLayer),
-		createMovingSection(movingLight),
-	];
+	const lightSections = [createSection(scenery.groundLight), ...movingLights.sections];
 	let obstaclesKey = null;
 
 	const setObstacles = (obstacles) => {
@@ -97,7 +100,9 @@ export const createWorld = (layout) => {
 		setCamera: (camera) => {
 			materials.setCamera(camera);
 			setBlindArea(camera.userData.blindArea ?? AREA_UNDER_CAR);
-			for (let index = 0; index < cullers.length; index++) cullers[index].cull(camera);
+			const view = getCullingView(camera);
+			view.update(camera.matrixWorld);
+			for (let index = 0; index < cullers.length; index++) cullers[index].cull(view);
 		},
 		update: (state) => {
 			timeUniform.value = state.timeS;

@@ -1,15 +1,12 @@
-import { Vector3 } from "three";
-import { createSurface, getEllipseOutline, MeshBuilder } from "../geometry";
+import { createSection, createSurface, getEllipseOutline, MeshBuilder } from "../geometry";
+import { getWorldPosition } from "./scenery";
 
 const UNIT_CIRCLE = getEllipseOutline(0, 0, 1, 1, 8);
 const CORE_RADIUS_RATIO = 0.35;
 
 /** Records a light source ({ color, radiusM, hasHalo }) at `point` of the current frame. */
-export const addGlow = (scenery, point, glow) => {
-	const center = new Vector3().fromArray(point);
-	if (scenery.structures.matrix) center.applyMatrix4(scenery.structures.matrix);
-	scenery.glows.push({ ...glow, center });
-};
+export const addGlow = (scenery, point, glow) =>
+	scenery.glows.push({ ...glow, center: getWorldPosition(scenery, point) });
 
 const addBillboard = (builder, { x, y, z }, { radiusX, radiusZ, color, alpha }) => {
 	const addVertex = (point, radiusRatio, surface) =>
@@ -35,8 +32,8 @@ const addBillboard = (builder, { x, y, z }, { radiusX, radiusZ, color, alpha }) 
 	});
 };
 
-/** Returns a builder with the halos of the recorded lights and, in rain, their reflections. */
-export const buildGlows = ({ glows, scenario }) => {
+/** Returns the halos of the recorded lights and, in rain, their reflections. */
+export const listGlowSections = ({ glows, scenario }) => {
 	const builder = new MeshBuilder();
 	for (const { center, color, radiusM, hasHalo } of glows) {
 		if (hasHalo)
@@ -49,5 +46,6 @@ export const buildGlows = ({ glows, scenario }) => {
 			{ radiusX: 0.55 * radiusM, radiusZ: center.z, color, alpha: hasHalo ? 0.7 : 0.4 },
 		);
 	}
-	return builder;
+	const marginM = Math.max(...glows.flatMap(({ center, radiusM }) => [center.z, radiusM]));
+	return [createSection(builder, { marginM })];
 };

@@ -1,7 +1,7 @@
-import { Matrix4 } from "three";
+import { Vector3 } from "three";
 import { createRandom } from "../../simulation/random";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { createSection, MeshBuilder } from "../geometry";
+import { createSection, getRectangleOutline, MeshBuilder } from "../geometry";
 import { SUN_DIRECTION } from "../materials";
 import { hasOverheadLayer, hasSeatDetailLayer, lacksSeatDetailLayer } from "../renderLayers";
 
@@ -31,16 +31,13 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 		random: createRandom(2027),
 		/** Light sources that get a halo or a reflection at night, in world coordinates. */
 		glows: [],
+		/** The opaque quads that hide much of the world, in world coordinates. */
+		occluders: [],
 		/** The displacement of a shadow per meter of height, in the current frame. */
 		shadowSlope: {
 			x: -SUN_DIRECTION[0] / SUN_DIRECTION[2],
 			y: (-roadSign * SUN_DIRECTION[1]) / SUN_DIRECTION[2],
 		},
-		/** The part matrices of `groundLight`; the first is that of everything static. */
-		lightMatrices: [new Matrix4()],
-		/** Makes the shadows and the light that `addShapes` adds follow `matrix`. */
-		withMovingLight: (matrix, addShapes) =>
-			scenery.groundLight.withPart(scenery.lightMatrices.push(matrix) - 1, addShapes),
 		/** Runs `addShapes` with every builder in `frame` ({ x, y, z, headingRad }). */
 		withFrame: (frame, addShapes) => {
 			const parentSlope = scenery.shadowSlope;
@@ -58,13 +55,29 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 	return scenery;
 };
 
+/** Returns the world position of the [x, y, z] `point` of the current frame of `scenery`. */
+export const getWorldPosition = ({ structures: { matrix } }, point) => {
+	const position = new Vector3().fromArray(point);
+	return matrix ? position.applyMatrix4(matrix) : position;
+};
+
+/** Records that no camera sees through the wall of `heightM` that runs along `range` at `y`. */
+export const addOccluder = (scenery, { minX, maxX }, y, heightM) => {
+	// It continues underground, so that it also hides all of the ground behind it.
+	const outline = getRectangleOutline(minX, -heightM, maxX, heightM);
+	scenery.occluders.push({
+		corners: outline.map(([x, z]) => getWorldPosition(scenery, [x, y, z])),
+	});
+};
+
 /** Returns the mesh sections of everything in `scenery` that stands on the ground. */
-export const listSolidSections = ({ structures, details, proxies, ceiling }) => [
-	createSection(details, hasSeatDetailLayer),
-	createSection(proxies, lacksSeatDetailLayer),
-	createSection(structures),
-	createSection(ceiling, hasOverheadLayer),
-];
+export const listSolidSections = ({ structures, details, proxies, ceiling }) =>
+	[
+		[details, hasSeatDetailLayer],
+		[proxies, lacksSeatDetailLayer],
+		[structures],
+		[ceiling, hasOverheadLayer],
+	].map(([builder, isDrawn]) => createSection(builder, { isDrawn, isSolid: true }));
 
 /** Returns each x = `phaseM` + n × `spacingM` within `range` ({ minX, maxX }). */
 export const getRowPositions = ({ minX, maxX }, spacingM, phaseM = 0) => {

@@ -8,7 +8,7 @@ import { getAtmosphere } from "../materials";
 /** The ground ends above this elevation for every eye height. */
 const SKIRT_ELEVATION_DEG = -4;
 const DOME_ELEVATIONS_DEG = [0, 6, 13, 23, 40, 90];
-const DOME_STEP_DEG = 30;
+const DOME_STEP_DEG = 7.5;
 const HILL_COLUMN_COUNT = 48;
 const CLEAR_SKY = createSurface(0x000000, { alpha: 0 });
 const NIGHT_SILHOUETTE_COLOR = 0x0b1128;

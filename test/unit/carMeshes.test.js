@@ -50,10 +50,21 @@ const getDistanceToFacesM = (geometry, point, surface) => {
 	return minDistanceM;
 };
 
-const isRayClear = (meshes, { origin, direction }) =>
-	new Raycaster(new Vector3().copy(origin), new Vector3().copy(direction), 0.01).intersectObjects(
-		meshes,
-	).length === 0;
+const isRayClear = (
+	meshes,
+	{ origin, direction },
+	minDistanceM = 0.01,
+	maxDistanceM = Infinity,
+) => {
+	const raycaster = new Raycaster(
+		new Vector3().copy(origin),
+		new Vector3().copy(direction),
+		minDistanceM,
+		maxDistanceM,
+	);
+	raycaster.layers.enableAll();
+	return raycaster.intersectObjects(meshes).length === 0;
+};
 
 describe.each(SAMPLE_VEHICLES)("the mesh of a $lengthM m $bodyStyle", (vehicle) => {
 	const body = getCarBody(vehicle);
@@ -107,7 +118,7 @@ describe.each(SAMPLE_VEHICLES)("the mesh of a $lengthM m $bodyStyle", (vehicle) 
 describe.each([0, 3, 5, 7])("isPointVisible against ray casts in sample car %i", (index) => {
 	const TOLERANCE_RAD = toRadians(1);
 	const view = createSampleView(SAMPLE_VEHICLES[index], EXTREME_SEATS[index]);
-	const { exterior, interior, controls } = createSampleOwnCar(view);
+	const { exterior, interior } = createSampleOwnCar(view);
 
 	/** Returns the rays whose cast disagrees with the prediction, also 1 degree to each side. */
 	const findDisagreements = (gazes, meshes, rays) =>
@@ -145,7 +156,7 @@ describe.each([0, 3, 5, 7])("isPointVisible against ray casts in sample car %i",
 				direction: createDirection(toRadians(yawDeg), toRadians(pitchDeg + (column % 6))),
 			})),
 		);
-		expect(findDisagreements(gazes, [exterior, interior, controls], rays)).toEqual([]);
+		expect(findDisagreements(gazes, [exterior, interior], rays)).toEqual([]);
 	});
 
 	test.each(["mirrorL", "mirrorR", "interior"])("agrees for %s", (gaze) => {
@@ -168,7 +179,7 @@ describe("createOwnCar", () => {
 		const steerRad = MAX_STEER_RAD / 6;
 		ownCar.update({ ...STILL_STATE, steerRad });
 
-		const wheelTop = new Vector3(0, 0, 1).transformDirection(getPartMatrices(ownCar.controls)[1]);
+		const wheelTop = new Vector3(0, 0, 1).transformDirection(getPartMatrices(ownCar.interior)[1]);
 		expect(wheelTop.y).toBeCloseTo(1, 6);
 		for (const matrix of getPartMatrices(ownCar.frontWheels).slice(1)) {
 			expect(new Vector3(0, 1, 0).transformDirection(matrix).x).toBeCloseTo(-Math.sin(steerRad), 6);
@@ -177,7 +188,7 @@ describe("createOwnCar", () => {
 
 	test.each([true, false])("moves the wipers only in rain (rain: %s)", (rain) => {
 		const ownCar = createSampleOwnCar(view, { ...DEFAULT_SCENARIO, rain });
-		const wiperMatrix = getPartMatrices(ownCar.controls).at(-1);
+		const wiperMatrix = getPartMatrices(ownCar.interior).at(-1);
 		const restMatrix = wiperMatrix.clone();
 		ownCar.update({ ...STILL_STATE, timeS: 3.3 });
 		expect(wiperMatrix.equals(restMatrix)).toBe(!rain);
@@ -190,8 +201,8 @@ describe("createOwnCar", () => {
 		for (const mirror of Object.values(sampleView.mirrors)) {
 			for (const corner of Object.values(mirror.corners)) {
 				const ray = new Vector3().lerpVectors(mirror.center, corner, 0.85).sub(eye);
-				const raycaster = new Raycaster(eye, ray.clone().normalize(), 0, ray.length());
-				expect(raycaster.intersectObject(group).length).toBe(0);
+				const direction = ray.clone().normalize();
+				expect(isRayClear([group], { origin: eye, direction }, 0, ray.length())).toBe(true);
 			}
 		}
 	});

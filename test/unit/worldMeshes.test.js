@@ -206,7 +206,7 @@ describe("a world with night, rain and traffic", () => {
 		const mesh = getMesh("traffic");
 		const { position, finish } = mesh.geometry.attributes;
 		const partMatrices = mesh.material.uniforms.partMatrices.value;
-		return Array.from(getDrawnIndices(mesh), (index) =>
+		return Array.from(getDrawnIndices(mesh, createTopDownCamera(SEAT_MASK)), (index) =>
 			new Vector3()
 				.fromBufferAttribute(position, index)
 				.applyMatrix4(partMatrices[finish.getW(index)]),

@@ -9,7 +9,14 @@ import {
 } from "../props/buildingParts";
 import { addBench, addLitterBin, addParkingMeter, FURNITURE_Y } from "../props/furniture";
 import { addTree, FOLIAGE } from "../props/plants";
-import { createCycle, DETAIL_RANGE, getPlots, getRowPositions, isInDetailRange } from "../scenery";
+import {
+	addOccluder,
+	createCycle,
+	DETAIL_RANGE,
+	getPlots,
+	getRowPositions,
+	isInDetailRange,
+} from "../scenery";
 
 const FACADE_Y = 4.6;
 const FLOOR_HEIGHT_M = 3;
@@ -35,21 +42,15 @@ const SHOPS = [
 ];
 
 const SETBACKS_M = [0, 0.25, 0.5];
-const PARTY_WALL = {
-	minY: FACADE_Y + Math.max(...SETBACKS_M) + 0.1,
-	maxZ: SHOP_HEIGHT_M + Math.min(...FLOOR_COUNTS) * FLOOR_HEIGHT_M,
-};
 
-const addBlock = (scenery, plot, wallColor, floorCount, shop) => {
-	const { minX, maxX, isNear, partyWall } = plot;
+const getHeightM = (floorCount) => SHOP_HEIGHT_M + floorCount * FLOOR_HEIGHT_M + 0.7;
+
+/** Adds everything on the facade of one building, and returns its block for `addWalls`. */
+const addFacade = (scenery, plot, wallColor, floorCount, shop) => {
+	const { minX, maxX, isNear } = plot;
 	const y = FACADE_Y + scenery.random.getItem(SETBACKS_M);
-	const heightM = SHOP_HEIGHT_M + floorCount * FLOOR_HEIGHT_M + 0.7;
+	const heightM = getHeightM(floorCount);
 	const molding = createSurface(mixColors(wallColor, TRIM_COLOR, 0.65));
-	addWalls(
-		scenery,
-		{ minX, maxX, minY: y, maxY: y + 11, heightM, hasShop: true, partyWall },
-		wallColor,
-	);
 	scenery.structures.addBox(
 		[minX, y - 0.45, heightM - 0.3],
 		[maxX, y + 0.3, heightM + 0.15],
@@ -64,6 +65,23 @@ const addBlock = (scenery, plot, wallColor, floorCount, shop) => {
 			addWindow(scenery, centerX, y, z, { widthM: 1.1, heightM: 1.7, isNear: isNear && floor < 2 });
 		}
 	}
+	return { minX, maxX, minY: y, maxY: y + 11, heightM, hasShop: true, wallColor };
+};
+
+const addTerrace = (scenery, range) => {
+	const getWallColor = createCycle(scenery.random, WALL_COLORS);
+	const getFloorCount = createCycle(scenery.random, FLOOR_COUNTS);
+	const getShop = createCycle(scenery.random, SHOPS);
+	const blocks = getPlots(range, 9).map((plot) =>
+		addFacade(scenery, plot, getWallColor(), getFloorCount(), getShop()),
+	);
+	blocks.forEach((block, index) => {
+		const neighbors = { leftNeighbor: blocks[index - 1], rightNeighbor: blocks[index + 1] };
+		addWalls(scenery, { ...block, ...neighbors }, block.wallColor);
+	});
+	if (range.isDistant) return;
+	const innerY = FACADE_Y + Math.max(...SETBACKS_M);
+	addOccluder(scenery, range, innerY, getHeightM(Math.min(...FLOOR_COUNTS)));
 };
 
 const addStreetTree = (scenery, x, y, isNear) =>
@@ -76,15 +94,7 @@ export const SHOP_FRONTAGE = {
 		{ endY: 6, surface: SIDEWALK },
 		{ endY: 50, surface: SIDEWALK },
 	],
-	addBuildings: (scenery, range) => {
-		const getWallColor = createCycle(scenery.random, WALL_COLORS);
-		const getFloorCount = createCycle(scenery.random, FLOOR_COUNTS);
-		const getShop = createCycle(scenery.random, SHOPS);
-		getPlots(range, 9).forEach((plot, index, plots) => {
-			const partyWall = index > 0 && index < plots.length - 1 ? PARTY_WALL : undefined;
-			addBlock(scenery, { ...plot, partyWall }, getWallColor(), getFloorCount(), getShop());
-		});
-	},
+	addBuildings: addTerrace,
 	addTree: addStreetTree,
 	addFurniture: (scenery, range, lampPhaseM) => {
 		for (const x of getRowPositions(range, 16, lampPhaseM + 8)) {

@@ -14,6 +14,8 @@ export const SHOP_HEIGHT_M = 4.1;
 const SHOP_PIER_WIDTH_M = 0.35;
 /** The wall continues this far behind a shop front, which stands out from it. */
 const SHOP_OVERLAP_M = 0.25;
+/** A side wall continues this far into its neighbor, so that no gap shows between them. */
+const PARTY_OVERLAP_M = 0.1;
 export const TRIM_COLOR = 0xf7f2e8;
 
 const createGradient = (bottomColor, topColor, options) => {
@@ -58,15 +60,16 @@ export const addFacadeRectangle = (builder, minX, maxX, minZ, maxZ, facadeY, dec
 };
 
 /**
- * Adds the walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the ground. It omits
- * what a shop front covers with `block.hasShop`, and in a terrace the part of the side walls that is
- * behind `block.partyWall.minY` and below `block.partyWall.maxZ`.
+ * Adds the front and side walls of `block` ({ minX, maxX, minY, maxY, heightM }), darker toward the
+ * ground. It omits what a shop front covers with `block.hasShop`, and in a terrace what the blocks
+ * `block.leftNeighbor` and `block.rightNeighbor` cover.
  */
 export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
-	const { minX, minY, maxX, maxY, heightM, hasShop, partyWall } = block;
+	const { minX, minY, maxX, maxY, heightM, hasShop, leftNeighbor, rightNeighbor } = block;
 	const getSurface = ([, , z]) =>
 		createSurface(scaleColor(color, 1 - (0.12 * (heightM - z)) / (heightM - FOUNDATION_Z)));
 	const addWall = (start, end, minZ = FOUNDATION_Z) => {
+		if (minZ >= heightM) return;
 		const corners = [...getRing([start, end], minZ), ...getRing([end, start], heightM)];
 		scenery.structures.addPolygon(corners, corners.map(getSurface));
 	};
@@ -79,13 +82,10 @@ export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
 		addWall(left, leftPier);
 		addWall(rightPier, right);
 	}
-	addWall(rearRight, rearLeft);
-	addWall(right, rearRight, partyWall?.maxZ);
-	addWall(rearLeft, left, partyWall?.maxZ);
-	if (partyWall) {
-		addWall(right, [maxX, partyWall.minY]);
-		addWall([minX, partyWall.minY], left);
-	}
+	if (rightNeighbor?.minY > minY) addWall(right, [maxX, rightNeighbor.minY + PARTY_OVERLAP_M]);
+	if (leftNeighbor?.minY > minY) addWall([minX, leftNeighbor.minY + PARTY_OVERLAP_M], left);
+	addWall(right, rearRight, rightNeighbor?.heightM);
+	addWall(rearLeft, left, leftNeighbor?.heightM);
 	scenery.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
 	addPrismShadow(scenery, outline, block.heightM);
 };
@@ -171,15 +171,6 @@ export const addShopFront = (scenery, plot, y, { name, color, awningColor }) => 
 	const { minX, maxX, centerX, isNear } = plot;
 	const pane = scenery.scenario.night ? LIT_SHOP_PANE : SHOP_PANE;
 	const glazingBar = createDecal(3, color);
-	addFacadeRectangle(
-		structures,
-		minX + SHOP_PIER_WIDTH_M,
-		maxX - SHOP_PIER_WIDTH_M,
-		0,
-		SHOP_HEIGHT_M,
-		y,
-		createDecal(1, color),
-	);
 	const paneCount = Math.round((maxX - minX) / 2.2);
 	const paneWidthM = (maxX - minX - 1.2) / paneCount;
 	for (let index = 0; index < paneCount; index++) {
@@ -206,6 +197,15 @@ export const addShopFront = (scenery, plot, y, { name, color, awningColor }) => 
 			addFacadeRectangle(details, posterX, posterX + 0.45, 1.15, 1.8, y, random.getItem(POSTERS));
 		}
 	}
+	addFacadeRectangle(
+		structures,
+		minX + SHOP_PIER_WIDTH_M,
+		maxX - SHOP_PIER_WIDTH_M,
+		0,
+		SHOP_HEIGHT_M,
+		y,
+		createDecal(1, color),
+	);
 	if (awningColor)
 		addAwning(scenery, { minX: minX + 0.5, maxX: maxX - 0.5, isNear }, y, 3.15, awningColor);
 	if (!isNear) return;

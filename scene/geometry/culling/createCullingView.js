@@ -1,0 +1,103 @@
+import { Matrix4, Vector3 } from "three";
+import {
+	areVolumesInTolerance,
+	createVolume,
+	setFrustumVolume,
+	setShadowVolume,
+} from "./hiddenVolumes";
+
+/** The sides exclude what is behind a frustum, and the sky is beyond its far plane. */
+const FRUSTUM_SIDE_COUNT = 4;
+const OCCLUDER_CORNER_COUNT = 4;
+/** Views that move together take turns, so that they do not all exceed the tolerance in one frame. */
+const REFRESH_INTERVAL = 4;
+export const FRUSTUM_MASK = (1 << FRUSTUM_SIDE_COUNT) - 1;
+
+const clipMatrix = new Matrix4();
+const corners = Array.from({ length: OCCLUDER_CORNER_COUNT }, () => new Vector3());
+
+/**
+ * @typedef {object} Occluder An opaque, convex quad.
+ * @property {Vector3[]} corners
+ * @property {Matrix4} [matrix] Moves it into the frame of the meshes.
+ */
+
+const createVolumes = (occluders) => [
+	...Array.from({ length: FRUSTUM_SIDE_COUNT }, () => createVolume(1)),
+	...occluders.map(() => createVolume(1 + OCCLUDER_CORNER_COUNT)),
+];
+
+const updateVolumes = (volumes, occluders, eye) => {
+	for (let index = 0; index < FRUSTUM_SIDE_COUNT; index++) {
+		setFrustumVolume(volumes[index], clipMatrix, index);
+	}
+	for (let index = 0; index < occluders.length; index++) {
+		const occluder = occluders[index];
+		for (let cornerIndex = 0; cornerIndex < OCCLUDER_CORNER_COUNT; cornerIndex++) {
+			corners[cornerIndex].copy(occluder.corners[cornerIndex]);
+			if (occluder.matrix) corners[cornerIndex].applyMatrix4(occluder.matrix);
+		}
+		setShadowVolume(volumes[FRUSTUM_SIDE_COUNT + index], corners, eye);
+	}
+};
+
+const createCullingView = (camera, occluders, tolerance, updateCount) => {
+	const refreshedClipMatrix = new Matrix4();
+	const nextEye = new Vector3();
+	let nextVolumes = createVolumes(occluders);
+
+	/** Takes the camera's matrix in the frame of the meshes, and raises `version` on a refresh. */
+	const update = (cameraMatrix) => {
+		updateCount += 1;
+		clipMatrix.copy(cameraMatrix).invert().premultiply(camera.projectionMatrix);
+		if (clipMatrix.equals(refreshedClipMatrix)) return;
+		nextEye.setFromMatrixPosition(cameraMatrix);
+		if (view.isOverhead) nextEye.z = 0;
+		updateVolumes(nextVolumes, occluders, nextEye);
+		const isInTolerance =
+			nextEye.distanceTo(view.eye) <= view.toleranceM && areVolumesInTolerance(view, nextVolumes);
+		if (isInTolerance && updateCount % REFRESH_INTERVAL) return;
+		refreshedClipMatrix.copy(clipMatrix);
+		const previousVolumes = view.volumes;
+		view.volumes = nextVolumes;
+		nextVolumes = previousVolumes;
+		view.eye.copy(nextEye);
+		view.version += 1;
+	};
+
+	const view = {
+		layers: camera.layers,
+		isOverhead: Boolean(camera.isOrthographicCamera),
+		volumes: createVolumes(occluders),
+		eye: new Vector3(),
+		version: 0,
+		...tolerance,
+		update,
+	};
+	return view;
+};
+
+/**
+ * Returns a function that gives the culling view of a camera: what it cannot see, in the frame of
+ * some meshes. An orthographic camera must look straight down. A view is kept while none of its
+ * planes shifts by more than `toleranceM` at the eye or turns by more than `toleranceRad`.
+ *
+ * @param {(camera: import("three").Camera) => Occluder[]} listOccluders
+ */
+export const createCullingViewCache = (
+	listOccluders,
+	{ toleranceM = 0, toleranceRad = 0 } = {},
+) => {
+	const viewsByCamera = new Map();
+	return (camera) => {
+		if (!viewsByCamera.has(camera)) {
+			const occluders = camera.isOrthographicCamera ? [] : listOccluders(camera);
+			const tolerance = { toleranceM, toleranceRad };
+			viewsByCamera.set(
+				camera,
+				createCullingView(camera, occluders, tolerance, viewsByCamera.size),
+			);
+		}
+		return viewsByCamera.get(camera);
+	};
+};
