@@ -26,11 +26,6 @@ renderer.outputColorSpace = LinearSRGBColorSpace;
 document.body.append(renderer.domElement);
 
 const marker = new Mesh(new SphereGeometry(), new MeshBasicMaterial({ color: 0xff00ff }));
-const renderScene = renderer.render;
-renderer.render = (scene, camera) => {
-	if (marker.parent !== scene) scene.add(marker);
-	renderScene.call(renderer, scene, camera);
-};
 
 let lesson = null;
 let drivingRenderer = null;
@@ -46,6 +41,7 @@ const openLesson = (nextLesson) => {
 	closeLesson();
 	lesson = nextLesson;
 	drivingRenderer = createDrivingRenderer(renderer, lesson, true);
+	drivingRenderer.scene.add(marker);
 };
 
 /** Uses the rectangles that the driving screens use in a window of `windowSize`. */
