@@ -2,9 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { assessSpot } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
-
-/** After this much work, input and rendering get their turn. */
-const SLICE_DURATION_MS = 8;
+import { runTaskSlice } from "../utils/taskSlices";
 
 /**
  * Assesses the memoized `customSpot` for the active car and seat, in time slices. `assessment` is
@@ -23,9 +21,7 @@ export const useSpotAssessment = ({ maneuverId, customSpot }) => {
 		if (!inputs) return undefined;
 		const task = assessSpot(...inputs);
 		const runSlice = () => {
-			const deadlineMs = performance.now() + SLICE_DURATION_MS;
-			let step = task.next();
-			while (!step.done && performance.now() < deadlineMs) step = task.next();
+			const step = runTaskSlice(task);
 			if (step.done) setResult({ inputs, assessment: step.value });
 			else timeoutId = setTimeout(runSlice);
 		};
