@@ -1,42 +1,39 @@
 import { useIsFocused } from "@react-navigation/native";
-import { use, useEffect, useEffectEvent } from "react";
+import { use, useEffect } from "react";
 import { SceneHostContext } from "../scene/sceneHostContexts";
+import { runTaskSlice } from "../utils/taskSlices";
+
+function* loadScene(layout, isDriven) {
+	const { preloadSceneGraph } = require("../scene/sceneGraphPool");
+	yield;
+	require("../scene/GlSurface");
+	yield;
+	yield* preloadSceneGraph(layout);
+	if (isDriven) require("./driving/AttemptView");
+}
 
 /**
- * Loads the driving view, and builds and compiles the scene of the first `lesson` that has a plan,
- * while the user reads the screen. The meshes of a later lesson are built on Start, because each
- * build would delay the next tap.
+ * Loads the 3D modules and builds the meshes of `lesson` in idle periods, while the user reads the
+ * screen. With `isDriven`, SceneHost then compiles its programs for the Simulator and the Demo.
  */
-export const useScenePreload = (lesson) => {
+export const useScenePreload = (lesson, { isDriven = true } = {}) => {
 	const { preloadScene } = use(SceneHostContext);
-	const isEnabled = useIsFocused() && Boolean(lesson?.plan);
-	const getLayout = useEffectEvent(() => lesson.layout);
+	const layout = useIsFocused() && lesson?.plan ? lesson.layout : null;
 
 	useEffect(() => {
 		// Safari has no idle callbacks.
-		if (!isEnabled || !globalThis.requestIdleCallback) return undefined;
-		let callbackId;
+		if (!layout || !globalThis.requestIdleCallback) return undefined;
+		const task = loadScene(layout, isDriven);
 		let cancelPreload;
-		// Each task runs in its own idle period, so that a touch waits for at most one of them.
-		const tasks = [
-			() => require("../scene/sceneGraphPool"),
-			() => require("./sceneHost/HostCanvas"),
-			() => {
-				require("../scene/sceneGraphPool").preloadSceneGraph(getLayout());
-				cancelPreload = preloadScene(getLayout());
-			},
-			() => require("./driving/AttemptView"),
-		];
-		const scheduleTask = (index) => {
-			callbackId = requestIdleCallback(() => {
-				tasks[index]();
-				if (index + 1 < tasks.length) scheduleTask(index + 1);
-			});
+		const runSlice = () => {
+			const { done } = runTaskSlice(task);
+			if (!done) callbackId = requestIdleCallback(runSlice);
+			else if (isDriven) cancelPreload = preloadScene(layout);
 		};
-		scheduleTask(0);
+		let callbackId = requestIdleCallback(runSlice);
 		return () => {
 			cancelIdleCallback(callbackId);
 			cancelPreload?.();
 		};
-	}, [isEnabled, preloadScene]);
+	}, [layout, isDriven, preloadScene]);
 };

@@ -44,7 +44,6 @@ export const createProgramCache = () => {
 		entry.status = "linked";
 	};
 
-	/** Makes the blocking queries of a program's first use, so that they stall no later frame. */
 	const drawProxy = (renderer, entry, targets) => {
 		for (const target of targets) {
 			renderer.setRenderTarget(target);
@@ -69,14 +68,17 @@ export const createProgramCache = () => {
 	};
 
 	/**
-	 * Finishes the program that the last call linked, and links the next one without waiting for the
-	 * driver. Returns false when all are ready.
+	 * Links one program, or draws one proxy once all are linked, and returns false when nothing was
+	 * left. The queries of a link wait until the next call and none follows a draw, so the driver
+	 * compiles while the thread is free.
 	 */
 	const compileNext = (renderer) => {
-		for (const entry of listEntries("linked")) drawProxy(renderer, entry, [renderTarget, null]);
-		const [entry] = listEntries("unlinked");
-		if (entry) linkProgram(renderer, entry);
-		return Boolean(entry);
+		for (const program of renderer.info.programs) program.getUniforms();
+		const [unlinkedEntry] = listEntries("unlinked");
+		const [linkedEntry] = listEntries("linked");
+		if (unlinkedEntry) linkProgram(renderer, unlinkedEntry);
+		else if (linkedEntry) drawProxy(renderer, linkedEntry, [renderTarget, null]);
+		return Boolean(unlinkedEntry ?? linkedEntry);
 	};
 
 	/** All links precede the first query, so that the driver can run them in parallel. */

@@ -10,14 +10,15 @@ import { createWorld } from "./world";
 
 /**
  * Returns everything that is drawn for `layout`, in drawing order, and the cameras. Children of
- * `carFrame` move with the own car. After `dispose()`, another GL context can draw the graph.
+ * `carFrame` move with the own car. After `dispose()`, another GL context can draw the graph. This
+ * and `setObstacles` are tasks (see runTask), so that a preload can pause between their steps.
  */
-export const createSceneGraph = (layout) => {
+export function* createSceneGraph(layout) {
 	const driverView = getDriverViewWithTilt(layout, false);
 	const tiltedView = getDriverViewWithTilt(layout, true);
-	const world = createWorld(layout);
+	const world = yield* createWorld(layout);
 	const { scenario } = layout;
-	const ownCar = createOwnCar({ view: driverView, scenario, materials: world.materials });
+	const ownCar = yield* createOwnCar({ view: driverView, scenario, materials: world.materials });
 	const path = createPathOverlay(layout);
 	const guidelines = createGuidelineOverlay(layout);
 	const cue = createCueOverlay(tiltedView);
@@ -55,4 +56,4 @@ export const createSceneGraph = (layout) => {
 
 	const { setObstacles } = world;
 	return { layout, driverView, scene, cameras, carFrame, cue, setObstacles, update, dispose };
-};
+}

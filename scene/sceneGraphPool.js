@@ -1,10 +1,11 @@
+import { runTask } from "../simulation/search";
 import { createSceneGraph } from "./createSceneGraph";
 
 /**
- * The one scene graph that no GL context draws. A rotation, a restart, the review and a retry each
- * draw the same site again, and reuse its meshes.
+ * The one scene graph that no GL context draws, as `{ siteKey, sceneGraph }`, or the `task` that is
+ * building it. A rotation, a restart, the review and a retry each draw the same site again.
  */
-let idleSceneGraph = null;
+let idleEntry = null;
 
 /** What a seed varies, and what only the planner and the examiner read. */
 const IGNORED_FIELD_NAMES = [
@@ -25,22 +26,25 @@ const normalizeFields = (_, value) => {
 
 const getSiteKey = (layout) => JSON.stringify(layout, normalizeFields);
 
-/** Returns a scene graph of `layout`. It builds only the obstacles when the idle one has that site. */
+/** A task that builds the meshes of `layout` ahead of their use. It can be abandoned at any step. */
+export function* preloadSceneGraph(layout) {
+	const siteKey = getSiteKey(layout);
+	if (idleEntry?.siteKey !== siteKey) idleEntry = { siteKey, task: createSceneGraph(layout) };
+	const entry = idleEntry;
+	entry.sceneGraph ??= yield* entry.task;
+	yield* entry.sceneGraph.setObstacles(layout.obstacles);
+}
+
+/** Returns a scene graph of `layout`. It builds only what the idle one or its preload lacks. */
 export const acquireSceneGraph = (layout) => {
-	const sceneGraph = idleSceneGraph;
-	idleSceneGraph = null;
-	if (!sceneGraph || getSiteKey(sceneGraph.layout) !== getSiteKey(layout)) {
-		return createSceneGraph(layout);
-	}
-	sceneGraph.setObstacles(layout.obstacles);
-	return { ...sceneGraph, layout };
+	runTask(preloadSceneGraph(layout));
+	const { siteKey, sceneGraph } = idleEntry;
+	idleEntry = null;
+	return { ...sceneGraph, layout, siteKey };
 };
 
 /** Deletes the GL objects of `sceneGraph`, and keeps its meshes for `acquireSceneGraph`. */
 export const releaseSceneGraph = (sceneGraph) => {
 	sceneGraph.dispose();
-	idleSceneGraph = sceneGraph;
+	idleEntry = { siteKey: sceneGraph.siteKey, sceneGraph };
 };
-
-/** Builds the meshes of `layout` ahead of their first use. */
-export const preloadSceneGraph = (layout) => releaseSceneGraph(acquireSceneGraph(layout));

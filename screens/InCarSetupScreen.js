@@ -12,7 +12,9 @@ import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { RadioSection } from "../components/setup/RadioSection";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
+import { useScenePreload } from "../components/useScenePreload";
 import { useBasicScenario } from "../hooks/useBasicScenario";
+import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { useSpotAssessment } from "../hooks/useSpotAssessment";
 import { profileChanged } from "../store/profileSlice";
@@ -41,6 +43,9 @@ export const InCarSetupScreen = ({ navigation }) => {
 	const scenario = useMemo(() => ({ ...basicScenario, customSpot }), [basicScenario, customSpot]);
 	const hasSpotChoice = activity !== "PracticeLayout";
 	const { assessment, isPending } = useSpotAssessment(hasSpotChoice ? scenario : basicScenario);
+	useScenePreload(useDeferredLesson(isPending || !hasSpotChoice ? null : scenario), {
+		isDriven: false,
+	});
 	const isImpossible = assessment?.fit === null;
 	const spot = { maneuverId, spotSize, customSpotId: customSpot?.id };
 

@@ -10,6 +10,7 @@ import { LevelPicker } from "../components/setup/LevelPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { VariantPicker } from "../components/setup/VariantPicker";
+import { useScenePreload } from "../components/useScenePreload";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
@@ -39,6 +40,7 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 	const unlockedLevels = useSelector((state) => selectUnlockedLevels(state, maneuverId));
 	const scenario = useBasicScenario({ maneuverId, spotSize });
 	const lesson = useDeferredLesson(scenario);
+	useScenePreload(lesson);
 
 	const level = unlockedLevels.includes(chosenLevel) ? chosenLevel : unlockedLevels.at(-1);
 	const isFooterOneRow = isWide || isLandscapePhone;

@@ -52,7 +52,7 @@ const buildSolidSection = (addShapes) => {
  * `interior`. The mirror glass is drawn by the passes. `view` is from `getDriverView`. `setCamera`
  * precedes each pass. The owner of `materials` disposes of them.
  */
-export const createOwnCar = ({ view, scenario, materials }) => {
+export function* createOwnCar({ view, scenario, materials }) {
 	const { body } = view;
 	const group = new Group();
 	const cullers = [];
@@ -83,6 +83,7 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 		["cabin", "rearCabin"],
 		{ isOccluder: true },
 	);
+	yield;
 
 	const wheels = createMovingParts();
 	addFrontWheels(body, wheels);
@@ -117,4 +118,4 @@ export const createOwnCar = ({ view, scenario, materials }) => {
 		},
 		dispose: () => cullers.forEach((culler) => culler.dispose()),
 	};
-};
+}

@@ -31,24 +31,27 @@ const CULLING_TOLERANCE = { toleranceM: 0.1, toleranceRad: 0.02 };
  * Returns everything around the own car for `layout`. `update` takes the simulation's state,
  * `setCamera` precedes each pass, and `setObstacles` replaces the obstacles and keeps the rest.
  */
-export const createWorld = (layout) => {
+export function* createWorld(layout) {
 	const { night, rain } = layout.scenario;
 	const materials = createSceneMaterials(layout);
 	const groundTexture = createGroundTexture();
 	const blindArea = new Vector4();
 	const timeUniform = { value: 0 };
 	materials.streetLampRows.fromArray(getStreetLampRows(layout));
+	yield;
 
 	const scenery = createScenery(layout);
-	if (layout.ceilingHeightM) addGarage(scenery, layout);
-	else addSurroundings(scenery, layout);
+	if (layout.ceilingHeightM) yield* addGarage(scenery, layout);
+	else yield* addSurroundings(scenery, layout);
 	if (rain) addPuddles(scenery, layout);
+	yield;
 
 	const movingLights = createMovingLights(scenery);
 	const ownCarLight = createOwnCarLight(scenery, movingLights, layout.vehicle, materials);
 	const traffic = getSituation(layout.scenario).hasTraffic
 		? createTrafficActors(movingLights, layout, materials)
 		: null;
+	yield;
 
 	const createShaderCuller = (name, shader, layerName) =>
 		createMeshCuller(createMesh(name, undefined, materials.createMaterial(shader), layerName));
@@ -72,21 +75,25 @@ export const createWorld = (layout) => {
 		],
 		CULLING_TOLERANCE,
 	);
+	yield;
 
 	const solidSections = listSolidSections(scenery);
 	const lightSections = [createSection(scenery.groundLight), ...movingLights.sections];
 	let obstaclesKey = null;
+	yield;
 
-	const setObstacles = (obstacles) => {
+	function* setObstacles(obstacles) {
 		const key = JSON.stringify(obstacles);
 		if (key === obstaclesKey) return;
-		obstaclesKey = key;
 		const obstacleScenery = createScenery(layout);
 		addObstacles(obstacleScenery, obstacles);
+		yield;
 		solids.setSections([...listSolidSections(obstacleScenery), ...solidSections]);
 		groundLight.setSections([createSection(obstacleScenery.groundLight), ...lightSections]);
-	};
-	setObstacles(layout.obstacles);
+		obstaclesKey = key;
+	}
+	yield* setObstacles(layout.obstacles);
+	yield;
 
 	const setBlindArea = ({ minX, maxX, minY, maxY }) => {
 		const centerX = (minX + maxX) / 2 - getCenterOffsetM(layout.vehicle);
@@ -117,4 +124,4 @@ export const createWorld = (layout) => {
 			materials.dispose();
 		},
 	};
-};
+}

@@ -106,7 +106,7 @@ const addEnd = (scenery, layout, direction) => {
 };
 
 /** Adds the road with its markings and everything behind its curbs and beyond its bounds. */
-export const addSurroundings = (scenery, layout) => {
+export function* addSurroundings(scenery, layout) {
 	const curbYs = layout.curbs.map((curb) => curb.y);
 	addRoadway(scenery, Math.min(...curbYs), Math.max(...curbYs));
 	addManholes(scenery, layout);
@@ -116,6 +116,10 @@ export const addSurroundings = (scenery, layout) => {
 	} else {
 		addRowEnds(scenery, layout, SETTINGS[layout.scenario.setting].frontages[0]);
 	}
-	layout.curbs.forEach((_, curbIndex) => addSide(scenery, layout, curbIndex));
+	for (const curbIndex of layout.curbs.keys()) {
+		yield;
+		addSide(scenery, layout, curbIndex);
+	}
+	yield;
 	for (const direction of [-1, 1]) addEnd(scenery, layout, direction);
-};
+}

@@ -145,7 +145,9 @@ test.describe(() => {
 test.describe(() => {
 	test.use({ expectedErrorPattern: /Error creating WebGL context/ });
 
-	test("without WebGL the scene shows a message, and Retry starts it", async ({ page }) => {
+	test("without WebGL the set-up screen works, the scene shows a message, and Retry starts it", async ({
+		page,
+	}) => {
 		await page.addInitScript(() => {
 			const { getContext } = HTMLCanvasElement.prototype;
 			HTMLCanvasElement.prototype.getContext = () => null;
@@ -153,11 +155,14 @@ test.describe(() => {
 				HTMLCanvasElement.prototype.getContext = getContext;
 			};
 		});
+		const preloadFailure = page.waitForEvent("console", (message) => message.type() === "error");
 		await openApp(page, {
-			screen: "Simulator",
-			params: { scenario: DEFAULT_SCENARIO, level: "guided" },
+			screen: "ScenarioSetup",
+			params: { ...DEFAULT_SCENARIO, level: "guided" },
 			profile: { disclaimerAccepted: true, controlsHelpSeen: true },
 		});
+		await preloadFailure;
+		await getButton(page, "Start driving").tap();
 		await expect(page.getByRole("alert")).toContainText("The 3D view could not start");
 
 		await page.evaluate(() => globalThis.enableWebGl());

@@ -193,9 +193,13 @@ test("a rotation of an inactive app keeps the Canvas until the app is active", a
 
 test("the set-up screen links one program in each task, and Start then links none", async () => {
 	const { context } = await renderSetupScreen(createSimulation().lesson);
-	const tasks = (await runTimers(context)).filter((names) => names.includes("linkProgram"));
-	expect(tasks.length).toBeGreaterThan(5);
-	for (const callNames of tasks) {
+	const tasks = await runTimers(context);
+	const linkTasks = tasks.filter((names) => names.includes("linkProgram"));
+	const drawTasks = tasks.filter((names) => names.includes("drawElements"));
+	expect(linkTasks.length).toBeGreaterThan(5);
+	expect(drawTasks.length).toBeGreaterThanOrEqual(linkTasks.length);
+	expect(countCalls(drawTasks.slice(1).flat(), BLOCKING_METHOD_PATTERN)).toBe(0);
+	for (const callNames of linkTasks) {
 		const laterCallNames = callNames.slice(callNames.indexOf("linkProgram") + 1);
 		expect(laterCallNames).not.toContain("linkProgram");
 		expect(countCalls(laterCallNames, BLOCKING_METHOD_PATTERN)).toBe(0);

@@ -11,6 +11,7 @@ import { getPointClearanceM } from "../../simulation/geometry/boxes";
 import { createRange } from "../../simulation/geometry/scalars";
 import { DEFAULT_SCENARIO } from "../../simulation/scenario";
 import { getCornerCenters, getVehicleBox, MAX_STEER_RAD } from "../../simulation/vehicle";
+import { runTask } from "../../simulation/search";
 import { createSampleView, EXTREME_SEATS, SAMPLE_VEHICLES } from "./support/carBodies";
 
 const PAINT_COLOR = 0x3f8f86;
@@ -24,7 +25,7 @@ const createCarGeometry = (body, detail) => {
 
 const createSampleOwnCar = (view, scenario = DEFAULT_SCENARIO) => {
 	const materials = createSceneMaterials({ scenario, roadSign: 1 });
-	const ownCar = createOwnCar({ view, scenario, materials });
+	const ownCar = runTask(createOwnCar({ view, scenario, materials }));
 	ownCar.update(STILL_STATE);
 	return ownCar;
 };

@@ -1,9 +1,14 @@
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createSceneGraph } from "../../scene/createSceneGraph";
-import { acquireSceneGraph, releaseSceneGraph } from "../../scene/sceneGraphPool";
+import {
+	acquireSceneGraph,
+	preloadSceneGraph,
+	releaseSceneGraph,
+} from "../../scene/sceneGraphPool";
 import { buildScenarioLayout, createLesson, MANEUVERS } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
 import { omitRoadTestRules } from "../../simulation/roadTests";
+import { runTask } from "../../simulation/search";
 import { parseRecord, serializeRecord } from "../../store/storage/records";
 import { CORNER_CARS, createScenario } from "./support/cases";
 
@@ -37,7 +42,9 @@ test.each(FAMILY_MANEUVER_IDS)(
 		expect(secondGraph.scene.id).toBe(firstGraph.scene.id);
 		expect(secondGraph.layout).toBe(layout);
 		expect(getWorldBytes(secondGraph).equals(firstBytes)).toBe(false);
-		expect(getWorldBytes(secondGraph).equals(getWorldBytes(createSceneGraph(layout)))).toBe(true);
+		expect(
+			getWorldBytes(secondGraph).equals(getWorldBytes(runTask(createSceneGraph(layout)))),
+		).toBe(true);
 	},
 );
 
@@ -71,6 +78,20 @@ test.each([
 
 	const { scene } = acquireAndRelease(lesson.layout);
 	expect(acquireAndRelease(layout).scene.id).toBe(scene.id);
+});
+
+test("a preload that stops at any step leaves the same meshes as an uninterrupted build", () => {
+	const layout = createLayout({ seed: 5 });
+	const expectedBytes = getWorldBytes(runTask(createSceneGraph(layout)));
+
+	for (const previousLayout of [createLayout({ rain: true }), createLayout({ seed: 6 })]) {
+		for (let stepCount = 1, isDone = false; !isDone; stepCount++) {
+			acquireAndRelease(previousLayout);
+			const task = preloadSceneGraph(layout);
+			for (let index = 0; index < stepCount; index++) isDone = task.next().done;
+			expect(getWorldBytes(acquireAndRelease(layout)).equals(expectedBytes)).toBe(true);
+		}
+	}
 });
 
 test("a scene graph in use is not handed out again", () => {

@@ -65,7 +65,7 @@ const addWalls = (scenery, { curbs, markings, roadSign, ceilingHeightM }, pitchM
 };
 
 /** Adds the closed hall around the bays of `layout`, whose curbs are its long walls. */
-export const addGarage = (scenery, layout) => {
+export function* addGarage(scenery, layout) {
 	const { curbs, markings, roadSign, ceilingHeightM: heightM } = layout;
 	const section = { depthM: Math.abs(curbs[0].y), aisleM: Math.abs(curbs[1].y), heightM };
 	scenery.withFrame({ ySign: roadSign }, () => {
@@ -74,5 +74,6 @@ export const addGarage = (scenery, layout) => {
 	});
 	const pitchM = markings[1].x1 - markings[0].x1;
 	addBays(scenery, layout, pitchM);
+	yield;
 	addWalls(scenery, layout, pitchM);
-};
+}

@@ -2,6 +2,7 @@ import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
 import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
 import { createWorld } from "../../../scene/world";
 import { buildScenarioLayout } from "../../../simulation";
+import { runTask } from "../../../simulation/search";
 import { DEFAULT_CAR } from "../../../catalog/cars";
 import { createScenario } from "./cases";
 
@@ -10,7 +11,7 @@ export const MIRROR_MASK = getLayerMask("world", "overhead");
 
 export const createSampleWorld = (scenarioOverrides, car = DEFAULT_CAR) => {
 	const layout = buildScenarioLayout(createScenario(scenarioOverrides), car);
-	const world = createWorld(layout);
+	const world = runTask(createWorld(layout));
 	const getMesh = (name) => world.group.getObjectByName(name);
 
 	/** Returns the vertex indices that `mesh` submits when it is drawn with `camera`. */
