@@ -9,6 +9,7 @@ import {
 import { getHoodZ } from "./lowerBody";
 import { projectToMirror } from "./mirrors";
 import { TOP_INSETS_M } from "./proportions";
+import { intersectsBox } from "../geometry/rays";
 import { addScaled, createPoint, getDotProduct, subtractPoints } from "../geometry/vectors";
 
 /* A sight line is the segment from `origin` to `origin + ray`. */
@@ -52,25 +53,6 @@ const crossesGazeWindow = ({ windows }, gaze, origin, ray) =>
 			crossesOpening(windows[windowId], origin, ray, 0, 0) &&
 			crossesOpening(windows[windowId], origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M),
 	);
-
-/** The slab test, unrolled because the reference-point search calls it without a JIT. */
-const intersectsBox = ({ min, max }, origin, ray) => {
-	let entry = 0;
-	let exit = 1;
-	let first = (min.x - origin.x) / ray.x;
-	let second = (max.x - origin.x) / ray.x;
-	entry = Math.max(entry, first < second ? first : second);
-	exit = Math.min(exit, first < second ? second : first);
-	if (entry > exit) return false;
-	first = (min.y - origin.y) / ray.y;
-	second = (max.y - origin.y) / ray.y;
-	entry = Math.max(entry, first < second ? first : second);
-	exit = Math.min(exit, first < second ? second : first);
-	if (entry > exit) return false;
-	first = (min.z - origin.z) / ray.z;
-	second = (max.z - origin.z) / ray.z;
-	return Math.max(entry, Math.min(first, second)) <= Math.min(exit, Math.max(first, second));
-};
 
 const intersectsAnyBox = (boxes, origin, ray) =>
 	boxes.some((box) => intersectsBox(box, origin, ray));

@@ -112,10 +112,14 @@ const getSweptBounds = ({ body, vehicle }, orbit, marginM) => {
 
 const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clearanceM) => {
 	const marginM = clearanceM + 2 * TOLERANCE_M + vehicle.cornerRadiusM + shape.box.cornerRadiusM;
-	const entryRad = min(
-		getShapeEntryRad(orbit, 1, body.corners, shape, marginM),
-		getShapeEntryRad(orbit, -1, shape.corners, body, marginM),
-	);
+	// No corner of the car is nearer to a round post than the car's outline is to its center.
+	const entryRad =
+		shape.halfX === 0 && shape.halfY === 0
+			? getShapeEntryRad(orbit, -1, [shape], body, marginM)
+			: min(
+					getShapeEntryRad(orbit, 1, body.corners, shape, marginM),
+					getShapeEntryRad(orbit, -1, shape.corners, body, marginM),
+				);
 	const { mirrorShape } = shape;
 	if (!mirrorShape) return entryRad;
 	const mirrorMarginM =

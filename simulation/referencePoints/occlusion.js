@@ -1,5 +1,8 @@
 import { getViewpoint, isPointVisible } from "../body";
+import { getBoxBounds } from "../geometry/boxes";
 import { toLocalPoint, toWorldPoint } from "../geometry/frames";
+import { intersectsBox } from "../geometry/rays";
+import { createPoint, subtractPoints } from "../geometry/vectors";
 import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
 
 /** A corner still shows as an outline when it is turned a little away from the viewer. */
@@ -7,34 +10,42 @@ const MIN_FACING_COSINE = -0.45;
 /** Rounded corners and tapering roofs hide less than the box around them. */
 const BOX_INSET_M = 0.03;
 
-export const createOccluders = (obstacles) =>
-	obstacles.map((obstacle) => ({
+/** `min` and `max` are the corners of its box in the frame of `obstacle`. */
+const createOccluder = (obstacle, marginX, marginY) => {
+	const { x, y, headingRad, obstacleType } = obstacle;
+	const heightM = OBSTACLE_TYPES[obstacleType].getHeightM(obstacle);
+	const max = createPoint(obstacle.lengthM / 2 + marginX, obstacle.widthM / 2 + marginY, heightM);
+	return {
 		obstacle,
-		heightM: OBSTACLE_TYPES[obstacle.obstacleType].getHeightM(obstacle),
-	}));
-
-/** Returns `occluder` grown to cover most of the cars that could stand in its place. */
-export const enlargeOccluder = (occluder) => ({ ...occluder, marginX: 0.3, marginY: 0.22 });
-
-const intersectsOccluder = (
-	{ obstacle, heightM, marginX = -BOX_INSET_M, marginY = -BOX_INSET_M },
-	fromPoint,
-	toPoint,
-) => {
-	const from = toLocalPoint(obstacle, fromPoint);
-	const to = toLocalPoint(obstacle, toPoint);
-	let entryFraction = 0;
-	let exitFraction = 1;
-	const clipToSlab = (start, end, halfSizeM) => {
-		const first = (-halfSizeM - start) / (end - start);
-		const second = (halfSizeM - start) / (end - start);
-		entryFraction = Math.max(entryFraction, Math.min(first, second));
-		exitFraction = Math.min(exitFraction, Math.max(first, second));
+		heightM,
+		min: createPoint(-max.x, -max.y, -max.z),
+		max,
+		bounds: getBoxBounds({ x, y, headingRad, lengthM: 2 * max.x, widthM: 2 * max.y }),
 	};
-	clipToSlab(from.x, to.x, obstacle.lengthM / 2 + marginX);
-	clipToSlab(from.y, to.y, obstacle.widthM / 2 + marginY);
-	clipToSlab(from.z, to.z, heightM);
-	return entryFraction < exitFraction;
+};
+
+export const createOccluders = (obstacles) =>
+	obstacles.map((obstacle) => createOccluder(obstacle, -BOX_INSET_M, -BOX_INSET_M));
+
+/** Returns an occluder grown to cover most of the cars that could stand in its place. */
+export const enlargeOccluder = ({ obstacle }) => createOccluder(obstacle, 0.3, 0.22);
+
+const isOccluded = (occluders, viewpoint, feature) => {
+	const { point } = feature;
+	const minX = Math.min(viewpoint.x, point.x);
+	const maxX = Math.max(viewpoint.x, point.x);
+	const minY = Math.min(viewpoint.y, point.y);
+	const maxY = Math.max(viewpoint.y, point.y);
+	for (let index = 0; index < occluders.length; index++) {
+		const { obstacle, bounds } = occluders[index];
+		if (bounds.maxY < minY || bounds.minY > maxY || bounds.maxX < minX || bounds.minX > maxX)
+			continue;
+		if (obstacle === feature.obstacle) continue;
+		const origin = toLocalPoint(obstacle, viewpoint);
+		const ray = subtractPoints(toLocalPoint(obstacle, point), origin);
+		if (intersectsBox(occluders[index], origin, ray)) return true;
+	}
+	return false;
 };
 
 const isFacing = ({ point, normal }, viewpoint) => {
@@ -49,11 +60,6 @@ export const isFeatureVisible = (view, occluders, pose, gaze, feature) => {
 	// A mirror's sight line enters the world at the glass.
 	const viewpoint = toWorldPoint(pose, view.mirrors[gaze]?.center ?? getViewpoint(view, gaze));
 	return (
-		(!feature.normal || isFacing(feature, viewpoint)) &&
-		!occluders.some(
-			(occluder) =>
-				occluder.obstacle !== feature.obstacle &&
-				intersectsOccluder(occluder, viewpoint, feature.point),
-		)
+		(!feature.normal || isFacing(feature, viewpoint)) && !isOccluded(occluders, viewpoint, feature)
 	);
 };

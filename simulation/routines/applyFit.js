@@ -3,8 +3,7 @@ import { advancePose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getCueDistanceM, getTaughtCue, isCueVisible } from "./cues";
 import { fitStops, getMaxLegCount, isRoutinePassing } from "./fitCues";
-import { followRoutine } from "./followRoutine";
-import { createRoutine, createTemplate, getRouteCost } from "./templates";
+import { createRoutine, createTemplate, tryRoutine } from "./templates";
 
 /**
  * One routine serves many spots, so driven exactly it can end a little off or need the spare move.
@@ -17,8 +16,11 @@ const TRIMS_M = [0, LAST_TURN_TRIM_M, 0.12, 0.25];
 const SIDE_GAP_CHANGES_M = [0, 0.1, -0.1, 0.2, -0.2];
 const GAPS_M = [MEASURES_M.handLength, MEASURES_M.handWidth, MEASURES_M.shoeLength];
 
-/** Returns cues that come true up to `trimM` from `cues`, toward the exact points of the template. */
-const trimCues = (space, { rules, stages, stopStages }, cues, trimM) => {
+/**
+ * Returns cues that come true up to `trimM` from `cues`, toward the exact points of the template. One
+ * that falls short of its point calls `onShortfall`.
+ */
+const trimCues = (space, { rules, stages, stopStages }, cues, trimM, onShortfall) => {
 	const trimCue = ({ ruleId, getDistanceM, isApproach }) => {
 		const taughtCue = cues[ruleId];
 		const isTrimmed =
@@ -27,7 +29,10 @@ const trimCues = (space, { rules, stages, stopStages }, cues, trimM) => {
 		const getTrimmedDistanceM = (pose) => {
 			const cueM = taughtCue ? getCueDistanceM(space, taughtCue, pose, segment) : NaN;
 			if (Number.isNaN(cueM)) return getDistanceM(pose);
-			return isTrimmed ? clamp(getDistanceM(pose), cueM - trimM, cueM + trimM) : cueM;
+			if (!isTrimmed) return cueM;
+			const exactM = getDistanceM(pose);
+			if (Math.abs(exactM - cueM) > trimM) onShortfall();
+			return clamp(exactM, cueM - trimM, cueM + trimM);
 		};
 		return [ruleId, { cueType: "geometric", ruleId, getDistanceM: getTrimmedDistanceM, taughtCue }];
 	};
@@ -55,19 +60,18 @@ export const findCheapEnough = (items, getResult, maxCost) => {
 };
 
 /** Returns `{ fit, template, routine, route, trimM, cost }` for `fit` in `space`, with the smallest trim that will do. */
-export const applyFit = (space, fit, template, maxCost, { trimsM = TRIMS_M, maxLegCount } = {}) =>
-	findCheapEnough(
-		trimsM,
-		(trimM) => {
-			const routine = offsetStart(
-				createRoutine(template, fit.sideGapM, trimCues(space, template, fit.cues, trimM)),
-				space.layout,
-			);
-			const route = followRoutine(space, { ...routine, maxLegCount });
-			return { fit, template, routine, route, trimM, cost: getRouteCost(space, route) };
-		},
-		maxCost,
-	);
+export const applyFit = (space, fit, template, maxCost, { trimsM = TRIMS_M, ...limits } = {}) => {
+	// Once every turn is at its exact point, a larger trim would drive the same route.
+	let isExact = false;
+	const applyTrim = (trimM) => {
+		if (isExact) return { cost: Infinity };
+		isExact = trimM > LAST_TURN_TRIM_M;
+		const cues = trimCues(space, template, fit.cues, trimM, () => (isExact = false));
+		const routine = offsetStart(createRoutine(template, fit.sideGapM, cues), space.layout);
+		return { fit, template, routine, trimM, ...tryRoutine(space, routine, limits) };
+	};
+	return findCheapEnough(trimsM, applyTrim, maxCost);
+};
 
 /** A caption with the road's far end also states the angle, so it holds where a van hides the road. */
 const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) => {
@@ -87,11 +91,11 @@ const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) =>
 
 /**
  * Returns `{ fit, cost, hasFix }` for a `fit` from another site, with the same turn cues. `nominal` is the
- * result of findTemplate for `space`.
+ * result of findTemplate for `space`. A cost above `costLimit` may be given as Infinity.
  */
-export const adaptFit = (space, fit, nominal, maxCost) => {
+export const adaptFit = (space, fit, nominal, costLimit) => {
 	const isSameEntry = nominal.parameters.entryType === fit.parameters.entryType;
-	const templates = new Map([[nominal.parameters, nominal.template]]);
+	const templates = new Map([[JSON.stringify(nominal.parameters), nominal.template]]);
 	const mainParameters = isSameEntry ? [nominal.parameters, fit.parameters] : [fit.parameters];
 	const otherParameters = GAPS_M.filter((gapM) => gapM !== fit.parameters.gapM).map((gapM) => ({
 		...fit.parameters,
@@ -104,16 +108,21 @@ export const adaptFit = (space, fit, nominal, maxCost) => {
 		})),
 	);
 	const maxLegCount = getMaxLegCount(nominal);
+	const triedKeys = new Set();
 	const adaptTo = ({ parameters, changeM }) => {
-		if (!templates.has(parameters)) templates.set(parameters, createTemplate(space, parameters));
-		const template = templates.get(parameters);
+		const key = JSON.stringify(parameters);
+		if (!templates.has(key)) templates.set(key, createTemplate(space, parameters));
+		const template = templates.get(key);
 		const cues = Object.fromEntries(
 			template.stages.map(({ ruleId }) => [ruleId, fit.cues[ruleId]]),
 		);
 		const gapsM = template.sideGaps.map((sideGap) => sideGap.sideGapM);
 		const sideGapM =
 			fit.sideGapM && clamp(fit.sideGapM + changeM, Math.min(...gapsM), Math.max(...gapsM));
-		const result = applyFit(space, { parameters, sideGapM, cues }, template, maxCost, {
+		if (triedKeys.has(key + sideGapM)) return { cost: Infinity };
+		triedKeys.add(key + sideGapM);
+		const result = applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {
+			costLimit,
 			maxLegCount,
 		});
 		const isTeachable =
@@ -122,7 +131,7 @@ export const adaptFit = (space, fit, nominal, maxCost) => {
 				isRoutinePassing(space, createRoutine(template, sideGapM, cues), nominal));
 		return isTeachable ? result : { cost: Infinity };
 	};
-	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, maxCost);
+	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, nominal.cost);
 	return {
 		cost,
 		hasFix: route?.legs.some(({ rule }) => rule.fixId),

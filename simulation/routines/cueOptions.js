@@ -1,4 +1,6 @@
 import { getGaugePartName } from "../body/mirrors";
+import { advancePose } from "../kinematics";
+import { getFeatureCoordinates, getSightCoordinates } from "../referencePoints/incidence";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getGroundPoint } from "../referencePoints/sightLines";
 import { getGear } from "../vehicle";
@@ -35,49 +37,64 @@ export const createLateCurbCue = (space) => {
 
 const getCueType = ({ point, line }) => (point && "landmark") ?? (line ? "edge" : "bearing");
 
-/** Returns every pair of a feature and a gaze of `stage` as `{ cue, cost }`, visible or not. */
+/** Returns each `feature` of `stage` with its `options` ({ cue, cost }) in every gaze, visible or not. */
 export const listCueOptions = (space, stage, { direction }) => {
 	const { view, sightLines } = space.sights[getGear(direction)];
-	const {
-		gazes = [],
-		featureIds = [],
-		fixedOptions = [],
-		featureRankCost = FEATURE_RANK_COST,
-	} = stage;
+	const { gazes = [], featureIds = [], featureRankCost = FEATURE_RANK_COST } = stage;
 	const usableLines = sightLines.filter(
 		({ gaze }) => gazes.includes(gaze) && (direction < 0 || FORWARD_GAZES.includes(gaze)),
 	);
 
-	const options = featureIds.flatMap((featureId, rank) => {
+	return featureIds.flatMap((featureId, rank) => {
 		const feature = space.features.get(featureId);
 		if (!feature) return [];
 		const cueType = getCueType(feature);
-		return usableLines
-			.filter(
-				(sightLine) =>
-					(sightLine.onlyCueType ?? cueType) === cueType &&
-					(!feature.line || getGroundPoint(view, sightLine)),
-			)
-			.map((sightLine) => ({
-				cue: { cueType, sightLine, featureId },
+		const isUsable = (sightLine) =>
+			(sightLine.onlyCueType ?? cueType) === cueType &&
+			(!feature.line || getGroundPoint(view, sightLine));
+		const options = usableLines.filter(isUsable).map((sightLine) => {
+			const cue = { cueType, sightLine, featureId };
+			return {
+				cue,
 				cost: (feature.cost ?? 0) + rank * featureRankCost + (sightLine.offsetM ? OFFSET_COST : 0),
 				errorCost: ERROR_COST_PER_RAD * (sightLine.partErrorRad + sightLine.offsetErrorRad),
-			}));
+				coordinates: getSightCoordinates(cue),
+			};
+		});
+		return [{ feature, options }];
 	});
-	return [...options, ...fixedOptions];
 };
 
-/** Returns those of `options` that come true near the target of `stage`, each with its `distanceM`. */
-export const selectNearOptions = (space, options, stage, { direction, steerRad }, pose) => {
+/**
+ * Returns those of `featureOptions` and of the fixed options of `stage` that come true near its target,
+ * each with its `distanceM`.
+ */
+export const selectNearOptions = (space, featureOptions, stage, { direction, steerRad }, pose) => {
+	const { toleranceM, minLengthM = -Infinity, fixedOptions = [] } = stage;
 	const targetM = stage.getDistanceM(pose);
 	const segment = { steerRad, distanceM: direction };
 	const nearOptions = [];
-	for (const { cue, cost, errorCost = 0 } of options) {
+	const addIfNear = ({ cue, cost, errorCost = 0 }) => {
 		const distanceM = getCueDistanceM(space, cue, pose, segment);
-		const isNear =
-			Math.abs(distanceM - targetM) <= stage.toleranceM &&
-			direction * distanceM >= (stage.minLengthM ?? -Infinity);
-		if (isNear) nearOptions.push({ cue, cost, errorCost, distanceM });
+		if (Math.abs(distanceM - targetM) <= toleranceM && direction * distanceM >= minLengthM)
+			nearOptions.push({ cue, cost, errorCost, distanceM });
+	};
+
+	if (featureOptions.length > 0) {
+		const { wheelbaseM } = space.vehicle;
+		const firstPose = advancePose(pose, steerRad, targetM - toleranceM, wheelbaseM);
+		const lastPose = advancePose(pose, steerRad, targetM + toleranceM, wheelbaseM);
+		for (const { feature, options } of featureOptions) {
+			const first = getFeatureCoordinates(feature, firstPose);
+			const last = getFeatureCoordinates(feature, lastPose);
+			// Solving a cue costs ten times as much as telling whether it comes true between two poses.
+			for (let index = 0; index < options.length; index++) {
+				const { x, y, z } = options[index].coordinates;
+				if ((x * first.x + y * first.y + z * first.z) * (x * last.x + y * last.y + z * last.z) <= 0)
+					addIfNear(options[index]);
+			}
+		}
 	}
+	fixedOptions.forEach(addIfNear);
 	return nearOptions;
 };

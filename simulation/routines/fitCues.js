@@ -1,6 +1,6 @@
 import { followRoutine } from "./followRoutine";
 import { compareCosts, rankCues } from "./rankCues";
-import { createRoutine, getRouteCost, PASSING_EXTRA_COST } from "./templates";
+import { createRoutine, PASSING_EXTRA_COST, tryRoutine } from "./templates";
 
 /**
  * What a learner memorizes.
@@ -76,9 +76,12 @@ export const getMaxLegCount = (nominal) => nominal.route.legs.length + MAX_EXTRA
 
 /** Tells whether a learner passes who turns exactly on the cues of `routine`. */
 export const isRoutinePassing = (space, routine, nominal) => {
-	const options = { clearances: NEAR_MISS_CLEARANCES, maxLegCount: getMaxLegCount(nominal) };
-	const route = followRoutine(space, { ...routine, ...options });
-	return getRouteCost(space, route) <= nominal.cost + PASSING_EXTRA_COST;
+	const limits = {
+		costLimit: nominal.cost + PASSING_EXTRA_COST,
+		maxLegCount: getMaxLegCount(nominal),
+	};
+	const { cost } = tryRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }, limits);
+	return cost <= limits.costLimit;
 };
 
 /** Returns the best of `ranking`, then those with the template's `shiftedCues`, then with other starts. */
@@ -91,7 +94,9 @@ const listTrials = ({ shiftedCues }, ranking, starts) => {
 			: []),
 		...best
 			.slice(0, MAX_SIDE_GAP_TRIAL_COUNT)
-			.flatMap(({ cues }) => starts.map((start) => ({ start, cues }))),
+			.flatMap(({ start: ownStart, cues }) =>
+				starts.filter((start) => start !== ownStart).map((start) => ({ start, cues })),
+			),
 	];
 };
 

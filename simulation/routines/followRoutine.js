@@ -42,13 +42,18 @@ export const EXACT_DRIVER = {
 	uncertaintyFraction: 0,
 };
 
+const getLengthM = (segments) =>
+	segments.reduce((sumM, { distanceM }) => sumM + Math.abs(distanceM), 0);
+
 /** Returns the length along `segments` at which `findDistanceM(pose, segment)` is a number. */
 const findLengthAlong = ({ vehicle }, startPose, segments, findDistanceM) => {
 	let pose = startPose;
 	let lengthM = 0;
-	for (const segment of segments) {
+	for (let index = 0; index < segments.length; index++) {
+		const segment = segments[index];
 		const distanceM = findDistanceM(pose, segment);
 		if (!Number.isNaN(distanceM)) return lengthM + Math.abs(distanceM);
+		if (index === segments.length - 1) break;
 		lengthM += Math.abs(segment.distanceM);
 		pose = advancePose(pose, segment.steerRad, segment.distanceM, vehicle.wheelbaseM);
 	}
@@ -68,7 +73,7 @@ const getSegmentsToCue = (space, rule, pose, driver) => {
 };
 
 /** Returns the `segments` that `rule` drives from `pose`, the `cue` that ends them and what is `next`. */
-const driveRule = (space, rule, pose, { driver, clearances }) => {
+const driveRule = (space, rule, pose, driver, clearances) => {
 	let segments = getSegmentsToCue(space, rule, pose, driver);
 	if (segments.length === 0) return { segments, next: rule.onPassed ?? rule.next };
 	let ending = rule;
@@ -109,7 +114,8 @@ const driveRule = (space, rule, pose, { driver, clearances }) => {
 
 /**
  * Drives by `rules` from `startPose`. The ideal path, a Guided recovery and the simulated learner
- * differ only in their start, their `driver` and their `clearances`.
+ * differ only in their start, their `driver` and their `clearances`. A search passes
+ * `isHopeless(legs)`, which ends a route that it has no use for.
  * @returns {Route}
  */
 export const followRoutine = (
@@ -120,7 +126,7 @@ export const followRoutine = (
 		startPose,
 		driver = EXACT_DRIVER,
 		clearances = PLAN_CLEARANCES,
-		maxLegCount = Infinity,
+		isHopeless,
 	},
 ) => {
 	const legs = [];
@@ -128,13 +134,14 @@ export const followRoutine = (
 	let pose = startPose;
 	let ruleId = firstRuleId;
 	let idleCount = 0;
+	let isAbandoned = false;
 
 	while (ruleId) {
 		const rule = rules[ruleId];
 		useCounts[ruleId] = (useCounts[ruleId] ?? 0) + 1;
 		if (
 			ruleId === RESTART ||
-			legs.length > maxLegCount ||
+			isAbandoned ||
 			idleCount === MAX_IDLE_RULE_COUNT ||
 			useCounts[ruleId] > (rule.maxCount ?? DEFAULT_MAX_COUNT)
 		) {
@@ -144,14 +151,20 @@ export const followRoutine = (
 			ruleId = rule.getNext(space, pose, driver, useCounts);
 			continue;
 		}
-		const { next, isBlocked, ...leg } = driveRule(space, rule, pose, { driver, clearances });
-		const lengthM = leg.segments.reduce((sumM, { distanceM }) => sumM + Math.abs(distanceM), 0);
+		const { segments, cue, next, isBlocked, isCurbTouch } = driveRule(
+			space,
+			rule,
+			pose,
+			driver,
+			clearances,
+		);
 		idleCount += 1;
-		if (lengthM >= MIN_LEG_M || isBlocked) {
-			const endPose = getEndPose(pose, leg.segments, space.vehicle.wheelbaseM);
-			legs.push({ ...leg, ruleId, rule, startPose: pose, endPose });
+		if (getLengthM(segments) >= MIN_LEG_M || isBlocked) {
+			const endPose = getEndPose(pose, segments, space.vehicle.wheelbaseM);
+			legs.push({ segments, cue, isCurbTouch, ruleId, rule, startPose: pose, endPose });
 			pose = endPose;
 			idleCount = 0;
+			isAbandoned = isHopeless?.(legs);
 		}
 		if (isBlocked) return { legs, pose, outcome: "blocked" };
 		ruleId = next;

@@ -28,8 +28,10 @@ const listChains = (space, { rules, stages }, starts) =>
 		(chains, stage) => {
 			const rule = rules[stage.ruleId];
 			const options = listCueOptions(space, stage, rule);
-			const visibleChains = chains.filter((chain) => isChainVisible(space, chain));
-			return visibleChains.flatMap(({ start, turns, pose, cost, errorCost }) =>
+			// Few of the complete chains are ever tested, so only an earlier stage gains from the filter.
+			const openChains =
+				stage === stages.at(-1) ? chains : chains.filter((chain) => isChainVisible(space, chain));
+			return openChains.flatMap(({ start, turns, pose, cost, errorCost }) =>
 				selectNearOptions(space, options, stage, rule, pose).map((option) => {
 					const endPose = advancePose(
 						pose,
@@ -52,8 +54,7 @@ const listChains = (space, { rules, stages }, starts) =>
 	);
 
 /** The cost of the cues that a larger or a lower neighbor would hide. */
-const getHidingCost = (space, { turns }) => {
-	const crowdedSpace = { ...space, occluders: space.occluders.map(enlargeOccluder) };
+const getHidingCost = (crowdedSpace, { turns }) => {
 	const isHidden = ({ cue, pose, rule }) =>
 		cue.sightLine && !isCueVisible(crowdedSpace, cue, pose, rule.direction, -LOW_NEIGHBOR_M);
 	return HIDING_COST * turns.filter(isHidden).length;
@@ -131,6 +132,7 @@ export const rankCues = (space, template, starts) => {
 		chain.cost += (template.biasWeight ?? 1) * sumSquares(chain.errors);
 	}
 
+	const crowdedSpace = { ...space, occluders: space.occluders.map(enlargeOccluder) };
 	const shortlist = [];
 	const hasSameCues = (first, second) =>
 		first.turns.every(({ cue }, index) => cue === second.turns[index].cue);
@@ -143,7 +145,7 @@ export const rankCues = (space, template, starts) => {
 				chain.cost -
 				chain.errorCost +
 				getVariance(space, template, chain) +
-				getHidingCost(space, chain),
+				getHidingCost(crowdedSpace, chain),
 		});
 		if (shortlist.length === SHORTLIST_LENGTH) break;
 	}

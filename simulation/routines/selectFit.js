@@ -9,12 +9,16 @@ import { END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
 /** Three corrections. */
 export const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
 
-const createSiteSpace = (driver, site) => createSpace({ ...driver, ...site }, getSights(driver));
+/** Returns the `space` of `site` and its `nominal` template. The typical site is often a reference site. */
+const surveySite = (driver, site) =>
+	getCached("survey", { ...driver, ...site }, (layout) => {
+		const space = createSpace(layout, getSights(layout));
+		return { space, nominal: findTemplate(space) };
+	});
 
 const getReferenceFit = (referenceDriver, reference) =>
 	getCached("fit", { driver: referenceDriver, ...reference }, ({ driver, base, ...options }) => {
-		const space = createSiteSpace(driver, buildSite({ ...driver, ...options }));
-		const nominal = findTemplate(space);
+		const { space, nominal } = surveySite(driver, buildSite({ ...driver, ...options }));
 		return nominal && fitCues(space, nominal, base && getReferenceFit(driver, base)?.cues);
 	});
 
@@ -27,12 +31,12 @@ const getToleratedCost = ({ correctionCounts, siteType }, isStandard, hasFix) =>
 };
 
 const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
-	const space = createSiteSpace(driver, typicalSite);
-	const nominal = findTemplate(space);
+	const { space, nominal } = surveySite(driver, typicalSite);
 	if (!nominal) return null;
+	const costLimit = nominal.cost + getToleratedCost(space.layout, isStandard, false);
 	const adaptReference = (reference) => {
 		const fit = getReferenceFit(driver, reference);
-		return fit ? adaptFit(space, fit, nominal, nominal.cost) : { cost: Infinity };
+		return fit ? adaptFit(space, fit, nominal, costLimit) : { cost: Infinity };
 	};
 	const known = findCheapEnough(references, adaptReference, nominal.cost + END_OFFSET_COST);
 	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.hasFix)

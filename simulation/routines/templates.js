@@ -1,4 +1,5 @@
 import { sampleSegments } from "../kinematics";
+import { getEntryDirection } from "../rules/moves";
 import { isParked } from "../rules/passChecks";
 import { isCenterInSpot, measurePose } from "../rules/passLimits";
 import { runTask } from "../search";
@@ -49,6 +50,8 @@ const TEMPLATE_TYPES = {
 const ENTRY_SAMPLE_SPACING_M = 0.1;
 const FIX_COST = 0.6;
 export const END_OFFSET_COST = 0.3;
+/** A route with the prescribed corrections costs less than this, and any other one more. */
+const PRESCRIBED_COST_LIMIT = 0.95;
 /** A route that costs this much more than the ideal one still passes: it takes one more move. */
 export const PASSING_EXTRA_COST = 1.95;
 
@@ -102,6 +105,10 @@ const reversesOutsideSpot = (layout, { legs }) => {
 	);
 };
 
+const getCorrectionCounts = ({ correctionCounts }) => correctionCounts ?? { min: 0, max: 0 };
+
+const getFixCost = (legs) => (legs.some(({ rule }) => rule.fixId) ? FIX_COST : 0);
+
 /**
  * Returns 0 for a route that is as an ideal path should be, and Infinity for one that does not park.
  * Each correction beyond the prescribed ones, or short of them, costs 1.
@@ -114,7 +121,7 @@ export const getRouteCost = ({ layout }, route) => {
 	)
 		return Infinity;
 	const { maneuver, targetPose } = layout;
-	const { min, max } = layout.correctionCounts ?? { min: 0, max: 0 };
+	const { min, max } = getCorrectionCounts(layout);
 	const count = countRouteCorrections(maneuver, route);
 	const { isInsideSpot, centerOffsetM } = measurePose(layout, route.pose);
 	const target = measurePose(layout, targetPose);
@@ -124,36 +131,68 @@ export const getRouteCost = ({ layout }, route) => {
 		(isInsideSpot || !target.isInsideSpot);
 	return (
 		Math.max(0, min - count, count - max) +
-		(route.legs.some(({ rule }) => rule.fixId) ? FIX_COST : 0) +
+		getFixCost(route.legs) +
 		(isOnTarget ? 0 : END_OFFSET_COST)
 	);
 };
 
-/** Each trial's `run()` is a task that drives one template exactly and returns `{ parameters, template, route, cost }`. */
+/** Tells whether the last of `legs` makes every route that begins with them cost more than `costLimit`. */
+const exceedsCost = ({ layout }, legs, costLimit) => {
+	const { maneuver } = layout;
+	const { fixId, direction } = legs.at(-1).rule;
+	if (fixId && FIX_COST > costLimit) return true;
+	const maxCount = getCorrectionCounts(layout).max;
+	// A correction takes two legs, and counts with the second.
+	if (direction !== getEntryDirection(maneuver) || legs.length <= 2 * (maxCount + costLimit))
+		return false;
+	return countRouteCorrections(maneuver, { legs }) - maxCount + getFixCost(legs) > costLimit;
+};
+
+/**
+ * Returns the `route` of `routine` and its `cost`. A route is abandoned, at the cost Infinity, once it has
+ * more than `maxLegCount` legs or is sure to cost more than `costLimit`.
+ */
+export const tryRoutine = (
+	space,
+	routine,
+	{ costLimit = Infinity, maxLegCount = Infinity } = {},
+) => {
+	const isHopeless = (legs) => legs.length > maxLegCount || exceedsCost(space, legs, costLimit);
+	const route = followRoutine(space, { ...routine, isHopeless });
+	return { route, cost: getRouteCost(space, route) };
+};
+
+/** Each trial's `run(costLimit)` is a task that drives one template exactly and returns `{ parameters, template, route, cost }`. */
 export const listTemplateTrials = (space) =>
 	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space).map((parameters) => ({
 		parameters,
-		*run() {
+		*run(costLimit) {
 			yield;
 			const template = yield* buildTemplate(space, parameters);
-			const route = followRoutine(space, createRoutine(template, template.sideGaps[0].sideGapM));
-			return { parameters, template, route, cost: getRouteCost(space, route) };
+			const routine = createRoutine(template, template.sideGaps[0].sideGapM);
+			return { parameters, template, ...tryRoutine(space, routine, { costLimit }) };
 		},
 	}));
 
-/** A task that returns the result of the best trial of `space`, or null. */
-export function* searchTemplates(space) {
+function* searchTrials(space, costLimit) {
 	let best = null;
-	let bestCost = Infinity;
+	let bestCost = costLimit;
 	for (const { parameters, run } of listTemplateTrials(space)) {
 		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
 		if (bestCost <= minCorrectionCount + extraCost) continue;
-		const result = yield* run();
+		const result = yield* run(bestCost - extraCost);
 		if (result.cost + extraCost >= bestCost) continue;
 		best = result;
 		bestCost = result.cost + extraCost;
 	}
 	return best;
+}
+
+/** A task that returns the result of the best trial of `space`, or null. */
+export function* searchTemplates(space) {
+	// Nearly always some trial takes just the prescribed corrections, so none has to be driven further.
+	const best = space.layout.correctionCounts && (yield* searchTrials(space, PRESCRIBED_COST_LIMIT));
+	return best || (yield* searchTrials(space, Infinity));
 }
 
 export const findTemplate = (space) => runTask(searchTemplates(space));
