@@ -1,5 +1,5 @@
 export { MeshBuilder } from "./MeshBuilder";
-export { createSurface, LAMPS, mixColors, scaleColor } from "./surface";
+export { createSurface, isDecal, LAMPS, mixColors, scaleColor } from "./surface";
 export { createMesh } from "./createMesh";
 export {
 	getBoxOutline,

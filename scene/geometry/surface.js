@@ -37,3 +37,5 @@ export const createSurface = (
 	colorWord: (color >> 16) | (color & 0xff00) | ((color & 255) << 16) | ((alpha * 255) << 24),
 	finishWord: (gloss * 255) | (lamp << 8) | ((decalLayer | pattern) << 16),
 });
+
+export const isDecal = (finishWord) => (finishWord & 0xff0000) !== 0;

@@ -12,6 +12,7 @@ import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
 import { createBackdrop } from "./createBackdrop";
+import { createLampSpots } from "./createLampSpots";
 import { createMovingLights } from "./createMovingLights";
 import { createOwnCarLight } from "./createOwnCarLight";
 import { addGarage } from "./garage";
@@ -48,6 +49,7 @@ export function* createWorld(layout) {
 
 	const movingLights = createMovingLights(scenery);
 	const ownCarLight = createOwnCarLight(scenery, movingLights, layout.vehicle, materials);
+	const lampSpots = createLampSpots(layout, materials);
 	const traffic = getSituation(layout.scenario).hasTraffic
 		? createTrafficActors(movingLights, layout, materials)
 		: null;
@@ -65,6 +67,7 @@ export function* createWorld(layout) {
 	const cullers = [traffic?.culler, solids, backdrop, groundLight, glows].filter(Boolean);
 	const meshes = [
 		...cullers.map(({ mesh }) => mesh),
+		lampSpots.mesh,
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
@@ -87,6 +90,7 @@ export function* createWorld(layout) {
 		if (key === obstaclesKey) return;
 		const obstacleScenery = createScenery(layout);
 		addObstacles(obstacleScenery, obstacles);
+		lampSpots.setObstacles(obstacles, obstacleScenery.structures);
 		yield;
 		solids.setSections([...listSolidSections(obstacleScenery), ...solidSections]);
 		groundLight.setSections([createSection(obstacleScenery.groundLight), ...lightSections]);
@@ -115,6 +119,7 @@ export function* createWorld(layout) {
 			timeUniform.value = state.timeS;
 			materials.updateLamps(state);
 			ownCarLight.moveTo(state.renderPose);
+			lampSpots.update(state);
 			traffic?.update(state);
 		},
 		dispose: () => {

@@ -22,6 +22,7 @@ const getLeftFeatures = (body) => {
 		rearCorner: getEndPoint("rear", Math.PI / 4, beltZ - cornerDepthM),
 		headlight: getEndPoint("front", LAMP_CENTER_RAD, body.noseZ - lampDepthM),
 		tailLight: getEndPoint("rear", LAMP_CENTER_RAD, beltZ - lampDepthM),
+		reversingLight: getEndPoint("rear", LAMP_CENTER_RAD, beltZ - LAMP_DEPTHS_M.bottom),
 		frontWheel: createPoint(body.wheelbaseM, body.wheelY, wheelRadiusM),
 		rearWheel: createPoint(0, body.wheelY, wheelRadiusM),
 		doorMirror: createPoint(

@@ -57,6 +57,6 @@ describe.each(["perpendicular-right-reverse", "angled-left"])("the garage of %s"
 
 	test("has no rain and no street lamps, whatever the scenario asks for", () => {
 		const meshNames = world.group.children.map(({ name }) => name);
-		expect(meshNames).toEqual(["scenery", "backdrop", "groundLight"]);
+		expect(meshNames).toEqual(["scenery", "backdrop", "groundLight", "lampSpots"]);
 	});
 });

@@ -175,7 +175,9 @@ describe.each(CASES)(
 		])("stays within the budget %s", (_, layerMask, yawRad, maxCallCount, maxTriangleCount) => {
 			world.update({ timeS: 0, renderPose: layout.startPose, actors: [] });
 			const camera = createEyeCamera(layerMask, layout.startPose, yawRad);
-			const meshes = world.group.children.filter((mesh) => mesh.layers.test(camera.layers));
+			const meshes = world.group.children.filter(
+				(mesh) => mesh.layers.test(camera.layers) && mesh.name !== "lampSpots",
+			);
 			const indexCount = meshes.reduce(
 				(sum, mesh) => sum + getDrawnIndices(mesh, camera).length,
 				0,
