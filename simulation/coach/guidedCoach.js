@@ -120,10 +120,13 @@ export const createGuidedCoach = ({
 		return clamp(speedMps, MIN_UNWIND_SPEED_MPS, UNWIND_SPEED_MPS);
 	};
 
+	/** After a contact, any wheel position will do for getting clear. */
+	const isBackingOff = () => state.gear === (backOffGear ?? draft.contact?.backOffGear);
+
 	const beforeMove = (limits) => {
 		const { step } = state;
 		const direction = Math.sign(state.speedMps) || GEAR_DIRECTIONS[state.gear];
-		limits.stopDistanceM = brake.getStopDistanceM(state.gear === backOffGear);
+		limits.stopDistanceM = brake.getStopDistanceM(isBackingOff());
 		if (step && direction === GEAR_DIRECTIONS[step.gear]) {
 			limits.stopDistanceM = Math.min(
 				limits.stopDistanceM,
@@ -151,7 +154,7 @@ export const createGuidedCoach = ({
 			setStep(state.step);
 			if (!isBrakeHeld) Object.assign(draft, { mistake: null, nearTarget: null });
 		}
-		if (!isBrakeHeld && (contact || brake.isDue(state.gear === backOffGear))) {
+		if (!isBrakeHeld && (contact || brake.isDue(isBackingOff()))) {
 			Object.assign(draft, {
 				mistake: findMistake(),
 				nearTarget: contact ? null : brake.intervene(),

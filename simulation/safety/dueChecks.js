@@ -107,9 +107,11 @@ const listReversingChecks = (trace, runs, entryRun, bayExitRun) =>
 			const listLookBack = (minRunM, firstIndex) =>
 				lengthM > minRunM ? [createDueCheck("lookBack", firstIndex, endIndex, middleIndex)] : [];
 			if (runIndex > 0 && run !== entryRun) return listLookBack(MIN_LOOK_BACK_RUN_M, startIndex);
+			// A correction is one step, so its look back is taught, and counts, before the car moves.
+			const isMainRun = run === entryRun || run === bayExitRun;
 			return [
 				...(run === bayExitRun ? [] : [createLookCheck("allAround", trace, moveOffIndex)]),
-				...listLookBack(ALL_AROUND_RUN_M, moveOffIndex + 1),
+				...listLookBack(ALL_AROUND_RUN_M, isMainRun ? moveOffIndex + 1 : startIndex),
 			];
 		});
 
