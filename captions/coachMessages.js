@@ -130,14 +130,12 @@ export const getDemoMessage = (t, snapshot, description, { layout, isBrief }) =>
 	const { caption, spokenCaption, nextAction, stopRule, cameraHint, explanation } = description;
 	const checkText = describeChecks(t, snapshot.checkIds, layout);
 	const opening = getPreparationMessage(t, snapshot, description, checkText);
-	if (snapshot.status === "playing") return { ...opening, detail: isBrief ? stopRule : null };
+	if (snapshot.status === "playing") return { ...opening, detail: stopRule };
 
 	return getCaptionMessage(t, snapshot, description, {
 		intro: isBrief ? null : joinSentences(opening.intro, opening.text),
 		text: joinSentences(caption, nextAction),
-		detail: isBrief
-			? (cameraHint ?? explanation)
-			: joinSentences(cameraHint, stopRule, explanation),
+		detail: isBrief ? (cameraHint ?? explanation) : joinSentences(cameraHint, explanation),
 		spokenText: joinSentences(spokenCaption, cameraHint, stopRule, nextAction, explanation),
 	});
 };

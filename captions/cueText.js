@@ -76,6 +76,15 @@ const writeGap = (cue, _, format) =>
 		gap: format.t(`lesson.gap.${getTargetKey(cue)}`),
 	});
 
+/** How the own light looks on a surface, by the measure of the gap. Any smaller gap gives a spot. */
+const LIGHT_SHAPES = { shoeLength: "patch", armLength: "glow" };
+
+/** Returns what the driver sees of the gap `cue`, which `isLit`. */
+export const describeLight = (cue, t) =>
+	t(`lesson.light.${LIGHT_SHAPES[findNearestMeasure(cue.gapM)] ?? "spot"}`, {
+		target: t(`lesson.light.target.${getTargetKey(cue)}`),
+	});
+
 const CONDITION_WRITERS = {
 	landmark: writeLineUp,
 	edge: writeLineUp,
@@ -86,7 +95,8 @@ const CONDITION_WRITERS = {
 			position: t(`lesson.barPosition.${cue.partId}`),
 			bar: t(`lesson.bar.${cue.barIndex}`),
 		}),
-	gap: writeGap,
+	gap: (cue, step, format) =>
+		cue.isLit ? describeLight(cue, format.t) : writeGap(cue, step, format),
 	spacing: writeGap,
 	pastSpot: ({ gapM }, _, { t }) =>
 		t(gapM > 0 ? "lesson.condition.pastSpot" : "lesson.condition.levelWithSpot"),

@@ -25,3 +25,18 @@ export const describeMarkedStep = (step, lesson, photos, format) => {
 		notes: [photo?.note, cameraPhoto?.note].filter(Boolean),
 	};
 };
+
+/** Returns `fix` with each mirror cue measured from the user's mark, where a step has one on that part. */
+export const applyMarksToFix = (fix, lesson, photos) => {
+	const markedCues = lesson.plan.steps
+		.filter((step) => step.cue.cueType === "edge" && findMarkedPhoto(photos, lesson, step))
+		.map(({ cue }) => cue);
+	const applyMark = (step) => {
+		const { partId, offsetM } = step.cue;
+		const markedCue = markedCues.find((cue) => cue.partId === partId && cue.offsetM <= offsetM);
+		return markedCue
+			? { ...step, cue: { ...toMarkCue(step.cue), offsetM: offsetM - markedCue.offsetM } }
+			: step;
+	};
+	return { ...fix, steps: fix.steps.map(applyMark) };
+};

@@ -69,6 +69,7 @@ export const describeFix = (fix, layout, format) => {
 	const key = `routine.fix.${fixId}`;
 	const resumeText =
 		resumeStepIndex === null ? null : t("routine.resume", { stepNumber: resumeStepIndex + 1 });
+	const repeatText = fix.usesSpareMove ? t("routine.repeatWhenSure") : null;
 
 	return {
 		title: t(`${key}.title`, values),
@@ -78,6 +79,6 @@ export const describeFix = (fix, layout, format) => {
 			controls: describeControls(step, t),
 			text: writeFixStep(step, layout, format),
 		})),
-		ending: steps.length > 0 ? resumeText : t(`${key}.action`),
+		ending: steps.length > 0 ? (resumeText ?? repeatText) : t(`${key}.action`),
 	};
 };

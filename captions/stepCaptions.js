@@ -2,17 +2,23 @@ import { mirrorName } from "../simulation/maneuvers";
 import { joinSentences } from "../utils/text";
 import { describeAngle, describeCondition, describeDistance, getTargetKey } from "./cueText";
 
+const getCaptionKey = ({ cue, textKey }) => {
+	if (cue.isLit) return "untilWithGap";
+	const statesAngle = cue.cueType === "bearing" || (Boolean(cue.partId) && textKey === "swingIn");
+	return statesAngle ? "untilWithAngle" : "until";
+};
+
 const writeCaption = (step, format) => {
 	const { t, formatDistance } = format;
 	const { cue, gear, wheel, textKey } = step;
 	if (cue.cueType === "distance")
 		return t(`lesson.caption.${gear}`, { distance: formatDistance(cue.distanceM) });
 	if (cue.cueType === "roll") return t([`lesson.roll.${textKey}`, `lesson.roll.${gear}`]);
-	const statesAngle = cue.cueType === "bearing" || (Boolean(cue.partId) && textKey === "swingIn");
-	return t(statesAngle ? "lesson.caption.untilWithAngle" : "lesson.caption.until", {
+	return t(`lesson.caption.${getCaptionKey(step)}`, {
 		motion: t(`lesson.motion.${wheel === "unwind" ? wheel : gear}`),
 		condition: describeCondition(cue, step, format),
 		angle: describeAngle(cue.angleDeg),
+		distance: cue.isLit && describeDistance(cue.gapM, format),
 	});
 };
 
@@ -21,7 +27,7 @@ const writeStopRule = (step, format) => {
 	const { t } = format;
 	const joinAlternatives = (texts) =>
 		texts.reduce((first, second) => t("lesson.stopRule.or", { first, second }));
-	const gapCues = step.stopCues.filter(({ cueType }) => cueType === "gap");
+	const gapCues = step.stopCues.filter(({ cueType, isLit }) => cueType === "gap" && !isLit);
 	const targetKeys = new Set(
 		gapCues.map((cue) => getTargetKey({ obstacleType: cue.obstacleType })),
 	);
@@ -94,6 +100,9 @@ export const describeStep = (step, layout, format) => {
 		cameraHint:
 			step.cameraCue &&
 			t("lesson.cameraHint", { condition: describeCondition(step.cameraCue, step, format) }),
+		lightHint: [step.cue, ...step.stopCues].some(({ isLit }) => isLit)
+			? t("lesson.light.hint")
+			: null,
 		nextAction: t(`lesson.nextAction.${getNextActionKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheelTarget}`, sides),
 		}),

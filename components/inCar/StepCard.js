@@ -36,6 +36,7 @@ export const StepCard = ({ preface, description }) => {
 			<CardLine icon="locate" color="warningColor" text={joinSentences(...notes)} />
 			<CardLine color="actionText" text={description.nextAction} />
 			<CardLine icon="hand-left-outline" color="errorColor" text={description.stopRule} />
+			<CardLine icon="bulb-outline" text={description.lightHint} />
 			<CardLine icon="videocam-outline" text={description.cameraHint} />
 		</Panel>
 	);

@@ -1,6 +1,6 @@
 import { MEASURES_M } from "../referencePoints/measures";
 import { MIN_ROW_GAP_M } from "../routines/bayExitRules";
-import { getMaxCurbGapM } from "../routines/curbFixes";
+import { getMaxCurbGapM, hasOneSpareFix } from "../routines/curbFixes";
 import { RESTART } from "../routines/rules";
 import { solveLayout } from "../routines/solveLayout";
 import { PASS_LIMITS } from "../rules/passLimits";
@@ -11,6 +11,7 @@ import { createSteps } from "./steps";
  * @typedef {object} Fix
  * @property {string} fixId
  * @property {number | null} limitM The gap that calls for it.
+ * @property {boolean} usesSpareMove A second use fails the attempt.
  * @property {number[]} stepIndexes The steps of the plan that it can interrupt.
  * @property {import("./steps").Step[]} steps What to drive. Their poses mean nothing.
  * @property {number | null} resumeStepIndex The step of the plan that follows it.
@@ -113,6 +114,7 @@ export const listFixes = ({ layout, plan }) => {
 		return {
 			fixId,
 			limitM,
+			usesSpareMove: fixId === "farFromCurb" && hasOneSpareFix(layout),
 			stepIndexes: [...new Set(stepIndexes)],
 			steps: createSteps(layout, solution, ruleIds.map(createLeg)),
 			resumeStepIndex: findStepIndex(rules[ruleIds.at(-1)]?.next) ?? null,

@@ -1,5 +1,7 @@
 import { normalizeAngle, toDegrees } from "../geometry/angles";
 import { getTargetType } from "../layout/elements";
+import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
+import { observeBumperGap } from "../routines/bumperGap";
 import { getCuePoint, getTaughtCue, isCueVisible } from "../routines/cues";
 import {
 	findAlignmentSubject,
@@ -24,6 +26,7 @@ import { findCameraCue } from "./cameraCue";
  * @property {number} [barIndex] Of the guideline's bar, from the bumper.
  * @property {"before" | "at" | "past"} [timing] Where the line is relative to that bar.
  * @property {number} [gapM]
+ * @property {boolean} [isLit] The gap is read from the own car's light on its target.
  * @property {number} [distanceM]
  * @property {number} [angleDeg] The car's angle to the road, or for "angle" in a fix to its final direction.
  */
@@ -88,6 +91,11 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 	}
 	if (cue.targetId) {
 		const subject = findGapSubject(space, cue, endPose, direction, firstGazes);
+		const lightSubject =
+			cue.cueType === "gap" &&
+			subject.gaze !== "camera" &&
+			observeBumperGap(space, cue, endPose, direction)?.lightSubject;
+		if (lightSubject) return { ...lightSubject, isLit: true };
 		if (direction < 0 || FORWARD_GAZES.includes(subject.gaze)) return subject;
 	}
 	if (cue.cueType === "centered")
@@ -103,6 +111,12 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 	return { gaze: direction > 0 ? "windshield" : (firstGazes[0] ?? "interior"), point: null };
 };
 
+/** Tells whether the StepCue of a stop is for a car or a wall straight ahead of the leading bumper. */
+const isBumperStop = ({ cueType, featureId, obstacleType }, direction) =>
+	cueType === "gap" &&
+	featureId === (direction > 0 ? "front" : "rear") &&
+	OBSTACLE_TYPES[obstacleType].shape !== "column";
+
 const hasTarget = ({ targets }, { cueType, targetId }) =>
 	cueType !== "roll" &&
 	(cueType !== "gap" || targets[targetId].shapes.length + targets[targetId].curbProbes.length > 0);
@@ -112,12 +126,14 @@ export const createStepCues = (space, leg, aid) => {
 	const { rule, endPose } = leg;
 	const cue = getTaughtCue(leg.cue);
 	const isReversing = rule.direction < 0;
-	const { gaze, point, partPoint } = findSubject(
-		space,
-		cue,
-		leg,
-		isReversing && hasAid({ aid }, "camera") ? ["camera"] : [],
-	);
+	const usesCamera = isReversing && hasAid({ aid }, "camera");
+	const { gaze, point, ...cueFields } = findSubject(space, cue, leg, usesCamera ? ["camera"] : []);
+	const describeStop = (stopCue) => {
+		const description = describeCue(space, getTaughtCue(stopCue), leg);
+		return !usesCamera && isBumperStop(description, rule.direction)
+			? { ...description, isLit: true }
+			: description;
+	};
 	const cameraCue =
 		cue.cueType === "edge" &&
 		isReversing &&
@@ -130,11 +146,11 @@ export const createStepCues = (space, leg, aid) => {
 			angleDeg: toStatedDegrees(endPose.headingRad),
 			...describeCue(space, cue, leg),
 			featurePoint: point,
-			partPoint,
+			...cueFields,
 		},
 		stopCues: [rule.cue, ...rule.stops.map((stop) => stop.cue)]
 			.filter((other) => other !== leg.cue && hasTarget(space, other))
-			.map((other) => describeCue(space, getTaughtCue(other), leg))
+			.map(describeStop)
 			.filter(({ cueType }) => cueType !== "distance"),
 		cameraCue: cameraCue ? { ...cameraCue, featureId: cue.featureId } : null,
 	};

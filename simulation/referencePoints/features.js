@@ -19,8 +19,8 @@ const FIXTURE_EDGE_Z = 1.65;
 const MAX_FIXTURE_BAY_COUNT = 2;
 /** A tall edge is easier to find than paint between parked cars, so the ranking favors it. */
 const FIXTURE_COST = -1;
-/** The next bay can be empty, so a turn uses its car only where no line will do. */
-const BAY_NEIGHBOR_COST = 5;
+/** The next bay can be empty, so a turn prefers a line to the car in it. */
+const BAY_NEIGHBOR_COST = 1.5;
 const CURB_LENGTH_M = 400;
 
 /** An anchor is where the obstacle is expected, and the name and direction of the feature to take. */

@@ -10,7 +10,9 @@ export const MEASURES_M = {
 	handLength: 0.16,
 	shoeLength: 0.3,
 	armLength: 0.6,
+	longArm: 0.75,
 	doorWidth: 1,
+	wideDoor: 1.2,
 };
 
 /** Returns the key of MEASURES_M that is nearest to `distanceM`. */

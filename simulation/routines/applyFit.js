@@ -90,8 +90,9 @@ const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) =>
 };
 
 /**
- * Returns `{ fit, cost, hasFix }` for a `fit` from another site, with the same turn cues. `nominal` is the
- * result of findTemplate for `space`. A cost above `costLimit` may be given as Infinity.
+ * Returns `{ fit, cost, needsFix }` for a `fit` from another site, with the same turn cues. It `needsFix`
+ * if its ideal path has one, or avoids it only by the largest trim. `nominal` is the result of
+ * findTemplate for `space`. A cost above `costLimit` may be given as Infinity.
  */
 export const adaptFit = (space, fit, nominal, costLimit) => {
 	const isSameEntry = nominal.parameters.entryType === fit.parameters.entryType;
@@ -134,7 +135,7 @@ export const adaptFit = (space, fit, nominal, costLimit) => {
 	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, nominal.cost);
 	return {
 		cost,
-		hasFix: route?.legs.some(({ rule }) => rule.fixId),
+		needsFix: result.trimM === TRIMS_M.at(-1) || route?.legs.some(({ rule }) => rule.fixId),
 		fit: route && fitStops(space, template, route, { ...result.fit, cues: fit.cues }),
 	};
 };

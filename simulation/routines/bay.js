@@ -30,6 +30,8 @@ const MARGINS = [
 const PAUSE_RAD = toRadians(25);
 /** The "line" entry turns this much early, which is the error that it can take out. */
 const LINE_SLACK_M = 0.35;
+/** Nose first, a late turn takes a correction, but an early one wedges the car at the inside corner. */
+const NOSE_FIRST_DELAY_M = 0.06;
 /** The first arc of a shuffle covers this fraction of the turn at most. */
 const SHUFFLE_FRACTIONS = [0.5, 0.67, 0.83];
 const SHUFFLE_DELAYS_M = createRange(0.3, 2.4, 0.35);
@@ -172,10 +174,12 @@ const createTemplate = (space, parameters) => {
 			0.5,
 		);
 	const linePose = getAtGap(0).getStartPose(nominalGapM);
-	let delayM = { line: -LINE_SLACK_M, arc: 0 }[entryType];
+	const arcDelayM = layout.maneuver.aisleType === "forward" ? NOSE_FIRST_DELAY_M : 0;
+	let delayM = { line: -LINE_SLACK_M, arc: arcDelayM }[entryType];
 	const getDelayM = () => (delayM ??= findShuffleDelayM(space, rules, linePose));
 	const getTurnDistanceM = (pose) => getDistanceToArcM(space, pose) + direction * getDelayM();
-	const lineIds = direction < 0 ? ["line1", "line2", "line3"] : ["line-1", "line1", "line-2"];
+	const lineIds =
+		direction < 0 ? ["line1", "line2", "line3"] : ["line-1", "line1", "line-2", "line2"];
 
 	return {
 		...getAtGap(direction < 0 ? -APPROACH_M : getDistanceToArcM(space, linePose) - APPROACH_M),

@@ -26,6 +26,9 @@ export const createCurbStop = ({ layout }, tireGapM, next) =>
 export const getMaxCurbGapM = ({ maxCurbDistanceM }) =>
 	Math.min(MAX_CURB_GAP_M, maxCurbDistanceM ?? Infinity);
 
+/** False in a tight spot, where a fix gains so little that several are normal. */
+export const hasOneSpareFix = ({ correctionCounts }) => correctionCounts?.max === 0;
+
 const getHalfwayM = (layout) => Math.min(getEndGapM(layout), MEASURES_M.armLength);
 
 /** `gapM` is how near the car comes to its neighbors. */
@@ -82,11 +85,10 @@ export const createCurbFixRules = (space, gapM) => {
 
 /**
  * Returns the judged gaps between which `driver` leaves the car as it is. Once the spare move is used,
- * another fix fails the attempt, so only a gap that is out of limits beyond doubt calls for one. In a
- * tight spot a fix gains so little that several are normal.
+ * another fix fails the attempt, so only a gap that is out of limits beyond doubt calls for one.
  */
 const getAcceptedGapsM = (layout, { uncertaintyFraction }, useCounts) => {
-	if (!useCounts.correct || layout.correctionCounts?.max !== 0)
+	if (!useCounts.correct || !hasOneSpareFix(layout))
 		return { minM: MIN_CURB_GAP_M, maxM: getMaxCurbGapM(layout) };
 	const maxM = Math.min(PASS_LIMITS.maxCurbDistanceCm / 100, layout.maxCurbDistanceM ?? Infinity);
 	return {

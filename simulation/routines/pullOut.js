@@ -1,6 +1,9 @@
 // Pulling out: make room, swing the nose out, pass the corner on a straight and steer into the lane.
 import { toRadians } from "../geometry/angles";
 import { MEASURES_M } from "../referencePoints/measures";
+import { MIN_ENGAGEMENT_M } from "../rules/moves";
+import { getEndGapM } from "../rules/passLimits";
+import { UNLIT_GAP_M } from "./bumperGap";
 import { createCurbStop } from "./curbFixes";
 import {
 	createAngleCue,
@@ -24,16 +27,19 @@ const DRIVE_ON_M = 1;
 const createRules = (space, gapM) => {
 	const exit = { signal: "left", isTurn: true, stops: [createStop("front", gapM, "workOut")] };
 	const backUp = { cue: createRollCue(MAX_REVERSE_M), onCurb: "swingOut", next: "swingOut" };
-	const rearStop = createStop("rear", gapM, "swingOut");
 	return {
 		makeRoom: createRule("makeRoom", -1, 0, {
 			...backUp,
 			observation: "allAround",
-			stops: [rearStop],
+			// Straight behind, a car is hidden from both door mirrors, and so is the light on it.
+			stops: [createStop("rear", UNLIT_GAP_M, "swingOut")],
 		}),
 		workOut: createRule("workOut", -1, FULL_RIGHT, {
 			...backUp,
-			stops: [rearStop, createCurbStop(space, MEASURES_M.threeFingers, "swingOut")],
+			stops: [
+				createStop("rear", gapM, "swingOut"),
+				createCurbStop(space, MEASURES_M.threeFingers, "swingOut"),
+			],
 		}),
 		swingOut: createRule("swingOut", 1, FULL_LEFT, {
 			...exit,
@@ -62,7 +68,7 @@ const createTemplate = (space, { gapM, exitRad }) => {
 	return {
 		getStartPose: () => layout.startPose,
 		sideGaps: [{ sideGapM: null, cost: 0 }],
-		firstRuleId: "makeRoom",
+		firstRuleId: getEndGapM(layout) - UNLIT_GAP_M < MIN_ENGAGEMENT_M ? "swingOut" : "makeRoom",
 		rules: createRules(space, gapM),
 		stages: [
 			{

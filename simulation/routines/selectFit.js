@@ -23,11 +23,11 @@ const getReferenceFit = (referenceDriver, reference) =>
 	});
 
 /** Returns by how much the ideal path may cost more, for the sake of a routine that the learner has. */
-const getToleratedCost = ({ correctionCounts, siteType }, isStandard, hasFix) => {
+const getToleratedCost = ({ correctionCounts, siteType }, isStandard, needsFix) => {
 	if (correctionCounts) return END_OFFSET_COST;
 	if (isStandard) return MAX_FIXES_COST;
-	// The user parks in a measured bay every day, so it is worth cues that need no fix.
-	return siteType === "lot" && hasFix ? END_OFFSET_COST : PASSING_EXTRA_COST;
+	// The bay of a road test, or one that the user parks in every day, is worth cues that need no fix.
+	return siteType === "lot" && needsFix ? -Infinity : PASSING_EXTRA_COST;
 };
 
 const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
@@ -39,7 +39,7 @@ const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
 		return fit ? adaptFit(space, fit, nominal, costLimit) : { cost: Infinity };
 	};
 	const known = findCheapEnough(references, adaptReference, nominal.cost + END_OFFSET_COST);
-	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.hasFix)
+	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.needsFix)
 		? known
 		: { fit: fitCues(space, nominal), cost: nominal.cost };
 };

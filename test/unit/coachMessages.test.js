@@ -50,7 +50,8 @@ test.each([
 });
 
 test.each([
-	["paused", false, "Camera.", "Camera. Stop. Why."],
+	["paused", false, "Camera.", "Camera. Why."],
+	["playing", false, "Camera.", "Stop."],
 	["paused", true, "Camera.", "Camera."],
 	["paused", true, null, "Why."],
 	["playing", true, "Camera.", "Stop."],
