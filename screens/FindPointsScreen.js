@@ -74,6 +74,12 @@ export const FindPointsScreen = ({ navigation, route: { params: spot } }) => {
 							))}
 						</RowGroup>
 					</Section>
+					<InstructionList
+						title={t("findPoints.bumpers.title")}
+						rows={[
+							{ icon: "bulb-outline", ...t("findPoints.bumpers.light", { returnObjects: true }) },
+						]}
+					/>
 					{foundCount > 0 && <Preparation maneuver={lesson.layout.maneuver} />}
 				</>
 			)}

@@ -1,10 +1,26 @@
 import { advancePose } from "../../simulation/kinematics";
 import { DRIVER_ERRORS } from "../../simulation/referencePoints/driverErrors";
+import { observeBumperGap, UNLIT_GAP_M } from "../../simulation/routines/bumperGap";
 import { getCueDistanceM, getCueErrorLimits, isCueVisible } from "../../simulation/routines/cues";
 import { findGapSubject } from "../../simulation/routines/subjects";
 import { MAX_STEER_RAD } from "../../simulation/vehicle";
 
 const UPPER_BODY_M = 0.3;
+/** How far the gap at a bumper is misjudged where the own light does not show it. An assumption. */
+const UNLIT_GAP_ERROR_M = 0.25;
+
+/** The light is judged where the gap `cue` would come true, which can be beyond the end of `segment`. */
+const isGapUnlit = (space, cue, pose, { steerRad, distanceM }) => {
+	const direction = Math.sign(distanceM);
+	const longSegment = {
+		steerRad,
+		distanceM: distanceM + direction * (UNLIT_GAP_M + UNLIT_GAP_ERROR_M),
+	};
+	const stopM = getCueDistanceM(space, cue, pose, longSegment);
+	if (Number.isNaN(stopM)) return false;
+	const stopPose = advancePose(pose, steerRad, stopM, space.vehicle.wheelbaseM);
+	return observeBumperGap(space, cue, stopPose, direction)?.lightSubject === null;
+};
 
 /** A hidden corner lies below the part of its car that shows, and a hidden bay line between two cars. */
 const canInferFeature = (space, cue, pose, direction) =>
@@ -14,8 +30,9 @@ const canInferFeature = (space, cue, pose, direction) =>
  * Returns a driver for followRoutine who makes every one of DRIVER_ERRORS and uses only what is visible.
  * A hidden reference point becomes an unmarked position if they can infer it, and else the distance
  * that they remember from `demoLegs`. They do not stop for an obstacle that no window or mirror shows.
+ * One who `avoidsUnlitGaps` cannot judge a bumper's gap without their light, and then keeps UNLIT_GAP_M.
  */
-export const createLearner = (random, cues, demoLegs) => {
+export const createLearner = (random, cues, demoLegs, { avoidsUnlitGaps = false } = {}) => {
 	const estimateM = (distanceM) =>
 		distanceM * (1 + random.getError(DRIVER_ERRORS.statedDistanceFraction));
 
@@ -25,8 +42,13 @@ export const createLearner = (random, cues, demoLegs) => {
 	};
 
 	const findStopDistanceM = (space, cue, pose, segment, error) => {
+		if (avoidsUnlitGaps && isGapUnlit(space, cue, pose, segment)) {
+			const errorM = (error / DRIVER_ERRORS.statedDistanceFraction) * UNLIT_GAP_ERROR_M;
+			const gapM = Math.max(cue.gapM, UNLIT_GAP_M) + errorM;
+			return getCueDistanceM(space, { ...cue, gapM }, pose, segment);
+		}
 		const distanceM = getCueDistanceM(space, cue, pose, segment, error);
-		if (Number.isNaN(distanceM) || cue.cueType !== "gap") return distanceM;
+		if (Number.isNaN(distanceM)) return distanceM;
 		const stopPose = advancePose(pose, segment.steerRad, distanceM, space.vehicle.wheelbaseM);
 		return findGapSubject(space, cue, stopPose, Math.sign(segment.distanceM)).point
 			? distanceM

@@ -15,14 +15,14 @@ export const LEARNER_CARS = CAR_MODELS.filter(
  */
 export const measureRates = (
 	scenario,
-	{ seed, carCount, streetCount, wheelSides = WHEEL_SIDES, createAdapter },
+	{ seed, carCount, streetCount, wheelSides = WHEEL_SIDES, createAdapter, ...traits },
 ) => {
 	const random = createRandom(seed);
 	const scores = Array.from({ length: carCount }).flatMap((_, carIndex) => {
 		const car = random.getItem(LEARNER_CARS);
 		const seat = { ...DEFAULT_SEAT, wheelSide: wheelSides[carIndex % wheelSides.length] };
 		const lesson = createLesson(scenario, car, seat);
-		const learner = { scenario, car, seat, adaptRoutine: createAdapter?.(lesson) };
+		const learner = { ...traits, scenario, car, seat, adaptRoutine: createAdapter?.(lesson) };
 		return Array.from({ length: streetCount }, () =>
 			scoreRun(
 				simulateLearner({ ...learner, seed: Math.floor(random.getNumber(0, 2 ** 32)) }),

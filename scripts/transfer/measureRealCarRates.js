@@ -15,10 +15,10 @@ const METHODS = {
 		const demo = solveLayout(layout);
 		return createRealCarAdapter(demo, createRealSights(demo, deviations));
 	},
-	tape: createMarksMethod(MEASURING_ERRORS.tape, "nearestEdge"),
-	tapeAndStickers: createMarksMethod(MEASURING_ERRORS.tape, "sticker"),
+	tape: createMarksMethod(MEASURING_ERRORS.tape, "sticker"),
+	tapeWithoutStickers: createMarksMethod(MEASURING_ERRORS.tape, "nearestEdge"),
 	tapeWithoutEdges: createMarksMethod(MEASURING_ERRORS.tape, "unmarked"),
-	paces: createMarksMethod(MEASURING_ERRORS.paces, "nearestEdge"),
+	paces: createMarksMethod(MEASURING_ERRORS.paces, "sticker"),
 };
 
 /** For one `seed`, every method gets the same cars, deviations and streets. */

@@ -19,10 +19,13 @@ import { solveLayout } from "../../simulation/routines/solveLayout";
 import { findFirstResult } from "../../simulation/search";
 import { createRealCarAdapter, createRealSights } from "./realCar";
 
-/** The limits of the uniform errors of each measured distance. They are assumptions. */
+/**
+ * The limits of the uniform errors of each measured distance, and of its direction. They are assumptions.
+ * A tape that lies along both tires lines up two edges; the right angle from it is judged by eye.
+ */
 export const MEASURING_ERRORS = {
-	tape: { fixedM: 0.03, fraction: 0.01, directionRad: toRadians(2) },
-	paces: { fixedM: 0.1, fraction: 0.1, directionRad: toRadians(4) },
+	tape: { fixedM: 0.03, fraction: 0.01, alongRad: DRIVER_ERRORS.edgeRad, squareRad: toRadians(2) },
+	paces: { fixedM: 0.1, fraction: 0.1, alongRad: toRadians(4), squareRad: toRadians(4) },
 };
 
 const WINDOW_GAZES = ["windshield", "sideWindowL", "sideWindowR", "shoulderL", "shoulderR"];
@@ -33,15 +36,19 @@ const LOW_OBJECT_RADIUS_M = 0.1;
 const ROPE_FRACTIONS = createRange(0, 1, 0.005);
 
 /** Returns where the object of `position` ends up. Neither run of the tape is quite in its direction. */
-const placeObject = (random, { fixedM, fraction, directionRad }, { tire, forwardM, outwardM }) => {
-	const measure = (distanceM, otherM) =>
+const placeObject = (
+	random,
+	{ fixedM, fraction, alongRad, squareRad },
+	{ tire, forwardM, outwardM },
+) => {
+	const measure = (distanceM, otherM, directionRad) =>
 		distanceM * (1 + random.getError(fraction)) +
 		random.getError(fixedM) +
 		otherM * random.getError(directionRad);
 	return getPositionPoint({
 		tire,
-		forwardM: measure(forwardM, outwardM),
-		outwardM: measure(outwardM, forwardM),
+		forwardM: measure(forwardM, outwardM, squareRad),
+		outwardM: measure(outwardM, forwardM, alongRad),
 	});
 };
 
@@ -119,8 +126,11 @@ const STICKER_ERRORS = {
 /** Each returns the errors of a mark's sight line, or null for those of an unmarked position. */
 const MARK_ERRORS = {
 	nearestEdge: getEdgeErrors,
-	sticker: (view, line) =>
-		WINDOW_GAZES.includes(line.gaze) ? STICKER_ERRORS : getEdgeErrors(view, line),
+	sticker: (view, line) => {
+		const errors = getEdgeErrors(view, line);
+		const isBesideEdge = errors?.offsetErrorRad < STICKER_ERRORS.offsetErrorRad;
+		return WINDOW_GAZES.includes(line.gaze) && !isBesideEdge ? STICKER_ERRORS : errors;
+	},
 	unmarked: () => null,
 };
 
@@ -151,12 +161,14 @@ const createMarkLine = (view, { partId, offsetM, onlyCueType }, { gaze, point },
  */
 export const createOwnMarksAdapter = (lesson, deviations, { random, errors, markType }) => {
 	const demo = solveLayout(lesson.layout);
-	const placements = listCuePlacements(lesson).map(({ positions, ...placement }) => ({
-		...placement,
-		points: positions
-			.map((position) => placeObject(random, errors, position))
-			.map((point) => ({ ...point, y: lesson.layout.roadSign * point.y })),
-	}));
+	const placements = listCuePlacements(lesson)
+		.filter(({ objectType }) => objectType in OBSERVERS)
+		.map(({ positions, ...placement }) => ({
+			...placement,
+			points: positions
+				.map((position) => placeObject(random, errors, position))
+				.map((point) => ({ ...point, y: lesson.layout.roadSign * point.y })),
+		}));
 
 	const findMarks = (sights) =>
 		placements.flatMap(({ step: { index, ruleId, gear }, objectType, points }) => {

@@ -1,7 +1,7 @@
 // A car with the catalog's dimensions, whose windows, mirrors and seat are not the assumed ones.
-import { getViewpoint } from "../../simulation/body";
+import { getViewpoint, projectToMirror } from "../../simulation/body";
 import { toRadians } from "../../simulation/geometry/angles";
-import { addScaled, subtractPoints } from "../../simulation/geometry/vectors";
+import { addScaled, getGroundCrossing, subtractPoints } from "../../simulation/geometry/vectors";
 import { createSightLine, getGroundPoint } from "../../simulation/referencePoints/sightLines";
 import { createSights } from "../../simulation/routines/space";
 import { getGear } from "../../simulation/vehicle";
@@ -51,6 +51,28 @@ const interpretWords = ({ view, sightLines }, taughtLine) => {
 	return line;
 };
 
+/** Returns the sight line that the words for `taughtLine` mean when they measure from the own `mark`. */
+const offsetMark = (view, mark, taughtLine) => {
+	const offsetM = taughtLine.offsetM - mark.offsetM;
+	if (offsetM === 0) return mark;
+	const mirror = view.mirrors[mark.gaze];
+	const part = {
+		id: mark.partId,
+		gaze: mark.gaze,
+		point: projectToMirror(mirror, mark.point).glassPoint,
+		inward: mirror.up,
+	};
+	const line = createSightLine(view, part, -offsetM);
+	return {
+		...line,
+		offsetM: taughtLine.offsetM,
+		onlyCueType: mark.onlyCueType,
+		partErrorRad: mark.partErrorRad,
+		offsetErrorRad: Math.hypot(mark.offsetErrorRad, line.offsetErrorRad),
+		groundPoint: getGroundCrossing(line.origin, line.point),
+	};
+};
+
 /** Returns what the driver of the Solution `demo` sees in each gear in a car with `deviations`. */
 export const createRealSights = ({ space: { layout, vehicle } }, deviations) =>
 	createSights({ ...layout, vehicle: { ...vehicle, deviations } });
@@ -65,11 +87,16 @@ export const createRealCarAdapter = (
 	marks = [],
 ) => {
 	// A template looks up its other mirror cues among these lines.
-	const sightLines = demoSpace.sights.reverse.sightLines.map(
-		(line) =>
-			marks.find(({ sightLine }) => hasSameWords(sightLine, line))?.sightLine ??
-			interpretWords(realSights.reverse, line),
-	);
+	const sightLines = demoSpace.sights.reverse.sightLines.map((line) => {
+		const mark =
+			line.onlyCueType === "edge" &&
+			marks.find(
+				({ sightLine }) => sightLine.partId === line.partId && sightLine.offsetM <= line.offsetM,
+			);
+		return mark
+			? offsetMark(realSights.reverse.view, mark.sightLine, line)
+			: interpretWords(realSights.reverse, line);
+	});
 	const sights = { ...realSights, reverse: { ...realSights.reverse, sightLines } };
 
 	const adaptCue = (ruleId, cue) => ({

@@ -32,7 +32,14 @@ const drawParkedPose = (layout, drawPose) => {
 };
 
 /** Returns the learner's `route` and `startPose` with the spot on the right. See simulateLearner. */
-export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught) => taught }) => {
+export const driveLearner = ({
+	scenario,
+	car,
+	seat,
+	seed,
+	adaptRoutine = (taught) => taught,
+	...traits
+}) => {
 	const layout = buildScenarioLayout({ ...scenario, seed }, car, seat);
 	const demo = solveLayout(buildScenarioLayout({ ...scenario, seed: null }, car, seat));
 	if (!demo) throw new RangeError(`scenario (${JSON.stringify(scenario)}) has no plan`);
@@ -44,7 +51,7 @@ export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught
 	});
 	// The complement of the street's seed gives an unrelated sequence.
 	const random = createRandom(~seed);
-	const driver = createLearner(random, cues, demoLegs);
+	const driver = createLearner(random, cues, demoLegs, traits);
 	const routine = createRoutine(
 		createTemplate(space, demo.fit.parameters),
 		demo.fit.sideGapM,
@@ -81,6 +88,7 @@ export const driveLearner = ({ scenario, car, seat, seed, adaptRoutine = (taught
  * Demo of `scenario` teaches on the typical street. They start again once if the routine says so; the
  * way back is ordinary driving and is taken to be clear, but it ends on a newly misjudged line.
  * The optional `adaptRoutine({ space, cues, demoLegs })` returns the `space` and `cues` to drive by.
+ * Any other option is for createLearner.
  */
 export const simulateLearner = (options) => {
 	const { layout, startPose, route, restartCount } = driveLearner(options);

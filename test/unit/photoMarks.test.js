@@ -1,8 +1,10 @@
-import { describeMarkedStep } from "../../captions/markedStepCaptions";
+import { applyMarksToFix, describeMarkedStep } from "../../captions/markedStepCaptions";
+import { describeFix } from "../../captions/routineText";
 import { describeStep } from "../../captions/stepCaptions";
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { createLesson } from "../../simulation";
 import { toCameraStep } from "../../simulation/planner/cuePlacements";
+import { listFixes } from "../../simulation/planner/fixes";
 import { createPhotoSubject, findStepPhotos, getSubjectStep } from "../../utils/cuePhotos";
 import { createMark, getMarkPoint, getPhotoRectangle } from "../../utils/photoFrames";
 import { createScenario } from "./support/cases";
@@ -68,6 +70,20 @@ test("a mark replaces the assumed part in the caption, and a mark on the camera 
 	});
 	expect(getSubjectStep(lesson, cameraPhoto)).toMatchObject({ index: step.index, gaze: "camera" });
 });
+
+test.each([
+	[[], "a finger's width below your front door handle"],
+	[[createPhoto(step)], "a finger's width below your mark"],
+])(
+	"the tuck to the curb is measured from the user's mark if there is one (%#)",
+	(photos, expectedText) => {
+		const fix = listFixes(lesson).find(({ fixId }) => fixId === "farFromCurb");
+
+		const { moves } = describeFix(applyMarksToFix(fix, lesson, photos), lesson.layout, format);
+
+		expect(moves[1].text).toContain(expectedText);
+	},
+);
 
 test.each([{ id: "other" }, { lengthMm: DEFAULT_CAR.lengthMm + 100 }])(
 	"a mark does not count in a car with %j",
