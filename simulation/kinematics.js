@@ -43,9 +43,12 @@ export const getTurnCenter = (pose, radiusM) => ({
 /** Returns the first `lengthM` of `segments`. */
 export const truncateSegments = (segments, lengthM) => {
 	let remainingM = lengthM;
-	return segments.flatMap(({ distanceM, steerRad }) => {
+	const parts = [];
+	for (let index = 0; index < segments.length; index++) {
+		const { distanceM, steerRad } = segments[index];
 		const partM = Math.min(remainingM, Math.abs(distanceM));
 		remainingM -= partM;
-		return partM > 0 ? [{ distanceM: Math.sign(distanceM) * partM, steerRad }] : [];
-	});
+		if (partM > 0) parts.push({ distanceM: Math.sign(distanceM) * partM, steerRad });
+	}
+	return parts;
 };

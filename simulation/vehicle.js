@@ -78,8 +78,9 @@ export const getCornerCenters = ({ lengthM, widthM, rearOverhangM, cornerRadiusM
 
 /** Returns the radius that the outer corner at `end` ("front" or "rear") sweeps at full lock. */
 export const getSweepRadiusM = (vehicle, end) => {
-	const corner = getCornerCenters(vehicle)[end === "front" ? 2 : 0];
-	return Math.hypot(corner.x, vehicle.turningRadiusM + corner.y) + vehicle.cornerRadiusM;
+	const { lengthM, widthM, rearOverhangM, cornerRadiusM, turningRadiusM } = vehicle;
+	const leadM = (end === "front" ? lengthM - rearOverhangM : rearOverhangM) - cornerRadiusM;
+	return Math.hypot(leadM, turningRadiusM + (widthM / 2 - cornerRadiusM)) + cornerRadiusM;
 };
 
 /** Returns the distance from the rear axle to the centers of the front corners. */

@@ -33,16 +33,9 @@ export const getLineEntryRad = (orbit, pointX, pointY, lineY, sideSign) => {
 	return getRotationRad(orbit, fromX, fromY, -orbit.turnSign * sideSign * sqrt(squaredX), toY);
 };
 
-/** For an axis-aligned rectangle at the origin, in whose frame `orbit` and the point are given. */
-const getRectangleEntryRad = (orbit, pointX, pointY, halfX, halfY, marginM) => {
+/** For the radius vector (`fromX`, `fromY`) and an axis-aligned rectangle at the origin. */
+const getRectangleEntryRad = (orbit, fromX, fromY, radiusM, halfX, halfY, offsetM) => {
 	const { centerX, centerY, turnSign } = orbit;
-	const fromX = pointX - centerX;
-	const fromY = pointY - centerY;
-	const radiusM = sqrt(fromX * fromX + fromY * fromY);
-	if (getRectangleDistanceM(centerX, centerY, halfX, halfY) > radiusM + marginM) return Infinity;
-
-	// A point that is already inside the margin may leave but not come closer.
-	const offsetM = min(marginM, getRectangleDistanceM(pointX, pointY, halfX, halfY));
 	let entryRad = Infinity;
 	for (let sign = -1; sign <= 1; sign += 2) {
 		const edgeX = sign * (halfX + offsetM) - centerX;
@@ -79,16 +72,16 @@ const getRectangleEntryRad = (orbit, pointX, pointY, halfX, halfY, marginM) => {
 
 /**
  * For the first of `points` and the rectangle `{ x, y, cos, sin, halfX, halfY }`. The points go along
- * `orbit` if `direction` is 1, and against it if -1. An entry past its end may give Infinity.
+ * `orbit` if `direction` is 1, and against it if -1. The result is at most `maxRad`.
  */
-export const getShapeEntryRad = (orbit, direction, points, shape, marginM) => {
+export const getShapeEntryRad = (orbit, direction, points, shape, marginM, maxRad) => {
 	const { x, y, cos, sin, halfX, halfY } = shape;
 	const centerX = (orbit.centerX - x) * cos + (orbit.centerY - y) * sin;
 	const centerY = (orbit.centerY - y) * cos - (orbit.centerX - x) * sin;
 	const { toleranceRad, cos: turnCos } = orbit;
 	const turnSin = direction * orbit.sin;
 	const paddingRatio = orbit.sagittaRatio + toleranceRad;
-	let entryRad = Infinity;
+	let entryRad = maxRad;
 	for (let index = 0; index < points.length; index++) {
 		const deltaX = points[index].x - x;
 		const deltaY = points[index].y - y;
@@ -96,9 +89,10 @@ export const getShapeEntryRad = (orbit, direction, points, shape, marginM) => {
 		const startY = deltaY * cos - deltaX * sin;
 		const fromX = startX - centerX;
 		const fromY = startY - centerY;
+		const radiusM = sqrt(fromX * fromX + fromY * fromY);
 
 		// Most arcs have both ends beyond one side of the rectangle.
-		const paddingM = marginM + paddingRatio * sqrt(fromX * fromX + fromY * fromY);
+		const paddingM = marginM + paddingRatio * radiusM;
 		const limitX = halfX + paddingM;
 		const endX = centerX + fromX * turnCos - fromY * turnSin;
 		if (startX > 0 ? startX > limitX && endX > limitX : -startX > limitX && -endX > limitX)
@@ -108,10 +102,14 @@ export const getShapeEntryRad = (orbit, direction, points, shape, marginM) => {
 		if (startY > 0 ? startY > limitY && endY > limitY : -startY > limitY && -endY > limitY)
 			continue;
 
+		const distanceM = getRectangleDistanceM(startX, startY, halfX, halfY);
+		if (distanceM - marginM > radiusM * entryRad) continue;
+		// A point that is already inside the margin may leave but not come closer.
+		const offsetM = min(marginM, distanceM);
 		const localOrbit = { centerX, centerY, turnSign: direction * orbit.turnSign, toleranceRad };
 		entryRad = min(
 			entryRad,
-			getRectangleEntryRad(localOrbit, startX, startY, halfX, halfY, marginM),
+			getRectangleEntryRad(localOrbit, fromX, fromY, radiusM, halfX, halfY, offsetM),
 		);
 	}
 	return entryRad;

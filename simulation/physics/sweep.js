@@ -110,16 +110,19 @@ const getSweptBounds = ({ body, vehicle }, orbit, marginM) => {
 	};
 };
 
-const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clearanceM) => {
+const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clearanceM, maxRad) => {
 	const marginM = clearanceM + 2 * TOLERANCE_M + vehicle.cornerRadiusM + shape.box.cornerRadiusM;
 	// No corner of the car is nearer to a round post than the car's outline is to its center.
-	const entryRad =
-		shape.halfX === 0 && shape.halfY === 0
-			? getShapeEntryRad(orbit, -1, [shape], body, marginM)
-			: min(
-					getShapeEntryRad(orbit, 1, body.corners, shape, marginM),
-					getShapeEntryRad(orbit, -1, shape.corners, body, marginM),
-				);
+	const isRound = shape.halfX === 0 && shape.halfY === 0;
+	let entryRad = getShapeEntryRad(
+		orbit,
+		-1,
+		isRound ? [shape] : shape.corners,
+		body,
+		marginM,
+		maxRad,
+	);
+	if (!isRound) entryRad = getShapeEntryRad(orbit, 1, body.corners, shape, marginM, entryRad);
 	const { mirrorShape } = shape;
 	if (!mirrorShape) return entryRad;
 	const mirrorMarginM =
@@ -127,7 +130,7 @@ const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clear
 		2 * TOLERANCE_M +
 		mirrorProbe.radiusM +
 		mirrorShape.box.cornerRadiusM;
-	return min(entryRad, getShapeEntryRad(orbit, 1, mirrorCenters, mirrorShape, mirrorMarginM));
+	return getShapeEntryRad(orbit, 1, mirrorCenters, mirrorShape, mirrorMarginM, entryRad);
 };
 
 const getCurbEntryRad = ({ body }, pose, { curb, probes }, orbit, clearanceM) => {
@@ -184,7 +187,7 @@ export const sweepSegment = (
 			continue;
 		if (!areCornersMoved) moveCornersAndMirrors(targets, pose);
 		areCornersMoved = true;
-		const entryRad = getObstacleEntryRad(targets, shapes[index], orbit, clearanceM);
+		const entryRad = getObstacleEntryRad(targets, shapes[index], orbit, clearanceM, freeRad);
 		if (entryRad < freeRad) {
 			freeRad = entryRad;
 			limit = box;
