@@ -23,7 +23,12 @@ export const ActionButton = ({ label, icon, variant = "primary", disabled, style
 		<SpringPressable
 			aria-label={label}
 			disabled={disabled}
-			style={[styles.button, { backgroundColor: palette[background] }, style]}
+			style={[
+				styles.button,
+				isNarrow && styles.narrowButton,
+				{ backgroundColor: palette[background] },
+				style,
+			]}
 			{...props}
 		>
 			{icon && !isNarrow && <Icon name={icon} color={foreground} />}
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
 		paddingVertical: 8,
 		borderRadius: BUTTON_RADIUS,
 	},
+	narrowButton: { paddingHorizontal: 6 },
 	label: { flexShrink: 1, textAlign: "center" },
 });

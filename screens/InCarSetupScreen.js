@@ -31,7 +31,8 @@ const ACTIVITY_ICONS = {
 
 export const InCarSetupScreen = ({ navigation }) => {
 	const { t } = useTranslation();
-	const { isWide } = useWindowClass();
+	const { isWide, isLandscapePhone } = useWindowClass();
+	const isFooterRow = isWide || isLandscapePhone;
 	const dispatch = useDispatch();
 	const defaults = useSelector(selectScenarioDefaults);
 	const choices = useSelector((state) => selectProfile(state).inCarChoices);
@@ -66,17 +67,17 @@ export const InCarSetupScreen = ({ navigation }) => {
 			footer={
 				<>
 					{isImpossible && <SpotFitNotice assessment={assessment} maxFontSizeMultiplier={1.3} />}
-					<View style={[styles.footer, isWide && styles.wideFooter]}>
+					<View style={[styles.footer, isFooterRow && styles.wideFooter]}>
 						<SafetyCheckbox
 							isChecked={isSafetyConfirmed}
 							onChange={setIsSafetyConfirmed}
-							style={isWide && styles.footerCell}
+							style={isFooterRow && styles.footerCell}
 						/>
 						<ActionButton
 							label={t("inCar.start")}
 							disabled={!isSafetyConfirmed || isPending || isImpossible}
 							onPress={handleStart}
-							style={isWide && styles.footerCell}
+							style={isFooterRow && styles.footerCell}
 						/>
 					</View>
 				</>

@@ -52,5 +52,6 @@ export const ShortcutBar = ({ style }) => {
 const styles = StyleSheet.create({
 	bar: { flexDirection: "row" },
 	shortcut: { flex: 1, alignItems: "center", gap: 3 },
-	label: { maxWidth: "100%", fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+	// The longest label is as wide as its cell in the smallest window, so rounding would truncate it.
+	label: { marginHorizontal: -3, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
 });

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../../context/PaletteContext";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
@@ -14,6 +15,8 @@ export const PreviewLayout = ({ preview, children, ...screenProps }) => {
 	const columnStyle = useColumnStyle();
 	const { isLandscapePhone, isShort } = useWindowClass();
 	const isPinned = isLandscapePhone || !isShort;
+	const insets = useSafeAreaInsets();
+	const paddingBottom = ITEM_GAP + (screenProps.footer ? 0 : insets.bottom);
 
 	return (
 		<ScreenLayout isScrollable={false} {...screenProps}>
@@ -33,9 +36,14 @@ export const PreviewLayout = ({ preview, children, ...screenProps }) => {
 					</View>
 				)}
 				<ScrollView
+					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
 					style={styles.fill}
-					contentContainerStyle={[!isLandscapePhone && columnStyle, styles.content]}
+					contentContainerStyle={[
+						!isLandscapePhone && columnStyle,
+						styles.content,
+						{ paddingBottom },
+					]}
 				>
 					{!isPinned && preview}
 					{children}
