@@ -2,8 +2,8 @@ import { runTask } from "../simulation/search";
 import { createSceneGraph } from "./createSceneGraph";
 
 /**
- * The one scene graph that no GL context draws, as `{ siteKey, sceneGraph }`, or the `task` that is
- * building it. A rotation, a restart, the review and a retry each draw the same site again.
+ * The one scene graph that no GL context draws, with the keys of its layout and the `task` that may
+ * still be building it. A rotation, a restart, the review and a retry each draw the same site again.
  */
 let idleEntry = null;
 
@@ -24,27 +24,35 @@ const normalizeFields = (_, value) => {
 	return Object.fromEntries(names.sort().map((name) => [name, value[name]]));
 };
 
-const getSiteKey = (layout) => JSON.stringify(layout, normalizeFields);
+const getKey = (value) => JSON.stringify(value, normalizeFields);
 
 /** A task that builds the meshes of `layout` ahead of their use. It can be abandoned at any step. */
 export function* preloadSceneGraph(layout) {
-	const siteKey = getSiteKey(layout);
-	if (idleEntry?.siteKey !== siteKey) idleEntry = { siteKey, task: createSceneGraph(layout) };
+	const siteKey = getKey(layout);
+	const obstaclesKey = getKey(layout.obstacles);
+	if (idleEntry?.siteKey !== siteKey) {
+		idleEntry = { siteKey, obstaclesKey, task: createSceneGraph(layout) };
+	}
 	const entry = idleEntry;
-	entry.sceneGraph ??= yield* entry.task;
-	yield* entry.sceneGraph.setObstacles(layout.obstacles);
+	// An abandoned task is completed first, so that no graph keeps half of a change.
+	const builtSceneGraph = yield* entry.task;
+	entry.sceneGraph ??= builtSceneGraph;
+	if (entry.obstaclesKey === obstaclesKey) return;
+	entry.obstaclesKey = obstaclesKey;
+	entry.task = entry.sceneGraph.setObstacles(layout.obstacles);
+	yield* entry.task;
 }
 
 /** Returns a scene graph of `layout`. It builds only what the idle one or its preload lacks. */
 export const acquireSceneGraph = (layout) => {
 	runTask(preloadSceneGraph(layout));
-	const { siteKey, sceneGraph } = idleEntry;
+	const poolEntry = idleEntry;
 	idleEntry = null;
-	return { ...sceneGraph, layout, siteKey };
+	return { ...poolEntry.sceneGraph, layout, poolEntry };
 };
 
 /** Deletes the GL objects of `sceneGraph`, and keeps its meshes for `acquireSceneGraph`. */
 export const releaseSceneGraph = (sceneGraph) => {
 	sceneGraph.dispose();
-	idleEntry = { siteKey: sceneGraph.siteKey, sceneGraph };
+	idleEntry = sceneGraph.poolEntry;
 };

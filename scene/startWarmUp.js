@@ -4,6 +4,8 @@ import { createRenderPipeline } from "./passes/createRenderPipeline";
 
 /** The time between two steps, in which the driver links a program and the app handles touches. */
 const STEP_INTERVAL_MS = 16;
+/** A screen that preloads no lesson may be compiling its own still views, which go first. */
+const UNREQUESTED_DELAY_MS = 1500;
 
 const cacheProgramsOfLayout = ({ renderer, programCache }, layout) => {
 	const { sceneGraph, dispose } = createRenderPipeline(renderer, layout);
@@ -21,25 +23,26 @@ export const startWarmUp = (surface, layout) => {
 	const context = renderer.getContext();
 	let timeoutId;
 
-	const scheduleStep = (runStep) => {
+	const scheduleStep = (runStep, delayMs = STEP_INTERVAL_MS) => {
 		timeoutId = setTimeout(() => {
 			// A GL query blocks for as long as iOS is inactive.
-			if (isAppActive()) runStep();
-		}, STEP_INTERVAL_MS);
+			if (!isAppActive()) return;
+			runStep();
+			renderer.setClearColor(DRIVING_PALETTE.pageBackground);
+			renderer.clear(true, true, false);
+			context.flush();
+			// This is the only call that sends expo-gl's queue to the GL thread without waiting for it.
+			context.endFrameEXP?.();
+		}, delayMs);
 	};
 
 	const compileNextProgram = () => {
 		if (programCache.compileNext(renderer)) scheduleStep(compileNextProgram);
-		renderer.setClearColor(DRIVING_PALETTE.pageBackground);
-		renderer.clear(true, true, false);
-		context.flush();
-		// This is the only call that sends expo-gl's queue to the GL thread without waiting for it.
-		context.endFrameEXP?.();
 	};
 
 	scheduleStep(() => {
 		if (layout) cacheProgramsOfLayout(surface, layout);
-		compileNextProgram();
+		scheduleStep(compileNextProgram, layout ? 0 : UNREQUESTED_DELAY_MS);
 	});
 	return () => clearTimeout(timeoutId);
 };

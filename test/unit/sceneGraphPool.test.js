@@ -25,7 +25,7 @@ const acquireAndRelease = (layout) => {
 
 const getWorldBytes = ({ scene }) =>
 	Buffer.concat(
-		["scenery", "backdrop", "groundLight"].flatMap((name) => {
+		["scenery", "backdrop", "groundLight", "lampSpots"].flatMap((name) => {
 			const { attributes, index } = scene.getObjectByName(name).geometry;
 			return [...Object.values(attributes), index].map(({ array }) => Buffer.from(array.buffer));
 		}),
@@ -70,14 +70,15 @@ test.each([
 	{ customSpot: { id: "spot-1", name: "Home", lengthMm: 6000, frontEnd: "car", rearEnd: "car" } },
 	{ roadTestId: "de" },
 	{ roadTestId: "cones" },
-])("the review of a stored attempt keeps the scene of %j", (choices) => {
+])("the review of a stored attempt keeps the scene and the obstacles of %j", (choices) => {
 	const lesson = createLesson(createScenario({ ...choices, seed: 5 }), DEFAULT_CAR);
 	const result = createAttemptSimulation({ lesson, level: "test" }).finish();
 	const attempt = { ...result, id: "attempt-1", startedAt: new Date(0).toISOString(), sequence: 0 };
 	const { layout } = parseRecord("attempt", serializeRecord(attempt)).fields;
 
-	const { scene } = acquireAndRelease(lesson.layout);
-	expect(acquireAndRelease(layout).scene.id).toBe(scene.id);
+	const getSceneryId = ({ scene }) => scene.getObjectByName("scenery").geometry.id;
+	const sceneryId = getSceneryId(acquireAndRelease(lesson.layout));
+	expect(getSceneryId(acquireAndRelease(layout))).toBe(sceneryId);
 });
 
 test("a preload that stops at any step leaves the same meshes as an uninterrupted build", () => {
@@ -92,6 +93,13 @@ test("a preload that stops at any step leaves the same meshes as an uninterrupte
 			expect(getWorldBytes(acquireAndRelease(layout)).equals(expectedBytes)).toBe(true);
 		}
 	}
+});
+
+test("an abandoned preload of another street leaves nothing in the meshes", () => {
+	const layout = createLayout({ seed: 5 });
+	const expectedBytes = getWorldBytes(acquireAndRelease(layout));
+	preloadSceneGraph(createLayout({ seed: 6 })).next();
+	expect(getWorldBytes(acquireAndRelease(layout)).equals(expectedBytes)).toBe(true);
 });
 
 test("a scene graph in use is not handed out again", () => {
