@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useLessonNames } from "../../hooks/useLessonNames";
+import { MANEUVERS } from "../../simulation/maneuvers";
 import { LEVELS } from "../../simulation/scenario";
 import { selectDefaultSide, selectLevelProgress } from "../../store/selectors";
 import { listPassedLevels } from "../../utils/progress";
@@ -11,7 +12,10 @@ import { FamilyDiagram } from "../diagrams/FamilyDiagram";
 import { Panel } from "../Panel";
 import { SegmentBar } from "../progress/SegmentBar";
 
-/** The bar and its label show the highest passed level, if any, among the family's variants. */
+/**
+ * The bar and its label show the highest passed level among the family's variants. Every card gets
+ * them with the first pass in any family, so that the cards of a row match.
+ */
 export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const { t } = useTranslation();
 	const { getFamilyName, getLevelName } = useLessonNames();
@@ -19,6 +23,7 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const levelProgress = useSelector(selectLevelProgress);
 	const defaultSide = useSelector(selectDefaultSide);
 	const passedLevels = listPassedLevels(levelProgress, getVariants(family));
+	const hasAnyPass = listPassedLevels(levelProgress, MANEUVERS).length > 0;
 	const status =
 		passedLevels.length > 0
 			? t("home.levelPassed", { level: getLevelName(passedLevels.at(-1)) })
@@ -36,7 +41,7 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 			/>
 			<View style={styles.details}>
 				<AppText variant="bodyStrong">{familyName}</AppText>
-				{passedLevels.length > 0 && (
+				{hasAnyPass && (
 					<View style={styles.progress}>
 						<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
 						<AppText variant="secondary">{status}</AppText>

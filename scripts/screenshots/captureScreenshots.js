@@ -56,7 +56,7 @@ test("My routine", async ({ page }) => {
 test("a Guided step just before its reference point", async ({ page }) => {
 	await openSimulator(page, { scenario: { setting: "seaside", aid: "guidelines" } });
 	await followCoach(page, /Step 2 of[^]*Reverse until/i);
-	await holdThrottleFor(page, 1750);
+	await holdThrottleFor(page, 2000);
 	// The turn signal keeps the scene drawing, so waitForStandstill would not return.
 	await advanceClock(page, 1000);
 	await saveScreenshot(page, "guided");

@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, ScrollView } from "react-native";
-import { DEFAULT_SCENARIO } from "../../simulation";
+import { DEFAULT_SCENARIO, FAMILIES } from "../../simulation";
 import { finishAttempt } from "../../store/attemptThunks";
 import { lessonOpened } from "../../store/profileSlice";
 import { renderApp } from "../fakes/renderApp";
@@ -84,4 +84,13 @@ test.each([
 		expect(getButton(name)).toBeOnTheScreen();
 		expect(content.queryByRole("button", { name })).toBeNull();
 	}
+});
+
+test.each([
+	[false, 0],
+	[true, FAMILIES.length],
+])("after one attempt with passed = %s, Home labels %i progress bars", async (passed, count) => {
+	await renderHome([{ level: "guided", passed }]);
+
+	expect(screen.queryAllByText(/^(Guided passed|0 of 3 levels)$/)).toHaveLength(count);
 });
