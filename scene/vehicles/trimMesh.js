@@ -21,6 +21,9 @@ const HANDLE_SECTIONS = [
 	{ offsetM: 0.105, insetM: 0.044, scale: 0.55 },
 ];
 
+/** A line that reaches the handle's reference point then leaves the flank level with the handle's middle. */
+const HANDLE_DROP_M = 0.007;
+
 const SEAM_WIDTH_M = 0.012;
 const PLATE_SIZE_M = { width: 0.46, height: 0.11 };
 const PLATE_CHARACTER_OFFSETS_M = [-0.13, -0.07, 0.03, 0.09, 0.15];
@@ -130,7 +133,11 @@ const addDoorHandle = (builder, body, { x, y, z }, sideCount) => {
 	);
 	const section = getCircleOutline(0.017, sideCount);
 	const rings = HANDLE_SECTIONS.map(({ offsetM, insetM, scale }) =>
-		section.map((point) => [x + offsetM, y - insetM + point[0] * scale, z + point[1] * scale]),
+		section.map((point) => [
+			x + offsetM,
+			y - insetM + point[0] * scale,
+			z - HANDLE_DROP_M + point[1] * scale,
+		]),
 	);
 	builder.addLoft(rings, TRIM_SURFACES.chrome, { isClosed: true });
 };

@@ -60,7 +60,7 @@ test("a mark replaces the assumed part in the caption, and a mark on the camera 
 	const cameraPhoto = createPhoto(toCameraStep(step), { note: "Second bar" });
 
 	expect(describeMarkedStep(step, lesson, [createPhoto(step)], format)).toMatchObject({
-		caption: "Reverse until the curb is at your mark.",
+		caption: "Reverse until the foot of the curb is at your mark.",
 		cameraHint: taught.cameraHint,
 	});
 	expect(describeMarkedStep(step, lesson, [cameraPhoto], format)).toMatchObject({
