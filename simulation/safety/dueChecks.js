@@ -108,10 +108,10 @@ const listReversingChecks = (trace, runs, entryRun, bayExitRun) =>
 				lengthM > minRunM ? [createDueCheck("lookBack", firstIndex, endIndex, middleIndex)] : [];
 			if (runIndex > 0 && run !== entryRun) return listLookBack(MIN_LOOK_BACK_RUN_M, startIndex);
 			// A correction is one step, so its look back is taught, and counts, before the car moves.
-			const isMainRun = run === entryRun || run === bayExitRun;
+			const isCorrection = startIndex >= (entryRun ?? bayExitRun)?.endIndex;
 			return [
 				...(run === bayExitRun ? [] : [createLookCheck("allAround", trace, moveOffIndex)]),
-				...listLookBack(ALL_AROUND_RUN_M, isMainRun ? moveOffIndex + 1 : startIndex),
+				...listLookBack(ALL_AROUND_RUN_M, isCorrection ? startIndex : moveOffIndex + 1),
 			];
 		});
 

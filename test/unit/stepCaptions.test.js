@@ -60,7 +60,7 @@ test("a caption is spoken after where to look, and before its stop rule", () => 
 	const { spokenText } = describeStep(plan.steps[3], layout, createFormat("en"));
 
 	expect(spokenText).toMatch(
-		/Look in the right mirror\. Reverse until the curb .*\. Stop sooner if /,
+		/Look in the right mirror\. Reverse until the foot of the curb .*\. Stop sooner if /,
 	);
 });
 
