@@ -1,6 +1,6 @@
 import { Group, Matrix4 } from "three";
 import {
-	createCullingViewCache,
+	createCullerGroup,
 	createMesh,
 	createMeshCuller,
 	createSection,
@@ -96,7 +96,7 @@ export function* createOwnCar({ view, scenario, materials }) {
 	});
 	const exterior = addMesh(materials.exterior, [bodySection], ["ownExterior", "cabin"]);
 
-	const getCullingView = createCullingViewCache(({ userData }) => userData.occluders ?? []);
+	const cullMeshes = createCullerGroup(cullers, ({ userData }) => userData.occluders ?? []);
 
 	/** The parent of a camera that has one is the car frame. */
 	const getCarFrameMatrix = ({ parent, matrix }) =>
@@ -107,11 +107,7 @@ export function* createOwnCar({ view, scenario, materials }) {
 		exterior,
 		frontWheels,
 		interior,
-		setCamera: (camera) => {
-			const cullingView = getCullingView(camera);
-			cullingView.update(getCarFrameMatrix(camera));
-			for (let index = 0; index < cullers.length; index++) cullers[index].cull(cullingView);
-		},
+		setCamera: (camera) => cullMeshes(camera, getCarFrameMatrix(camera)),
 		update: (state) => {
 			controls.update(state);
 			wheels.update(state);

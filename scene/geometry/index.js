@@ -11,6 +11,6 @@ export {
 	getRing,
 	roundCorners,
 } from "./outlines";
-export { createCullingViewCache } from "./culling/createCullingView";
+export { createCullerGroup } from "./culling/createCullerGroup";
 export { createMeshCuller } from "./culling/createMeshCuller";
 export { createMovingSection, createSection } from "./culling/sections";

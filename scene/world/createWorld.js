@@ -1,7 +1,7 @@
 import { Group, Vector4 } from "three";
 import { getSituation } from "../../simulation/situations";
 import { getCenterOffsetM } from "../../simulation/vehicle";
-import { createCullingViewCache, createMesh, createMeshCuller, createSection } from "../geometry";
+import { createCullerGroup, createMesh, createMeshCuller, createSection } from "../geometry";
 import {
 	createGroundTexture,
 	createSceneMaterials,
@@ -71,7 +71,8 @@ export function* createWorld(layout) {
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
-	const getCullingView = createCullingViewCache(
+	const cullMeshes = createCullerGroup(
+		cullers,
 		({ parent, userData: { occluders = [] } }) => [
 			...occluders.map((occluder) => ({ ...occluder, matrix: parent.matrixWorld })),
 			...scenery.occluders,
@@ -111,9 +112,7 @@ export function* createWorld(layout) {
 		setCamera: (camera) => {
 			materials.setCamera(camera);
 			setBlindArea(camera.userData.blindArea ?? AREA_UNDER_CAR);
-			const view = getCullingView(camera);
-			view.update(camera.matrixWorld);
-			for (let index = 0; index < cullers.length; index++) cullers[index].cull(view);
+			cullMeshes(camera, camera.matrixWorld);
 		},
 		update: (state) => {
 			timeUniform.value = state.timeS;

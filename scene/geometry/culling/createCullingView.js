@@ -41,7 +41,19 @@ const updateVolumes = (volumes, occluders, eye) => {
 	}
 };
 
-const createCullingView = (camera, occluders, tolerance, updateCount) => {
+/**
+ * Returns what `camera` cannot see, in the frame of some meshes. An orthographic camera must look
+ * straight down. The view is kept while none of its planes shifts by more than `toleranceM` at the
+ * eye or turns by more than `toleranceRad`.
+ *
+ * @param {Occluder[]} occluders
+ */
+export const createCullingView = (
+	camera,
+	occluders,
+	{ toleranceM = 0, toleranceRad = 0, refreshPhase },
+) => {
+	let updateCount = refreshPhase;
 	const refreshedClipMatrix = new Matrix4();
 	const nextEye = new Vector3();
 	let nextVolumes = createVolumes(occluders);
@@ -71,33 +83,9 @@ const createCullingView = (camera, occluders, tolerance, updateCount) => {
 		volumes: createVolumes(occluders),
 		eye: new Vector3(),
 		version: 0,
-		...tolerance,
+		toleranceM,
+		toleranceRad,
 		update,
 	};
 	return view;
-};
-
-/**
- * Returns a function that gives the culling view of a camera: what it cannot see, in the frame of
- * some meshes. An orthographic camera must look straight down. A view is kept while none of its
- * planes shifts by more than `toleranceM` at the eye or turns by more than `toleranceRad`.
- *
- * @param {(camera: import("three").Camera) => Occluder[]} listOccluders
- */
-export const createCullingViewCache = (
-	listOccluders,
-	{ toleranceM = 0, toleranceRad = 0 } = {},
-) => {
-	const viewsByCamera = new Map();
-	return (camera) => {
-		if (!viewsByCamera.has(camera)) {
-			const occluders = camera.isOrthographicCamera ? [] : listOccluders(camera);
-			const tolerance = { toleranceM, toleranceRad };
-			viewsByCamera.set(
-				camera,
-				createCullingView(camera, occluders, tolerance, viewsByCamera.size),
-			);
-		}
-		return viewsByCamera.get(camera);
-	};
 };
