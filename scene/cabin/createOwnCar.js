@@ -5,9 +5,10 @@ import {
 	createMeshCuller,
 	createSection,
 	createSurface,
+	getRectangleOutline,
 	MeshBuilder,
 } from "../geometry";
-import { getLayerMask } from "../renderLayers";
+import { getLayerMask, RENDER_LAYERS } from "../renderLayers";
 import { addCar } from "../vehicles";
 import { addWheel, TIRE_WIDTH_M } from "../vehicles/wheelMesh";
 import { addCabinShell } from "./cabinShell";
@@ -20,6 +21,8 @@ import { addDoorMirrorHousings, addInteriorMirrorHousing } from "./ownMirrors";
 import { addSeats } from "./seats";
 import { addSteeringWheel } from "./steeringWheel";
 import { addWipers } from "./wipers";
+
+const CLUSTER_FINENESS = 3;
 
 const cameraMatrix = new Matrix4();
 
@@ -41,10 +44,18 @@ const addFrontWheels = (body, parts) => {
 	}
 };
 
+/** From the seat, the interior hides whatever is behind this rectangle below the windows. */
+const getBeltlineCorners = ({ deckX, cowlX, cabinHalfWidthM, beltZ }) =>
+	getRectangleOutline(deckX, -cabinHalfWidthM, cowlX, cabinHalfWidthM).map(([x, y]) => ({
+		x,
+		y,
+		z: beltZ,
+	}));
+
 const buildSolidSection = (addShapes) => {
 	const builder = new MeshBuilder();
 	addShapes(builder);
-	return createSection(builder, { isSolid: true, fineness: 2 });
+	return createSection(builder, { isSolid: true, fineness: CLUSTER_FINENESS });
 };
 
 /**
@@ -96,7 +107,9 @@ export function* createOwnCar({ view, scenario, materials }) {
 	});
 	const exterior = addMesh(materials.exterior, [bodySection], ["ownExterior", "cabin"]);
 
-	const cullMeshes = createCullerGroup(cullers, ({ userData }) => userData.occluders ?? []);
+	const cullMeshes = createCullerGroup(cullers, (layers) =>
+		layers.isEnabled(RENDER_LAYERS.cabin) ? [getBeltlineCorners(body)] : [],
+	);
 
 	/** The parent of a camera that has one is the car frame. */
 	const getCarFrameMatrix = ({ parent, matrix }) =>

@@ -1,5 +1,8 @@
 import { OPAQUE_FRAGMENT_SHADER } from "./shaderChunks";
 
+/** The sky is so far away that it has no parallax. It is drawn at the far plane. */
+export const SKY_RADIUS_M = 1e6;
+
 const vertexShader = /* glsl */ `
 // 1.5 steps of a 16-bit depth buffer, in normalized device coordinates.
 const float DECAL_DEPTH_BIAS = 3.0 / 65536.0;
@@ -38,6 +41,7 @@ void main() {
 	vec3 toCamera = normalize(cameraPosition - worldPoint);
 	float facing = dot(worldNormal, toCamera);
 	vec3 reflection = 2.0 * facing * worldNormal - toCamera;
+	bool isSky = length(position) > ${(SKY_RADIUS_M / 2).toFixed(1)};
 	float gloss = finish.x / 255.0;
 	float lampLevel = lampLevels[int(finish.y)];
 
@@ -57,11 +61,14 @@ void main() {
 #endif
 	shadedColor = mix(litColor, color.rgb * 1.25 + 0.06, lampLevel);
 #ifndef IS_INTERIOR
-	shadedColor = mix(shadedColor, getSkyColor(-toCamera.z), getHazeRatio(worldPoint));
+	// The alpha of a sky vertex is its opacity over the gradient.
+	vec4 surfaceColor = isSky ? color : vec4(shadedColor, 1.0 - getHazeRatio(worldPoint));
+	shadedColor = mix(getSkyColor(-toCamera.z), surfaceColor.rgb, surfaceColor.a);
 #endif
 
 	// Near the camera, subpixel rounding of the vertices causes a larger error than the depth steps.
 	gl_Position = projectPoint(worldPoint + toCamera * (finish.z * DECAL_OFFSET_M));
+	if (isSky) gl_Position.z = 0.99999 * gl_Position.w;
 	gl_Position.z -= finish.z * DECAL_DEPTH_BIAS * gl_Position.w;
 }
 `;

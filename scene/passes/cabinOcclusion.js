@@ -2,7 +2,6 @@
 import { Matrix4, Vector4 } from "three";
 import { getPanelOffset, getPanelPoint } from "../../simulation/body/greenhouse";
 import { clamp, interpolate } from "../../simulation/geometry/scalars";
-import { getRectangleOutline } from "../geometry";
 import { getWindowCorners } from "../vehicles/panelShapes";
 
 /** Keeps the bounds a few pixels inside the opaque frame of a window. */
@@ -18,18 +17,6 @@ export const listWindowOutlines = (body) =>
 	Object.values(body.windows).map((opening) =>
 		getWindowCorners(opening, WINDOW_MARGIN_M).map(([u, z]) => getPanelPoint(opening.panel, u, z)),
 	);
-
-/** Returns the car-frame occluders of the seat view: the cabin below and above its windows. */
-export const listCabinOccluders = ({ panels, windows }) => {
-	const openings = Object.values(windows);
-	const sillZ = Math.min(...openings.map(({ bottom }) => bottom.z)) - WINDOW_MARGIN_M;
-	const headerZ = Math.max(...openings.map(({ top }) => top.z)) + WINDOW_MARGIN_M;
-	return [sillZ, headerZ].map((z) => {
-		const sides = [panels.rear, panels.right, panels.front, panels.left];
-		const outline = getRectangleOutline(...sides.map((panel) => getPanelOffset(panel, z)));
-		return { corners: outline.map(([x, y]) => ({ x, y, z })) };
-	});
-};
 
 /** Narrows `interval` to the part of an edge where a plane's distance is positive. */
 const clipInterval = (startDistance, endDistance) => {

@@ -6,12 +6,7 @@ import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
 import { getLayerMask } from "../renderLayers";
 import { getGroundZ } from "../world/ground";
-import {
-	listCabinOccluders,
-	listWindowOutlines,
-	updateBlindArea,
-	updateWindowBand,
-} from "./cabinOcclusion";
+import { listWindowOutlines, updateBlindArea, updateWindowBand } from "./cabinOcclusion";
 
 /**
  * Android has a 16-bit depth buffer, too coarse for one frustum from the headrest to the horizon.
@@ -50,9 +45,7 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 	const windowBand = {};
 	const maxGroundZ = Math.max(...layout.curbs.map(({ y }) => getGroundZ(layout.curbs, y)));
 	const blindArea = {};
-	const occluders = listCabinOccluders(driverView.body);
-	cameras.seatWorld.userData = { blindArea, occluders };
-	cameras.cabin.userData = { occluders };
+	cameras.seatWorld.userData.blindArea = blindArea;
 
 	/** Selects `renderTarget`, or the screen for null. expo-gl leaves depth undefined until cleared. */
 	const clearTarget = (renderTarget, color = hazeColor) => {

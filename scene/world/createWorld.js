@@ -7,11 +7,12 @@ import {
 	createSceneMaterials,
 	GLOW_SHADER,
 	GROUND_LIGHT_SHADER,
+	GROUND_SHADER,
 } from "../materials";
+import { hasSeatDetailLayer } from "../renderLayers";
 import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
-import { createBackdrop } from "./createBackdrop";
 import { createLampSpots } from "./createLampSpots";
 import { createMovingLights } from "./createMovingLights";
 import { createOwnCarLight } from "./createOwnCarLight";
@@ -20,11 +21,13 @@ import { listGlowSections } from "./glows";
 import { addPuddles } from "./groundLight";
 import { addObstacles } from "./obstacles";
 import { createScenery, listSolidSections } from "./scenery";
+import { createSkySection } from "./sky";
 import { addSurroundings, getStreetLampRows } from "./surroundings";
 
 /** Car-frame ground that no camera sees. `camera.userData.blindArea` can name a larger rectangle. */
 const AREA_UNDER_CAR = { minX: 0, maxX: 1.5, minY: -0.5, maxY: 0.5 };
 
+const GROUND_CLUSTER_FINENESS = 4;
 /** A camera of a car that reverses at full speed and full lock stays within this for three frames. */
 const CULLING_TOLERANCE = { toleranceM: 0.1, toleranceRad: 0.02 };
 
@@ -59,12 +62,14 @@ export function* createWorld(layout) {
 		createMeshCuller(createMesh(name, undefined, materials.createMaterial(shader), layerName));
 	const { partMatrices } = movingLights;
 	const solids = createMeshCuller(createMesh("scenery", undefined, materials.exterior));
-	const backdrop = createBackdrop(scenery, layout, materials, { groundTexture, blindArea });
+	const uniforms = { patternTexture: { value: groundTexture }, blindArea: { value: blindArea } };
+	const ground = createShaderCuller("ground", { ...GROUND_SHADER, uniforms });
+	ground.setSections([createSection(scenery.ground, { fineness: GROUND_CLUSTER_FINENESS })]);
 	const groundLight = createShaderCuller("groundLight", { ...GROUND_LIGHT_SHADER, partMatrices });
 	const glows = night ? createShaderCuller("glows", GLOW_SHADER, "seatDetail") : null;
 	glows?.setSections(listGlowSections(scenery));
-	// In drawing order: the backdrop and the light on the ground write no depth, and cover each other.
-	const cullers = [traffic?.culler, solids, backdrop, groundLight, glows].filter(Boolean);
+	// In drawing order: the ground and the light on it write no depth, and cover each other.
+	const cullers = [traffic?.culler, solids, ground, groundLight, glows].filter(Boolean);
 	const meshes = [
 		...cullers.map(({ mesh }) => mesh),
 		lampSpots.mesh,
@@ -73,29 +78,23 @@ export function* createWorld(layout) {
 	].filter(Boolean);
 	const cullMeshes = createCullerGroup(
 		cullers,
-		({ parent, userData: { occluders = [] } }) => [
-			...occluders.map((occluder) => ({ ...occluder, matrix: parent.matrixWorld })),
-			...scenery.occluders,
-		],
+		(layers) => (hasSeatDetailLayer(layers) ? scenery.occluders : []),
 		CULLING_TOLERANCE,
 	);
 	yield;
 
 	const solidSections = listSolidSections(scenery);
+	if (!layout.ceilingHeightM) solidSections.push(createSkySection(layout));
 	const lightSections = [createSection(scenery.groundLight), ...movingLights.sections];
-	let obstaclesKey = null;
 	yield;
 
 	function* setObstacles(obstacles) {
-		const key = JSON.stringify(obstacles);
-		if (key === obstaclesKey) return;
 		const obstacleScenery = createScenery(layout);
 		addObstacles(obstacleScenery, obstacles);
 		lampSpots.setObstacles(obstacles, obstacleScenery.structures);
 		yield;
 		solids.setSections([...listSolidSections(obstacleScenery), ...solidSections]);
 		groundLight.setSections([createSection(obstacleScenery.groundLight), ...lightSections]);
-		obstaclesKey = key;
 	}
 	yield* setObstacles(layout.obstacles);
 	yield;

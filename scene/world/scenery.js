@@ -31,7 +31,7 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 		random: createRandom(2027),
 		/** Light sources that get a halo or a reflection at night, in world coordinates. */
 		glows: [],
-		/** The opaque quads that hide much of the world, in world coordinates. */
+		/** The corners of each wall that hides much of the sky, in world coordinates. */
 		occluders: [],
 		/** The displacement of a shadow per meter of height, in the current frame. */
 		shadowSlope: {
@@ -65,9 +65,7 @@ export const getWorldPosition = ({ structures: { matrix } }, point) => {
 export const addOccluder = (scenery, { minX, maxX }, y, heightM) => {
 	// It continues underground, so that it also hides all of the ground behind it.
 	const outline = getRectangleOutline(minX, -heightM, maxX, heightM);
-	scenery.occluders.push({
-		corners: outline.map(([x, z]) => getWorldPosition(scenery, [x, y, z])),
-	});
+	scenery.occluders.push(outline.map(([x, z]) => getWorldPosition(scenery, [x, y, z])));
 };
 
 /** Returns the mesh sections of everything in `scenery` that stands on the ground. */

@@ -1,7 +1,10 @@
-import { Raycaster, Triangle, Vector3 } from "three";
+import { PerspectiveCamera, Raycaster, Triangle, Vector3 } from "three";
 import { createOwnCar } from "../../scene/cabin";
+import { aimSeatCamera } from "../../scene/cameras/perspectiveCameras";
 import { MeshBuilder } from "../../scene/geometry";
 import { createSceneMaterials } from "../../scene/materials";
+import { createRenderView } from "../../scene/passes/renderViews";
+import { getLayerMask } from "../../scene/renderLayers";
 import { addCar } from "../../scene/vehicles";
 import { createCarSurfaces, TRIM_SURFACES } from "../../scene/vehicles/surfaces";
 import { getCarBody, getMirrorRay, isPointVisible } from "../../simulation/body";
@@ -205,6 +208,32 @@ describe("createOwnCar", () => {
 				const direction = ray.clone().normalize();
 				expect(isRayClear([group], { origin: eye, direction }, 0, ray.length())).toBe(true);
 			}
+		}
+	});
+
+	test.each([0, 3, 5, 7])("culls nothing that the driver sees in sample car %i", (index) => {
+		const sampleView = createSampleView(SAMPLE_VEHICLES[index], EXTREME_SEATS[index]);
+		const [wholeCar, culledCar] = [0, 1].map(() => createSampleOwnCar(sampleView));
+		const camera = new PerspectiveCamera();
+		camera.layers.mask = getLayerMask("cabin");
+		for (const yawRad of [0, 1.2, 2.8, -1.2, -2.8]) {
+			const origin = sampleView.getEyeAtYaw(yawRad);
+			const head = { ...origin, yawRad, pitchRad: -0.2, fieldScale: 1 };
+			aimSeatCamera(camera, head, createRenderView("seat", { width: 844, height: 390 }));
+			camera.updateMatrix();
+			for (let count = 0; count < 5; count++) culledCar.setCamera(camera);
+			const rays = createRange(-0.6, 0.6, 0.15).flatMap((offsetRad) =>
+				createRange(-0.35, -0.05, 0.05).map((pitchRad) => ({
+					origin,
+					direction: createDirection(yawRad + offsetRad, pitchRad),
+				})),
+			);
+			const listClearRays = ({ group }) => rays.filter((ray) => isRayClear([group], ray));
+
+			expect(listClearRays(culledCar)).toEqual(listClearRays(wholeCar));
+			expect(culledCar.exterior.geometry.drawRange.count).toBeLessThan(
+				wholeCar.exterior.geometry.index.count / 3,
+			);
 		}
 	});
 

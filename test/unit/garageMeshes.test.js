@@ -13,7 +13,7 @@ describe.each(["perpendicular-right-reverse", "angled-left"])("the garage of %s"
 
 	/** Returns a function that gives the distance along a ray to the nearest front face. */
 	const createRayCaster = (layerMask) => {
-		const triangles = ["scenery", "backdrop"].flatMap((name) =>
+		const triangles = ["scenery", "ground"].flatMap((name) =>
 			getDrawnTriangles(getMesh(name), createTopDownCamera(layerMask)),
 		);
 		const point = new Vector3();
@@ -57,6 +57,6 @@ describe.each(["perpendicular-right-reverse", "angled-left"])("the garage of %s"
 
 	test("has no rain and no street lamps, whatever the scenario asks for", () => {
 		const meshNames = world.group.children.map(({ name }) => name);
-		expect(meshNames).toEqual(["scenery", "backdrop", "groundLight", "lampSpots"]);
+		expect(meshNames).toEqual(["scenery", "ground", "groundLight", "lampSpots"]);
 	});
 });

@@ -25,7 +25,7 @@ const acquireAndRelease = (layout) => {
 
 const getWorldBytes = ({ scene }) =>
 	Buffer.concat(
-		["scenery", "backdrop", "groundLight", "lampSpots"].flatMap((name) => {
+		["scenery", "ground", "groundLight", "lampSpots"].flatMap((name) => {
 			const { attributes, index } = scene.getObjectByName(name).geometry;
 			return [...Object.values(attributes), index].map(({ array }) => Buffer.from(array.buffer));
 		}),

@@ -9,6 +9,7 @@ import {
 	createSampleWorld,
 	createTopDownCamera,
 	getTriangles,
+	isSky,
 	MIRROR_MASK,
 	SEAT_MASK,
 } from "./support/worldMeshes";
@@ -63,6 +64,7 @@ const getVerticesInReach = (triangles, { bounds, curbs, ceilingHeightM }) => {
 	const minY = Math.min(curbs[0].y, curbs[1].y);
 	const maxY = Math.max(curbs[0].y, curbs[1].y);
 	const isInReach = (triangle) => {
+		if (isSky(triangle)) return false;
 		if (ceilingHeightM && !overlapsInterval(triangle, "z", -1, TALLEST_VAN_M)) return false;
 		const sidewalkM = overlapsInterval(triangle, "z", -1, CLEAR_HEIGHT_M) ? CLEAR_SIDEWALK_M : 0;
 		const marginM = ceilingHeightM ? -0.001 : sidewalkM;
@@ -110,7 +112,7 @@ describe.each(CASES)(
 			scenario,
 			car,
 		);
-		const probeGround = createGroundProbe(getMesh("backdrop"));
+		const probeGround = createGroundProbe(getMesh("ground"));
 
 		test.each([
 			["the seat", SEAT_MASK, 0.015],
@@ -170,8 +172,8 @@ describe.each(CASES)(
 		});
 
 		test.each([
-			["ahead from the seat", SEAT_MASK, 0, 7, 23_000],
-			["in a mirror", MIRROR_MASK, Math.PI, 4, 9_000],
+			["ahead from the seat", SEAT_MASK, 0, 7, 13_000],
+			["in a mirror", MIRROR_MASK, Math.PI, 4, 6_000],
 		])("stays within the budget %s", (_, layerMask, yawRad, maxCallCount, maxTriangleCount) => {
 			world.update({ timeS: 0, renderPose: layout.startPose, actors: [] });
 			const camera = createEyeCamera(layerMask, layout.startPose, yawRad);

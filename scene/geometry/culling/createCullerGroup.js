@@ -2,7 +2,7 @@ import { createCullingView } from "./createCullingView";
 
 /**
  * Returns `cullMeshes(camera, cameraMatrix)`, which runs `cullers` before a pass. Their meshes share
- * the frame that `cameraMatrix` and the result of `listOccluders(camera)` are in. Each camera has
+ * the frame that `cameraMatrix` and the result of `listOccluders(camera.layers)` are in. Each camera has
  * its own view with `tolerance`.
  */
 export const createCullerGroup = (cullers, listOccluders, tolerance) => {
@@ -10,7 +10,7 @@ export const createCullerGroup = (cullers, listOccluders, tolerance) => {
 	const viewsByCamera = new Map();
 
 	const createView = (camera) =>
-		createCullingView(camera, camera.isOrthographicCamera ? [] : listOccluders(camera), {
+		createCullingView(camera, camera.isOrthographicCamera ? [] : listOccluders(camera.layers), {
 			...tolerance,
 			refreshPhase: viewsByCamera.size,
 		});

@@ -8,23 +8,15 @@ import {
 
 /** The sides exclude what is behind a frustum, and the sky is beyond its far plane. */
 const FRUSTUM_SIDE_COUNT = 4;
-const OCCLUDER_CORNER_COUNT = 4;
 /** Views that move together take turns, so that they do not all exceed the tolerance in one frame. */
 const REFRESH_INTERVAL = 4;
 export const FRUSTUM_MASK = (1 << FRUSTUM_SIDE_COUNT) - 1;
 
 const clipMatrix = new Matrix4();
-const corners = Array.from({ length: OCCLUDER_CORNER_COUNT }, () => new Vector3());
-
-/**
- * @typedef {object} Occluder An opaque, convex quad.
- * @property {Vector3[]} corners
- * @property {Matrix4} [matrix] Moves it into the frame of the meshes.
- */
 
 const createVolumes = (occluders) => [
 	...Array.from({ length: FRUSTUM_SIDE_COUNT }, () => createVolume(1)),
-	...occluders.map(() => createVolume(1 + OCCLUDER_CORNER_COUNT)),
+	...occluders.map((corners) => createVolume(1 + corners.length)),
 ];
 
 const updateVolumes = (volumes, occluders, eye) => {
@@ -32,12 +24,7 @@ const updateVolumes = (volumes, occluders, eye) => {
 		setFrustumVolume(volumes[index], clipMatrix, index);
 	}
 	for (let index = 0; index < occluders.length; index++) {
-		const occluder = occluders[index];
-		for (let cornerIndex = 0; cornerIndex < OCCLUDER_CORNER_COUNT; cornerIndex++) {
-			corners[cornerIndex].copy(occluder.corners[cornerIndex]);
-			if (occluder.matrix) corners[cornerIndex].applyMatrix4(occluder.matrix);
-		}
-		setShadowVolume(volumes[FRUSTUM_SIDE_COUNT + index], corners, eye);
+		setShadowVolume(volumes[FRUSTUM_SIDE_COUNT + index], occluders[index], eye);
 	}
 };
 
@@ -46,7 +33,7 @@ const updateVolumes = (volumes, occluders, eye) => {
  * straight down. The view is kept while none of its planes shifts by more than `toleranceM` at the
  * eye or turns by more than `toleranceRad`.
  *
- * @param {Occluder[]} occluders
+ * @param {Vector3[][]} occluders The corners of opaque, convex polygons.
  */
 export const createCullingView = (
 	camera,

@@ -5,6 +5,7 @@ import { HIDDEN, narrowVolumeMask } from "./hiddenVolumes";
 
 /** Bounds the script time of one update. Clusters beyond it keep their back faces until a later one. */
 const MAX_FACING_TEST_INDEX_COUNT = 3 * 1000;
+const STALE_VERSION = -1;
 
 const createEmptyGeometry = ({ index: { array }, attributes }) => {
 	const index = new BufferAttribute(new array.constructor(array.length), 1);
@@ -35,7 +36,7 @@ export const createSelection = (source, sections, view, volumeMask) => {
 		viewVersion: null,
 	}));
 	let hasChanged = false;
-	// The first frame of a lesson makes no facing tests.
+	// The first update, which delays the first frame, makes no facing tests.
 	let remainingTestIndexCount = 0;
 
 	const addFaceList = (cluster, { indexOffset }) => {
@@ -78,7 +79,8 @@ export const createSelection = (source, sections, view, volumeMask) => {
 		if (part.matrix) transformBounds(part.root.bounds, part.bounds, part.matrix);
 		if (viewVersion !== null) visitCluster(part.root, part, volumeMask);
 		hasChanged ||= part.drawnCount !== previousCount;
-		part.viewVersion = part.isSolid && remainingTestIndexCount < 0 ? undefined : viewVersion;
+		const hasPendingTests = part.isSolid && remainingTestIndexCount < 0;
+		part.viewVersion = hasPendingTests ? STALE_VERSION : viewVersion;
 	};
 
 	const writeIndices = () => {

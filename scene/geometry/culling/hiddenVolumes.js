@@ -2,11 +2,17 @@ import { Vector3 } from "three";
 
 /*
  * A hidden volume is a convex region that a camera cannot see: an array of planes that face outward.
- * A plane holds its unit normal (x, y, z), the absolute values of that, and its constant w.
+ * A plane holds its normal (x, y, z), the absolute values of that, and its constant w.
  */
 
 /** The result of `narrowVolumeMask` for a box that one volume contains. */
 export const HIDDEN = -1;
+
+/**
+ * The weight of z in the length of a normal. A nearly level plane hardly moves while the car drives,
+ * so its longer normal gives it a narrower tolerance.
+ */
+const VERTICAL_WEIGHT = 0.01;
 
 const normal = new Vector3();
 const toStart = new Vector3();
@@ -16,7 +22,7 @@ export const createVolume = (planeCount) =>
 	Array.from({ length: planeCount }, () => ({ x: 0, y: 0, z: 0, w: 0, absX: 0, absY: 0, absZ: 0 }));
 
 const setPlane = (plane, x, y, z, w, sign = 1) => {
-	const scale = sign / Math.sqrt(x * x + y * y + z * z);
+	const scale = sign / Math.sqrt(x * x + y * y + VERTICAL_WEIGHT * z * z);
 	plane.x = x * scale;
 	plane.y = y * scale;
 	plane.z = z * scale;
@@ -79,26 +85,25 @@ export const areVolumesInTolerance = ({ volumes, eye, toleranceM, toleranceRad }
  */
 export const narrowVolumeMask = (mask, view, { x, y, z, halfX, halfY, halfZ }) => {
 	const { volumes, eye } = view;
-	const reachX = (x > eye.x ? x - eye.x : eye.x - x) + halfX;
-	const reachY = (y > eye.y ? y - eye.y : eye.y - y) + halfY;
-	const reachZ = (z > eye.z ? z - eye.z : eye.z - z) + halfZ;
-	const reachM = Math.sqrt(reachX * reachX + reachY * reachY + reachZ * reachZ);
-	const marginM = view.toleranceM + view.toleranceRad * reachM;
 	for (let index = 0, bit = 1; bit <= mask; index++, bit <<= 1) {
 		if (!(mask & bit)) continue;
 		const volume = volumes[index];
-		let isContained = true;
+		let depthM = Infinity;
 		for (let planeIndex = 0; planeIndex < volume.length; planeIndex++) {
 			const plane = volume[planeIndex];
-			const distanceM = plane.x * x + plane.y * y + plane.z * z + plane.w + marginM;
+			const distanceM = plane.x * x + plane.y * y + plane.z * z + plane.w;
 			const radiusM = plane.absX * halfX + plane.absY * halfY + plane.absZ * halfZ;
-			if (distanceM < -radiusM) continue;
-			isContained = false;
+			if (-distanceM - radiusM < depthM) depthM = -distanceM - radiusM;
 			if (distanceM < radiusM) continue;
 			mask ^= bit;
 			break;
 		}
-		if (isContained) return HIDDEN;
+		if (depthM <= 0) continue;
+		const reachX = (x > eye.x ? x - eye.x : eye.x - x) + halfX;
+		const reachY = (y > eye.y ? y - eye.y : eye.y - y) + halfY;
+		const reachZ = (z > eye.z ? z - eye.z : eye.z - z) + halfZ;
+		const reachM = Math.sqrt(reachX * reachX + reachY * reachY + reachZ * reachZ);
+		if (depthM > view.toleranceM + view.toleranceRad * reachM) return HIDDEN;
 	}
 	return mask;
 };

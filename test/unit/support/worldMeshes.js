@@ -1,4 +1,5 @@
 import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
+import { SKY_RADIUS_M } from "../../../scene/materials";
 import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
 import { createWorld } from "../../../scene/world";
 import { buildScenarioLayout } from "../../../simulation";
@@ -28,13 +29,17 @@ export const createSampleWorld = (scenarioOverrides, car = DEFAULT_CAR) => {
 	return { layout, world, getMesh, getDrawnIndices, getDrawnTriangles };
 };
 
-export const createEyeCamera = (layerMask, { x, y }, yawRad) => {
-	const camera = new PerspectiveCamera(55, 2, 0.3, WORLD_FAR_M);
-	camera.layers.mask = layerMask;
+export const aimEyeCamera = (camera, { x, y }, yawRad) => {
 	camera.up.set(0, 0, 1);
 	camera.position.set(x, y, 1.2);
 	camera.lookAt(x + Math.cos(yawRad), y + Math.sin(yawRad), 1.1);
 	camera.updateMatrixWorld();
+};
+
+export const createEyeCamera = (layerMask, point, yawRad) => {
+	const camera = new PerspectiveCamera(55, 2, 0.3, WORLD_FAR_M);
+	camera.layers.mask = layerMask;
+	aimEyeCamera(camera, point, yawRad);
 	return camera;
 };
 
@@ -45,6 +50,8 @@ export const createTopDownCamera = (layerMask, minX = -200, maxX = 200) => {
 	camera.updateMatrixWorld();
 	return camera;
 };
+
+export const isSky = ({ a }) => a.length() > SKY_RADIUS_M / 2;
 
 export const getTriangles = (geometry, indices = geometry.index.array) =>
 	Array.from({ length: indices.length / 3 }, (_, index) =>

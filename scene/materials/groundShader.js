@@ -1,7 +1,3 @@
-export const SKY_PART_INDEX = 1;
-/** The sky is drawn at infinity. At this radius, culling it as geometry gives the same result. */
-export const SKY_RADIUS_M = 1e6;
-
 const SELECT_CHANNEL = /* glsl */ `
 float selectChannel(vec4 values, float index) {
 	return dot(values, vec4(equal(vec4(index), vec4(1.0, 2.0, 3.0, 4.0))));
@@ -24,22 +20,7 @@ out vec3 lampLitColor;
 out vec4 lampOffsets;
 #endif
 
-// A sky vertex is a direction, drawn at the far plane. Its alpha is the opacity over the gradient.
-void shadeSky() {
-	vec3 direction = position / SKY_RADIUS_M;
-	shadedColor = mix(getSkyColor(direction.z), color.rgb, color.a);
-	patternPoint = vec2(0.0);
-	patternIndex = 0.0;
-	blindPoint = vec2(0.0);
-#ifdef IS_NIGHT
-	lampLitColor = vec3(0.0);
-	lampOffsets = vec4(0.0);
-#endif
-	gl_Position = viewProjectionMatrix * vec4(direction, 0.0);
-	gl_Position.z = 0.99999 * gl_Position.w;
-}
-
-void shadeGround() {
+void main() {
 	float hazeRatio = getHazeRatio(position);
 	vec3 albedo = color.rgb;
 #ifdef IS_RAINING
@@ -58,11 +39,6 @@ void shadeGround() {
 	lampOffsets = (streetLampRows.xzyw - position.xxyy) / STREET_LAMP_SPACING_M;
 #endif
 	gl_Position = projectPoint(position);
-}
-
-void main() {
-	if (int(finish.w) == SKY_PART_INDEX) shadeSky();
-	else shadeGround();
 }
 `;
 
@@ -97,10 +73,5 @@ void main() {
 }
 `;
 
-/** The sky and the ground write no depth: faces cover each other in index order and cannot z-fight. */
-export const BACKDROP_SHADER = {
-	vertexShader,
-	fragmentShader,
-	defines: { SKY_PART_INDEX, SKY_RADIUS_M: SKY_RADIUS_M.toFixed(1) },
-	depthWrite: false,
-};
+/** The ground writes no depth: its faces cover each other in index order and cannot z-fight. */
+export const GROUND_SHADER = { vertexShader, fragmentShader, depthWrite: false };
