@@ -22,7 +22,9 @@ const SCREEN_SEQUENCE = [
 	{ labels: ["Mark"], text: "Tap the reference point" },
 	{ labels: ["Back", "Retake"], text: "Hold the phone" },
 	{ labels: ["Back", "Back", "Back", "In-car"], text: "My car is parked" },
-	{ labels: ["My car is parked", "Start"], text: "Step 1 of" },
+	{ labels: ["Maneuver,"], text: "Side and method" },
+	{ labels: ["Voice,"], text: "Voice settings" },
+	{ labels: ["Close", "My car is parked", "Start"], text: "Step 1 of" },
 	{ labels: ["Back", "Find my points", "My car is parked", "Start"], text: "Get ready" },
 	{ labels: ["Find the first point"], text: "Point 1 of" },
 	{
