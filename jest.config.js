@@ -27,6 +27,13 @@ const createNativeProject = (platform, testMatch) => ({
 	resolver: "react-native-worklets/jest/resolver.js",
 	moduleNameMapper: { "^@react-three/fiber$": "@react-three/fiber/native" },
 	setupFiles: ["react-native-gesture-handler/jestSetup"],
+	// With the engine named, Babel leaves the syntax that a phone's bundle also keeps.
+	transform: {
+		"\\.[jt]sx?$": [
+			"babel-jest",
+			{ caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
+		],
+	},
 	transformIgnorePatterns,
 	testMatch,
 });

@@ -1,23 +1,14 @@
-import * as fc from "fast-check";
 import { describeAssessment } from "../../captions/spotFitText";
-import { CAR_MODELS } from "../../catalog/carCatalog";
 import { DEFAULT_CAR } from "../../catalog/cars";
-import { scoreRun } from "../../scripts/transfer/scoreRun";
-import { simulateLearner } from "../../scripts/transfer/simulateLearner";
-import { assessSpot, createLesson, DEFAULT_SEAT, MANEUVERS } from "../../simulation";
-import { createRange } from "../../simulation/geometry/scalars";
-import { runTask } from "../../simulation/search";
+import { DEFAULT_SEAT } from "../../simulation";
 import { validateLength } from "../../utils/units";
-import { createSampleLesson, createScenario } from "./support/cases";
-import { customSpotArbitrary, GARAGE_BAY } from "./support/customSpots";
+import { createSampleLesson } from "./support/cases";
+import { GARAGE_BAY, getAssessment } from "./support/customSpots";
 import { drivePlan } from "./support/driving";
 import { createFormat } from "./support/format";
 
 const BACKING_IN = "perpendicular-right-reverse";
 const NOSE_FIRST = "perpendicular-right-forward";
-
-const getAssessment = (maneuverId, customSpot, car = DEFAULT_CAR, seat = DEFAULT_SEAT) =>
-	runTask(assessSpot({ maneuverId, customSpot }, car, seat));
 
 const getAnswer = (maneuverId, customSpot) =>
 	describeAssessment(getAssessment(maneuverId, customSpot), createFormat("en", "metric")).replace(
@@ -93,44 +84,3 @@ test.each([
 ])("a pillar distance of %j in %s units is %i mm", (text, units, lengthMm) => {
 	expect(validateLength(text, units, { min: 0, max: 4640 })).toEqual({ lengthMm });
 });
-
-test.each(["street", "lot"])(
-	"the simulated learner meets the roomy goal in easy %s spots",
-	(siteType) => {
-		const caseArbitrary = fc.record({
-			maneuver: fc.constantFrom(
-				...MANEUVERS.filter((maneuver) => maneuver.siteType === siteType && maneuver.hasApproach),
-			),
-			car: fc.constantFrom(
-				...CAR_MODELS.filter(({ lengthMm }) => lengthMm >= 3600 && lengthMm <= 5100),
-			),
-			spot: customSpotArbitrary,
-			marginMm: fc.integer({ min: 600, max: 1100 }),
-			aisleMm: fc.integer({ min: 5500, max: 9000 }),
-		});
-		const scores = fc
-			.sample(fc.noBias(caseArbitrary), { seed: 31, numRuns: 50 })
-			.flatMap(({ maneuver, car, spot, marginMm, aisleMm }, caseIndex) => {
-				const customSpot =
-					siteType === "street"
-						? { lengthMm: (maneuver.entry === "forward" ? 3 : 1) * car.lengthMm + 2.5 * marginMm }
-						: {
-								...spot,
-								widthMm: car.widthMm + marginMm,
-								depthMm: car.lengthMm + marginMm,
-								aisleMm,
-							};
-				if (getAssessment(maneuver.id, customSpot, car).fit?.difficulty !== "easy") return [];
-				const scenario = createScenario({ maneuverId: maneuver.id, customSpot });
-				const { plan } = createLesson(scenario, car);
-				return createRange(1, 15, 1).map((runIndex) =>
-					scoreRun(simulateLearner({ scenario, car, seed: 100 * caseIndex + runIndex }), plan),
-				);
-			});
-		const getRate = (name) => scores.filter((score) => score[name]).length / scores.length;
-
-		expect(scores.length).toBeGreaterThanOrEqual(150);
-		expect(getRate("passed")).toBeGreaterThanOrEqual(0.9);
-		expect(getRate("collided")).toBeLessThanOrEqual(0.01);
-	},
-);

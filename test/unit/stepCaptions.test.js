@@ -64,12 +64,15 @@ test("a caption is spoken after where to look, and before its stop rule", () => 
 	);
 });
 
-describe.each(Object.keys(LANGUAGES))("in %s", (language) => {
-	const format = createFormat(language);
-	const getUnresolvedTexts = (steps, stepLayout) =>
-		steps
-			.flatMap((step) => Object.values(describeStep(step, stepLayout, format)))
+describe("in every language", () => {
+	const formats = Object.keys(LANGUAGES).map((language) => createFormat(language));
+	const getUnresolvedTexts = (steps, stepLayout) => {
+		const distinctSteps = [...new Map(steps.map((step) => [JSON.stringify(step), step])).values()];
+		return formats
+			.flatMap((format) => distinctSteps.map((step) => describeStep(step, stepLayout, format)))
+			.flatMap(Object.values)
 			.filter((text) => text && UNRESOLVED_PATTERN.test(text));
+	};
 
 	test("every part of a car and every feature of a site has words", () => {
 		const sightLines = ["left", "right"].flatMap((wheelSide) =>

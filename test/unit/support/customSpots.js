@@ -1,6 +1,16 @@
 import * as fc from "fast-check";
-import { CUSTOM_SPOT_ENDS, CUSTOM_SPOT_LIMITS } from "../../../simulation";
+import { DEFAULT_CAR } from "../../../catalog/cars";
+import {
+	assessSpot,
+	CUSTOM_SPOT_ENDS,
+	CUSTOM_SPOT_LIMITS,
+	DEFAULT_SEAT,
+} from "../../../simulation";
 import { BAY_SIDE_RECORDS } from "../../../simulation/layout/parkingLot";
+import { runTask } from "../../../simulation/search";
+
+export const getAssessment = (maneuverId, customSpot, car = DEFAULT_CAR, seat = DEFAULT_SEAT) =>
+	runTask(assessSpot({ maneuverId, customSpot }, car, seat));
 
 export const GARAGE_BAY = {
 	widthMm: 2300,
