@@ -16,6 +16,13 @@ const createMetroConfig = (projectRoot) => {
 			moduleName,
 			platform,
 		);
+	// Babel's module transform, which is React Native's default, assigns each export. Expo's defines a
+	// getter for it, which adds bytecode and a call to every use of an import.
+	config.transformer.getTransformOptions = async () => ({
+		transform: { experimentalImportSupport: false, inlineRequires: false },
+	});
+	// On two cores, Metro would otherwise use one.
+	config.maxWorkers = Math.max(2, config.maxWorkers);
 	return config;
 };
 
