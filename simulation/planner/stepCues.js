@@ -1,4 +1,5 @@
 import { normalizeAngle, toDegrees } from "../geometry/angles";
+import { getBoxClearanceM } from "../geometry/boxes";
 import { getTargetType } from "../layout/elements";
 import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
 import { observeBumperGap } from "../routines/bumperGap";
@@ -10,6 +11,7 @@ import {
 	FORWARD_GAZES,
 } from "../routines/subjects";
 import { hasAid } from "../scenario";
+import { getVehicleBox } from "../vehicle";
 import { findCameraCue } from "./cameraCue";
 
 /**
@@ -32,6 +34,9 @@ import { findCameraCue } from "./cameraCue";
  */
 
 const ALIGNMENT_FEATURE_IDS = { curb: "curb", bay: "bayLines", lane: "road" };
+
+/** No driver's error takes the car this much further than the plan. */
+const MAX_BUMPER_STOP_GAP_M = 1.5;
 
 const toStatedDegrees = (angleRad) => Math.round(Math.abs(toDegrees(normalizeAngle(angleRad))));
 
@@ -111,11 +116,16 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 	return { gaze: direction > 0 ? "windshield" : (firstGazes[0] ?? "interior"), point: null };
 };
 
-/** Tells whether the StepCue of a stop is for a car or a wall straight ahead of the leading bumper. */
-const isBumperStop = ({ cueType, featureId, obstacleType }, direction) =>
-	cueType === "gap" &&
-	featureId === (direction > 0 ? "front" : "rear") &&
-	OBSTACLE_TYPES[obstacleType].shape !== "column";
+/** Tells whether a stop's `cue` is for a parked car that the leading bumper can reach on `leg`. */
+const isBumperStop = (space, { cueType, targetId }, { rule: { direction }, endPose }) => {
+	if (cueType !== "gap" || targetId !== (direction > 0 ? "front" : "rear")) return false;
+	const obstacle = findNearestObstacle(space, targetId, endPose);
+	return (
+		space.layout.siteType === "street" &&
+		OBSTACLE_TYPES[obstacle.obstacleType].shape === "vehicle" &&
+		getBoxClearanceM(obstacle, getVehicleBox(space.vehicle, endPose)) < MAX_BUMPER_STOP_GAP_M
+	);
+};
 
 const hasTarget = ({ targets }, { cueType, targetId }) =>
 	cueType !== "roll" &&
@@ -130,7 +140,7 @@ export const createStepCues = (space, leg, aid) => {
 	const { gaze, point, ...cueFields } = findSubject(space, cue, leg, usesCamera ? ["camera"] : []);
 	const describeStop = (stopCue) => {
 		const description = describeCue(space, getTaughtCue(stopCue), leg);
-		return !usesCamera && isBumperStop(description, rule.direction)
+		return !usesCamera && isBumperStop(space, stopCue, leg)
 			? { ...description, isLit: true }
 			: description;
 	};

@@ -39,7 +39,7 @@ const SHUFFLE_REFINEMENT_COUNT = 3;
 const SIDE_GAP_INCREMENT_M = 0.1;
 const STOP_OFFSET_M = 1.5;
 /** Stopping short leaves the car in the aisle, while a little too deep does no harm. */
-const EXTRA_DEPTH_M = 0.17;
+const EXTRA_DEPTH_M = 0.13;
 const APPROACH_M = 4;
 
 const getMaxSideGapM = ({ layout, vehicle }, clearanceM) => {

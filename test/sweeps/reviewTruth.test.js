@@ -123,15 +123,19 @@ test("the oracle rejects a wrong distance, a wrong cause and a wrong outcome", (
 	}
 });
 
-describe.each(["roomy", "veryTight"])("pulling out of a %s spot", (spotSize) => {
+describe.each([
+	["roomy", 2],
+	["veryTight", 1],
+])("pulling out of a %s spot", (spotSize, stepNumber) => {
 	const lesson = createSampleLesson({ maneuverId: "pullOut-right", spotSize });
-	const [makeRoom, swingOut] = lesson.plan.steps;
+	const earlierSteps = lesson.plan.steps.slice(0, stepNumber - 1);
+	const swingOut = lesson.plan.steps[stepNumber - 1];
 
 	test.each([
-		["without steering", 0, "Step 2: turn the wheel"],
-		["toward the curb", -swingOut.steerRad, "Step 2: steer the other way"],
+		["without steering", 0, `Step ${stepNumber}: turn the wheel`],
+		["toward the curb", -swingOut.steerRad, `Step ${stepNumber}: steer the other way`],
 	])("%s names the steering", (_, steerRad, expectedTitle) => {
-		for (const leadingSegments of [[], [makeRoom]]) {
+		for (const leadingSegments of [[], earlierSteps]) {
 			const result = drivePlan(lesson, [...leadingSegments, { distanceM: 3, steerRad }]);
 
 			expect(getCardText(result)).toMatchObject({
