@@ -55,8 +55,11 @@ const findSetupFaults = ({ layout, trace }, steps, runs, hasLegs) => {
 			trace[run.startIndex],
 			layout.vehicle.wheelbaseM,
 		);
-		const intendedStep =
-			findIntendedStep(run, step, nextStep, remainingM) ?? (runIndex === 0 && step);
+		// However short the first step is, a first run in its gear is meant for it.
+		const beginsStep = runIndex === 0 && run.direction === getControls(step).direction;
+		const intendedStep = beginsStep
+			? step
+			: (findIntendedStep(run, step, nextStep, remainingM) ?? (runIndex === 0 && step));
 		if (!intendedStep || hasControls(run, intendedStep)) return [];
 		const isStepSkipped =
 			isMovingOff && runs.every(({ direction }) => direction !== getControls(step).direction);
