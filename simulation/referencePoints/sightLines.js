@@ -7,6 +7,7 @@ import {
 	createPoint,
 	getDotProduct,
 	getGroundCrossing,
+	getHorizontalDistanceM,
 	normalizeVector,
 	subtractPoints,
 } from "../geometry/vectors";
@@ -14,11 +15,16 @@ import { DRIVER_ERRORS } from "./driverErrors";
 import { MEASURES_M } from "./measures";
 
 const { oneFinger, twoFingers, threeFingers, handWidth, handLength } = MEASURES_M;
-/** Convex glass shows so much that a finger on it covers as wide an angle as three on a flat mirror. */
-const getOffsetsM = (mirror) =>
-	mirror?.isConvex
-		? [oneFinger, twoFingers, threeFingers]
-		: [twoFingers, threeFingers, handWidth, handLength];
+/** On a window this near to the eye, one finger already covers some 2°. */
+const NEAR_GLASS_M = 0.6;
+
+const getOffsetsM = (view, { gaze, point }) => {
+	const mirror = view.mirrors[gaze];
+	// Convex glass shows so much that a finger on it covers as wide an angle as three on a flat mirror.
+	if (mirror?.isConvex) return [oneFinger, twoFingers, threeFingers];
+	const isNear = !mirror && getHorizontalDistanceM(getViewpoint(view, gaze), point) < NEAR_GLASS_M;
+	return [...(isNear ? [oneFinger] : []), twoFingers, threeFingers, handWidth, handLength];
+};
 
 /** Parts that mark a height: in a mirror only a line reaches them, and at the horizon only the road. */
 const ONLY_CUE_TYPES = {
@@ -57,7 +63,7 @@ export const createSightLine = (view, part, offsetM = 0) => {
 
 export const createSightLines = (view) =>
 	view.parts.flatMap((part) =>
-		[0, ...(part.inward ? getOffsetsM(view.mirrors[part.gaze]) : [])].map((offsetM) =>
+		[0, ...(part.inward ? getOffsetsM(view, part) : [])].map((offsetM) =>
 			createSightLine(view, part, offsetM),
 		),
 	);
