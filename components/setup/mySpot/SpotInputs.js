@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CUSTOM_SPOT_ENDS } from "../../../simulation";
@@ -7,6 +7,31 @@ import { AppText } from "../../AppText";
 import { ChoiceChips } from "../../ChoiceChips";
 import { TextField } from "../../TextField";
 import { BAY_SIDE_NAMES } from "./useSpotFields";
+
+const BAY_SIDES = Object.keys(BAY_SIDE_RECORDS);
+const GARAGE_VALUES = [false, true];
+
+const getLabelKey = (field, value) => {
+	if (field !== "isGarage") return `mySpot.boundary.${value}`;
+	return value ? "names.setting.garage" : "mySpot.outdoors";
+};
+
+/** Memoized, because its chips would be a large part of each keystroke's render. */
+const SpotChoice = memo(function SpotChoice({ field, values, value, onChange }) {
+	const { t } = useTranslation();
+
+	return (
+		<View style={styles.choice}>
+			<AppText variant="secondaryStrong">{t(`mySpot.field.${field}`)}</AppText>
+			<ChoiceChips
+				label={t(`mySpot.field.${field}`)}
+				options={values.map((option) => ({ value: option, label: t(getLabelKey(field, option)) }))}
+				value={value}
+				onChange={(option) => onChange(field, option)}
+			/>
+		</View>
+	);
+});
 
 /** The inputs of a gap or a bay. `spotFields` is the result of useSpotFields. */
 export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }) => {
@@ -19,16 +44,8 @@ export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }
 			onBlur={fields[key].isEmpty ? undefined : fields[key].validate}
 		/>
 	);
-	const renderChoice = (key, values, getLabel = (value) => t(`mySpot.boundary.${value}`)) => (
-		<View style={styles.choice}>
-			<AppText variant="secondaryStrong">{t(`mySpot.field.${key}`)}</AppText>
-			<ChoiceChips
-				label={t(`mySpot.field.${key}`)}
-				options={values.map((value) => ({ value, label: getLabel(value) }))}
-				value={choices[key]}
-				onChange={(value) => setChoice(key, value)}
-			/>
-		</View>
+	const renderChoice = (key, values) => (
+		<SpotChoice field={key} values={values} value={choices[key]} onChange={setChoice} />
 	);
 
 	if (!isBay) {
@@ -47,13 +64,11 @@ export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }
 			{renderLength("aisleMm")}
 			{BAY_SIDE_NAMES.map((side) => (
 				<Fragment key={side}>
-					{renderChoice(`${side}Side`, Object.keys(BAY_SIDE_RECORDS))}
+					{renderChoice(`${side}Side`, BAY_SIDES)}
 					{choices[`${side}Side`] === "pillar" && renderLength(`${side}PillarMm`)}
 				</Fragment>
 			))}
-			{renderChoice("isGarage", [false, true], (isGarage) =>
-				t(isGarage ? "names.setting.garage" : "mySpot.outdoors"),
-			)}
+			{renderChoice("isGarage", GARAGE_VALUES)}
 		</>
 	);
 };

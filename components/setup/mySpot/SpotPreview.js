@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useWindowClass } from "../../../hooks/useWindowClass";
@@ -30,16 +31,20 @@ export const SpotPreview = ({
 }) => {
 	const { t } = useTranslation();
 	const { isLandscapePhone } = useWindowClass();
+	// A keystroke shows in its field first, and the drawing follows in an interruptible render.
+	const drawingProps = {
+		customSpot: useDeferredValue(draftSpot),
+		lengthMm: useDeferredValue(fields.lengthMm.lengthMm),
+		widthMm: useDeferredValue(fields.widthMm.lengthMm),
+		depthMm: useDeferredValue(fields.depthMm.lengthMm),
+		aisleMm: useDeferredValue(fields.aisleMm.lengthMm),
+	};
 
 	return (
 		<View style={styles.preview}>
 			<SpotDrawing
 				scenario={scenario}
-				customSpot={draftSpot}
-				lengthMm={fields.lengthMm.lengthMm}
-				widthMm={fields.widthMm.lengthMm}
-				depthMm={fields.depthMm.lengthMm}
-				aisleMm={fields.aisleMm.lengthMm}
+				{...drawingProps}
 				style={[
 					draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing,
 					isLandscapePhone && styles.sideDrawing,

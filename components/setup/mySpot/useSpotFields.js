@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLengthField } from "../../../hooks/useLengthField";
 import { useUnitFormat } from "../../../hooks/useUnitFormat";
@@ -43,6 +43,10 @@ export const useSpotFields = (spot, isBay) => {
 	const { formatLength } = useUnitFormat();
 	const [initialChoices] = useState(() => getInitialChoices(spot, isBay));
 	const [choices, setChoices] = useState(initialChoices);
+	const setChoice = useCallback(
+		(key, value) => setChoices((previous) => ({ ...previous, [key]: value })),
+		[],
+	);
 	const getOptions = (key, hintKey = key) => ({
 		limits: CUSTOM_SPOT_LIMITS[key],
 		initialMm: spot[key],
@@ -88,7 +92,7 @@ export const useSpotFields = (spot, isBay) => {
 		isDirty:
 			usedKeys.concat("depthMm").some((key) => fields[key].isDirty) ||
 			Object.keys(choices).some((key) => choices[key] !== initialChoices[key]),
-		setChoice: (key, value) => setChoices((previous) => ({ ...previous, [key]: value })),
+		setChoice,
 		validate: () => usedKeys.forEach((key) => fields[key].validate()),
 	};
 };
