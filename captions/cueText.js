@@ -79,9 +79,10 @@ const writeGap = (cue, _, format) =>
 /** How the own light looks on a surface, by the measure of the gap. Any smaller gap gives a spot. */
 const LIGHT_SHAPES = { shoeLength: "patch", armLength: "glow" };
 
-/** Returns what the driver sees of the gap `cue`, which `isLit`. */
-export const describeLight = (cue, t) =>
+/** In a door mirror the own flank hides most of the spot, so `context` selects other words in reverse. */
+const writeLight = (cue, { gear }, { t }) =>
 	t(`lesson.light.${LIGHT_SHAPES[findNearestMeasure(cue.gapM)] ?? "spot"}`, {
+		context: gear,
 		target: t(`lesson.light.target.${getTargetKey(cue)}`),
 	});
 
@@ -95,8 +96,7 @@ const CONDITION_WRITERS = {
 			position: t(`lesson.barPosition.${cue.partId}`),
 			bar: t(`lesson.bar.${cue.barIndex}`),
 		}),
-	gap: (cue, step, format) =>
-		cue.isLit ? describeLight(cue, format.t) : writeGap(cue, step, format),
+	gap: (cue, ...parameters) => (cue.isLit ? writeLight : writeGap)(cue, ...parameters),
 	spacing: writeGap,
 	pastSpot: ({ gapM }, _, { t }) =>
 		t(gapM > 0 ? "lesson.condition.pastSpot" : "lesson.condition.levelWithSpot"),

@@ -58,6 +58,14 @@ const getNextActionKey = ({ isLast, wheel, wheelTarget }, { maneuver }) => {
 	return wheelTarget === wheel ? "stop" : "steer";
 };
 
+/** The explanations of these steps are about their reference point, and are false if a gap ends them first. */
+const COMPLETION_TEXT_KEYS = ["swingOut", "straighten"];
+
+const getExplanationKey = ({ cue, gear, textKey }) => {
+	if (cue.isLit) return `${gear}Light`;
+	return cue.cueType === "gap" && COMPLETION_TEXT_KEYS.includes(textKey) ? "correct" : textKey;
+};
+
 const getSideNames = ({ maneuver }, t) => ({
 	spotSide: t(`lesson.side.${maneuver.side}`),
 	trafficSide: t(`lesson.side.${mirrorName(maneuver.side)}`),
@@ -106,7 +114,7 @@ export const describeStep = (step, layout, format) => {
 		nextAction: t(`lesson.nextAction.${getNextActionKey(step, layout)}`, {
 			wheelAction: t(`lesson.wheelAction.${step.wheelTarget}`, sides),
 		}),
-		explanation: t(`lesson.explanation.${step.textKey}`, { context }),
+		explanation: t(`lesson.explanation.${getExplanationKey(step)}`, { context }),
 		spokenPreparation,
 		spokenCaption,
 		spokenText: joinSentences(spokenPreparation, spokenCaption, stopRule),

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { describeMirrorTilt } from "../captions/mirrorTiltText";
+import { DEFAULT_CAR } from "../catalog/cars";
 import { ActionButton } from "../components/ActionButton";
 import { AppText } from "../components/AppText";
 import { EmptyState } from "../components/EmptyState";
@@ -65,6 +66,9 @@ export const FindPointsScreen = ({ navigation, route: { params: spot } }) => {
 				<EmptyState icon="locate" {...t("findPoints.empty", { returnObjects: true })} />
 			) : (
 				<>
+					{foundCount === 0 && lesson.car.id === DEFAULT_CAR.id && (
+						<Notice tone="warning" message={t("findPoints.defaultCar")} />
+					)}
 					{foundCount === 0 && <Preparation maneuver={lesson.layout.maneuver} />}
 					{nextIndex < 0 && <Notice tone="success" message={t("findPoints.completed")} />}
 					<Section title={t("findPoints.progress", { number: foundCount, total: points.length })}>

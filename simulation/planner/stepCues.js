@@ -117,13 +117,22 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 };
 
 /** Tells whether a stop's `cue` is for a parked car that the leading bumper can reach on `leg`. */
-const isBumperStop = (space, { cueType, targetId }, { rule: { direction }, endPose }) => {
+const isBumperStop = (
+	space,
+	{ cueType, targetId },
+	{ rule: { direction }, startPose, endPose },
+) => {
 	if (cueType !== "gap" || targetId !== (direction > 0 ? "front" : "rear")) return false;
 	const obstacle = findNearestObstacle(space, targetId, endPose);
+	const { layout, vehicle } = space;
+	const { x } = getVehicleBox(vehicle, startPose);
+	const isAlongside =
+		direction * (x - layout.spot.x) + vehicle.lengthM / 2 > layout.spot.lengthM / 2;
 	return (
-		space.layout.siteType === "street" &&
+		layout.siteType === "street" &&
+		!isAlongside &&
 		OBSTACLE_TYPES[obstacle.obstacleType].shape === "vehicle" &&
-		getBoxClearanceM(obstacle, getVehicleBox(space.vehicle, endPose)) < MAX_BUMPER_STOP_GAP_M
+		getBoxClearanceM(obstacle, getVehicleBox(vehicle, endPose)) < MAX_BUMPER_STOP_GAP_M
 	);
 };
 

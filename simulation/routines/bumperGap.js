@@ -37,7 +37,8 @@ const findBumperTarget = (space, { targetId }, pose, direction) => {
 	const obstacle = findNearestObstacle(space, targetId, pose);
 	if (!obstacle) {
 		const { y, roadSign, obstacleType } = targets[targetId].curbProbes[0]?.curb ?? {};
-		return obstacleType === "wall"
+		// The tilted mirrors show the floor between the tail and a wall directly.
+		return obstacleType === "wall" && direction > 0
 			? { getClearanceM: (point) => roadSign * (point.y - y), insetM: 0, maxZ: Infinity }
 			: null;
 	}

@@ -66,7 +66,7 @@ export const createCurbFixRules = (space, gapM) => {
 			],
 			next: "correct",
 		}),
-		reverseForFix: createRule("makeRoom", -1, 0, {
+		reverseForFix: createRule("makeRoomAhead", -1, 0, {
 			...closeFix,
 			cue: createRollCue(MAX_RUN_UP_M),
 			stops: [createStop("rear", gapM, "leaveCurb")],

@@ -140,7 +140,7 @@ test("a garage bay between a pillar and a wall is parked in and left by touch", 
 	await getButton(page, "Save").tap();
 
 	await getButton(page, "Start driving").tap();
-	expect(await driveToPass()).toMatch(/the inner edge of the pillar.*your light on the wall/);
+	expect(await driveToPass()).toMatch(/the inner edge of the pillar.*the gap to the wall/);
 	await getButton(page, "Drive out").tap();
 	await driveToPass();
 });

@@ -67,11 +67,29 @@ test("without an aid, each stop at a bumper in a very tight spot names the light
 	for (const step of steps) {
 		const { x } = toLocalPoint(step.triggerPose, step.cue.featurePoint);
 		expect(describeStep(step, layout, createFormat("en")).caption).toMatch(
-			/your light on the car (behind|in front) shrinks to a small, bright spot. That leaves a hand's width.$/,
+			/your light on the car (behind shrinks to a bright strip beside your car|in front shrinks to a small, bright spot). That leaves a hand's width.$/,
 		);
 		expect(Math.max(x - frontX, rearX - x)).toBeLessThan(0.25);
 	}
 });
+
+test.each([
+	["pullOut-right", "none", /whole side clears/],
+	["pullOut-right", "cones", /whole side clears/],
+	["parallel-right-three", "none", /last arc/],
+])(
+	"in %s beside %s, no step that a gap ends is explained with %s",
+	(maneuverId, obstacle, pattern) => {
+		const scenario = { maneuverId, obstacle, spotSize: "veryTight" };
+		const { layout } = createSampleLesson(scenario);
+		const explanations = listGapSteps(scenario).map(
+			(step) => describeStep(step, layout, createFormat("en")).explanation,
+		);
+
+		expect(explanations.length).toBeGreaterThan(0);
+		expect(explanations.join()).not.toMatch(pattern);
+	},
+);
 
 test("with a camera, the gap behind is read on it and only the gap ahead from the light", () => {
 	const steps = listGapSteps({ spotSize: "tight", aid: "camera" });
