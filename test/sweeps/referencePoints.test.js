@@ -38,6 +38,7 @@ const SEATS = [{ wheelSide: "right" }, ...EXTREME_SEATS].map((seat) => ({
 }));
 const PARALLEL_IDS = MANEUVER_IDS.filter((id) => id.startsWith("parallel"));
 const MAX_TRIM_M = 0.26;
+const CUE_KEY_FIELDS = ["featureId", "angleRad", "sightLine", "partId", "offsetM"];
 
 /** Returns the segments of a driver who makes no errors and turns exactly on the taught `cues`. */
 const followCues = ({ layout }, cues) => {
@@ -162,6 +163,25 @@ describe.each(PARALLEL_IDS)("%s", (maneuverId) => {
 		);
 		expect(sharedLessons.length / CARS.length).toBeGreaterThanOrEqual(0.95);
 	});
+
+	test.each(["tight", "veryTight"])(
+		"a %s spot shifts at most one cue of the roomy one",
+		(spotSize) => {
+			const listCueKeys = ({ layout }) => {
+				const { template, fit } = solveLayout(layout);
+				return template.stages.map(({ ruleId }) =>
+					JSON.stringify(fit.cues[ruleId], CUE_KEY_FIELDS),
+				);
+			};
+			const roomyKeys = getLessons("roomy").map(listCueKeys);
+			const shiftCounts = getLessons(spotSize).map(
+				(lesson, index) =>
+					listCueKeys(lesson).filter((key) => !roomyKeys[index].includes(key)).length,
+			);
+
+			expect(Math.max(...shiftCounts)).toBeLessThanOrEqual(1);
+		},
+	);
 
 	const countRoutines = (car, situations) =>
 		new Set(
