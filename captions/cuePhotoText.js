@@ -13,5 +13,7 @@ export const parseCueText = (fieldName, text) => {
  * Until the user renames it, a photo has the title of its step in the current language. A stored
  * `textKey` can outlive its step.
  */
-export const getCueTitle = (t, { label, textKey }) =>
-	label || t([`lesson.stepTitle.${textKey}`, "cues.untitled"]);
+export const getCueTitle = (t, { label, textKey }, isCameraView = false) => {
+	const stepTitle = t([`lesson.stepTitle.${textKey}`, "cues.untitled"]);
+	return label || (isCameraView ? t("cues.onCamera", { text: stepTitle }) : stepTitle);
+};

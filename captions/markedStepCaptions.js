@@ -22,7 +22,10 @@ export const describeMarkedStep = (step, lesson, photos, format) => {
 		...describeStep(markedStep, lesson.layout, format),
 		...(cameraPhoto && { cameraHint: format.t("findPoints.cameraHint") }),
 		hasMark: Boolean(photo || cameraPhoto),
-		notes: [photo?.note, cameraPhoto?.note].filter(Boolean),
+		notes: [
+			photo?.note,
+			cameraPhoto?.note && format.t("cues.onCamera", { text: cameraPhoto.note }),
+		].filter(Boolean),
 	};
 };
 

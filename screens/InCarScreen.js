@@ -59,9 +59,9 @@ export const InCarScreen = ({ navigation, route: { params: spot } }) => {
 				<MountLayout
 					needsImages={description?.hasMark}
 					cardIndex={cardIndex}
-					card={
+					renderCard={(textScale) =>
 						step ? (
-							<StepCard preface={preface} description={description} />
+							<StepCard preface={preface} description={description} textScale={textScale} />
 						) : (
 							<CompletionCard onRestart={() => handleCommand("restart")} />
 						)

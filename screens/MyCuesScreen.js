@@ -35,7 +35,7 @@ const StepHeading = ({ photo, stepIndex, isFirstOfManeuver }) => {
 const renderRow = ({ item: row }) => (
 	<>
 		{row.isFirstOfStep && <StepHeading {...row} />}
-		<CuePhotoRow photo={row.photo} mismatch={row.mismatch} />
+		<CuePhotoRow photo={row.photo} mismatch={row.mismatch} isCameraView={row.isCameraView} />
 	</>
 );
 

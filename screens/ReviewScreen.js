@@ -22,7 +22,8 @@ import { getManeuver } from "../simulation";
 import { getUnlockedLevel } from "../store/attemptRanking";
 import { requestRatingIfDue } from "../store/attemptThunks";
 
-const LoadedReview = ({ attempt, navigation }) => {
+/** `retryLevel` is the level of the attempt that a practice began from; a fix itself is Guided. */
+const LoadedReview = ({ attempt, retryLevel = attempt.level, navigation }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { isLandscapePhone } = useWindowClass();
@@ -64,7 +65,7 @@ const LoadedReview = ({ attempt, navigation }) => {
 			variant={nextButton ? "secondary" : "primary"}
 			icon="refresh"
 			label={t("common.retry")}
-			onPress={() => openSimulator()}
+			onPress={() => openSimulator({ level: retryLevel })}
 		/>
 	);
 	const resultIcon = (
@@ -117,7 +118,10 @@ const LoadedReview = ({ attempt, navigation }) => {
 					onSeek={scrollToReplay}
 					coachingActions={
 						<>
-							<PracticeButtons attempt={attempt} onOpen={openSimulator} />
+							<PracticeButtons
+								attempt={attempt}
+								onOpen={(params) => openSimulator({ ...params, retryLevel })}
+							/>
 							{isLandscapePhone && nextButton}
 						</>
 					}
@@ -131,7 +135,14 @@ export const ReviewScreen = ({ route, navigation }) => {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { isLoading, attempt } = useStoredAttempt(route.params.attemptId);
-	if (attempt) return <LoadedReview attempt={attempt} navigation={navigation} />;
+	if (attempt)
+		return (
+			<LoadedReview
+				attempt={attempt}
+				retryLevel={route.params.retryLevel}
+				navigation={navigation}
+			/>
+		);
 
 	return (
 		<ScreenLayout title={t("review.title")}>

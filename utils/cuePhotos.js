@@ -24,6 +24,10 @@ const showsCue = ({ cueHash }, step) =>
 	cueHash === getCueHash(step) ||
 	(Boolean(step.cameraCue) && cueHash === getCueHash(toCameraStep(step)));
 
+/** Returns true if `photo` shows the reference point of `step` on the backup camera instead of its gaze. */
+export const showsCameraCue = (photo, step) =>
+	showsCue(photo, step) && photo.cueHash !== getCueHash(step);
+
 /** A reference point follows from the dimensions, which a custom car can change under one id. */
 const getCarHash = ({ car, seat }) =>
 	hashValues([car.id, car.lengthMm, car.widthMm, car.wheelbaseMm, seat.wheelSide]);
@@ -68,7 +72,7 @@ export const findPhotoStep = ({ scenario, plan }, photo) => {
  */
 export const getSubjectStep = (lesson, photo) => {
 	const step = findPhotoStep(lesson, photo) ?? findNearestStep(lesson.plan.steps, photo);
-	return showsCue(photo, step) && photo.cueHash !== getCueHash(step) ? toCameraStep(step) : step;
+	return showsCameraCue(photo, step) ? toCameraStep(step) : step;
 };
 
 /** Returns null if `photo` shows the reference point of `step`, or else what it was taken for. */
@@ -102,6 +106,7 @@ export const findStepPhotos = (photos, lesson, step) =>
 			(first, second) =>
 				compareMismatches(first, second) ||
 				compareMarkedFirst(first, second) ||
+				showsCameraCue(first.photo, step) - showsCameraCue(second.photo, step) ||
 				compareNewestFirst(first, second),
 		);
 
@@ -114,12 +119,18 @@ export const findMarkedPhoto = (photos, lesson, step) =>
 const createPhotoRow = (photo, lesson) => {
 	if (!lesson) return { photo, stepIndex: photo.stepIndex, mismatch: null };
 	const step = getSubjectStep(lesson, photo);
-	return { photo, stepIndex: step.index, mismatch: getPhotoMismatch(lesson, step, photo) };
+	return {
+		photo,
+		stepIndex: step.index,
+		mismatch: getPhotoMismatch(lesson, step, photo),
+		isCameraView: showsCameraCue(photo, step),
+	};
 };
 
 /**
- * Returns `{ photo, stepIndex, mismatch, isFirstOfManeuver, isFirstOfStep }` for each photo, in the
- * order of the maneuvers and steps. A photo whose getLessonKey is not in `lessons` keeps its stored step.
+ * Returns `{ photo, stepIndex, mismatch, isCameraView, isFirstOfManeuver, isFirstOfStep }` for each
+ * photo, in the order of the maneuvers and steps. A photo whose getLessonKey is not in `lessons` keeps
+ * its stored step.
  */
 export const groupCuePhotos = (photos, lessons) =>
 	MANEUVERS.flatMap(({ id }) =>

@@ -12,11 +12,11 @@ import { Panel } from "../Panel";
 import { CueImage } from "./CueImage";
 import { MismatchBadge } from "./MismatchBadge";
 
-export const CuePhotoRow = memo(function CuePhotoRow({ photo, mismatch }) {
+export const CuePhotoRow = memo(function CuePhotoRow({ photo, mismatch, isCameraView }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { isNarrow } = useWindowClass();
-	const title = getCueTitle(t, photo);
+	const title = getCueTitle(t, photo, isCameraView);
 	const date = useDateText(photo.createdAt, "PP");
 	const description = photo.note ? t("cues.note.quoted", { note: photo.note }) : date;
 

@@ -18,6 +18,7 @@ import { DrivingView } from "./DrivingView";
 import { getFrameStyle } from "./layout/rectangles";
 import { OverlayButton } from "./OverlayButton";
 import { PauseDialog } from "./PauseDialog";
+import { ResumedStep } from "./ResumedStep";
 
 /**
  * One attempt, from its first frame to its review. A restart mounts a new one. A road test passes its
@@ -51,6 +52,7 @@ export const AttemptView = ({
 		level,
 		failure: snapshot.failure,
 	});
+	const resumedStep = lesson.plan.steps[resumePoint?.stepIndex];
 	const isRunning = !dialog && !isFinishing;
 	const { message, shownStep } = useGuidance(lesson.layout, snapshot);
 
@@ -88,6 +90,9 @@ export const AttemptView = ({
 			{level === "cues" && <CuePulse drivingModel={drivingModel} frame={frames.main} />}
 			{message && (
 				<CoachCaption message={message} screenLayout={screenLayout} isAudible={isRunning} />
+			)}
+			{resumedStep && level !== "guided" && !snapshot.hasMoved && (
+				<ResumedStep lesson={lesson} step={resumedStep} frame={frames.main} />
 			)}
 			{Overlay && (
 				<Overlay

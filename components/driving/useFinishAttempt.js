@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
@@ -14,6 +14,7 @@ const COLLISION_DISPLAY_MS = 2000;
 export const useFinishAttempt = (simulation, hasEnded) => {
 	const dispatch = useDispatch();
 	const navigation = useNavigation();
+	const { retryLevel } = useRoute().params;
 	const { ids } = useServices();
 	const [attemptId] = useState(() => ids.createId());
 	const [startedAt] = useState(() => new Date().toISOString());
@@ -33,9 +34,9 @@ export const useFinishAttempt = (simulation, hasEnded) => {
 			return;
 		}
 		dispatch(finishAttempt({ attemptId, startedAt, result: simulation.finish() })).then(() => {
-			if (navigation.isFocused()) navigation.replace("Review", { attemptId });
+			if (navigation.isFocused()) navigation.replace("Review", { attemptId, retryLevel });
 		});
-	}, [isFinishing, dispatch, navigation, simulation, attemptId, startedAt]);
+	}, [isFinishing, dispatch, navigation, retryLevel, simulation, attemptId, startedAt]);
 
 	return { isFinishing, finish: () => setIsFinishing(true) };
 };

@@ -13,7 +13,10 @@ import { suggestDrill } from "../../utils/suggestion";
 import { LessonCard } from "./LessonCard";
 import { SuggestionRow } from "./SuggestionRow";
 
-/** Continues the last Demo or drive, or starts the first Demo when there has been none. */
+/**
+ * Continues the last Demo or drive, at the next level while that is unlocked and untried. Starts the
+ * first Demo when there has been no lesson.
+ */
 export const NextLessonCard = () => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -25,11 +28,19 @@ export const NextLessonCard = () => {
 		useSelector(selectLevelProgress),
 		useSelector(selectRoadTestProgress),
 	);
-	const { scenario, level, isDemo } = lastLesson ?? {
+	const {
+		scenario,
+		level: lastLevel,
+		isDemo,
+	} = lastLesson ?? {
 		scenario: { ...DEFAULT_SCENARIO, maneuverId: firstManeuverId },
 		level: LEVELS[0],
 		isDemo: true,
 	};
+	const hasNewLevel =
+		!isDemo && !scenario.customSpot && suggestion.reason.reasonType === "newLevel";
+	const isNextLevel = LEVELS[LEVELS.indexOf(lastLevel) + 1] === suggestion?.level;
+	const level = hasNewLevel && isNextLevel ? suggestion.level : lastLevel;
 
 	const summary = isDemo
 		? `${t("names.demo")} · ${getSpotName(scenario)}`

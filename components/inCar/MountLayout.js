@@ -3,15 +3,21 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { GUTTER, ITEM_GAP } from "../../theme/metrics";
 import { useScrollReset } from "../../hooks/useScrollReset";
+import { useTextFit } from "./useTextFit";
 
 /** In portrait the images have this fraction of the window's height, whatever the length of the text. */
 const IMAGE_HEIGHT_FRACTION = 0.21;
 
-const ScrollColumn = ({ cardIndex, children }) => {
+const ScrollColumn = ({ cardIndex, children, ...scrollViewProps }) => {
 	const scrollViewRef = useScrollReset(cardIndex);
 
 	return (
-		<ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+		<ScrollView
+			ref={scrollViewRef}
+			tabIndex={0}
+			contentContainerStyle={styles.scrollContent}
+			{...scrollViewProps}
+		>
 			{children}
 		</ScrollView>
 	);
@@ -21,9 +27,13 @@ const ScrollColumn = ({ cardIndex, children }) => {
  * One column in portrait and two in landscape. The controls never scroll, and the rest returns to
  * the top when `cardIndex` changes. A short window starts with the text, unless that `needsImages`.
  */
-export const MountLayout = ({ cardIndex, needsImages, card, notices, images, controls }) => {
-	const { width, height } = useWindowDimensions();
+export const MountLayout = ({ cardIndex, needsImages, renderCard, notices, images, controls }) => {
+	const { width, height, fontScale } = useWindowDimensions();
 	const isTextFirst = useWindowClass().isShort && !needsImages;
+	const { textScale, scrollViewProps } = useTextFit(`${cardIndex} ${width}`);
+	// Large text keeps its size, and images below the text need not fit.
+	const isTextFixed = fontScale > 1 || (width <= height && isTextFirst);
+	const card = renderCard(isTextFixed ? 1 : textScale);
 	const insets = useSafeAreaInsets();
 	const padding = {
 		paddingHorizontal: Math.max(GUTTER, insets.left, insets.right),
@@ -33,7 +43,7 @@ export const MountLayout = ({ cardIndex, needsImages, card, notices, images, con
 	if (width <= height) {
 		return (
 			<View style={[styles.container, padding]}>
-				<ScrollColumn cardIndex={cardIndex}>
+				<ScrollColumn cardIndex={cardIndex} {...scrollViewProps}>
 					{notices}
 					{isTextFirst && card}
 					<View collapsable={false} style={{ height: Math.round(IMAGE_HEIGHT_FRACTION * height) }}>
@@ -49,7 +59,9 @@ export const MountLayout = ({ cardIndex, needsImages, card, notices, images, con
 	return (
 		<View style={[styles.container, styles.row, padding]}>
 			<View style={styles.cardColumn}>
-				<ScrollColumn cardIndex={cardIndex}>{card}</ScrollColumn>
+				<ScrollColumn cardIndex={cardIndex} {...scrollViewProps}>
+					{card}
+				</ScrollColumn>
 			</View>
 			<View style={styles.sideColumn}>
 				<ScrollColumn>

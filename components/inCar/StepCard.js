@@ -6,14 +6,13 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Panel } from "../Panel";
 
-const CardLine = ({ icon, color = "secondaryText", text }) => {
-	const { detail } = getCardTextStyles(useWindowDimensions());
+const CardLine = ({ icon, color = "secondaryText", text, textStyle }) => {
 	if (!text) return null;
 
 	return (
 		<View style={styles.line}>
-			{icon && <Icon name={icon} size={detail.lineHeight - 1} color={color} />}
-			<AppText color={color} maxFontSizeMultiplier={1.4} style={[detail, styles.lineText]}>
+			{icon && <Icon name={icon} size={textStyle.lineHeight - 1} color={color} />}
+			<AppText color={color} maxFontSizeMultiplier={1.4} style={[textStyle, styles.lineText]}>
 				{text}
 			</AppText>
 		</View>
@@ -21,23 +20,39 @@ const CardLine = ({ icon, color = "secondaryText", text }) => {
 };
 
 /** One step in large type. `description` comes from useCardDescription. */
-export const StepCard = ({ preface, description }) => {
+export const StepCard = ({ preface, description, textScale }) => {
 	const { t } = useTranslation();
-	const textStyles = getCardTextStyles(useWindowDimensions());
+	const { caption: captionStyle, detail: lineStyle } = getCardTextStyles(
+		useWindowDimensions(),
+		textScale,
+	);
 	const notes = description.notes.map((note) => t("cues.note.quoted", { note }));
 
 	return (
 		<Panel style={styles.card}>
-			<CardLine text={joinSentences(preface, description.observation, description.preparation)} />
-			<CardLine icon="eye-outline" color="warningColor" text={description.gazeLabel} />
-			<AppText maxFontSizeMultiplier={1.3} style={textStyles.caption}>
+			<CardLine
+				textStyle={lineStyle}
+				text={joinSentences(preface, description.observation, description.preparation)}
+			/>
+			<CardLine
+				textStyle={lineStyle}
+				icon="eye-outline"
+				color="warningColor"
+				text={description.gazeLabel}
+			/>
+			<AppText maxFontSizeMultiplier={1.3} style={captionStyle}>
 				{description.caption}
 			</AppText>
-			<CardLine icon="locate" color="warningColor" text={joinSentences(...notes)} />
-			<CardLine color="actionText" text={description.nextAction} />
-			<CardLine icon="hand-left-outline" color="errorColor" text={description.stopRule} />
-			<CardLine icon="bulb-outline" text={description.lightHint} />
-			<CardLine icon="videocam-outline" text={description.cameraHint} />
+			<CardLine textStyle={lineStyle} icon="locate" color="warningColor" text={notes.join("\n")} />
+			<CardLine textStyle={lineStyle} color="actionText" text={description.nextAction} />
+			<CardLine
+				textStyle={lineStyle}
+				icon="hand-left-outline"
+				color="errorColor"
+				text={description.stopRule}
+			/>
+			<CardLine textStyle={lineStyle} icon="bulb-outline" text={description.lightHint} />
+			<CardLine textStyle={lineStyle} icon="videocam-outline" text={description.cameraHint} />
 		</Panel>
 	);
 };

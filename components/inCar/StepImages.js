@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectCuePhotos } from "../../store/selectors";
 import { BUTTON_RADIUS, ITEM_GAP } from "../../theme/metrics";
-import { findStepPhotos } from "../../utils/cuePhotos";
+import { findStepPhotos, showsCameraCue } from "../../utils/cuePhotos";
 import { useFrameSize } from "../../hooks/useFrameSize";
 import { PlanDiagram } from "../diagrams/PlanDiagram";
 import { StepSeatView } from "../StepSeatView";
@@ -35,6 +35,7 @@ export const StepImages = ({ lesson, step, spot }) => {
 				<StepPhoto
 					key={stepPhoto.photo.id}
 					{...stepPhoto}
+					isCameraView={showsCameraCue(stepPhoto.photo, step)}
 					spot={spot}
 					style={isLeading ? largeCell : styles.cell}
 				/>

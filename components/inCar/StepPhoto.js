@@ -8,10 +8,10 @@ import { MismatchBadge } from "../cues/MismatchBadge";
 import { Panel } from "../Panel";
 
 /** One of the user's photos on a card for `spot`, with its title and its `mismatch`, if any. */
-export const StepPhoto = ({ photo, mismatch, spot, style }) => {
+export const StepPhoto = ({ photo, mismatch, isCameraView, spot, style }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const title = getCueTitle(t, photo);
+	const title = getCueTitle(t, photo, isCameraView);
 
 	return (
 		<Panel

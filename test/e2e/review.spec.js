@@ -98,8 +98,11 @@ test("Fix this park coaches the car from where it stood into the bay", async ({ 
 	await finishAttempt(page);
 
 	await expect(getHeading(page, "Passed")).toBeVisible();
-	await expect(page.getByText(/^The same correction works in a real car\./)).toBeVisible();
+	await expect(page.getByText(/^You can recover the same way in a real car\./)).toBeVisible();
 	await expect(page.getByText("Turn timing")).toBeHidden();
+
+	await getButton(page, "Retry").tap();
+	await expect(page.getByRole("heading", { name: /^Cues · Bay/ })).toBeVisible();
 });
 
 test("acceptance check 12: the rating prompt appears on the review after the fifth pass, and never again", async ({

@@ -94,3 +94,12 @@ test.each([
 
 	expect(screen.queryAllByText(/^(Guided passed|0 of 3 levels)$/)).toHaveLength(count);
 });
+
+test.each([
+	[false, "Guided"],
+	[true, "Cues"],
+])("after Guided with passed = %s, Continue opens %s", async (passed, levelName) => {
+	await renderHome([{ level: "guided", passed }]);
+
+	expect(getButton(RegExp(`^Continue: .*, ${levelName} · `))).toBeOnTheScreen();
+});

@@ -229,6 +229,16 @@ test("practice resumes with the stored attempt's car and is not recorded as the 
 	expect(selectLastLesson(await readStoredState(services))).toBeNull();
 });
 
+test("practice at Cues names its step and where to look", async () => {
+	await renderSimulator({
+		level: "cues",
+		profile: { cuePulseHelpSeen: true },
+		practice: { car: DEFAULT_CAR, seat: DEFAULT_SEAT, resumePoint: { stepIndex: 1 } },
+	});
+
+	expect(screen.getByText(/^Step 2 of \d · Right shoulder$/)).toBeOnTheScreen();
+});
+
 test("a spot that the car does not fit shows a message instead of the scene", async () => {
 	const customSpot = { id: "home", name: "Home", lengthMm: 4000 };
 	await renderApp({

@@ -1,3 +1,4 @@
+import { getCueTitle } from "../../captions/cuePhotoText";
 import { applyMarksToFix, describeMarkedStep } from "../../captions/markedStepCaptions";
 import { describeFix } from "../../captions/routineText";
 import { describeStep } from "../../captions/stepCaptions";
@@ -5,7 +6,12 @@ import { DEFAULT_CAR } from "../../catalog/cars";
 import { createLesson } from "../../simulation";
 import { toCameraStep } from "../../simulation/planner/cuePlacements";
 import { listFixes } from "../../simulation/planner/fixes";
-import { createPhotoSubject, findStepPhotos, getSubjectStep } from "../../utils/cuePhotos";
+import {
+	createPhotoSubject,
+	findStepPhotos,
+	getSubjectStep,
+	showsCameraCue,
+} from "../../utils/cuePhotos";
 import { createMark, getMarkPoint, getPhotoRectangle } from "../../utils/photoFrames";
 import { createScenario } from "./support/cases";
 import { createFormat } from "./support/format";
@@ -66,9 +72,19 @@ test("a mark replaces the assumed part in the caption, and a mark on the camera 
 	expect(describeMarkedStep(step, lesson, [cameraPhoto], format)).toMatchObject({
 		caption: taught.caption,
 		cameraHint: "On the camera, go by your mark.",
-		notes: ["Second bar"],
+		notes: ["Camera: Second bar"],
 	});
 	expect(getSubjectStep(lesson, cameraPhoto)).toMatchObject({ index: step.index, gaze: "camera" });
+});
+
+test("the photo of a step's own gaze comes before that of its camera, which is named as such", () => {
+	const photos = [createPhoto(toCameraStep(step)), createPhoto(step)];
+
+	const titles = findStepPhotos(photos, lesson, step).map(({ photo }) =>
+		getCueTitle(format.t, photo, showsCameraCue(photo, step)),
+	);
+
+	expect(titles).toEqual(["Back in straight", "Camera: Back in straight"]);
 });
 
 test.each([

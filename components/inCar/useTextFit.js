@@ -1,0 +1,27 @@
+import { useRef, useState } from "react";
+
+const TEXT_SCALES = [1, 0.87, 0.75];
+
+/**
+ * Returns `textScale`, which falls while the ScrollView that has `scrollViewProps` overflows, and
+ * returns to 1 with a new `contentKey`.
+ */
+export const useTextFit = (contentKey) => {
+	const [fit, setFit] = useState({ contentKey, scaleIndex: 0 });
+	const heightsRef = useRef({ viewport: Infinity, content: 0 });
+	const scaleIndex = fit.contentKey === contentKey ? fit.scaleIndex : 0;
+
+	const reportHeights = (heights) => {
+		const { viewport, content } = Object.assign(heightsRef.current, heights);
+		if (content <= viewport + 1 || scaleIndex === TEXT_SCALES.length - 1) return;
+		setFit({ contentKey, scaleIndex: scaleIndex + 1 });
+	};
+
+	return {
+		textScale: TEXT_SCALES[scaleIndex],
+		scrollViewProps: {
+			onLayout: ({ nativeEvent }) => reportHeights({ viewport: nativeEvent.layout.height }),
+			onContentSizeChange: (_, content) => reportHeights({ content }),
+		},
+	};
+};
