@@ -24,7 +24,7 @@ void main() {
 `,
 	fragmentShader: /* glsl */ `
 precision mediump float;
-const vec3 RIM_COLOR = vec3(1.0, 0.93, 0.55);
+const vec3 RIM_COLOR = vec3(1.0, 0.92, 0.42);
 // The lens radius (x), the slope (y) and the range (z) of the cone.
 uniform vec3 cone;
 in vec4 lampPoint;

@@ -1,11 +1,16 @@
-import { Sphere, Vector3, Vector4 } from "three";
+import { Vector3, Vector4 } from "three";
 import { getCarBody } from "../../simulation/body";
 import { getLampCone, LAMP_RANGE_M, LENS_RADIUS_M } from "../../simulation/body/lampCones";
-import { getBoxBounds, getPointClearanceM } from "../../simulation/geometry/boxes";
+import {
+	getBoxBounds,
+	getBoxClearanceM,
+	getPointClearanceM,
+} from "../../simulation/geometry/boxes";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getCenterOffsetM } from "../../simulation/vehicle";
 import { createMesh, createSurface, isDecal, MeshBuilder } from "../geometry";
 import { LAMP_SPOT_SHADER } from "../materials/lampSpotShader";
+import { hasOverheadLayer } from "../renderLayers";
 
 /** A bumper comes close only to the faces that are this near the spot. */
 const MAX_SPOT_DISTANCE_M = 0.9;
@@ -70,12 +75,16 @@ const addWallFace = (builder, { y, roadSign, heightM }, { minX, maxX }) => {
 };
 
 /**
- * Returns the light of the own car's leading lamps on whatever is close to its bumper. From the seat the
- * gap itself is hidden, but the spots shrink and brighten with it, whatever the other car's height.
+ * Returns the light of the own headlights, and in R the reversing lights, on whatever is close to a
+ * bumper. From the seat the gap itself is hidden, but the spots shrink and brighten with it.
  */
 export const createLampSpots = ({ vehicle, spot, curbs, bounds }, materials) => {
 	const body = getCarBody(vehicle);
-	const cones = { drive: getLampCone(body, 1), reverse: getLampCone(body, -1) };
+	const [front, rear] = [1, -1].map((direction) => ({
+		...getLampCone(body, direction),
+		direction,
+		isLit: false,
+	}));
 	const walls = curbs.filter(({ obstacleType }) => obstacleType === "wall");
 	const lamp = new Vector4();
 	const cone = new Vector3(LENS_RADIUS_M, 0, LAMP_RANGE_M);
@@ -85,24 +94,24 @@ export const createLampSpots = ({ vehicle, spot, curbs, bounds }, materials) => 
 		undefined,
 		materials.createMaterial({ ...LAMP_SPOT_SHADER, uniforms }),
 	);
-	// Only the views that show the leading bumper draw the mesh.
-	const boundingSphere = new Sphere(new Vector3(), vehicle.widthM / 2 + LAMP_RANGE_M / 2);
-	Object.assign(mesh, { frustumCulled: true, boundingSphere });
 	const localPoint = { x: 0, y: 0, z: 0 };
 	const worldPoint = { x: 0, y: 0, z: 0 };
 	let obstacles = [];
 
 	const isInRange = (box) => getPointClearanceM(box, worldPoint) < LAMP_RANGE_M / 2;
 	const isWallInRange = ({ y, roadSign }) => roadSign * (worldPoint.y - y) < LAMP_RANGE_M / 2;
-	const isAnyLit = (pose, y) => {
-		localPoint.y = y;
+	const hasTarget = ({ origin, direction }, pose, ySign) => {
+		localPoint.x = origin.x + (direction * LAMP_RANGE_M) / 2;
+		localPoint.y = ySign * origin.y;
 		toWorldPoint(pose, localPoint, worldPoint);
 		return obstacles.some(isInRange) || walls.some(isWallInRange);
 	};
 
 	/** `source` is the builder that has the faces of `nextObstacles`. */
 	const setObstacles = (nextObstacles, source) => {
-		obstacles = nextObstacles;
+		obstacles = nextObstacles.filter(
+			(box) => getBoxClearanceM(box, { ...spot, cornerRadiusM: 0 }) < MAX_SPOT_DISTANCE_M,
+		);
 		const builder = new MeshBuilder();
 		addLitFaces(builder, source, spot);
 		walls.forEach((wall) => addWallFace(builder, wall, bounds));
@@ -110,17 +119,21 @@ export const createLampSpots = ({ vehicle, spot, curbs, bounds }, materials) => 
 		mesh.geometry = builder.createGeometry();
 	};
 
-	const update = ({ renderPose, gear }) => {
-		const direction = gear === "reverse" ? -1 : 1;
-		const { origin, slope } = cones[gear] ?? cones.drive;
-		lamp.set(origin.x - getCenterOffsetM(vehicle), origin.y, origin.z, direction);
-		cone.y = slope;
-		localPoint.x = origin.x + (direction * LAMP_RANGE_M) / 2;
-		localPoint.z = origin.z;
-		mesh.visible = isAnyLit(renderPose, origin.y) || isAnyLit(renderPose, -origin.y);
-		localPoint.y = 0;
-		toWorldPoint(renderPose, localPoint, boundingSphere.center);
+	const update = ({ renderPose: pose, gear }) => {
+		front.isLit = hasTarget(front, pose, 1) || hasTarget(front, pose, -1);
+		rear.isLit = gear === "reverse" && (hasTarget(rear, pose, 1) || hasTarget(rear, pose, -1));
 	};
 
-	return { mesh, setObstacles, update };
+	/** No view shows both ends of the car, except those from above, which need neither. */
+	const setCamera = ({ layers, matrixWorld: { elements } }) => {
+		const { z: forwardX, w: forwardY } = materials.ownCarAxis;
+		// A camera looks along its negative z axis.
+		const isFacingAhead = elements[8] * forwardX + elements[9] * forwardY < 0;
+		const { origin, slope, direction, isLit } = isFacingAhead ? front : rear;
+		mesh.visible = isLit && hasOverheadLayer(layers);
+		lamp.set(origin.x - getCenterOffsetM(vehicle), origin.y, origin.z, direction);
+		cone.y = slope;
+	};
+
+	return { mesh, setObstacles, update, setCamera };
 };

@@ -110,6 +110,7 @@ export function* createWorld(layout) {
 		setObstacles,
 		setCamera: (camera) => {
 			materials.setCamera(camera);
+			lampSpots.setCamera(camera);
 			setBlindArea(camera.userData.blindArea ?? AREA_UNDER_CAR);
 			cullMeshes(camera, camera.matrixWorld);
 		},

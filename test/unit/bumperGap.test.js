@@ -1,4 +1,6 @@
+import { PerspectiveCamera } from "three";
 import { describeStep } from "../../captions/stepCaptions";
+import { getLayerMask } from "../../scene/renderLayers";
 import { createWorld } from "../../scene/world";
 import { getCarBody } from "../../simulation/body";
 import { toLocalPoint } from "../../simulation/geometry/frames";
@@ -7,6 +9,7 @@ import { observeBumperGap, UNLIT_GAP_M } from "../../simulation/routines/bumperG
 import { getCueDistanceM } from "../../simulation/routines/cues";
 import { createLayoutSpace } from "../../simulation/routines/layoutSpace";
 import { runTask } from "../../simulation/search";
+import { GEAR_DIRECTIONS } from "../../simulation/vehicle";
 import { createSampleLesson } from "./support/cases";
 import { createFormat } from "./support/format";
 
@@ -117,6 +120,11 @@ test("the lamp spots are drawn only near a bumper, with at most 2,000 triangles"
 	const mesh = world.group.getObjectByName("lampSpots");
 	const isDrawn = (renderPose, gear) => {
 		world.update({ timeS: 0, renderPose, gear, actors: [] });
+		const camera = new PerspectiveCamera();
+		camera.layers.mask = getLayerMask("world", "overhead");
+		camera.lookAt(GEAR_DIRECTIONS[gear], 0, 0);
+		camera.updateMatrixWorld();
+		world.setCamera(camera);
 		return mesh.visible;
 	};
 
