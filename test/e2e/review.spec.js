@@ -91,7 +91,7 @@ test("the review names a late turn, replays it, shows it from the seat and retri
 });
 
 test("Fix this park coaches the car from where it stood into the bay", async ({ page }) => {
-	// This attempt straightens too early and ends at an angle.
+	// This Test attempt straightens too early and ends at an angle.
 	await openApp(page, { ...LATE_TURN_REVIEW, count: 4, params: { attemptId: "seed-3" } });
 	await getButton(page, "Fix this park").tap();
 	await followCoach(page);
@@ -102,7 +102,7 @@ test("Fix this park coaches the car from where it stood into the bay", async ({ 
 	await expect(page.getByText("Turn timing")).toBeHidden();
 
 	await getButton(page, "Retry").tap();
-	await expect(page.getByRole("heading", { name: /^Cues · Bay/ })).toBeVisible();
+	await expect(page.getByRole("heading", { name: /^Test · Bay/ })).toBeVisible();
 });
 
 test("acceptance check 12: the rating prompt appears on the review after the fifth pass, and never again", async ({
