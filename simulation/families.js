@@ -16,6 +16,7 @@
  * @property {string} spotSize A key of REFERENCE_SIZE_RECORDS.
  * @property {string} obstacle
  * @property {number} [baseIndex] Of the scenario whose cues it keeps, all but one.
+ * @property {boolean} [isForObstacle] Only a site with its `obstacle` tries it.
  * @property {string} [firstFor] The sites that try it first.
  *
  * @typedef {object} Method
@@ -42,7 +43,10 @@ export const FAMILY_RECORDS = {
 		hasPrescribedMoves: true,
 		hasGapDrill: true,
 		passedEnd: "front",
-		referenceScenarios: [...GAP_REFERENCES, { ...VERY_TIGHT, obstacle: "van", baseIndex: 1 }],
+		referenceScenarios: [
+			...GAP_REFERENCES,
+			{ ...VERY_TIGHT, obstacle: "van", baseIndex: 1, isForObstacle: true },
+		],
 		exit: { family: "pullOut" },
 		methods: [
 			{ method: "three", entry: "reverse", moves: "three" },

@@ -30,8 +30,10 @@ export const listReferences = ({ referenceScenarios }, site) => {
 		}),
 	});
 	const isFirst = ({ firstFor }) => Boolean(firstFor) && PRIORITY_TESTS[firstFor](site);
-	return [
-		...referenceScenarios.filter(isFirst),
-		...referenceScenarios.filter((scenario) => !isFirst(scenario)),
-	].map(createReference);
+	const scenarios = referenceScenarios.filter(
+		(scenario) => !scenario.isForObstacle || getSituation(scenario) === site.situation,
+	);
+	return [...scenarios.filter(isFirst), ...scenarios.filter((scenario) => !isFirst(scenario))].map(
+		createReference,
+	);
 };

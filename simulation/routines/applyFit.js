@@ -122,14 +122,22 @@ export const adaptFit = (space, fit, nominal, costLimit) => {
 			fit.sideGapM && clamp(fit.sideGapM + changeM, Math.min(...gapsM), Math.max(...gapsM));
 		if (triedKeys.has(key + sideGapM)) return { cost: Infinity };
 		triedKeys.add(key + sideGapM);
-		const result = applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {
-			costLimit,
-			maxLegCount,
-		});
-		const isTeachable =
-			result.route?.legs.every((leg) => isTurnReadable(space, leg)) &&
-			(result.trimM === 0 ||
-				isRoutinePassing(space, createRoutine(template, sideGapM, cues), nominal));
+		const applyTrims = (trimsM) =>
+			applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {
+				trimsM,
+				costLimit,
+				maxLegCount,
+			});
+		// A trim may only polish cues that pass without it.
+		const result = findCheapEnough(
+			[TRIMS_M.slice(0, 1), TRIMS_M.slice(1)],
+			(trimsM) =>
+				trimsM[0] === 0 || isRoutinePassing(space, createRoutine(template, sideGapM, cues), nominal)
+					? applyTrims(trimsM)
+					: { cost: Infinity },
+			nominal.cost,
+		);
+		const isTeachable = result.route?.legs.every((leg) => isTurnReadable(space, leg));
 		return isTeachable ? result : { cost: Infinity };
 	};
 	const { cost, template, route, ...result } = findCheapEnough(options, adaptTo, nominal.cost);

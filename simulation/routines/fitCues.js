@@ -84,7 +84,7 @@ export const isRoutinePassing = (space, routine, nominal) => {
 	return cost <= limits.costLimit;
 };
 
-/** Returns the best of `ranking`, then those with the template's `shiftedCues`, then with other starts. */
+/** Returns the best of `ranking`, then those with the template's `shiftedCues`, then with every second start. */
 const listTrials = ({ shiftedCues }, ranking, starts) => {
 	const best = ranking.slice(0, MAX_TRIAL_COUNT);
 	return [
@@ -95,7 +95,9 @@ const listTrials = ({ shiftedCues }, ranking, starts) => {
 		...best
 			.slice(0, MAX_SIDE_GAP_TRIAL_COUNT)
 			.flatMap(({ start: ownStart, cues }) =>
-				starts.filter((start) => start !== ownStart).map((start) => ({ start, cues })),
+				starts
+					.filter((start, index) => start !== ownStart && (starts.length - 1 - index) % 2 === 0)
+					.map((start) => ({ start, cues })),
 			),
 	];
 };

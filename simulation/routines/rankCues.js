@@ -9,6 +9,8 @@ import { getCueDistanceM, getCueErrorLimits, isCueVisible } from "./cues";
 
 /** The variance costs a dozen drives per set, so only the most accurate sets get that far. */
 const SHORTLIST_LENGTH = 24;
+/** Bounds the planning time where wide tolerances give thousands of partial chains. */
+const MAX_OPEN_CHAIN_COUNT = 400;
 /** The squared error that stands for a cue that does not come true at all. */
 const MISSED_CUE_COST = 30;
 const HIDING_COST = 1;
@@ -22,32 +24,44 @@ const isTurnVisible = (space, turn) =>
 
 const isChainVisible = (space, { turns }) => turns.every((turn) => isTurnVisible(space, turn));
 
-/** Returns every chain of one option per stage, as `{ start, turns, pose, cost }`. */
+export const compareCosts = (first, second) => first.cost - second.cost;
+
+/** Returns the chains to extend. Few complete chains are ever tested, so the last stage skips that test. */
+const selectOpenChains = (space, chains, isLastStage) => {
+	if (chains.length <= MAX_OPEN_CHAIN_COUNT)
+		return isLastStage ? chains : chains.filter((chain) => isChainVisible(space, chain));
+	const openChains = [];
+	for (const chain of chains.sort(compareCosts)) {
+		if (isChainVisible(space, chain)) openChains.push(chain);
+		if (openChains.length === MAX_OPEN_CHAIN_COUNT) break;
+	}
+	return openChains;
+};
+
+/** Returns the chains of one option per stage, as `{ start, turns, pose, cost }`. */
 const listChains = (space, { rules, stages }, starts) =>
 	stages.reduce(
 		(chains, stage) => {
 			const rule = rules[stage.ruleId];
 			const options = listCueOptions(space, stage, rule);
-			// Few of the complete chains are ever tested, so only an earlier stage gains from the filter.
-			const openChains =
-				stage === stages.at(-1) ? chains : chains.filter((chain) => isChainVisible(space, chain));
-			return openChains.flatMap(({ start, turns, pose, cost, errorCost }) =>
-				selectNearOptions(space, options, stage, rule, pose).map((option) => {
-					const endPose = advancePose(
-						pose,
-						rule.steerRad,
-						option.distanceM,
-						space.vehicle.wheelbaseM,
-					);
-					const turn = { rule, cue: option.cue, pose: endPose, isVisible: undefined };
-					return {
-						start,
-						turns: [...turns, turn],
-						pose: endPose,
-						cost: cost + option.cost + option.errorCost,
-						errorCost: errorCost + option.errorCost,
-					};
-				}),
+			return selectOpenChains(space, chains, stage === stages.at(-1)).flatMap(
+				({ start, turns, pose, cost, errorCost }) =>
+					selectNearOptions(space, options, stage, rule, pose).map((option) => {
+						const endPose = advancePose(
+							pose,
+							rule.steerRad,
+							option.distanceM,
+							space.vehicle.wheelbaseM,
+						);
+						const turn = { rule, cue: option.cue, pose: endPose, isVisible: undefined };
+						return {
+							start,
+							turns: [...turns, turn],
+							pose: endPose,
+							cost: cost + option.cost + option.errorCost,
+							errorCost: errorCost + option.errorCost,
+						};
+					}),
 			);
 		},
 		starts.map((start) => ({ start, turns: [], pose: start.pose, cost: start.cost, errorCost: 0 })),
@@ -114,8 +128,6 @@ const getVariance = (space, template, chain) =>
 		);
 		return sum + UNIFORM_VARIANCE * (Number.isNaN(squaredError) ? MISSED_CUE_COST : squaredError);
 	}, 0);
-
-export const compareCosts = (first, second) => first.cost - second.cost;
 
 /**
  * Returns the visible cues for `template.stages` from any of `starts` ({ pose, cost }), best first, as
