@@ -1,9 +1,14 @@
 import { getInnerCorners } from "../geometry/boxes";
+import { getEndGapM } from "../rules/passLimits";
 import { findMinimum } from "../search";
 import { createRollCue, createRule } from "./rules";
 
 /** The cost of a side gap that is 1 m from the one that is easiest to state. */
 const SIDE_GAP_COST = 4;
+/** Between the gaps at each end of a medium and a roomy spot. */
+const MIN_LONG_END_GAP_M = 0.8;
+
+export const isLongSpot = (layout) => getEndGapM(layout) >= MIN_LONG_END_GAP_M;
 
 /** Returns the center and the radius of the rounded corner that a path on a street goes around. */
 export const getPassedCorner = ({ layout: { maneuver, spot }, features }) => {

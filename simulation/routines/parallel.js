@@ -5,9 +5,8 @@ import { createRange } from "../geometry/scalars";
 import { getTurnCenter } from "../kinematics";
 import { ARC_CURB_DISTANCE_M, NOMINAL_SIDE_GAPS_M } from "../parallelEntry";
 import { MEASURES_M } from "../referencePoints/measures";
-import { getEndGapM } from "../rules/passLimits";
 import { getSweepRadiusM } from "../vehicle";
-import { createFurtherRule, createStarts, getPassedCorner } from "./approach";
+import { createFurtherRule, createStarts, getPassedCorner, isLongSpot } from "./approach";
 import { createLateCurbCue, createMirrorCue } from "./cueOptions";
 import { createCurbStop } from "./curbFixes";
 import { createCurbRules } from "./curbRules";
@@ -38,7 +37,6 @@ const ARC_CURB_DISTANCES_M = [0.05, 0, -0.03, -0.06, -0.1, -0.14, 0.1, -0.2].map
 	(offsetM) => ARC_CURB_DISTANCE_M + offsetM,
 );
 const SIDE_GAPS_M = { two: createRange(0.55, 0.95, 0.05), three: createRange(0.75, 1.25, 0.05) };
-const MIN_LONG_END_GAP_M = 0.8;
 const MIN_STRAIGHT_M = 0.3;
 /** How far the stop alongside is past the first turn, and the start before that stop. */
 const STOP_OFFSET_M = 1.5;
@@ -192,7 +190,7 @@ const createStages = (space, center) => {
  */
 const listSideGapsM = (layout, nominalGapM) => {
 	const gapsM = SIDE_GAPS_M[layout.maneuver.moves];
-	if (layout.maneuver.moves === "three" || getEndGapM(layout) < MIN_LONG_END_GAP_M) return gapsM;
+	if (layout.maneuver.moves === "three" || !isLongSpot(layout)) return gapsM;
 	return gapsM.filter((gapM, index) => index === 0 || gapM <= nominalGapM);
 };
 

@@ -3,6 +3,7 @@ import { toRadians } from "../geometry/angles";
 import { MEASURES_M } from "../referencePoints/measures";
 import { MIN_ENGAGEMENT_M } from "../rules/moves";
 import { getEndGapM } from "../rules/passLimits";
+import { isLongSpot } from "./approach";
 import { UNLIT_GAP_M } from "./bumperGap";
 import { createCurbStop } from "./curbFixes";
 import {
@@ -22,20 +23,24 @@ const EXIT_ANGLES_RAD = [45, 40, 35, 55, 65].map(toRadians);
 /** The two arcs leave at least this much of the sideways travel to the straight. */
 const MIN_STRAIGHT_SHIFT_M = 0.5;
 const MAX_REVERSE_M = 1.5;
+/** From any further back, the corner lines up so late that the car swings into the far lane. */
+const LONG_SPOT_WORK_OUT_M = MEASURES_M.armLength;
 const DRIVE_ON_M = 1;
 
 const createRules = (space, gapM) => {
 	const exit = { signal: "left", isTurn: true, stops: [createStop("front", gapM, "workOut")] };
-	const backUp = { cue: createRollCue(MAX_REVERSE_M), onCurb: "swingOut", next: "swingOut" };
+	const backUp = { onCurb: "swingOut", next: "swingOut" };
 	return {
 		makeRoom: createRule("makeRoom", -1, 0, {
 			...backUp,
+			cue: createRollCue(MAX_REVERSE_M),
 			observation: "allAround",
 			// Straight behind, a car is hidden from both door mirrors, and so is the light on it.
 			stops: [createStop("rear", UNLIT_GAP_M, "swingOut")],
 		}),
 		workOut: createRule("workOut", -1, FULL_RIGHT, {
 			...backUp,
+			cue: createRollCue(isLongSpot(space.layout) ? LONG_SPOT_WORK_OUT_M : MAX_REVERSE_M),
 			stops: [
 				createStop("rear", gapM, "swingOut"),
 				createCurbStop(space, MEASURES_M.threeFingers, "swingOut"),

@@ -171,7 +171,7 @@ export const getPortraitLayout = (options) => {
 	const signalsTop = getBottom(street) - MIN_TOUCH_SIZE;
 
 	return {
-		// A taller caption covers the scene instead of resizing it, which would replace its GL context.
+		// A taller caption covers the scene instead of resizing it, so that the view stays still.
 		sceneHeight: hasCaption ? captionBottom - MIN_CAPTION_HEIGHT - gap : captionBottom,
 		controlPanelTop,
 		frames: {
