@@ -22,7 +22,7 @@ import {
 	RESTART,
 } from "./rules";
 
-const { handWidth, wideHand, handLength, shoeLength } = MEASURES_M;
+const { threeFingers, handWidth, wideHand, handLength, shoeLength } = MEASURES_M;
 
 /** Pairs of the nose's clearance and the gap to the neighbors, with the most room for error first. */
 const MARGINS_M = [
@@ -91,7 +91,12 @@ const createRules = (space, gapM) => {
 			fixId: "noseBlocked",
 			maxCount: 6,
 			cue: createRollCue(handLength),
-			stops: [createCurbStop(space, handWidth, RESTART), createStop("rear", gapM, RESTART)],
+			stops: [
+				createCurbStop(space, handWidth, RESTART),
+				createStop("rear", gapM, RESTART),
+				// After too early a turn, going straight takes the door mirror into the corner.
+				createStop("front", threeFingers, RESTART),
+			],
 			next: "counterSteer",
 		}),
 		...createCurbRules(space, gapM),
