@@ -11,24 +11,24 @@ import { useServices } from "../context/ServicesContext";
 import { useSnackbar } from "../context/SnackbarContext";
 import { retakeCuePhoto, saveCuePhoto } from "../store/cuePhotoThunks";
 
-const CueCamera = ({ navigation, subject, photoId, markReturnRouteName }) => {
+const CueCamera = ({ navigation, subject, photoId, markReturnRoute }) => {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { ids } = useServices();
 	const showSnackbar = useSnackbar();
 	const permission = useCameraPermission({ shouldRequest: true });
 	const { lesson, step, caption, placement } = usePhotoStep(subject);
-	const showsObject = Boolean(markReturnRouteName && placement);
+	const showsObject = Boolean(markReturnRoute && placement);
 
 	const handleCapture = async (sourceUri) => {
 		const fields = { ...subject, sourceUri, photoId: photoId ?? ids.createId() };
 		if (!(await dispatch(photoId ? retakeCuePhoto(fields) : saveCuePhoto(fields)))) return;
-		if (!markReturnRouteName) showSnackbar(t("cues.saved"));
+		if (!markReturnRoute) showSnackbar(t("cues.saved"));
 		if (!navigation.isFocused()) return;
-		if (markReturnRouteName) {
+		if (markReturnRoute) {
 			navigation.replace("CueMark", {
 				photoId: fields.photoId,
-				returnRouteName: markReturnRouteName,
+				returnRoute: markReturnRoute,
 				showsObject,
 			});
 		} else navigation.goBack();
@@ -50,7 +50,7 @@ const CueCamera = ({ navigation, subject, photoId, markReturnRouteName }) => {
 };
 
 /**
- * Takes a photo of `subject`. With a `photoId`, it replaces that photo. With a `markReturnRouteName`, the
+ * Takes a photo of `subject`. With a `photoId`, it replaces that photo. With a `markReturnRoute`, the
  * user goes on to mark the photo, and from there to that screen.
  */
 export const CueCaptureScreen = ({ navigation, route }) => {

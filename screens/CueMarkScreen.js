@@ -14,10 +14,14 @@ import { selectCuePhoto } from "../store/selectors";
 
 /**
  * Marks the reference point on the photo `photoId`, which `showsObject` if it was just taken of a placed
- * one. Saving returns to the screen `returnRouteName`.
+ * one. Saving returns to `returnRoute`.
  */
 export const CueMarkScreen = ({ navigation, route }) => {
-	const { photoId, showsObject, returnRouteName = "CuePhoto" } = route.params;
+	const {
+		photoId,
+		showsObject,
+		returnRoute = { name: "CuePhoto", params: { photoId } },
+	} = route.params;
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const photo = useSelector((state) => selectCuePhoto(state, photoId));
@@ -27,7 +31,8 @@ export const CueMarkScreen = ({ navigation, route }) => {
 
 	const handleSave = async () => {
 		const isSaved = await dispatch(annotateCuePhoto({ photoId, mark }));
-		if (isSaved && navigation.isFocused()) navigation.popTo(returnRouteName, {}, { merge: true });
+		if (isSaved && navigation.isFocused())
+			navigation.popTo(returnRoute.name, returnRoute.params, { merge: true });
 	};
 
 	return (

@@ -81,7 +81,7 @@ const CuePhotoDetail = ({ navigation, photo, spot }) => {
 							navigation.navigate("CueCapture", {
 								subject,
 								photoId: photo.id,
-								markReturnRouteName: photo.mark && "CuePhoto",
+								markReturnRoute: photo.mark && { name: "CuePhoto", params: { photoId: photo.id } },
 							})
 						}
 					/>

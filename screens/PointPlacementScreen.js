@@ -11,10 +11,11 @@ import { createPhotoSubject } from "../utils/cuePhotos";
 
 /** Says where to put the object for the point `pointIndex` of Find my points. */
 export const PointPlacementScreen = ({ navigation, route }) => {
-	const { maneuverId, pointIndex } = route.params;
+	const { pointIndex, ...spot } = route.params;
+	const { maneuverId } = spot;
 	const { t } = useTranslation();
 	const { isShort } = useWindowClass();
-	const lesson = useSpotLesson(route.params);
+	const lesson = useSpotLesson(spot);
 	const points = useCuePoints(lesson);
 	const point = points[pointIndex];
 
@@ -22,7 +23,7 @@ export const PointPlacementScreen = ({ navigation, route }) => {
 		navigation.navigate("CueCapture", {
 			subject: createPhotoSubject(lesson, point.step),
 			photoId: point.photo?.id,
-			markReturnRouteName: "FindPoints",
+			markReturnRoute: { name: "FindPoints", params: spot },
 		});
 
 	// In a short window, a sticky button would skip the instructions that are below the fold.
