@@ -1,4 +1,5 @@
 import { mirrorName } from "../simulation/maneuvers";
+import { MEASURES_M } from "../simulation/referencePoints/measures";
 import { joinSentences } from "../utils/text";
 import { describeCondition, describeDistance } from "./cueText";
 import { describeStep } from "./stepCaptions";
@@ -34,6 +35,9 @@ export const describeRoutineStep = (
 const writeFixStep = (step, layout, format) => {
 	const { t } = format;
 	const { cue, stopCues, gear, textKey, distanceM } = step;
+	// A run-up is longer than the room between two near cars, so their stop is what ends it.
+	if (cue.cueType === "roll" && distanceM > MEASURES_M.doorWidth && stopCues[0]?.isLit)
+		return describeStep({ ...step, cue: stopCues[0], stopCues: [] }, layout, format).caption;
 	const { caption, stopRule } = describeStep(step, layout, format);
 	return joinSentences(
 		cue.cueType === "roll"

@@ -78,6 +78,14 @@ test("the parallel fixes interrupt the step that has their stop, and are mirrore
 	]);
 });
 
+test("the run-up of a tuck ends on the light, not after a distance", () => {
+	const lesson = createVariantLesson("parallel-right-three", "medium");
+
+	const { moves } = describeFix(findFix(lesson, "farFromCurb"), lesson.layout, createFormat("en"));
+
+	expect(moves[0].text).toMatch(/^Drive forward until your light on the car in front/);
+});
+
 test.each([
 	["roomy", "farFromCurb", 1, "more than 25\u00a0cm"],
 	["tight", "farFromCurb", 1, "more than 25\u00a0cm"],
