@@ -55,8 +55,10 @@ const findSetupFaults = ({ layout, trace }, steps, runs, hasLegs) => {
 			trace[run.startIndex],
 			layout.vehicle.wheelbaseM,
 		);
-		// However short the first step is, a first run in its gear is meant for it.
-		const beginsStep = runIndex === 0 && run.direction === getControls(step).direction;
+		// However short the first step is, the first run is meant for it. Only a straight can be left out.
+		const beginsStep =
+			runIndex === 0 &&
+			(run.direction === getControls(step).direction || step.wheel !== "straight");
 		const intendedStep = beginsStep
 			? step
 			: (findIntendedStep(run, step, nextStep, remainingM) ?? (runIndex === 0 && step));

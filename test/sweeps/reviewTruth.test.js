@@ -147,6 +147,14 @@ describe.each([
 	});
 });
 
+test("reversing first out of a very tight spot names the gear of step 1", () => {
+	const lesson = createSampleLesson({ maneuverId: "pullOut-right", spotSize: "veryTight" });
+
+	const { diagnosis } = drivePlan(lesson, [{ distanceM: -1, steerRad: 0 }]);
+
+	expect(diagnosis).toMatchObject({ cause: "wrongGear", stepIndex: 0 });
+});
+
 test.each([
 	["parallel-right-three", 2.8, "turnLate"],
 	["parallel-left-two", 4, "turnLate"],
