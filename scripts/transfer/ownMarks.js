@@ -161,14 +161,12 @@ const createMarkLine = (view, { partId, offsetM, onlyCueType }, { gaze, point },
  */
 export const createOwnMarksAdapter = (lesson, deviations, { random, errors, markType }) => {
 	const demo = solveLayout(lesson.layout);
-	const placements = listCuePlacements(lesson)
-		.filter(({ objectType }) => objectType in OBSERVERS)
-		.map(({ positions, ...placement }) => ({
-			...placement,
-			points: positions
-				.map((position) => placeObject(random, errors, position))
-				.map((point) => ({ ...point, y: lesson.layout.roadSign * point.y })),
-		}));
+	const placements = listCuePlacements(lesson).map(({ positions, ...placement }) => ({
+		...placement,
+		points: positions
+			.map((position) => placeObject(random, errors, position))
+			.map((point) => ({ ...point, y: lesson.layout.roadSign * point.y })),
+	}));
 
 	const findMarks = (sights) =>
 		placements.flatMap(({ step: { index, ruleId, gear }, objectType, points }) => {

@@ -1,9 +1,8 @@
 import { MEASURES_M } from "../referencePoints/measures";
 import { MIN_ROW_GAP_M } from "../routines/bayExitRules";
-import { getMaxCurbGapM, hasOneSpareFix } from "../routines/curbFixes";
+import { getMaxCurbGapM, hasOneSpareFix, MIN_CURB_GAP_M } from "../routines/curbFixes";
 import { RESTART } from "../routines/rules";
 import { solveLayout } from "../routines/solveLayout";
-import { PASS_LIMITS } from "../rules/passLimits";
 import { createSteps } from "./steps";
 
 /**
@@ -27,7 +26,7 @@ const STOP_FIX_IDS = {
 const CHECK_LIMITS_M = {
 	tailOut: () => null,
 	farFromCurb: getMaxCurbGapM,
-	closeToCurb: () => PASS_LIMITS.minCurbDistanceCm / 100,
+	closeToCurb: () => MIN_CURB_GAP_M,
 	offCenter: () => MEASURES_M.shoeLength,
 	closeToBays: () => MIN_ROW_GAP_M,
 };

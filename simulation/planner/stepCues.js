@@ -123,13 +123,13 @@ const isBumperStop = (
 	{ rule: { direction }, startPose, endPose },
 ) => {
 	if (cueType !== "gap" || targetId !== (direction > 0 ? "front" : "rear")) return false;
-	const obstacle = findNearestObstacle(space, targetId, endPose);
 	const { layout, vehicle } = space;
+	if (layout.siteType !== "street") return false;
+	const obstacle = findNearestObstacle(space, targetId, endPose);
 	const { x } = getVehicleBox(vehicle, startPose);
 	const isAlongside =
 		direction * (x - layout.spot.x) + vehicle.lengthM / 2 > layout.spot.lengthM / 2;
 	return (
-		layout.siteType === "street" &&
 		!isAlongside &&
 		OBSTACLE_TYPES[obstacle.obstacleType].shape === "vehicle" &&
 		getBoxClearanceM(obstacle, getVehicleBox(vehicle, endPose)) < MAX_BUMPER_STOP_GAP_M

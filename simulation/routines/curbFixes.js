@@ -7,7 +7,7 @@ import { createRollCue, createRule, createStop, FULL_LEFT, FULL_RIGHT } from "./
 
 const MAX_RUN_UP_M = 1.5;
 const MAX_FIX_COUNT = 6;
-const MIN_CURB_GAP_M = PASS_LIMITS.minCurbDistanceCm / 100;
+export const MIN_CURB_GAP_M = PASS_LIMITS.minCurbDistanceCm / 100;
 /** Short of the pass limit, because a driver who underestimates the gap would else stay too far out. */
 const MAX_CURB_GAP_M = 0.25;
 /**
