@@ -1,8 +1,9 @@
 import "../fakes/renderApp";
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "../../App";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { pressButton } from "./support/actions";
+import { pressAndFlush, renderCards } from "./support/inCar";
 
 test.each([
 	["openStore", require("../../store/openStore")],
@@ -30,4 +31,14 @@ test.each([
 	pressButton("Zur Startseite");
 	expect(await screen.findByText("ParkMentor")).toBeOnTheScreen();
 	exportSpy.mockRestore();
+});
+
+test("the error boundary reports a render error and leads back to Home", async () => {
+	const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+	const { crashReporter } = await renderCards({}, { maneuverId: "unknown" });
+	consoleError.mockRestore();
+	expect(crashReporter.errors).toEqual([expect.any(RangeError)]);
+
+	await pressAndFlush("Back to Home");
+	await waitFor(() => expect(screen.getByLabelText("My Cues")).toBeOnTheScreen());
 });

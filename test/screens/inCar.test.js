@@ -291,13 +291,3 @@ describe("the speed check", () => {
 		expect(motion.requestPermission).toHaveBeenCalledTimes(1);
 	});
 });
-
-test("the error boundary reports a render error and leads back to Home", async () => {
-	const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
-	const { crashReporter } = await renderCards({}, { maneuverId: "unknown" });
-	consoleError.mockRestore();
-	expect(crashReporter.errors).toEqual([expect.any(RangeError)]);
-
-	await pressAndFlush("Back to Home");
-	await waitFor(() => expect(screen.getByLabelText("My Cues")).toBeOnTheScreen());
-});

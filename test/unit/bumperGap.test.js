@@ -31,7 +31,7 @@ const observeStraight = (layout, { direction, headingRad, gapM }) => {
 const listGapSteps = (scenario) =>
 	createSampleLesson(scenario).plan.steps.filter(({ cue }) => cue.cueType === "gap");
 
-test("the rim of a headlight's spot sinks with the gap, and is equally high on every car in front", () => {
+test("the rim of a headlight's spot is lower at a smaller gapM, and is equally high on every car in front", () => {
 	const layouts = SEEDS.map((seed) => createSampleLesson({ seed }).layout);
 	const listRimHeightsM = (gapM) =>
 		layouts.map(
@@ -60,7 +60,7 @@ test.each([
 	},
 );
 
-test("without an aid, each stop at a bumper in a very tight spot names the light and rings it", () => {
+test("without an aid, each stop at a bumper in a very tight spot names the light and has its featurePoint at that bumper", () => {
 	const scenario = { spotSize: "veryTight", aid: "none" };
 	const { layout } = createSampleLesson(scenario);
 	const { frontX, rearX } = getCarBody(layout.vehicle);
