@@ -39,9 +39,8 @@ export const MirrorInsets = ({
 			))}
 			{gear === "reverse" && (
 				<MirrorTiltSwitch
-					mirrorFrame={
-						simulation.lesson.layout.maneuver.side === "left" ? frames.mirrorL : frames.mirrorR
-					}
+					frames={frames}
+					side={simulation.lesson.layout.maneuver.side}
 					value={isTiltEnabled}
 					onChange={(isCurbMirrorTilted) => dispatch(seatChanged({ isCurbMirrorTilted }))}
 				/>

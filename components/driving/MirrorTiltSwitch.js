@@ -4,17 +4,19 @@ import { DRIVING_PALETTE, OVERLAY_STYLE } from "../../theme/driving";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { Icon } from "../Icon";
 import { GestureButton } from "./GestureButton";
-import { createRectangle, getFrameStyle, getRight } from "./layout/rectangles";
+import { createRectangle, getBottom, getFrameStyle, getRight } from "./layout/rectangles";
 
 /** The touch target reaches into the gap around the mirror, which keeps it off the mirror's center. */
 const OVERHANG = 6;
 const BADGE_SIZE = 26;
 
-export const MirrorTiltSwitch = ({ mirrorFrame, value, onChange }) => {
+/** Lies in the bottom outer corner of the mirror on `side`, away from every reference point. */
+export const MirrorTiltSwitch = ({ frames, side, value, onChange }) => {
 	const { t } = useTranslation();
+	const mirrorFrame = side === "left" ? frames.mirrorL : frames.mirrorR;
 	const frame = createRectangle(
-		getRight(mirrorFrame) + OVERHANG - MIN_TOUCH_SIZE,
-		mirrorFrame.y - OVERHANG,
+		side === "left" ? mirrorFrame.x - OVERHANG : getRight(mirrorFrame) + OVERHANG - MIN_TOUCH_SIZE,
+		getBottom(mirrorFrame) + OVERHANG - MIN_TOUCH_SIZE,
 		MIN_TOUCH_SIZE,
 		MIN_TOUCH_SIZE,
 	);
