@@ -10,26 +10,21 @@ import { getWindowMiddle } from "../../simulation/body/parts";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { sampleSegments } from "../../simulation/kinematics";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
-import { getSampleScreenLayout, LANDSCAPE, PORTRAIT } from "./support/screenLayout";
+import {
+	getSampleRenderView,
+	getSampleScreenLayout,
+	LANDSCAPE,
+	PORTRAIT,
+} from "./support/screenLayout";
 
 const ORIGIN = { x: 0, y: 0, headingRad: 0 };
-
-const getRenderView = (lesson, windowSize, isGuided) => {
-	const { frames, sceneHeight, isLandscape } = getSampleScreenLayout(lesson, windowSize, isGuided);
-	return {
-		width: windowSize.width,
-		height: sceneHeight,
-		focus: frames.main,
-		hasSideInsets: isLandscape,
-	};
-};
 
 /**
  * Aims the head for the first frame after `directView(view)`. Returns a function that projects a
  * car-frame point to `{ x, y, offset }`, which are ±1 at the edges of the uncovered view.
  */
 const aimHead = (lesson, windowSize, state, directView, isGuided = true) => {
-	const renderView = getRenderView(lesson, windowSize, isGuided);
+	const renderView = getSampleRenderView(lesson, windowSize, isGuided);
 	const { focus } = renderView;
 	const driverView = getDriverViewWithTilt(lesson.layout, false);
 	const view = createSceneView();
@@ -139,7 +134,7 @@ test.each([PORTRAIT, LANDSCAPE, { width: 568, height: 320 }])(
 		const lesson = createSampleLesson({ aid: "view360" });
 		const driverView = getDriverViewWithTilt(lesson.layout, false);
 		const turnHead = createHeadTurner(driverView, createHeadAimer(driverView, 0.75), false);
-		const renderView = getRenderView(lesson, windowSize, true);
+		const renderView = getSampleRenderView(lesson, windowSize, true);
 		const view = createSceneView();
 
 		for (const gaze of ["mirrorR", "shoulderR", "windshield"]) {
@@ -174,17 +169,40 @@ test.each([
 	expect(project(cue.featurePoint).offset).toBeLessThan(0.65);
 });
 
-test.each(["left", "right"])(
-	"no landscape inset covers the cabin's mirror with wheelSide %s",
-	(wheelSide) => {
-		const lesson = createSampleLesson({ aid: "view360" }, { wheelSide });
-		const { corners } = getDriverViewWithTilt(lesson.layout, false).mirrors.interior;
-		for (const isGuided of [true, false]) {
-			const project = aimHead(lesson, LANDSCAPE, {}, (view) => view.lookAhead(), isGuided);
-			for (const corner of Object.values(corners)) expect(project(corner).offset).toBeLessThan(1);
-		}
-	},
-);
+describe.each([
+	LANDSCAPE,
+	{ width: 740, height: 360 },
+	{ width: 667, height: 375 },
+	{ width: 568, height: 320 },
+])("no inset covers the cabin's mirror at $width x $height", (windowSize) => {
+	const expectUncoveredMirror = ({ layout }, project) => {
+		const { corners } = getDriverViewWithTilt(layout, false).mirrors.interior;
+		for (const corner of Object.values(corners)) expect(project(corner).offset).toBeLessThan(1);
+	};
+
+	describe.each(["left", "right"])("with wheelSide %s", (wheelSide) => {
+		test.each([true, false])("looking ahead (Guided: %s)", (isGuided) => {
+			const lesson = createSampleLesson({ aid: "view360" }, { wheelSide });
+			const project = aimHead(lesson, windowSize, {}, (view) => view.lookAhead(), isGuided);
+			expectUncoveredMirror(lesson, project);
+		});
+
+		test.each(["parallel-left-three", "parallel-right-three"])(
+			"at the start of %s",
+			(maneuverId) => {
+				const lesson = createSampleLesson({ maneuverId, aid: "view360" }, { wheelSide });
+				const [step] = lesson.plan.steps;
+				const state = { renderPose: step.startPose };
+				const project = aimHead(lesson, windowSize, state, (view) => view.showStep(step));
+
+				expectUncoveredMirror(lesson, project);
+				expect(project(toLocalPoint(step.startPose, step.cue.featurePoint)).offset).toBeLessThan(
+					0.85,
+				);
+			},
+		);
+	});
+});
 
 test.each([
 	["neutral", { gaze: "mirrorR", gear: "reverse" }, true],

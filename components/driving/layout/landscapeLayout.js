@@ -88,9 +88,10 @@ const getGlanceFrame = (freeLeftSlot, topRow) =>
 			)
 		: { ...topRow, width: BUTTON_GROUP_LENGTH };
 
-/** Returns the frame in `topRow` of a status that fits neither the bar nor a column. */
-const getRowStatusFrame = (topRow, glanceButtons, gap) => {
-	const x = glanceButtons?.y === topRow.y ? getRight(glanceButtons) + gap : topRow.x;
+/** Returns the frame in `topRow`, below `interior`, of a status that fits neither the bar nor a column. */
+const getRowStatusFrame = (topRow, interior, glanceButtons, gap) => {
+	const minX = glanceButtons?.y === topRow.y ? getRight(glanceButtons) + gap : topRow.x;
+	const x = Math.max(minX, interior.x + (interior.width - STATUS_WIDTH) / 2);
 	return createRectangle(x, topRow.y, Math.min(STATUS_WIDTH, getRight(topRow) - x), STATUS_HEIGHT);
 };
 
@@ -173,7 +174,7 @@ export const getLandscapeLayout = (options) => {
 	const slotFrames = {
 		...(glanceButtons && { glanceButtons }),
 		...(!barFrames.status && {
-			status: statusSlot || getRowStatusFrame(topRow, glanceButtons, gap),
+			status: statusSlot || getRowStatusFrame(topRow, barFrames.interior, glanceButtons, gap),
 		}),
 	};
 	const mainTop = Math.max(

@@ -20,3 +20,14 @@ export const getSampleScreenLayout = ({ layout, scenario }, windowSize, isGuided
 		captionHeight: 90,
 		isDemo: false,
 	});
+
+/** Returns the seat view's render view in that layout. */
+export const getSampleRenderView = (lesson, windowSize, isGuided) => {
+	const { frames, sceneHeight, isLandscape } = getSampleScreenLayout(lesson, windowSize, isGuided);
+	return {
+		width: windowSize.width,
+		height: sceneHeight,
+		focus: frames.main,
+		hasSideInsets: isLandscape,
+	};
+};
