@@ -2,7 +2,6 @@ import { useMemo, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { getFarShoulderGaze } from "../../simulation/safety/looks";
 import { OVERLAY_STYLE } from "../../theme/driving";
 import { Icon } from "../Icon";
 import { GestureButton } from "./GestureButton";
@@ -40,15 +39,14 @@ export const LookSurface = ({ view, onTap }) => {
 };
 
 /** Looks ahead; from there it returns to the reference point of `step`, or looks back without one. */
-export const LookButton = ({ drivingModel: { simulation, view }, step, frame, onLook }) => {
+export const LookButton = ({ drivingModel: { view }, step, frame, onLook }) => {
 	const { t } = useTranslation();
 	const isLookingAhead = useSyncExternalStore(view.subscribe, view.isLookingAhead);
-	const shoulderGaze = getFarShoulderGaze(simulation.lesson.seat);
 
 	const getAction = () => {
 		if (!isLookingAhead) return { name: "ahead", onPress: view.lookAhead };
 		if (step) return { name: "referencePoint", onPress: () => view.showStep(step) };
-		return { name: "back", onPress: () => view.lookAtGaze(shoulderGaze) };
+		return { name: "back", onPress: () => view.lookAtGaze("rearWindow") };
 	};
 	const { name, onPress } = getAction();
 

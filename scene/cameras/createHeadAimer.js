@@ -4,7 +4,6 @@ import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
 import { toRadians } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { interpolate } from "../../simulation/geometry/scalars";
-import { getFarShoulderGaze } from "../../simulation/safety/looks";
 import { frameCabinMirror } from "./cabinMirrorFraming";
 import { includePitch, includeYaw } from "./focusLimits";
 import { getPitchRad, getYawRad, moveEye } from "./headPose";
@@ -35,7 +34,7 @@ const localPoint = {};
  * mirror is magnified until its glass fills `glassFraction` of the focus.
  */
 export const createHeadAimer = (driverView, glassFraction) => {
-	const rearGaze = getFarShoulderGaze(driverView.seat);
+	const rearGaze = driverView.seat.wheelSide === "left" ? "shoulderR" : "shoulderL";
 	const glassAngles = Object.fromEntries(
 		MIRROR_GAZES.map((gaze) => {
 			const mirror = driverView.mirrors[gaze];

@@ -75,7 +75,7 @@ export const createHeadTurner = (driverView, headAimer, isMotionReduced) => {
 			headAimer.aimAtActor(target, findActor(actors, actorType), renderPose, renderView);
 		} else if (isDragging || !isTargetFree) applyDrag(viewState, renderView);
 		isTargetFree = headTarget === "free";
-		viewState.draggedGaze = isTargetFree ? findDraggedGaze(driverView, target) : null;
+		viewState.draggedGaze = isTargetFree ? findDraggedGaze(driverView, target, renderView) : null;
 		viewState.dragXPt = 0;
 		viewState.dragYPt = 0;
 

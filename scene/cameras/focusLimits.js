@@ -4,7 +4,7 @@ import { getFocalLengthPt } from "./perspectiveCameras";
 const clampAround = (value, center, radius) => clamp(value, center - radius, center + radius);
 
 /** Returns the angle from the center of the focus to an end of a centered span of `lengthPt`. */
-const getHalfAngleRad = (head, renderView, lengthPt) =>
+export const getHalfAngleRad = (head, renderView, lengthPt) =>
 	Math.atan((lengthPt * head.fieldScale) / (2 * getFocalLengthPt(renderView)));
 
 /** Returns the pitch at which `head`, keeping its yaw, has `point` on the middle row of the focus. */

@@ -7,7 +7,6 @@ import { mirrorName } from "../maneuvers";
  * @property {string[]} [gazes] The looks that it takes, in the order in which they are taught.
  * @property {"left" | "right"} [signal]
  * @property {boolean} [isUntimed] A look counts anywhere on the stretch, however long that takes.
- * @property {boolean} [acceptsFarShoulder] The look between the seats includes the rear window.
  */
 
 const ALL_AROUND_GAZES = ["shoulderL", "shoulderR", "rearWindow"];
@@ -29,7 +28,6 @@ export const SAFETY_CHECKS = {
 		observation: "behind",
 		gazes: ["rearWindow"],
 		isUntimed: true,
-		acceptsFarShoulder: true,
 	},
 	exitMirrors: { checkType: "mirror", observation: "moveOff", gazes: ["interior", "mirrorL"] },
 	exitSignal: { checkType: "signal", observation: "moveOff", signal: "left" },

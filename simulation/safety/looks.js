@@ -5,10 +5,6 @@ export const GLANCE_S = 1.3;
 
 export const GLANCE_GAZES = ["shoulderL", "rearWindow", "shoulderR"];
 
-/** Returns the gaze that looks back between the seats. */
-export const getFarShoulderGaze = ({ wheelSide }) =>
-	wheelSide === "left" ? "shoulderR" : "shoulderL";
-
 /** Times `input.gaze` in `state.gaze` and `state.gazeDurationS`, and calls `onCounted(gaze)` once a look. */
 export const createLookTimer = (state, input, onCounted) => {
 	let startTimeS = 0;

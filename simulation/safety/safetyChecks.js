@@ -1,7 +1,6 @@
 import { roundToDigits } from "../geometry/scalars";
 import { listCheckActions, SAFETY_CHECKS } from "./checkRecords";
 import { listDueChecks } from "./dueChecks";
-import { getFarShoulderGaze } from "./looks";
 
 /**
  * @typedef {object} SafetyCheck A signal or a look that a drive called for. An id can recur.
@@ -32,14 +31,13 @@ const getSignalLeadS = (events, signal, dueTimeS) => {
 
 /** Returns the first CheckAction of `dueCheck` that `drive` lacks, or undefined. */
 export const findMissingAction = ({ layout, level, trace, events }, dueCheck) => {
-	const { isUntimed, acceptsFarShoulder } = SAFETY_CHECKS[dueCheck.id];
+	const { isUntimed } = SAFETY_CHECKS[dueCheck.id];
 	const dueTimeS = trace[dueCheck.lastIndex].timeS;
 	const earliestTimeS = isUntimed || level === "guided" ? 0 : dueTimeS - MAX_LOOK_AGE_S;
 	const gazes = listLooks(events)
 		.filter(({ timeS }) => timeS <= dueTimeS)
 		.filter(({ end }) => end.pathIndex >= dueCheck.firstIndex && end.timeS >= earliestTimeS)
 		.map(({ gaze }) => gaze);
-	if (acceptsFarShoulder && gazes.includes(getFarShoulderGaze(layout.seat))) return undefined;
 
 	return listCheckActions(dueCheck.id, layout).find(({ gaze, signal }) =>
 		gaze

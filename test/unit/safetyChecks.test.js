@@ -104,6 +104,15 @@ describe("listSafetyChecks", () => {
 	);
 
 	test.each([
+		["rearWindow", true],
+		["shoulderR", false],
+	])("a %s look while reversing gives lookBack isMade %s", (gaze, isMade) => {
+		const simulation = startAttempt("test");
+		driveSteps(simulation, { swingIn: () => performAction(simulation, { gaze }) });
+		expect(findSafetyCheck(simulation, "lookBack").isMade).toBe(isMade);
+	});
+
+	test.each([
 		["left", 3, { isMade: true, leadS: 3.5 }],
 		["left", 1, { isMade: false, leadS: 1.5 }],
 		["right", 3, { isMade: false, leadS: null }],
