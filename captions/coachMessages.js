@@ -5,7 +5,11 @@ import { describeObservation } from "./stepCaptions";
 const createMessage = (message) => ({ spokenText: message.text, ...message });
 
 const getStepHeading = (t, { stepNumber, stepCount }, subject) =>
-	t("coach.stepHeading", { stepNumber, stepCount, subject });
+	t(stepNumber ? "coach.stepHeading" : "coach.extraStepHeading", {
+		stepNumber,
+		stepCount,
+		subject,
+	});
 
 const getFixedMessage = (t, key, icon, tone) =>
 	createMessage({

@@ -1,6 +1,7 @@
 import { createCheckPrompter } from "../coach/checkPrompter";
 import { createCueCoach } from "../coach/cueCoach";
 import { createGuidedCoach } from "../coach/guidedCoach";
+import { findLessonStepNumber } from "../coach/stepNumbers";
 import { checkDrive } from "../rules/passChecks";
 import { getRuleSet } from "../rules/ruleSets";
 import { createLookTimer } from "../safety/looks";
@@ -37,8 +38,8 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		signal: null,
 		plan: lesson.plan,
 		step: null,
-		stepNumber: 0,
-		stepCount: 0,
+		stepNumber: null,
+		stepCount: lesson.plan.steps.length,
 		contact: null,
 		reachedStep: null,
 		mistake: null,
@@ -147,9 +148,11 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 		draft.gear = state.gear;
 		draft.signal = input.signal;
 		draft.plan = state.plan;
+		if (draft.step !== state.step) {
+			const coachedSteps = state.step ? state.plan.steps.slice(0, state.step.index + 1) : [];
+			draft.stepNumber = findLessonStepNumber(lesson.plan.steps, coachedSteps);
+		}
 		draft.step = state.step;
-		draft.stepCount = state.plan.steps.length;
-		draft.stepNumber = state.step ? state.step.index + 1 : draft.stepCount;
 		publish();
 	};
 

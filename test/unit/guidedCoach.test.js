@@ -230,3 +230,22 @@ test.each(["none", "highCurb", "post"])(
 		}
 	},
 );
+
+test.each([
+	[[0.6], [1, 2, 3, 1, 2, 3, 4, 5, 6]],
+	[
+		[0, 0, 0.4],
+		[1, 2, 3, 4, 5, null],
+	],
+])("with turns late by %j m, the steps keep the lesson's numbers", (errorsM, expectedNumbers) => {
+	const simulation = startAttempt("guided");
+	const stepNumbers = [];
+	simulation.subscribe(() => {
+		const { step, stepNumber } = simulation.getSnapshot();
+		if (step && stepNumber !== stepNumbers.at(-1)) stepNumbers.push(stepNumber);
+	});
+	followCoach(simulation, { getTurnErrorM: (turnIndex) => errorsM[turnIndex] ?? 0 });
+
+	expect(stepNumbers).toEqual(expectedNumbers);
+	expect(simulation.getSnapshot().stepCount).toBe(simulation.lesson.plan.steps.length);
+});
