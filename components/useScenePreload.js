@@ -1,15 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
-import { use, useEffect } from "react";
+import { use, useCallback } from "react";
+import { useIdleTask } from "../hooks/useIdleTask";
 import { SceneHostContext } from "../scene/sceneHostContexts";
-import { runTaskSlice } from "../utils/taskSlices";
 
-function* loadScene(layout, isDriven) {
-	const { preloadSceneGraph } = require("../scene/sceneGraphPool");
+function* loadScene(layout, preloadScene) {
+	if (!layout) return undefined;
+	const { findAcquiredSceneGraph, preloadSceneGraph } = require("../scene/sceneGraphPool");
 	yield;
 	require("../scene/GlSurface");
 	yield;
-	yield* preloadSceneGraph(layout);
-	if (isDriven) require("./driving/AttemptView");
+	if (!findAcquiredSceneGraph(layout)) yield* preloadSceneGraph(layout);
+	if (!preloadScene) return undefined;
+	require("./driving/AttemptView");
+	require("./driving/DemoPlayer");
+	return preloadScene(layout);
 }
 
 /**
@@ -18,22 +21,12 @@ function* loadScene(layout, isDriven) {
  */
 export const useScenePreload = (lesson, { isDriven = true } = {}) => {
 	const { preloadScene } = use(SceneHostContext);
-	const layout = useIsFocused() && lesson?.plan ? lesson.layout : null;
+	const layout = lesson?.plan ? lesson.layout : null;
 
-	useEffect(() => {
-		// Safari has no idle callbacks.
-		if (!layout || !globalThis.requestIdleCallback) return undefined;
-		const task = loadScene(layout, isDriven);
-		let cancelPreload;
-		const runSlice = () => {
-			const { done } = runTaskSlice(task);
-			if (!done) callbackId = requestIdleCallback(runSlice);
-			else if (isDriven) cancelPreload = preloadScene(layout);
-		};
-		let callbackId = requestIdleCallback(runSlice);
-		return () => {
-			cancelIdleCallback(callbackId);
-			cancelPreload?.();
-		};
-	}, [layout, isDriven, preloadScene]);
+	useIdleTask(
+		useCallback(
+			() => loadScene(layout, isDriven ? preloadScene : null),
+			[layout, isDriven, preloadScene],
+		),
+	);
 };

@@ -61,11 +61,14 @@ const OPTIONS_BY_SCREEN_NAME = {
 // iOS 26 starts the back swipe anywhere on a screen by default, which takes the drags of a slider.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+// These screens lead to no lesson, but to long stays and the camera, so they release the GL context.
+const SCREENS_WITHOUT_SCENE_HOST = ["InCarSetup", "MyCues"];
+
 const renderLayout = ({ state, children }) => {
 	const { key, name } = state.routes[state.index];
 	return (
 		<TapGuardRoot contentKey={key}>
-			<SceneHost isEnabled={name !== "Home"}>{children}</SceneHost>
+			<SceneHost isEnabled={!SCREENS_WITHOUT_SCENE_HOST.includes(name)}>{children}</SceneHost>
 		</TapGuardRoot>
 	);
 };

@@ -7,7 +7,7 @@ import { SceneCanvas } from "./SceneCanvas";
  * Draws the cue of `step` twice: as seen from `actualPose` in the rectangle `viewports.actual`, and
  * from the step's trigger pose in `viewports.expected`.
  */
-export const SeatComparison = ({ layout, step, actualPose, viewports, onError, style }) => {
+export const SeatComparison = ({ layout, step, actualPose, viewports, ...canvasProps }) => {
 	const backgroundColor = usePalette().panelBackground;
 
 	const createSceneRenderer = useCallback(
@@ -32,11 +32,6 @@ export const SeatComparison = ({ layout, step, actualPose, viewports, onError, s
 	);
 
 	return (
-		<SceneCanvas
-			createSceneRenderer={createSceneRenderer}
-			drawFrame={drawFrame}
-			onError={onError}
-			style={style}
-		/>
+		<SceneCanvas createSceneRenderer={createSceneRenderer} drawFrame={drawFrame} {...canvasProps} />
 	);
 };

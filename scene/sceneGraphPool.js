@@ -6,6 +6,7 @@ import { createSceneGraph } from "./createSceneGraph";
  * still be building it. A rotation, a restart, the review and a retry each draw the same site again.
  */
 let idleEntry = null;
+const acquiredSceneGraphs = new Set();
 
 /** What a seed varies, and what only the planner and the examiner read. */
 const IGNORED_FIELD_NAMES = [
@@ -48,11 +49,20 @@ export const acquireSceneGraph = (layout) => {
 	runTask(preloadSceneGraph(layout));
 	const poolEntry = idleEntry;
 	idleEntry = null;
-	return { ...poolEntry.sceneGraph, layout, poolEntry };
+	const sceneGraph = { ...poolEntry.sceneGraph, layout, poolEntry };
+	acquiredSceneGraphs.add(sceneGraph);
+	return sceneGraph;
+};
+
+/** Returns the graph of the site of `layout` that a screen draws now, and releases when it closes. */
+export const findAcquiredSceneGraph = (layout) => {
+	const siteKey = getKey(layout);
+	return [...acquiredSceneGraphs].find(({ poolEntry }) => poolEntry.siteKey === siteKey);
 };
 
 /** Deletes the GL objects of `sceneGraph`, and keeps its meshes for `acquireSceneGraph`. */
 export const releaseSceneGraph = (sceneGraph) => {
+	acquiredSceneGraphs.delete(sceneGraph);
 	sceneGraph.dispose();
 	idleEntry = sceneGraph.poolEntry;
 };

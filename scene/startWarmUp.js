@@ -1,6 +1,7 @@
 import { DRIVING_PALETTE } from "../theme/driving";
 import { isAppActive } from "../utils/appState";
 import { createRenderPipeline } from "./passes/createRenderPipeline";
+import { findAcquiredSceneGraph } from "./sceneGraphPool";
 
 /** The time between two steps, in which the driver links a program and the app handles touches. */
 const STEP_INTERVAL_MS = 16;
@@ -8,9 +9,10 @@ const STEP_INTERVAL_MS = 16;
 const UNREQUESTED_DELAY_MS = 1500;
 
 const cacheProgramsOfLayout = ({ renderer, programCache }, layout) => {
-	const { sceneGraph, dispose } = createRenderPipeline(renderer, layout);
-	programCache.setScene(sceneGraph.scene);
-	dispose();
+	const acquiredSceneGraph = findAcquiredSceneGraph(layout);
+	const pipeline = acquiredSceneGraph ? null : createRenderPipeline(renderer, layout);
+	programCache.setScene((acquiredSceneGraph ?? pipeline.sceneGraph).scene);
+	pipeline?.dispose();
 };
 
 /**

@@ -7,6 +7,8 @@ import { AppText } from "../components/AppText";
 import { ContentColumn } from "../components/ContentColumn";
 import { DisclaimerContent } from "../components/DisclaimerContent";
 import { BrandHeader } from "../components/home/BrandHeader";
+import { useNextScenario } from "../components/home/useNextScenario";
+import { LessonPreload } from "../components/LessonPreload";
 import { Panel } from "../components/Panel";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { profileChanged } from "../store/profileSlice";
@@ -17,6 +19,7 @@ export const DisclaimerScreen = () => {
 	const dispatch = useDispatch();
 	const insets = useSafeAreaInsets();
 	const { isLandscapePhone, isShort } = useWindowClass();
+	const firstScenario = useNextScenario();
 
 	return (
 		<View style={[styles.fill, { paddingTop: insets.top }]}>
@@ -37,6 +40,7 @@ export const DisclaimerScreen = () => {
 					</Panel>
 				</ContentColumn>
 			</ScrollView>
+			<LessonPreload scenario={firstScenario} />
 		</View>
 	);
 };

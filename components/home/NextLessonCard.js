@@ -2,16 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useLessonNames } from "../../hooks/useLessonNames";
-import { DEFAULT_SCENARIO, LEVELS } from "../../simulation/scenario";
+import { LEVELS } from "../../simulation/scenario";
 import {
-	selectFirstManeuverId,
 	selectLastLesson,
 	selectLevelProgress,
 	selectRoadTestProgress,
 } from "../../store/selectors";
 import { suggestDrill } from "../../utils/suggestion";
+import { LessonPreload } from "../LessonPreload";
 import { LessonCard } from "./LessonCard";
 import { SuggestionRow } from "./SuggestionRow";
+import { useNextScenario } from "./useNextScenario";
 
 /**
  * Continues the last Demo or drive, at the next level while that is unlocked and untried. Starts the
@@ -22,21 +23,13 @@ export const NextLessonCard = () => {
 	const navigation = useNavigation();
 	const { getVariantName, getLessonSummary, getSpotName } = useLessonNames();
 	const lastLesson = useSelector(selectLastLesson);
-	const firstManeuverId = useSelector(selectFirstManeuverId);
+	const scenario = useNextScenario();
 	const suggestion = suggestDrill(
 		lastLesson,
 		useSelector(selectLevelProgress),
 		useSelector(selectRoadTestProgress),
 	);
-	const {
-		scenario,
-		level: lastLevel,
-		isDemo,
-	} = lastLesson ?? {
-		scenario: { ...DEFAULT_SCENARIO, maneuverId: firstManeuverId },
-		level: LEVELS[0],
-		isDemo: true,
-	};
+	const { level: lastLevel, isDemo } = lastLesson ?? { level: LEVELS[0], isDemo: true };
 	const hasNewLevel =
 		!isDemo && !scenario.customSpot && suggestion.reason.reasonType === "newLevel";
 	const isNextLevel = LEVELS[LEVELS.indexOf(lastLevel) + 1] === suggestion?.level;
@@ -47,13 +40,16 @@ export const NextLessonCard = () => {
 		: getLessonSummary(scenario, level);
 
 	return (
-		<LessonCard
-			label={t(lastLesson ? "home.continue" : "home.start")}
-			title={getVariantName(scenario.maneuverId)}
-			description={lastLesson ? summary : t("home.startDescription")}
-			onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
-		>
-			{suggestion && <SuggestionRow suggestion={suggestion} lastScenario={scenario} />}
-		</LessonCard>
+		<>
+			<LessonCard
+				label={t(lastLesson ? "home.continue" : "home.start")}
+				title={getVariantName(scenario.maneuverId)}
+				description={lastLesson ? summary : t("home.startDescription")}
+				onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
+			>
+				{suggestion && <SuggestionRow suggestion={suggestion} lastScenario={scenario} />}
+			</LessonCard>
+			<LessonPreload scenario={scenario} />
+		</>
 	);
 };

@@ -1,5 +1,6 @@
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { findBlamedTiming } from "../../simulation/scoring/turnTimings";
+import { AttemptPreload } from "./AttemptPreload";
 import { CoachingCard } from "./CoachingCard";
 import { MetricTiles } from "./MetricTiles";
 import { ReplayPanel } from "./ReplayPanel";
@@ -39,6 +40,7 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 				<SafetyChecks attempt={attempt} onShowMoment={showMoment} />
 			</ReviewColumns>
 			{isWide && seatViews}
+			{!seatViews && <AttemptPreload attempt={attempt} />}
 		</>
 	);
 };

@@ -10,6 +10,7 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Panel } from "../Panel";
 import { Section } from "../Section";
+import { AttemptPreload } from "./AttemptPreload";
 import { toPose } from "./replayGeometry";
 
 const VIEWPORT_GAP = 8;
@@ -27,11 +28,12 @@ const getViewports = ({ width, height }) => {
 };
 
 /** What the learner saw at the turn of `timing`, beside what they should have seen. */
-export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing }) => {
+export const SeatComparisonPanel = ({ attempt, timing }) => {
+	const { layout, plan, path } = attempt;
 	const { t } = useTranslation();
 	const { isLandscapePhone } = useWindowClass();
 	const [viewports, setViewports] = useState(null);
-	const [hasSceneFailed, setHasSceneFailed] = useState(false);
+	const [sceneStatus, setSceneStatus] = useState("loading");
 	const step = useMemo(
 		() => moveStepEnd(plan.steps[timing.stepIndex], timing.cuePose),
 		[plan, timing],
@@ -45,7 +47,8 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 	};
 
 	// A version 1 attempt has no cuePose, and its mirrors were aimed differently.
-	if (hasSceneFailed || (!timing.cuePose && MIRROR_GAZES.includes(step.gaze))) return null;
+	if (sceneStatus === "failed" || (!timing.cuePose && MIRROR_GAZES.includes(step.gaze)))
+		return null;
 
 	return (
 		<Section title={t("review.seat.title", { stepNumber: step.index + 1 })}>
@@ -67,7 +70,8 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 							step={step}
 							actualPose={actualPose}
 							viewports={viewports}
-							onError={() => setHasSceneFailed(true)}
+							onReady={() => setSceneStatus("ready")}
+							onError={() => setSceneStatus("failed")}
 							style={StyleSheet.absoluteFill}
 						/>
 					)}
@@ -83,6 +87,7 @@ export const SeatComparisonPanel = ({ attempt: { layout, plan, path }, timing })
 					))}
 				</View>
 			</Panel>
+			{sceneStatus === "ready" && <AttemptPreload attempt={attempt} />}
 		</Section>
 	);
 };

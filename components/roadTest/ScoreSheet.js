@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { getScoreSheet } from "../../simulation/roadTests/scoreSheet";
 import { AppText } from "../AppText";
 import { Notice } from "../Notice";
+import { AttemptPreload } from "../review/AttemptPreload";
 import { ReplayPanel } from "../review/ReplayPanel";
 import { ReviewColumns } from "../review/ReviewColumns";
 import { useReplay } from "../review/useReplay";
@@ -37,6 +38,7 @@ export const ScoreSheet = ({ attempt, onSeek }) => {
 			<CriteriaList checks={attempt.checks} assessedChecks={assessedChecks} />
 			<AppText variant="secondary">{t(`roadTest.note.${attempt.scenario.roadTestId}`)}</AppText>
 			<AppText variant="secondary">{t("roadTest.disclaimer")}</AppText>
+			<AttemptPreload attempt={attempt} />
 		</ReviewColumns>
 	);
 };

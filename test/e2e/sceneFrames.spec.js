@@ -37,6 +37,18 @@ const expectNewFrame = async (page, performAction) => {
 	await expect.poll(getFrameCount).toBeGreaterThan(initialCount);
 };
 
+/** The warm-up links a program every few frames, so a count that has stopped rising is final. */
+const waitForPreloadedPrograms = async (page) => {
+	let previousCount = 0;
+	const isCountFinal = async () => {
+		const { programLinkCount } = await getGlProbe(page);
+		const isFinal = programLinkCount > 0 && programLinkCount === previousCount;
+		previousCount = programLinkCount;
+		return isFinal;
+	};
+	await expect.poll(isCountFinal, { intervals: [2000] }).toBe(true);
+};
+
 /** Uses every pass, and checks that no frame exceeds `maxDrawCallCount` or links a program. */
 const expectFrameBudget = async (page, maxDrawCallCount) => {
 	const initialProbe = await getGlProbe(page);
@@ -73,7 +85,7 @@ test("the heaviest scenario draws at most 57 calls a frame, and nothing while hi
 	await expectNewFrame(page, () => setVisibility(page, "visible"));
 });
 
-test("the scene survives a lost context and a rotation, and releases its context on Home", async ({
+test("the scene survives a lost context and a rotation, and releases its context for In-car mode", async ({
 	page,
 }) => {
 	const expectNewContext = async (performAction) => {
@@ -95,6 +107,7 @@ test("the scene survives a lost context and a rotation, and releases its context
 	await expectNewContext(() => page.setViewportSize({ width: 320, height: 568 }));
 
 	await getButton(page, "Finish").tap();
+	await getButton(page, "In-car").tap();
 	await expect.poll(async () => (await getGlProbe(page)).liveResourceCounts).toEqual([]);
 });
 
@@ -139,6 +152,41 @@ test.describe(() => {
 			programLinkCount,
 			liveResourceCounts: [expect.any(Number)],
 		});
+	});
+
+	/** Checks that the screen preloads without a frame, so that `buttonName` links no program. */
+	const expectPreloadedLesson = async (page, buttonName, readyButtonName) => {
+		const { frames } = await getGlProbe(page);
+		await waitForPreloadedPrograms(page);
+		const { programLinkCount, frames: preloadFrames } = await getGlProbe(page);
+		expect(preloadFrames).toHaveLength(frames.length);
+
+		await getButton(page, buttonName).tap();
+		await getButton(page, readyButtonName).waitFor();
+		await expectVisibleScene(page);
+		expect(await getGlProbe(page)).toMatchObject({ programLinkCount });
+	};
+
+	test("the first Demo is preloaded from the disclaimer on", async ({ page }) => {
+		await openApp(page);
+		await expect.poll(async () => (await getGlProbe(page)).programLinkCount).toBeGreaterThan(0);
+		await getButton(page, "Accept").tap();
+		await expectPreloadedLesson(page, /^Start/, "Take the Wheel");
+	});
+
+	test("Home preloads the lesson of Continue", async ({ page }) => {
+		const lastLesson = { scenario: { ...DEFAULT_SCENARIO, night: true }, level: "cues" };
+		await openApp(page, { seed: "unlocked", profile: { lastLesson } });
+		await getButton(page, /^Continue/).waitFor();
+		await expectPreloadedLesson(page, /^Continue/, "Finish");
+	});
+
+	test("a review from the history preloads its lesson after its seat views", async ({ page }) => {
+		const params = { attemptId: "seed-3" };
+		await openApp(page, { seed: "history", count: 4, screen: "Review", params });
+		await expect.poll(async () => (await getGlProbe(page)).liveResourceCounts).toHaveLength(2);
+		expect((await getGlProbe(page)).frames[0].contextIndex).toBe(0);
+		await expectPreloadedLesson(page, "Fix this park", "Finish");
 	});
 });
 

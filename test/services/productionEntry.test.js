@@ -12,7 +12,7 @@ jest.mock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("three", () => {
-	throw new Error("three must not load before a 3D screen opens");
+	throw new Error("three must not load outside a 3D screen or an idle callback");
 });
 jest.mock("../../assets/data/carModels.json", () => {
 	throw new Error("carModels.json must not load before My Car opens");
