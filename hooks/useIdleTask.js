@@ -3,8 +3,8 @@ import { runTaskSlice } from "../utils/taskSlices";
 import { useIsScreenActive } from "./useIsScreenActive";
 
 /**
- * Runs the task from the memoized `createTask()` in idle periods, each time the screen becomes active.
- * A function that the task returns is called when the screen is no longer active or the task changes.
+ * Runs the task from the memoized `createTask(signal)` in idle periods, each time the screen becomes
+ * active. `signal` aborts when the screen is no longer active or `createTask` changes.
  */
 export const useIdleTask = (createTask) => {
 	const isActive = useIsScreenActive();
@@ -12,17 +12,15 @@ export const useIdleTask = (createTask) => {
 	useEffect(() => {
 		// Safari has no idle callbacks.
 		if (!isActive || !globalThis.requestIdleCallback) return undefined;
-		const task = createTask();
-		let cleanUp;
+		const controller = new AbortController();
+		const task = createTask(controller.signal);
 		const runSlice = () => {
-			const { done, value } = runTaskSlice(task);
-			if (done) cleanUp = value;
-			else callbackId = requestIdleCallback(runSlice);
+			if (!runTaskSlice(task).done) callbackId = requestIdleCallback(runSlice);
 		};
 		let callbackId = requestIdleCallback(runSlice);
 		return () => {
 			cancelIdleCallback(callbackId);
-			cleanUp?.();
+			controller.abort();
 		};
 	}, [createTask, isActive]);
 };

@@ -8,8 +8,8 @@ import { ContentColumn } from "../components/ContentColumn";
 import { DisclaimerContent } from "../components/DisclaimerContent";
 import { BrandHeader } from "../components/home/BrandHeader";
 import { useNextScenario } from "../components/home/useNextScenario";
-import { LessonPreload } from "../components/LessonPreload";
 import { Panel } from "../components/Panel";
+import { useLessonPreload } from "../components/preload/useLessonPreload";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { profileChanged } from "../store/profileSlice";
 import { GUTTER } from "../theme/metrics";
@@ -19,7 +19,7 @@ export const DisclaimerScreen = () => {
 	const dispatch = useDispatch();
 	const insets = useSafeAreaInsets();
 	const { isLandscapePhone, isShort } = useWindowClass();
-	const firstScenario = useNextScenario();
+	useLessonPreload({ scenario: useNextScenario(), isDemo: true });
 
 	return (
 		<View style={[styles.fill, { paddingTop: insets.top }]}>
@@ -40,7 +40,6 @@ export const DisclaimerScreen = () => {
 					</Panel>
 				</ContentColumn>
 			</ScrollView>
-			<LessonPreload scenario={firstScenario} />
 		</View>
 	);
 };

@@ -12,7 +12,7 @@ import { RowGroup } from "../components/RowGroup";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { RadioSection } from "../components/setup/RadioSection";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
-import { useScenePreload } from "../components/useScenePreload";
+import { useScenePreload } from "../components/preload/useScenePreload";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";

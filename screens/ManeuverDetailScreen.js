@@ -10,12 +10,13 @@ import { LevelPicker } from "../components/setup/LevelPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
 import { VariantPicker } from "../components/setup/VariantPicker";
-import { useScenePreload } from "../components/useScenePreload";
+import { useScenePreload } from "../components/preload/useScenePreload";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { getManeuver } from "../simulation/maneuvers";
+import { findSmallestWitness } from "../simulation/routines/witness";
 import { scenarioChosen } from "../store/profileSlice";
 import {
 	selectDefaultSide,
@@ -40,7 +41,9 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 	const unlockedLevels = useSelector((state) => selectUnlockedLevels(state, maneuverId));
 	const scenario = useBasicScenario({ maneuverId, spotSize });
 	const lesson = useDeferredLesson(scenario);
-	useScenePreload(lesson);
+	const { hasGapDrill } = getManeuver(maneuverId);
+	// The gap drill starts with the search for the smallest gap, which is cached.
+	useScenePreload(lesson, { createNextTask: hasGapDrill ? findSmallestWitness : null });
 
 	const level = unlockedLevels.includes(chosenLevel) ? chosenLevel : unlockedLevels.at(-1);
 	const isFooterOneRow = isWide || isLandscapePhone;
@@ -94,7 +97,7 @@ export const ManeuverDetailScreen = ({ navigation, route }) => {
 					description={t("routine.entryDescription")}
 					onPress={() => navigation.navigate("MyRoutine", { maneuverId, spotSize })}
 				/>
-				{getManeuver(maneuverId).hasGapDrill && (
+				{hasGapDrill && (
 					<LinkRow
 						icon="resize-outline"
 						title={t("gapDrill.title")}

@@ -11,7 +11,7 @@ import { TestCenterRow } from "../components/roadTest/TestCenterRow";
 import { RowGroup } from "../components/RowGroup";
 import { AidRow } from "../components/setup/AidRow";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
-import { useScenePreload } from "../components/useScenePreload";
+import { useLessonPreload } from "../components/preload/useLessonPreload";
 import { useBasicScenario } from "../hooks/useBasicScenario";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
@@ -40,7 +40,7 @@ export const RoadTestScreen = ({ navigation, route }) => {
 		[basicScenario, roadTestId, testCenter],
 	);
 	const lesson = useDeferredLesson(scenario);
-	useScenePreload(lesson);
+	useLessonPreload({ scenario: lesson?.plan ? lesson.scenario : null, level: "test" });
 	const isFooterOneRow = isWide || isLandscapePhone;
 
 	const renderButton = (label, routeName, level) => (

@@ -9,7 +9,7 @@ import { MySpotPicker } from "../components/setup/MySpotPicker";
 import { PreviewLayout } from "../components/setup/PreviewLayout";
 import { SpotFitNotice } from "../components/setup/SpotFitNotice";
 import { SpotSizePicker } from "../components/setup/SpotSizePicker";
-import { useScenePreload } from "../components/useScenePreload";
+import { useLessonPreload } from "../components/preload/useLessonPreload";
 import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useLessonNames } from "../hooks/useLessonNames";
 import { useSpotAssessment } from "../hooks/useSpotAssessment";
@@ -34,7 +34,7 @@ export const ScenarioSetupScreen = ({ navigation, route }) => {
 	const { assessment, isPending } = useSpotAssessment(scenario);
 	// The assessment leaves its search in a cache, without which planning a small spot would block.
 	const lesson = useDeferredLesson(isPending ? null : scenario);
-	useScenePreload(lesson);
+	useLessonPreload({ scenario: lesson?.plan ? lesson.scenario : null, level });
 
 	const isImpossible = lesson?.plan === null;
 

@@ -9,7 +9,7 @@ import {
 	selectRoadTestProgress,
 } from "../../store/selectors";
 import { suggestDrill } from "../../utils/suggestion";
-import { LessonPreload } from "../LessonPreload";
+import { useLessonPreload } from "../preload/useLessonPreload";
 import { LessonCard } from "./LessonCard";
 import { SuggestionRow } from "./SuggestionRow";
 import { useNextScenario } from "./useNextScenario";
@@ -34,22 +34,20 @@ export const NextLessonCard = () => {
 		!isDemo && !scenario.customSpot && suggestion.reason.reasonType === "newLevel";
 	const isNextLevel = LEVELS[LEVELS.indexOf(lastLevel) + 1] === suggestion?.level;
 	const level = hasNewLevel && isNextLevel ? suggestion.level : lastLevel;
+	useLessonPreload({ scenario, level, isDemo });
 
 	const summary = isDemo
 		? `${t("names.demo")} · ${getSpotName(scenario)}`
 		: getLessonSummary(scenario, level);
 
 	return (
-		<>
-			<LessonCard
-				label={t(lastLesson ? "home.continue" : "home.start")}
-				title={getVariantName(scenario.maneuverId)}
-				description={lastLesson ? summary : t("home.startDescription")}
-				onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
-			>
-				{suggestion && <SuggestionRow suggestion={suggestion} lastScenario={scenario} />}
-			</LessonCard>
-			<LessonPreload scenario={scenario} />
-		</>
+		<LessonCard
+			label={t(lastLesson ? "home.continue" : "home.start")}
+			title={getVariantName(scenario.maneuverId)}
+			description={lastLesson ? summary : t("home.startDescription")}
+			onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
+		>
+			{suggestion && <SuggestionRow suggestion={suggestion} lastScenario={scenario} />}
+		</LessonCard>
 	);
 };

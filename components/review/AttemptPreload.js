@@ -1,9 +1,9 @@
-import { LessonPreload } from "../LessonPreload";
+import { getUnlockedLevel } from "../../store/attemptRanking";
+import { useLessonPreload } from "../preload/useLessonPreload";
 
-/** Preloads the practice that `attempt` offers, with that attempt's car and seat, or else its Retry. */
-export const AttemptPreload = ({ attempt }) => (
-	<LessonPreload
-		scenario={attempt.scenario}
-		practice={attempt.resumePoint || attempt.fixPose ? attempt : null}
-	/>
-);
+/** Preloads the drive that follows `attempt`: the next level, or Retry. A practice shares its site. */
+export const AttemptPreload = ({ attempt }) => {
+	const { scenario, level } = attempt;
+	useLessonPreload({ scenario, level: getUnlockedLevel(attempt) ?? level });
+	return null;
+};

@@ -1,6 +1,8 @@
 import { createRange } from "../geometry/scalars";
 import { TIME_STEP_S } from "../physics/timeStep";
 import { planManeuver } from "../planner";
+import { createCache } from "../routines/cache";
+import { runTask } from "../search";
 import { getSituation } from "../situations";
 import { createAisleWalker } from "./aisleWalker";
 import { createCyclist } from "./cyclist";
@@ -13,6 +15,8 @@ const NO_TRAFFIC = { schedule: [], delayS: 0 };
 const DELAYS_S = createRange(0, 8, 0.5);
 /** A meeting of this length survives the difference between the dry run and a real drive. */
 const MIN_MEETING_DURATION_S = 0.1;
+
+const timingCache = createCache(8);
 
 const isMetWithoutStop = (layout, plan, timing) => {
 	const traffic = createScheduledTraffic(layout, plan.startPose, timing);
@@ -38,16 +42,26 @@ const listSchedules = ({ siteType, maneuver, ceilingHeightM }) => {
 	return [...(isCrossed ? listOrders(createPedestrian) : []), ...listOrders(createAisleWalker)];
 };
 
-/** Returns the first timing at which someone is in the way of a driver who never stops. */
-const findTiming = (layout) => {
-	if (!getSituation(layout.scenario).hasTraffic) return NO_TRAFFIC;
+function* searchTimings(layout) {
 	const plan = planManeuver(layout);
 	const timings = DELAYS_S.flatMap((delayS) =>
 		listSchedules(layout).map((schedule) => ({ schedule, delayS })),
 	);
-	return timings.find((timing) => plan && isMetWithoutStop(layout, plan, timing)) ?? timings[0];
-};
+	for (const timing of plan ? timings : []) {
+		if (isMetWithoutStop(layout, plan, timing)) return timing;
+		yield;
+	}
+	return timings[0];
+}
+
+/** A task that returns the first timing at which someone is in the way of a driver who never stops. */
+export function* findTrafficTiming(layout) {
+	if (!getSituation(layout.scenario).hasTraffic) return NO_TRAFFIC;
+	const key = JSON.stringify(layout);
+	const timing = timingCache.has(key) ? null : yield* searchTimings(layout);
+	return timingCache.get(key, () => timing);
+}
 
 /** Returns the road users of `layout`, timed for its plan. See createScheduledTraffic. */
 export const createTraffic = (layout, startPose) =>
-	createScheduledTraffic(layout, startPose, findTiming(layout));
+	createScheduledTraffic(layout, startPose, runTask(findTrafficTiming(layout)));

@@ -2,7 +2,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { AppState, Dimensions, PixelRatio, StyleSheet, View } from "react-native";
 import { listSceneSizes } from "../../components/driving/layout/listSceneSizes";
 import { SceneHost } from "../../components/sceneHost/SceneHost";
-import { useScenePreload } from "../../components/useScenePreload";
+import { useScenePreload } from "../../components/preload/useScenePreload";
 import { ServicesContext } from "../../context/ServicesContext";
 import { createSceneGraph } from "../../scene/createSceneGraph";
 import { createSceneView } from "../../scene/createSceneView";
@@ -21,6 +21,7 @@ jest.mock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("../../components/driving/AttemptView", () => ({}));
+jest.mock("../../components/driving/DemoPlayer", () => ({}));
 jest.mock("../../scene/createSceneGraph", () => ({
 	createSceneGraph: jest.fn(jest.requireActual("../../scene/createSceneGraph").createSceneGraph),
 }));

@@ -61,6 +61,19 @@ describe("the seed", () => {
 		expect([resolveSeed(), resolveSeed()]).toEqual(expectedSeeds);
 	});
 
+	test("of a preload serves the next varied street, and no later one", () => {
+		const requests = [
+			{ level: "cues", isPreload: true },
+			{ level: "test", isPreload: true },
+			{ level: "guided" },
+			{ level: "test" },
+			{ level: "test" },
+		];
+
+		const seeds = requests.map((request) => resolveScenario({}, request).seed);
+		expect(seeds).toEqual([1, 1, undefined, 1, 2]);
+	});
+
 	test("is stored with the attempt and never in the profile", async () => {
 		const scenario = { ...DEFAULT_SCENARIO, seed: STORED_SEED };
 		app.dispatch(scenarioChosen(scenario));

@@ -2,6 +2,7 @@ import { DEFAULT_CAR } from "../../catalog/cars";
 import { createSceneGraph } from "../../scene/createSceneGraph";
 import {
 	acquireSceneGraph,
+	findAcquiredSceneGraph,
 	preloadSceneGraph,
 	releaseSceneGraph,
 } from "../../scene/sceneGraphPool";
@@ -100,6 +101,15 @@ test("an abandoned preload of another street leaves nothing in the meshes", () =
 	const expectedBytes = getWorldBytes(acquireAndRelease(layout));
 	preloadSceneGraph(createLayout({ seed: 6 })).next();
 	expect(getWorldBytes(acquireAndRelease(layout)).equals(expectedBytes)).toBe(true);
+});
+
+test("findAcquiredSceneGraph finds the graph of a site, on any street, until its release", () => {
+	const sceneGraph = acquireSceneGraph(createLayout());
+	expect(findAcquiredSceneGraph(createLayout({ seed: 5 }))?.scene.id).toBe(sceneGraph.scene.id);
+	expect(findAcquiredSceneGraph(createLayout({ rain: true }))).toBeUndefined();
+
+	releaseSceneGraph(sceneGraph);
+	expect(findAcquiredSceneGraph(createLayout())).toBeUndefined();
 });
 
 test("a scene graph in use is not handed out again", () => {

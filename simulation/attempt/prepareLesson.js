@@ -1,0 +1,17 @@
+import { buildScenarioLayout } from "../layout";
+import { createLesson } from "../lesson";
+import { findWitness, isMeasured } from "../routines/witness";
+import { findTrafficTiming } from "../traffic";
+
+/**
+ * A task that returns the result of createLesson, and leaves in their caches the searches that an
+ * attempt at that lesson starts with: a measured spot's witness, the plan and the traffic's timing.
+ */
+export function* prepareLesson({ scenario, car, seat }) {
+	const site = buildScenarioLayout(scenario, car, seat);
+	if (isMeasured(site)) yield* findWitness(site);
+	const lesson = createLesson(scenario, car, seat);
+	yield;
+	yield* findTrafficTiming(lesson.layout);
+	return lesson;
+}
