@@ -1,7 +1,7 @@
 import { createBrakeFault, findControlFaults } from "./controlFaults";
 import { measureLegFaults } from "./faults";
 import { matchDrive } from "./matchDrive";
-import { hasControls, splitIntoRuns } from "./runs";
+import { getLengthM, hasControls, splitIntoRuns } from "./runs";
 import { createStepTimer } from "./stepTimer";
 
 /**
@@ -13,6 +13,9 @@ import { createStepTimer } from "./stepTimer";
  *   in this one, with a turn still to come.
  */
 
+/** A learner who drives this far after the coach's brake, with the same controls, has overridden it. */
+const MIN_OVERRIDE_M = 0.1;
+
 /** The steps stop applying at a collision, and where the coach replaces them after a mistake. */
 const findLastIndex = (trace, events) => {
 	const brakeIndex = events.find(({ eventType }) => eventType === "coachBraked")?.pathIndex;
@@ -21,6 +24,14 @@ const findLastIndex = (trace, events) => {
 			isCollision || (eventType === "replanned" && pathIndex >= brakeIndex),
 	);
 	return lastEvent?.pathIndex ?? trace.length - 1;
+};
+
+const isBrakeOverridden = (trace, { pathIndex }) => {
+	const [{ distanceM, steerRad }, ...samples] = trace.slice(pathIndex);
+	const changeIndex = samples.findIndex(
+		(sample) => sample.distanceM * distanceM <= 0 || sample.steerRad !== steerRad,
+	);
+	return getLengthM(changeIndex < 0 ? samples : samples.slice(0, changeIndex)) > MIN_OVERRIDE_M;
 };
 
 const findUnfinishedStep = (steps, { setupRuns, legs, laterRuns }) => {
@@ -43,13 +54,18 @@ export const analyzeDrive = ({ layout, plan }, { trace, events }, steps) => {
 	const legFaults = measureLegFaults(context, match);
 	// After a new plan the coach chose the controls, so only its brake shows a mistake.
 	const replanIndex = filterEvents("replanned")[0]?.pathIndex ?? Infinity;
+	// A heeded brake costs a few centimeters, so it does not explain what follows an overridden one.
+	const brakeEvents = filterEvents("coachBraked");
+	const overrideIndex =
+		brakeEvents.find((event) => isBrakeOverridden(trace, event))?.pathIndex ?? 0;
+	const controlFaults = findControlFaults(context, steps, match).filter(
+		({ endIndex }) => endIndex >= overrideIndex,
+	);
 	const faults = [
-		...[...legFaults, ...findControlFaults(context, steps, match)].filter(
-			({ startIndex }) => startIndex < replanIndex,
-		),
-		...filterEvents("coachBraked").map((event) =>
-			createBrakeFault(context, steps, legFaults, event),
-		),
+		...[...legFaults, ...controlFaults].filter(({ startIndex }) => startIndex < replanIndex),
+		...brakeEvents
+			.filter(({ pathIndex }) => pathIndex >= overrideIndex)
+			.map((event) => createBrakeFault(context, steps, legFaults, event)),
 	];
 
 	return {

@@ -235,7 +235,7 @@ test.each([
 	[[0.6], [1, 2, 3, 1, 2, 3, 4, 5, 6]],
 	[
 		[0, 0, 0.4],
-		[1, 2, 3, 4, 5, null],
+		[1, 2, 3, 4, 5, null, 6],
 	],
 ])("with turns late by %j m, the steps keep the lesson's numbers", (errorsM, expectedNumbers) => {
 	const simulation = startAttempt("guided");
@@ -248,4 +248,23 @@ test.each([
 
 	expect(stepNumbers).toEqual(expectedNumbers);
 	expect(simulation.getSnapshot().stepCount).toBe(simulation.lesson.plan.steps.length);
+});
+
+test.each([
+	["pullAlongside", 0],
+	["swingIn", MAX_WHEEL_RAD],
+])("the review blames an overridden brake, not the heeded one at %s", (textKey, wheelRad) => {
+	const simulation = startAttempt("guided");
+	followCoachUntil(simulation, (step) => step.textKey === textKey);
+	simulation.input.wheelRad = wheelRad;
+	holdThrottleFor(simulation, "reverse", 3);
+	followCoachUntil(simulation, (step) => step.textKey === "counterSteer");
+	const { index: stepIndex } = simulation.state.step;
+	for (const durationS of [2, 1]) {
+		holdThrottleFor(simulation, "reverse", durationS);
+		releaseThrottle(simulation);
+	}
+	followCoach(simulation);
+
+	expect(simulation.finish().diagnosis).toMatchObject({ cause: "notSteered", stepIndex });
 });
