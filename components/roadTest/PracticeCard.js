@@ -20,7 +20,7 @@ export const PracticeCard = ({ attempt, check }) => {
 	const { scenario, layout, diagnosis } = attempt;
 	const isCausedByStep =
 		diagnosis.stepIndex !== null &&
-		diagnosis.outcome === CRITERIA[check.id].getCause(check, layout);
+		(check.id === "completion" || diagnosis.outcome === CRITERIA[check.id].getCause(check, layout));
 	const guidedButton = (
 		<ActionButton
 			variant="secondary"

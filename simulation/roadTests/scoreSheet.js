@@ -48,6 +48,7 @@ export const getScoreSheet = (attempt) => {
 		})),
 		worstCheck:
 			faults.find(({ contact }) => contact?.isCollision)?.check ??
+			faults.find(({ check }) => check.id === "completion")?.check ??
 			findMinimum(faults, ({ check }) => -sumFaultWeights([check]))?.check,
 	};
 };

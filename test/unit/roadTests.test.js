@@ -189,6 +189,14 @@ describe("grades", () => {
 		expect(result.passed).toBe(false);
 	});
 
+	test("an uncompleted task is the thing to practice, whatever looks were missed", () => {
+		const lesson = createRoadTestLesson("gb");
+		const steps = lesson.plan.steps.slice(0, 3);
+		const { worstCheck } = getScoreSheet(driveRoadTest(lesson, { steps, isOmitted: () => true }));
+
+		expect(worstCheck.id).toBe("completion");
+	});
+
 	test("a collision leaves the final position unassessed", () => {
 		const { assessedChecks, worstCheck } = getScoreSheet(
 			FAULTY_DRIVES.obstacleContact(createRoadTestLesson("de")),
