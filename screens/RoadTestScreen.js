@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { ActionButton } from "../components/ActionButton";
 import { ButtonRow } from "../components/ButtonRow";
+import { SeatRow } from "../components/mySeat/SeatRow";
 import { Notice } from "../components/Notice";
 import { RoadTestPreview } from "../components/roadTest/RoadTestPreview";
 import { RoadTestRules } from "../components/roadTest/RoadTestRules";
@@ -17,7 +18,7 @@ import { useDeferredLesson } from "../hooks/useDeferredLesson";
 import { useWindowClass } from "../hooks/useWindowClass";
 import { getRoadTest, listRoadTestManeuvers, ROAD_TEST_SPOT_SIZE } from "../simulation/roadTests";
 import { scenarioChosen } from "../store/profileSlice";
-import { selectFirstManeuverId, selectProfile } from "../store/selectors";
+import { selectFirstManeuverId, selectProfile, selectSeat } from "../store/selectors";
 
 export const RoadTestScreen = ({ navigation, route }) => {
 	const { roadTestId } = route.params;
@@ -31,6 +32,9 @@ export const RoadTestScreen = ({ navigation, route }) => {
 		maneuvers.find(({ id }) => id === firstManeuverId) ?? maneuvers[0],
 	);
 	const testCenter = useSelector((state) => selectProfile(state).testCenter);
+	const { wheelSide } = useSelector(selectSeat);
+	// The region's cars have the wheel on the other side. The row stays once the seat is changed.
+	const [hasSeatRow] = useState(wheelSide === roadTest.trafficSide);
 	const basicScenario = useBasicScenario({
 		maneuverId: maneuver.id,
 		spotSize: ROAD_TEST_SPOT_SIZE,
@@ -75,6 +79,7 @@ export const RoadTestScreen = ({ navigation, route }) => {
 			)}
 			<TaskPicker maneuvers={maneuvers} value={maneuver} onChange={setManeuver} />
 			<RowGroup>
+				{hasSeatRow && <SeatRow />}
 				<AidRow value={scenario.aid} onChange={(aid) => dispatch(scenarioChosen({ aid }))} />
 			</RowGroup>
 			{lesson && <RoadTestRules roadTest={roadTest} layout={lesson.layout} />}

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { selectActiveCar, selectSavedCars, selectSeat } from "../../store/selectors";
+import { selectActiveCar, selectSavedCars } from "../../store/selectors";
 import { LinkRow } from "../LinkRow";
+import { SeatRow } from "../mySeat/SeatRow";
 import { RowGroup } from "../RowGroup";
 import { Section } from "../Section";
 import { ActiveCarCard } from "./ActiveCarCard";
@@ -11,10 +11,8 @@ import { CarListItem } from "./CarListItem";
 /** My Car while the search is empty: the active car, the seat and the other saved cars. */
 export const SavedCars = ({ onSelectCar, onAddCustomCar }) => {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const activeCar = useSelector(selectActiveCar);
 	const otherCars = useSelector(selectSavedCars).filter(({ id }) => id !== activeCar.id);
-	const { wheelSide } = useSelector(selectSeat);
 
 	return (
 		<>
@@ -26,12 +24,7 @@ export const SavedCars = ({ onSelectCar, onAddCustomCar }) => {
 					description={t("myCar.addCustomDescription")}
 					onPress={onAddCustomCar}
 				/>
-				<LinkRow
-					icon="person-outline"
-					title={t("mySeat.title")}
-					description={t(`mySeat.summary.${wheelSide}`)}
-					onPress={() => navigation.navigate("MySeat")}
-				/>
+				<SeatRow />
 			</RowGroup>
 			{otherCars.length > 0 && (
 				<Section title={t("myCar.otherCars")}>

@@ -29,6 +29,15 @@ test("the test of the device's region is first and selected", async () => {
 	expect(firstChoice).toBeChecked();
 });
 
+test.each([
+	["gb", 1],
+	["de", 0],
+])("with the wheel on the left, the test %s has %i links to My seat", async (roadTestId, count) => {
+	await renderRoadTest(roadTestId, { seat: { wheelSide: "left" } });
+
+	expect(screen.queryAllByRole("button", { name: /^My seat/ })).toHaveLength(count);
+});
+
 test("a test center is rejected until it is valid, and then sets the rules", async () => {
 	const { services } = await renderRoadTest("cones", { units: "imperial" });
 	pressButton(/^My test center/);
