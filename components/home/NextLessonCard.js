@@ -47,7 +47,9 @@ export const NextLessonCard = () => {
 			description={lastLesson ? summary : t("home.startDescription")}
 			onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
 		>
-			{suggestion && <SuggestionRow suggestion={suggestion} lastScenario={scenario} />}
+			{suggestion && level === lastLevel && (
+				<SuggestionRow suggestion={suggestion} lastScenario={scenario} />
+			)}
 		</LessonCard>
 	);
 };

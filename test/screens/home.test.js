@@ -102,4 +102,5 @@ test.each([
 	await renderHome([{ level: "guided", passed }]);
 
 	expect(getButton(RegExp(`^Continue: .*, ${levelName} · `))).toBeOnTheScreen();
+	expect(screen.queryByText("Up next: Cues level")).toBeNull();
 });
