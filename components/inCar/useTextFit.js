@@ -13,6 +13,8 @@ export const useTextFit = (contentKey) => {
 
 	const reportHeights = (heights) => {
 		const { viewport, content } = Object.assign(heightsRef.current, heights);
+		// A covered screen has no height, and its content is measured first when it returns.
+		if (viewport === 0) return;
 		if (content <= viewport + 1 || scaleIndex === TEXT_SCALES.length - 1) return;
 		setFit({ contentKey, scaleIndex: scaleIndex + 1 });
 	};

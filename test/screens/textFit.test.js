@@ -17,3 +17,11 @@ test("a card's text shrinks only while it overflows, and the next card starts at
 	rerender(1);
 	expect(result.current.textScale).toBe(1);
 });
+
+test("a card's text keeps its size when the screen is covered and uncovered", () => {
+	const { result } = renderHook(useTextFit, { initialProps: 0 });
+	act(() => result.current.scrollViewProps.onLayout({ nativeEvent: { layout: { height: 0 } } }));
+	act(() => result.current.scrollViewProps.onContentSizeChange(358, 500));
+
+	expect(result.current.textScale).toBe(1);
+});
