@@ -26,7 +26,9 @@ const writeCaption = (step, format) => {
 const writeStopRule = (step, format) => {
 	const { t } = format;
 	const joinAlternatives = (texts) =>
-		texts.reduce((first, second) => t("lesson.stopRule.or", { first, second }));
+		texts.length > 1
+			? t("lesson.stopRule.or", { first: texts.slice(0, -1).join(", "), second: texts.at(-1) })
+			: texts[0];
 	const gapCues = step.stopCues.filter(({ cueType, isLit }) => cueType === "gap" && !isLit);
 	const targetKeys = new Set(
 		gapCues.map((cue) => getTargetKey({ obstacleType: cue.obstacleType })),

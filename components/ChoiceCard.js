@@ -25,5 +25,5 @@ export const ChoiceCard = ({ icon, title, description, isSelected, trailing, sty
 );
 
 const styles = StyleSheet.create({
-	card: { paddingHorizontal: 12, paddingVertical: 10 },
+	card: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 12, paddingVertical: 10 },
 });

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
+		alignContent: "center",
 		justifyContent: "flex-end",
 		columnGap: 10,
 		paddingVertical: 4,
