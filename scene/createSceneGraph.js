@@ -1,6 +1,7 @@
 import { Group, Scene } from "three";
 import { createOwnCar } from "./cabin";
 import { createCameras } from "./cameras/createCameras";
+import { createRingLocator } from "./cameras/createRingLocator";
 import { getDriverViewWithTilt } from "./cameras/mirrorTilt";
 import { createCueOverlay } from "./overlays/createCueOverlay";
 import { createGuidelineOverlay } from "./overlays/createGuidelineOverlay";
@@ -21,7 +22,7 @@ export function* createSceneGraph(layout) {
 	const ownCar = yield* createOwnCar({ view: driverView, scenario, materials: world.materials });
 	const path = createPathOverlay(layout);
 	const guidelines = createGuidelineOverlay(layout);
-	const cue = createCueOverlay(tiltedView);
+	const cue = createCueOverlay(tiltedView, createRingLocator(layout));
 
 	const carFrame = new Group().add(ownCar.group, guidelines.mesh, cue.mesh);
 	// The own car precedes the world, whose program it shares. three draws the overlays last.

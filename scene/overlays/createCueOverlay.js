@@ -18,7 +18,7 @@ const LINE_CUE_TYPES = ["landmark", "bearing"];
  * Returns the amber highlight of a step, in the car frame: a ring on the feature to watch, a dot
  * on the part of the own car that it must reach and, where any height will do, a line through that dot.
  */
-export const createCueOverlay = (driverView) => {
+export const createCueOverlay = (driverView, locateRing) => {
 	const points = Array.from({ length: 4 }, () => new Vector3());
 	const [feature, part, lineBottom, lineTop] = points;
 	const uniforms = {
@@ -68,7 +68,7 @@ export const createCueOverlay = (driverView) => {
 	const fitRenderView = ({ name, width, height }) => {
 		if (!mesh.visible) return;
 		const cue = (name === "camera" && shownStep.cameraCue) || shownStep.cue;
-		toLocalPoint(carPose, cue.featurePoint, feature);
+		locateRing(shownStep, cue, carPose, feature);
 		positionPart(cue);
 		const diagonalPt = Math.sqrt(width * width + height * height);
 		const scale = clamp(diagonalPt / NOMINAL_DIAGONAL_PT, MIN_SCALE, MAX_SCALE);

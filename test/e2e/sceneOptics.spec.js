@@ -1,3 +1,5 @@
+import { Vector3 } from "three";
+import { createRingLocator } from "../../scene/cameras/createRingLocator";
 import { getDriverViewWithTilt } from "../../scene/cameras/mirrorTilt";
 import { MANEUVERS } from "../../simulation";
 import { getViewpoint, isPointVisible, MIRROR_GAZES, projectToMirror } from "../../simulation/body";
@@ -35,6 +37,7 @@ const POINTS_BEHIND = {
 /** Half the width of a door mirror, the deepest landmark whose point is at its center. */
 const MARKER_OFFSET_M = 0.12;
 const GAUGE_MARKER_DISTANCE_M = 0.5;
+const DOT_RADIUS_PT = 4.5;
 const LINE_OFFSETS_M = [0, 0.35, -0.35, 1, -1, 1.5, -1.5];
 
 /** The contrast ratio that WCAG asks of a graphic. */
@@ -238,7 +241,7 @@ test("every step of every variant highlights its landmark in the window or mirro
 				? LINE_OFFSETS_M.map((x) => toWorldPoint({ ...line, ...cue.featurePoint }, { x, y: 0 }))
 				: [cue.featurePoint];
 			const distanceM = getLength(subtractPoints(markerPoint, viewpoint));
-			await drawFrame({
+			const frame = {
 				windowSize,
 				isGuided: true,
 				step,
@@ -247,15 +250,33 @@ test("every step of every variant highlights its landmark in the window or mirro
 				markerRadiusM: distanceM * (isMirror ? 0.009 : 0.016),
 				// A reflection in the cabin's mirrors must not count as seen through the window.
 				markerLayerName: isMirror ? "world" : "seatDetail",
-			});
+			};
+			await drawFrame(frame);
 
 			const viewportName = isMirror ? gaze : "main";
-			const marker = await findColor("marker", viewportName);
+			let marker = await findColor("marker", viewportName);
 			const isVisible = (point) =>
 				isPointVisible(driverView, gaze, toLocalPoint(triggerPose, point));
 			expect.soft(featurePoints.some(isVisible), label).toBe(true);
 			expect.soft(marker, `${label}: the feature is not hidden`).not.toBeNull();
 			if (!marker) continue;
+
+			// At the top of the glass only the dot is on the point, and a whole ring is lower on the line.
+			if (cue.partId === "mirrorTopL" && !cue.offsetM) {
+				const { right } = await findColor("amber", viewportName);
+				expect.soft(Math.abs(right - marker.right), label).toBeLessThan(DOT_RADIUS_PT);
+
+				const ringPoint = new Vector3();
+				createRingLocator(lesson.layout)(step, cue, triggerPose, ringPoint);
+				const ringCue = { featurePoint: toWorldPoint(triggerPose, ringPoint) };
+				await drawFrame({
+					...frame,
+					step: { ...step, cue: { ...cue, partPoint: null } },
+					markerPoint: getGaugeMarkerPoint(driverView.mirrors[gaze], ringCue, viewpoint),
+				});
+				marker = await findColor("marker", viewportName);
+				expect.soft((await findColor("amber", viewportName)).top, label).toBeGreaterThan(0);
+			}
 
 			// A line that missed the ring would shift the center of the highlight off the feature.
 			const highlight = await findColor("amber", viewportName);
