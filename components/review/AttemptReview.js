@@ -22,6 +22,7 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 		replay.seekToMoment(moment);
 		onSeek();
 	};
+	const turnTimings = <TurnTimings attempt={attempt} onShowMoment={showMoment} />;
 
 	return (
 		<>
@@ -31,12 +32,13 @@ export const AttemptReview = ({ attempt, coachingActions, onSeek }) => {
 						<ReplayPanel layout={attempt.layout} replay={replay} />
 						<ResultNotices attempt={attempt} />
 						<MetricTiles checks={attempt.checks} />
+						{isWide && turnTimings}
 					</>
 				}
 			>
 				<CoachingCard attempt={attempt}>{coachingActions}</CoachingCard>
 				{!isWide && seatViews}
-				<TurnTimings attempt={attempt} onShowMoment={showMoment} />
+				{!isWide && turnTimings}
 				<SafetyChecks attempt={attempt} onShowMoment={showMoment} />
 			</ReviewColumns>
 			{isWide && seatViews}
