@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { describeMarkerSetup, describeSupervision } from "../captions/practiceLayoutText";
-import { ChoiceChips } from "../components/ChoiceChips";
+import { ChoiceRow } from "../components/ChoiceRow";
 import { InCarScreenLayout } from "../components/inCar/InCarScreenLayout";
 import { InstructionList } from "../components/inCar/InstructionList";
 import { MarkerDiagram } from "../components/inCar/MarkerDiagram";
 import { Notice } from "../components/Notice";
-import { Section } from "../components/Section";
+import { RowGroup } from "../components/RowGroup";
 import { useUnitFormat } from "../hooks/useUnitFormat";
 import { buildScenarioLayout, DEFAULT_SCENARIO } from "../simulation";
 import { getPracticeMarkers } from "../simulation/layout/practiceMarkers";
@@ -55,14 +55,15 @@ export const PracticeLayoutScreen = ({ route }) => {
 			preview={<MarkerDiagram layout={layout} points={markers.points} />}
 		>
 			{roadTestOptions.length > 0 && (
-				<Section title={t("practiceLayout.size")}>
-					<ChoiceChips
-						label={t("practiceLayout.size")}
+				<RowGroup>
+					<ChoiceRow
+						icon="clipboard-outline"
+						title={t("practiceLayout.size")}
 						options={[{ value: null, label: t(`names.spot.${SPOT_SIZE}`) }, ...roadTestOptions]}
 						value={roadTestId}
 						onChange={setRoadTestId}
 					/>
-				</Section>
+				</RowGroup>
 			)}
 			{roadTestId && getRoadTestTask(scenario).site.isAssumed && (
 				<Notice message={t("practiceLayout.assumed")} />

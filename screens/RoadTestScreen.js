@@ -73,7 +73,6 @@ export const RoadTestScreen = ({ navigation, route }) => {
 				</>
 			}
 		>
-			<Notice message={t("roadTest.disclaimer")} />
 			{roadTest.defaultTestCenter && (
 				<TestCenterRow defaultTestCenter={roadTest.defaultTestCenter} />
 			)}
@@ -82,6 +81,7 @@ export const RoadTestScreen = ({ navigation, route }) => {
 				{hasSeatRow && <SeatRow />}
 				<AidRow value={scenario.aid} onChange={(aid) => dispatch(scenarioChosen({ aid }))} />
 			</RowGroup>
+			<Notice message={t("roadTest.disclaimer")} />
 			{lesson && <RoadTestRules roadTest={roadTest} layout={lesson.layout} />}
 		</PreviewLayout>
 	);

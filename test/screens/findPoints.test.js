@@ -115,6 +115,7 @@ test("a saved spot that the car does not fit cannot be started", async () => {
 
 test("the layout card gives the size of the chosen road test in the user's units", async () => {
 	await startActivity(/^Practice layout/, { units: "imperial" });
+	await pressAndFlush(/^Spot or road test/);
 	await pressAndFlush("Pennsylvania");
 
 	expect(screen.getByText(`24' 0" long`)).toBeOnTheScreen();
