@@ -2,6 +2,10 @@ import { useEffect } from "react";
 import { runTaskSlice } from "../utils/taskSlices";
 import { useIsScreenActive } from "./useIsScreenActive";
 
+// Chromium can withhold idle periods for over a second. React Native keeps the low priority either way.
+const FIRST_SLICE_OPTIONS = { timeout: 100 };
+const NEXT_SLICE_OPTIONS = { timeout: 4 };
+
 /**
  * Runs the task from the memoized `createTask(signal)` in idle periods, each time the screen becomes
  * active. `signal` aborts when the screen is no longer active or `createTask` changes.
@@ -15,9 +19,9 @@ export const useIdleTask = (createTask) => {
 		const controller = new AbortController();
 		const task = createTask(controller.signal);
 		const runSlice = () => {
-			if (!runTaskSlice(task).done) callbackId = requestIdleCallback(runSlice);
+			if (!runTaskSlice(task).done) callbackId = requestIdleCallback(runSlice, NEXT_SLICE_OPTIONS);
 		};
-		let callbackId = requestIdleCallback(runSlice);
+		let callbackId = requestIdleCallback(runSlice, FIRST_SLICE_OPTIONS);
 		return () => {
 			cancelIdleCallback(callbackId);
 			controller.abort();

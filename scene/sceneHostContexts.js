@@ -1,12 +1,14 @@
 import { createContext } from "react";
 
 /**
- * The actions of SceneHost. Each one mounts its canvas.
+ * The actions of SceneHost.
  *
+ * - `mountCanvas()` creates its GL context ahead of a scene.
  * - `preloadScene(layout)` compiles the programs of `layout` while the canvas is covered.
- * - `showScene(sceneSize, onError)` uncovers the canvas. `onError()` reports that there is no GL context.
+ * - `showScene(sceneSize, onError)` mounts and uncovers the canvas. `onError()` reports that there is
+ *   no GL context.
  *
- * Each returns the function that cancels it. The canvas stays mounted.
+ * The last two return the function that cancels them. The canvas stays mounted.
  */
 export const SceneHostContext = createContext(null);
 

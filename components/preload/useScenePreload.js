@@ -1,7 +1,7 @@
 import { use, useCallback } from "react";
 import { useIdleTask } from "../../hooks/useIdleTask";
 import { SceneHostContext } from "../../scene/sceneHostContexts";
-import { loadDrivingScene, loadMeshes } from "./preloadTasks";
+import { loadDrivingScene, loadStillScene } from "./preloadTasks";
 
 /**
  * Preloads the scene of `lesson` in idle periods, while the user reads the screen: with `isDriven` for
@@ -15,7 +15,7 @@ export const useScenePreload = (lesson, { isDriven = true, createNextTask } = {}
 		useCallback(
 			function* (signal) {
 				if (!layout) return;
-				yield* isDriven ? loadDrivingScene(layout, sceneHost, signal) : loadMeshes(layout);
+				yield* isDriven ? loadDrivingScene(layout, sceneHost, signal) : loadStillScene(layout);
 				if (createNextTask) yield* createNextTask(layout);
 			},
 			[layout, isDriven, createNextTask, sceneHost],

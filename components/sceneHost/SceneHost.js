@@ -30,8 +30,8 @@ export const SceneHost = ({ isEnabled, children }) => {
 
 	const actions = useMemo(
 		() => ({
+			mountCanvas: () => setIsCanvasRequested(true),
 			preloadScene: (layout) => {
-				setIsCanvasRequested(true);
 				setPreloadLayout(layout);
 				return () => setPreloadLayout(null);
 			},
