@@ -2,7 +2,6 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../context/PaletteContext";
-import { createStepViewRenderer } from "../scene/createStepViewRenderer";
 import { SceneCanvas } from "../scene/SceneCanvas";
 import { BUTTON_RADIUS } from "../theme/metrics";
 
@@ -26,11 +25,6 @@ export const StepSeatView = ({
 	const backgroundColor = usePalette()[background];
 	const [hasFailed, setHasFailed] = useState(false);
 
-	const createSceneRenderer = useCallback(
-		(renderer) => createStepViewRenderer(renderer, layout),
-		[layout],
-	);
-
 	const drawFrame = useCallback(
 		(sceneRenderer, size, deltaS) => {
 			const poses = [getPose ? getPose(deltaS) : pose];
@@ -52,7 +46,7 @@ export const StepSeatView = ({
 			style={style}
 		>
 			<SceneCanvas
-				createSceneRenderer={createSceneRenderer}
+				layout={layout}
 				drawFrame={drawFrame}
 				onReady={onReady}
 				onError={() => setHasFailed(true)}

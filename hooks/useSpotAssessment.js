@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { assessSpot } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
-import { runTaskSlice } from "../utils/taskSlices";
+import { startTask } from "../utils/taskSlices";
 
 /**
  * Assesses the memoized `customSpot` for the active car and seat, in time slices. `assessment` is
@@ -19,14 +19,7 @@ export const useSpotAssessment = ({ maneuverId, customSpot }) => {
 
 	useEffect(() => {
 		if (!inputs) return undefined;
-		const task = assessSpot(...inputs);
-		const runSlice = () => {
-			const step = runTaskSlice(task);
-			if (step.done) setResult({ inputs, assessment: step.value });
-			else timeoutId = setTimeout(runSlice);
-		};
-		let timeoutId = setTimeout(runSlice);
-		return () => clearTimeout(timeoutId);
+		return startTask(assessSpot(...inputs), (assessment) => setResult({ inputs, assessment }));
 	}, [inputs]);
 
 	return {

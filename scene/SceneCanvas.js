@@ -1,15 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { FrameLoop } from "./FrameLoop";
 import { GlSurface } from "./GlSurface";
+import { StillScene } from "./StillScene";
 import { useForegroundValue } from "./useForegroundValue";
 
 /**
- * A scene with its own GL context, which exists while its screen is focused. GlSurface documents
- * `onError`, and FrameLoop the other props.
+ * A screen's still views, with a GL context that exists while the screen is focused. GlSurface
+ * documents `onError`, and StillScene the other props.
  */
-export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
+export const SceneCanvas = ({ style, onError, ...sceneProps }) => {
 	const [layoutSize, setLayoutSize] = useState(null);
 	const isFocused = useForegroundValue(useIsFocused());
 	const size = useForegroundValue(layoutSize);
@@ -23,7 +23,7 @@ export const SceneCanvas = ({ style, onError, ...frameLoopProps }) => {
 		<View collapsable={false} onLayout={handleLayout} style={[styles.container, style]}>
 			{isFocused && size && (
 				<GlSurface sceneSize={size} onError={onError}>
-					{(surface) => <FrameLoop surface={surface} size={size} {...frameLoopProps} />}
+					{(surface) => <StillScene surface={surface} size={size} {...sceneProps} />}
 				</GlSurface>
 			)}
 		</View>

@@ -1,6 +1,5 @@
 import { useCallback } from "react";
 import { usePalette } from "../context/PaletteContext";
-import { createStepViewRenderer } from "./createStepViewRenderer";
 import { SceneCanvas } from "./SceneCanvas";
 
 /**
@@ -9,11 +8,6 @@ import { SceneCanvas } from "./SceneCanvas";
  */
 export const SeatComparison = ({ layout, step, actualPose, viewports, ...canvasProps }) => {
 	const backgroundColor = usePalette().panelBackground;
-
-	const createSceneRenderer = useCallback(
-		(renderer) => createStepViewRenderer(renderer, layout),
-		[layout],
-	);
 
 	const drawFrame = useCallback(
 		(sceneRenderer, size) => {
@@ -31,7 +25,5 @@ export const SeatComparison = ({ layout, step, actualPose, viewports, ...canvasP
 		[step, actualPose, viewports, backgroundColor],
 	);
 
-	return (
-		<SceneCanvas createSceneRenderer={createSceneRenderer} drawFrame={drawFrame} {...canvasProps} />
-	);
+	return <SceneCanvas layout={layout} drawFrame={drawFrame} {...canvasProps} />;
 };

@@ -8,7 +8,10 @@ import {
 } from "three";
 import { createMesh } from "./geometry";
 import { disposeMesh } from "./overlays/createOverlayMesh";
+import { createRenderPipeline } from "./passes/createRenderPipeline";
+import { findAcquiredSceneGraph } from "./sceneGraphPool";
 
+const ALL_LAYERS_MASK = ~0;
 const camera = new Camera();
 
 const getProgramKey = ({ name, material: { defines, vertexShader, fragmentShader } }) =>
@@ -54,10 +57,11 @@ export const createProgramCache = () => {
 	};
 
 	/** Replaces the cached programs with those of `scene`, and keeps the ones that both use. */
-	const setScene = (scene) => {
+	const setScene = (scene, layerMask = ALL_LAYERS_MASK) => {
 		const previousEntries = entriesByKey;
 		entriesByKey = new Map();
 		for (const mesh of scene.getObjectsByProperty("isMesh", true)) {
+			if (!(mesh.layers.mask & layerMask)) continue;
 			const key = getProgramKey(mesh);
 			const entry = previousEntries.get(key) ?? { mesh: createProxyMesh(mesh), status: "unlinked" };
 			entriesByKey.set(key, entry);
@@ -67,18 +71,31 @@ export const createProgramCache = () => {
 		}
 	};
 
+	/** Does the same for the scene of `layout`, which another context may be drawing. */
+	const setLayout = (renderer, layout, layerMask) => {
+		const acquiredSceneGraph = findAcquiredSceneGraph(layout);
+		const pipeline = acquiredSceneGraph ? null : createRenderPipeline(renderer, layout);
+		setScene((acquiredSceneGraph ?? pipeline.sceneGraph).scene, layerMask);
+		pipeline?.dispose();
+	};
+
 	/**
-	 * Links one program, or draws one proxy once all are linked, and returns false when nothing was
-	 * left. The queries of a link wait until the next call and none follows a draw, so the driver
-	 * compiles while the thread is free.
+	 * Links one program, and returns false when none was left. The queries of a link wait until the
+	 * next call, so the driver compiles while the thread is free.
 	 */
-	const compileNext = (renderer) => {
+	const linkNext = (renderer) => {
 		for (const program of renderer.info.programs) program.getUniforms();
-		const [unlinkedEntry] = listEntries("unlinked");
-		const [linkedEntry] = listEntries("linked");
-		if (unlinkedEntry) linkProgram(renderer, unlinkedEntry);
-		else if (linkedEntry) drawProxy(renderer, linkedEntry, [renderTarget, null]);
-		return Boolean(unlinkedEntry ?? linkedEntry);
+		const [entry] = listEntries("unlinked");
+		if (entry) linkProgram(renderer, entry);
+		return Boolean(entry);
+	};
+
+	/** Does the same, or draws one proxy once all are linked. No query follows a draw. */
+	const compileNext = (renderer) => {
+		if (linkNext(renderer)) return true;
+		const [entry] = listEntries("linked");
+		if (entry) drawProxy(renderer, entry, [renderTarget, null]);
+		return Boolean(entry);
 	};
 
 	/** All links precede the first query, so that the driver can run them in parallel. */
@@ -96,5 +113,5 @@ export const createProgramCache = () => {
 		}
 	};
 
-	return { setScene, compileNext, compileAll, dispose };
+	return { setScene, setLayout, linkNext, compileNext, compileAll, dispose };
 };

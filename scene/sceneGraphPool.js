@@ -35,10 +35,12 @@ export function* preloadSceneGraph(layout) {
 		idleEntry = { siteKey, obstaclesKey, task: createSceneGraph(layout) };
 	}
 	const entry = idleEntry;
+	const { task } = entry;
 	// An abandoned task is completed first, so that no graph keeps half of a change.
-	const builtSceneGraph = yield* entry.task;
+	const builtSceneGraph = yield* task;
 	entry.sceneGraph ??= builtSceneGraph;
-	if (entry.obstaclesKey === obstaclesKey) return;
+	const isSuperseded = entry !== idleEntry || entry.task !== task;
+	if (isSuperseded || entry.obstaclesKey === obstaclesKey) return;
 	entry.obstaclesKey = obstaclesKey;
 	entry.task = entry.sceneGraph.setObstacles(layout.obstacles);
 	yield* entry.task;

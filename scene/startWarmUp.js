@@ -1,19 +1,10 @@
 import { DRIVING_PALETTE } from "../theme/driving";
 import { isAppActive } from "../utils/appState";
-import { createRenderPipeline } from "./passes/createRenderPipeline";
-import { findAcquiredSceneGraph } from "./sceneGraphPool";
 
 /** The time between two steps, in which the driver links a program and the app handles touches. */
 const STEP_INTERVAL_MS = 16;
 /** A screen that preloads no lesson may be compiling its own still views, which go first. */
 const UNREQUESTED_DELAY_MS = 1500;
-
-const cacheProgramsOfLayout = ({ renderer, programCache }, layout) => {
-	const acquiredSceneGraph = findAcquiredSceneGraph(layout);
-	const pipeline = acquiredSceneGraph ? null : createRenderPipeline(renderer, layout);
-	programCache.setScene((acquiredSceneGraph ?? pipeline.sceneGraph).scene);
-	pipeline?.dispose();
-};
 
 /**
  * Prepares the covered `surface` for the next lesson: erases the last frame, and compiles one program
@@ -43,7 +34,7 @@ export const startWarmUp = (surface, layout) => {
 	};
 
 	scheduleStep(() => {
-		if (layout) cacheProgramsOfLayout(surface, layout);
+		if (layout) programCache.setLayout(renderer, layout);
 		scheduleStep(compileNextProgram, layout ? 0 : UNREQUESTED_DELAY_MS);
 	});
 	return () => clearTimeout(timeoutId);

@@ -8,3 +8,14 @@ export const runTaskSlice = (task) => {
 	while (!step.done && performance.now() < deadlineMs) step = task.next();
 	return step;
 };
+
+/** Runs `task` one slice per timer, then calls `onDone(result)`. Returns the function that cancels it. */
+export const startTask = (task, onDone) => {
+	const runSlice = () => {
+		const { done, value } = runTaskSlice(task);
+		if (done) onDone(value);
+		else timeoutId = setTimeout(runSlice);
+	};
+	let timeoutId = setTimeout(runSlice);
+	return () => clearTimeout(timeoutId);
+};

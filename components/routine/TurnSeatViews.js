@@ -1,6 +1,4 @@
-import { useCallback } from "react";
 import { usePalette } from "../../context/PaletteContext";
-import { createStepViewRenderer } from "../../scene/createStepViewRenderer";
 import { SceneCanvas } from "../../scene/SceneCanvas";
 
 /**
@@ -9,10 +7,6 @@ import { SceneCanvas } from "../../scene/SceneCanvas";
  */
 export const TurnSeatViews = ({ layout, steps, viewports, ...canvasProps }) => {
 	const backgroundColor = usePalette().panelBackground;
-	const createSceneRenderer = useCallback(
-		(renderer) => createStepViewRenderer(renderer, layout),
-		[layout],
-	);
 
 	const drawFrame = (sceneRenderer, size) => {
 		const poses = steps.map(({ triggerPose }) => triggerPose);
@@ -20,7 +14,5 @@ export const TurnSeatViews = ({ layout, steps, viewports, ...canvasProps }) => {
 		return false;
 	};
 
-	return (
-		<SceneCanvas createSceneRenderer={createSceneRenderer} drawFrame={drawFrame} {...canvasProps} />
-	);
+	return <SceneCanvas layout={layout} drawFrame={drawFrame} {...canvasProps} />;
 };

@@ -7,6 +7,7 @@ import { ServicesContext } from "../../context/ServicesContext";
 import { createSceneGraph } from "../../scene/createSceneGraph";
 import { createSceneView } from "../../scene/createSceneView";
 import { DrivingScene } from "../../scene/DrivingScene";
+import { SceneCanvas } from "../../scene/SceneCanvas";
 import { createLesson, DEFAULT_SCENARIO } from "../../simulation";
 import { createDemoSimulation } from "../../simulation/attempt";
 import { DEFAULT_CAR } from "../../catalog/cars";
@@ -51,7 +52,7 @@ beforeEach(() => {
 	jest.spyOn(console, "warn").mockImplementation(() => {});
 	globalThis.requestAnimationFrame = (callback) => frameCallbacks.push(callback);
 	globalThis.cancelAnimationFrame = (frameId) => delete frameCallbacks[frameId - 1];
-	globalThis.requestIdleCallback = setTimeout;
+	globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 	globalThis.cancelIdleCallback = clearTimeout;
 });
 
@@ -78,7 +79,8 @@ const runTimers = async (context = createFakeGlContext()) => {
 
 const countCalls = (callNames, pattern) => callNames.filter((name) => pattern.test(name)).length;
 
-const getCanvasView = () => screen.UNSAFE_getAllByType(View).find(({ props }) => props.onLayout);
+const getCanvasView = () =>
+	screen.UNSAFE_getAllByType(View).findLast(({ props }) => props.onLayout);
 
 const getCanvasStyle = () => StyleSheet.flatten(getCanvasView().props.style);
 
@@ -261,6 +263,46 @@ test("a rotation between lessons compiles the last programs in the new context",
 	setWindowSize(PORTRAIT_SIZE);
 	const { context } = await createContext();
 	expect((await runTimers(context)).flat()).toContain("linkProgram");
+});
+
+describe("a still view", () => {
+	const renderStillView = () => {
+		const { layout, plan } = createSimulation().lesson;
+		const step = plan.steps.find(({ isTurn }) => isTurn);
+		const frame = { step, poses: [step.triggerPose], viewports: [VIEWPORTS.main] };
+		const drawFrame = (sceneRenderer, size) => sceneRenderer.drawFrame(frame, size);
+		render(renderHost(<SceneCanvas layout={layout} drawFrame={drawFrame} />));
+		reportLayout(getCanvasView(), SIZE);
+		return createContext();
+	};
+
+	test("links fewer programs than a lesson, one in each slice, and none in its frame", async () => {
+		const { context: lessonContext } = await renderSetupScreen(createSimulation().lesson);
+		const lessonLinkCount = countCalls((await runTimers(lessonContext)).flat(), /^linkProgram/);
+		screen.unmount();
+
+		const { context } = await renderStillView();
+		// Every step then outlasts its time slice.
+		const clockSpy = jest.spyOn(performance, "now").mockImplementation(() => (timeMs += 20));
+		const linkCounts = (await runTimers(context)).map((names) => countCalls(names, /^linkProgram/));
+		clockSpy.mockRestore();
+		expect(Math.max(...linkCounts)).toBe(1);
+		expect(linkCounts.filter(Boolean).length).toBeLessThan(lessonLinkCount);
+
+		const callNames = await runFrame(context);
+		expectOnePresent(callNames);
+		expect(callNames).not.toContain("linkProgram");
+	});
+
+	test("makes no GL call while the app is inactive, and draws afterwards", async () => {
+		const { context } = await renderStillView();
+		await setAppState("inactive");
+		expect([...(await runTimers(context)).flat(), ...(await runFrame(context))]).toEqual([]);
+
+		await setAppState("active");
+		await runTimers(context);
+		expectOnePresent(await runFrame(context));
+	});
 });
 
 test("a disabled host unmounts its canvas", async () => {

@@ -103,6 +103,20 @@ test("an abandoned preload of another street leaves nothing in the meshes", () =
 	expect(getWorldBytes(acquireAndRelease(layout)).equals(expectedBytes)).toBe(true);
 });
 
+test("a preload of another street leaves the meshes that were acquired during its pause", () => {
+	const layout = createLayout({ seed: 5 });
+	acquireAndRelease(createLayout({ rain: true }));
+	preloadSceneGraph(layout).next();
+	const task = preloadSceneGraph(createLayout({ seed: 6 }));
+	task.next();
+
+	const sceneGraph = acquireSceneGraph(layout);
+	const expectedBytes = getWorldBytes(sceneGraph);
+	runTask(task);
+	expect(getWorldBytes(sceneGraph).equals(expectedBytes)).toBe(true);
+	releaseSceneGraph(sceneGraph);
+});
+
 test("findAcquiredSceneGraph finds the graph of a site, on any street, until its release", () => {
 	const sceneGraph = acquireSceneGraph(createLayout());
 	expect(findAcquiredSceneGraph(createLayout({ seed: 5 }))?.scene.id).toBe(sceneGraph.scene.id);
