@@ -3,7 +3,7 @@ import { getEntryPoses } from "../diagrams/planPoses";
 import { getPathRegion } from "../../simulation/layout/regions";
 
 /** The room to play around the planned path. */
-const REGION_MARGIN_M = 1.6;
+const REGION_MARGIN_M = 2;
 
 /** The toy starts where the lesson's first turn begins, and its goal is where the lesson ends. */
 export const createBoard = ({ layout, plan }) => {
