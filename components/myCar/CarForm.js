@@ -4,6 +4,7 @@ import { useCarDescription } from "./useCarDescription";
 import { useCarName } from "../../hooks/useCarName";
 import { useLengthField } from "../../hooks/useLengthField";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { findCarModel } from "../../catalog/carCatalog";
 import {
 	DEFAULT_CAR,
@@ -17,11 +18,13 @@ import { ButtonRow } from "../ButtonRow";
 import { FormSheet } from "../FormSheet";
 import { SwitchRow } from "../SwitchRow";
 import { TextField } from "../TextField";
+import { TileGrid } from "../TileGrid";
 
 /** Edits a catalog car or a custom one. Only a saved car has `onDelete`. */
 export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 	const { t } = useTranslation();
 	const { formatLength } = useUnitFormat();
+	const { isWide } = useWindowClass();
 	const carName = useCarName(car);
 	const { generation } = useCarDescription(car);
 	// A saved copy stands in for a record that the catalog has since corrected or dropped.
@@ -76,21 +79,23 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 			<AppText color="secondaryText">
 				{car.isCustom ? t("myCar.customIntro") : t("myCar.catalogIntro", { generation })}
 			</AppText>
-			<TextField
-				{...lengthField.inputProps}
-				ref={lengthInputRef}
-				label={t("myCar.length")}
-				placeholder={getPlaceholder("lengthMm")}
-				enterKeyHint="next"
-				onSubmitEditing={() => widthInputRef.current.focus()}
-			/>
-			<TextField
-				{...widthField.inputProps}
-				ref={widthInputRef}
-				label={t("myCar.widthField")}
-				placeholder={getPlaceholder("widthMm")}
-				enterKeyHint="done"
-			/>
+			<TileGrid columnCount={isWide ? 2 : 1}>
+				<TextField
+					{...lengthField.inputProps}
+					ref={lengthInputRef}
+					label={t("myCar.length")}
+					placeholder={getPlaceholder("lengthMm")}
+					enterKeyHint="next"
+					onSubmitEditing={() => widthInputRef.current.focus()}
+				/>
+				<TextField
+					{...widthField.inputProps}
+					ref={widthInputRef}
+					label={t("myCar.widthField")}
+					placeholder={getPlaceholder("widthMm")}
+					enterKeyHint="done"
+				/>
+			</TileGrid>
 			{car.isCustom && (
 				<TextField
 					label={t("myCar.nameField")}

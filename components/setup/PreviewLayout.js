@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: "row", gap: GUTTER },
 	topPreview: { paddingVertical: ITEM_GAP, borderBottomWidth: 1 },
-	sidePreview: { flex: 0.8 },
+	// A ScrollView's own flexGrow of 1 overrides `flex`.
+	sidePreview: { flexGrow: 0.8, flexBasis: 0 },
 	content: { gap: 14, paddingVertical: ITEM_GAP },
 });
