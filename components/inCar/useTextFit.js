@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 const TEXT_SCALES = [1, 0.87, 0.75];
 
@@ -9,14 +9,22 @@ const TEXT_SCALES = [1, 0.87, 0.75];
 export const useTextFit = (contentKey) => {
 	const [fit, setFit] = useState({ contentKey, scaleIndex: 0 });
 	const heightsRef = useRef({ viewport: Infinity, content: 0 });
+	const frameIdRef = useRef(0);
 	const scaleIndex = fit.contentKey === contentKey ? fit.scaleIndex : 0;
 
-	const reportHeights = (heights) => {
-		const { viewport, content } = Object.assign(heightsRef.current, heights);
-		// A covered screen has no height, and its content is measured first when it returns.
-		if (viewport === 0) return;
+	useEffect(() => () => cancelAnimationFrame(frameIdRef.current), []);
+
+	const shrinkOnOverflow = () => {
+		const { viewport, content } = heightsRef.current;
 		if (content <= viewport + 1 || scaleIndex === TEXT_SCALES.length - 1) return;
 		setFit({ contentKey, scaleIndex: scaleIndex + 1 });
+	};
+
+	// The two heights of one layout arrive separately, so they are compared in the next frame.
+	const reportHeights = (heights) => {
+		Object.assign(heightsRef.current, heights);
+		cancelAnimationFrame(frameIdRef.current);
+		frameIdRef.current = requestAnimationFrame(shrinkOnOverflow);
 	};
 
 	return {
