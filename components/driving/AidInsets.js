@@ -13,11 +13,14 @@ export const AidInsets = ({
 	onSelectMainView,
 }) => {
 	const { t } = useTranslation();
-	const hasView360 = hasAid(drivingModel.simulation.lesson.scenario, "view360");
+	const { scenario, layout } = drivingModel.simulation.lesson;
+	const hasView360 = hasAid(scenario, "view360");
 
 	const getButtonProps = (viewName) => ({
 		label: t(`driving.inset.enlarge.${viewName}`),
 		badgeIcon: "expand",
+		// With the spot on the right, the car starts in the top left corner of the top-down view.
+		isBadgeAtBottom: viewName === "topDown" && layout.roadSign > 0,
 		isHighlighted: step?.gaze === viewName,
 		onPress: () => onSelectMainView(viewName),
 	});

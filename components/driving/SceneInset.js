@@ -10,6 +10,7 @@ export const SceneInset = ({
 	frame,
 	label,
 	badgeIcon,
+	isBadgeAtBottom,
 	isHighlighted,
 	isOpaque,
 	isBorderless,
@@ -27,7 +28,13 @@ export const SceneInset = ({
 		>
 			{children}
 			{(isHighlighted || badgeIcon) && (
-				<View style={[styles.badge, isHighlighted && styles.highlightedBadge]}>
+				<View
+					style={[
+						styles.badge,
+						isBadgeAtBottom ? styles.bottomBadge : styles.topBadge,
+						isHighlighted && styles.highlightedBadge,
+					]}
+				>
 					<Icon
 						name={isHighlighted ? "eye" : badgeIcon}
 						size={13}
@@ -66,13 +73,12 @@ const styles = StyleSheet.create({
 	opaque: { backgroundColor: DRIVING_PALETTE.overlayBackground },
 	badge: {
 		position: "absolute",
-		top: -1,
 		left: -1,
 		paddingHorizontal: 4,
 		paddingVertical: 2,
-		borderTopLeftRadius: INSET_RADIUS - 3,
-		borderBottomRightRadius: 8,
 		backgroundColor: DRIVING_PALETTE.pageBackground,
 	},
+	topBadge: { top: -1, borderTopLeftRadius: INSET_RADIUS - 3, borderBottomRightRadius: 8 },
+	bottomBadge: { bottom: -1, borderBottomLeftRadius: INSET_RADIUS - 3, borderTopRightRadius: 8 },
 	highlightedBadge: { backgroundColor: DRIVING_PALETTE.warningColor },
 });
