@@ -19,6 +19,13 @@ const sampleStep = (step, wheelbaseM) => {
 	return samples;
 };
 
+/** A reverse can begin with a step that is too short to count, and the look all round precedes that too. */
+const findTeachingStep = (trace, { id, lastIndex }) => {
+	let index = lastIndex;
+	while (id === "allAround" && trace[index - 1].step?.gear === "reverse") index--;
+	return trace[index].step;
+};
+
 /**
  * Extends `drivenTrace` by `steps`, of which the first has `remainingM` left. Returns that `trace` and
  * its `dueChecks` that are still to come, each with the `step` before which it is taught.
@@ -32,7 +39,7 @@ export const planChecks = (layout, drivenTrace, steps, remainingM = Infinity) =>
 		.filter(({ lastIndex }) => trace[lastIndex].step)
 		.map((dueCheck) => ({
 			...dueCheck,
-			step: dueCheck.isApproach ? steps[0] : trace[dueCheck.lastIndex].step,
+			step: dueCheck.isApproach ? steps[0] : findTeachingStep(trace, dueCheck),
 		}));
 	return { trace, dueChecks };
 };

@@ -1,6 +1,7 @@
 import { createAttemptSimulation, createDemoSimulation } from "../../simulation/attempt";
 import { listCheckActions } from "../../simulation/safety/checkRecords";
 import { GLANCE_S, MIN_LOOK_S } from "../../simulation/safety/looks";
+import { planChecks } from "../../simulation/safety/plannedChecks";
 import { isSignalLit } from "../../simulation/safety/turnSignal";
 import { MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import { startAttempt } from "./support/attempts";
@@ -224,3 +225,17 @@ test.each(MANEUVER_IDS)(
 		expect([...actions]).toEqual(namedIds.flatMap((id) => listCheckActions(id, lesson.layout)));
 	},
 );
+
+test("planChecks teaches the look all round before a first reverse step of 5 cm", () => {
+	const { layout } = createSampleLesson();
+	const startPose = layout.targetPose;
+	const steps = [-0.05, -0.5].map((distanceM) => ({
+		gear: "reverse",
+		startPose,
+		distanceM,
+		segments: [{ distanceM, steerRad: 0 }],
+	}));
+	const { dueChecks } = planChecks(layout, [startPose], steps);
+
+	expect(dueChecks.find(({ id }) => id === "allAround").step).toBe(steps[0]);
+});
