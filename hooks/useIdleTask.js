@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useServices } from "../context/ServicesContext";
 import { runTaskSlice } from "../utils/taskSlices";
 import { useIsScreenActive } from "./useIsScreenActive";
 
@@ -8,9 +9,11 @@ const NEXT_SLICE_OPTIONS = { timeout: 4 };
 
 /**
  * Runs the task from the memoized `createTask(signal)` in idle periods, each time the screen becomes
- * active. `signal` aborts when the screen is no longer active or `createTask` changes.
+ * active. `signal` aborts when the screen is no longer active or `createTask` changes. An error ends the
+ * task and is only reported, because the user has not asked for its work.
  */
 export const useIdleTask = (createTask) => {
+	const { crashReporter } = useServices();
 	const isActive = useIsScreenActive();
 
 	useEffect(() => {
@@ -19,12 +22,17 @@ export const useIdleTask = (createTask) => {
 		const controller = new AbortController();
 		const task = createTask(controller.signal);
 		const runSlice = () => {
-			if (!runTaskSlice(task).done) callbackId = requestIdleCallback(runSlice, NEXT_SLICE_OPTIONS);
+			try {
+				if (runTaskSlice(task).done) return;
+				callbackId = requestIdleCallback(runSlice, NEXT_SLICE_OPTIONS);
+			} catch (error) {
+				crashReporter.report(error);
+			}
 		};
 		let callbackId = requestIdleCallback(runSlice, FIRST_SLICE_OPTIONS);
 		return () => {
 			cancelIdleCallback(callbackId);
 			controller.abort();
 		};
-	}, [createTask, isActive]);
+	}, [createTask, isActive, crashReporter]);
 };
