@@ -3,26 +3,27 @@ import { usePalette } from "../context/PaletteContext";
 import { SceneCanvas } from "./SceneCanvas";
 
 /**
- * Draws the cue of `step` twice: as seen from `actualPose` in the rectangle `viewports.actual`, and
- * from the step's trigger pose in `viewports.expected`.
+ * Draws the cue of `step` twice: on the left as seen from `actualPose`, and `gapPt` to the right of that
+ * from the step's trigger pose.
  */
-export const SeatComparison = ({ layout, step, actualPose, viewports, ...canvasProps }) => {
+export const SeatComparison = ({ layout, step, actualPose, gapPt, ...canvasProps }) => {
 	const backgroundColor = usePalette().panelBackground;
 
 	const drawFrame = useCallback(
 		(sceneRenderer, size) => {
+			const width = (size.width - gapPt) / 2;
 			sceneRenderer.drawFrame(
 				{
 					step,
 					poses: [actualPose, step.triggerPose],
-					viewports: [viewports.actual, viewports.expected],
+					viewports: [0, width + gapPt].map((x) => ({ x, y: 0, width, height: size.height })),
 					backgroundColor,
 				},
 				size,
 			);
 			return false;
 		},
-		[step, actualPose, viewports, backgroundColor],
+		[step, actualPose, gapPt, backgroundColor],
 	);
 
 	return <SceneCanvas layout={layout} drawFrame={drawFrame} {...canvasProps} />;

@@ -70,7 +70,7 @@ export const getCanvasProps = (sceneSize, sceneSizes) => {
 		// Fiber's two Canvas components take different props.
 		...Platform.select({
 			native: { collapsable: false, pointerEvents: "none" },
-			default: { dpr: PixelRatio.get(), resize: { offsetSize: true, scroll: false } },
+			default: { dpr: PixelRatio.get(), resize: { offsetSize: true, scroll: false, debounce: 0 } },
 		}),
 	};
 };

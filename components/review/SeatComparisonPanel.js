@@ -19,20 +19,11 @@ const LABELS = [
 	{ name: "expected", icon: "checkmark-circle", color: "successColor" },
 ];
 
-const getViewports = ({ width, height }) => {
-	const viewport = { y: 0, width: (width - VIEWPORT_GAP) / 2, height };
-	return {
-		actual: { ...viewport, x: 0 },
-		expected: { ...viewport, x: viewport.width + VIEWPORT_GAP },
-	};
-};
-
 /** What the learner saw at the turn of `timing`, beside what they should have seen. */
 export const SeatComparisonPanel = ({ attempt, timing }) => {
 	const { layout, plan, path } = attempt;
 	const { t } = useTranslation();
 	const { isLandscapePhone } = useWindowClass();
-	const [viewports, setViewports] = useState(null);
 	const [sceneStatus, setSceneStatus] = useState("loading");
 	const step = useMemo(
 		() => moveStepEnd(plan.steps[timing.stepIndex], timing.cuePose),
@@ -40,11 +31,6 @@ export const SeatComparisonPanel = ({ attempt, timing }) => {
 	);
 	const actualPose = useMemo(() => toPose(path[timing.pathIndex]), [path, timing]);
 	const { gazeLabel } = useStepDescription(step, layout);
-
-	const handleLayout = ({ nativeEvent }) => {
-		// A covered screen measures 0 × 0 in a browser.
-		if (nativeEvent.layout.width > 0) setViewports(getViewports(nativeEvent.layout));
-	};
 
 	// A version 1 attempt has no cuePose, and its mirrors were aimed differently.
 	if (sceneStatus === "failed" || (!timing.cuePose && MIRROR_GAZES.includes(step.gaze)))
@@ -61,20 +47,17 @@ export const SeatComparisonPanel = ({ attempt, timing }) => {
 					role="img"
 					aria-label={t("review.seat.label")}
 					collapsable={false}
-					onLayout={handleLayout}
 					style={isLandscapePhone ? styles.shortViewports : styles.viewports}
 				>
-					{viewports && (
-						<SeatComparison
-							layout={layout}
-							step={step}
-							actualPose={actualPose}
-							viewports={viewports}
-							onReady={() => setSceneStatus("ready")}
-							onError={() => setSceneStatus("failed")}
-							style={StyleSheet.absoluteFill}
-						/>
-					)}
+					<SeatComparison
+						layout={layout}
+						step={step}
+						actualPose={actualPose}
+						gapPt={VIEWPORT_GAP}
+						onReady={() => setSceneStatus("ready")}
+						onError={() => setSceneStatus("failed")}
+						style={StyleSheet.absoluteFill}
+					/>
 				</View>
 				<View style={styles.labels}>
 					{LABELS.map(({ name, icon, color }) => (
