@@ -55,6 +55,17 @@ export function* createSceneGraph(layout) {
 		world.dispose();
 	};
 
-	const { setObstacles } = world;
-	return { layout, driverView, scene, cameras, carFrame, cue, setObstacles, update, dispose };
+	const { groundMeshes, setObstacles } = world;
+	return {
+		layout,
+		driverView,
+		scene,
+		cameras,
+		carFrame,
+		cue,
+		groundMeshes,
+		setObstacles,
+		update,
+		dispose,
+	};
 }

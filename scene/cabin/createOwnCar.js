@@ -5,6 +5,7 @@ import {
 	createMeshCuller,
 	createSection,
 	createSurface,
+	DRIVING_TOLERANCE,
 	getRectangleOutline,
 	MeshBuilder,
 } from "../geometry";
@@ -22,7 +23,7 @@ import { addSeats } from "./seats";
 import { addSteeringWheel } from "./steeringWheel";
 import { addWipers } from "./wipers";
 
-const CLUSTER_FINENESS = 3;
+const CLUSTER_FINENESS = 10;
 
 const cameraMatrix = new Matrix4();
 
@@ -85,7 +86,7 @@ export function* createOwnCar({ view, scenario, materials }) {
 		addSeats(builder, view);
 		addDashboard(builder, view);
 		addCabinShell(builder, body);
-		builder.withSymmetry(() => addDoors(builder, body));
+		builder.withSymmetry(() => addDoors(builder, view));
 	});
 	addWipers(view, controls, scenario.rain);
 	const interior = addMesh(
@@ -107,9 +108,11 @@ export function* createOwnCar({ view, scenario, materials }) {
 	});
 	const exterior = addMesh(materials.exterior, [bodySection], ["ownExterior", "cabin"]);
 
-	const cullMeshes = createCullerGroup(cullers, (layers) =>
-		layers.isEnabled(RENDER_LAYERS.cabin) ? [getBeltlineCorners(body)] : [],
-	);
+	const cullMeshes = createCullerGroup(cullers, ({ layers, parent }) => {
+		if (layers.isEnabled(RENDER_LAYERS.cabin)) return { polygons: [getBeltlineCorners(body)] };
+		// The other cameras in the car frame never move in it.
+		return parent ? { eyeRangeRatio: 0 } : DRIVING_TOLERANCE;
+	});
 
 	/** The parent of a camera that has one is the car frame. */
 	const getCarFrameMatrix = ({ parent, matrix }) =>

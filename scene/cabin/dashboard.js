@@ -7,6 +7,7 @@ const { aluminum, ambientLight, carpet, leather, lowerTrim, pianoBlack, recess, 
 	CABIN_SURFACES;
 
 const COLUMN_FRACTIONS = [1, 0.93, 0.84, 0.45, 0, -0.45, -0.84, -0.93, -1];
+export const FOOTWELL_DEPTH_M = 0.2;
 const VENT_DEPTH_M = 0.085;
 
 /** The cross-section from the pedals up to the windshield, with the surface above each point. */
@@ -15,7 +16,7 @@ const getDashboardProfile = ({ body, interior: { dashboardX } }) => {
 	const windshieldZ = body.windows.windshield.bottom.z - 0.002;
 	const windshieldX = getPanelOffset(body.panels.front, windshieldZ, 0.012);
 	return [
-		{ x: dashboardX + 0.2, z: body.sillZ + 0.05, surface: carpet },
+		{ x: dashboardX + FOOTWELL_DEPTH_M, z: body.sillZ + 0.05, surface: carpet },
 		{ x: dashboardX + 0.16, z: beltZ - 0.38, surface: lowerTrim },
 		{ x: dashboardX + 0.03, z: beltZ - 0.32, surface: lowerTrim },
 		{ x: dashboardX - 0.005, z: beltZ - 0.225, surface: leather },

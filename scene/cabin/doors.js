@@ -4,6 +4,7 @@ import { getInnerHandlePoint } from "../../simulation/body/parts";
 import { getCircleOutline, roundCorners } from "../geometry";
 import { addCushion, addFaceRectangle, mapToDriverPlane } from "./cabinShapes";
 import { CABIN_SURFACES } from "./cabinSurfaces";
+import { FOOTWELL_DEPTH_M } from "./dashboard";
 
 const { aluminum, ambientLight, carpet, leather, lowerTrim, recess, softTouch } = CABIN_SURFACES;
 
@@ -54,13 +55,18 @@ const addArmrest = (builder, body, minX, maxX) => {
 };
 
 /** Adds the inside of the left doors and the left half of the floor. */
-export const addDoors = (builder, body) => {
+export const addDoors = (builder, { body, interior }) => {
 	const { bPillarX, cabinHalfWidthM, cowlX, deckX, rearDoorX } = body;
 	const profile = getCardProfile(body);
 	const createStrip = (minX, maxX) =>
 		profile.map(({ insetM, z }) => [minX, maxX].map((x) => [x, cabinHalfWidthM - insetM, z]));
 
 	const card = createStrip(deckX + 0.05, cowlX - 0.03);
+	// The dashboard covers the rest of the flat part.
+	card.forEach(([, frontPoint], row) => {
+		if (profile[row + 1]?.insetM === CARD_INSET_M)
+			frontPoint[0] = Math.min(frontPoint[0], interior.dashboardX + FOOTWELL_DEPTH_M + 0.02);
+	});
 	builder.addLoft(card, (row) => profile[row].surface);
 	builder.addLoft([card[0].map(([x, , z]) => [x, 0, z]), card[0]], carpet);
 	for (const x of [bPillarX + 0.04, bPillarX - 0.04, rearDoorX - 0.02]) {

@@ -8,26 +8,28 @@ const { aluminum, ambientLight, lowerTrim, marking, pianoBlack, slat, softTouch,
 
 const RIM_SEGMENT_COUNT = 32;
 const GRIP_RADIUS_M = 0.015;
-const TOP_MARK_RAD = 0.04;
+const RIM_ANGLES_RAD = Array.from(
+	{ length: RIM_SEGMENT_COUNT + 1 },
+	(_, index) => Math.PI * (1 + (2 * index + 1) / RIM_SEGMENT_COUNT),
+);
+const TOP_MARK_ANGLES_RAD = [-0.04, 0.04];
+/** The mark is a sleeve that clears the corners of the rim's segments. */
+const TOP_MARK_RADIUS_M = 0.0162;
 
 // prettier-ignore
 const HUB_CORNERS = [[-0.04, -0.066], [0.04, -0.066], [0.072, 0.034], [-0.072, 0.034]];
 
-const addRim = (builder, radiusM) => {
-	const section = getCircleOutline(GRIP_RADIUS_M, 6);
-	const rings = Array.from({ length: RIM_SEGMENT_COUNT + 1 }, (_, index) => {
-		const angleRad = TOP_MARK_RAD + (index * 2 * (Math.PI - TOP_MARK_RAD)) / RIM_SEGMENT_COUNT;
-		return section.map((point) => [
+/** Adds a tube of `gripRadiusM` through the points of the rim at `anglesRad` from its top. */
+const addGrip = (builder, radiusM, gripRadiusM, anglesRad, surface) => {
+	const section = getCircleOutline(gripRadiusM, 6);
+	const rings = anglesRad.map((angleRad) =>
+		section.map((point) => [
 			point[1],
 			(radiusM + point[0]) * Math.sin(angleRad),
 			(radiusM + point[0]) * Math.cos(angleRad),
-		]);
-	});
-	builder.addLoft(
-		[...rings, rings[0]],
-		(row) => (row === RIM_SEGMENT_COUNT ? ambientLight : wheelLeather),
-		{ isClosed: true },
+		]),
 	);
+	builder.addLoft(rings, surface, { isClosed: true });
 };
 
 const addSpokes = (builder, radiusM) => {
@@ -67,6 +69,8 @@ export const addSteeringWheel = (builder, { interior }, parts) => {
 	const { center, radiusM, tiltRad } = interior.steeringWheel;
 	const frame = { ...center, pitchRad: tiltRad };
 	builder.withTransform(frame, () => {
+		// The rim looks the same at any angle, and a fixed one is culled face by face.
+		addGrip(builder, radiusM, GRIP_RADIUS_M, RIM_ANGLES_RAD, wheelLeather);
 		builder.addCylinder([0.02, 0, -0.015], [0.22, 0, -0.015], 0.042, lowerTrim);
 		builder.withSymmetry(() =>
 			builder.addCylinder([0.06, 0.03, 0], [0.05, 0.15, 0.025], 0.006, wheelLeather, {
@@ -79,7 +83,7 @@ export const addSteeringWheel = (builder, { interior }, parts) => {
 		frame,
 		(state) => -toWheelRad(state.steerRad),
 		(part) => {
-			addRim(part, radiusM);
+			addGrip(part, radiusM, TOP_MARK_RADIUS_M, TOP_MARK_ANGLES_RAD, ambientLight);
 			part.withSymmetry(() => addSpokes(part, radiusM));
 			addHub(part);
 		},

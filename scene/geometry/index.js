@@ -12,5 +12,6 @@ export {
 	roundCorners,
 } from "./outlines";
 export { createCullerGroup } from "./culling/createCullerGroup";
+export { DRIVING_TOLERANCE } from "./culling/createCullingView";
 export { createMeshCuller } from "./culling/createMeshCuller";
 export { createMovingSection, createSection } from "./culling/sections";

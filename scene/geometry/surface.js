@@ -28,7 +28,7 @@ export const scaleColor = (color, factor) =>
  * Returns the per-vertex appearance of a face, packed into two little-endian words.
  * `color` is 0xRRGGBB in display space; `gloss` and `alpha` range from 0 to 1. A face with a higher
  * `decalLayer` wins the depth test against a coplanar face, also with a 16-bit depth buffer.
- * `pattern` selects a channel of the ground texture.
+ * `pattern` selects a layer of the ground texture.
  */
 export const createSurface = (
 	color,

@@ -1,7 +1,13 @@
 import { Group, Vector4 } from "three";
 import { getSituation } from "../../simulation/situations";
 import { getCenterOffsetM } from "../../simulation/vehicle";
-import { createCullerGroup, createMesh, createMeshCuller, createSection } from "../geometry";
+import {
+	createCullerGroup,
+	createMesh,
+	createMeshCuller,
+	createSection,
+	DRIVING_TOLERANCE,
+} from "../geometry";
 import {
 	createGroundTexture,
 	createSceneMaterials,
@@ -9,7 +15,7 @@ import {
 	GROUND_LIGHT_SHADER,
 	GROUND_SHADER,
 } from "../materials";
-import { hasSeatDetailLayer } from "../renderLayers";
+import { hasOverheadLayer } from "../renderLayers";
 import { createTrafficActors } from "../traffic/createTrafficActors";
 import { createRainStreaks } from "../weather/createRainStreaks";
 import { createWindshieldDrops } from "../weather/createWindshieldDrops";
@@ -27,9 +33,10 @@ import { addSurroundings, getStreetLampRows } from "./surroundings";
 /** Car-frame ground that no camera sees. `camera.userData.blindArea` can name a larger rectangle. */
 const AREA_UNDER_CAR = { minX: 0, maxX: 1.5, minY: -0.5, maxY: 0.5 };
 
-const GROUND_CLUSTER_FINENESS = 4;
-/** A camera of a car that reverses at full speed and full lock stays within this for three frames. */
-const CULLING_TOLERANCE = { toleranceM: 0.1, toleranceRad: 0.02 };
+const GROUND_CLUSTER_FINENESS = 8;
+
+const createGroundSection = (builder) =>
+	createSection(builder, { fineness: GROUND_CLUSTER_FINENESS });
 
 /**
  * Returns everything around the own car for `layout`. `update` takes the simulation's state,
@@ -64,7 +71,7 @@ export function* createWorld(layout) {
 	const solids = createMeshCuller(createMesh("scenery", undefined, materials.exterior));
 	const uniforms = { patternTexture: { value: groundTexture }, blindArea: { value: blindArea } };
 	const ground = createShaderCuller("ground", { ...GROUND_SHADER, uniforms });
-	ground.setSections([createSection(scenery.ground, { fineness: GROUND_CLUSTER_FINENESS })]);
+	ground.setSections([createGroundSection(scenery.ground)]);
 	const groundLight = createShaderCuller("groundLight", { ...GROUND_LIGHT_SHADER, partMatrices });
 	const glows = night ? createShaderCuller("glows", GLOW_SHADER, "seatDetail") : null;
 	glows?.setSections(listGlowSections(scenery));
@@ -76,16 +83,15 @@ export function* createWorld(layout) {
 		rain && createRainStreaks(layout, materials, timeUniform),
 		rain && createWindshieldDrops(layout, materials, timeUniform),
 	].filter(Boolean);
-	const cullMeshes = createCullerGroup(
-		cullers,
-		(layers) => (hasSeatDetailLayer(layers) ? scenery.occluders : []),
-		CULLING_TOLERANCE,
-	);
+	const cullMeshes = createCullerGroup(cullers, ({ layers }) => ({
+		...DRIVING_TOLERANCE,
+		occluders: hasOverheadLayer(layers) ? scenery.occluders : [],
+	}));
 	yield;
 
 	const solidSections = listSolidSections(scenery);
 	if (!layout.ceilingHeightM) solidSections.push(createSkySection(layout));
-	const lightSections = [createSection(scenery.groundLight), ...movingLights.sections];
+	const lightSections = [createGroundSection(scenery.groundLight), ...movingLights.sections];
 	yield;
 
 	function* setObstacles(obstacles) {
@@ -94,7 +100,7 @@ export function* createWorld(layout) {
 		lampSpots.setObstacles(obstacles, obstacleScenery.structures);
 		yield;
 		solids.setSections([...listSolidSections(obstacleScenery), ...solidSections]);
-		groundLight.setSections([createSection(obstacleScenery.groundLight), ...lightSections]);
+		groundLight.setSections([createGroundSection(obstacleScenery.groundLight), ...lightSections]);
 	}
 	yield* setObstacles(layout.obstacles);
 	yield;
@@ -106,6 +112,7 @@ export function* createWorld(layout) {
 
 	return {
 		group: Object.assign(new Group().add(...meshes), { matrixAutoUpdate: false }),
+		groundMeshes: [ground.mesh, groundLight.mesh],
 		materials,
 		setObstacles,
 		setCamera: (camera) => {

@@ -1,12 +1,16 @@
 import { Vector3 } from "three";
 import { createRandom } from "../../simulation/random";
 import { toLocalPoint } from "../../simulation/geometry/frames";
-import { createSection, getRectangleOutline, MeshBuilder } from "../geometry";
+import { createSection, MeshBuilder } from "../geometry";
 import { SUN_DIRECTION } from "../materials";
 import { hasOverheadLayer, hasSeatDetailLayer, lacksSeatDetailLayer } from "../renderLayers";
 
 /** Scenery outside this stretch of the street, measured from the spot, gets no small parts. */
 export const DETAIL_RANGE = { minX: -34, maxX: 34 };
+
+/** Leaves out huts, and the roof of a porch, which has no walls. */
+const MIN_OCCLUDER_SIZE_M = 3;
+const SOLID_CLUSTER_FINENESS = 2;
 
 export const isInDetailRange = (x) => x > DETAIL_RANGE.minX && x < DETAIL_RANGE.maxX;
 
@@ -31,7 +35,7 @@ export const createScenery = ({ scenario, curbs, roadSign }) => {
 		random: createRandom(2027),
 		/** Light sources that get a halo or a reflection at night, in world coordinates. */
 		glows: [],
-		/** The corners of each wall that hides much of the sky, in world coordinates. */
+		/** The boxes that hide the sky, in world coordinates. */
 		occluders: [],
 		/** The displacement of a shadow per meter of height, in the current frame. */
 		shadowSlope: {
@@ -61,11 +65,14 @@ export const getWorldPosition = ({ structures: { matrix } }, point) => {
 	return matrix ? position.applyMatrix4(matrix) : position;
 };
 
-/** Records that no camera sees through the wall of `heightM` that runs along `range` at `y`. */
-export const addOccluder = (scenery, { minX, maxX }, y, heightM) => {
-	// It continues underground, so that it also hides all of the ground behind it.
-	const outline = getRectangleOutline(minX, -heightM, maxX, heightM);
-	scenery.occluders.push(outline.map(([x, z]) => getWorldPosition(scenery, [x, y, z])));
+/** Records that no camera sees the sky through `block` of the current frame, or under it. */
+export const addOccluder = (scenery, { minX, maxX, minY, maxY, heightM }) => {
+	if (Math.min(maxX - minX, maxY - minY) < MIN_OCCLUDER_SIZE_M) return;
+	const centerY = (minY + maxY) / 2;
+	const { x, y, z } = getWorldPosition(scenery, [(minX + maxX) / 2, centerY, heightM]);
+	const end = getWorldPosition(scenery, [maxX, centerY, heightM]);
+	const headingRad = Math.atan2(end.y - y, end.x - x);
+	scenery.occluders.push({ x, y, headingRad, lengthM: maxX - minX, widthM: maxY - minY, topZ: z });
 };
 
 /** Returns the mesh sections of everything in `scenery` that stands on the ground. */
@@ -75,7 +82,9 @@ export const listSolidSections = ({ structures, details, proxies, ceiling }) =>
 		[proxies, lacksSeatDetailLayer],
 		[structures],
 		[ceiling, hasOverheadLayer],
-	].map(([builder, isDrawn]) => createSection(builder, { isDrawn, isSolid: true }));
+	].map(([builder, isDrawn]) =>
+		createSection(builder, { isDrawn, isSolid: true, fineness: SOLID_CLUSTER_FINENESS }),
+	);
 
 /** Returns each x = `phaseM` + n × `spacingM` within `range` ({ minX, maxX }). */
 export const getRowPositions = ({ minX, maxX }, spacingM, phaseM = 0) => {

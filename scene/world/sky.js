@@ -193,5 +193,9 @@ export const createSkySection = ({ scenario, roadSign }) => {
 			addRing(builder, DOME_ELEVATIONS_DEG[index], topDeg, CLEAR_SKY),
 		);
 	});
-	return createSection(builder, { isDrawn: hasOverheadLayer, fineness: CLUSTER_FINENESS });
+	return createSection(builder, {
+		isDrawn: hasOverheadLayer,
+		isSky: true,
+		fineness: CLUSTER_FINENESS,
+	});
 };

@@ -6,8 +6,8 @@ const MAX_CLUSTER_SPREAD = 16;
 /** Cameras move around the origin, so nothing counts as nearer to it than this. */
 const MIN_DISTANCE_M = 3;
 /** A triangle that enlarges a cluster by less than this factor joins it in any case. */
-const MIN_SPLIT_GROWTH = 1.05;
-const CHILD_COUNT = 6;
+const MIN_SPLIT_GROWTH = 1.002;
+const CHILD_COUNT = 4;
 
 /**
  * @typedef {object} Cluster A run of triangles that is culled as a whole.

@@ -2,18 +2,15 @@ import { createCullingView } from "./createCullingView";
 
 /**
  * Returns `cullMeshes(camera, cameraMatrix)`, which runs `cullers` before a pass. Their meshes share
- * the frame that `cameraMatrix` and the result of `listOccluders(camera.layers)` are in. Each camera has
- * its own view with `tolerance`.
+ * the frame that `cameraMatrix` is in. Each camera has its own view, with the options of
+ * `createCullingView` from `getViewOptions(camera)`.
  */
-export const createCullerGroup = (cullers, listOccluders, tolerance) => {
+export const createCullerGroup = (cullers, getViewOptions) => {
 	const layerMask = cullers.reduce((mask, { mesh }) => mask | mesh.layers.mask, 0);
 	const viewsByCamera = new Map();
 
 	const createView = (camera) =>
-		createCullingView(camera, camera.isOrthographicCamera ? [] : listOccluders(camera.layers), {
-			...tolerance,
-			refreshPhase: viewsByCamera.size,
-		});
+		createCullingView(camera, { ...getViewOptions(camera), refreshPhase: viewsByCamera.size });
 
 	return (camera, cameraMatrix) => {
 		if (!(camera.layers.mask & layerMask)) return;

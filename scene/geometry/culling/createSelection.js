@@ -24,12 +24,13 @@ export const createSelection = (source, sections, view, volumeMask) => {
 	const positions = source.attributes.position.array;
 	const faceListsByCluster = new Map();
 	/** The first `drawnCount` of a part's `faceLists` are drawn. */
-	const parts = sections.map(({ root, bounds, matrix, isDrawn, isSolid, indexOffset }) => ({
+	const parts = sections.map(({ root, bounds, matrix, isDrawn, isSolid, isSky, indexOffset }) => ({
 		root,
 		bounds,
 		matrix,
 		isDrawn,
 		isSolid,
+		hasLeafTests: isSolid || isSky,
 		indexOffset,
 		faceLists: [],
 		drawnCount: 0,
@@ -50,6 +51,7 @@ export const createSelection = (source, sections, view, volumeMask) => {
 	};
 
 	const selectCluster = (cluster, part) => {
+		if (cluster.skyBounds && view.skyline.hidesBounds(cluster.skyBounds)) return;
 		const faceList = faceListsByCluster.get(cluster) ?? addFaceList(cluster, part);
 		if (part.isSolid && !isEyeInRange(faceList, view.eye)) {
 			const hasOtherFaces =
@@ -67,7 +69,7 @@ export const createSelection = (source, sections, view, volumeMask) => {
 		const mask = parentMask && narrowVolumeMask(parentMask, view, cluster.bounds);
 		if (mask === HIDDEN) return;
 		const { children } = cluster;
-		if (!children) return selectCluster(cluster, part);
+		if (!children || (mask === 0 && !part.hasLeafTests)) return selectCluster(cluster, part);
 		for (let index = 0; index < children.length; index++) visitCluster(children[index], part, mask);
 	};
 

@@ -1,5 +1,3 @@
-/** A list of front faces holds while the eye stays within this fraction of its distance. */
-const EYE_RANGE_RATIO = 0.1;
 /** Counts a face that is edge-on but for rounding errors as a back face. */
 const MIN_FACING = 1e-9;
 
@@ -38,10 +36,15 @@ export const selectAllFaces = (faceList) => {
  * Keeps the faces that show their front to any point in range of the eye of `view`. `center` is
  * that of the cluster. Returns true if `faceList` has changed.
  */
-export const selectFrontFaces = (faceList, positions, center, { eye, isOverhead, toleranceM }) => {
+export const selectFrontFaces = (
+	faceList,
+	positions,
+	center,
+	{ eye, isOverhead, toleranceM, eyeRangeRatio },
+) => {
 	const { sourceIndices, indices: previousIndices, indexCount: previousCount } = faceList;
 	const indices = (faceList.frontIndices ??= sourceIndices.slice());
-	const rangeM = EYE_RANGE_RATIO * eye.distanceTo(center);
+	const rangeM = eyeRangeRatio * eye.distanceTo(center);
 	// In homogeneous coordinates, an overhead eye is at infinity.
 	const { x, y, z } = isOverhead ? UP : eye;
 	const w = isOverhead ? 0 : 1;

@@ -1,4 +1,5 @@
 import { buildClusterTree } from "./clusters";
+import { addSkyBounds } from "./skyline/skyBounds";
 
 /**
  * @typedef {object} Section A part of a mesh.
@@ -6,14 +7,15 @@ import { buildClusterTree } from "./clusters";
  * @property {?import("./clusters").Cluster} root
  * @property {(layers: import("three").Layers) => boolean} [isDrawn] Selects its cameras.
  * @property {boolean} [isSolid] Whether enough of its faces turn away to be worth culling.
+ * @property {boolean} [isSky] Whether it is too distant for parallax, and the skyline hides it.
  */
 
 /** @returns {Section} `options` may also have those of `buildClusterTree`. */
-export const createSection = (builder, options) => ({
-	builder,
-	root: buildClusterTree(builder, options),
-	...options,
-});
+export const createSection = (builder, options) => {
+	const root = buildClusterTree(builder, options);
+	if (options?.isSky) addSkyBounds(builder, root);
+	return { builder, root, ...options };
+};
 
 /**
  * @returns {Section} One whose vertices the shader moves, so that it is culled as a whole. They stay

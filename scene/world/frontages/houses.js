@@ -186,7 +186,7 @@ export const MARKET_FRONTAGE = {
 	addBuildings: (scenery, range) => {
 		const block = { minX: -11, maxX: 11, minY: GARDEN_Y, maxY: 14, heightM: 4.6 };
 		const colors = { wallColor: 0xf1e4c8, roofColor: 0xb9553c };
-		addWalls(scenery, block, colors.wallColor);
+		addWalls(scenery, { ...block, hasShop: true }, colors.wallColor);
 		addGabledRoof(scenery, block, { ...colors, riseM: 3.4 });
 		addShopFront(scenery, { ...block, centerX: 0, isNear: true }, GARDEN_Y, {
 			name: "MARKET",

@@ -19,6 +19,7 @@ import {
 } from "../scenery";
 
 const FACADE_Y = 4.6;
+const DEPTH_M = 11;
 const FLOOR_HEIGHT_M = 3;
 const TREE_Y = 2;
 const SIDEWALK = createPaving(0xa69c90);
@@ -65,7 +66,7 @@ const addFacade = (scenery, plot, wallColor, floorCount, shop) => {
 			addWindow(scenery, centerX, y, z, { widthM: 1.1, heightM: 1.7, isNear: isNear && floor < 2 });
 		}
 	}
-	return { minX, maxX, minY: y, maxY: y + 11, heightM, hasShop: true, wallColor };
+	return { minX, maxX, minY: y, maxY: y + DEPTH_M, heightM, hasShop: true, wallColor };
 };
 
 const addTerrace = (scenery, range) => {
@@ -80,8 +81,10 @@ const addTerrace = (scenery, range) => {
 		addWalls(scenery, { ...block, ...neighbors }, block.wallColor);
 	});
 	if (range.isDistant) return;
+	// The occluders of two neighbors leave a gap between them.
 	const innerY = FACADE_Y + Math.max(...SETBACKS_M);
-	addOccluder(scenery, range, innerY, getHeightM(Math.min(...FLOOR_COUNTS)));
+	const heightM = getHeightM(Math.min(...FLOOR_COUNTS));
+	addOccluder(scenery, { ...range, minY: innerY, maxY: FACADE_Y + DEPTH_M, heightM });
 };
 
 const addStreetTree = (scenery, x, y, isNear) =>

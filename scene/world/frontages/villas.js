@@ -53,7 +53,7 @@ const addVilla = (scenery, plot, { wallColor, accentColor, upperFloorCount, shop
 	const sideWindow = { widthM: 1, heightM: 1.5, isNear };
 	const frontWindow = { ...sideWindow, shutterDecal: createDecal(1, accentColor) };
 	const floorZs = [groundFloorM, groundFloorM + FLOOR_HEIGHT_M].slice(0, upperFloorCount);
-	addWalls(scenery, block, wallColor);
+	addWalls(scenery, { ...block, hasShop: Boolean(shop) }, wallColor);
 	addHippedRoof(scenery, block, 2.2, 0xd0724a);
 	for (const z of floorZs) {
 		for (const offsetM of [-2.9, 0, 2.9])

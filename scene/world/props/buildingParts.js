@@ -1,6 +1,7 @@
 import { createSurface, getRectangleOutline, getRing, LAMPS, scaleColor } from "../../geometry";
 import { addGlow } from "../glows";
 import { addPrismShadow } from "../groundLight";
+import { addOccluder } from "../scenery";
 import { addLettering } from "./lettering";
 
 // A facade faces -y, toward the road. Its parts stand out by DECAL_STEP_M per decal layer.
@@ -88,6 +89,7 @@ export const addWalls = (scenery, block, color, roofColor = 0x8d8a88) => {
 	addWall(rearLeft, left, leftNeighbor?.heightM);
 	scenery.structures.addPolygon(getRing(outline, block.heightM), createSurface(roofColor));
 	addPrismShadow(scenery, outline, block.heightM);
+	addOccluder(scenery, block);
 };
 
 /** Runs `addParts(halfWidthM)` with the facade at y = 0 on each side wall that faces the spot. */

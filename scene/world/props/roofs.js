@@ -1,11 +1,13 @@
 import { createSurface, getRectangleOutline, getRing, scaleColor } from "../../geometry";
+import { addOccluder } from "../scenery";
 import { TRIM_COLOR } from "./buildingParts";
 
 const TRIM = createSurface(TRIM_COLOR);
 const COURSE_RATIOS = [0, 0.25, 0.5, 0.75, 1];
 
 /** Adds a gabled roof on `block`. Its ridge runs along the street unless `isGableInFront`. */
-export const addGabledRoof = ({ structures, details, proxies }, block, options) => {
+export const addGabledRoof = (scenery, block, options) => {
+	const { structures, details, proxies } = scenery;
 	const { riseM, roofColor, wallColor, isGableInFront, eaveM = 0.45 } = options;
 	const halfSizesM = [(block.maxX - block.minX) / 2, (block.maxY - block.minY) / 2];
 	const [halfLengthM, halfSpanM] = isGableInFront ? halfSizesM.reverse() : halfSizesM;
@@ -13,6 +15,7 @@ export const addGabledRoof = ({ structures, details, proxies }, block, options) 
 		x: (block.minX + block.maxX) / 2,
 		y: (block.minY + block.maxY) / 2,
 		z: block.heightM,
+		headingRad: isGableInFront ? Math.PI / 2 : 0,
 	};
 	const endX = halfLengthM + eaveM;
 	const eaveY = -halfSpanM - eaveM;
@@ -39,11 +42,20 @@ export const addGabledRoof = ({ structures, details, proxies }, block, options) 
 	];
 	const addHalves = (builder, addHalf) => {
 		for (const turnRad of [0, Math.PI]) {
-			const headingRad = turnRad + (isGableInFront ? Math.PI / 2 : 0);
-			builder.withTransform({ ...frame, headingRad }, addHalf);
+			builder.withTransform({ ...frame, headingRad: frame.headingRad + turnRad }, addHalf);
 		}
 	};
 	addHalves(structures, () => structures.addPolygon(gable, createSurface(wallColor)));
+	structures.withTransform(frame, () => {
+		const maxY = halfSpanM / 2;
+		addOccluder(scenery, {
+			minX: -halfLengthM,
+			maxX: halfLengthM,
+			minY: -maxY,
+			maxY,
+			heightM: riseM / 2,
+		});
+	});
 	addHalves(proxies, () => proxies.addLoft([courses[0], courses[courses.length - 1]], tiles[0]));
 	addHalves(details, () => {
 		details.addLoft(courses, (row) => tiles[row % 2], { isSmooth: false });

@@ -1,4 +1,4 @@
-import { OrthographicCamera, PerspectiveCamera, Triangle } from "three";
+import { Frustum, Matrix4, OrthographicCamera, PerspectiveCamera, Triangle } from "three";
 import { SKY_RADIUS_M } from "../../../scene/materials";
 import { getLayerMask, WORLD_FAR_M } from "../../../scene/renderLayers";
 import { createWorld } from "../../../scene/world";
@@ -49,6 +49,15 @@ export const createTopDownCamera = (layerMask, minX = -200, maxX = 200) => {
 	camera.position.z = 40;
 	camera.updateMatrixWorld();
 	return camera;
+};
+
+export const getFrustum = ({ projectionMatrix, matrixWorldInverse }) => {
+	const frustum = new Frustum().setFromProjectionMatrix(
+		new Matrix4().multiplyMatrices(projectionMatrix, matrixWorldInverse),
+	);
+	// The sky is beyond the far plane.
+	frustum.planes[4].constant = Infinity;
+	return frustum;
 };
 
 export const isSky = ({ a }) => a.length() > SKY_RADIUS_M / 2;
