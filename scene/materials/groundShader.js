@@ -1,18 +1,11 @@
-const SELECT_CHANNEL = /* glsl */ `
-float selectChannel(vec4 values, float index) {
-	return dot(values, vec4(equal(vec4(index), vec4(1.0, 2.0, 3.0, 4.0))));
-}
-`;
-
 const vertexShader = /* glsl */ `
-${SELECT_CHANNEL}
 // Repeats per meter of the asphalt, paving, soil and curb patterns.
 const vec4 PATTERN_FREQUENCIES = vec4(0.45, 0.38, 0.2, 0.25);
-// The center (xy) and the inverse half size (zw) of the ground that the cabin hides.
+// The center (xy) and the inverse half size (zw) of the road that the cabin hides.
 uniform vec4 blindArea;
 out vec3 shadedColor;
 out vec2 patternPoint;
-flat out float patternIndex;
+flat out float patternLayer;
 // Within the unit square where the pattern is hidden or absent.
 out vec2 blindPoint;
 #ifdef IS_NIGHT
@@ -31,9 +24,11 @@ void main() {
 	hazeRatio = mix(hazeRatio, 1.0, 0.45 * wetness * smoothstep(2.0, 26.0, distanceM / cameraPosition.z));
 #endif
 	shadedColor = mix(albedo * getDaylight(normalize(normal)), HAZE_COLOR, hazeRatio);
-	patternIndex = finish.z;
-	patternPoint = position.xy * selectChannel(PATTERN_FREQUENCIES, patternIndex);
-	blindPoint = sign(patternIndex) * (toOwnCarFrame(position) - blindArea.xy) * blindArea.zw;
+	patternLayer = finish.z - 1.0;
+	patternPoint = position.xy * dot(PATTERN_FREQUENCIES, vec4(equal(finish.zzzz, vec4(1.0, 2.0, 3.0, 4.0))));
+	// Raised ground is hidden if the road on the same sight line is.
+	vec3 roadPoint = mix(cameraPosition, position, cameraPosition.z / (cameraPosition.z - position.z));
+	blindPoint = sign(finish.z) * (toOwnCarFrame(roadPoint) - blindArea.xy) * blindArea.zw;
 #ifdef IS_NIGHT
 	lampLitColor = albedo * STREET_LAMP_LIGHT * (1.0 - hazeRatio);
 	lampOffsets = (streetLampRows.xzyw - position.xxyy) / STREET_LAMP_SPACING_M;
@@ -44,11 +39,10 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 precision highp float;
-${SELECT_CHANNEL}
-uniform sampler2D patternTexture;
+uniform lowp sampler2DArray patternTexture;
 in vec3 shadedColor;
 in vec2 patternPoint;
-flat in float patternIndex;
+flat in float patternLayer;
 in vec2 blindPoint;
 #ifdef IS_NIGHT
 in vec3 lampLitColor;
@@ -67,7 +61,7 @@ void main() {
 	// The condition changes only behind the cabin, so each visible lookup has defined derivatives.
 	if (max(abs(blindPoint.x), abs(blindPoint.y)) > 1.0) {
 		// The negative bias keeps joints visible at a low angle without anisotropic filtering.
-		patternLevel = selectChannel(texture(patternTexture, patternPoint, -0.9), patternIndex);
+		patternLevel = texture(patternTexture, vec3(patternPoint, patternLayer), -0.9).r;
 	}
 	outputColor = vec4(2.0 * patternLevel * litColor, 1.0);
 }

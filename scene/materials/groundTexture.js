@@ -1,10 +1,17 @@
-import { DataTexture, LinearFilter, LinearMipmapNearestFilter, RepeatWrapping } from "three";
+import {
+	DataArrayTexture,
+	LinearFilter,
+	LinearMipmapNearestFilter,
+	RedFormat,
+	RepeatWrapping,
+} from "three";
 import { createRandom } from "../../simulation/random";
 
-/** Patterns 1 to 4 are the red, green, blue and alpha channels of the ground texture. */
+/** Patterns 1 to 4 are the layers of the ground texture. */
 export const GROUND_PATTERNS = { none: 0, asphalt: 1, paving: 2, soil: 3, curb: 4 };
 
 const SIZE = 128;
+const LAYER_COUNT = 4;
 /** The texel value that leaves the vertex color unchanged. */
 const NEUTRAL_LEVEL = 128;
 const STONE_LENGTH = SIZE / 4;
@@ -35,7 +42,10 @@ export const createGroundTexture = () => {
 	const fineNoise = createValueNoise(random, 4);
 	const coarseNoise = createValueNoise(random, 16);
 	const stoneShades = Array.from({ length: 32 }, () => random.getFraction() - 0.5);
-	const texels = new Uint8Array(SIZE * SIZE * 4);
+	const texels = new Uint8Array(LAYER_COUNT * SIZE * SIZE);
+	const [asphalt, paving, soil, curb] = Array.from({ length: LAYER_COUNT }, (_, layer) =>
+		texels.subarray(layer * SIZE * SIZE),
+	);
 	for (let y = 0, index = 0; y < SIZE; y++) {
 		const pavingRow = Math.floor(y / PAVING_ROW_HEIGHT);
 		for (let x = 0; x < SIZE; x++, index++) {
@@ -44,14 +54,15 @@ export const createGroundTexture = () => {
 			const isPavingJoint = pavingX % STONE_LENGTH === 0 || y % PAVING_ROW_HEIGHT === 0;
 			const pavingShade = 14 * stoneShades[pavingRow * 4 + ((pavingX / STONE_LENGTH) | 0)];
 			const curbShade = x & STONE_LENGTH ? 6 : -4;
-			const offset = index * 4;
-			texels[offset] = NEUTRAL_LEVEL + 22 * grain + 9 * fineNoise[index] + 5 * coarseNoise[index];
-			texels[offset + 1] = NEUTRAL_LEVEL + (isPavingJoint ? -24 : pavingShade + 4 * grain);
-			texels[offset + 2] = NEUTRAL_LEVEL + 12 * (grain + fineNoise[index] + coarseNoise[index]);
-			texels[offset + 3] = NEUTRAL_LEVEL + (x % STONE_LENGTH === 0 ? -64 : curbShade);
+			asphalt[index] = NEUTRAL_LEVEL + 22 * grain + 9 * fineNoise[index] + 5 * coarseNoise[index];
+			paving[index] = NEUTRAL_LEVEL + (isPavingJoint ? -24 : pavingShade + 4 * grain);
+			soil[index] = NEUTRAL_LEVEL + 12 * (grain + fineNoise[index] + coarseNoise[index]);
+			curb[index] = NEUTRAL_LEVEL + (x % STONE_LENGTH === 0 ? -64 : curbShade);
 		}
 	}
-	return Object.assign(new DataTexture(texels, SIZE, SIZE), {
+	// expo-gl overruns a one-channel buffer that it flips, so `flipY` must stay false.
+	return Object.assign(new DataArrayTexture(texels, SIZE, SIZE, LAYER_COUNT), {
+		format: RedFormat,
 		wrapS: RepeatWrapping,
 		wrapT: RepeatWrapping,
 		magFilter: LinearFilter,

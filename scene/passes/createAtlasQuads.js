@@ -33,7 +33,7 @@ out vec4 outputColor;
 void main() {
 	float cornerDistance = length(max(abs(quadOutline.xy) - quadOutline.zw, 0.0));
 	float coverage = clamp(0.5 + (1.0 - cornerDistance) / fwidth(quadOutline.y), 0.0, 1.0);
-	outputColor = vec4(textureLod(atlas, atlasUv, 0.0).rgb, coverage);
+	outputColor = vec4(texture(atlas, atlasUv).rgb, coverage);
 #ifndef IS_INSET
 	if (coverage == 0.0) discard;
 #endif

@@ -1,12 +1,12 @@
-import { Color, Vector4 } from "three";
+import { Color } from "three";
 import { MIRROR_GAZES } from "../../simulation/body";
 import { isMirrorTilted } from "../cameras/mirrorTilt";
 import { aimSurroundCamera, aimTopDownCamera } from "../cameras/overheadCameras";
 import { aimBackupCamera, aimSeatCamera } from "../cameras/perspectiveCameras";
 import { getAtmosphere } from "../materials";
 import { getLayerMask } from "../renderLayers";
-import { getGroundZ } from "../world/ground";
-import { listWindowOutlines, updateBlindArea, updateWindowBand } from "./cabinOcclusion";
+import { updateBlindArea } from "./cabinOcclusion";
+import { createWindowScissor } from "./createWindowScissor";
 
 /**
  * Android has a 16-bit depth buffer, too coarse for one frustum from the headrest to the horizon.
@@ -28,22 +28,21 @@ const PASS_MASKS = {
 	view360: getLayerMask("world", "ownExterior", "ownWheels", "guidelines"),
 };
 
-const viewport = new Vector4();
-
 const getInsetsMask = ({ hasInsets }) => (hasInsets ? INSETS_MASK : 0);
 
 /**
  * Returns the passes over a scene graph. `drawView` draws the view that `renderView.name` selects
  * into the current target. `renderView.hasInsets` adds the insets, and is only valid on the screen.
  */
-export const createPasses = (renderer, { layout, driverView, scene, cameras, cue }) => {
+export const createPasses = (
+	renderer,
+	{ layout, driverView, scene, cameras, cue, groundMeshes },
+) => {
 	const context = renderer.getContext();
 	renderer.autoClear = false;
 	renderer.sortObjects = false;
 	const hazeColor = new Color(getAtmosphere(layout.scenario).hazeColor);
-	const windowOutlines = listWindowOutlines(driverView.body);
-	const windowBand = {};
-	const maxGroundZ = Math.max(...layout.curbs.map(({ y }) => getGroundZ(layout.curbs, y)));
+	const drawThroughWindows = createWindowScissor(renderer, driverView.body, groundMeshes);
 	const blindArea = {};
 	cameras.seatWorld.userData.blindArea = blindArea;
 
@@ -97,19 +96,7 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 		drawLayers(cameras.topDown, PASS_MASKS.topDown | getInsetsMask(renderView));
 	};
 
-	/** Draws the world from the seat; on the screen, only the rows that a window can show. */
-	const drawSeatWorld = ({ hasInsets: isOnScreen }, head) => {
-		updateBlindArea(blindArea, driverView.body, head, maxGroundZ);
-		if (isOnScreen) {
-			updateWindowBand(windowBand, windowOutlines, cameras.seatWorld);
-			const { y, width, height } = renderer.getViewport(viewport);
-			const { bottom, top } = windowBand;
-			renderer.setScissor(0, y + bottom * height, width, (top - bottom) * height);
-			renderer.setScissorTest(true);
-		}
-		drawLayers(cameras.seatWorld, PASS_MASKS.seatWorld);
-		renderer.setScissorTest(false);
-	};
+	const drawSeatWorld = () => drawLayers(cameras.seatWorld, PASS_MASKS.seatWorld);
 
 	const drawSeatView = (renderView, state, { head, step }) => {
 		const isCueInWindow =
@@ -120,7 +107,9 @@ export const createPasses = (renderer, { layout, driverView, scene, cameras, cue
 		context.depthRange(0, CABIN_MAX_DEPTH);
 		drawLayers(cameras.cabin, PASS_MASKS.cabin);
 		context.depthRange(CABIN_MAX_DEPTH, 1);
-		drawSeatWorld(renderView, head);
+		updateBlindArea(blindArea, driverView.body, head);
+		if (renderView.hasInsets) drawThroughWindows(cameras.seatWorld, drawSeatWorld);
+		else drawSeatWorld();
 		drawLayers(cameras.seatWorld, overlayMask);
 		context.depthRange(0, 1);
 	};

@@ -13,7 +13,6 @@ import { createSampleView, EXTREME_SEATS, SAMPLE_VEHICLES } from "./support/carB
 import { LANDSCAPE, PORTRAIT } from "./support/screenLayout";
 
 const FRACTIONS = createRange(0, 1, 0.125);
-const CURB_HEIGHT_M = 0.3;
 const VIEWS = SAMPLE_VEHICLES.map((vehicle, index) =>
 	createSampleView(vehicle, EXTREME_SEATS[index % EXTREME_SEATS.length]),
 );
@@ -60,7 +59,10 @@ test.each([
 				const isCutOff = (glassPoint) => {
 					const { x, y, z } = point.copy(glassPoint).project(camera);
 					const isOnScreen = Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) < 1;
-					return isOnScreen && ((y + 1) / 2 < band.bottom || (y + 1) / 2 > band.top);
+					const [column, row] = [(x + 1) / 2, (y + 1) / 2];
+					const isInLowerPart = column >= band.lowerLeft && column <= band.lowerRight;
+					const bottom = isInLowerPart ? band.bottom : band.splitHeight;
+					return isOnScreen && (row < bottom || row > band.top);
 				};
 				expect(glassPoints.find(isCutOff)).toBeUndefined();
 			}
@@ -73,18 +75,22 @@ test("the window band of a look across the cabin leaves out half of the screen",
 	expect(band.top - band.bottom).toBeLessThan(0.5);
 });
 
-test("the blind area surrounds the car, and no window shows ground inside it", () => {
+test("looking ahead in landscape, the lowest rows of the band hold only the driver's window", () => {
+	const { band } = getBandAndCamera(createSampleView(), LANDSCAPE, 0, 0, 1.25);
+	expect(band.splitHeight - band.bottom).toBeGreaterThan(0.1);
+	expect(band.lowerRight).toBeLessThan(0.4);
+});
+
+test("the blind area surrounds the car, and no window shows road inside it", () => {
 	for (const view of VIEWS) {
 		for (const eye of ["windshield", "shoulderL", "shoulderR"].map(view.getEye)) {
 			const area = {};
-			updateBlindArea(area, view.body, eye, CURB_HEIGHT_M);
+			updateBlindArea(area, view.body, eye);
 			const isInside = ({ x, y }) =>
 				x > area.minX && x < area.maxX && y > area.minY && y < area.maxY;
 			const groundPoints = listGlassPoints(view.body)
 				.filter(({ z }) => z < eye.z)
-				.map((point) =>
-					new Vector3().lerpVectors(eye, point, (eye.z - CURB_HEIGHT_M) / (eye.z - point.z)),
-				);
+				.map((point) => new Vector3().lerpVectors(eye, point, eye.z / (eye.z - point.z)));
 
 			expect(groundPoints.filter(isInside)).toEqual([]);
 			expect(isInside({ x: view.body.frontX, y: view.body.halfWidthM })).toBe(true);
