@@ -9,6 +9,11 @@ const doubleCapacity = (array) => {
 	return grownArray;
 };
 
+const getUprightTransform = ({ elements: m }) =>
+	m[8] === 0 && m[9] === 0
+		? { xx: m[0], xy: m[4], yx: m[1], yy: m[5], zz: m[10], x: m[12], y: m[13], z: m[14] }
+		: null;
+
 /** Writes transformed vertices and triangles into the typed arrays of one indexed geometry. */
 export class VertexWriter {
 	vertexCount = 0;
@@ -19,6 +24,8 @@ export class VertexWriter {
 	finishWords = new Int32Array(INITIAL_VERTEX_CAPACITY);
 	indices = new Uint32Array(INITIAL_VERTEX_CAPACITY * 3);
 	matrix = null;
+	/** The nonzero elements of `matrix` if it keeps z vertical, as most do. */
+	uprightTransform = null;
 	isMirrored = false;
 	partIndex = 0;
 
@@ -26,15 +33,17 @@ export class VertexWriter {
 	withTransform(transform, addShapes) {
 		const { x = 0, y = 0, z = 0, headingRad = 0, pitchRad = 0, rollRad = 0 } = transform;
 		const { scale = 1, ySign = 1 } = transform;
-		const { matrix: parentMatrix, isMirrored: isParentMirrored } = this;
+		const { matrix: parentMatrix, uprightTransform, isMirrored: isParentMirrored } = this;
 		this.matrix = new Matrix4()
 			.makeRotationFromEuler(new Euler(rollRad, pitchRad, headingRad, "ZYX"))
 			.scale(new Vector3(scale, scale * ySign, scale))
 			.setPosition(x, y, z);
 		if (parentMatrix) this.matrix.premultiply(parentMatrix);
+		this.uprightTransform = getUprightTransform(this.matrix);
 		this.isMirrored = isParentMirrored !== ySign < 0;
 		addShapes();
 		this.matrix = parentMatrix;
+		this.uprightTransform = uprightTransform;
 		this.isMirrored = isParentMirrored;
 	}
 
@@ -56,9 +65,17 @@ export class VertexWriter {
 	addVertex(x, y, z, normalX, normalY, normalZ, surface) {
 		const index = this.vertexCount++;
 		if (index === this.colorWords.length) this.growVertexArrays();
-		const { positions, normals, matrix } = this;
+		const { positions, normals, matrix, uprightTransform } = this;
 		const offset = index * 3;
-		if (matrix) {
+		if (uprightTransform) {
+			const { xx, xy, yx, yy, zz } = uprightTransform;
+			positions[offset] = xx * x + xy * y + uprightTransform.x;
+			positions[offset + 1] = yx * x + yy * y + uprightTransform.y;
+			positions[offset + 2] = zz * z + uprightTransform.z;
+			normals[offset] = xx * normalX + xy * normalY;
+			normals[offset + 1] = yx * normalX + yy * normalY;
+			normals[offset + 2] = zz * normalZ;
+		} else if (matrix) {
 			const m = matrix.elements;
 			positions[offset] = m[0] * x + m[4] * y + m[8] * z + m[12];
 			positions[offset + 1] = m[1] * x + m[5] * y + m[9] * z + m[13];

@@ -37,7 +37,7 @@ const createValueNoise = (random, cellSize) => {
 	return values;
 };
 
-export const createGroundTexture = () => {
+const createTexels = () => {
 	const random = createRandom(7);
 	const fineNoise = createValueNoise(random, 4);
 	const coarseNoise = createValueNoise(random, 16);
@@ -60,8 +60,15 @@ export const createGroundTexture = () => {
 			curb[index] = NEUTRAL_LEVEL + (x % STONE_LENGTH === 0 ? -64 : curbShade);
 		}
 	}
+	return texels;
+};
+
+let sharedTexels;
+
+export const createGroundTexture = () => {
+	sharedTexels ??= createTexels();
 	// expo-gl overruns a one-channel buffer that it flips, so `flipY` must stay false.
-	return Object.assign(new DataArrayTexture(texels, SIZE, SIZE, LAYER_COUNT), {
+	return Object.assign(new DataArrayTexture(sharedTexels, SIZE, SIZE, LAYER_COUNT), {
 		format: RedFormat,
 		wrapS: RepeatWrapping,
 		wrapT: RepeatWrapping,

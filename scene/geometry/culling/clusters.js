@@ -17,8 +17,16 @@ const CHILD_COUNT = 4;
  * @property {?Cluster[]} children The shorter runs that it consists of.
  */
 
-/** Shapes are added one after another, so a run of triangles is compact until the shape ends. */
-const readCluster = ({ positions, indices, indexCount }, start, { fineness = 1, marginM = 0 }) => {
+/**
+ * Shapes are added one after another, so a run of triangles is compact until the shape ends.
+ * `clusterStarts` holds, for each vertex, the `start` of the last cluster that included it.
+ */
+const readCluster = (
+	{ positions, indices, indexCount },
+	start,
+	clusterStarts,
+	{ fineness = 1, marginM = 0 },
+) => {
 	const maxEnd = Math.min(indexCount, start + MAX_CLUSTER_INDEX_COUNT);
 	const first = 3 * indices[start];
 	let minX = positions[first];
@@ -34,7 +42,10 @@ const readCluster = ({ positions, indices, indexCount }, start, { fineness = 1, 
 	let end = start;
 	for (; end < maxEnd; end += 3) {
 		for (let offset = end; offset < end + 3; offset++) {
-			const positionOffset = 3 * indices[offset];
+			const vertexIndex = indices[offset];
+			if (clusterStarts[vertexIndex] === start) continue;
+			clusterStarts[vertexIndex] = start;
+			const positionOffset = 3 * vertexIndex;
 			const x = positions[positionOffset];
 			const y = positions[positionOffset + 1];
 			const z = positions[positionOffset + 2];
@@ -70,9 +81,10 @@ const mergeClusters = (children) => ({
  * @returns {?Cluster} The root of the tree over the triangles of `builder`, in their order.
  */
 export const buildClusterTree = (builder, options = {}) => {
+	const clusterStarts = new Int32Array(builder.vertexCount).fill(-1);
 	let clusters = [];
 	for (let start = 0; start < builder.indexCount; start = clusters[clusters.length - 1].end) {
-		clusters.push(readCluster(builder, start, options));
+		clusters.push(readCluster(builder, start, clusterStarts, options));
 	}
 	while (clusters.length > 1) {
 		const parents = [];
