@@ -26,7 +26,7 @@ export const getInnerCorners = (box) =>
 	);
 
 /** Returns the distance from a point to an axis-aligned rectangle at the origin; zero inside it. */
-export const getRectangleDistanceM = (x, y, halfX, halfY) => {
+const getRectangleDistanceM = (x, y, halfX, halfY) => {
 	const outsideX = max(0, abs(x) - halfX);
 	const outsideY = max(0, abs(y) - halfY);
 	return sqrt(outsideX * outsideX + outsideY * outsideY);

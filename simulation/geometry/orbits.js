@@ -1,7 +1,6 @@
 // While the steering is constant, every point of the car orbits one center, and in the car's frame
 // every point of the world orbits that center the other way. These functions return the exact
 // rotation after which such a point comes within `marginM` of a shape, or Infinity.
-import { getRectangleDistanceM } from "./boxes";
 
 /**
  * @typedef {object} Orbit
@@ -11,7 +10,8 @@ import { getRectangleDistanceM } from "./boxes";
  * @property {number} toleranceRad
  * @property {number} cos Of the whole signed rotation.
  * @property {number} sin
- * @property {number} sagittaRatio No arc is further from its chord than this fraction of its radius.
+ * @property {boolean} isOverHalfTurn
+ * @property {number} maxRadiusM No point of the car is further from the center.
  */
 
 const { abs, atan2, max, min, sqrt, PI } = Math;
@@ -80,33 +80,36 @@ export const getShapeEntryRad = (orbit, direction, points, shape, marginM, maxRa
 	const centerY = (orbit.centerY - y) * cos - (orbit.centerX - x) * sin;
 	const { toleranceRad, cos: turnCos } = orbit;
 	const turnSin = direction * orbit.sin;
-	const paddingRatio = orbit.sagittaRatio + toleranceRad;
+	const turnSign = direction * orbit.turnSign;
+	const reachX = halfX + marginM + (orbit.maxRadiusM + marginM) * maxRad;
 	let entryRad = maxRad;
 	for (let index = 0; index < points.length; index++) {
-		const deltaX = points[index].x - x;
-		const deltaY = points[index].y - y;
+		const point = points[index];
+		const deltaX = point.x - x;
+		const deltaY = point.y - y;
 		const startX = deltaX * cos + deltaY * sin;
+		if (startX > reachX || -startX > reachX) continue;
 		const startY = deltaY * cos - deltaX * sin;
 		const fromX = startX - centerX;
 		const fromY = startY - centerY;
 		const radiusM = sqrt(fromX * fromX + fromY * fromY);
-
-		// Most arcs have both ends beyond one side of the rectangle.
-		const paddingM = marginM + paddingRatio * radiusM;
-		const limitX = halfX + paddingM;
-		const endX = centerX + fromX * turnCos - fromY * turnSin;
-		if (startX > 0 ? startX > limitX && endX > limitX : -startX > limitX && -endX > limitX)
-			continue;
-		const limitY = halfY + paddingM;
-		const endY = centerY + fromX * turnSin + fromY * turnCos;
-		if (startY > 0 ? startY > limitY && endY > limitY : -startY > limitY && -endY > limitY)
-			continue;
-
-		const distanceM = getRectangleDistanceM(startX, startY, halfX, halfY);
+		const gapX = startX > halfX ? startX - halfX : -startX > halfX ? startX + halfX : 0;
+		const gapY = startY > halfY ? startY - halfY : -startY > halfY ? startY + halfY : 0;
+		const distanceM = sqrt(gapX * gapX + gapY * gapY);
 		if (distanceM - marginM > radiusM * entryRad) continue;
 		// A point that is already inside the margin may leave but not come closer.
-		const offsetM = min(marginM, distanceM);
-		const localOrbit = { centerX, centerY, turnSign: direction * orbit.turnSign, toleranceRad };
+		const offsetM = distanceM < marginM ? distanceM : marginM;
+
+		// Along the gap, the point's position is a sinusoid. Unless that has a minimum on the way, its ends bound it.
+		const alongGap = fromX * gapX + fromY * gapY;
+		const acrossGap = fromX * gapY - fromY * gapX;
+		const hasMinimum =
+			orbit.isOverHalfTurn ||
+			(turnSign * acrossGap <= 0 && turnSign * (acrossGap * turnCos - alongGap * turnSin) >= 0);
+		const endChange = alongGap * (turnCos - 1) + acrossGap * turnSin;
+		if (!hasMinimum && endChange > (offsetM - distanceM) * distanceM) continue;
+
+		const localOrbit = { centerX, centerY, turnSign, toleranceRad };
 		entryRad = min(
 			entryRad,
 			getRectangleEntryRad(localOrbit, fromX, fromY, radiusM, halfX, halfY, offsetM),

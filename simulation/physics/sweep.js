@@ -11,7 +11,7 @@ import { getLineEntryRad, getShapeEntryRad } from "../geometry/orbits";
 import { getCenterOffsetM, getCurbProbe, getVehicleBox } from "../vehicle";
 import { getBoxAtMirrorHeight, getMirrorProbe, MIRROR_REACH_M } from "./doorMirrors";
 
-const { abs, cos, max, min, sign, sin, sqrt, tan } = Math;
+const { abs, cos, max, min, sign, sin, sqrt, tan, PI } = Math;
 
 /** A straight is swept as an arc of this radius, which deviates by 0.05 mm over 10 m. */
 const STRAIGHT_RADIUS_M = 1e6;
@@ -20,11 +20,6 @@ const TOLERANCE_M = 0.0005;
 const BROAD_PHASE_MARGIN_M = 0.005;
 /** A driver sees a door mirror and what it passes directly, so it keeps this fraction of a clearance. */
 const MIRROR_CLEARANCE_FRACTION = 0.5;
-
-const mirrorCenters = [
-	{ x: 0, y: 0 },
-	{ x: 0, y: 0 },
-];
 
 const createShape = (box, mirrorShape = null) => ({
 	box,
@@ -37,6 +32,10 @@ const createShape = (box, mirrorShape = null) => ({
 	corners: getInnerCorners(box),
 	bounds: getBoxBounds(box),
 	mirrorShape,
+	/** Along `clearOrbit` it is known to stay `clearM` away for `clearRad`. */
+	clearOrbit: null,
+	clearM: 0,
+	clearRad: 0,
 });
 
 /** Prepares `obstacles` and `curbs` for sweeps of `vehicle`. Each sweep moves `body` to its start. */
@@ -49,7 +48,19 @@ export const createSweepTargets = ({ vehicle, obstacles, curbs }) => {
 	return {
 		vehicle,
 		mirrorProbe,
-		body: createShape(getVehicleBox(vehicle, { x: 0, y: 0, headingRad: 0 })),
+		body: {
+			...createShape(getVehicleBox(vehicle, { x: 0, y: 0, headingRad: 0 })),
+			mirrorCenters: mirrorProbe.points.map(() => ({ x: 0, y: 0 })),
+			offsetM: getCenterOffsetM(vehicle),
+			extentX: vehicle.lengthM / 2,
+			extentY: vehicle.widthM / 2 + MIRROR_REACH_M,
+			reachM: Math.hypot(
+				vehicle.lengthM - vehicle.rearOverhangM,
+				vehicle.widthM / 2 + MIRROR_REACH_M,
+			),
+			orbit: null,
+			areCornersMoved: false,
+		},
 		shapes: obstacles.map((obstacle) => createShape(obstacle, createMirrorShape(obstacle))),
 		curbProbes: curbs.map((curb) => ({
 			curb,
@@ -61,16 +72,9 @@ export const createSweepTargets = ({ vehicle, obstacles, curbs }) => {
 	};
 };
 
-const moveBody = ({ body, vehicle }, pose) => {
-	const offsetM = getCenterOffsetM(vehicle);
-	body.cos = cos(pose.headingRad);
-	body.sin = sin(pose.headingRad);
-	body.x = pose.x + offsetM * body.cos;
-	body.y = pose.y + offsetM * body.sin;
-};
-
 const moveCornersAndMirrors = ({ body, mirrorProbe: { points } }, pose) => {
-	const { corners, cos: bodyCos, sin: bodySin } = body;
+	const { corners, mirrorCenters, cos: bodyCos, sin: bodySin } = body;
+	body.areCornersMoved = true;
 	for (let index = 0; index < corners.length; index++) {
 		const x = CORNER_SIGNS[index].x * body.halfX;
 		const y = CORNER_SIGNS[index].y * body.halfY;
@@ -84,31 +88,70 @@ const moveCornersAndMirrors = ({ body, mirrorProbe: { points } }, pose) => {
 	}
 };
 
-/** Returns an axis-aligned extent that holds the car, its mirrors and `marginM` all along `orbit`. */
-const getSweptBounds = ({ body, vehicle }, orbit, marginM) => {
-	const halfX = vehicle.lengthM / 2;
-	const halfY = vehicle.widthM / 2 + MIRROR_REACH_M;
-	const fromX = body.x - orbit.centerX;
-	const fromY = body.y - orbit.centerY;
-	const endX = orbit.centerX + fromX * orbit.cos - fromY * orbit.sin;
-	const endY = orbit.centerY + fromX * orbit.sin + fromY * orbit.cos;
-	const startCos = abs(body.cos);
-	const startSin = abs(body.sin);
-	const endCos = abs(body.cos * orbit.cos - body.sin * orbit.sin);
-	const endSin = abs(body.sin * orbit.cos + body.cos * orbit.sin);
-	const paddingM =
-		marginM + (sqrt(fromX * fromX + fromY * fromY) + halfX + halfY) * orbit.sagittaRatio;
-	const startExtentX = halfX * startCos + halfY * startSin + paddingM;
-	const startExtentY = halfX * startSin + halfY * startCos + paddingM;
-	const endExtentX = halfX * endCos + halfY * endSin + paddingM;
-	const endExtentY = halfX * endSin + halfY * endCos + paddingM;
+/** Moves `body` to `pose`, and returns the Orbit of a segment with an extent that holds the car all along it. */
+const startOrbit = ({ body, vehicle }, { x, y, headingRad }, steerRad, distanceM) => {
+	const { offsetM, extentX, extentY } = body;
+	const startCos = cos(headingRad);
+	const startSin = sin(headingRad);
+	const startX = x + offsetM * startCos;
+	const startY = y + offsetM * startSin;
+	body.x = startX;
+	body.y = startY;
+	body.cos = startCos;
+	body.sin = startSin;
+	body.areCornersMoved = false;
+
+	const radiusM = steerRad === 0 ? STRAIGHT_RADIUS_M : vehicle.wheelbaseM / tan(steerRad);
+	const turnRad = distanceM / radiusM;
+	const turnCos = cos(turnRad);
+	const turnSin = sin(turnRad);
+	const centerX = x - radiusM * startSin;
+	const centerY = y + radiusM * startCos;
+	const endCos = startCos * turnCos - startSin * turnSin;
+	const endSin = startSin * turnCos + startCos * turnSin;
+	const endX = centerX + radiusM * endSin + offsetM * endCos;
+	const endY = centerY - radiusM * endCos + offsetM * endSin;
+
+	const axleRadiusM = abs(radiusM);
+	const maxRadiusM = sqrt((axleRadiusM + extentY) ** 2 + (offsetM + extentX) ** 2);
+	// No arc is further than this from its chord.
+	const paddingM = (maxRadiusM * turnRad * turnRad) / 8;
+	const startExtentX = extentX * abs(startCos) + extentY * abs(startSin);
+	const startExtentY = extentX * abs(startSin) + extentY * abs(startCos);
+	const endExtentX = extentX * abs(endCos) + extentY * abs(endSin);
+	const endExtentY = extentX * abs(endSin) + extentY * abs(endCos);
 	return {
-		minX: min(body.x - startExtentX, endX - endExtentX),
-		maxX: max(body.x + startExtentX, endX + endExtentX),
-		minY: min(body.y - startExtentY, endY - endExtentY),
-		maxY: max(body.y + startExtentY, endY + endExtentY),
+		x,
+		y,
+		headingRad,
+		steerRad,
+		distanceM,
+		centerX,
+		centerY,
+		axleRadiusM,
+		maxRadiusM,
+		turnSign: sign(turnRad),
+		toleranceRad: TOLERANCE_M / axleRadiusM,
+		cos: turnCos,
+		sin: turnSin,
+		isOverHalfTurn: abs(turnRad) > PI,
+		minX: min(startX - startExtentX, endX - endExtentX) - paddingM,
+		maxX: max(startX + startExtentX, endX + endExtentX) + paddingM,
+		minY: min(startY - startExtentY, endY - endExtentY) - paddingM,
+		maxY: max(startY + startExtentY, endY + endExtentY) + paddingM,
 	};
 };
+
+const hasTargetWithin = ({ shapes, curbProbes }, x, rangeM) =>
+	curbProbes.length > 0 ||
+	shapes.some(({ bounds }) => bounds.minX - x < rangeM && x - bounds.maxX < rangeM);
+
+const isStartOfOrbit = (orbit, pose, steerRad, distanceM) =>
+	orbit?.x === pose.x &&
+	orbit.y === pose.y &&
+	orbit.headingRad === pose.headingRad &&
+	orbit.steerRad === steerRad &&
+	distanceM * (orbit.distanceM - distanceM) >= 0;
 
 const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clearanceM, maxRad) => {
 	const marginM = clearanceM + 2 * TOLERANCE_M + vehicle.cornerRadiusM + shape.box.cornerRadiusM;
@@ -130,7 +173,7 @@ const getObstacleEntryRad = ({ body, vehicle, mirrorProbe }, shape, orbit, clear
 		2 * TOLERANCE_M +
 		mirrorProbe.radiusM +
 		mirrorShape.box.cornerRadiusM;
-	return getShapeEntryRad(orbit, 1, mirrorCenters, mirrorShape, mirrorMarginM, entryRad);
+	return getShapeEntryRad(orbit, 1, body.mirrorCenters, mirrorShape, mirrorMarginM, entryRad);
 };
 
 const getCurbEntryRad = ({ body }, pose, { curb, probes }, orbit, clearanceM) => {
@@ -162,35 +205,37 @@ export const sweepSegment = (
 	clearanceM,
 	curbClearanceM = clearanceM,
 ) => {
-	const { vehicle, body, shapes, curbProbes } = targets;
-	moveBody(targets, pose);
-	const radiusM = steerRad === 0 ? STRAIGHT_RADIUS_M : vehicle.wheelbaseM / tan(steerRad);
-	const turnRad = distanceM / radiusM;
-	const orbit = {
-		centerX: pose.x - radiusM * body.sin,
-		centerY: pose.y + radiusM * body.cos,
-		turnSign: sign(turnRad),
-		toleranceRad: TOLERANCE_M / abs(radiusM),
-		cos: cos(turnRad),
-		sin: sin(turnRad),
-		sagittaRatio: (turnRad * turnRad) / 8,
-	};
+	const { body, shapes, curbProbes } = targets;
 	const marginM = max(clearanceM, curbClearanceM) + BROAD_PHASE_MARGIN_M;
-	const { minX, maxX, minY, maxY } = getSweptBounds(targets, orbit, marginM);
-	let freeRad = abs(turnRad) - orbit.toleranceRad;
+	if (!isStartOfOrbit(body.orbit, pose, steerRad, distanceM)) {
+		if (!hasTargetWithin(targets, pose.x, body.reachM + abs(distanceM) + marginM))
+			return { distanceM, limit: null };
+		body.orbit = startOrbit(targets, pose, steerRad, distanceM);
+	}
+	const { orbit } = body;
+	const minX = orbit.minX - marginM;
+	const maxX = orbit.maxX + marginM;
+	const minY = orbit.minY - marginM;
+	const maxY = orbit.maxY + marginM;
+	let freeRad = (abs(distanceM) - TOLERANCE_M) / orbit.axleRadiusM;
 	let limit = null;
-	let areCornersMoved = false;
 
-	for (let index = 0; index < shapes.length && freeRad > 0; index++) {
-		const { bounds, box } = shapes[index];
+	for (let index = 0; index < shapes.length; index++) {
+		const shape = shapes[index];
+		const { bounds } = shape;
 		if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY)
 			continue;
-		if (!areCornersMoved) moveCornersAndMirrors(targets, pose);
-		areCornersMoved = true;
-		const entryRad = getObstacleEntryRad(targets, shapes[index], orbit, clearanceM, freeRad);
+		if (shape.clearOrbit === orbit && shape.clearM >= clearanceM && shape.clearRad >= freeRad)
+			continue;
+		if (freeRad <= 0) break;
+		if (!body.areCornersMoved) moveCornersAndMirrors(targets, pose);
+		const entryRad = getObstacleEntryRad(targets, shape, orbit, clearanceM, freeRad);
+		shape.clearOrbit = orbit;
+		shape.clearM = clearanceM;
+		shape.clearRad = entryRad;
 		if (entryRad < freeRad) {
 			freeRad = entryRad;
-			limit = box;
+			limit = shape.box;
 		}
 	}
 
@@ -204,5 +249,5 @@ export const sweepSegment = (
 		}
 	}
 
-	return { distanceM: limit ? sign(distanceM) * freeRad * abs(radiusM) : distanceM, limit };
+	return { distanceM: limit ? sign(distanceM) * freeRad * orbit.axleRadiusM : distanceM, limit };
 };
