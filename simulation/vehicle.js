@@ -77,8 +77,8 @@ export const getCornerCenters = ({ lengthM, widthM, rearOverhangM, cornerRadiusM
 	);
 
 /** Returns the radius that the outer corner at `end` ("front" or "rear") sweeps at full lock. */
-export const getSweepRadiusM = (vehicle, end) => {
-	const { lengthM, widthM, rearOverhangM, cornerRadiusM, turningRadiusM } = vehicle;
+export const getSweepRadiusM = (vehicle, end, turningRadiusM = vehicle.turningRadiusM) => {
+	const { lengthM, widthM, rearOverhangM, cornerRadiusM } = vehicle;
 	const leadM = (end === "front" ? lengthM - rearOverhangM : rearOverhangM) - cornerRadiusM;
 	return Math.hypot(leadM, turningRadiusM + (widthM / 2 - cornerRadiusM)) + cornerRadiusM;
 };

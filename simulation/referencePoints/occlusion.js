@@ -4,6 +4,7 @@ import { toLocalPoint, toWorldPoint } from "../geometry/frames";
 import { intersectsBox } from "../geometry/rays";
 import { createPoint, subtractPoints } from "../geometry/vectors";
 import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
+import { memoize } from "../memoize";
 
 /** A corner still shows as an outline when it is turned a little away from the viewer. */
 const MIN_FACING_COSINE = -0.45;
@@ -27,8 +28,10 @@ const createOccluder = (obstacle, marginX, marginY) => {
 export const createOccluders = (obstacles) =>
 	obstacles.map((obstacle) => createOccluder(obstacle, -BOX_INSET_M, -BOX_INSET_M));
 
-/** Returns an occluder grown to cover most of the cars that could stand in its place. */
-export const enlargeOccluder = ({ obstacle }) => createOccluder(obstacle, 0.3, 0.22);
+/** Returns `occluders` grown to cover most of the cars that could stand in their positions. */
+export const enlargeOccluders = memoize((occluders) =>
+	occluders.map(({ obstacle }) => createOccluder(obstacle, 0.3, 0.22)),
+);
 
 const isOccluded = (occluders, viewpoint, feature) => {
 	const { point } = feature;
@@ -54,12 +57,16 @@ const isFacing = ({ point, normal }, viewpoint) => {
 	return deltaX * normal.x + deltaY * normal.y >= MIN_FACING_COSINE * Math.hypot(deltaX, deltaY);
 };
 
-/** Tells whether `gaze` shows the point feature from `pose`, past the own car and `occluders`. */
-export const isFeatureVisible = (view, occluders, pose, gaze, feature) => {
-	if (!isPointVisible(view, gaze, toLocalPoint(pose, feature.point))) return false;
+/** Tells whether the point feature faces the viewpoint of `gaze` at `pose`, with none of `occluders` between. */
+export const isFeatureExposed = (view, occluders, pose, gaze, feature) => {
 	// A mirror's sight line enters the world at the glass.
 	const viewpoint = toWorldPoint(pose, view.mirrors[gaze]?.center ?? getViewpoint(view, gaze));
 	return (
 		(!feature.normal || isFacing(feature, viewpoint)) && !isOccluded(occluders, viewpoint, feature)
 	);
 };
+
+/** Tells whether `gaze` shows the point feature from `pose`, past the own car and `occluders`. */
+export const isFeatureVisible = (view, occluders, pose, gaze, feature) =>
+	isPointVisible(view, gaze, toLocalPoint(pose, feature.point)) &&
+	isFeatureExposed(view, occluders, pose, gaze, feature);

@@ -53,13 +53,11 @@ export const adoptWitness = (space, witnessSpace) => {
 		{ ...layout, spot: shiftBack(layout.spot), obstacles: layout.obstacles.map(shiftBack) },
 		sights,
 	);
-	const fit = fitCues(
-		{ ...witnessSpace, features, occluders },
-		{
-			...nominal,
-			template: { ...nominal.template, sideGaps: nominal.template.sideGaps.slice(0, 1) },
-		},
-	);
+	const fit = fitCues({
+		...nominal,
+		space: { ...witnessSpace, features, occluders },
+		template: { ...nominal.template, sideGaps: nominal.template.sideGaps.slice(0, 1) },
+	});
 	const teachLeg = (leg) => {
 		const { cue, rule, ruleId } = leg;
 		const taughtCue = cue.cueType === "gap" ? remeasureGap(space, leg) : fit.cues[ruleId];

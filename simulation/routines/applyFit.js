@@ -2,8 +2,9 @@ import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getCueDistanceM, getTaughtCue, isCueVisible } from "./cues";
-import { fitStops, getMaxLegCount, isRoutinePassing } from "./fitCues";
-import { createRoutine, createTemplate, tryRoutine } from "./templates";
+import { createPassTest, getMaxLegCount } from "./cueTrials";
+import { fitStops } from "./fitCues";
+import { createRoutine, createTemplate, PASSING_EXTRA_COST, tryRoutine } from "./templates";
 
 /**
  * One routine serves many spots, so driven exactly it can end a little off or need the spare move.
@@ -91,10 +92,12 @@ const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) =>
 
 /**
  * Returns `{ fit, cost, needsFix }` for a `fit` from another site, with the same turn cues. It `needsFix`
- * if its ideal path has one, or avoids it only by the largest trim. `nominal` is the result of
- * findTemplate for `space`. A cost above `costLimit` may be given as Infinity.
+ * if its ideal path has one, or avoids it only by the largest trim. A cost above `costLimit` may be given
+ * as Infinity.
+ * @param {import("./templates").Nominal} nominal That of the new site.
  */
-export const adaptFit = (space, fit, nominal, costLimit) => {
+export const adaptFit = (fit, nominal, costLimit) => {
+	const { space } = nominal;
 	const isSameEntry = nominal.parameters.entryType === fit.parameters.entryType;
 	const templates = new Map([[JSON.stringify(nominal.parameters), nominal.template]]);
 	const mainParameters = isSameEntry ? [nominal.parameters, fit.parameters] : [fit.parameters];
@@ -109,6 +112,8 @@ export const adaptFit = (space, fit, nominal, costLimit) => {
 		})),
 	);
 	const maxLegCount = getMaxLegCount(nominal);
+	const isPassing = createPassTest(nominal);
+	const failingTrimsM = costLimit > nominal.cost + PASSING_EXTRA_COST ? [0] : [];
 	const triedKeys = new Set();
 	const adaptTo = ({ parameters, changeM }) => {
 		const key = JSON.stringify(parameters);
@@ -122,21 +127,13 @@ export const adaptFit = (space, fit, nominal, costLimit) => {
 			fit.sideGapM && clamp(fit.sideGapM + changeM, Math.min(...gapsM), Math.max(...gapsM));
 		if (triedKeys.has(key + sideGapM)) return { cost: Infinity };
 		triedKeys.add(key + sideGapM);
-		const applyTrims = (trimsM) =>
-			applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {
-				trimsM,
-				costLimit,
-				maxLegCount,
-			});
 		// A trim may only polish cues that pass without it.
-		const result = findCheapEnough(
-			[TRIMS_M.slice(0, 1), TRIMS_M.slice(1)],
-			(trimsM) =>
-				trimsM[0] === 0 || isRoutinePassing(space, createRoutine(template, sideGapM, cues), nominal)
-					? applyTrims(trimsM)
-					: { cost: Infinity },
-			nominal.cost,
-		);
+		const trimsM = isPassing(template, sideGapM, cues) ? TRIMS_M : failingTrimsM;
+		const result = applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {
+			trimsM,
+			costLimit,
+			maxLegCount,
+		});
 		const isTeachable = result.route?.legs.every((leg) => isTurnReadable(space, leg));
 		return isTeachable ? result : { cost: Infinity };
 	};

@@ -136,6 +136,7 @@ const createLineStages = (space) => {
 			gazes: ["sideWindowR"],
 			fixedOptions: [{ cue: createAngleCue(-PAUSE_RAD), cost: 1 }],
 			toleranceM: vehicle.turningRadiusM * toRadians(5),
+			maxChainCount: 200,
 			getDistanceM: ({ headingRad }) =>
 				vehicle.turningRadiusM * (headingRad + PAUSE_RAD - layout.targetPose.headingRad),
 		},
@@ -146,6 +147,7 @@ const createLineStages = (space) => {
 			toleranceM: 0.4,
 			minLengthM: 0.45,
 			getDistanceM: (pose) => getDistanceToArcM(space, pose),
+			measureErrors: (pose, radiusM) => [getAxisOffsetM(layout, pose, radiusM) / 0.1],
 		},
 	];
 };
@@ -197,14 +199,13 @@ const createTemplate = (space, parameters) => {
 				gazes: ["sideWindowR", "shoulderR", "windshield"],
 				toleranceM: entryType === "line" ? 0.2 : 0.3,
 				getDistanceM: getTurnDistanceM,
+				measureErrors: (pose, radiusM) => [
+					(getAxisOffsetM(layout, pose, radiusM) +
+						direction * getDelayM() * Math.sin(layout.targetPose.headingRad)) /
+						(entryType === "line" ? 0.15 : 0.1),
+				],
 			},
 			...(entryType === "line" ? createLineStages(space) : []),
-		],
-		measureErrors: (pose, radiusM, firstTurnPose) => [
-			entryType === "line" ? getAxisOffsetM(layout, pose, radiusM) / 0.1 : 0,
-			(getAxisOffsetM(layout, firstTurnPose, radiusM) +
-				direction * getDelayM() * Math.sin(layout.targetPose.headingRad)) /
-				(entryType === "line" ? 0.15 : 0.1),
 		],
 		stopStages: [
 			{

@@ -70,13 +70,15 @@ const createTemplate = (space, parameters) => {
 			direction * (getDistanceToYM(pose, 0) - sights.drive.view.eye.x),
 			direction * getTurnDistanceM(pose) - MIN_LOOK_LEAD_M,
 		);
+	const getPauseDistanceM = ({ headingRad }) => vehicle.turningRadiusM * (headingRad + PAUSE_RAD);
 	const pauseStage = {
 		ruleId: "turnOut",
 		featureIds: ["road"],
 		gazes: ["sideWindowL", "windshield"],
 		fixedOptions: [{ cue: createAngleCue(-PAUSE_RAD), cost: 1 }],
 		toleranceM: vehicle.turningRadiusM * toRadians(8),
-		getDistanceM: ({ headingRad }) => vehicle.turningRadiusM * (headingRad + PAUSE_RAD),
+		getDistanceM: getPauseDistanceM,
+		measureErrors: (pose) => [getPauseDistanceM(pose)],
 	};
 
 	return {
@@ -90,12 +92,9 @@ const createTemplate = (space, parameters) => {
 				...(hasLookStop ? PERPENDICULAR_TURN : ANGLED_TURN),
 				gazes: GAZES,
 				getDistanceM: getTurnDistanceM,
+				measureErrors: (pose) => [getTurnDistanceM(pose) / 0.3],
 			},
 			...(hasPause ? [pauseStage] : []),
-		],
-		measureErrors: (pose, _, firstTurnPose) => [
-			getTurnDistanceM(firstTurnPose) / 0.3,
-			hasPause ? pauseStage.getDistanceM(pose) : 0,
 		],
 		stopStages: [
 			{

@@ -1,5 +1,6 @@
 import { getGaugePartName } from "../body/mirrors";
 import { advancePose } from "../kinematics";
+import { memoize } from "../memoize";
 import { getFeatureCoordinates, getSightCoordinates } from "../referencePoints/incidence";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getGroundPoint } from "../referencePoints/sightLines";
@@ -14,15 +15,19 @@ const ERROR_COST_PER_RAD = 15;
 /** The cost of each position down a stage's list of features. */
 const FEATURE_RANK_COST = 0.08;
 
+const findGaugeLine = memoize(({ view, sightLines }, side, offsetM) => {
+	const partId = getGaugePartName(view.mirrors[`mirror${side}`]) + side;
+	const sightLine = sightLines.find((line) => line.partId === partId && line.offsetM === offsetM);
+	getGroundPoint(view, sightLine);
+	return sightLine;
+});
+
 /** Returns the cue on which the line `featureId` reaches the gauge part of the tilted mirror on `side`. */
-export const createMirrorCue = ({ sights: { reverse } }, side, featureId, offsetM = 0) => {
-	const partId = getGaugePartName(reverse.view.mirrors[`mirror${side}`]) + side;
-	const sightLine = reverse.sightLines.find(
-		(line) => line.partId === partId && line.offsetM === offsetM,
-	);
-	getGroundPoint(reverse.view, sightLine);
-	return { cueType: "edge", sightLine, featureId };
-};
+export const createMirrorCue = ({ sights }, side, featureId, offsetM = 0) => ({
+	cueType: "edge",
+	sightLine: findGaugeLine(sights.reverse, side, offsetM),
+	featureId,
+});
 
 /** Returns the cue on which the curb has passed the gauge part by the smallest stated distance. */
 export const createLateCurbCue = (space) => {
@@ -37,64 +42,92 @@ export const createLateCurbCue = (space) => {
 
 const getCueType = ({ point, line }) => (point && "landmark") ?? (line ? "edge" : "bearing");
 
-/** Returns each `feature` of `stage` with its `options` ({ cue, cost }) in every gaze, visible or not. */
-export const listCueOptions = (space, stage, { direction }) => {
-	const { view, sightLines } = space.sights[getGear(direction)];
-	const { gazes = [], featureIds = [], featureRankCost = FEATURE_RANK_COST } = stage;
-	const usableLines = sightLines.filter(
-		({ gaze }) => gazes.includes(gaze) && (direction < 0 || FORWARD_GAZES.includes(gaze)),
-	);
+const getErrorCost = ({ partErrorRad, offsetErrorRad }) =>
+	ERROR_COST_PER_RAD * (partErrorRad + offsetErrorRad);
 
-	return featureIds.flatMap((featureId, rank) => {
-		const feature = space.features.get(featureId);
-		if (!feature) return [];
-		const cueType = getCueType(feature);
-		const isUsable = (sightLine) =>
-			(sightLine.onlyCueType ?? cueType) === cueType &&
-			(!feature.line || getGroundPoint(view, sightLine));
-		const options = usableLines.filter(isUsable).map((sightLine) => {
+/** Returns the `{ cue, cost, errorCost }` on `featureId` in each of `gazes`, visible or not, cheapest first. */
+const getOptions = memoize(({ view, sightLines }, gazes, featureId, cueType) =>
+	sightLines
+		.filter(
+			(sightLine) =>
+				gazes.includes(sightLine.gaze) &&
+				(sightLine.onlyCueType ?? cueType) === cueType &&
+				(cueType !== "edge" || getGroundPoint(view, sightLine)),
+		)
+		.map((sightLine) => {
 			const cue = { cueType, sightLine, featureId };
+			const cost = sightLine.offsetM ? OFFSET_COST : 0;
 			return {
 				cue,
-				cost: (feature.cost ?? 0) + rank * featureRankCost + (sightLine.offsetM ? OFFSET_COST : 0),
-				errorCost: ERROR_COST_PER_RAD * (sightLine.partErrorRad + sightLine.offsetErrorRad),
+				cost,
+				errorCost: getErrorCost(sightLine),
 				coordinates: getSightCoordinates(cue),
 			};
-		});
-		return [{ feature, options }];
+		})
+		.sort((first, second) => first.cost + first.errorCost - second.cost - second.errorCost),
+);
+
+/**
+ * Returns the cues of `stage` as `{ feature, cost, options }`, one group for each feature and one for
+ * the fixed options. The `cost` of a group is added to that of each option.
+ */
+export const listCueGroups = (space, stage, { direction }) => {
+	const sight = space.sights[getGear(direction)];
+	const { featureIds = [], featureRankCost = FEATURE_RANK_COST, fixedOptions = [] } = stage;
+	const gazes = stage.gazes?.filter((gaze) => direction < 0 || FORWARD_GAZES.includes(gaze));
+	const featureGroups = featureIds.flatMap((featureId, rank) => {
+		const feature = space.features.get(featureId);
+		if (!feature) return [];
+		const cost = (feature.cost ?? 0) + rank * featureRankCost;
+		return [{ feature, cost, options: getOptions(sight, gazes, featureId, getCueType(feature)) }];
 	});
+	const options = [...fixedOptions].sort((first, second) => first.cost - second.cost);
+	return [...featureGroups, { cost: 0, options }].filter((group) => group.options.length > 0);
+};
+
+function* selectNearOptions(space, { feature, cost: groupCost, options }, leg) {
+	const { pose, segment, targetM, toleranceM, minLengthM } = leg;
+	const first = feature && getFeatureCoordinates(feature, leg.firstPose);
+	const last = feature && getFeatureCoordinates(feature, leg.lastPose);
+	for (let index = 0; index < options.length; index++) {
+		if (feature) index = findCrossingIndex(options, index, first, last);
+		if (index < 0) return;
+		const { cue, cost, errorCost = 0 } = options[index];
+		const distanceM = getCueDistanceM(space, cue, pose, segment);
+		if (Math.abs(distanceM - targetM) <= toleranceM && segment.distanceM * distanceM >= minLengthM)
+			yield { cue, cost: groupCost + cost, errorCost, distanceM };
+	}
+}
+
+/** Solving a cue costs ten times as much as telling whether it comes true between two poses. */
+const findCrossingIndex = (options, firstIndex, first, last) => {
+	const { x: firstX, y: firstY, z: firstZ } = first;
+	const { x: lastX, y: lastY, z: lastZ } = last;
+	for (let index = firstIndex; index < options.length; index++) {
+		const { x, y, z } = options[index].coordinates;
+		if ((x * firstX + y * firstY + z * firstZ) * (x * lastX + y * lastY + z * lastZ) <= 0)
+			return index;
+	}
+	return -1;
 };
 
 /**
- * Returns those of `featureOptions` and of the fixed options of `stage` that come true near its target,
- * each with its `distanceM`.
+ * Returns an iterator for each of `groups` over the options that come true near the target of `stage`,
+ * cheapest first, each with its `distanceM` from `pose`.
  */
-export const selectNearOptions = (space, featureOptions, stage, { direction, steerRad }, pose) => {
-	const { toleranceM, minLengthM = -Infinity, fixedOptions = [] } = stage;
+export const listNearOptions = (space, groups, stage, { direction, steerRad }, pose) => {
+	const { toleranceM, minLengthM = -Infinity } = stage;
+	const { wheelbaseM } = space.vehicle;
 	const targetM = stage.getDistanceM(pose);
-	const segment = { steerRad, distanceM: direction };
-	const nearOptions = [];
-	const addIfNear = ({ cue, cost, errorCost = 0 }) => {
-		const distanceM = getCueDistanceM(space, cue, pose, segment);
-		if (Math.abs(distanceM - targetM) <= toleranceM && direction * distanceM >= minLengthM)
-			nearOptions.push({ cue, cost, errorCost, distanceM });
+	const hasFeature = Boolean(groups[0]?.feature);
+	const leg = {
+		pose,
+		segment: { steerRad, distanceM: direction },
+		targetM,
+		toleranceM,
+		minLengthM,
+		firstPose: hasFeature && advancePose(pose, steerRad, targetM - toleranceM, wheelbaseM),
+		lastPose: hasFeature && advancePose(pose, steerRad, targetM + toleranceM, wheelbaseM),
 	};
-
-	if (featureOptions.length > 0) {
-		const { wheelbaseM } = space.vehicle;
-		const firstPose = advancePose(pose, steerRad, targetM - toleranceM, wheelbaseM);
-		const lastPose = advancePose(pose, steerRad, targetM + toleranceM, wheelbaseM);
-		for (const { feature, options } of featureOptions) {
-			const first = getFeatureCoordinates(feature, firstPose);
-			const last = getFeatureCoordinates(feature, lastPose);
-			// Solving a cue costs ten times as much as telling whether it comes true between two poses.
-			for (let index = 0; index < options.length; index++) {
-				const { x, y, z } = options[index].coordinates;
-				if ((x * first.x + y * first.y + z * first.z) * (x * last.x + y * last.y + z * last.z) <= 0)
-					addIfNear(options[index]);
-			}
-		}
-	}
-	fixedOptions.forEach(addIfNear);
-	return nearOptions;
+	return groups.map((group) => selectNearOptions(space, group, leg));
 };

@@ -5,7 +5,7 @@ import { advancePose } from "../kinematics";
 import { sweepSegment } from "../physics/sweep";
 import { DRIVER_ERRORS } from "../referencePoints/driverErrors";
 import { getLineCrossingM, getPointLineUpM } from "../referencePoints/lineUps";
-import { isFeatureVisible } from "../referencePoints/occlusion";
+import { isFeatureExposed } from "../referencePoints/occlusion";
 import { getEndGapM, getFrontGapM } from "../rules/passLimits";
 import { getCenterOffsetM, getGear } from "../vehicle";
 
@@ -132,27 +132,26 @@ export const getCuePoint = (space, { cueType, sightLine, featureId }, pose, alon
 	return x >= 0 && x <= line.lengthM ? toWorldPoint(line, { x, y: 0 }) : null;
 };
 
+const isInSight = (space, sight, pose, gaze, feature) =>
+	sight.isPointVisible(gaze, toLocalPoint(pose, feature.point)) &&
+	isFeatureExposed(sight.view, space.occluders, pose, gaze, feature);
+
 /** Tells whether the driver sees a `cue` with a sight line at `pose`, moving in `direction`. */
 export const isCueVisible = (space, cue, pose, direction, raiseM = 0) => {
-	const { view } = space.sights[getGear(direction)];
-	const isVisible = (feature) =>
-		isFeatureVisible(view, space.occluders, pose, cue.sightLine.gaze, feature);
+	const sight = space.sights[getGear(direction)];
+	const { gaze, onlyCueType } = cue.sightLine;
 	if (cue.cueType === "landmark") {
-		const { point, ...feature } = space.features.get(cue.featureId);
-		return isVisible({
-			...feature,
-			point: { ...point, z: point.z + (feature.obstacle ? raiseM : 0) },
-		});
+		const { point, normal, obstacle } = space.features.get(cue.featureId);
+		const raisedPoint = obstacle && raiseM ? { ...point, z: point.z + raiseM } : point;
+		return isInSight(space, sight, pose, gaze, { point: raisedPoint, normal, obstacle });
 	}
-	return (
-		getCuePoint(space, cue, pose) !== null &&
-		(cue.sightLine.onlyCueType ? EDGE_TEST_OFFSETS_M : EDGE_TEST_OFFSETS_M.slice(0, 3)).some(
-			(alongM) => {
-				const point = getCuePoint(space, cue, pose, alongM);
-				return point && isVisible({ point });
-			},
-		)
-	);
+	const offsetCount = cue.cueType === "bearing" ? 1 : onlyCueType ? EDGE_TEST_OFFSETS_M.length : 3;
+	for (let index = 0; index < offsetCount; index++) {
+		const point = getCuePoint(space, cue, pose, EDGE_TEST_OFFSETS_M[index]);
+		if (!point && index === 0) return false;
+		if (point && isInSight(space, sight, pose, gaze, { point })) return true;
+	}
+	return false;
 };
 
 export const areCuesVisible = (space, { legs }) =>

@@ -1,7 +1,7 @@
 // The two fixes of a parallel car's distance from the curb. Each is a pair of opposite arcs, whose
 // sideways travel grows with the square of their length.
 import { MEASURES_M, roundToMeasureM } from "../referencePoints/measures";
-import { getEndGapM, measurePose, PASS_LIMITS } from "../rules/passLimits";
+import { getCurbDistanceM, getEndGapM, PASS_LIMITS } from "../rules/passLimits";
 import { createLateCurbCue } from "./cueOptions";
 import { createRollCue, createRule, createStop, FULL_LEFT, FULL_RIGHT } from "./rules";
 
@@ -37,14 +37,13 @@ export const createCurbFixRules = (space, gapM) => {
 	const lockChangeGapM = roundToMeasureM(
 		Math.min(LOCK_CHANGE_FRACTION * getEndGapM(layout), MEASURES_M.armLength),
 	);
-	const getCurbDistanceM = (pose) => measurePose(layout, pose).curbDistanceM;
 	const farFix = {
 		fixId: "farFromCurb",
-		hasFault: (pose) => getCurbDistanceM(pose) > getMaxCurbGapM(layout),
+		hasFault: (pose) => getCurbDistanceM(layout, pose) > getMaxCurbGapM(layout),
 	};
 	const closeFix = {
 		fixId: "closeToCurb",
-		hasFault: (pose) => getCurbDistanceM(pose) < MIN_CURB_GAP_M,
+		hasFault: (pose) => getCurbDistanceM(layout, pose) < MIN_CURB_GAP_M,
 	};
 	return {
 		advanceForFix: createRule("makeRoomBehind", 1, 0, {
@@ -100,7 +99,7 @@ const getAcceptedGapsM = (layout, { uncertaintyFraction }, useCounts) => {
 /** Returns the first rule of the fix that the car at `pose` needs, or null. See CheckRule. */
 export const findCurbFixRuleId = ({ layout }, pose, driver, useCounts) => {
 	const { minM, maxM } = getAcceptedGapsM(layout, driver, useCounts);
-	const distanceM = driver.estimateM(measurePose(layout, pose).curbDistanceM);
+	const distanceM = driver.estimateM(getCurbDistanceM(layout, pose));
 	const aheadM = layout.targetPose.x - pose.x;
 	const endGapM = getEndGapM(layout);
 	const halfwayM = getHalfwayM(layout);

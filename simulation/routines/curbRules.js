@@ -1,4 +1,5 @@
 // How every maneuver at a curb ends: get parallel, check the curb distance, fix it, center the car.
+import { memoize } from "../memoize";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getEndGapM, getFrontGapM } from "../rules/passLimits";
 import { createCurbFixRules, createCurbStop, findCurbFixRuleId } from "./curbFixes";
@@ -68,7 +69,7 @@ const createAlignmentRules = (space, [forwardId, reverseId], steerRad, gapM, fie
 });
 
 /** `gapM` is how near the car comes to its neighbors. */
-export const createCurbRules = (space, gapM) => {
+export const getCurbRules = memoize((space, gapM) => {
 	const { textKey, cue } = getFinalStraight(space);
 	return {
 		...createAlignmentRules(space, ["straighten", "correct"], FULL_RIGHT, gapM),
@@ -84,4 +85,4 @@ export const createCurbRules = (space, gapM) => {
 		center: createRule(textKey, 1, 0, { cue }),
 		centerBack: createRule(textKey, -1, 0, { cue }),
 	};
-};
+});

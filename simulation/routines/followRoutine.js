@@ -2,6 +2,7 @@ import { toRadians } from "../geometry/angles";
 import { advancePose, getEndPose, truncateSegments } from "../kinematics";
 import { sweepSegment } from "../physics/sweep";
 import { countCorrections } from "../rules/moves";
+import { runTask } from "../search";
 import { getCueDistanceM } from "./cues";
 import { RESTART } from "./rules";
 
@@ -77,7 +78,8 @@ const driveRule = (space, rule, pose, driver, clearances) => {
 	let segments = getSegmentsToCue(space, rule, pose, driver);
 	if (segments.length === 0) return { segments, next: rule.onPassed ?? rule.next };
 	let ending = rule;
-	for (const stop of rule.stops) {
+	for (let index = 0; index < rule.stops.length; index++) {
+		const stop = rule.stops[index];
 		const error = driver.drawError(stop.cue);
 		const lengthM = findLengthAlong(space, pose, segments, (segmentPose, segment) =>
 			driver.findStopDistanceM(space, stop.cue, segmentPose, segment, error),
@@ -113,35 +115,25 @@ const driveRule = (space, rule, pose, driver, clearances) => {
 };
 
 /**
- * Drives by `rules` from `startPose`. The ideal path, a Guided recovery and the simulated learner
- * differ only in their start, their `driver` and their `clearances`. A search passes
- * `isHopeless(legs)`, which ends a route that it has no use for.
- * @returns {Route}
+ * A task that drives by `rules` from `startPose` and returns the Route. It yields the legs so far between
+ * them, so a search can drop a route that it has no use for. The ideal path, a Guided recovery and the
+ * simulated learner differ only in their start, their `driver` and their `clearances`.
  */
-export const followRoutine = (
+export function* driveRoutine(
 	space,
-	{
-		rules,
-		firstRuleId,
-		startPose,
-		driver = EXACT_DRIVER,
-		clearances = PLAN_CLEARANCES,
-		isHopeless,
-	},
-) => {
+	{ rules, firstRuleId, startPose, driver = EXACT_DRIVER, clearances = PLAN_CLEARANCES },
+) {
 	const legs = [];
 	const useCounts = {};
 	let pose = startPose;
 	let ruleId = firstRuleId;
 	let idleCount = 0;
-	let isAbandoned = false;
 
 	while (ruleId) {
 		const rule = rules[ruleId];
 		useCounts[ruleId] = (useCounts[ruleId] ?? 0) + 1;
 		if (
 			ruleId === RESTART ||
-			isAbandoned ||
 			idleCount === MAX_IDLE_RULE_COUNT ||
 			useCounts[ruleId] > (rule.maxCount ?? DEFAULT_MAX_COUNT)
 		) {
@@ -164,15 +156,18 @@ export const followRoutine = (
 			legs.push({ segments, cue, isCurbTouch, ruleId, rule, startPose: pose, endPose });
 			pose = endPose;
 			idleCount = 0;
-			isAbandoned = isHopeless?.(legs);
+			if (next) yield legs;
 		}
 		if (isBlocked) return { legs, pose, outcome: "blocked" };
 		ruleId = next;
 	}
 	return { legs, pose, outcome: "finished" };
-};
+}
 
-export const getRouteSegments = ({ legs }) => legs.flatMap(({ segments }) => segments);
+/** @returns {Route} */
+export const followRoutine = (space, routine) => runTask(driveRoutine(space, routine));
+
+export const getRouteSegments = ({ legs }) => [].concat(...legs.map(({ segments }) => segments));
 
 /** The straight that ends a route is free. */
 export const countRouteCorrections = (maneuver, { legs }) =>

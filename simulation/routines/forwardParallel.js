@@ -1,12 +1,12 @@
 // Forward parallel parking. At full lock the front tire would reach the curb, so the car enters on a
 // diagonal, points its front wheels along the curb and unwinds while the tail follows them in.
 import { toRadians } from "../geometry/angles";
-import { clamp, createRange } from "../geometry/scalars";
+import { clamp, createRange, interpolate } from "../geometry/scalars";
 import { getEndPose } from "../kinematics";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getNoseLeadM } from "../vehicle";
 import { createStarts, getPassedCorner } from "./approach";
-import { createCurbRules } from "./curbRules";
+import { getCurbRules } from "./curbRules";
 import { EXACT_DRIVER } from "./followRoutine";
 import {
 	createAngleCue,
@@ -31,6 +31,8 @@ const ENTRY_CURB_DISTANCE_M = 0.58;
 const DRIFTS_M = [0.08, 0.17];
 const UNWIND_SEGMENT_M = 0.4;
 const MAX_UNWIND_SEGMENT_COUNT = 60;
+/** Hundreds of candidate headings need the unwind's sideways travel. Between samples it is within 0.2 mm. */
+const SHIFT_SAMPLE_RAD = toRadians(1);
 const APPROACH_M = 5;
 
 /**
@@ -44,7 +46,7 @@ const createUnwindSegments = (
 	headingRad,
 	driver,
 ) => {
-	const minAngleRad = (2 * driftM) / leadM;
+	const minCurvature = Math.tan((2 * driftM) / leadM) / leadM;
 	// The driver judges twice what is parallel: the front wheels, and at the end the car.
 	const wheelErrorRad = driver.drawError(PARALLEL_CUE);
 	const endRad = driver.drawError(PARALLEL_CUE);
@@ -53,10 +55,12 @@ const createUnwindSegments = (
 	while (angleRad - endRad > 1e-9 && segments.length < MAX_UNWIND_SEGMENT_COUNT) {
 		const curvature = clamp(
 			Math.tan(angleRad + wheelErrorRad) / leadM,
-			Math.tan(minAngleRad) / leadM,
+			minCurvature,
 			1 / turningRadiusM,
 		);
-		const distanceM = Math.min(UNWIND_SEGMENT_M, (angleRad - endRad) / curvature);
+		const remainingM = (angleRad - endRad) / curvature;
+		const distanceM =
+			curvature > minCurvature ? Math.min(UNWIND_SEGMENT_M, remainingM) : remainingM;
 		segments.push({ distanceM, steerRad: Math.atan(curvature * wheelbaseM) });
 		angleRad -= curvature * distanceM;
 	}
@@ -65,7 +69,7 @@ const createUnwindSegments = (
 
 const createRules = (space, gapM, getSegments) => {
 	const entry = { signal: "right", isTurn: true };
-	const curbRules = createCurbRules(space, gapM);
+	const curbRules = getCurbRules(space, gapM);
 	const stops = [createStop("neighbors", MEASURES_M.handWidth, RESTART)];
 	return {
 		approachGap: createRule("approachGap", 1, 0, {
@@ -111,24 +115,29 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 	const leadM = layout.blocksOverhang ? getNoseLeadM(vehicle) : vehicle.wheelbaseM;
 	const getSegments = ({ headingRad }, driver) =>
 		createUnwindSegments(vehicle, { leadM, driftM }, headingRad, driver);
-	// Thousands of candidate poses share a few headings.
-	const unwindShiftsM = new Map();
+	const sampledShiftsM = {};
+	const getSampledShiftM = (index) => {
+		const pose = { x: 0, y: 0, headingRad: index * SHIFT_SAMPLE_RAD };
+		return (sampledShiftsM[index] ??= getEndPose(
+			pose,
+			getSegments(pose, EXACT_DRIVER),
+			vehicle.wheelbaseM,
+		).y);
+	};
 	const getUnwindShiftM = (headingRad) => {
-		if (!unwindShiftsM.has(headingRad)) {
-			const pose = { x: 0, y: 0, headingRad };
-			const { y } = getEndPose(pose, getSegments(pose, EXACT_DRIVER), vehicle.wheelbaseM);
-			unwindShiftsM.set(headingRad, y);
-		}
-		return unwindShiftsM.get(headingRad);
+		const position = headingRad / SHIFT_SAMPLE_RAD;
+		const index = Math.floor(position);
+		return interpolate(getSampledShiftM(index), getSampledShiftM(index + 1), position - index);
 	};
 	const getCurbErrorM = ({ y, headingRad }) =>
 		y + getUnwindShiftM(headingRad) - vehicle.widthM / 2 - ENTRY_CURB_DISTANCE_M;
 	/** The diagonal passes the corner at `clearanceM`. */
-	const getTurnX = ({ y }) => {
+	const getTurnDistanceM = ({ x, y }) => {
 		const diagonalY = y - radiusM * (1 - Math.cos(entryRad));
 		const passingM = vehicle.widthM / 2 + corner.radiusM + clearanceM;
 		return (
 			corner.x -
+			x -
 			radiusM * Math.sin(entryRad) +
 			(passingM - (diagonalY - corner.y) * Math.cos(entryRad)) / Math.sin(entryRad)
 		);
@@ -149,7 +158,10 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 				featureIds: ["rearNeighbor.frontCorner", "roadsideMarker"],
 				gazes: ["sideWindowR", "windshield"],
 				toleranceM: 0.5,
-				getDistanceM: (pose) => getTurnX(pose) - pose.x,
+				getDistanceM: getTurnDistanceM,
+				measureErrors: (pose) => [getTurnDistanceM(pose)],
+				// This turn has no effect on the curb distance, so more of them only repeat the later cues.
+				maxChainCount: 12,
 			},
 			{
 				ruleId: "steerIn",
@@ -166,9 +178,9 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 				toleranceM: 0.35,
 				minLengthM: 0.3,
 				getDistanceM: (pose) => getCurbErrorM(pose) / Math.sin(-pose.headingRad),
+				measureErrors: (pose) => [getCurbErrorM(pose) / 0.1],
 			},
 		],
-		measureErrors: (pose) => [getCurbErrorM(pose) / 0.1],
 		biasWeight: 0.3,
 		stopStages: [],
 	};

@@ -33,10 +33,23 @@ export const toRightSideGeometry = (layout) => {
 	};
 };
 
-export const getSights = ({ maneuver, seat, vehicle }) =>
+const getSights = ({ maneuver, seat, vehicle }) =>
 	getCached("sights", { maneuver, seat, vehicle }, createSights);
 
 export const createLayoutSpace = (layout) => {
 	const geometry = toRightSideGeometry(layout);
 	return createSpace(geometry, getSights(geometry));
 };
+
+/** Returns the fields of a layout that are the same in every site of a maneuver. */
+export const getDriver = ({ maneuver, seat, vehicle, siteType, roadSign }) => ({
+	maneuver,
+	seat,
+	vehicle,
+	siteType,
+	roadSign,
+});
+
+/** A lesson's site is often its typical site, and that often a reference site. They then share a space. */
+export const getSiteSpace = (driver, site) =>
+	getCached("space", { ...driver, ...site }, (layout) => createSpace(layout, getSights(layout)));

@@ -3,13 +3,14 @@
 import { toRadians } from "../geometry/angles";
 import { createRange } from "../geometry/scalars";
 import { getTurnCenter } from "../kinematics";
+import { memoize } from "../memoize";
 import { ARC_CURB_DISTANCE_M, NOMINAL_SIDE_GAPS_M } from "../parallelEntry";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getSweepRadiusM } from "../vehicle";
 import { createFurtherRule, createStarts, getPassedCorner, isLongSpot } from "./approach";
 import { createLateCurbCue, createMirrorCue } from "./cueOptions";
 import { createCurbStop } from "./curbFixes";
-import { createCurbRules } from "./curbRules";
+import { getCurbRules } from "./curbRules";
 import {
 	createAngleCue,
 	createRollCue,
@@ -48,7 +49,7 @@ const STATED_ANGLE_COST = 0.4;
 /** Past a pole nothing ahead lines up, and nobody should drive forward while looking back. */
 const PAST_SPOT_CUE = { cueType: "pastSpot", gapM: 1.5 };
 
-const createRules = (space, gapM) => {
+const getRules = memoize((space, gapM) => {
 	const hasStraight = space.layout.maneuver.moves === "three";
 	const entry = { signal: "right", isTurn: true };
 	return {
@@ -99,9 +100,9 @@ const createRules = (space, gapM) => {
 			],
 			next: "counterSteer",
 		}),
-		...createCurbRules(space, gapM),
+		...getCurbRules(space, gapM),
 	};
-};
+});
 
 /** The nose sweeps a circle about the center, which has to pass the corner at `clearanceM`. */
 const getEntryCenter = ({ vehicle }, corner, clearanceM, curbDistanceM) => {
@@ -126,7 +127,7 @@ const getHandleAngleRad = (space, center) => {
  *   center.x = x − 2R sin θ − s cos θ
  * from a first turn at (x, y). The two-move method has s = 0, so there the side gap sets θ.
  */
-const createStages = (space, center) => {
+const createStages = (space, center, measureErrors) => {
 	const { vehicle, layout } = space;
 	const radiusM = vehicle.turningRadiusM;
 	const hasStraight = layout.maneuver.moves === "three";
@@ -147,6 +148,7 @@ const createStages = (space, center) => {
 	const curbStage = {
 		fixedOptions: [{ cue: createMirrorCue(space, "R", "curb"), cost: 0 }],
 		toleranceM: Infinity,
+		measureErrors,
 	};
 	const swingStage = {
 		ruleId: "swingIn",
@@ -203,7 +205,15 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 	const { moves } = space.layout.maneuver;
 	const corner = getPassedCorner(space);
 	const center = getEntryCenter(space, corner, clearanceM, curbDistanceM);
-	const stages = createStages(space, center);
+	const measureErrors = (pose, radiusM) => {
+		const { x, y } = getTurnCenter(pose, radiusM);
+		const curbErrorM = y - radiusM - space.vehicle.widthM / 2 - curbDistanceM;
+		const sweepRadiusM = getSweepRadiusM(space.vehicle, "front", radiusM);
+		const noseErrorM =
+			Math.hypot(corner.x - x, corner.y - y) - corner.radiusM - sweepRadiusM - clearanceM;
+		return [(curbErrorM + 0.85 * noseErrorM) / 0.1, noseErrorM / 0.2, curbErrorM / 0.15];
+	};
+	const stages = createStages(space, center, measureErrors);
 	const arcsShiftM =
 		2 * space.vehicle.turningRadiusM * (1 - Math.cos(getHandleAngleRad(space, center)));
 	const arcsGapM = arcsShiftM + curbDistanceM - corner.y - corner.radiusM;
@@ -220,18 +230,10 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 			nominalGapM,
 		),
 		firstRuleId: "pullAlongside",
-		rules: createRules(space, gapM),
+		rules: getRules(space, gapM),
 		stages,
 		// A long car in a very tight spot has to go deeper.
 		shiftedCues: { [stages.at(-1).ruleId]: createLateCurbCue(space) },
-		measureErrors: (pose, radiusM) => {
-			const { x, y } = getTurnCenter(pose, radiusM);
-			const curbErrorM = y - radiusM - space.vehicle.widthM / 2 - curbDistanceM;
-			const sweepRadiusM = getSweepRadiusM({ ...space.vehicle, turningRadiusM: radiusM }, "front");
-			const noseErrorM =
-				Math.hypot(corner.x - x, corner.y - y) - corner.radiusM - sweepRadiusM - clearanceM;
-			return [(curbErrorM + 0.85 * noseErrorM) / 0.1, noseErrorM / 0.2, curbErrorM / 0.15];
-		},
 		stopStages: [
 			{
 				ruleId: "pullAlongside",
@@ -250,8 +252,14 @@ const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
 export const PARALLEL_TEMPLATE = {
 	maxEndOffsetM: 0.03,
 	createTemplate,
-	listParameters: () =>
-		MARGINS_M.flatMap(([clearanceM, gapM]) =>
+	listParameters: ({ layout }) => {
+		// A spot that takes corrections has no room for wide gaps, and they leave the car further out than the arc.
+		const isTight = layout.correctionCounts?.min > 0;
+		return MARGINS_M.flatMap(([clearanceM, gapM]) =>
 			ARC_CURB_DISTANCES_M.map((curbDistanceM) => ({ clearanceM, gapM, curbDistanceM })),
-		),
+		).filter(
+			({ gapM, curbDistanceM }) =>
+				!isTight || (gapM === handWidth && curbDistanceM < ARC_CURB_DISTANCE_M),
+		);
+	},
 };

@@ -95,9 +95,9 @@ const createTemplate = (space, { gapM, exitRad }) => {
 				minLengthM: 0.7,
 				getDistanceM: (pose) =>
 					-getLaneOffsetM(pose, vehicle.turningRadiusM) / Math.sin(pose.headingRad),
+				measureErrors: (pose, radiusM) => [getLaneOffsetM(pose, radiusM) / 0.5],
 			},
 		],
-		measureErrors: (pose, radiusM) => [getLaneOffsetM(pose, radiusM) / 0.5],
 		stopStages: [],
 	};
 };

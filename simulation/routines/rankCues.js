@@ -2,170 +2,86 @@
 // have without any mistake, plus the variance that each of a driver's errors adds by itself.
 import { advancePose } from "../kinematics";
 import { DRIVER_ERRORS } from "../referencePoints/driverErrors";
-import { enlargeOccluder } from "../referencePoints/occlusion";
 import { MAX_STEER_RAD } from "../vehicle";
-import { listCueOptions, selectNearOptions } from "./cueOptions";
 import { getCueDistanceM, getCueErrorLimits, isCueVisible } from "./cues";
+import { createPriorityQueue } from "./priorityQueue";
+import { enlargeOccluders } from "../referencePoints/occlusion";
 
-/** The variance costs a dozen drives per set, so only the most accurate sets get that far. */
-const SHORTLIST_LENGTH = 24;
-/** Bounds the planning time where wide tolerances give thousands of partial chains. */
-const MAX_OPEN_CHAIN_COUNT = 400;
 /** The squared error that stands for a cue that does not come true at all. */
 const MISSED_CUE_COST = 30;
 const HIDING_COST = 1;
 const LOW_NEIGHBOR_M = 0.04;
 const UNIFORM_VARIANCE = 1 / 3;
 
-/** Chains share their earlier turns, so the answer is kept on the turn. */
-const isTurnVisible = (space, turn) =>
-	(turn.isVisible ??=
-		!turn.cue.sightLine || isCueVisible(space, turn.cue, turn.pose, turn.rule.direction));
-
-const isChainVisible = (space, { turns }) => turns.every((turn) => isTurnVisible(space, turn));
-
-export const compareCosts = (first, second) => first.cost - second.cost;
-
-/** Returns the chains to extend. Few complete chains are ever tested, so the last stage skips that test. */
-const selectOpenChains = (space, chains, isLastStage) => {
-	if (chains.length <= MAX_OPEN_CHAIN_COUNT)
-		return isLastStage ? chains : chains.filter((chain) => isChainVisible(space, chain));
-	const openChains = [];
-	for (const chain of chains.sort(compareCosts)) {
-		if (isChainVisible(space, chain)) openChains.push(chain);
-		if (openChains.length === MAX_OPEN_CHAIN_COUNT) break;
+/** Each is one error at its limit, and first moves the turn at `turnIndex`. */
+function* listDisturbances(space, turns) {
+	yield { startY: DRIVER_ERRORS.sideGapM };
+	yield { startRad: DRIVER_ERRORS.headingRad };
+	yield { lockScale: 1 + DRIVER_ERRORS.fullLockRad / MAX_STEER_RAD };
+	for (let turnIndex = 0; turnIndex < turns.length; turnIndex++) {
+		const { cue } = turns[turnIndex];
+		const spread = space.features.get(cue.featureId)?.spread;
+		yield { turnIndex, cueError: Math.hypot(...getCueErrorLimits(cue)) };
+		yield { turnIndex, overrunM: DRIVER_ERRORS.stopM };
+		if (spread?.x) yield { turnIndex, featureX: spread.x };
+		if (spread?.y) yield { turnIndex, featureY: spread.y };
 	}
-	return openChains;
-};
+}
 
-/** Returns the chains of one option per stage, as `{ start, turns, pose, cost }`. */
-const listChains = (space, { rules, stages }, starts) =>
-	stages.reduce(
-		(chains, stage) => {
-			const rule = rules[stage.ruleId];
-			const options = listCueOptions(space, stage, rule);
-			return selectOpenChains(space, chains, stage === stages.at(-1)).flatMap(
-				({ start, turns, pose, cost, errorCost }) =>
-					selectNearOptions(space, options, stage, rule, pose).map((option) => {
-						const endPose = advancePose(
-							pose,
-							rule.steerRad,
-							option.distanceM,
-							space.vehicle.wheelbaseM,
-						);
-						const turn = { rule, cue: option.cue, pose: endPose, isVisible: undefined };
-						return {
-							start,
-							turns: [...turns, turn],
-							pose: endPose,
-							cost: cost + option.cost + option.errorCost,
-							errorCost: errorCost + option.errorCost,
-						};
-					}),
-			);
-		},
-		starts.map((start) => ({ start, turns: [], pose: start.pose, cost: start.cost, errorCost: 0 })),
-	);
-
-/** The cost of the cues that a larger or a lower neighbor would hide. */
-const getHidingCost = (crowdedSpace, { turns }) => {
-	const isHidden = ({ cue, pose, rule }) =>
-		cue.sightLine && !isCueVisible(crowdedSpace, cue, pose, rule.direction, -LOW_NEIGHBOR_M);
-	return HIDING_COST * turns.filter(isHidden).length;
-};
-
-/** Each is one error at its limit. */
-const listDisturbances = (space, { turns }) => [
-	{ startY: DRIVER_ERRORS.sideGapM },
-	{ startRad: DRIVER_ERRORS.headingRad },
-	{ lockScale: 1 + DRIVER_ERRORS.fullLockRad / MAX_STEER_RAD },
-	...turns.flatMap((turn) => {
-		const spread = space.features.get(turn.cue.featureId)?.spread;
-		return [
-			{ turn, cueError: Math.hypot(...getCueErrorLimits(turn.cue)) },
-			{ turn, overrunM: DRIVER_ERRORS.stopM },
-			spread?.x && { turn, featureX: spread.x },
-			spread?.y && { turn, featureY: spread.y },
-		].filter(Boolean);
-	}),
-];
-
-const measureDisturbed = (space, { measureErrors }, { turns }, disturbance) => {
+/** Returns the sum of the squared changes that `disturbance` makes to the errors of `turns`. */
+const measureDisturbance = (space, turns, disturbance) => {
 	const { wheelbaseM } = space.vehicle;
-	const { startY = 0, startRad = 0, lockScale = 1 } = disturbance;
-	const { x, y, headingRad } = turns[0].pose;
+	const { turnIndex = 0, startY = 0, startRad = 0, lockScale = 1 } = disturbance;
+	let { cueError = 0, overrunM = 0, featureX = 0, featureY = 0 } = disturbance;
+	const radiusM = wheelbaseM / Math.tan(MAX_STEER_RAD * lockScale);
+	const { x, y, headingRad } = turns[Math.max(0, turnIndex - 1)].pose;
 	let pose = { x, y: y + startY, headingRad: headingRad + startRad };
-	let firstTurnPose = null;
-	for (const turn of turns) {
-		const {
-			cueError = 0,
-			overrunM = 0,
-			featureX = 0,
-			featureY = 0,
-		} = disturbance.turn === turn ? disturbance : {};
-		const segment = { steerRad: turn.rule.steerRad * lockScale, distanceM: turn.rule.direction };
+	let squaredError = 0;
+	for (let index = turnIndex; index < turns.length; index++) {
+		const { stage, rule, cue, errors } = turns[index];
+		const segment = { steerRad: rule.steerRad * lockScale, distanceM: rule.direction };
 		// Moving the feature one way looks the same as moving the car the other way.
-		const apparentPose = {
-			x: pose.x - featureX,
-			y: pose.y - featureY,
-			headingRad: pose.headingRad,
-		};
-		const distanceM = getCueDistanceM(space, turn.cue, apparentPose, segment, cueError);
+		const apparentPose =
+			featureX || featureY ? { ...pose, x: pose.x - featureX, y: pose.y - featureY } : pose;
+		const distanceM = getCueDistanceM(space, cue, apparentPose, segment, cueError);
 		pose = advancePose(pose, segment.steerRad, distanceM + overrunM, wheelbaseM);
-		firstTurnPose ??= pose;
+		if (errors) squaredError += sumSquaredDifferences(stage.measureErrors(pose, radiusM), errors);
+		cueError = overrunM = featureX = featureY = 0;
 	}
-	return measureErrors(pose, wheelbaseM / Math.tan(MAX_STEER_RAD * lockScale), firstTurnPose);
+	return Number.isNaN(squaredError) ? MISSED_CUE_COST : squaredError;
 };
 
-const sumSquares = (values, offsets) =>
-	values.reduce((sum, value, index) => sum + (value - (offsets?.[index] ?? 0)) ** 2, 0);
+const sumSquaredDifferences = (values, offsets) =>
+	values.reduce((sum, value, index) => sum + (value - offsets[index]) ** 2, 0);
 
-const getVariance = (space, template, chain) =>
-	listDisturbances(space, chain).reduce((sum, disturbance) => {
-		const squaredError = sumSquares(
-			measureDisturbed(space, template, chain, disturbance),
-			chain.errors,
-		);
-		return sum + UNIFORM_VARIANCE * (Number.isNaN(squaredError) ? MISSED_CUE_COST : squaredError);
-	}, 0);
+/** Lists the variance of each error, then the cost of each cue that a larger or a lower neighbor would hide. */
+function* listExtraCosts(space, crowdedSpace, turns) {
+	for (const disturbance of listDisturbances(space, turns))
+		yield UNIFORM_VARIANCE * measureDisturbance(space, turns, disturbance);
+	for (const { cue, pose, rule } of turns) {
+		if (cue.sightLine && !isCueVisible(crowdedSpace, cue, pose, rule.direction, -LOW_NEIGHBOR_M))
+			yield HIDING_COST;
+	}
+}
 
 /**
- * Returns the visible cues for `template.stages` from any of `starts` ({ pose, cost }), best first, as
- * `{ start, cues }` with `cues` by rule id.
+ * Yields `chains`, best first. No extra cost is negative, so a chain's costs are added up only while it
+ * is the cheapest.
+ * @param {import("./cueChains").Chain[]} chains
  */
-export const rankCues = (space, template, starts) => {
-	const chains = listChains(space, template, starts);
+export function* rankCues(space, chains) {
+	const crowdedSpace = { ...space, occluders: enlargeOccluders(space.occluders) };
+	const queue = createPriorityQueue();
 	for (const chain of chains) {
-		chain.errors = template.measureErrors(
-			chain.pose,
-			space.vehicle.turningRadiusM,
-			chain.turns[0].pose,
-		);
-		chain.cost += (template.biasWeight ?? 1) * sumSquares(chain.errors);
+		const extraCosts = listExtraCosts(space, crowdedSpace, chain.turns);
+		queue.push({ chain, extraCosts, priority: chain.cost });
 	}
-
-	const crowdedSpace = { ...space, occluders: space.occluders.map(enlargeOccluder) };
-	const shortlist = [];
-	const hasSameCues = (first, second) =>
-		first.turns.every(({ cue }, index) => cue === second.turns[index].cue);
-	for (const chain of chains.sort(compareCosts)) {
-		if (shortlist.some((listed) => hasSameCues(listed, chain))) continue;
-		if (!isChainVisible(space, chain)) continue;
-		shortlist.push({
-			...chain,
-			cost:
-				chain.cost -
-				chain.errorCost +
-				getVariance(space, template, chain) +
-				getHidingCost(crowdedSpace, chain),
-		});
-		if (shortlist.length === SHORTLIST_LENGTH) break;
+	let best = queue.pop();
+	while (best) {
+		const { done, value } = best.extraCosts.next();
+		if (done) yield best.chain;
+		else if (!((best.priority += value) > queue.peek()?.priority)) continue;
+		else queue.push(best);
+		best = queue.pop();
 	}
-	return shortlist.sort(compareCosts).map(({ start, turns, cost }) => ({
-		start,
-		cost,
-		cues: Object.fromEntries(
-			template.stages.map(({ ruleId }, index) => [ruleId, turns[index].cue]),
-		),
-	}));
-};
+}

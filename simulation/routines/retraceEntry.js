@@ -53,8 +53,14 @@ export const retraceEntry = (space, template, findTemplate) => {
 			),
 			driveOn,
 		},
-		stages: [{ ...template.stages[0], toleranceM: TURN_TOLERANCE_M, getDistanceM }],
-		measureErrors: (pose) => [getDistanceM(pose) / TURN_TOLERANCE_M],
+		stages: [
+			{
+				...template.stages[0],
+				toleranceM: TURN_TOLERANCE_M,
+				getDistanceM,
+				measureErrors: (pose) => [getDistanceM(pose) / TURN_TOLERANCE_M],
+			},
+		],
 		stopStages: [],
 	};
 };

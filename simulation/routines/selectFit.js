@@ -2,24 +2,16 @@
 import { buildSite } from "../layout/sites";
 import { adaptFit, findCheapEnough } from "./applyFit";
 import { fitCues } from "./fitCues";
-import { getCached, getSights } from "./layoutSpace";
-import { createSpace } from "./space";
+import { getCached, getDriver, getSiteSpace } from "./layoutSpace";
 import { END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
 
 /** Three corrections. */
 export const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
 
-/** Returns the `space` of `site` and its `nominal` template. The typical site is often a reference site. */
-const surveySite = (driver, site) =>
-	getCached("survey", { ...driver, ...site }, (layout) => {
-		const space = createSpace(layout, getSights(layout));
-		return { space, nominal: findTemplate(space) };
-	});
-
 const getReferenceFit = (referenceDriver, reference) =>
 	getCached("fit", { driver: referenceDriver, ...reference }, ({ driver, base, ...options }) => {
-		const { space, nominal } = surveySite(driver, buildSite({ ...driver, ...options }));
-		return nominal && fitCues(space, nominal, base && getReferenceFit(driver, base)?.cues);
+		const nominal = findTemplate(getSiteSpace(driver, buildSite({ ...driver, ...options })));
+		return nominal && fitCues(nominal, base && getReferenceFit(driver, base)?.cues);
 	});
 
 /** Returns by how much the ideal path may cost more, for the sake of a routine that the learner has. */
@@ -31,26 +23,26 @@ const getToleratedCost = ({ correctionCounts, siteType }, isStandard, needsFix) 
 };
 
 const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
-	const { space, nominal } = surveySite(driver, typicalSite);
+	const space = getSiteSpace(driver, typicalSite);
+	const nominal = findTemplate(space);
 	if (!nominal) return null;
 	const costLimit = nominal.cost + getToleratedCost(space.layout, isStandard, false);
 	const adaptReference = (reference) => {
 		const fit = getReferenceFit(driver, reference);
-		return fit ? adaptFit(space, fit, nominal, costLimit) : { cost: Infinity };
+		return fit ? adaptFit(fit, nominal, costLimit) : { cost: Infinity };
 	};
 	const known = findCheapEnough(references, adaptReference, nominal.cost + END_OFFSET_COST);
 	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.needsFix)
 		? known
-		: { fit: fitCues(space, nominal), cost: nominal.cost };
+		: { fit: fitCues(nominal), cost: nominal.cost };
 };
 
 /**
  * Returns the `fit` that is taught in `space` and the `cost` of its ideal path, or null. It is selected on
  * the typical site, or on this very one if that lacks a feature which those cues name.
  */
-export const selectFit = ({ layout: { fitting, ...site }, features }) => {
-	const { maneuver, seat, vehicle, siteType, roadSign } = site;
-	const driver = { maneuver, seat, vehicle, siteType, roadSign };
+export const selectFit = ({ layout: site, features }, fitting) => {
+	const driver = getDriver(site);
 	const selectOn = (typicalSite) =>
 		getCached("selection", { driver, ...fitting, typicalSite }, selectOnSite);
 	const selection = selectOn(fitting.typicalSite);

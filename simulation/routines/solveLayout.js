@@ -1,10 +1,16 @@
 import { runTask } from "../search";
 import { adoptWitness } from "./adoptWitness";
 import { applyFit, findCheapEnough } from "./applyFit";
-import { fitCues, MAX_SIDE_GAP_TRIAL_COUNT } from "./fitCues";
-import { createLayoutSpace, getCached, getSights, toRightSideGeometry } from "./layoutSpace";
+import { MAX_SIDE_GAP_TRIAL_COUNT } from "./cueTrials";
+import { fitCues } from "./fitCues";
+import {
+	createLayoutSpace,
+	getCached,
+	getDriver,
+	getSiteSpace,
+	toRightSideGeometry,
+} from "./layoutSpace";
 import { MAX_FIXES_COST, selectFit } from "./selectFit";
-import { createSpace } from "./space";
 import { createTemplate, END_OFFSET_COST, findTemplate } from "./templates";
 import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
 
@@ -16,15 +22,14 @@ import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
  * @property {import("./followRoutine").Route} route The ideal path.
  */
 
-const solveGeometry = (geometry) => {
-	const space = createSpace(geometry, getSights(geometry));
-	const selection = selectFit(space);
+const solveGeometry = ({ fitting, isSeeded, ...geometry }) => {
+	const space = getSiteSpace(getDriver(geometry), geometry);
+	const selection = selectFit(space, fitting);
 	if (!selection) return null;
 	const { fit, cost } = selection;
 	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
 	// A bay has no move limit, so other neighbors are met with the routine's fixes, not with other cues.
-	const maxExtraCost =
-		geometry.isSeeded && geometry.siteType === "lot" ? MAX_FIXES_COST : END_OFFSET_COST;
+	const maxExtraCost = isSeeded && geometry.siteType === "lot" ? MAX_FIXES_COST : END_OFFSET_COST;
 	if (applied.cost <= cost + maxExtraCost) return { space, ...applied };
 
 	// Beside an unusual neighbor, the ideal path may have to be planned for this very site.
@@ -32,19 +37,21 @@ const solveGeometry = (geometry) => {
 	if (!nominal || applied.cost <= nominal.cost + END_OFFSET_COST)
 		return applied.route ? { space, ...applied } : null;
 	const { parameters, template } = nominal;
-	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : fitCues(space, nominal);
+	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : fitCues(nominal);
 	const exactFit = { ...ownFit, sideGapM: template.sideGaps[0].sideGapM };
+	const costLimit = nominal.cost + END_OFFSET_COST;
 	const trimmed = findCheapEnough(
 		[ownFit, ...template.sideGaps.slice(0, MAX_SIDE_GAP_TRIAL_COUNT)],
-		({ sideGapM }) => applyFit(space, { ...ownFit, sideGapM }, template, nominal.cost),
-		nominal.cost + END_OFFSET_COST,
+		({ sideGapM }) =>
+			applyFit(space, { ...ownFit, sideGapM }, template, nominal.cost, { costLimit }),
+		costLimit,
 	);
 	const centeredSpace = {
 		...space,
-		layout: { ...geometry, startOffset: geometry.fitting.typicalSite.startOffset },
+		layout: { ...geometry, startOffset: fitting.typicalSite.startOffset },
 	};
 	const best =
-		trimmed.cost <= nominal.cost + END_OFFSET_COST
+		trimmed.cost <= costLimit
 			? trimmed
 			: applyFit(centeredSpace, exactFit, template, nominal.cost, { trimsM: [Infinity] });
 	return best.route ? { space, ...best } : null;

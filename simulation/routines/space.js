@@ -4,12 +4,17 @@ import { createSweepTargets } from "../physics/sweep";
 import { collectFeatures } from "../referencePoints/features";
 import { createOccluders } from "../referencePoints/occlusion";
 import { createSightLines } from "../referencePoints/sightLines";
+import { createVisibilityCache } from "../referencePoints/visibilityCache";
 
 /** Returns what the driver sees in each gear. The door mirrors tilt in reverse. */
 export const createSights = ({ vehicle, seat, maneuver }) => {
 	const createSight = (isCurbMirrorTilted) => {
 		const view = getDriverView(vehicle, { ...seat, isCurbMirrorTilted }, maneuver);
-		return { view, sightLines: createSightLines(view) };
+		return {
+			view,
+			sightLines: createSightLines(view),
+			isPointVisible: createVisibilityCache(view),
+		};
 	};
 	return { drive: createSight(false), reverse: createSight(true) };
 };

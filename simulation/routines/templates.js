@@ -1,13 +1,15 @@
 import { sampleSegments } from "../kinematics";
+import { memoize } from "../memoize";
 import { getEntryDirection } from "../rules/moves";
 import { isParked } from "../rules/passChecks";
 import { isCenterInSpot, measurePose } from "../rules/passLimits";
 import { runTask } from "../search";
 import { BAY_TEMPLATE } from "./bay";
 import { BAY_EXIT_TEMPLATE } from "./bayExit";
-import { countRouteCorrections, followRoutine } from "./followRoutine";
+import { countRouteCorrections, driveRoutine } from "./followRoutine";
 import { FORWARD_PARALLEL_TEMPLATE } from "./forwardParallel";
 import { PARALLEL_TEMPLATE } from "./parallel";
+import { createPriorityQueue } from "./priorityQueue";
 import { PULL_OUT_TEMPLATE } from "./pullOut";
 
 /**
@@ -18,7 +20,6 @@ import { PULL_OUT_TEMPLATE } from "./pullOut";
  * @property {{ sideGapM: number, cost: number }[]} sideGaps Best first.
  * @property {(sideGapM: number) => object} getStartPose
  * @property {Stage[]} stages The turns, which are fitted together.
- * @property {(pose, radiusM, firstTurnPose) => number[]} measureErrors After the last turn; 1 is a notable error.
  * @property {number} [biasWeight] Below 1 where a later step takes out an error that is always the same.
  * @property {Stage[]} stopStages The stops whose position hardly matters, each fitted by itself.
  *
@@ -26,13 +27,22 @@ import { PULL_OUT_TEMPLATE } from "./pullOut";
  * @property {string} ruleId
  * @property {(pose) => number} getDistanceM The signed distance to the exact point.
  * @property {number} toleranceM How far from that point a cue may come true.
+ * @property {(pose, radiusM) => number[]} [measureErrors] Those that its turn settles; 1 is a notable error.
  * @property {string[]} [featureIds] Best first.
  * @property {number} [featureRankCost] The cost of each position down `featureIds`.
  * @property {string[]} [gazes]
  * @property {{ cue: object, cost: number }[]} [fixedOptions] Further cues to consider.
+ * @property {number} [maxChainCount] Only this many of the best chains up to it are continued.
  * @property {number} [minLengthM] The shortest leg.
  * @property {boolean} [isApproach] A stop before the first turn, which has no effect on the path.
  * @property {number} [errorScaleM] For a stop, the distance that is a notable error.
+ *
+ * @typedef {object} Nominal The cheapest template of a space, driven exactly.
+ * @property {object} space
+ * @property {object} parameters
+ * @property {Template} template
+ * @property {import("./followRoutine").Route} route
+ * @property {number} cost
  */
 
 /**
@@ -47,11 +57,11 @@ const TEMPLATE_TYPES = {
 	bayExit: BAY_EXIT_TEMPLATE,
 };
 
-const ENTRY_SAMPLE_SPACING_M = 0.1;
+const ENTRY_SAMPLE_SPACING_M = 0.4;
+/** Of templates that cost the same, the first one listed is chosen. */
+const ORDER_COST = 1e-6;
 const FIX_COST = 0.6;
 export const END_OFFSET_COST = 0.3;
-/** A route with the prescribed corrections costs less than this, and any other one more. */
-const PRESCRIBED_COST_LIMIT = 0.95;
 /** A route that costs this much more than the ideal one still passes: it takes one more move. */
 export const PASSING_EXTRA_COST = 1.95;
 
@@ -107,24 +117,26 @@ const reversesOutsideSpot = (layout, { legs }) => {
 
 const getCorrectionCounts = ({ correctionCounts }) => correctionCounts ?? { min: 0, max: 0 };
 
+const measureTarget = memoize((layout) => measurePose(layout, layout.targetPose));
+
 const getFixCost = (legs) => (legs.some(({ rule }) => rule.fixId) ? FIX_COST : 0);
 
 /**
  * Returns 0 for a route that is as an ideal path should be, and Infinity for one that does not park.
  * Each correction beyond the prescribed ones, or short of them, costs 1.
  */
-export const getRouteCost = ({ layout }, route) => {
+const getRouteCost = ({ layout }, route) => {
 	if (
 		route.outcome !== "finished" ||
 		!isParked(layout, route.pose) ||
 		reversesOutsideSpot(layout, route)
 	)
 		return Infinity;
-	const { maneuver, targetPose } = layout;
+	const { maneuver } = layout;
 	const { min, max } = getCorrectionCounts(layout);
 	const count = countRouteCorrections(maneuver, route);
 	const { isInsideSpot, centerOffsetM } = measurePose(layout, route.pose);
-	const target = measurePose(layout, targetPose);
+	const target = measureTarget(layout);
 	const endOffsetM = Math.abs(centerOffsetM - target.centerOffsetM);
 	const isOnTarget =
 		endOffsetM <= TEMPLATE_TYPES[maneuver.templateId].maxEndOffsetM &&
@@ -136,63 +148,72 @@ export const getRouteCost = ({ layout }, route) => {
 	);
 };
 
-/** Tells whether the last of `legs` makes every route that begins with them cost more than `costLimit`. */
-const exceedsCost = ({ layout }, legs, costLimit) => {
+/** Returns a cost that the last of `legs` adds to every route that begins with them, or 0. */
+const getMinCost = ({ layout }, legs) => {
 	const { maneuver } = layout;
-	const { fixId, direction } = legs.at(-1).rule;
-	if (fixId && FIX_COST > costLimit) return true;
+	const { fixId, direction } = legs[legs.length - 1].rule;
 	const maxCount = getCorrectionCounts(layout).max;
 	// A correction takes two legs, and counts with the second.
-	if (direction !== getEntryDirection(maneuver) || legs.length <= 2 * (maxCount + costLimit))
-		return false;
-	return countRouteCorrections(maneuver, { legs }) - maxCount + getFixCost(legs) > costLimit;
+	if (direction !== getEntryDirection(maneuver) || legs.length <= 2 * (maxCount + 1))
+		return fixId ? FIX_COST : 0;
+	return Math.max(0, countRouteCorrections(maneuver, { legs }) - maxCount) + getFixCost(legs);
 };
 
 /**
- * Returns the `route` of `routine` and its `cost`. A route is abandoned, at the cost Infinity, once it has
- * more than `maxLegCount` legs or is sure to cost more than `costLimit`.
+ * Continues `drive`, a task of driveRoutine, and returns its `route` and `cost`. It pauses without a route
+ * once that is sure to cost more than `costLimit`, or has more than `maxLegCount` legs.
  */
-export const tryRoutine = (
-	space,
-	routine,
-	{ costLimit = Infinity, maxLegCount = Infinity } = {},
-) => {
-	const isHopeless = (legs) => legs.length > maxLegCount || exceedsCost(space, legs, costLimit);
-	const route = followRoutine(space, { ...routine, isHopeless });
-	return { route, cost: getRouteCost(space, route) };
+const continueDrive = (space, drive, { costLimit = Infinity, maxLegCount = Infinity } = {}) => {
+	for (;;) {
+		const { done, value } = drive.next();
+		if (done) return { route: value, cost: getRouteCost(space, value) };
+		const minCost = value.length > maxLegCount ? Infinity : getMinCost(space, value);
+		if (minCost > costLimit || minCost === Infinity) return { minCost, cost: Infinity };
+	}
 };
 
-/** Each trial's `run(costLimit)` is a task that drives one template exactly and returns `{ parameters, template, route, cost }`. */
-export const listTemplateTrials = (space) =>
-	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space).map((parameters) => ({
-		parameters,
-		*run(costLimit) {
-			yield;
-			const template = yield* buildTemplate(space, parameters);
-			const routine = createRoutine(template, template.sideGaps[0].sideGapM);
-			return { parameters, template, ...tryRoutine(space, routine, { costLimit }) };
-		},
-	}));
+/** Returns the `route` of `routine` and its `cost`, which is Infinity beyond the `limits` of continueDrive. */
+export const tryRoutine = (space, routine, limits) =>
+	continueDrive(space, driveRoutine(space, routine), limits);
 
-function* searchTrials(space, costLimit) {
-	let best = null;
-	let bestCost = costLimit;
-	for (const { parameters, run } of listTemplateTrials(space)) {
-		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
-		if (bestCost <= minCorrectionCount + extraCost) continue;
-		const result = yield* run(bestCost - extraCost);
-		if (result.cost + extraCost >= bestCost) continue;
-		best = result;
-		bestCost = result.cost + extraCost;
-	}
-	return best;
+/** A task that returns the `template` of `parameters` and the `drive` that follows it exactly. */
+function* startTrial(space, parameters) {
+	yield;
+	const template = yield* buildTemplate(space, parameters);
+	const routine = createRoutine(template, template.sideGaps[0].sideGapM);
+	return { template, drive: driveRoutine(space, routine) };
 }
 
-/** A task that returns the result of the best trial of `space`, or null. */
+export const listParameters = (space) =>
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space);
+
+/** A task that returns the cost of driving the template of `parameters` exactly. */
+export function* measureTrialCost(space, parameters) {
+	const { drive } = yield* startTrial(space, parameters);
+	return continueDrive(space, drive).cost;
+}
+
+/** A task that returns the Nominal of `space`, or null. A template is driven only while no other can cost less. */
 export function* searchTemplates(space) {
-	// Nearly always some trial takes just the prescribed corrections, so none has to be driven further.
-	const best = space.layout.correctionCounts && (yield* searchTrials(space, PRESCRIBED_COST_LIMIT));
-	return best || (yield* searchTrials(space, Infinity));
+	const queue = createPriorityQueue();
+	const pushTrial = (trial, minCost) => {
+		trial.priority = minCost + trial.baseCost;
+		if (minCost < Infinity) queue.push(trial);
+	};
+	listParameters(space).forEach((parameters, index) => {
+		const { minCorrectionCount = 0, extraCost = 0 } = parameters;
+		pushTrial({ parameters, baseCost: extraCost + index * ORDER_COST }, minCorrectionCount);
+	});
+	for (let trial = queue.pop(); trial; trial = queue.pop()) {
+		const { parameters, baseCost, template, result } = trial;
+		if (result?.route) return { space, parameters, template, ...result };
+		if (!template) Object.assign(trial, yield* startTrial(space, parameters));
+		else yield;
+		const costLimit = (queue.peek()?.priority ?? Infinity) - baseCost;
+		trial.result = continueDrive(space, trial.drive, { costLimit });
+		pushTrial(trial, trial.result.minCost ?? trial.result.cost);
+	}
+	return null;
 }
 
-export const findTemplate = (space) => runTask(searchTemplates(space));
+export const findTemplate = memoize((space) => runTask(searchTemplates(space)));

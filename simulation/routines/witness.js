@@ -9,7 +9,7 @@ import { sweepSegment } from "../physics/sweep";
 import { createCache } from "./cache";
 import { PLAN_CLEARANCES } from "./followRoutine";
 import { createLayoutSpace } from "./layoutSpace";
-import { listTemplateTrials } from "./templates";
+import { listParameters, measureTrialCost } from "./templates";
 
 /**
  * The widths of the witness bays, beyond the car's. The small ones are where the body, and then the
@@ -49,8 +49,8 @@ function* probeCandidate(layout, candidate) {
 	let isPossible = false;
 	if (!probeCache.has(key)) {
 		const space = createLayoutSpace(buildWitnessLayout(layout, candidate));
-		for (const { run } of listTemplateTrials(space)) {
-			isPossible = (yield* run()).cost < Infinity;
+		for (const parameters of listParameters(space)) {
+			isPossible = (yield* measureTrialCost(space, parameters)) < Infinity;
 			if (isPossible) break;
 		}
 	}

@@ -42,11 +42,20 @@ const splitSegments = (segments, getKey) => {
 };
 
 /** Returns the successive values of `getKey(segment)` that last for at least MIN_ENGAGEMENT_M. */
-const listRunKeys = (segments, getKey) =>
-	splitSegments(segments, getKey)
-		.filter(isLongEnough)
-		.map(([segment]) => getKey(segment))
-		.filter((key, index, keys) => key !== keys[index - 1]);
+const listRunKeys = (segments, getKey) => {
+	const keys = [];
+	let runKey = null;
+	let runLengthM = 0;
+	for (let index = 0; index < segments.length; index++) {
+		const segment = segments[index];
+		if (segment.distanceM === 0) continue;
+		const key = getKey(segment);
+		runLengthM = (key === runKey ? runLengthM : 0) + Math.abs(segment.distanceM);
+		runKey = key;
+		if (runLengthM >= MIN_ENGAGEMENT_M && key !== keys.at(-1)) keys.push(key);
+	}
+	return keys;
+};
 
 /** Counts the returns to the entry direction after the first entry. */
 export const countCorrections = (maneuver, segments) => {

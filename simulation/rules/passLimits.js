@@ -32,6 +32,11 @@ export const getEndGapM = ({ spot, vehicle }) => (spot.lengthM - vehicle.lengthM
 export const getFrontGapM = (layout, pose) =>
 	getEndGapM(layout) + layout.spot.x - getVehicleBox(layout.vehicle, pose).x;
 
+/** Returns the distance from the curb to the middle of the car's near side. */
+export const getCurbDistanceM = ({ vehicle, roadSign }, pose) =>
+	roadSign * getVehicleBox(vehicle, pose).y -
+	(vehicle.widthM / 2) * Math.abs(Math.cos(pose.headingRad));
+
 /**
  * Measures the car at `pose` against the spot and the lane of `layout`. An overhang is how far the
  * outline reaches beyond a boundary, and is negative when it stays short of it.
@@ -47,7 +52,7 @@ export const measurePose = (layout, pose) => {
 
 	return {
 		angleDeg: toDegrees(normalizeAngle(pose.headingRad - layout.targetPose.headingRad)),
-		curbDistanceM: roadSign * box.y - (vehicle.widthM / 2) * Math.abs(Math.cos(pose.headingRad)),
+		curbDistanceM: getCurbDistanceM(layout, pose),
 		centerOffsetM: toLocalPoint(spot, box).y,
 		endOverhangM,
 		sideOverhangM,

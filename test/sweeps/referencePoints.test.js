@@ -8,7 +8,7 @@ import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
 import { advancePose } from "../../simulation/kinematics";
 import { mirrorSegment } from "../../simulation/planner/steps";
 import { createRandom } from "../../simulation/random";
-import { NEAR_MISS_CLEARANCES } from "../../simulation/routines/fitCues";
+import { NEAR_MISS_CLEARANCES } from "../../simulation/routines/cueTrials";
 import { followRoutine, getRouteSegments } from "../../simulation/routines/followRoutine";
 import { solveLayout } from "../../simulation/routines/solveLayout";
 import { FORWARD_GAZES } from "../../simulation/routines/subjects";

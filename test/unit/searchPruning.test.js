@@ -1,8 +1,12 @@
 import { buildScenarioLayout, MANEUVERS } from "../../simulation";
-import { listCueOptions, selectNearOptions } from "../../simulation/routines/cueOptions";
+import { listCueGroups, listNearOptions } from "../../simulation/routines/cueOptions";
 import { getCueDistanceM } from "../../simulation/routines/cues";
 import { createLayoutSpace } from "../../simulation/routines/layoutSpace";
-import { findTemplate, listTemplateTrials } from "../../simulation/routines/templates";
+import {
+	findTemplate,
+	listParameters,
+	measureTrialCost,
+} from "../../simulation/routines/templates";
 import { findMinimum, runTask } from "../../simulation/search";
 import { createScenario, sampleCars } from "./support/cases";
 
@@ -16,21 +20,21 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 	test("findTemplate chooses the trial that is cheapest when each is driven to its end", () => {
 		for (const space of spaces) {
 			const expected = findMinimum(
-				listTemplateTrials(space).map(({ run }) => runTask(run())),
-				({ cost, parameters }) => cost + (parameters.extraCost ?? 0),
+				listParameters(space),
+				(parameters) => runTask(measureTrialCost(space, parameters)) + (parameters.extraCost ?? 0),
 			);
 
-			expect(findTemplate(space).parameters).toEqual(expected.parameters);
+			expect(findTemplate(space).parameters).toEqual(expected);
 		}
 	});
 
-	test("selectNearOptions keeps the cues that solving each one finds near its turn", () => {
+	test("listNearOptions keeps the cues that solving each one finds near its turn", () => {
 		for (const space of spaces) {
 			const { template, route } = findTemplate(space);
 			for (const { ruleId, rule, startPose } of route.legs) {
 				const stage = template.stages.find((candidate) => candidate.ruleId === ruleId);
 				if (!stage?.featureIds) continue;
-				const featureOptions = listCueOptions(space, stage, rule);
+				const groups = listCueGroups(space, stage, rule);
 				const { getDistanceM, toleranceM } = stage;
 				const isNear = (cue) =>
 					Math.abs(getCueDistanceM(space, cue, startPose, rule) - getDistanceM(startPose)) <=
@@ -39,9 +43,11 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 
 				expect(
 					getCues(
-						selectNearOptions(space, featureOptions, { getDistanceM, toleranceM }, rule, startPose),
+						listNearOptions(space, groups, { getDistanceM, toleranceM }, rule, startPose).flatMap(
+							(options) => [...options],
+						),
 					),
-				).toEqual(getCues(featureOptions.flatMap(({ options }) => options)).filter(isNear));
+				).toEqual(getCues(groups.flatMap(({ options }) => options)).filter(isNear));
 			}
 		}
 		expect.hasAssertions();

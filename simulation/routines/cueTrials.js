@@ -1,0 +1,65 @@
+// A trial drives one set of cues from one start, to the end of the maneuver.
+import { getHorizontalDistanceM } from "../geometry/vectors";
+import { advancePose, getTurnCenter } from "../kinematics";
+import { getCueDistanceM } from "./cues";
+import { createRoutine, PASSING_EXTRA_COST, tryRoutine } from "./templates";
+
+const MAX_TRIAL_COUNT = 8;
+export const MAX_SIDE_GAP_TRIAL_COUNT = 3;
+/** A route with more legs than this beyond the ideal path has too many moves to pass. */
+const MAX_EXTRA_LEG_COUNT = 7;
+export const NEAR_MISS_CLEARANCES = { obstacleM: 0.05, curbM: 0.02 };
+/** Trials whose last turns lead onto circles this close together end alike. */
+const SAME_CIRCLE_M = 0.01;
+
+export const getMaxLegCount = (nominal) => nominal.route.legs.length + MAX_EXTRA_LEG_COUNT;
+
+/** Lists the best of `ranking`, then those with the template's `shiftedCues`, then with every second start. */
+export function* listTrials({ shiftedCues }, ranking, starts) {
+	const best = [];
+	for (const chain of ranking) {
+		yield chain;
+		best.push(chain);
+		if (best.length === MAX_TRIAL_COUNT) break;
+	}
+	if (shiftedCues)
+		yield* best.map(({ start, cues }) => ({ start, cues: { ...cues, ...shiftedCues } }));
+	const otherStarts = starts.filter((_, index) => (starts.length - 1 - index) % 2 === 0);
+	for (const { cues } of best.slice(0, MAX_SIDE_GAP_TRIAL_COUNT))
+		yield* otherStarts.map((start) => ({ start, cues }));
+}
+
+const getLastTurnCenter = (space, { stages }, { rules, startPose }) => {
+	const { wheelbaseM, turningRadiusM } = space.vehicle;
+	const endPose = stages.reduce((pose, { ruleId }) => {
+		const { cue, steerRad, direction } = rules[ruleId];
+		const distanceM = getCueDistanceM(space, cue, pose, { steerRad, distanceM: direction });
+		return advancePose(pose, steerRad, distanceM, wheelbaseM);
+	}, startPose);
+	const nextRule = rules[rules[stages.at(-1).ruleId].next];
+	return getTurnCenter(endPose, Math.sign(nextRule.steerRad) * turningRadiusM);
+};
+
+/**
+ * Returns a function that tells whether a learner passes who turns exactly on `cues`. It does not drive
+ * a trial again that has failed.
+ */
+export const createPassTest = (nominal) => {
+	const { space } = nominal;
+	const failures = [];
+	const limits = {
+		costLimit: nominal.cost + PASSING_EXTRA_COST,
+		maxLegCount: getMaxLegCount(nominal),
+	};
+	return (template, sideGapM, cues) => {
+		const routine = createRoutine(template, sideGapM, cues);
+		const center = getLastTurnCenter(space, template, routine);
+		const isSameTrial = (failure) =>
+			failure.rules === template.rules &&
+			getHorizontalDistanceM(failure.center, center) < SAME_CIRCLE_M;
+		if (failures.some(isSameTrial)) return false;
+		const { cost } = tryRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }, limits);
+		if (cost > limits.costLimit) failures.push({ rules: template.rules, center });
+		return cost <= limits.costLimit;
+	};
+};
