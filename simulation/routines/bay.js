@@ -136,7 +136,7 @@ const createLineStages = (space) => {
 			gazes: ["sideWindowR"],
 			fixedOptions: [{ cue: createAngleCue(-PAUSE_RAD), cost: 1 }],
 			toleranceM: vehicle.turningRadiusM * toRadians(5),
-			maxChainCount: 200,
+			maxChainCount: 150,
 			getDistanceM: ({ headingRad }) =>
 				vehicle.turningRadiusM * (headingRad + PAUSE_RAD - layout.targetPose.headingRad),
 		},

@@ -40,26 +40,27 @@ const getLastTurnCenter = (space, { stages }, { rules, startPose }) => {
 	return getTurnCenter(endPose, Math.sign(nextRule.steerRad) * turningRadiusM);
 };
 
+/** A trial that costs at most this passes. */
+export const getPassingCost = (nominal) => nominal.cost + PASSING_EXTRA_COST;
+
 /**
- * Returns a function that tells whether a learner passes who turns exactly on `cues`. It does not drive
- * a trial again that has failed.
+ * Returns a function that gives the cost of turning exactly on `cues`, or Infinity above `costLimit`. It
+ * does not repeat a trial that has failed.
  */
-export const createPassTest = (nominal) => {
+export const createTrialMeter = (nominal, costLimit) => {
 	const { space } = nominal;
 	const failures = [];
-	const limits = {
-		costLimit: nominal.cost + PASSING_EXTRA_COST,
-		maxLegCount: getMaxLegCount(nominal),
-	};
+	const limits = { costLimit, maxLegCount: getMaxLegCount(nominal) };
 	return (template, sideGapM, cues) => {
 		const routine = createRoutine(template, sideGapM, cues);
 		const center = getLastTurnCenter(space, template, routine);
 		const isSameTrial = (failure) =>
 			failure.rules === template.rules &&
 			getHorizontalDistanceM(failure.center, center) < SAME_CIRCLE_M;
-		if (failures.some(isSameTrial)) return false;
+		if (failures.some(isSameTrial)) return Infinity;
 		const { cost } = tryRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }, limits);
-		if (cost > limits.costLimit) failures.push({ rules: template.rules, center });
-		return cost <= limits.costLimit;
+		if (cost <= costLimit) return cost;
+		failures.push({ rules: template.rules, center });
+		return Infinity;
 	};
 };

@@ -1,7 +1,7 @@
 import { memoize } from "../memoize";
 import { findFirstResult } from "../search";
 import { findCueChains } from "./cueChains";
-import { createPassTest, listTrials } from "./cueTrials";
+import { createTrialMeter, getPassingCost, listTrials } from "./cueTrials";
 import { followRoutine } from "./followRoutine";
 import { rankCues } from "./rankCues";
 import { createRoutine } from "./templates";
@@ -110,11 +110,11 @@ const listStarts = ({ space: { layout }, template, route }) =>
 /** Returns a function that finds the best `{ start, cues }` that passes among its `chains`, or null. */
 const createTrialRunner = (nominal, starts) => {
 	const { space, template } = nominal;
-	const isPassing = createPassTest(nominal);
+	const measureTrial = createTrialMeter(nominal, getPassingCost(nominal));
 	return (chains) =>
 		findFirstResult(
 			listTrials(template, rankCues(space, chains), starts),
-			(trial) => isPassing(template, trial.start.sideGapM, trial.cues) && trial,
+			(trial) => measureTrial(template, trial.start.sideGapM, trial.cues) < Infinity && trial,
 		);
 };
 

@@ -1,6 +1,7 @@
 // Which of a maneuver's routines a site is taught with.
 import { buildSite } from "../layout/sites";
-import { adaptFit, findCheapEnough } from "./applyFit";
+import { adaptFit } from "./adaptFit";
+import { findCheapEnough } from "./applyFit";
 import { fitCues } from "./fitCues";
 import { getCached, getDriver, getSiteSpace } from "./layoutSpace";
 import { END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
