@@ -1,3 +1,6 @@
+/** Absorbs floating-point error in a distance that is exactly on a limit. That error differs between engines. */
+export const EPSILON_M = 1e-9;
+
 export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 export const interpolate = (from, to, fraction) => from + (to - from) * fraction;

@@ -1,4 +1,5 @@
 import { getGaugePartName } from "../body/mirrors";
+import { EPSILON_M } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { memoize } from "../memoize";
 import { getFeatureCoordinates, getSightCoordinates } from "../referencePoints/incidence";
@@ -94,7 +95,10 @@ function* selectNearOptions(space, { feature, cost: groupCost, options }, leg) {
 		if (index < 0) return;
 		const { cue, cost, errorCost = 0 } = options[index];
 		const distanceM = getCueDistanceM(space, cue, pose, segment);
-		if (Math.abs(distanceM - targetM) <= toleranceM && segment.distanceM * distanceM >= minLengthM)
+		if (
+			Math.abs(distanceM - targetM) <= toleranceM + EPSILON_M &&
+			segment.distanceM * distanceM >= minLengthM
+		)
 			yield { cue, cost: groupCost + cost, errorCost, distanceM };
 	}
 }

@@ -1,5 +1,6 @@
 // The two fixes of a parallel car's distance from the curb. Each is a pair of opposite arcs, whose
 // sideways travel grows with the square of their length.
+import { EPSILON_M } from "../geometry/scalars";
 import { MEASURES_M, roundToMeasureM } from "../referencePoints/measures";
 import { getCurbDistanceM, getEndGapM, PASS_LIMITS } from "../rules/passLimits";
 import { createLateCurbCue } from "./cueOptions";
@@ -103,7 +104,8 @@ export const findCurbFixRuleId = ({ layout }, pose, driver, useCounts) => {
 	const aheadM = layout.targetPose.x - pose.x;
 	const endGapM = getEndGapM(layout);
 	const halfwayM = getHalfwayM(layout);
-	if (distanceM > maxM) return endGapM - aheadM > 2 * halfwayM ? "reverseToCurb" : "advanceForFix";
+	if (distanceM > maxM + EPSILON_M)
+		return endGapM - aheadM > 2 * halfwayM ? "reverseToCurb" : "advanceForFix";
 	if (distanceM >= minM) return null;
 	return endGapM + aheadM > MIN_SIDESTEP_ROOM_FACTOR * halfwayM ? "leaveCurb" : "reverseForFix";
 };

@@ -1,3 +1,4 @@
+import { EPSILON_M } from "../geometry/scalars";
 import { sampleSegments } from "../kinematics";
 import { memoize } from "../memoize";
 import { getEntryDirection } from "../rules/moves";
@@ -139,7 +140,7 @@ const getRouteCost = ({ layout }, route) => {
 	const target = measureTarget(layout);
 	const endOffsetM = Math.abs(centerOffsetM - target.centerOffsetM);
 	const isOnTarget =
-		endOffsetM <= TEMPLATE_TYPES[maneuver.templateId].maxEndOffsetM &&
+		endOffsetM <= TEMPLATE_TYPES[maneuver.templateId].maxEndOffsetM + EPSILON_M &&
 		(isInsideSpot || !target.isInsideSpot);
 	return (
 		Math.max(0, min - count, count - max) +

@@ -1,5 +1,6 @@
 // An engagement is a run of consecutive segments { distanceM, steerRad } in one direction.
 import { normalizeAngle, toRadians } from "../geometry/angles";
+import { EPSILON_M } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { isCenterInSpot } from "./passLimits";
 
@@ -15,7 +16,6 @@ const MAX_APPROACH_HEADING_RAD = toRadians(20);
 const RETRACE_STEER_TOLERANCE_RAD = toRadians(3);
 /** Allows for the few centimeters that a car rolls while the wheel is already turning. */
 const RETRACE_LOOKBACK_M = 0.08;
-const DISTANCE_TOLERANCE_M = 1e-9;
 
 /** Returns 1 for a maneuver that enters forward and -1 for one that enters in reverse. */
 export const getEntryDirection = (maneuver) => (maneuver.entry === "reverse" ? -1 : 1);
@@ -104,7 +104,7 @@ const removeRetraces = (segments) => {
 				break;
 			}
 		}
-		if (Math.abs(remainder.distanceM) > DISTANCE_TOLERANCE_M) path.push(remainder);
+		if (Math.abs(remainder.distanceM) > EPSILON_M) path.push(remainder);
 	}
 	return path;
 };

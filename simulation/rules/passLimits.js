@@ -1,6 +1,7 @@
 import { normalizeAngle, toDegrees } from "../geometry/angles";
 import { getBoxBounds, getLocalBounds } from "../geometry/boxes";
 import { toLocalPoint } from "../geometry/frames";
+import { EPSILON_M } from "../geometry/scalars";
 import { getVehicleBox } from "../vehicle";
 
 export const PASS_LIMITS = {
@@ -14,11 +15,7 @@ export const PASS_LIMITS = {
 	extraFarLaneCm: 50,
 };
 
-/** Absorbs floating-point error in a pose that is exactly on a boundary. */
-const OVERHANG_TOLERANCE_M = 1e-9;
-
-export const toOverhangCm = (overhangM) =>
-	Math.max(0, Math.ceil(100 * (overhangM - OVERHANG_TOLERANCE_M)));
+export const toOverhangCm = (overhangM) => Math.max(0, Math.ceil(100 * (overhangM - EPSILON_M)));
 
 export const isCenterInSpot = ({ vehicle, spot }, pose) => {
 	const { x, y } = toLocalPoint(spot, getVehicleBox(vehicle, pose));
