@@ -59,7 +59,7 @@ const createNode = (space, parent, { cue, cost: cueCost, errorCost, distanceM },
 const canContinue = (level) => !level || (level.remainingCount > 0 && canContinue(level.next));
 
 const isNodeVisible = (space, { cue, pose, rule }) =>
-	!cue?.sightLine || isCueVisible(space, cue, pose, rule.direction);
+	!cue.sightLine || isCueVisible(space, cue, pose, rule.direction);
 
 const hasSameCues = (first, second) =>
 	first.cue === second.cue && (!first.parent || hasSameCues(first.parent, second.parent));

@@ -29,15 +29,19 @@ export function* listTrials({ shiftedCues }, ranking, starts) {
 		yield* otherStarts.map((start) => ({ start, cues }));
 }
 
-const getLastTurnCenter = (space, { stages }, { rules, startPose }) => {
+const getLastTurnId = ({ rules, stages }) => rules[stages.at(-1).ruleId].next;
+
+const getLastTurnCenter = (space, template, { rules, startPose }) => {
 	const { wheelbaseM, turningRadiusM } = space.vehicle;
-	const endPose = stages.reduce((pose, { ruleId }) => {
+	const endPose = template.stages.reduce((pose, { ruleId }, index) => {
 		const { cue, steerRad, direction } = rules[ruleId];
 		const distanceM = getCueDistanceM(space, cue, pose, { steerRad, distanceM: direction });
-		return advancePose(pose, steerRad, distanceM, wheelbaseM);
+		// The approach leads to the first cue from either side, but a later one can already be past.
+		const isPast = index > 0 && direction * distanceM < 0;
+		return isPast ? pose : advancePose(pose, steerRad, distanceM, wheelbaseM);
 	}, startPose);
-	const nextRule = rules[rules[stages.at(-1).ruleId].next];
-	return getTurnCenter(endPose, Math.sign(nextRule.steerRad) * turningRadiusM);
+	const { steerRad } = rules[getLastTurnId(template)];
+	return getTurnCenter(endPose, Math.sign(steerRad) * turningRadiusM);
 };
 
 /** A trial that costs at most this passes. */
@@ -58,9 +62,14 @@ export const createTrialMeter = (nominal, costLimit) => {
 			failure.rules === template.rules &&
 			getHorizontalDistanceM(failure.center, center) < SAME_CIRCLE_M;
 		if (failures.some(isSameTrial)) return Infinity;
-		const { cost } = tryRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }, limits);
+		const { cost, route } = tryRoutine(
+			space,
+			{ ...routine, clearances: NEAR_MISS_CLEARANCES },
+			limits,
+		);
 		if (cost <= costLimit) return cost;
-		failures.push({ rules: template.rules, center });
+		const endsBeforeTurn = route?.legs.every(({ ruleId }) => ruleId !== getLastTurnId(template));
+		if (!endsBeforeTurn) failures.push({ rules: template.rules, center });
 		return Infinity;
 	};
 };

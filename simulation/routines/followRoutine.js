@@ -1,4 +1,5 @@
 import { toRadians } from "../geometry/angles";
+import { EPSILON_M } from "../geometry/scalars";
 import { advancePose, getEndPose, truncateSegments } from "../kinematics";
 import { sweepSegment } from "../physics/sweep";
 import { countCorrections } from "../rules/moves";
@@ -70,7 +71,7 @@ const getSegmentsToCue = (space, rule, pose, driver) => {
 	const cueM =
 		direction * driver.findCueDistanceM(space, cue, pose, longestSegment, driver.drawError(cue));
 	const lengthM = Number.isNaN(cueM) ? maxM : Math.min(maxM, cueM + driver.drawOverrunM());
-	return lengthM > 0 ? [{ steerRad, distanceM: direction * lengthM }] : [];
+	return lengthM > EPSILON_M ? [{ steerRad, distanceM: direction * lengthM }] : [];
 };
 
 /** Returns the `segments` that `rule` drives from `pose`, the `cue` that ends them and what is `next`. */

@@ -2,10 +2,10 @@
 // have without any mistake, plus the variance that each of a driver's errors adds by itself.
 import { advancePose } from "../kinematics";
 import { DRIVER_ERRORS } from "../referencePoints/driverErrors";
+import { enlargeOccluders } from "../referencePoints/occlusion";
 import { MAX_STEER_RAD } from "../vehicle";
 import { getCueDistanceM, getCueErrorLimits, isCueVisible } from "./cues";
 import { createPriorityQueue } from "./priorityQueue";
-import { enlargeOccluders } from "../referencePoints/occlusion";
 
 /** The squared error that stands for a cue that does not come true at all. */
 const MISSED_CUE_COST = 30;
@@ -27,6 +27,9 @@ function* listDisturbances(space, turns) {
 		if (spread?.y) yield { turnIndex, featureY: spread.y };
 	}
 }
+
+const sumSquaredDifferences = (values, offsets) =>
+	values.reduce((sum, value, index) => sum + (value - offsets[index]) ** 2, 0);
 
 /** Returns the sum of the squared changes that `disturbance` makes to the errors of `turns`. */
 const measureDisturbance = (space, turns, disturbance) => {
@@ -51,9 +54,6 @@ const measureDisturbance = (space, turns, disturbance) => {
 	return Number.isNaN(squaredError) ? MISSED_CUE_COST : squaredError;
 };
 
-const sumSquaredDifferences = (values, offsets) =>
-	values.reduce((sum, value, index) => sum + (value - offsets[index]) ** 2, 0);
-
 /** Lists the variance of each error, then the cost of each cue that a larger or a lower neighbor would hide. */
 function* listExtraCosts(space, crowdedSpace, turns) {
 	for (const disturbance of listDisturbances(space, turns))
@@ -64,9 +64,19 @@ function* listExtraCosts(space, crowdedSpace, turns) {
 	}
 }
 
+/** Adds extra costs to the `priority` of `entry` while that is at most `limit`. Tells whether all were added. */
+const addExtraCosts = (entry, limit) => {
+	do {
+		const { done, value } = entry.extraCosts.next();
+		if (done) return true;
+		entry.priority += value;
+	} while (entry.priority <= limit);
+	return false;
+};
+
 /**
- * Yields `chains`, best first. No extra cost is negative, so a chain's costs are added up only while it
- * is the cheapest.
+ * Yields `chains` with their whole `cost`, best first. No extra cost is negative, so a chain's costs are
+ * added up only while it is the cheapest.
  * @param {import("./cueChains").Chain[]} chains
  */
 export function* rankCues(space, chains) {
@@ -76,12 +86,10 @@ export function* rankCues(space, chains) {
 		const extraCosts = listExtraCosts(space, crowdedSpace, chain.turns);
 		queue.push({ chain, extraCosts, priority: chain.cost });
 	}
-	let best = queue.pop();
-	while (best) {
-		const { done, value } = best.extraCosts.next();
-		if (done) yield best.chain;
-		else if (!((best.priority += value) > queue.peek()?.priority)) continue;
+	while (queue.peek()) {
+		const best = queue.pop();
+		if (addExtraCosts(best, queue.peek()?.priority ?? Infinity))
+			yield { ...best.chain, cost: best.priority };
 		else queue.push(best);
-		best = queue.pop();
 	}
 }

@@ -58,7 +58,7 @@ const TEMPLATE_TYPES = {
 	bayExit: BAY_EXIT_TEMPLATE,
 };
 
-const ENTRY_SAMPLE_SPACING_M = 0.4;
+const ENTRY_SAMPLE_SPACING_M = 0.1;
 /** Of templates that cost the same, the first one listed is chosen. */
 const ORDER_COST = 1e-6;
 const FIX_COST = 0.6;

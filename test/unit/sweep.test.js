@@ -42,3 +42,28 @@ test("a chain of sweeps through any site passes through nothing, and ends early 
 		{ seed: 1, numRuns: 150 },
 	);
 });
+
+test("a sweep has the same result after other sweeps from its pose", () => {
+	fc.assert(
+		fc.property(
+			fc.constantFrom(...MANEUVER_IDS),
+			segmentArbitrary,
+			fc.array(fc.tuple(fc.constantFrom(-1, 0.2, 0.6, 1), fc.constantFrom(0, 0.1, 0.3)), {
+				minLength: 5,
+			}),
+			(maneuverId, { steerRad, distanceM }, variants) => {
+				const layout = buildScenarioLayout(createScenario({ maneuverId }), DEFAULT_CAR);
+				const usedTargets = createSweepTargets(layout);
+				for (const [lengthFactor, clearanceM] of variants) {
+					const segment = { steerRad, distanceM: lengthFactor * distanceM };
+					const [result, expected] = [usedTargets, createSweepTargets(layout)].map((targets) =>
+						sweepSegment(targets, layout.targetPose, segment, clearanceM),
+					);
+
+					expect(result).toEqual(expected);
+				}
+			},
+		),
+		{ seed: 2, numRuns: 150 },
+	);
+});
