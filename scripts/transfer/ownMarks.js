@@ -1,13 +1,12 @@
 // Find my points, as a driver does it: measure, place the object, sit down and mark where it appears.
-import { getViewpoint, isPointVisible, MIRROR_GAZES } from "../../simulation/body";
+import { getParts, getViewpoint, isPointVisible, MIRROR_GAZES } from "../../simulation/body";
 import { normalizeAngle, toRadians } from "../../simulation/geometry/angles";
 import { createRange } from "../../simulation/geometry/scalars";
 import {
 	addScaled,
 	createDirection,
-	getDotProduct,
+	getAngleRad,
 	getHorizontalDistanceM,
-	normalizeVector,
 	subtractPoints,
 } from "../../simulation/geometry/vectors";
 import { getPositionPoint, listCuePlacements } from "../../simulation/planner/cuePlacements";
@@ -97,10 +96,7 @@ const getSeparationRad = ({ gaze, origin, point }, otherPoint) => {
 			normalizeAngle(getBearingRad(origin, point) - getBearingRad(origin, otherPoint)),
 		);
 	}
-	const [ray, otherRay] = [point, otherPoint].map((end) =>
-		normalizeVector(subtractPoints(end, origin)),
-	);
-	return Math.acos(Math.min(1, getDotProduct(ray, otherRay)));
+	return getAngleRad(subtractPoints(point, origin), subtractPoints(otherPoint, origin));
 };
 
 /**
@@ -108,7 +104,7 @@ const getSeparationRad = ({ gaze, origin, point }, otherPoint) => {
  * visible edge, with the errors of an edge and of a stated distance, or else as an unmarked position.
  */
 const getEdgeErrors = (view, line) => {
-	const edges = view.parts.filter(({ gaze, isEdge }) => isEdge && gaze === line.gaze);
+	const edges = getParts(view, [line.gaze]).filter(({ isEdge }) => isEdge);
 	const offsetErrorRad =
 		DRIVER_ERRORS.statedDistanceFraction *
 		Math.min(...edges.map(({ point }) => getSeparationRad(line, point)));

@@ -29,15 +29,15 @@ export const drawDeviations = (random) =>
 	);
 
 const hasSameWords = (line, otherLine) =>
-	["gaze", "partId", "offsetM"].every((name) => line[name] === otherLine[name]);
+	["partId", "offsetM"].every((name) => line[name] === otherLine[name]);
 
 /**
  * Returns the sight line that the words for `taughtLine` mean in the real car's `sight`. Where that car
  * does not show the part, the driver looks the way that they saw in the simulator, with nothing to mark it.
  */
-const interpretWords = ({ view, sightLines }, taughtLine) => {
+const interpretWords = ({ view, getSightLines }, taughtLine) => {
 	const { partId, offsetM, gaze, origin, point, onlyCueType } = taughtLine;
-	const namedLine = sightLines.find((line) => hasSameWords(line, taughtLine));
+	const namedLine = getSightLines([gaze]).find((line) => hasSameWords(line, taughtLine));
 	if (namedLine && (!taughtLine.groundPoint || getGroundPoint(view, namedLine))) return namedLine;
 
 	const realPoint = addScaled(getViewpoint(view, gaze), subtractPoints(point, origin), 1);
@@ -86,8 +86,7 @@ export const createRealCarAdapter = (
 	realSights,
 	marks = [],
 ) => {
-	// A template looks up its other mirror cues among these lines.
-	const sightLines = demoSpace.sights.reverse.sightLines.map((line) => {
+	const adaptLine = (line) => {
 		const mark =
 			line.onlyCueType === "edge" &&
 			marks.find(
@@ -96,8 +95,10 @@ export const createRealCarAdapter = (
 		return mark
 			? offsetMark(realSights.reverse.view, mark.sightLine, line)
 			: interpretWords(realSights.reverse, line);
-	});
-	const sights = { ...realSights, reverse: { ...realSights.reverse, sightLines } };
+	};
+	// A template looks up its other mirror cues among these lines.
+	const getSightLines = (gazes) => demoSpace.sights.reverse.getSightLines(gazes).map(adaptLine);
+	const sights = { ...realSights, reverse: { ...realSights.reverse, getSightLines } };
 
 	const adaptCue = (ruleId, cue) => ({
 		...cue,

@@ -2,6 +2,7 @@ import { getGreenhouse, getPanelOffset, getPanelPoint, REAR_PILLAR_RADII_M } fro
 import { getCornerPoint, getEndLevel, LAMP_DEPTHS_M } from "./lowerBody";
 import { getProportions } from "./proportions";
 import { createPoint } from "../geometry/vectors";
+import { memoize } from "../memoize";
 
 /** The angle on the corner arc of the middle of a lamp, which wraps from the end to the flank. */
 const LAMP_CENTER_RAD = Math.PI / 6;
@@ -58,8 +59,8 @@ const getFeatures = (body) => {
  * Returns the shape of a car of the given `dimensions` ({ lengthM, widthM, bodyStyle?,
  * wheelbaseM? }) in the car frame. The meshes and the reference points are both derived from it.
  */
-export const getCarBody = (dimensions) => {
+export const getCarBody = memoize((dimensions) => {
 	const proportions = getProportions(dimensions);
 	const body = Object.assign(proportions, getGreenhouse(proportions));
 	return Object.assign(body, { features: getFeatures(body) });
-};
+});

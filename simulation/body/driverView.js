@@ -5,7 +5,7 @@ import { getPanelPoint } from "./greenhouse";
 import { getInterior } from "./interior";
 import { createMirrors } from "./mirrors";
 import { getMirrorTilt } from "./mirrorTilt";
-import { getParts, getWindowMiddle } from "./parts";
+import { getWindowMiddle } from "./parts";
 import { addScaled, createDirection, createPoint } from "../geometry/vectors";
 import { SIDES } from "./sides";
 import { getOccluders } from "./visibility";
@@ -66,7 +66,7 @@ export const getDriverView = (vehicle, seat, maneuver) => {
 	};
 	const leanedEyes = { shoulderL: getEyeAtYaw(Math.PI), shoulderR: getEyeAtYaw(-Math.PI) };
 
-	const view = {
+	return {
 		body,
 		seat,
 		interior,
@@ -78,7 +78,6 @@ export const getDriverView = (vehicle, seat, maneuver) => {
 		backupCamera: createBackupCamera(body),
 		occluders: getOccluders(body, interior),
 	};
-	return Object.assign(view, { parts: getParts(view) });
 };
 
 /** Returns the center of projection of the view that `gaze` shows. */

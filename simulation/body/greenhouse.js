@@ -1,4 +1,4 @@
-import { clamp, interpolate } from "../geometry/scalars";
+import { clamp } from "../geometry/scalars";
 import { CORNER_RADIUS_M } from "../vehicle";
 import { COWL_CROWN_M } from "./lowerBody";
 import { TOP_INSETS_M } from "./proportions";
@@ -36,12 +36,8 @@ export const getPanelPoint = (panel, u, z, depthM = 0) => {
 };
 
 /** Returns u on the `edge` ("min" or "max") of `opening` at height `z`. */
-export const getWindowEdge = (opening, edge, z) =>
-	interpolate(
-		opening.bottom[edge],
-		opening.top[edge],
-		(z - opening.bottom.z) / (opening.top.z - opening.bottom.z),
-	);
+export const getWindowEdge = ({ bottom, slopes }, edge, z) =>
+	bottom[edge] + slopes[edge] * (z - bottom.z);
 
 const createPanels = (body) => {
 	const createPanel = (axis, outwardSign, baseM, rake) => ({
@@ -65,7 +61,11 @@ const createWindow = (panel, bottomZ, topZ, getRange) => {
 		const range = getRange(z);
 		return { z, min: range[0], max: range[1] };
 	};
-	return { panel, bottom: createEdge(bottomZ), top: createEdge(topZ) };
+	const bottom = createEdge(bottomZ);
+	const top = createEdge(topZ);
+	const heightM = topZ - bottomZ;
+	const slopes = { min: (top.min - bottom.min) / heightM, max: (top.max - bottom.max) / heightM };
+	return { panel, bottom, top, slopes };
 };
 
 /** Returns the `panels`, the `windows` by id and `rearDoorX`, the rear end of the rear doors. */

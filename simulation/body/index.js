@@ -1,5 +1,6 @@
 export { getCarBody } from "./carBody";
 export { getDriverView, getLayoutDriverView, getViewpoint } from "./driverView";
 export { getMirrorRay, MIRROR_GAZES, projectToMirror } from "./mirrors";
+export { getParts } from "./parts";
 export { BODY_STYLES } from "./proportions";
 export { isPointVisible } from "./visibility";

@@ -1,3 +1,4 @@
+import { memoize } from "../memoize";
 import { CORNER_RADIUS_M } from "../vehicle";
 import { getPanelPoint, getWindowEdge, TRIM_MARGIN_M, WALL_THICKNESS_M } from "./greenhouse";
 import { getHoodZ } from "./lowerBody";
@@ -52,12 +53,16 @@ const getWindowEdgeLocation = (opening, edge, eye, z = opening.bottom.z + HEIGHT
 	);
 };
 
-const createPart = (name, side, gaze, location) => ({
+/** `isVisible` is determined on demand. */
+const createPart = (name, side, gaze, { point, isEdge, inward }) => ({
 	id: name + (side ?? ""),
 	name,
 	side,
 	gaze,
-	...location,
+	point,
+	isEdge,
+	inward,
+	isVisible: undefined,
 });
 
 const getHoodPoint = (body, y) => {
@@ -179,20 +184,22 @@ const getMirrorPoint = (mirror, acrossFraction) => {
 	return addScaled(origin, direction, MIRROR_RAY_LENGTH_M);
 };
 
-/** Returns the recognizable parts of the own car that the driver can see, each with its gaze. */
-export const getParts = (view) => {
-	const openingParts = [
-		createPart("hoodCenter", null, "windshield", createUnmarked(getHoodPoint(view.body, 0))),
-		createPart(
-			"mirrorMiddle",
-			null,
-			"interior",
-			createUnmarked(getMirrorPoint(view.mirrors.interior, 0.5)),
-		),
-		...SIDES.flatMap((side) => getSideParts(view, side)),
-	];
-	return [
-		...getSolidParts(view),
-		...openingParts.filter(({ gaze, point }) => isPointVisible(view, gaze, point)),
-	];
-};
+const listAllParts = memoize((view) => [
+	...getSolidParts(view).map((part) => Object.assign(part, { isVisible: true })),
+	createPart("hoodCenter", null, "windshield", createUnmarked(getHoodPoint(view.body, 0))),
+	createPart(
+		"mirrorMiddle",
+		null,
+		"interior",
+		createUnmarked(getMirrorPoint(view.mirrors.interior, 0.5)),
+	),
+	...SIDES.flatMap((side) => getSideParts(view, side)),
+]);
+
+/** Returns the recognizable parts of the own car that the driver can see with `gazes`, or with any gaze. */
+export const getParts = (view, gazes) =>
+	listAllParts(view).filter(
+		(part) =>
+			(!gazes || gazes.includes(part.gaze)) &&
+			(part.isVisible ??= isPointVisible(view, part.gaze, part.point)),
+	);

@@ -90,6 +90,7 @@ const NO_DEVIATIONS = {
 };
 
 export const BODY_STYLES = Object.keys(STYLE_PROPORTIONS);
+const DEFAULT_BODY_STYLE = "hatchback";
 
 /** Returns the half-width of the plan outline at `x`. */
 export const getOutlineY = ({ frontX, rearX, halfWidthM }, x) => {
@@ -98,31 +99,45 @@ export const getOutlineY = ({ frontX, rearX, halfWidthM }, x) => {
 	return halfWidthM - radiusM + Math.sqrt(radiusM ** 2 - overlapM ** 2);
 };
 
-/** Returns the main stations (`…X`), heights (`…Z`) and sizes of a body in the car frame. */
-export const getProportions = ({
-	lengthM,
-	widthM,
-	bodyStyle = "hatchback",
-	wheelbaseM = lengthM * DEFAULT_WHEELBASE_RATIO,
-	deviations = NO_DEVIATIONS,
-}) => {
+const getStyle = (bodyStyle = DEFAULT_BODY_STYLE) => {
 	const style = STYLE_PROPORTIONS[bodyStyle];
 	if (!style) {
 		throw new RangeError(`bodyStyle (${bodyStyle}) must be one of ${BODY_STYLES.join(", ")}`);
 	}
-	const scaleByLength = ([short, long]) => short + ((long - short) * (lengthM - 3)) / 3;
+	return style;
+};
+
+const scaleByLength = (pair, lengthM) => pair[0] + ((pair[1] - pair[0]) * (lengthM - 3)) / 3;
+
+export const getBodyHeightM = ({ lengthM, bodyStyle, deviations = NO_DEVIATIONS }) =>
+	scaleByLength(getStyle(bodyStyle).heightM, lengthM) + deviations.beltZM;
+
+/** Returns the main stations (`…X`), heights (`…Z`) and sizes of a body in the car frame. */
+export const getProportions = (dimensions) => {
+	const {
+		lengthM,
+		widthM,
+		bodyStyle = DEFAULT_BODY_STYLE,
+		wheelbaseM = lengthM * DEFAULT_WHEELBASE_RATIO,
+		deviations = NO_DEVIATIONS,
+	} = dimensions;
+	const style = getStyle(bodyStyle);
 
 	const rearOverhangM = (lengthM - wheelbaseM) * REAR_OVERHANG_FRACTION;
 	const frontX = lengthM - rearOverhangM;
-	const hoodLengthM = clamp(scaleByLength(style.hoodLengthM), 0.38, 1.65);
+	const hoodLengthM = clamp(scaleByLength(style.hoodLengthM, lengthM), 0.38, 1.65);
 	const deckLengthM = Math.max(
 		TOP_INSETS_M.rear,
-		Math.min(scaleByLength(style.deckLengthM), lengthM - hoodLengthM - MIN_CABIN_LENGTH_M),
+		Math.min(scaleByLength(style.deckLengthM, lengthM), lengthM - hoodLengthM - MIN_CABIN_LENGTH_M),
 	);
-	const beltZ = scaleByLength(style.beltZ) + deviations.beltZM;
-	const sillZ = scaleByLength(style.sillZ);
-	const heightM = scaleByLength(style.heightM) + deviations.beltZM;
-	const wheelRadiusM = clamp(rearOverhangM - 0.08, 0.24, scaleByLength(style.wheelRadiusM));
+	const beltZ = scaleByLength(style.beltZ, lengthM) + deviations.beltZM;
+	const sillZ = scaleByLength(style.sillZ, lengthM);
+	const heightM = getBodyHeightM(dimensions);
+	const wheelRadiusM = clamp(
+		rearOverhangM - 0.08,
+		0.24,
+		scaleByLength(style.wheelRadiusM, lengthM),
+	);
 	const outline = { frontX, rearX: -rearOverhangM, halfWidthM: widthM / 2 };
 	const cowlX = frontX - hoodLengthM + deviations.cowlXM;
 	const driverX = cowlX - 0.6 - 0.37 * style.windshieldRake;

@@ -34,37 +34,59 @@ export const getPanelFraction = (panel, origin, ray, depthM) =>
 	(getPanelOffset(panel, origin.z, depthM) - origin[panel.axis]) /
 	(ray[panel.axis] + panel.outwardSign * panel.rake * ray.z);
 
+// The planner calls the following tests thousands of times without a JIT, so they allocate nothing.
+
 const crossesOpening = (opening, origin, ray, depthM, marginM) => {
-	const fraction = getPanelFraction(opening.panel, origin, ray, depthM);
-	if (!(fraction > 0)) return false;
+	const { panel } = opening;
+	const fraction = getPanelFraction(panel, origin, ray, depthM);
 	const z = origin.z + ray.z * fraction;
-	const verticalGapM = Math.min(z - opening.bottom.z, opening.top.z - z) + marginM;
-	if (!(verticalGapM >= 0)) return false;
-	const u = opening.panel.axis === "x" ? origin.y + ray.y * fraction : origin.x + ray.x * fraction;
-	const horizontalGapM =
-		Math.min(u - getWindowEdge(opening, "min", z), getWindowEdge(opening, "max", z) - u) + marginM;
-	return horizontalGapM >= 0 && horizontalGapM + verticalGapM >= WINDOW_CORNER_M / 2;
+	const bottomGapM = z - opening.bottom.z + marginM;
+	const topGapM = opening.top.z - z + marginM;
+	if (!(fraction > 0 && bottomGapM >= 0 && topGapM >= 0)) return false;
+	const u = panel.axis === "x" ? origin.y + ray.y * fraction : origin.x + ray.x * fraction;
+	const minGapM = u - getWindowEdge(opening, "min", z) + marginM;
+	if (minGapM < 0) return false;
+	const maxGapM = getWindowEdge(opening, "max", z) - u + marginM;
+	const horizontalGapM = minGapM < maxGapM ? minGapM : maxGapM;
+	const verticalGapM = bottomGapM < topGapM ? bottomGapM : topGapM;
+	return maxGapM >= 0 && horizontalGapM + verticalGapM >= WINDOW_CORNER_M / 2;
 };
 
-const crossesGazeWindow = ({ windows }, gaze, origin, ray) =>
-	GAZE_WINDOW_IDS[gaze].some(
-		(windowId) =>
-			windowId in windows &&
-			crossesOpening(windows[windowId], origin, ray, 0, 0) &&
-			crossesOpening(windows[windowId], origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M),
-	);
+const crossesGazeWindow = ({ windows }, gaze, origin, ray) => {
+	const windowIds = GAZE_WINDOW_IDS[gaze];
+	for (let index = 0; index < windowIds.length; index++) {
+		const opening = windows[windowIds[index]];
+		if (
+			opening &&
+			crossesOpening(opening, origin, ray, 0, 0) &&
+			crossesOpening(opening, origin, ray, WALL_THICKNESS_M, TRIM_MARGIN_M)
+		)
+			return true;
+	}
+	return false;
+};
 
-const intersectsAnyBox = (boxes, origin, ray) =>
-	boxes.some((box) => intersectsBox(box, origin, ray));
+const intersectsAnyBox = (boxes, origin, ray) => {
+	for (let index = 0; index < boxes.length; index++) {
+		if (intersectsBox(boxes[index], origin, ray)) return true;
+	}
+	return false;
+};
 
 const intersectsMirror = (mirror, origin, ray) => {
-	const start = subtractPoints(origin, mirror.center);
-	const fraction = -getDotProduct(start, mirror.normal) / getDotProduct(ray, mirror.normal);
+	const { center, normal, up, right } = mirror;
+	const startX = origin.x - center.x;
+	const startY = origin.y - center.y;
+	const startZ = origin.z - center.z;
+	const fraction =
+		-(startX * normal.x + startY * normal.y + startZ * normal.z) / getDotProduct(ray, normal);
 	if (!(fraction > 0 && fraction < 1)) return false;
-	const offset = addScaled(start, ray, fraction);
+	const x = startX + ray.x * fraction;
+	const y = startY + ray.y * fraction;
+	const z = startZ + ray.z * fraction;
 	return (
-		Math.abs(getDotProduct(offset, mirror.up)) < mirror.heightM / 2 + MIRROR_RIM_M &&
-		Math.abs(getDotProduct(offset, mirror.right)) < mirror.widthM / 2 + MIRROR_RIM_M
+		Math.abs(x * up.x + y * up.y + z * up.z) < mirror.heightM / 2 + MIRROR_RIM_M &&
+		Math.abs(x * right.x + y * right.y) < mirror.widthM / 2 + MIRROR_RIM_M
 	);
 };
 
@@ -77,8 +99,9 @@ const intersectsHood = (body, origin, ray) => {
 	);
 	if (exit <= entry || origin.z + ray.z * exit > body.windows.windshield.bottom.z) return false;
 	for (let index = HOOD_SAMPLE_COUNT; index > 0; index--) {
-		const point = addScaled(origin, ray, entry + ((exit - entry) * index) / HOOD_SAMPLE_COUNT);
-		if (point.z < getHoodZ(body, point.x, point.y)) return true;
+		const fraction = entry + ((exit - entry) * index) / HOOD_SAMPLE_COUNT;
+		const hoodZ = getHoodZ(body, origin.x + ray.x * fraction, origin.y + ray.y * fraction);
+		if (origin.z + ray.z * fraction < hoodZ) return true;
 	}
 	return false;
 };

@@ -3,7 +3,7 @@
 import { getLayoutDriverView, isPointVisible } from "../body";
 import { createRange } from "../geometry/scalars";
 import { MEASURES_M } from "../referencePoints/measures";
-import { createSightLines } from "../referencePoints/sightLines";
+import { getSightLines } from "../referencePoints/sightLines";
 import { findMinimum } from "../search";
 import { CORNER_RADIUS_M } from "../vehicle";
 
@@ -42,7 +42,7 @@ const UPPER_BODY_COST = 0.6;
 export const findGapRule = (layout, minLengthM) => {
 	const { roadSign, vehicle } = layout;
 	const view = getLayoutDriverView(layout);
-	const sightLines = createSightLines(view).filter(
+	const sightLines = getSightLines(view).filter(
 		({ onlyCueType, directionY }) => !onlyCueType && roadSign * directionY < 0,
 	);
 	const listMarks = ({ featureId, z, gazePattern }, sideGapM) =>

@@ -1,5 +1,5 @@
 /** Converts `point` from the local frame of `frame` (a pose or a box) to the world. */
-export const toWorldPoint = (frame, point, outputPoint = {}) => {
+export const toWorldPoint = (frame, point, outputPoint = { x: 0, y: 0, z: 0 }) => {
 	const cos = Math.cos(frame.headingRad);
 	const sin = Math.sin(frame.headingRad);
 	const { x, y } = point;
@@ -10,7 +10,7 @@ export const toWorldPoint = (frame, point, outputPoint = {}) => {
 };
 
 /** Converts the world `point` to the local frame of `frame` (a pose or a box). */
-export const toLocalPoint = (frame, point, outputPoint = {}) => {
+export const toLocalPoint = (frame, point, outputPoint = { x: 0, y: 0, z: 0 }) => {
 	const cos = Math.cos(frame.headingRad);
 	const sin = Math.sin(frame.headingRad);
 	const deltaX = point.x - frame.x;

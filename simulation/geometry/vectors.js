@@ -1,9 +1,12 @@
 export const createPoint = (x, y, z) => ({ x, y, z });
 
-export const subtractPoints = (a, b) => createPoint(a.x - b.x, a.y - b.y, a.z - b.z);
+export const subtractPoints = (a, b) => ({ x: a.x - b.x, y: a.y - b.y, z: a.z - b.z });
 
-export const addScaled = (point, vector, scale) =>
-	createPoint(point.x + vector.x * scale, point.y + vector.y * scale, point.z + vector.z * scale);
+export const addScaled = (point, vector, scale) => ({
+	x: point.x + vector.x * scale,
+	y: point.y + vector.y * scale,
+	z: point.z + vector.z * scale,
+});
 
 export const getDotProduct = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
 
@@ -13,6 +16,9 @@ export const normalizeVector = (vector) => {
 	const length = getLength(vector);
 	return createPoint(vector.x / length, vector.y / length, vector.z / length);
 };
+
+export const getAngleRad = (a, b) =>
+	Math.acos(Math.min(1, getDotProduct(a, b) / (getLength(a) * getLength(b))));
 
 /** Returns the unit vector at `yawRad` (positive is left) and `pitchRad` (positive is up). */
 export const createDirection = (yawRad, pitchRad) =>

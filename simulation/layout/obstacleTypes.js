@@ -1,7 +1,7 @@
 // A feature is a point of an obstacle that a caption can name, in the obstacle's frame. `normal` is
 // the direction that it faces; a column has no `name` or `normal`, and stands in for any feature.
 import { getCarBody } from "../body";
-import { getProportions } from "../body/proportions";
+import { getBodyHeightM } from "../body/proportions";
 
 /** A corner is a vertical edge, and its upper end is the last part that a window sill hides. */
 const CORNER_DEPTH_M = 0.04;
@@ -34,7 +34,7 @@ const getVehicleFeatures = (obstacle) => {
 const VEHICLE_TYPE = {
 	shape: "vehicle",
 	getFeatures: getVehicleFeatures,
-	getHeightM: (obstacle) => getProportions(obstacle).heightM,
+	getHeightM: getBodyHeightM,
 };
 
 const COLUMN_TYPE = {

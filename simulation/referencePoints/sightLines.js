@@ -1,16 +1,16 @@
 // A sight line runs from the eye, or its image in a mirror, through a part of the own car:
 // { partId, offsetM, gaze, point, origin, directionX, directionY, errorRad, groundPoint }, in the car
 // frame. `offsetM` is a distance along the glass from the part, as in "two fingers from the pillar".
-import { getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
+import { getParts, getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
 import {
 	addScaled,
 	createPoint,
-	getDotProduct,
+	getAngleRad,
 	getGroundCrossing,
 	getHorizontalDistanceM,
-	normalizeVector,
 	subtractPoints,
 } from "../geometry/vectors";
+import { memoize } from "../memoize";
 import { DRIVER_ERRORS } from "./driverErrors";
 import { MEASURES_M } from "./measures";
 
@@ -41,11 +41,9 @@ const GROUND_BISECTION_COUNT = 9;
 export const createSightLine = (view, part, offsetM = 0) => {
 	const origin = getViewpoint(view, part.gaze);
 	const point = offsetM ? addScaled(part.point, part.inward, offsetM) : part.point;
-	const [ray, partRay] = [point, part.point].map((end) =>
-		normalizeVector(subtractPoints(end, origin)),
-	);
-	const offsetRad = Math.acos(Math.min(1, getDotProduct(ray, partRay)));
-	const horizontalLength = Math.hypot(ray.x, ray.y);
+	const ray = subtractPoints(point, origin);
+	const offsetRad = offsetM && getAngleRad(ray, subtractPoints(part.point, origin));
+	const horizontalLength = getHorizontalDistanceM(point, origin);
 	return {
 		partId: part.id,
 		offsetM,
@@ -61,12 +59,22 @@ export const createSightLine = (view, part, offsetM = 0) => {
 	};
 };
 
-export const createSightLines = (view) =>
-	view.parts.flatMap((part) =>
-		[0, ...(part.inward ? getOffsetsM(view, part) : [])].map((offsetM) =>
-			createSightLine(view, part, offsetM),
-		),
-	);
+const getLinesByPart = memoize(() => new Map());
+
+/** Returns the sight lines of `view` with `gazes`, or with any gaze. Each is created once. */
+export const getSightLines = (view, gazes) => {
+	const linesByPart = getLinesByPart(view);
+	return getParts(view, gazes).flatMap((part) => {
+		if (!linesByPart.has(part)) {
+			const offsetsM = part.inward ? [0, ...getOffsetsM(view, part)] : [0];
+			linesByPart.set(
+				part,
+				offsetsM.map((offsetM) => createSightLine(view, part, offsetM)),
+			);
+		}
+		return linesByPart.get(part);
+	});
+};
 
 const findMirrorGroundPoint = ({ origin, point, onlyCueType }) =>
 	onlyCueType === "edge" && point.z < origin.z ? getGroundCrossing(origin, point) : null;

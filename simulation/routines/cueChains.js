@@ -1,7 +1,7 @@
 // A best-first search for the most accurate sets of cues. Wide tolerances allow thousands of them, so a
 // cue is solved, and tested for visibility, only once no cheaper chain is left to extend.
 import { advancePose } from "../kinematics";
-import { listCueGroups, listNearOptions } from "./cueOptions";
+import { createOptionCursors, listCueGroups, takeNearOption } from "./cueOptions";
 import { isCueVisible } from "./cues";
 import { createPriorityQueue } from "./priorityQueue";
 
@@ -18,7 +18,7 @@ const SHORTLIST_LENGTH = 24;
 /** Bounds the planning time where wide tolerances give thousands of partial chains. */
 const MAX_CHAIN_COUNT = 400;
 
-const sumSquares = (values) => values.reduce((sum, value) => sum + value ** 2, 0);
+const sumSquares = (values) => values.reduce((sum, value) => sum + value * value, 0);
 
 /** Returns a linked list of the stages. `minCost` is the least that a level and all later ones add. */
 const createLevels = (space, { rules, stages, biasWeight = 1 }) =>
@@ -33,7 +33,7 @@ const createLevels = (space, { rules, stages, biasWeight = 1 }) =>
 		return { stage, rule, groups, biasWeight, next, minCost, remainingCount };
 	}, null);
 
-/** A node is the last turn of a partial chain. `siblings` iterates the costlier options for that turn. */
+/** A node is the last turn of a partial chain. `siblings` is the cursor of the costlier options for that turn. */
 const createNode = (space, parent, { cue, cost: cueCost, errorCost, distanceM }, siblings) => {
 	const { stage, rule, biasWeight, next } = parent.nextLevel;
 	const { wheelbaseM, turningRadiusM } = space.vehicle;
@@ -52,14 +52,17 @@ const createNode = (space, parent, { cue, cost: cueCost, errorCost, distanceM },
 		cost,
 		errorCost: totalErrorCost,
 		nextLevel: next,
+		isVisible: undefined,
 		priority: cost + totalErrorCost + (next?.minCost ?? 0),
 	};
 };
 
 const canContinue = (level) => !level || (level.remainingCount > 0 && canContinue(level.next));
 
-const isNodeVisible = (space, { cue, pose, rule }) =>
-	!cue.sightLine || isCueVisible(space, cue, pose, rule.direction);
+const isChainVisible = (space, node) =>
+	(node.isVisible ??=
+		isChainVisible(space, node.parent) &&
+		(!node.cue.sightLine || isCueVisible(space, node.cue, node.pose, node.rule.direction)));
 
 const hasSameCues = (first, second) =>
 	first.cue === second.cue && (!first.parent || hasSameCues(first.parent, second.parent));
@@ -79,31 +82,42 @@ const toChain = (lastNode) => {
  */
 export const findCueChains = (space, template, starts) => {
 	const queue = createPriorityQueue();
-	const pushNextOption = (parent, options) => {
-		const { done, value } = options.next();
-		if (!done) queue.push(createNode(space, parent, value, options));
+	const pushNextOption = (parent, cursor) => {
+		const option = takeNearOption(space, cursor);
+		if (option) queue.push(createNode(space, parent, option, cursor));
+	};
+	const pushAllOptions = (parent, cursor) => {
+		for (let option; (option = takeNearOption(space, cursor));)
+			queue.push(createNode(space, parent, option));
 	};
 	const expandNode = (node) => {
 		const { stage, rule, groups } = node.nextLevel;
-		for (const options of listNearOptions(space, groups, stage, rule, node.pose)) {
-			// With their errors added, the options are no longer in the order of their costs.
-			if (!stage.measureErrors) pushNextOption(node, options);
-			else for (const option of options) queue.push(createNode(space, node, option));
-		}
+		// With their errors added, the options are no longer in the order of their costs.
+		const pushOptions = stage.measureErrors ? pushAllOptions : pushNextOption;
+		const cursors = createOptionCursors(space, groups, stage, rule, node.pose);
+		for (let index = 0; index < cursors.length; index++) pushOptions(node, cursors[index]);
 	};
 
 	const nextLevel = createLevels(space, template);
 	for (const start of starts)
-		expandNode({ start, pose: start.pose, cost: start.cost, errorCost: 0, nextLevel });
+		expandNode({
+			start,
+			pose: start.pose,
+			cost: start.cost,
+			errorCost: 0,
+			nextLevel,
+			isVisible: true,
+		});
 	const shortlist = [];
 	while (queue.peek() && shortlist.length < SHORTLIST_LENGTH) {
 		const node = queue.pop();
 		if (!node.nextLevel) {
-			if (!shortlist.some((listed) => hasSameCues(listed, node)) && isNodeVisible(space, node))
+			if (!shortlist.some((listed) => hasSameCues(listed, node)) && isChainVisible(space, node))
 				shortlist.push(node);
 		} else if (canContinue(node.parent.nextLevel)) {
 			if (node.siblings) pushNextOption(node.parent, node.siblings);
-			if (!isNodeVisible(space, node)) continue;
+			// Finding the last cues of a chain costs less than testing a cue, and few reach the shortlist.
+			if (node.nextLevel.next && !isChainVisible(space, node)) continue;
 			node.parent.nextLevel.remainingCount -= 1;
 			expandNode(node);
 		}

@@ -16,9 +16,12 @@ const ERROR_COST_PER_RAD = 15;
 /** The cost of each position down a stage's list of features. */
 const FEATURE_RANK_COST = 0.08;
 
-const findGaugeLine = memoize(({ view, sightLines }, side, offsetM) => {
-	const partId = getGaugePartName(view.mirrors[`mirror${side}`]) + side;
-	const sightLine = sightLines.find((line) => line.partId === partId && line.offsetM === offsetM);
+const findGaugeLine = memoize(({ view, getSightLines }, side, offsetM) => {
+	const gaze = `mirror${side}`;
+	const partId = getGaugePartName(view.mirrors[gaze]) + side;
+	const sightLine = getSightLines([gaze]).find(
+		(line) => line.partId === partId && line.offsetM === offsetM,
+	);
 	getGroundPoint(view, sightLine);
 	return sightLine;
 });
@@ -47,11 +50,10 @@ const getErrorCost = ({ partErrorRad, offsetErrorRad }) =>
 	ERROR_COST_PER_RAD * (partErrorRad + offsetErrorRad);
 
 /** Returns the `{ cue, cost, errorCost }` on `featureId` in each of `gazes`, visible or not, cheapest first. */
-const getOptions = memoize(({ view, sightLines }, gazes, featureId, cueType) =>
-	sightLines
+const getOptions = memoize(({ view, getSightLines }, gazes, featureId, cueType) =>
+	getSightLines(gazes)
 		.filter(
 			(sightLine) =>
-				gazes.includes(sightLine.gaze) &&
 				(sightLine.onlyCueType ?? cueType) === cueType &&
 				(cueType !== "edge" || getGroundPoint(view, sightLine)),
 		)
@@ -86,23 +88,6 @@ export const listCueGroups = (space, stage, { direction }) => {
 	return [...featureGroups, { cost: 0, options }].filter((group) => group.options.length > 0);
 };
 
-function* selectNearOptions(space, { feature, cost: groupCost, options }, leg) {
-	const { pose, segment, targetM, toleranceM, minLengthM } = leg;
-	const first = feature && getFeatureCoordinates(feature, leg.firstPose);
-	const last = feature && getFeatureCoordinates(feature, leg.lastPose);
-	for (let index = 0; index < options.length; index++) {
-		if (feature) index = findCrossingIndex(options, index, first, last);
-		if (index < 0) return;
-		const { cue, cost, errorCost = 0 } = options[index];
-		const distanceM = getCueDistanceM(space, cue, pose, segment);
-		if (
-			Math.abs(distanceM - targetM) <= toleranceM + EPSILON_M &&
-			segment.distanceM * distanceM >= minLengthM
-		)
-			yield { cue, cost: groupCost + cost, errorCost, distanceM };
-	}
-}
-
 /** Solving a cue costs ten times as much as telling whether it comes true between two poses. */
 const findCrossingIndex = (options, firstIndex, first, last) => {
 	const { x: firstX, y: firstY, z: firstZ } = first;
@@ -116,22 +101,43 @@ const findCrossingIndex = (options, firstIndex, first, last) => {
 };
 
 /**
- * Returns an iterator for each of `groups` over the options that come true near the target of `stage`,
- * cheapest first, each with its `distanceM` from `pose`.
+ * Returns the next option of `cursor` that comes true near the target of its leg, with its `distanceM` from
+ * the start of that leg, or null. They come cheapest first.
  */
-export const listNearOptions = (space, groups, stage, { direction, steerRad }, pose) => {
+export const takeNearOption = (space, cursor) => {
+	const { group, leg, first, last } = cursor;
+	const { options } = group;
+	for (let { index } = cursor; index < options.length; index++) {
+		if (first) index = findCrossingIndex(options, index, first, last);
+		if (index < 0) break;
+		const { cue, cost, errorCost = 0 } = options[index];
+		const distanceM = getCueDistanceM(space, cue, leg.pose, leg.segment);
+		if (
+			Math.abs(distanceM - leg.targetM) <= leg.toleranceM + EPSILON_M &&
+			leg.segment.distanceM * distanceM >= leg.minLengthM
+		) {
+			cursor.index = index + 1;
+			return { cue, cost: group.cost + cost, errorCost, distanceM };
+		}
+	}
+	return null;
+};
+
+/** Returns a cursor of takeNearOption for each of `groups`, on the leg of `stage` that starts at `pose`. */
+export const createOptionCursors = (space, groups, stage, { direction, steerRad }, pose) => {
 	const { toleranceM, minLengthM = -Infinity } = stage;
 	const { wheelbaseM } = space.vehicle;
 	const targetM = stage.getDistanceM(pose);
-	const hasFeature = Boolean(groups[0]?.feature);
-	const leg = {
-		pose,
-		segment: { steerRad, distanceM: direction },
-		targetM,
-		toleranceM,
-		minLengthM,
-		firstPose: hasFeature && advancePose(pose, steerRad, targetM - toleranceM, wheelbaseM),
-		lastPose: hasFeature && advancePose(pose, steerRad, targetM + toleranceM, wheelbaseM),
-	};
-	return groups.map((group) => selectNearOptions(space, group, leg));
+	const segment = { steerRad, distanceM: direction };
+	const leg = { pose, segment, targetM, toleranceM, minLengthM };
+	const hasFeature = groups[0]?.feature;
+	const firstPose = hasFeature && advancePose(pose, steerRad, targetM - toleranceM, wheelbaseM);
+	const lastPose = hasFeature && advancePose(pose, steerRad, targetM + toleranceM, wheelbaseM);
+	return groups.map((group) => ({
+		group,
+		leg,
+		index: 0,
+		first: group.feature && getFeatureCoordinates(group.feature, firstPose),
+		last: group.feature && getFeatureCoordinates(group.feature, lastPose),
+	}));
 };

@@ -107,38 +107,36 @@ const listStarts = ({ space: { layout }, template, route }) =>
 			: (findLastLeg(route, template.stages[0].ruleId) ?? route.legs[0]).startPose,
 	}));
 
-/** Returns a function that finds the best `{ start, cues }` that passes among its `chains`, or null. */
-const createTrialRunner = (nominal, starts) => {
+const getTrialMeter = memoize((nominal) => createTrialMeter(nominal, getPassingCost(nominal)));
+
+/** Returns the best `{ start, cues }` that passes among `chains`, also from one of `starts`, or null. */
+const findPassing = (nominal, chains, starts) => {
 	const { space, template } = nominal;
-	const measureTrial = createTrialMeter(nominal, getPassingCost(nominal));
-	return (chains) =>
-		findFirstResult(
-			listTrials(template, rankCues(space, chains), starts),
-			(trial) => measureTrial(template, trial.start.sideGapM, trial.cues) < Infinity && trial,
-		);
+	const measureTrial = getTrialMeter(nominal);
+	return findFirstResult(
+		listTrials(template, rankCues(space, chains), starts),
+		(trial) => measureTrial(template, trial.start.sideGapM, trial.cues) < Infinity && trial,
+	);
 };
 
 const chooseCues = memoize((nominal) => {
 	const { space, template } = nominal;
 	const starts = listStarts(nominal);
-	const findPassing = createTrialRunner(nominal, starts);
-	const chains = findCueChains(space, template, starts);
-	const passing = findPassing(chains);
-	if (passing) return passing;
-	const wideChains = findCueChains(space, widenStages(template), starts);
+	const findWideChains = () => findCueChains(space, widenStages(template), starts);
+	const nearChains = findCueChains(space, template, starts);
+	const chains = nearChains.length > 0 ? nearChains : findWideChains();
 	return (
-		findPassing(chains.length > 0 ? wideChains.filter(hasOnlyVisibleCues) : wideChains) ??
-		rankCues(space, chains.length > 0 ? chains : wideChains).next().value ?? {
-			start: starts[0],
-			cues: {},
-		}
+		findPassing(nominal, chains, starts) ??
+		(chains === nearChains
+			? findPassing(nominal, findWideChains().filter(hasOnlyVisibleCues), starts)
+			: null) ??
+		rankCues(space, chains).next().value ?? { start: starts[0], cues: {} }
 	);
 });
 
 const shiftCues = (nominal, baseCues) => {
 	const starts = listStarts(nominal);
-	const findPassing = createTrialRunner(nominal, starts);
-	return findPassing(findShiftedChains(nominal, starts, baseCues));
+	return findPassing(nominal, findShiftedChains(nominal, starts, baseCues), starts);
 };
 
 /**

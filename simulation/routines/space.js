@@ -3,7 +3,7 @@ import { OBSTACLE_TYPES } from "../layout/obstacleTypes";
 import { createSweepTargets } from "../physics/sweep";
 import { collectFeatures } from "../referencePoints/features";
 import { createOccluders } from "../referencePoints/occlusion";
-import { createSightLines } from "../referencePoints/sightLines";
+import { getSightLines } from "../referencePoints/sightLines";
 import { createVisibilityCache } from "../referencePoints/visibilityCache";
 
 /** Returns what the driver sees in each gear. The door mirrors tilt in reverse. */
@@ -12,7 +12,7 @@ export const createSights = ({ vehicle, seat, maneuver }) => {
 		const view = getDriverView(vehicle, { ...seat, isCurbMirrorTilted }, maneuver);
 		return {
 			view,
-			sightLines: createSightLines(view),
+			getSightLines: (gazes) => getSightLines(view, gazes),
 			isPointVisible: createVisibilityCache(view),
 		};
 	};

@@ -1,7 +1,7 @@
 import { DEFAULT_CAR } from "../../catalog/cars";
 import { LEARNER_CARS } from "../../scripts/transfer/measureRates";
 import { createLesson, DEFAULT_SEAT, SITUATIONS } from "../../simulation";
-import { getLayoutDriverView, getViewpoint, isPointVisible } from "../../simulation/body";
+import { getLayoutDriverView, getParts, getViewpoint, isPointVisible } from "../../simulation/body";
 import { normalizeAngle } from "../../simulation/geometry/angles";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { getLength, subtractPoints } from "../../simulation/geometry/vectors";
@@ -116,7 +116,7 @@ test("a named landmark crosses the named part, in sight, where its step ends", (
 		);
 		const getOffsetRad = (point) =>
 			normalizeAngle(getBearingRad(point) - getBearingRad(cue.partPoint));
-		const part = view.parts.find(({ id }) => id === cue.partId);
+		const part = getParts(view).find(({ id }) => id === cue.partId);
 		return (
 			Math.abs(getLength(subtractPoints(part.point, cue.partPoint)) - cue.offsetM) > 0.001 ||
 			getOffsetRad(before) * getOffsetRad(after) > 0 ||

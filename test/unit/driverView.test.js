@@ -1,4 +1,10 @@
-import { getCarBody, getMirrorRay, isPointVisible, projectToMirror } from "../../simulation/body";
+import {
+	getCarBody,
+	getMirrorRay,
+	getParts,
+	isPointVisible,
+	projectToMirror,
+} from "../../simulation/body";
 import { CONVEX_RADIUS_M } from "../../simulation/body/mirrors";
 import {
 	addScaled,
@@ -108,9 +114,9 @@ describe.each(SAMPLE_VEHICLES)("in a $lengthM m $bodyStyle, from every extreme s
 	});
 
 	test("every gaze but the camera has a part to line up", () => {
-		for (const { parts, gazeTargets } of views) {
-			const hasNoPart = (gaze) => !parts.some((part) => part.gaze === gaze);
-			expect(Object.keys(gazeTargets).filter(hasNoPart)).toEqual(["camera"]);
+		for (const view of views) {
+			const hasNoPart = (gaze) => getParts(view, [gaze]).length === 0;
+			expect(Object.keys(view.gazeTargets).filter(hasNoPart)).toEqual(["camera"]);
 		}
 	});
 
@@ -134,7 +140,7 @@ test.each(SAMPLE_VEHICLES.slice(0, 3))(
 		const neighbor = getCarBody(SAMPLE_VEHICLES[0]);
 		const neighborY = -(vehicle.widthM + neighbor.widthM) / 2 - 1;
 		for (const partId of ["sideWindowMiddleR", "rearSideWindowMiddleR", "quarterWindowMiddleR"]) {
-			const { gaze, point } = view.parts.find(({ id }) => id === partId);
+			const { gaze, point } = getParts(view).find(({ id }) => id === partId);
 			const eye = view.getEye(gaze);
 			for (const featureId of ["tailLightL", "doorMirrorL", "frontHandleL"]) {
 				const { y, z } = neighbor.features[featureId];

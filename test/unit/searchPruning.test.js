@@ -2,7 +2,11 @@ import { buildScenarioLayout, MANEUVERS } from "../../simulation";
 import { EPSILON_M } from "../../simulation/geometry/scalars";
 import { advancePose } from "../../simulation/kinematics";
 import { findCueChains } from "../../simulation/routines/cueChains";
-import { listCueGroups, listNearOptions } from "../../simulation/routines/cueOptions";
+import {
+	createOptionCursors,
+	listCueGroups,
+	takeNearOption,
+} from "../../simulation/routines/cueOptions";
 import { getCueDistanceM, isCueVisible } from "../../simulation/routines/cues";
 import { createLayoutSpace } from "../../simulation/routines/layoutSpace";
 import { rankCues } from "../../simulation/routines/rankCues";
@@ -13,6 +17,13 @@ import {
 } from "../../simulation/routines/templates";
 import { findMinimum, runTask } from "../../simulation/search";
 import { createScenario, sampleCars } from "./support/cases";
+
+const listNearOptions = (space, ...parameters) =>
+	createOptionCursors(space, ...parameters).flatMap((cursor) => {
+		const options = [];
+		for (let option; (option = takeNearOption(space, cursor));) options.push(option);
+		return options;
+	});
 
 /** Returns every visible chain as `{ cues, cost, errorCost }`. */
 const listAllChains = (space, { rules, stages, biasWeight = 1 }, start) =>
@@ -33,9 +44,9 @@ const listAllChains = (space, { rules, stages, biasWeight = 1 }, start) =>
 				};
 			};
 			return chains.flatMap((chain) =>
-				listNearOptions(space, groups, stage, rule, chain.pose)
-					.flatMap((options) => [...options])
-					.flatMap((option) => extendChain(chain, option)),
+				listNearOptions(space, groups, stage, rule, chain.pose).flatMap((option) =>
+					extendChain(chain, option),
+				),
 			);
 		},
 		[{ ...start, cues: [], errorCost: 0 }],
@@ -67,7 +78,7 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 		}
 	});
 
-	test("listNearOptions keeps the cues that solving each one finds near its turn", () => {
+	test("takeNearOption gives the cues that solving each one finds near its turn", () => {
 		for (const space of spaces) {
 			const { template, route } = findTemplate(space);
 			for (const { ruleId, rule, startPose } of route.legs) {
@@ -81,11 +92,7 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 				const getCues = (options) => options.map(({ cue }) => cue);
 
 				expect(
-					getCues(
-						listNearOptions(space, groups, { getDistanceM, toleranceM }, rule, startPose).flatMap(
-							(options) => [...options],
-						),
-					),
+					getCues(listNearOptions(space, groups, { getDistanceM, toleranceM }, rule, startPose)),
 				).toEqual(getCues(groups.flatMap(({ options }) => options)).filter(isNear));
 			}
 		}

@@ -1,7 +1,7 @@
 import { LANGUAGES } from "../../locales";
 import { planRecovery, SITUATIONS } from "../../simulation";
 import { collectFeatures } from "../../simulation/referencePoints/features";
-import { createSightLines } from "../../simulation/referencePoints/sightLines";
+import { getSightLines } from "../../simulation/referencePoints/sightLines";
 import { describeStep } from "../../captions/stepCaptions";
 import { createSampleView, SAMPLE_VEHICLES } from "./support/carBodies";
 import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
@@ -76,9 +76,7 @@ describe("in every language", () => {
 
 	test("every part of a car and every feature of a site has words", () => {
 		const sightLines = ["left", "right"].flatMap((wheelSide) =>
-			SAMPLE_VEHICLES.flatMap((vehicle) =>
-				createSightLines(createSampleView(vehicle, { wheelSide })),
-			),
+			SAMPLE_VEHICLES.flatMap((vehicle) => getSightLines(createSampleView(vehicle, { wheelSide }))),
 		);
 		const featureIds = ["parallel-right-three", "angled-right"].flatMap((maneuverId) => [
 			...collectFeatures(createSampleLesson({ maneuverId }).layout).keys(),
