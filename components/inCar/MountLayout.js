@@ -29,24 +29,27 @@ const ScrollColumn = ({ cardIndex, children, ...scrollViewProps }) => {
  */
 export const MountLayout = ({ cardIndex, needsImages, renderCard, notices, images, controls }) => {
 	const { width, height, fontScale } = useWindowDimensions();
-	const isTextFirst = useWindowClass().isShort && !needsImages;
-	const { textScale, scrollViewProps } = useTextFit(`${cardIndex} ${width}`);
-	// Large text keeps its size, and images below the text need not fit.
-	const isTextFixed = fontScale > 1 || (width <= height && isTextFirst);
-	const card = renderCard(isTextFixed ? 1 : textScale);
+	const isPortrait = width <= height;
+	const isTextFirst = useWindowClass().isShort && isPortrait && !needsImages;
+	const imageHeight = Math.round(IMAGE_HEIGHT_FRACTION * height);
+	// Images below the text need not fit.
+	const allowedOverflowPt = isTextFirst ? ITEM_GAP + imageHeight : 0;
+	const { textScale, scrollViewProps } = useTextFit(`${cardIndex} ${width}`, allowedOverflowPt);
+	// Large text keeps its size.
+	const card = renderCard(fontScale > 1 ? 1 : textScale);
 	const insets = useSafeAreaInsets();
 	const padding = {
 		paddingHorizontal: Math.max(GUTTER, insets.left, insets.right),
 		paddingBottom: Math.max(ITEM_GAP, insets.bottom),
 	};
 
-	if (width <= height) {
+	if (isPortrait) {
 		return (
 			<View style={[styles.container, padding]}>
 				<ScrollColumn cardIndex={cardIndex} {...scrollViewProps}>
 					{notices}
 					{isTextFirst && card}
-					<View collapsable={false} style={{ height: Math.round(IMAGE_HEIGHT_FRACTION * height) }}>
+					<View collapsable={false} style={{ height: imageHeight }}>
 						{images}
 					</View>
 					{!isTextFirst && card}

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from "react";
 const TEXT_SCALES = [1, 0.87, 0.75];
 
 /**
- * Returns `textScale`, which falls while the ScrollView that has `scrollViewProps` overflows, and
- * returns to 1 with a new `contentKey`.
+ * Returns `textScale`, which falls while the ScrollView that has `scrollViewProps` overflows by more
+ * than `allowedOverflowPt`, and returns to 1 with a new `contentKey`.
  */
-export const useTextFit = (contentKey) => {
+export const useTextFit = (contentKey, allowedOverflowPt = 0) => {
 	const [fit, setFit] = useState({ contentKey, scaleIndex: 0 });
 	const heightsRef = useRef({ viewport: Infinity, content: 0 });
 	const frameIdRef = useRef(0);
@@ -16,7 +16,8 @@ export const useTextFit = (contentKey) => {
 
 	const shrinkOnOverflow = () => {
 		const { viewport, content } = heightsRef.current;
-		if (content <= viewport + 1 || scaleIndex === TEXT_SCALES.length - 1) return;
+		const isFitting = content <= viewport + allowedOverflowPt + 1;
+		if (isFitting || scaleIndex === TEXT_SCALES.length - 1) return;
 		setFit({ contentKey, scaleIndex: scaleIndex + 1 });
 	};
 

@@ -1,5 +1,5 @@
 import { expect, openApp, test } from "./support/fixtures";
-import { getButton, setVisibility } from "./support/page";
+import { getButton, setVisibility, SMALL_SCREEN } from "./support/page";
 import { recordSpeech, simulateMicrophone } from "./support/speech";
 
 const EMPTY_MESSAGE = "No photos yet — take them in In-car mode";
@@ -110,4 +110,18 @@ test("above walking speed, a warning replaces the cards, also after an app switc
 	await expect(page.getByText("The car is moving")).toBeVisible();
 	await expect(getButton(page, "I am parked")).toBeDisabled();
 	expect(await getUtterances()).toEqual([]);
+});
+
+test.describe("on the smallest phone", () => {
+	test.use(SMALL_SCREEN);
+
+	test("a long German card shows its stop rule without scrolling", async ({ page }) => {
+		await openCards(page, { profile: { language: "de" } });
+		await getButton(page, "Weiter").tap();
+		await expectHeading(page, "Schritt 2 von");
+		await getButton(page, "Weiter").tap();
+		await expectHeading(page, "Schritt 3 von");
+
+		await expect(page.getByText(/^Halte früher an/)).toBeInViewport({ ratio: 1 });
+	});
 });

@@ -29,3 +29,17 @@ test("a card's text keeps its size when the screen is uncovered or rotated", asy
 
 	expect(result.current.textScale).toBe(1);
 });
+
+test.each([
+	[630, 1],
+	[640, 0.87],
+])(
+	"with 130 pt of overflow allowed, %i pt in a viewport of 500 pt scale the text by %f",
+	async (contentHeight, expectedScale) => {
+		const { result } = renderHook(() => useTextFit(0, 130));
+
+		await reportLayout(result, { contentHeight, height: 500 });
+
+		expect(result.current.textScale).toBe(expectedScale);
+	},
+);
