@@ -14,6 +14,9 @@ import { LessonCard } from "./LessonCard";
 import { SuggestionRow } from "./SuggestionRow";
 import { useNextScenario } from "./useNextScenario";
 
+/** A suggestion with one of these reasons states the learner's readiness, which Continue does not. */
+const READINESS_REASON_TYPES = ["ready", "notReady"];
+
 /**
  * Continues the last Demo or drive, at the next level while that is unlocked and untried. Starts the
  * first Demo when there has been no lesson.
@@ -30,10 +33,15 @@ export const NextLessonCard = () => {
 		useSelector(selectRoadTestProgress),
 	);
 	const { level: lastLevel, isDemo } = lastLesson ?? { level: LEVELS[0], isDemo: true };
-	const hasNewLevel =
-		!isDemo && !scenario.customSpot && suggestion.reason.reasonType === "newLevel";
+	const isScoredDrive = !isDemo && !scenario.customSpot;
+	const hasNewLevel = isScoredDrive && suggestion.reason.reasonType === "newLevel";
 	const isNextLevel = LEVELS[LEVELS.indexOf(lastLevel) + 1] === suggestion?.level;
 	const level = hasNewLevel && isNextLevel ? suggestion.level : lastLevel;
+	const isSuggestionRedundant =
+		isScoredDrive &&
+		suggestion.drillType === "drive" &&
+		suggestion.level === level &&
+		!READINESS_REASON_TYPES.includes(suggestion.reason.reasonType);
 	useLessonPreload({ scenario, level, isDemo });
 
 	const summary = isDemo
@@ -47,7 +55,7 @@ export const NextLessonCard = () => {
 			description={lastLesson ? summary : t("home.startDescription")}
 			onPress={() => navigation.navigate(isDemo ? "Demo" : "Simulator", { scenario, level })}
 		>
-			{suggestion && level === lastLevel && (
+			{suggestion && !isSuggestionRedundant && (
 				<SuggestionRow suggestion={suggestion} lastScenario={scenario} />
 			)}
 		</LessonCard>

@@ -1,6 +1,7 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, ScrollView } from "react-native";
 import { DEFAULT_SCENARIO, FAMILIES } from "../../simulation";
+import { LEVELS } from "../../simulation/scenario";
 import { finishAttempt } from "../../store/attemptThunks";
 import { lessonOpened } from "../../store/profileSlice";
 import { renderApp } from "../fakes/renderApp";
@@ -36,8 +37,8 @@ jest.mock("../../screens/HomeScreen", () => {
 	return { HomeScreen: ObservedHomeScreen };
 });
 
-/** Renders Home after the attempts with `resultFields`, oldest first. */
-const renderHome = (resultFields) =>
+/** Renders Home after the attempts with `resultFields`, oldest first, and then `openedLesson`. */
+const renderHome = (resultFields, openedLesson) =>
 	renderApp({
 		prepareStore: async ({ dispatch }) => {
 			for (const [index, fields] of resultFields.entries()) {
@@ -46,6 +47,7 @@ const renderHome = (resultFields) =>
 				dispatch(lessonOpened({ scenario: result.scenario, level: result.level, isDemo: false }));
 				await dispatch(finishAttempt({ attemptId: `attempt-${index}`, startedAt, result }));
 			}
+			if (openedLesson) dispatch(lessonOpened({ scenario: DEFAULT_SCENARIO, ...openedLesson }));
 		},
 	});
 
@@ -102,5 +104,24 @@ test.each([
 	await renderHome([{ level: "guided", passed }]);
 
 	expect(getButton(RegExp(`^Continue: .*, ${levelName} · `))).toBeOnTheScreen();
-	expect(screen.queryByText("Up next: Cues level")).toBeNull();
+	expect(screen.queryByText(/^Up next/)).toBeNull();
+});
+
+test.each([
+	[false, 0],
+	[true, 1],
+])(
+	"after a Guided pass and a Cues lesson left with isDemo = %s, Home suggests Cues %i times",
+	async (isDemo, expectedCount) => {
+		await renderHome([{ level: "guided", passed: true }], { level: "cues", isDemo });
+
+		expect(screen.queryAllByText("Up next: Cues level")).toHaveLength(expectedCount);
+	},
+);
+
+test("Home keeps a suggestion of the level of Continue that states the readiness", async () => {
+	await renderHome(LEVELS.map((level) => ({ level, passed: true })));
+
+	expect(getButton(/^Continue: .*, Test · /)).toBeOnTheScreen();
+	expect(getButton(/^Up next: Test.*The goal is 4 out of 5/)).toBeOnTheScreen();
 });
