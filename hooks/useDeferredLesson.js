@@ -1,22 +1,19 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useSelector } from "react-redux";
-import { createLesson } from "../simulation";
+import { planLesson } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
+import { useTaskResult } from "./useTaskResult";
 
 /**
- * Returns the lesson of a memoized `scenario` for the active car and seat. Planning runs in a
- * background render, so the result is null at first and lags one render behind a change. A covered
- * screen does not plan until it returns.
+ * Returns the lesson of a memoized `scenario` for the active car and seat. It is planned in time slices,
+ * so the result is null at first and lags behind a change. A covered screen does not plan until it returns.
  */
 export const useDeferredLesson = (scenario) => {
 	const car = useSelector(selectActiveCar);
 	const seat = useSelector(selectSeat);
 	const inputs = useMemo(() => scenario && [scenario, car, seat], [scenario, car, seat]);
 	const isFocused = useIsFocused();
-	const [focusedInputs, setFocusedInputs] = useState(null);
-	if (isFocused && focusedInputs !== inputs) setFocusedInputs(inputs);
-	const deferredInputs = useDeferredValue(focusedInputs, null);
 
-	return useMemo(() => deferredInputs && createLesson(...deferredInputs), [deferredInputs]);
+	return useTaskResult(planLesson, inputs, !isFocused).value;
 };

@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import { assessSpot } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
-import { startTask } from "../utils/taskSlices";
+import { useTaskResult } from "./useTaskResult";
 
 /**
  * Assesses the memoized `customSpot` for the active car and seat, in time slices. `assessment` is
@@ -15,15 +15,7 @@ export const useSpotAssessment = ({ maneuverId, customSpot }) => {
 		() => (customSpot ? [{ maneuverId, customSpot }, car, seat] : null),
 		[maneuverId, customSpot, car, seat],
 	);
-	const [result, setResult] = useState({ inputs: null, assessment: null });
+	const { value, isPending } = useTaskResult(assessSpot, inputs);
 
-	useEffect(() => {
-		if (!inputs) return undefined;
-		return startTask(assessSpot(...inputs), (assessment) => setResult({ inputs, assessment }));
-	}, [inputs]);
-
-	return {
-		assessment: inputs && result.assessment,
-		isPending: Boolean(inputs) && inputs !== result.inputs,
-	};
+	return { assessment: value, isPending };
 };

@@ -12,3 +12,12 @@ export const memoize = (compute) => {
 		return results.get(key);
 	};
 };
+
+/** The same for a task whose only parameter is `owner`. */
+export const memoizeTask = (createTask) => {
+	const results = new WeakMap();
+	return function* (owner) {
+		if (!results.has(owner)) results.set(owner, yield* createTask(owner));
+		return results.get(owner);
+	};
+};

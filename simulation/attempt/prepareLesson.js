@@ -1,6 +1,4 @@
-import { buildScenarioLayout } from "../layout";
-import { createLesson } from "../lesson";
-import { findWitness, isMeasured } from "../routines/witness";
+import { planLesson } from "../lesson";
 import { findTrafficTiming } from "../traffic";
 
 /**
@@ -8,9 +6,7 @@ import { findTrafficTiming } from "../traffic";
  * attempt at that lesson starts with: a measured spot's witness, the plan and the traffic's timing.
  */
 export function* prepareLesson({ scenario, car, seat }) {
-	const site = buildScenarioLayout(scenario, car, seat);
-	if (isMeasured(site)) yield* findWitness(site);
-	const lesson = createLesson(scenario, car, seat);
+	const lesson = yield* planLesson(scenario, car, seat);
 	yield;
 	yield* findTrafficTiming(lesson.layout);
 	return lesson;

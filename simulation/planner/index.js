@@ -2,8 +2,9 @@ import { mirrorPose } from "../geometry/frames";
 import { copyPose } from "../geometry/poses";
 import { countRouteCorrections } from "../routines/followRoutine";
 import { findRecoveryRoute } from "../routines/recovery";
-import { solveLayout } from "../routines/solveLayout";
+import { searchSolution, solveLayout } from "../routines/solveLayout";
 import { countDrivenMoves } from "../rules/moves";
+import { runTask } from "../search";
 import { createSteps } from "./steps";
 
 /**
@@ -30,14 +31,17 @@ const createPlan = (layout, solution, route, startPose, firstIndex) => {
 /** Converts between the layout's side and the right, in either direction. */
 const orientPose = ({ roadSign }, pose) => (roadSign < 0 ? mirrorPose(pose) : pose);
 
+/** planManeuver as a task. */
+export function* searchPlan(layout) {
+	const solution = yield* searchSolution(layout);
+	if (!solution) return null;
+	yield;
+	const startPose = orientPose(layout, solution.routine.startPose);
+	return createPlan(layout, solution, solution.route, startPose);
+}
+
 /** @returns {Plan | null} The routine as driven in `layout`, or null when the spot is impossible. */
-export const planManeuver = (layout) => {
-	const solution = solveLayout(layout);
-	return (
-		solution &&
-		createPlan(layout, solution, solution.route, orientPose(layout, solution.routine.startPose))
-	);
-};
+export const planManeuver = (layout) => runTask(searchPlan(layout));
 
 /**
  * Returns a plan from `pose` to a passing pose, without steps if nothing is left to do, or null. It

@@ -51,17 +51,18 @@ function* listAdaptations(fit, nominal) {
 }
 
 /**
- * Returns `{ fit, cost, needsFix }` for a `fit` from another site, with the same turn cues. It `needsFix`
- * if its ideal path has one, or avoids it only by the largest trim. A cost above `costLimit` may be given
- * as Infinity.
+ * A task that returns `{ fit, cost, needsFix }` for a `fit` from another site, with the same turn cues. It
+ * `needsFix` if its ideal path has one, or avoids it only by the largest trim. A cost above `costLimit`
+ * may be given as Infinity.
  * @param {import("./templates").Nominal} nominal That of the new site.
  */
-export const adaptFit = (fit, nominal, costLimit) => {
+export function* adaptFit(fit, nominal, costLimit) {
 	const { space } = nominal;
 	const passingCost = getPassingCost(nominal);
 	const measureTrial = createTrialMeter(nominal, Math.max(costLimit, passingCost));
 	let best = { cost: Infinity };
 	for (const { parameters, template, sideGapM } of listAdaptations(fit, nominal)) {
+		yield;
 		const cues = Object.fromEntries(
 			template.stages.map(({ ruleId }) => [ruleId, fit.cues[ruleId]]),
 		);
@@ -83,6 +84,6 @@ export const adaptFit = (fit, nominal, costLimit) => {
 	return {
 		cost,
 		needsFix: trimM === TRIMS_M.at(-1) || route?.legs.some(({ rule }) => rule.fixId),
-		fit: route && fitStops(space, template, route, { ...best.fit, cues: fit.cues }),
+		fit: route && (yield* fitStops(space, template, route, { ...best.fit, cues: fit.cues })),
 	};
-};
+}

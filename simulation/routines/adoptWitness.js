@@ -4,7 +4,7 @@ import { findMinimum } from "../search";
 import { getCueDistanceM } from "./cues";
 import { fitCues } from "./fitCues";
 import { createSpace } from "./space";
-import { createRoutine, createTemplate, findTemplate } from "./templates";
+import { createRoutine, createTemplate, searchTemplates } from "./templates";
 
 /** A cue is still taught if it comes true within this distance of the end of its leg. */
 const MAX_CUE_ERROR_M = 0.3;
@@ -44,16 +44,16 @@ const remeasureGap = (space, { cue, startPose, segments: [{ steerRad, distanceM 
 	);
 };
 
-/** @returns {import("./solveLayout").Solution} The witness's path, with cues that hold in `space`. */
-export const adoptWitness = (space, witnessSpace) => {
+/** A task that returns the witness's path as a Solution, with cues that hold in `space`. */
+export function* adoptWitness(space, witnessSpace) {
 	const { layout, sights } = space;
-	const nominal = findTemplate(witnessSpace);
+	const nominal = yield* searchTemplates(witnessSpace);
 	const shiftBack = (box) => shiftAlongRoad(box, -getWitnessOffsetM(space, witnessSpace));
 	const { features, occluders } = createSpace(
 		{ ...layout, spot: shiftBack(layout.spot), obstacles: layout.obstacles.map(shiftBack) },
 		sights,
 	);
-	const fit = fitCues({
+	const fit = yield* fitCues({
 		...nominal,
 		space: { ...witnessSpace, features, occluders },
 		template: { ...nominal.template, sideGaps: nominal.template.sideGaps.slice(0, 1) },
@@ -81,4 +81,4 @@ export const adoptWitness = (space, witnessSpace) => {
 		routine: { ...routine, startPose: route.legs[0].startPose },
 		route: { ...route, legs: route.legs.map(teachLeg) },
 	};
-};
+}

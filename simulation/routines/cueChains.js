@@ -17,6 +17,7 @@ import { createPriorityQueue } from "./priorityQueue";
 const SHORTLIST_LENGTH = 24;
 /** Bounds the planning time where wide tolerances give thousands of partial chains. */
 const MAX_CHAIN_COUNT = 400;
+const NODE_COUNT_PER_STEP = 64;
 
 const sumSquares = (values) => values.reduce((sum, value) => sum + value * value, 0);
 
@@ -76,11 +77,10 @@ const toChain = (lastNode) => {
 };
 
 /**
- * Returns the most accurate visible sets of cues for `template.stages`, each from the best of `starts`
- * ({ pose, cost }) for it.
- * @returns {Chain[]}
+ * A task that returns the most accurate visible Chains for `template.stages`, each from the best of
+ * `starts` ({ pose, cost }) for it.
  */
-export const findCueChains = (space, template, starts) => {
+export function* findCueChains(space, template, starts) {
 	const queue = createPriorityQueue();
 	const pushNextOption = (parent, cursor) => {
 		const option = takeNearOption(space, cursor);
@@ -98,29 +98,29 @@ export const findCueChains = (space, template, starts) => {
 		for (let index = 0; index < cursors.length; index++) pushOptions(node, cursors[index]);
 	};
 
-	const nextLevel = createLevels(space, template);
-	for (const start of starts)
-		expandNode({
-			start,
-			pose: start.pose,
-			cost: start.cost,
-			errorCost: 0,
-			nextLevel,
-			isVisible: true,
-		});
 	const shortlist = [];
-	while (queue.peek() && shortlist.length < SHORTLIST_LENGTH) {
-		const node = queue.pop();
+	const visitNode = (node) => {
 		if (!node.nextLevel) {
 			if (!shortlist.some((listed) => hasSameCues(listed, node)) && isChainVisible(space, node))
 				shortlist.push(node);
 		} else if (canContinue(node.parent.nextLevel)) {
 			if (node.siblings) pushNextOption(node.parent, node.siblings);
 			// Finding the last cues of a chain costs less than testing a cue, and few reach the shortlist.
-			if (node.nextLevel.next && !isChainVisible(space, node)) continue;
+			if (node.nextLevel.next && !isChainVisible(space, node)) return;
 			node.parent.nextLevel.remainingCount -= 1;
 			expandNode(node);
 		}
+	};
+
+	yield;
+	const nextLevel = createLevels(space, template);
+	for (const start of starts) {
+		const { pose, cost } = start;
+		expandNode({ start, pose, cost, errorCost: 0, nextLevel, isVisible: true });
+	}
+	for (let count = 0; queue.peek() && shortlist.length < SHORTLIST_LENGTH; count++) {
+		if (count % NODE_COUNT_PER_STEP === 0) yield;
+		visitNode(queue.pop());
 	}
 	return shortlist.map(toChain);
-};
+}

@@ -1,5 +1,5 @@
-import { memoize } from "../memoize";
-import { findFirstResult } from "../search";
+// Every function here that searches is a task.
+import { memoize, memoizeTask } from "../memoize";
 import { findCueChains } from "./cueChains";
 import { createTrialMeter, getPassingCost, listTrials } from "./cueTrials";
 import { followRoutine } from "./followRoutine";
@@ -41,13 +41,13 @@ const widenStages = (template) => ({
 	})),
 });
 
-const findChainsWidening = (space, template, starts) => {
-	const chains = findCueChains(space, template, starts);
-	return chains.length > 0 ? chains : findCueChains(space, widenStages(template), starts);
-};
+function* findChainsWidening(space, template, starts) {
+	const chains = yield* findCueChains(space, template, starts);
+	return chains.length > 0 ? chains : yield* findCueChains(space, widenStages(template), starts);
+}
 
 /** Returns the sets of cues that differ from `baseCues` in one stage at most. */
-const findShiftedChains = ({ space, template }, starts, baseCues) => {
+function* findShiftedChains({ space, template }, starts, baseCues) {
 	const getKeptOption = ({ ruleId }) => ({ cue: baseCues[ruleId], cost: KEPT_TURN_COST });
 	const keepCue = (stage) => ({
 		...stage,
@@ -60,22 +60,22 @@ const findShiftedChains = ({ space, template }, starts, baseCues) => {
 		fixedOptions: [...(stage.fixedOptions ?? []), getKeptOption(stage)],
 		toleranceM: WIDE_TOLERANCE_FACTOR * stage.toleranceM,
 	});
-	return template.stages
-		.filter(({ featureIds }) => featureIds)
-		.flatMap((shiftedStage) => {
-			const stages = template.stages.map((stage) =>
-				stage === shiftedStage ? shiftCue(stage) : keepCue(stage),
-			);
-			return findCueChains(space, { ...template, stages }, starts);
-		});
-};
+	const chains = [];
+	for (const shiftedStage of template.stages.filter(({ featureIds }) => featureIds)) {
+		const stages = template.stages.map((stage) =>
+			stage === shiftedStage ? shiftCue(stage) : keepCue(stage),
+		);
+		chains.push(...(yield* findCueChains(space, { ...template, stages }, starts)));
+	}
+	return chains;
+}
 
 /**
  * Adds the cues of the stops to `fit`, whose turns `route` follows. A cue that `fit` already has stays
  * if it still holds.
  * @returns {Fit}
  */
-export const fitStops = (space, template, route, fit) => {
+export function* fitStops(space, template, route, fit) {
 	const cues = { ...fit.cues };
 	for (const stage of template.stopStages) {
 		const { ruleId, errorScaleM } = stage;
@@ -89,14 +89,16 @@ export const fitStops = (space, template, route, fit) => {
 			],
 			measureErrors: (pose) => [stage.getDistanceM(pose) / errorScaleM],
 		};
-		const chains = findChainsWidening(space, { rules: template.rules, stages: [stopStage] }, [
-			{ pose: leg.startPose, cost: 0 },
-		]);
+		const chains = yield* findChainsWidening(
+			space,
+			{ rules: template.rules, stages: [stopStage] },
+			[{ pose: leg.startPose, cost: 0 }],
+		);
 		const [best] = rankCues(space, chains);
 		cues[ruleId] = best?.cues[ruleId];
 	}
 	return { ...fit, cues };
-};
+}
 
 const listStarts = ({ space: { layout }, template, route }) =>
 	template.sideGaps.map(({ sideGapM, cost }) => ({
@@ -110,34 +112,37 @@ const listStarts = ({ space: { layout }, template, route }) =>
 const getTrialMeter = memoize((nominal) => createTrialMeter(nominal, getPassingCost(nominal)));
 
 /** Returns the best `{ start, cues }` that passes among `chains`, also from one of `starts`, or null. */
-const findPassing = (nominal, chains, starts) => {
+function* findPassing(nominal, chains, starts) {
 	const { space, template } = nominal;
 	const measureTrial = getTrialMeter(nominal);
-	return findFirstResult(
-		listTrials(template, rankCues(space, chains), starts),
-		(trial) => measureTrial(template, trial.start.sideGapM, trial.cues) < Infinity && trial,
-	);
-};
+	for (const trial of listTrials(template, rankCues(space, chains), starts)) {
+		yield;
+		if (measureTrial(template, trial.start.sideGapM, trial.cues) < Infinity) return trial;
+	}
+	return null;
+}
 
-const chooseCues = memoize((nominal) => {
+const chooseCues = memoizeTask(function* (nominal) {
 	const { space, template } = nominal;
 	const starts = listStarts(nominal);
-	const findWideChains = () => findCueChains(space, widenStages(template), starts);
-	const nearChains = findCueChains(space, template, starts);
-	const chains = nearChains.length > 0 ? nearChains : findWideChains();
+	const chains = yield* findCueChains(space, template, starts);
+	const passing = yield* findPassing(nominal, chains, starts);
+	if (passing) return passing;
+	const wideChains = yield* findCueChains(space, widenStages(template), starts);
+	const otherChains = chains.length > 0 ? wideChains.filter(hasOnlyVisibleCues) : wideChains;
 	return (
-		findPassing(nominal, chains, starts) ??
-		(chains === nearChains
-			? findPassing(nominal, findWideChains().filter(hasOnlyVisibleCues), starts)
-			: null) ??
-		rankCues(space, chains).next().value ?? { start: starts[0], cues: {} }
+		(yield* findPassing(nominal, otherChains, starts)) ??
+		rankCues(space, chains.length > 0 ? chains : wideChains).next().value ?? {
+			start: starts[0],
+			cues: {},
+		}
 	);
 });
 
-const shiftCues = (nominal, baseCues) => {
+function* shiftCues(nominal, baseCues) {
 	const starts = listStarts(nominal);
-	return findPassing(nominal, findShiftedChains(nominal, starts, baseCues), starts);
-};
+	return yield* findPassing(nominal, yield* findShiftedChains(nominal, starts, baseCues), starts);
+}
 
 /**
  * Returns the cues that survive a driver's errors best. All but one of the optional `baseCues` are kept
@@ -145,15 +150,16 @@ const shiftCues = (nominal, baseCues) => {
  * @param {import("./templates").Nominal} nominal
  * @returns {Fit}
  */
-export const fitCues = (nominal, baseCues) => {
+export function* fitCues(nominal, baseCues) {
 	const { space, parameters, template } = nominal;
 	const canShift = baseCues && hasOnlyVisibleCues({ cues: baseCues });
-	const { start, cues } = (canShift && shiftCues(nominal, baseCues)) || chooseCues(nominal);
+	const { start, cues } =
+		(canShift && (yield* shiftCues(nominal, baseCues))) || (yield* chooseCues(nominal));
 	const route = followRoutine(space, createRoutine(template, start.sideGapM));
 	const fit = {
 		parameters,
 		sideGapM: start.sideGapM,
 		cues: { ...(canShift && baseCues), ...cues },
 	};
-	return fitStops(space, template, route, fit);
-};
+	return yield* fitStops(space, template, route, fit);
+}

@@ -6,8 +6,12 @@ import { createSights, createSpace } from "./space";
 const cache = createCache(48);
 
 /** `geometry` is all that `compute` may read, so no other input can make a cached value wrong. */
-export const getCached = (name, geometry, compute) =>
+const getCached = (name, geometry, compute) =>
 	cache.get(name + JSON.stringify(geometry), () => compute(geometry));
+
+/** getCached as a task. */
+export const loadCached = (name, geometry, createTask) =>
+	cache.load(name + JSON.stringify(geometry), () => createTask(geometry));
 
 /** A left-side maneuver is the mirror image of a right-side one, driven from the other seat. */
 export const toRightSideGeometry = (layout) => {

@@ -1,19 +1,24 @@
 // Which of a maneuver's routines a site is taught with.
 import { buildSite } from "../layout/sites";
 import { adaptFit } from "./adaptFit";
-import { findCheapEnough } from "./applyFit";
 import { fitCues } from "./fitCues";
-import { getCached, getDriver, getSiteSpace } from "./layoutSpace";
-import { END_OFFSET_COST, findTemplate, PASSING_EXTRA_COST } from "./templates";
+import { getDriver, getSiteSpace, loadCached } from "./layoutSpace";
+import { END_OFFSET_COST, PASSING_EXTRA_COST, searchTemplates } from "./templates";
 
 /** Three corrections. */
 export const MAX_FIXES_COST = PASSING_EXTRA_COST + 2;
 
-const getReferenceFit = (referenceDriver, reference) =>
-	getCached("fit", { driver: referenceDriver, ...reference }, ({ driver, base, ...options }) => {
-		const nominal = findTemplate(getSiteSpace(driver, buildSite({ ...driver, ...options })));
-		return nominal && fitCues(nominal, base && getReferenceFit(driver, base)?.cues);
-	});
+const loadReferenceFit = (driver, reference) =>
+	loadCached("fit", { driver, ...reference }, fitReference);
+
+function* fitReference({ driver, base, ...options }) {
+	const nominal = yield* searchTemplates(
+		getSiteSpace(driver, buildSite({ ...driver, ...options })),
+	);
+	if (!nominal) return null;
+	const baseFit = base && (yield* loadReferenceFit(driver, base));
+	return yield* fitCues(nominal, baseFit?.cues);
+}
 
 /** Returns by how much the ideal path may cost more, for the sake of a routine that the learner has. */
 const getToleratedCost = ({ correctionCounts, siteType }, isStandard, needsFix) => {
@@ -23,32 +28,34 @@ const getToleratedCost = ({ correctionCounts, siteType }, isStandard, needsFix) 
 	return siteType === "lot" && needsFix ? -Infinity : PASSING_EXTRA_COST;
 };
 
-const selectOnSite = ({ driver, typicalSite, references, isStandard }) => {
+function* selectOnSite({ driver, typicalSite, references, isStandard }) {
 	const space = getSiteSpace(driver, typicalSite);
-	const nominal = findTemplate(space);
+	const nominal = yield* searchTemplates(space);
 	if (!nominal) return null;
 	const costLimit = nominal.cost + getToleratedCost(space.layout, isStandard, false);
-	const adaptReference = (reference) => {
-		const fit = getReferenceFit(driver, reference);
-		return fit ? adaptFit(fit, nominal, costLimit) : { cost: Infinity };
-	};
-	const known = findCheapEnough(references, adaptReference, nominal.cost + END_OFFSET_COST);
+	let known = { cost: Infinity };
+	for (const reference of references) {
+		const fit = yield* loadReferenceFit(driver, reference);
+		const adapted = fit && (yield* adaptFit(fit, nominal, costLimit));
+		if (adapted?.cost < known.cost) known = adapted;
+		if (known.cost <= nominal.cost + END_OFFSET_COST) break;
+	}
 	return known.cost <= nominal.cost + getToleratedCost(space.layout, isStandard, known.needsFix)
 		? known
-		: { fit: fitCues(nominal), cost: nominal.cost };
-};
+		: { fit: yield* fitCues(nominal), cost: nominal.cost };
+}
 
 /**
- * Returns the `fit` that is taught in `space` and the `cost` of its ideal path, or null. It is selected on
- * the typical site, or on this very one if that lacks a feature which those cues name.
+ * A task that returns the `fit` that is taught in `space` and the `cost` of its ideal path, or null. It is
+ * selected on the typical site, or on this very one if that lacks a feature which those cues name.
  */
-export const selectFit = ({ layout: site, features }, fitting) => {
+export function* selectFit({ layout: site, features }, fitting) {
 	const driver = getDriver(site);
 	const selectOn = (typicalSite) =>
-		getCached("selection", { driver, ...fitting, typicalSite }, selectOnSite);
-	const selection = selectOn(fitting.typicalSite);
+		loadCached("selection", { driver, ...fitting, typicalSite }, selectOnSite);
+	const selection = yield* selectOn(fitting.typicalSite);
 	const lacksFeature = Object.values(selection?.fit.cues ?? {}).some(
 		(cue) => cue?.featureId && !features.has(cue.featureId),
 	);
-	return lacksFeature ? selectOn(site) : selection;
-};
+	return lacksFeature ? yield* selectOn(site) : selection;
+}

@@ -5,13 +5,13 @@ import { MAX_SIDE_GAP_TRIAL_COUNT } from "./cueTrials";
 import { fitCues } from "./fitCues";
 import {
 	createLayoutSpace,
-	getCached,
 	getDriver,
 	getSiteSpace,
+	loadCached,
 	toRightSideGeometry,
 } from "./layoutSpace";
 import { MAX_FIXES_COST, selectFit } from "./selectFit";
-import { createTemplate, END_OFFSET_COST, findTemplate } from "./templates";
+import { createTemplate, END_OFFSET_COST, searchTemplates } from "./templates";
 import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
 
 /**
@@ -22,10 +22,11 @@ import { buildWitnessLayout, findWitness, isMeasured } from "./witness";
  * @property {import("./followRoutine").Route} route The ideal path.
  */
 
-const solveGeometry = ({ fitting, isSeeded, ...geometry }) => {
+function* solveGeometry({ fitting, isSeeded, ...geometry }) {
 	const space = getSiteSpace(getDriver(geometry), geometry);
-	const selection = selectFit(space, fitting);
+	const selection = yield* selectFit(space, fitting);
 	if (!selection) return null;
+	yield;
 	const { fit, cost } = selection;
 	const applied = applyFit(space, fit, createTemplate(space, fit.parameters), cost);
 	// A bay has no move limit, so other neighbors are met with the routine's fixes, not with other cues.
@@ -33,11 +34,11 @@ const solveGeometry = ({ fitting, isSeeded, ...geometry }) => {
 	if (applied.cost <= cost + maxExtraCost) return { space, ...applied };
 
 	// Beside an unusual neighbor, the ideal path may have to be planned for this very site.
-	const nominal = findTemplate(space);
+	const nominal = yield* searchTemplates(space);
 	if (!nominal || applied.cost <= nominal.cost + END_OFFSET_COST)
 		return applied.route ? { space, ...applied } : null;
 	const { parameters, template } = nominal;
-	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : fitCues(nominal);
+	const ownFit = parameters.entryType === fit.parameters.entryType ? fit : yield* fitCues(nominal);
 	const exactFit = { ...ownFit, sideGapM: template.sideGaps[0].sideGapM };
 	const costLimit = nominal.cost + END_OFFSET_COST;
 	const trimmed = findCheapEnough(
@@ -55,22 +56,25 @@ const solveGeometry = ({ fitting, isSeeded, ...geometry }) => {
 			? trimmed
 			: applyFit(centeredSpace, exactFit, template, nominal.cost, { trimsM: [Infinity] });
 	return best.route ? { space, ...best } : null;
-};
+}
 
-const solveSite = (layout) => getCached("solution", toRightSideGeometry(layout), solveGeometry);
+const solveSite = (layout) => loadCached("solution", toRightSideGeometry(layout), solveGeometry);
 
-const solveMeasuredSpot = (layout) => {
-	const witness = runTask(findWitness(layout));
+function* solveMeasuredSpot(layout) {
+	const witness = yield* findWitness(layout);
 	if (!witness || (witness.areMirrorsFolded && !layout.vehicle.areMirrorsFolded)) return null;
-	const solution = solveSite(layout);
+	const solution = yield* solveSite(layout);
 	// The witness has the typical neighbors, so its path proves nothing beside seeded ones.
 	if (solution || Number.isInteger(layout.scenario.seed)) return solution;
-	return adoptWitness(
+	return yield* adoptWitness(
 		createLayoutSpace(layout),
 		createLayoutSpace(buildWitnessLayout(layout, witness)),
 	);
-};
+}
+
+/** solveLayout as a task. */
+export const searchSolution = (layout) =>
+	isMeasured(layout) ? loadCached("measured", layout, solveMeasuredSpot) : solveSite(layout);
 
 /** @returns {Solution | null} Null when the spot is impossible. */
-export const solveLayout = (layout) =>
-	isMeasured(layout) ? getCached("measured", layout, solveMeasuredSpot) : solveSite(layout);
+export const solveLayout = (layout) => runTask(searchSolution(layout));

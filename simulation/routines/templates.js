@@ -1,6 +1,6 @@
 import { EPSILON_M } from "../geometry/scalars";
 import { sampleSegments } from "../kinematics";
-import { memoize } from "../memoize";
+import { memoize, memoizeTask } from "../memoize";
 import { getEntryDirection } from "../rules/moves";
 import { isParked } from "../rules/passChecks";
 import { isCenterInSpot, measurePose } from "../rules/passLimits";
@@ -195,7 +195,7 @@ export function* measureTrialCost(space, parameters) {
 }
 
 /** A task that returns the Nominal of `space`, or null. A template is driven only while no other can cost less. */
-export function* searchTemplates(space) {
+export const searchTemplates = memoizeTask(function* (space) {
 	const queue = createPriorityQueue();
 	const pushTrial = (trial, minCost) => {
 		trial.priority = minCost + trial.baseCost;
@@ -215,6 +215,6 @@ export function* searchTemplates(space) {
 		pushTrial(trial, trial.result.minCost ?? trial.result.cost);
 	}
 	return null;
-}
+});
 
-export const findTemplate = memoize((space) => runTask(searchTemplates(space)));
+export const findTemplate = (space) => runTask(searchTemplates(space));

@@ -37,7 +37,7 @@ export const buildWitnessLayout = ({ scenario, vehicle, seat }, { size, areMirro
 		seat,
 	);
 
-function* probeCandidate(layout, candidate) {
+const probeCandidate = (layout, candidate) => {
 	const { scenario, vehicle, seat } = layout;
 	const { id, name, ...description } = { ...scenario.customSpot, ...candidate.size };
 	const key = JSON.stringify([
@@ -46,16 +46,14 @@ function* probeCandidate(layout, candidate) {
 		{ ...vehicle, areMirrorsFolded: candidate.areMirrorsFolded },
 		seat,
 	]);
-	let isPossible = false;
-	if (!probeCache.has(key)) {
+	return probeCache.load(key, function* () {
 		const space = createLayoutSpace(buildWitnessLayout(layout, candidate));
 		for (const parameters of listParameters(space)) {
-			isPossible = (yield* measureTrialCost(space, parameters)) < Infinity;
-			if (isPossible) break;
+			if ((yield* measureTrialCost(space, parameters)) < Infinity) return true;
 		}
-	}
-	return probeCache.get(key, () => isPossible);
-}
+		return false;
+	});
+};
 
 /**
  * Bisects toward the smallest possible candidate, and returns one whose `field` is within `maxMm`, or null.

@@ -57,9 +57,7 @@ function* searchTimings(layout) {
 /** A task that returns the first timing at which someone is in the way of a driver who never stops. */
 export function* findTrafficTiming(layout) {
 	if (!getSituation(layout.scenario).hasTraffic) return NO_TRAFFIC;
-	const key = JSON.stringify(layout);
-	const timing = timingCache.has(key) ? null : yield* searchTimings(layout);
-	return timingCache.get(key, () => timing);
+	return yield* timingCache.load(JSON.stringify(layout), () => searchTimings(layout));
 }
 
 /** Returns the road users of `layout`, timed for its plan. See createScheduledTraffic. */

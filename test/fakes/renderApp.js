@@ -1,5 +1,12 @@
-import { act, configure, render, waitFor } from "@testing-library/react-native";
+import {
+	act,
+	configure,
+	isHiddenFromAccessibility,
+	render,
+	waitFor,
+} from "@testing-library/react-native";
 import { App } from "../../App";
+import { PlanDiagram } from "../../components/diagrams/PlanDiagram";
 import { flushStore, openStore } from "../../store/openStore";
 import { profileChanged, scenarioChosen } from "../../store/profileSlice";
 import { createFakeServices } from "./createFakeServices";
@@ -11,6 +18,12 @@ jest.mock(
 
 // The default of 1 s is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 50_000 });
+
+/** Only the focused screen plans its diagrams. */
+const listPendingDiagrams = (view) =>
+	view
+		.UNSAFE_queryAllByType(PlanDiagram)
+		.filter((diagram) => !diagram.props.lesson && !isHiddenFromAccessibility(diagram));
 
 /**
  * Renders App on `screen` above Home, or on the stack `routes`, with the disclaimer accepted.
@@ -28,6 +41,7 @@ export const renderApp = async ({ screen, params, profile, prepareStore, ...opti
 	const routes = screen ? [{ name: "Home" }, { name: screen, params }] : options.routes;
 	const view = render(<App services={services} initialNavigationState={routes && { routes }} />);
 	await waitFor(() => expect(view.queryAllByText(/./).length).toBeGreaterThan(0));
+	await waitFor(() => expect(listPendingDiagrams(view)).toHaveLength(0));
 	return { ...view, services };
 };
 

@@ -19,12 +19,14 @@ jest.mock("../../catalog/carCatalog", () => {
 	mockEvents.push("catalog");
 	return jest.requireActual("../../catalog/carCatalog");
 });
-jest.mock("../../simulation/lesson", () => ({
-	createLesson: (...parameters) => {
+jest.mock("../../simulation/planner", () => {
+	const planner = jest.requireActual("../../simulation/planner");
+	const searchPlan = (layout) => {
 		mockEvents.push("plan");
-		return jest.requireActual("../../simulation/lesson").createLesson(...parameters);
-	},
-}));
+		return planner.searchPlan(layout);
+	};
+	return { ...planner, searchPlan };
+});
 jest.mock("../../screens/HomeScreen", () => {
 	const { useLayoutEffect } = require("react");
 	const { HomeScreen } = jest.requireActual("../../screens/HomeScreen");

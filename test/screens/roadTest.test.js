@@ -67,7 +67,7 @@ test("a space that is too short for the car cannot be started", async () => {
 	pressButton(/^My test center/);
 	saveTestCenter({ "Length of the spot": "4,2 m" });
 
-	expect(screen.getByText("This spot is too small for your car.")).toBeOnTheScreen();
+	expect(await screen.findByText("This spot is too small for your car.")).toBeOnTheScreen();
 	expect(getButton("Start the test")).toBeDisabled();
 });
 

@@ -108,7 +108,7 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 				.slice(0, 24);
 
 			expect(
-				findCueChains(space, template, [start]).map(
+				runTask(findCueChains(space, template, [start])).map(
 					({ cost, turns }) => cost + turns.at(-1).errorCost,
 				),
 			).toEqual(expectedCosts.map((cost) => expect.closeTo(cost, 9)));
@@ -118,7 +118,7 @@ describe.each(MANEUVERS.filter(({ side }) => side === "right"))("in $id", ({ id 
 	test("rankCues orders chains by the cost that each has when it is ranked alone", () => {
 		for (const space of spaces) {
 			const { template, start } = prepareSearch(space);
-			const chains = findCueChains(space, template, [start]);
+			const chains = runTask(findCueChains(space, template, [start]));
 			const listCosts = (someChains) => [...rankCues(space, someChains)].map(({ cost }) => cost);
 
 			expect(listCosts(chains)).toEqual(
