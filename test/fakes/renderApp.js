@@ -20,10 +20,10 @@ jest.mock(
 configure({ asyncUtilTimeout: 50_000 });
 
 /** Only the focused screen plans its diagrams. */
-const listPendingDiagrams = (view) =>
+const countPendingDiagrams = (view) =>
 	view
 		.UNSAFE_queryAllByType(PlanDiagram)
-		.filter((diagram) => !diagram.props.lesson && !isHiddenFromAccessibility(diagram));
+		.filter((diagram) => !diagram.props.lesson && !isHiddenFromAccessibility(diagram)).length;
 
 /**
  * Renders App on `screen` above Home, or on the stack `routes`, with the disclaimer accepted.
@@ -41,7 +41,7 @@ export const renderApp = async ({ screen, params, profile, prepareStore, ...opti
 	const routes = screen ? [{ name: "Home" }, { name: screen, params }] : options.routes;
 	const view = render(<App services={services} initialNavigationState={routes && { routes }} />);
 	await waitFor(() => expect(view.queryAllByText(/./).length).toBeGreaterThan(0));
-	await waitFor(() => expect(listPendingDiagrams(view)).toHaveLength(0));
+	await waitFor(() => expect(countPendingDiagrams(view)).toBe(0));
 	return { ...view, services };
 };
 
