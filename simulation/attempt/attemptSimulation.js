@@ -170,6 +170,7 @@ export const createAttemptSimulation = ({ lesson, level, resumePoint = null }) =
 			drive: getDrive(),
 			roadUserTracks: trackRecorder.tracks,
 			firstStepIndex: start.stepIndex,
+			coachedStep: lesson.plan.steps[draft.stepNumber - 1],
 			isPractice: Boolean(resumePoint),
 		});
 		publishState();

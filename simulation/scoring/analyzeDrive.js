@@ -34,18 +34,34 @@ const isBrakeOverridden = (trace, { pathIndex }) => {
 	return getLengthM(changeIndex < 0 ? samples : samples.slice(0, changeIndex)) > MIN_OVERRIDE_M;
 };
 
-const findUnfinishedStep = (steps, { setupRuns, legs, laterRuns }) => {
-	if (laterRuns.length > 0) return undefined;
-	const step =
-		legs.at(-1)?.step ?? steps.find((candidate) => hasControls(setupRuns.at(-1), candidate));
-	return steps.some(({ index, isTurn }) => isTurn && index >= step?.index) ? step : undefined;
-};
+const isBrakeResolved = (trace, event) =>
+	!isBrakeOverridden(trace, event) && getLengthM(trace.slice(event.pathIndex + 1)) > MIN_OVERRIDE_M;
 
 /**
- * Compares a drive with `steps`, the part of the lesson's plan that it had to follow.
+ * Returns the first sample at which a wrong control counts. A heeded brake costs a few centimeters, so it
+ * explains neither what follows an overridden one nor a drive that went on and was left unfinished.
+ */
+const findFirstBlamedIndex = (trace, brakeEvents, isUnfinished) => {
+	const overridden = brakeEvents.find((event) => isBrakeOverridden(trace, event));
+	if (overridden) return overridden.pathIndex;
+	const resolved = isUnfinished && brakeEvents.findLast((event) => isBrakeResolved(trace, event));
+	return resolved ? resolved.pathIndex + 1 : 0;
+};
+
+const findLastDrivenStep = (steps, { setupRuns, legs, laterRuns }) =>
+	laterRuns.length > 0
+		? undefined
+		: (legs.at(-1)?.step ?? steps.find((step) => hasControls(setupRuns.at(-1), step)));
+
+const hasTurnAhead = (steps, step) =>
+	steps.some(({ index, isTurn }) => isTurn && index >= step?.index);
+
+/**
+ * Compares a drive with `steps`, the part of the lesson's plan that it had to follow. Where the coach
+ * has replaced them, its `coachedStep` tells how far the drive came.
  * @returns {Analysis}
  */
-export const analyzeDrive = ({ layout, plan }, { trace, events }, steps) => {
+export const analyzeDrive = ({ layout, plan }, { trace, events }, steps, coachedStep) => {
 	const context = { layout, plan, trace, timer: createStepTimer(layout) };
 	const filterEvents = (type) => events.filter(({ eventType }) => eventType === type);
 	const lastIndex = findLastIndex(trace, events);
@@ -54,17 +70,19 @@ export const analyzeDrive = ({ layout, plan }, { trace, events }, steps) => {
 	const legFaults = measureLegFaults(context, match);
 	// After a new plan the coach chose the controls, so only its brake shows a mistake.
 	const replanIndex = filterEvents("replanned")[0]?.pathIndex ?? Infinity;
-	// A heeded brake costs a few centimeters, so it does not explain what follows an overridden one.
+	const hasCollided = events.some(({ isCollision }) => isCollision);
+	const lastStep =
+		lastIndex === trace.length - 1 ? findLastDrivenStep(steps, match) : !hasCollided && coachedStep;
+	const unfinishedStep = hasTurnAhead(steps, lastStep) ? lastStep : undefined;
 	const brakeEvents = filterEvents("coachBraked");
-	const overrideIndex =
-		brakeEvents.find((event) => isBrakeOverridden(trace, event))?.pathIndex ?? 0;
+	const blamedIndex = findFirstBlamedIndex(trace, brakeEvents, Boolean(unfinishedStep));
 	const controlFaults = findControlFaults(context, steps, match).filter(
-		({ endIndex }) => endIndex >= overrideIndex,
+		({ endIndex }) => endIndex >= blamedIndex,
 	);
 	const faults = [
 		...[...legFaults, ...controlFaults].filter(({ startIndex }) => startIndex < replanIndex),
 		...brakeEvents
-			.filter(({ pathIndex }) => pathIndex >= overrideIndex)
+			.filter(({ pathIndex }) => pathIndex >= blamedIndex)
 			.map((event) => createBrakeFault(context, steps, legFaults, event)),
 	];
 
@@ -72,6 +90,6 @@ export const analyzeDrive = ({ layout, plan }, { trace, events }, steps) => {
 		context,
 		legs: match.legs,
 		faults: faults.sort((first, second) => first.endIndex - second.endIndex),
-		unfinishedStep: lastIndex === trace.length - 1 ? findUnfinishedStep(steps, match) : undefined,
+		unfinishedStep,
 	};
 };

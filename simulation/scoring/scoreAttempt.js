@@ -50,7 +50,8 @@ const toPathPoint = ({ timeS, x, y, headingRad }) => ({
 });
 
 /**
- * Scores an ended `drive` that began at step `firstStepIndex` of the lesson's plan.
+ * Scores an ended `drive` that began at step `firstStepIndex` of the lesson's plan. A coach was at that
+ * plan's `coachedStep` when it ended.
  * @returns {Result}
  */
 export const scoreAttempt = ({
@@ -59,6 +60,7 @@ export const scoreAttempt = ({
 	drive,
 	roadUserTracks,
 	firstStepIndex,
+	coachedStep,
 	isPractice,
 }) => {
 	const { scenario, car, seat } = lesson;
@@ -71,7 +73,7 @@ export const scoreAttempt = ({
 	const plan = (isFix && planRecovery(lesson.layout, trace[0])) || lesson.plan;
 	const checks = checkDrive(drive).filter(({ id }) => !isFix || id !== "moves");
 	const score = { checks, contacts, passed: areChecksPassed(checks) };
-	const analysis = analyzeDrive(lesson, drive, steps);
+	const analysis = analyzeDrive(lesson, drive, steps, coachedStep);
 	const diagnosis = diagnoseAttempt(analysis, score);
 
 	return {

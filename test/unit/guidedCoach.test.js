@@ -268,3 +268,31 @@ test.each([
 
 	expect(simulation.finish().diagnosis).toMatchObject({ cause: "notSteered", stepIndex });
 });
+
+describe.each([
+	["pullAlongside", 0, "notDriven"],
+	["swingIn", MAX_WHEEL_RAD, "turnWrongWay"],
+])("after a heeded brake at %s", (textKey, wheelRad, cause) => {
+	const startBrakedAttempt = () => {
+		const simulation = startAttempt("guided");
+		followCoachUntil(simulation, (step) => step.textKey === textKey);
+		simulation.input.wheelRad = wheelRad;
+		holdThrottleFor(simulation, "reverse", 3);
+		releaseThrottle(simulation);
+		return simulation;
+	};
+
+	test(`the review of a learner who finishes there names ${cause}`, () => {
+		expect(startBrakedAttempt().finish().diagnosis.cause).toBe(cause);
+	});
+
+	test("the review of a learner who finishes in a later step says to carry on", () => {
+		const simulation = startBrakedAttempt();
+		followCoachUntil(simulation, (step) => step.textKey === "reverseDiagonally");
+		simulation.input.wheelRad = 0;
+		advanceFor(simulation, 3);
+		holdThrottleFor(simulation, "reverse", 0.8);
+
+		expect(simulation.finish().diagnosis).toMatchObject({ cause: "unfinished", stepIndex: 3 });
+	});
+});
