@@ -66,7 +66,7 @@ test("the path of a witness is clear and parks in the spot that contains it", ()
 			fc.pre(plan !== null);
 			const space = createLayoutSpace(layout);
 			const witnessLayout = buildWitnessLayout(layout, runTask(findWitness(layout)));
-			const solution = adoptWitness(space, createLayoutSpace(witnessLayout));
+			const solution = runTask(adoptWitness(space, createLayoutSpace(witnessLayout)));
 			const segments = createSteps(space.layout, solution, solution.route.legs).flatMap(
 				(step) => step.segments,
 			);
