@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
-import { planLesson } from "../simulation";
+import { searchLesson } from "../simulation";
 import { selectActiveCar, selectSeat } from "../store/selectors";
 import { useTaskResult } from "./useTaskResult";
 
@@ -15,5 +15,5 @@ export const useDeferredLesson = (scenario) => {
 	const inputs = useMemo(() => scenario && [scenario, car, seat], [scenario, car, seat]);
 	const isFocused = useIsFocused();
 
-	return useTaskResult(planLesson, inputs, !isFocused).value;
+	return useTaskResult(searchLesson, inputs, !isFocused).value;
 };

@@ -1,7 +1,7 @@
 export { advancePose, sampleSegments } from "./kinematics";
 export { buildScenarioLayout } from "./layout";
 export { FAMILIES, getManeuver, MANEUVERS } from "./maneuvers";
-export { createLesson, planLesson } from "./lesson";
+export { createLesson, searchLesson } from "./lesson";
 export { planManeuver, planRecovery } from "./planner";
 export { ROAD_TESTS } from "./roadTests";
 export * from "./scenario";

@@ -6,7 +6,7 @@ import { DEFAULT_SEAT } from "./scenario";
 import { runTask } from "./search";
 
 /** createLesson as a task. */
-export function* planLesson(scenario, car, seat = DEFAULT_SEAT) {
+export function* searchLesson(scenario, car, seat = DEFAULT_SEAT) {
 	const site = buildScenarioLayout(scenario, car, seat);
 	const witness = isMeasured(site) && (yield* findWitness(site));
 	const layout = witness?.areMirrorsFolded ? foldMirrors(site) : site;
@@ -14,10 +14,10 @@ export function* planLesson(scenario, car, seat = DEFAULT_SEAT) {
 	// Wide neighbors can close a measured spot that the form accepted; it then keeps the typical ones.
 	if (witness && !plan) {
 		const { seed, ...typicalScenario } = scenario;
-		if (Number.isInteger(seed)) return yield* planLesson(typicalScenario, car, seat);
+		if (Number.isInteger(seed)) return yield* searchLesson(typicalScenario, car, seat);
 	}
 	return { scenario, car, seat, layout, plan };
 }
 
 /** Returns the layout and the plan of a scenario; `plan` is null when the spot is impossible. */
-export const createLesson = (scenario, car, seat) => runTask(planLesson(scenario, car, seat));
+export const createLesson = (scenario, car, seat) => runTask(searchLesson(scenario, car, seat));

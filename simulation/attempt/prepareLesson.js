@@ -1,4 +1,4 @@
-import { planLesson } from "../lesson";
+import { searchLesson } from "../lesson";
 import { findTrafficTiming } from "../traffic";
 
 /**
@@ -6,7 +6,7 @@ import { findTrafficTiming } from "../traffic";
  * attempt at that lesson starts with: a measured spot's witness, the plan and the traffic's timing.
  */
 export function* prepareLesson({ scenario, car, seat }) {
-	const lesson = yield* planLesson(scenario, car, seat);
+	const lesson = yield* searchLesson(scenario, car, seat);
 	yield;
 	yield* findTrafficTiming(lesson.layout);
 	return lesson;

@@ -1,4 +1,4 @@
-import { planLesson } from "../../simulation";
+import { searchLesson } from "../../simulation";
 import { createCar, createScenario } from "./support/cases";
 
 const CAR = createCar(5810, 2030);
@@ -16,9 +16,9 @@ test("lessons that are planned in alternating steps, beside abandoned ones, equa
 		expectedPlans = INPUTS.map((inputs) => createLesson(...inputs).plan);
 	});
 
-	const runs = INPUTS.map((inputs) => ({ task: planLesson(...inputs) }));
+	const runs = INPUTS.map((inputs) => ({ task: searchLesson(...inputs) }));
 	for (const inputs of INPUTS) {
-		const abandonedTask = planLesson(...inputs);
+		const abandonedTask = searchLesson(...inputs);
 		for (let count = 0; count < 15; count++) expect(abandonedTask.next().done).toBe(false);
 	}
 	while (runs.some((run) => !run.step?.done)) {
