@@ -34,18 +34,24 @@ const isBrakeOverridden = (trace, { pathIndex }) => {
 	return getLengthM(changeIndex < 0 ? samples : samples.slice(0, changeIndex)) > MIN_OVERRIDE_M;
 };
 
-const isBrakeResolved = (trace, event) =>
-	!isBrakeOverridden(trace, event) && getLengthM(trace.slice(event.pathIndex + 1)) > MIN_OVERRIDE_M;
+/** The learner heeded it and drove on, or came to a later step all the same. */
+const isBrakeResolved = (trace, event, lastStep) =>
+	event.stepIndex < lastStep.index ||
+	(!isBrakeOverridden(trace, event) &&
+		getLengthM(trace.slice(event.pathIndex + 1)) > MIN_OVERRIDE_M);
 
 /**
- * Returns the first sample at which a wrong control counts. A heeded brake costs a few centimeters, so it
- * explains neither what follows an overridden one nor a drive that went on and was left unfinished.
+ * Returns the first sample at which a wrong control counts. A resolved brake does not explain a drive that
+ * was left in `abandonedStep`, and a heeded one does not explain what follows an overridden one.
  */
-const findFirstBlamedIndex = (trace, brakeEvents, isUnfinished) => {
-	const overridden = brakeEvents.find((event) => isBrakeOverridden(trace, event));
-	if (overridden) return overridden.pathIndex;
-	const resolved = isUnfinished && brakeEvents.findLast((event) => isBrakeResolved(trace, event));
-	return resolved ? resolved.pathIndex + 1 : 0;
+const findFirstBlamedIndex = (trace, brakeEvents, abandonedStep) => {
+	const resolved =
+		abandonedStep && brakeEvents.findLast((event) => isBrakeResolved(trace, event, abandonedStep));
+	const firstIndex = resolved ? resolved.pathIndex + 1 : 0;
+	const overridden = brakeEvents.find(
+		(event) => event.pathIndex >= firstIndex && isBrakeOverridden(trace, event),
+	);
+	return overridden?.pathIndex ?? firstIndex;
 };
 
 const findLastDrivenStep = (steps, { setupRuns, legs, laterRuns }) =>
@@ -75,7 +81,9 @@ export const analyzeDrive = ({ layout, plan }, { trace, events }, steps, coached
 		lastIndex === trace.length - 1 ? findLastDrivenStep(steps, match) : !hasCollided && coachedStep;
 	const unfinishedStep = hasTurnAhead(steps, lastStep) ? lastStep : undefined;
 	const brakeEvents = filterEvents("coachBraked");
-	const blamedIndex = findFirstBlamedIndex(trace, brakeEvents, Boolean(unfinishedStep));
+	// A wrong gear can match another step's controls, so only the coach knows how far the learner came.
+	const abandonedStep = unfinishedStep && contactIndexes.length === 0 ? coachedStep : undefined;
+	const blamedIndex = findFirstBlamedIndex(trace, brakeEvents, abandonedStep);
 	const controlFaults = findControlFaults(context, steps, match).filter(
 		({ endIndex }) => endIndex >= blamedIndex,
 	);

@@ -270,15 +270,18 @@ test.each([
 });
 
 describe.each([
-	["pullAlongside", 0, "notDriven"],
-	["swingIn", MAX_WHEEL_RAD, "turnWrongWay"],
-])("after a heeded brake at %s", (textKey, wheelRad, cause) => {
+	["pullAlongside", 1, 0, "notDriven"],
+	["pullAlongside", 2, 0, "wrongGear"],
+	["swingIn", 1, MAX_WHEEL_RAD, "turnWrongWay"],
+])("after a brake at %s and %i presses of the pedal", (textKey, pressCount, wheelRad, cause) => {
 	const startBrakedAttempt = () => {
 		const simulation = startAttempt("guided");
 		followCoachUntil(simulation, (step) => step.textKey === textKey);
 		simulation.input.wheelRad = wheelRad;
-		holdThrottleFor(simulation, "reverse", 3);
-		releaseThrottle(simulation);
+		for (let count = 0; count < pressCount; count++) {
+			holdThrottleFor(simulation, "reverse", 3);
+			releaseThrottle(simulation);
+		}
 		return simulation;
 	};
 
