@@ -3,7 +3,7 @@ import { toRadians } from "../../../simulation/geometry/angles";
 import { toWorldPoint } from "../../../simulation/geometry/frames";
 import { getCenterOffsetM } from "../../../simulation/vehicle";
 import { createSampleLesson } from "./cases";
-import { advanceFor } from "./driving";
+import { advanceFor, advanceUntil, obeyInstruction } from "./driving";
 
 /** Returns an array that receives every later event of `eventType`. */
 export const recordEvents = (simulation, eventType) => {
@@ -47,4 +47,13 @@ export const releaseThrottle = (simulation) => {
 export const waitInGear = (simulation, durationS) => {
 	simulation.input.gear = "drive";
 	advanceFor(simulation, durationS);
+};
+
+export const followCoachUntil = (simulation, isExpectedStep) => {
+	advanceUntil(simulation, () => {
+		if (isExpectedStep(simulation.state.step)) return true;
+		obeyInstruction(simulation);
+		return false;
+	});
+	releaseThrottle(simulation);
 };
