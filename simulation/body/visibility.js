@@ -34,6 +34,18 @@ export const getPanelFraction = (panel, origin, ray, depthM) =>
 	(getPanelOffset(panel, origin.z, depthM) - origin[panel.axis]) /
 	(ray[panel.axis] + panel.outwardSign * panel.rake * ray.z);
 
+/** Returns the range within which the sills of `gaze` hide the road, along a horizontal unit vector. */
+export const getSillRangeM = (view, gaze, direction) => {
+	const eye = view.getEye(gaze);
+	return GAZE_WINDOW_IDS[gaze].reduce((minM, windowId) => {
+		const opening = view.body.windows[windowId];
+		if (!opening) return minM;
+		const { panel, bottom } = opening;
+		const sillM = (getPanelOffset(panel, bottom.z) - eye[panel.axis]) / direction[panel.axis];
+		return sillM > 0 ? Math.min(minM, (sillM * eye.z) / (eye.z - bottom.z)) : minM;
+	}, Infinity);
+};
+
 // The planner calls the following tests thousands of times without a JIT, so they allocate nothing.
 
 const crossesOpening = (opening, origin, ray, depthM, marginM) => {

@@ -109,12 +109,12 @@ export const getBoxBounds = (box, outputBounds = {}) => {
 };
 
 /** Returns the extent of the outline of `box` in the local frame of `frame`. */
-export const getLocalBounds = (frame, box) =>
-	getBoxBounds({
-		...box,
-		...toLocalPoint(frame, box),
-		headingRad: box.headingRad - frame.headingRad,
-	});
+export const getLocalBounds = (frame, box) => {
+	const { x, y } = toLocalPoint(frame, box, localPoint);
+	const { lengthM, widthM, cornerRadiusM } = box;
+	const headingRad = box.headingRad - frame.headingRad;
+	return getBoxBounds({ x, y, headingRad, lengthM, widthM, cornerRadiusM });
+};
 
 const getDiagonalM = ({ lengthM, widthM }) => sqrt(lengthM * lengthM + widthM * widthM);
 

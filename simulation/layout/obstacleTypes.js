@@ -2,13 +2,14 @@
 // the direction that it faces; a column has no `name` or `normal`, and stands in for any feature.
 import { getCarBody } from "../body";
 import { getBodyHeightM } from "../body/proportions";
+import { createCache } from "../cache";
 
 /** A corner is a vertical edge, and its upper end is the last part that a window sill hides. */
 const CORNER_DEPTH_M = 0.04;
 const MAX_COLUMN_FEATURE_Z = 1.05;
 
 /** A turn uses only the ends, because the rest of a car is at a different distance on each one. */
-const getVehicleFeatures = (obstacle) => {
+const createVehicleFeatures = (obstacle) => {
 	const { features, frontX, rearX, noseZ, beltZ } = getCarBody(obstacle);
 	const centerX = (frontX + rearX) / 2;
 	const createPair = (name, { x, y, z }, normal) =>
@@ -30,6 +31,14 @@ const getVehicleFeatures = (obstacle) => {
 		...createPair("middle", { ...features.bPillarL, x: centerX }, { x: 0, y: 1 }),
 	];
 };
+
+/** Every typical site has the same few bodies. */
+const featureCache = createCache(16);
+
+const getVehicleFeatures = ({ bodyStyle, lengthM, widthM, wheelbaseM }) =>
+	featureCache.get(`${bodyStyle} ${lengthM} ${widthM} ${wheelbaseM}`, () =>
+		createVehicleFeatures({ bodyStyle, lengthM, widthM, wheelbaseM }),
+	);
 
 const VEHICLE_TYPE = {
 	shape: "vehicle",

@@ -87,20 +87,17 @@ const getLotAnchors = (site) => {
 
 const ANCHOR_GETTERS = { street: getStreetAnchors, lot: getLotAnchors };
 
-const findAnchorFeatures = ({ obstacles }, anchors) => {
-	const featureLists = new Map();
-	return anchors.flatMap(({ id, name, facingRad, spread, cost, ...position }) => {
+const findAnchorFeatures = ({ obstacles }, anchors) =>
+	anchors.flatMap((anchor) => {
+		const { id, name, facingRad, spread, cost } = anchor;
 		const obstacle = findMinimum(obstacles, (box) => {
-			const distanceM = getPointClearanceM(box, position);
+			const distanceM = getPointClearanceM(box, anchor);
 			return distanceM < MAX_ANCHOR_DISTANCE_M ? distanceM : Infinity;
 		});
 		if (!obstacle) return [];
-		if (!featureLists.has(obstacle)) {
-			featureLists.set(obstacle, OBSTACLE_TYPES[obstacle.obstacleType].getFeatures(obstacle));
-		}
 		const localRad = facingRad - obstacle.headingRad;
-		const namedFeatures = featureLists
-			.get(obstacle)
+		const namedFeatures = OBSTACLE_TYPES[obstacle.obstacleType]
+			.getFeatures(obstacle)
 			.filter((feature) => (feature.name ?? name) === name);
 		if (namedFeatures.length === 0) return [];
 		const { point, normal } = findMinimum(namedFeatures, (feature) =>
@@ -113,7 +110,6 @@ const findAnchorFeatures = ({ obstacles }, anchors) => {
 			{ id, obstacle, point: toWorldPoint(obstacle, point), normal: worldNormal, spread, cost },
 		];
 	});
-};
 
 /** It stands far from where a corner would be, so a cue that was learned on a corner cannot read it. */
 const createRoadsideFeatures = (obstacle) => {

@@ -1,7 +1,7 @@
 // A sight line runs from the eye, or its image in a mirror, through a part of the own car:
 // { partId, offsetM, gaze, point, origin, directionX, directionY, errorRad, groundPoint }, in the car
 // frame. `offsetM` is a distance along the glass from the part, as in "two fingers from the pillar".
-import { getParts, getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
+import { getParts, getSillRangeM, getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
 import {
 	addScaled,
 	createPoint,
@@ -35,8 +35,8 @@ const ONLY_CUE_TYPES = {
 	windshieldSide: "bearing",
 	aPillarRear: "bearing",
 };
-const GROUND_RANGE_M = { min: 1, max: 17 };
-const GROUND_BISECTION_COUNT = 9;
+const MAX_GROUND_RANGE_M = 17;
+const GROUND_TOLERANCE_M = 0.03;
 
 export const createSightLine = (view, part, offsetM = 0) => {
 	const origin = getViewpoint(view, part.gaze);
@@ -79,16 +79,18 @@ export const getSightLines = (view, gazes) => {
 const findMirrorGroundPoint = ({ origin, point, onlyCueType }) =>
 	onlyCueType === "edge" && point.z < origin.z ? getGroundCrossing(origin, point) : null;
 
-/** Bisects to where the road disappears behind the hood or the window sill. */
+/** Returns where the road disappears behind the window sill, or bisects to where the hood or a mirror hides it. */
 const findWindowGroundPoint = (view, { gaze, origin, directionX, directionY }) => {
 	const getPoint = (rangeM) =>
 		createPoint(origin.x + rangeM * directionX, origin.y + rangeM * directionY, 0);
-	let { min: hiddenM, max: visibleM } = GROUND_RANGE_M;
+	let visibleM = MAX_GROUND_RANGE_M;
 	if (!isPointVisible(view, gaze, getPoint(visibleM))) return null;
-	for (let count = 0; count < GROUND_BISECTION_COUNT; count++) {
-		const middleM = (hiddenM + visibleM) / 2;
-		if (isPointVisible(view, gaze, getPoint(middleM))) visibleM = middleM;
-		else hiddenM = middleM;
+	let hiddenM = getSillRangeM(view, gaze, { x: directionX, y: directionY });
+	let rangeM = hiddenM + GROUND_TOLERANCE_M / 2;
+	while (visibleM - hiddenM > GROUND_TOLERANCE_M) {
+		if (isPointVisible(view, gaze, getPoint(rangeM))) visibleM = rangeM;
+		else hiddenM = rangeM;
+		rangeM = (hiddenM + visibleM) / 2;
 	}
 	return getPoint(visibleM);
 };

@@ -1,15 +1,13 @@
 import { clamp } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
-import { MEASURES_M } from "../referencePoints/measures";
 import { applyFit, TRIMS_M } from "./applyFit";
 import { getCueDistanceM, getTaughtCue, isCueVisible } from "./cues";
 import { createTrialMeter, getMaxLegCount, getPassingCost } from "./cueTrials";
 import { fitStops } from "./fitCues";
-import { createTemplate } from "./templates";
+import { createTemplate, listParameters } from "./templates";
 
 /** Another spot keeps the cues, but may need the car closer to its neighbors or to the row. */
 const SIDE_GAP_CHANGES_M = [0, 0.1, -0.1, 0.2, -0.2];
-const GAPS_M = [MEASURES_M.handLength, MEASURES_M.handWidth, MEASURES_M.shoeLength];
 /** A route is abandoned unless it can cost this much less than the best one. */
 const MIN_GAIN = 0.01;
 
@@ -33,7 +31,8 @@ const isTurnReadable = (space, { rule, cue, startPose, segments: [segment] }) =>
 function* listAdaptations(fit, nominal) {
 	const isSameEntry = nominal.parameters.entryType === fit.parameters.entryType;
 	const mainParameters = isSameEntry ? [nominal.parameters, fit.parameters] : [fit.parameters];
-	const otherParameters = GAPS_M.map((gapM) => ({ ...fit.parameters, gapM }));
+	const stopGapsM = new Set(listParameters(nominal.space).map(({ gapM }) => gapM));
+	const otherParameters = [...stopGapsM].map((gapM) => ({ ...fit.parameters, gapM }));
 	const templates = new Map([[JSON.stringify(nominal.parameters), nominal.template]]);
 	const listedKeys = new Set();
 	for (const changeM of fit.sideGapM ? SIDE_GAP_CHANGES_M : [0]) {
@@ -68,7 +67,8 @@ export function* adaptFit(fit, nominal, costLimit) {
 		);
 		const trialCost = measureTrial(template, sideGapM, cues);
 		// Without a trim the route is that of the trial, and a trim may only polish cues that pass.
-		const trimsM = TRIMS_M.filter((trimM) =>
+		// Once there is a route, only the largest trim is likely to beat it.
+		const trimsM = (best.route ? [0, TRIMS_M.at(-1)] : TRIMS_M).filter((trimM) =>
 			trimM === 0 ? trialCost <= costLimit && trialCost < best.cost : trialCost <= passingCost,
 		);
 		const result = applyFit(space, { parameters, sideGapM, cues }, template, nominal.cost, {

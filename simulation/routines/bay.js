@@ -7,11 +7,12 @@ import { toRadians } from "../geometry/angles";
 import { toLocalPoint } from "../geometry/frames";
 import { createRange, roundToMultiple } from "../geometry/scalars";
 import { getTurnCenter } from "../kinematics";
+import { memoize } from "../memoize";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getEntryDirection } from "../rules/moves";
 import { getSweepRadiusM } from "../vehicle";
 import { createFurtherRule, createStarts } from "./approach";
-import { createBayRules } from "./bayRules";
+import { getBayRules } from "./bayRules";
 import { followRoutine } from "./followRoutine";
 import { createAngleCue, createRule, createStop, FULL_RIGHT, PARALLEL_CUE } from "./rules";
 
@@ -58,10 +59,10 @@ const getDistanceToArcM = ({ layout, vehicle }, pose) =>
 	getAxisOffsetM(layout, pose, vehicle.turningRadiusM) /
 	Math.sin(layout.targetPose.headingRad - pose.headingRad);
 
-const createRules = (space, { entryType, gapM, turnFraction }) => {
+const getRules = memoize((space, entryType, gapM, turnFraction) => {
 	const { maneuver, targetPose } = space.layout;
 	const direction = getEntryDirection(maneuver);
-	const bayRules = createBayRules(space, direction, gapM);
+	const bayRules = getBayRules(space, direction, gapM);
 	const entry = { signal: "right", isTurn: true };
 	const turnEnds = {
 		line: { next: "approachLine" },
@@ -98,7 +99,7 @@ const createRules = (space, { entryType, gapM, turnFraction }) => {
 		}),
 		...bayRules,
 	};
-};
+});
 
 /** Returns how much later than a single arc the shuffle has to turn to end on the bay's axis. */
 const findShuffleDelayM = (space, rules, startPose) => {
@@ -152,11 +153,10 @@ const createLineStages = (space) => {
 	];
 };
 
-const createTemplate = (space, parameters) => {
+const createTemplate = (space, { entryType, aisleMarginM, gapM, turnFraction }) => {
 	const { layout, vehicle } = space;
-	const { entryType, aisleMarginM } = parameters;
 	const direction = getEntryDirection(layout.maneuver);
-	const rules = createRules(space, parameters);
+	const rules = getRules(space, entryType, gapM, turnFraction);
 	const maxGapM = Math.min(
 		getMaxSideGapM(space, aisleMarginM),
 		(direction < 0 ? 0.65 : 1.35) * vehicle.turningRadiusM,
@@ -171,7 +171,7 @@ const createTemplate = (space, parameters) => {
 				Math.max(SIDE_GAP_INCREMENT_M, nominalGapM - gapRangeM),
 				nominalGapM,
 				SIDE_GAP_INCREMENT_M,
-			),
+			).filter((_, index, { length }) => entryType !== "line" || (length - index) % 2 === 1),
 			nominalGapM,
 			0.5,
 		);

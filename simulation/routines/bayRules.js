@@ -1,4 +1,5 @@
 import { toRadians } from "../geometry/angles";
+import { memoize } from "../memoize";
 import { MEASURES_M } from "../referencePoints/measures";
 import { measurePose } from "../rules/passLimits";
 import { createMirrorCue } from "./cueOptions";
@@ -89,7 +90,7 @@ const createEndWallCue = ({ layout: { ceilingHeightM, spot }, vehicle }) => {
 };
 
 /** Returns the rules from the first turn on. The entry rule's own `next` leads into them. */
-export const createBayRules = (space, direction, gapM) => {
+export const getBayRules = memoize((space, direction, gapM) => {
 	const [innerId, outerId] = direction < 0 ? ["front", "rear"] : ["rear", "front"];
 	const wallCue = createEndWallCue(space);
 	const turnStops = [
@@ -146,4 +147,4 @@ export const createBayRules = (space, direction, gapM) => {
 		checkNeighbors: { getNext: (...parameters) => estimateLineGaps(...parameters).fixRuleId },
 		...Object.assign({}, ...SIDES.map((side) => createSidestepRules(space, direction, gapM, side))),
 	};
-};
+});

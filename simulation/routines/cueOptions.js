@@ -49,25 +49,31 @@ const getCueType = ({ point, line }) => (point && "landmark") ?? (line ? "edge" 
 const getErrorCost = ({ partErrorRad, offsetErrorRad }) =>
 	ERROR_COST_PER_RAD * (partErrorRad + offsetErrorRad);
 
-/** Returns the `{ cue, cost, errorCost }` on `featureId` in each of `gazes`, visible or not, cheapest first. */
-const getOptions = memoize(({ view, getSightLines }, gazes, featureId, cueType) =>
+/** Returns the `{ sightLine, cost, errorCost, coordinates }` in `gazes` that suit `cueType`, cheapest first. */
+const getRankedLines = memoize(({ view, getSightLines }, gazes, cueType) =>
 	getSightLines(gazes)
 		.filter(
 			(sightLine) =>
 				(sightLine.onlyCueType ?? cueType) === cueType &&
 				(cueType !== "edge" || getGroundPoint(view, sightLine)),
 		)
-		.map((sightLine) => {
-			const cue = { cueType, sightLine, featureId };
-			const cost = sightLine.offsetM ? OFFSET_COST : 0;
-			return {
-				cue,
-				cost,
-				errorCost: getErrorCost(sightLine),
-				coordinates: getSightCoordinates(cue),
-			};
-		})
+		.map((sightLine) => ({
+			sightLine,
+			cost: sightLine.offsetM ? OFFSET_COST : 0,
+			errorCost: getErrorCost(sightLine),
+			coordinates: getSightCoordinates({ cueType, sightLine }),
+		}))
 		.sort((first, second) => first.cost + first.errorCost - second.cost - second.errorCost),
+);
+
+/** Returns the `{ cue, cost, errorCost }` on `featureId` in each of `gazes`, visible or not, cheapest first. */
+const getOptions = memoize((sight, gazes, featureId, cueType) =>
+	getRankedLines(sight, gazes, cueType).map(({ sightLine, cost, errorCost, coordinates }) => ({
+		cue: { cueType, sightLine, featureId },
+		cost,
+		errorCost,
+		coordinates,
+	})),
 );
 
 /**
@@ -127,7 +133,7 @@ export const takeNearOption = (space, cursor) => {
 export const createOptionCursors = (space, groups, stage, { direction, steerRad }, pose) => {
 	const { toleranceM, minLengthM = -Infinity } = stage;
 	const { wheelbaseM } = space.vehicle;
-	const targetM = stage.getDistanceM(pose);
+	const targetM = toleranceM === Infinity ? 0 : stage.getDistanceM(pose);
 	const segment = { steerRad, distanceM: direction };
 	const leg = { pose, segment, targetM, toleranceM, minLengthM };
 	const hasFeature = groups[0]?.feature;

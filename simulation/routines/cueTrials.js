@@ -1,4 +1,5 @@
 // A trial drives one set of cues from one start, to the end of the maneuver.
+import { EPSILON_M } from "../geometry/scalars";
 import { getHorizontalDistanceM } from "../geometry/vectors";
 import { advancePose, getTurnCenter } from "../kinematics";
 import { getCueDistanceM } from "./cues";
@@ -49,27 +50,27 @@ export const getPassingCost = (nominal) => nominal.cost + PASSING_EXTRA_COST;
 
 /**
  * Returns a function that gives the cost of turning exactly on `cues`, or Infinity above `costLimit`. It
- * does not repeat a trial that has failed.
+ * does not repeat a trial.
  */
 export const createTrialMeter = (nominal, costLimit) => {
 	const { space } = nominal;
-	const failures = [];
+	const trials = [];
 	const limits = { costLimit, maxLegCount: getMaxLegCount(nominal) };
 	return (template, sideGapM, cues) => {
 		const routine = createRoutine(template, sideGapM, cues);
 		const center = getLastTurnCenter(space, template, routine);
-		const isSameTrial = (failure) =>
-			failure.rules === template.rules &&
-			getHorizontalDistanceM(failure.center, center) < SAME_CIRCLE_M;
-		if (failures.some(isSameTrial)) return Infinity;
-		const { cost, route } = tryRoutine(
-			space,
-			{ ...routine, clearances: NEAR_MISS_CLEARANCES },
-			limits,
+		const sameTrial = trials.find(
+			(trial) =>
+				trial.rules === template.rules &&
+				getHorizontalDistanceM(trial.center, center) <
+					(trial.cost < Infinity ? EPSILON_M : SAME_CIRCLE_M),
 		);
-		if (cost <= costLimit) return cost;
-		const endsBeforeTurn = route?.legs.every(({ ruleId }) => ruleId !== getLastTurnId(template));
-		if (!endsBeforeTurn) failures.push({ rules: template.rules, center });
-		return Infinity;
+		if (sameTrial) return sameTrial.cost;
+		const result = tryRoutine(space, { ...routine, clearances: NEAR_MISS_CLEARANCES }, limits);
+		const cost = result.cost <= costLimit ? result.cost : Infinity;
+		const lastTurnId = getLastTurnId(template);
+		const endsBeforeTurn = result.route?.legs.every(({ ruleId }) => ruleId !== lastTurnId);
+		if (!endsBeforeTurn) trials.push({ rules: template.rules, center, cost });
+		return cost;
 	};
 };

@@ -125,17 +125,10 @@ function* findPassing(nominal, chains, starts) {
 const chooseCues = memoizeTask(function* (nominal) {
 	const { space, template } = nominal;
 	const starts = listStarts(nominal);
-	const chains = yield* findCueChains(space, template, starts);
-	const passing = yield* findPassing(nominal, chains, starts);
-	if (passing) return passing;
-	const wideChains = yield* findCueChains(space, widenStages(template), starts);
-	const otherChains = chains.length > 0 ? wideChains.filter(hasOnlyVisibleCues) : wideChains;
+	const chains = yield* findChainsWidening(space, template, starts);
 	return (
-		(yield* findPassing(nominal, otherChains, starts)) ??
-		rankCues(space, chains.length > 0 ? chains : wideChains).next().value ?? {
-			start: starts[0],
-			cues: {},
-		}
+		(yield* findPassing(nominal, chains, starts)) ??
+		rankCues(space, chains).next().value ?? { start: starts[0], cues: {} }
 	);
 });
 

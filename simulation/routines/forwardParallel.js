@@ -3,6 +3,7 @@
 import { toRadians } from "../geometry/angles";
 import { clamp, createRange, interpolate } from "../geometry/scalars";
 import { getEndPose } from "../kinematics";
+import { memoize } from "../memoize";
 import { MEASURES_M } from "../referencePoints/measures";
 import { getNoseLeadM } from "../vehicle";
 import { createStarts, getPassedCorner } from "./approach";
@@ -29,7 +30,8 @@ const CORNER_CLEARANCES_M = [0.7, 0.4, 0.15];
 const ENTRY_CURB_DISTANCE_M = 0.58;
 /** A larger drift ends the unwind sooner, but has to take the front tire closer to the curb first. */
 const DRIFTS_M = [0.08, 0.17];
-const UNWIND_SEGMENT_M = 0.4;
+/** Of the lead. The curvature falls by the same fraction from one segment to the next. */
+const UNWIND_SEGMENT_FRACTION = 0.14;
 const MAX_UNWIND_SEGMENT_COUNT = 60;
 /** Hundreds of candidate headings need the unwind's sideways travel. Between samples it is within 0.2 mm. */
 const SHIFT_SAMPLE_RAD = toRadians(1);
@@ -60,14 +62,41 @@ const createUnwindSegments = (
 		);
 		const remainingM = (angleRad - endRad) / curvature;
 		const distanceM =
-			curvature > minCurvature ? Math.min(UNWIND_SEGMENT_M, remainingM) : remainingM;
+			curvature > minCurvature ? Math.min(UNWIND_SEGMENT_FRACTION * leadM, remainingM) : remainingM;
 		segments.push({ distanceM, steerRad: Math.atan(curvature * wheelbaseM) });
 		angleRad -= curvature * distanceM;
 	}
 	return segments;
 };
 
-const createRules = (space, gapM, getSegments) => {
+/** Returns the `getSegments` of the unwind's rule, and `getShiftM(headingRad)`, its sideways travel. */
+const getUnwind = memoize((vehicle, leadM, driftM) => {
+	const getSegments = ({ headingRad }, driver) =>
+		createUnwindSegments(vehicle, { leadM, driftM }, headingRad, driver);
+	const sampledShiftsM = [];
+	const getSampledShiftM = (index) => {
+		const pose = { x: 0, y: 0, headingRad: -index * SHIFT_SAMPLE_RAD };
+		sampledShiftsM[index] = getEndPose(pose, getSegments(pose, EXACT_DRIVER), vehicle.wheelbaseM).y;
+		return sampledShiftsM[index];
+	};
+	const getShiftM = (headingRad) => {
+		const position = -headingRad / SHIFT_SAMPLE_RAD;
+		const index = Math.floor(position);
+		return interpolate(
+			sampledShiftsM[index] ?? getSampledShiftM(index),
+			sampledShiftsM[index + 1] ?? getSampledShiftM(index + 1),
+			position - index,
+		);
+	};
+	return { getSegments, getShiftM };
+});
+
+/** Past a high curb or a post the nose leads, because it may not overhang. */
+const getLeadM = ({ layout, vehicle }) =>
+	layout.blocksOverhang ? getNoseLeadM(vehicle) : vehicle.wheelbaseM;
+
+const getRules = memoize((space, gapM, driftM) => {
+	const { getSegments } = getUnwind(space.vehicle, getLeadM(space), driftM);
 	const entry = { signal: "right", isTurn: true };
 	const curbRules = getCurbRules(space, gapM);
 	const stops = [createStop("neighbors", MEASURES_M.handWidth, RESTART)];
@@ -105,32 +134,15 @@ const createRules = (space, gapM, getSegments) => {
 		// Here the reverse is part of the routine.
 		reverseToCurb: { ...curbRules.reverseToCurb, fixId: undefined },
 	};
-};
+});
 
 const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
-	const { vehicle, layout } = space;
+	const { vehicle } = space;
 	const radiusM = vehicle.turningRadiusM;
 	const corner = getPassedCorner(space);
-	// Past a high curb or a post the nose leads, because it may not overhang.
-	const leadM = layout.blocksOverhang ? getNoseLeadM(vehicle) : vehicle.wheelbaseM;
-	const getSegments = ({ headingRad }, driver) =>
-		createUnwindSegments(vehicle, { leadM, driftM }, headingRad, driver);
-	const sampledShiftsM = {};
-	const getSampledShiftM = (index) => {
-		const pose = { x: 0, y: 0, headingRad: index * SHIFT_SAMPLE_RAD };
-		return (sampledShiftsM[index] ??= getEndPose(
-			pose,
-			getSegments(pose, EXACT_DRIVER),
-			vehicle.wheelbaseM,
-		).y);
-	};
-	const getUnwindShiftM = (headingRad) => {
-		const position = headingRad / SHIFT_SAMPLE_RAD;
-		const index = Math.floor(position);
-		return interpolate(getSampledShiftM(index), getSampledShiftM(index + 1), position - index);
-	};
+	const { getShiftM } = getUnwind(vehicle, getLeadM(space), driftM);
 	const getCurbErrorM = ({ y, headingRad }) =>
-		y + getUnwindShiftM(headingRad) - vehicle.widthM / 2 - ENTRY_CURB_DISTANCE_M;
+		y + getShiftM(headingRad) - vehicle.widthM / 2 - ENTRY_CURB_DISTANCE_M;
 	/** The diagonal passes the corner at `clearanceM`. */
 	const getTurnDistanceM = ({ x, y }) => {
 		const diagonalY = y - radiusM * (1 - Math.cos(entryRad));
@@ -151,7 +163,7 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 			MEASURES_M.doorWidth,
 		),
 		firstRuleId: "approachGap",
-		rules: createRules(space, gapM, getSegments),
+		rules: getRules(space, gapM, driftM),
 		stages: [
 			{
 				ruleId: "approachGap",
@@ -169,6 +181,7 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 				gazes: ["windshield", "sideWindowL"],
 				fixedOptions: [{ cue: createAngleCue(-entryRad), cost: 3 }],
 				toleranceM: radiusM * toRadians(9),
+				maxChainCount: 150,
 				getDistanceM: ({ headingRad }) => radiusM * (entryRad + headingRad),
 			},
 			{

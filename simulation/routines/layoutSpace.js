@@ -1,6 +1,6 @@
+import { createCache } from "../cache";
 import { mirrorLayout } from "../layout/mirrorLayout";
 import { mirrorName } from "../maneuvers";
-import { createCache } from "./cache";
 import { createSights, createSpace } from "./space";
 
 const cache = createCache(48);

@@ -37,7 +37,8 @@ const MARGINS_M = [
 const ARC_CURB_DISTANCES_M = [0.05, 0, -0.03, -0.06, -0.1, -0.14, 0.1, -0.2].map(
 	(offsetM) => ARC_CURB_DISTANCE_M + offsetM,
 );
-const SIDE_GAPS_M = { two: createRange(0.55, 0.95, 0.05), three: createRange(0.75, 1.25, 0.05) };
+/** In two moves the side gap sets the angle of the entry. In three, a cue does, so fewer gaps will do. */
+const SIDE_GAPS_M = { two: createRange(0.55, 0.95, 0.05), three: [0.75, 0.9, 1, 1.1, 1.25] };
 const MIN_STRAIGHT_M = 0.3;
 /** How far the stop alongside is past the first turn, and the start before that stop. */
 const STOP_OFFSET_M = 1.5;

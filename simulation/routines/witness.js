@@ -1,12 +1,12 @@
 // A witness is a spot that the car is known to get into. A measured spot fits exactly when it is at
 // least as large as a witness in every dimension. No witness depends on the measurements, so a larger
 // spot cannot fit less, and a witness's path is clear in every spot that contains it.
+import { createCache } from "../cache";
 import { createRange } from "../geometry/scalars";
 import { advancePose } from "../kinematics";
 import { buildVehicleLayout } from "../layout";
 import { getCenteredPose } from "../layout/elements";
 import { sweepSegment } from "../physics/sweep";
-import { createCache } from "./cache";
 import { PLAN_CLEARANCES } from "./followRoutine";
 import { createLayoutSpace } from "./layoutSpace";
 import { listParameters, measureTrialCost } from "./templates";

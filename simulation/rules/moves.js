@@ -52,7 +52,7 @@ const listRunKeys = (segments, getKey) => {
 		const key = getKey(segment);
 		runLengthM = (key === runKey ? runLengthM : 0) + Math.abs(segment.distanceM);
 		runKey = key;
-		if (runLengthM >= MIN_ENGAGEMENT_M && key !== keys.at(-1)) keys.push(key);
+		if (runLengthM >= MIN_ENGAGEMENT_M && key !== keys[keys.length - 1]) keys.push(key);
 	}
 	return keys;
 };

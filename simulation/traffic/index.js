@@ -1,7 +1,7 @@
+import { createCache } from "../cache";
 import { createRange } from "../geometry/scalars";
 import { TIME_STEP_S } from "../physics/timeStep";
 import { planManeuver } from "../planner";
-import { createCache } from "../routines/cache";
 import { runTask } from "../search";
 import { getSituation } from "../situations";
 import { createAisleWalker } from "./aisleWalker";
