@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { describeAssessment } from "../../captions/spotFitText";
 import { useUnitFormat } from "../../hooks/useUnitFormat";
@@ -5,7 +6,7 @@ import { DIFFICULTY_STYLES } from "../../theme/spotFit";
 import { Notice } from "../Notice";
 
 /** Says how well the car fits a measured spot, or the smallest size that works. */
-export const SpotFitNotice = ({ assessment, ...textProps }) => {
+export const SpotFitNotice = memo(function SpotFitNotice({ assessment, ...textProps }) {
 	const { t } = useTranslation();
 	const unitFormat = useUnitFormat();
 	if (!assessment) return null;
@@ -17,4 +18,4 @@ export const SpotFitNotice = ({ assessment, ...textProps }) => {
 			{...textProps}
 		/>
 	);
-};
+});

@@ -33,17 +33,22 @@ const SpotChoice = memo(function SpotChoice({ field, values, value, onChange }) 
 	);
 });
 
-/** The inputs of a gap or a bay. `spotFields` is the result of useSpotFields. */
-export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }) => {
+/** `field` is a result of useLengthField, which changes only with its own text. */
+const SpotLength = memo(function SpotLength({ fieldKey, field }) {
 	const { t } = useTranslation();
 
-	const renderLength = (key) => (
+	return (
 		<TextField
-			{...fields[key].inputProps}
-			label={t(`mySpot.field.${key}`)}
-			onBlur={fields[key].isEmpty ? undefined : fields[key].validate}
+			{...field.inputProps}
+			label={t(`mySpot.field.${fieldKey}`)}
+			onBlur={field.isEmpty ? undefined : field.validate}
 		/>
 	);
+});
+
+/** The inputs of a gap or a bay. `spotFields` is the result of useSpotFields. */
+export const SpotInputs = ({ isBay, spotFields: { fields, choices, setChoice } }) => {
+	const renderLength = (key) => <SpotLength fieldKey={key} field={fields[key]} />;
 	const renderChoice = (key, values) => (
 		<SpotChoice field={key} values={values} value={choices[key]} onChange={setChoice} />
 	);

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { use, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useWindowClass } from "../../../hooks/useWindowClass";
@@ -6,6 +6,7 @@ import { DIFFICULTY_STYLES } from "../../../theme/spotFit";
 import { AppText } from "../../AppText";
 import { StatusBadge } from "../../StatusBadge";
 import { SpotDrawing } from "./SpotDrawing";
+import { SpotFormContext } from "./SpotFormContext";
 
 const FitBadges = ({ fit }) => {
 	const { t } = useTranslation();
@@ -23,12 +24,9 @@ const FitBadges = ({ fit }) => {
 };
 
 /** The live drawing of the form, and the short answer below it. */
-export const SpotPreview = ({
-	scenario,
-	spotFields: { draftSpot, fields },
-	assessment,
-	isPending,
-}) => {
+export const SpotPreview = ({ scenario }) => {
+	const { spotFields, assessment, isPending } = use(SpotFormContext);
+	const { draftSpot, fields } = spotFields;
 	const { t } = useTranslation();
 	const { isLandscapePhone } = useWindowClass();
 	// A keystroke shows in its field first, and the drawing follows in an interruptible render.
@@ -39,16 +37,14 @@ export const SpotPreview = ({
 		depthMm: useDeferredValue(fields.depthMm.lengthMm),
 		aisleMm: useDeferredValue(fields.aisleMm.lengthMm),
 	};
+	const portraitStyle = draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing;
 
 	return (
 		<View style={styles.preview}>
 			<SpotDrawing
 				scenario={scenario}
 				{...drawingProps}
-				style={[
-					draftSpot.aisleMm ? styles.bayDrawing : styles.gapDrawing,
-					isLandscapePhone && styles.sideDrawing,
-				]}
+				style={isLandscapePhone ? styles.sideDrawing : portraitStyle}
 			/>
 			<View style={styles.answer}>
 				{assessment && !isPending ? (

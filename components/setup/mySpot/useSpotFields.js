@@ -28,6 +28,16 @@ const getInitialChoices = (spot, isBay) => {
 	return isBay ? { leftSide, rightSide, isGarage } : { frontEnd, rearEnd };
 };
 
+const describeHints = (t, formatLength) =>
+	Object.fromEntries(
+		Object.entries(EXAMPLE_LENGTHS_MM).map(([key, lengthMm]) => [
+			key,
+			t(`mySpot.hint.${key.endsWith("PillarMm") ? "pillarMm" : key}`, {
+				example: formatLength(lengthMm / 1000),
+			}),
+		]),
+	);
+
 /** Returns a copy of the JSON `value` whose identity changes only with its content. */
 const useStableValue = (value) => {
 	const json = JSON.stringify(value);
@@ -47,18 +57,19 @@ export const useSpotFields = (spot, isBay) => {
 		(key, value) => setChoices((previous) => ({ ...previous, [key]: value })),
 		[],
 	);
-	const getOptions = (key, hintKey = key) => ({
+	const hints = useMemo(() => describeHints(t, formatLength), [t, formatLength]);
+	const getOptions = (key) => ({
 		limits: CUSTOM_SPOT_LIMITS[key],
 		initialMm: spot[key],
 		isMeasured: true,
-		hint: t(`mySpot.hint.${hintKey}`, { example: formatLength(EXAMPLE_LENGTHS_MM[key] / 1000) }),
+		hint: hints[key],
 	});
 	const depthField = useLengthField(getOptions("depthMm"));
 	const getPillarOptions = (key) => {
 		const { min, max } = CUSTOM_SPOT_LIMITS[key];
 		const bayEndMm =
 			(depthField.lengthMm ?? EXAMPLE_LENGTHS_MM.depthMm) - 1000 * FIXTURE_WIDTHS_M.pillar;
-		return { ...getOptions(key, "pillarMm"), limits: { min, max: Math.min(max, bayEndMm) } };
+		return { ...getOptions(key), limits: { min, max: Math.min(max, bayEndMm) } };
 	};
 	const fields = {
 		lengthMm: useLengthField(getOptions("lengthMm")),
