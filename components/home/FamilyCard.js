@@ -14,7 +14,8 @@ import { SegmentBar } from "../progress/SegmentBar";
 
 /**
  * The bar and its label show the highest passed level among the family's variants. Every card gets
- * them with the first pass in any family, so that the cards of a row match.
+ * them with the first pass in any family, so that the cards of a row match. The bar comes last,
+ * where a label that wraps cannot move it.
  */
 export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 	const { t } = useTranslation();
@@ -43,8 +44,8 @@ export const FamilyCard = ({ family, isHorizontal, onPress }) => {
 				<AppText variant="bodyStrong">{familyName}</AppText>
 				{hasAnyPass && (
 					<View style={styles.progress}>
-						<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
 						<AppText variant="secondary">{status}</AppText>
+						<SegmentBar filledCount={passedLevels.length} segmentCount={LEVELS.length} />
 					</View>
 				)}
 			</View>
