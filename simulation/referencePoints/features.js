@@ -22,6 +22,8 @@ const FIXTURE_COST = -1;
 /** The next bay can be empty, so a turn prefers a line to the car in it. */
 const BAY_NEIGHBOR_COST = 1.5;
 const CURB_LENGTH_M = 400;
+/** The lines that a cue can name. A long car drives as far as the fourth before it backs in. */
+const LINE_NUMBERS = { min: -3, max: 4 };
 
 /** An anchor is where the obstacle is expected, and the name and direction of the feature to take. */
 const createAnchor = (id, name, { x, y }, facingDeg, spread = NO_SPREAD) => ({
@@ -175,7 +177,7 @@ export const collectFeatures = (layout) => {
 		...findAnchorFeatures(layout, ANCHOR_GETTERS[layout.siteType](layout)),
 		...layout.obstacles.flatMap(createRoadsideFeatures),
 		...layout.markings
-			.filter(({ lineNumber }) => Math.abs(lineNumber) <= 3)
+			.filter(({ lineNumber }) => lineNumber >= LINE_NUMBERS.min && lineNumber <= LINE_NUMBERS.max)
 			.flatMap(createBayLineFeatures),
 	];
 	return new Map(features.map((feature) => [feature.id, feature]));

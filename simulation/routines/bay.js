@@ -153,6 +153,15 @@ const createLineStages = (space) => {
 	];
 };
 
+/** The "line" entry takes out the error of its first turn, so every second gap will do for it. */
+const listSideGapsM = (entryType, maxGapM) => {
+	const minGapM = Math.max(SIDE_GAP_INCREMENT_M, maxGapM - (entryType === "shuffle" ? 0.2 : 0.8));
+	const gapsM = createRange(minGapM, maxGapM, SIDE_GAP_INCREMENT_M);
+	return entryType === "line"
+		? gapsM.filter((_, index) => (gapsM.length - index) % 2 === 1)
+		: gapsM;
+};
+
 const createTemplate = (space, { entryType, aisleMarginM, gapM, turnFraction }) => {
 	const { layout, vehicle } = space;
 	const direction = getEntryDirection(layout.maneuver);
@@ -162,19 +171,8 @@ const createTemplate = (space, { entryType, aisleMarginM, gapM, turnFraction }) 
 		(direction < 0 ? 0.65 : 1.35) * vehicle.turningRadiusM,
 	);
 	const nominalGapM = roundToMultiple(maxGapM, SIDE_GAP_INCREMENT_M);
-	const gapRangeM = entryType === "shuffle" ? 0.2 : 0.8;
-	const getAtGap = (x) =>
-		createStarts(
-			space,
-			{ x, edgeY: 0 },
-			createRange(
-				Math.max(SIDE_GAP_INCREMENT_M, nominalGapM - gapRangeM),
-				nominalGapM,
-				SIDE_GAP_INCREMENT_M,
-			).filter((_, index, { length }) => entryType !== "line" || (length - index) % 2 === 1),
-			nominalGapM,
-			0.5,
-		);
+	const sideGapsM = listSideGapsM(entryType, nominalGapM);
+	const getAtGap = (x) => createStarts(space, { x, edgeY: 0 }, sideGapsM, nominalGapM, 0.5);
 	const linePose = getAtGap(0).getStartPose(nominalGapM);
 	const arcDelayM = layout.maneuver.aisleType === "forward" ? NOSE_FIRST_DELAY_M : 0;
 	let delayM = { line: -LINE_SLACK_M, arc: arcDelayM }[entryType];
@@ -211,7 +209,7 @@ const createTemplate = (space, { entryType, aisleMarginM, gapM, turnFraction }) 
 			{
 				ruleId: "passBay",
 				isApproach: true,
-				featureIds: ["line3", "line3.aisleEnd", "line2"],
+				featureIds: ["line3", "line3.aisleEnd", "line2", "line4", "line4.aisleEnd"],
 				gazes: ["sideWindowR", "windshield"],
 				toleranceM: 1,
 				errorScaleM: 1,

@@ -133,6 +133,7 @@ export const takeNearOption = (space, cursor) => {
 export const createOptionCursors = (space, groups, stage, { direction, steerRad }, pose) => {
 	const { toleranceM, minLengthM = -Infinity } = stage;
 	const { wheelbaseM } = space.vehicle;
+	// Any distance is near enough for a cue that is given, so its exact point is not solved.
 	const targetM = toleranceM === Infinity ? 0 : stage.getDistanceM(pose);
 	const segment = { steerRad, distanceM: direction };
 	const leg = { pose, segment, targetM, toleranceM, minLengthM };

@@ -21,6 +21,7 @@ import { getCenterOffsetM, getGear } from "../vehicle";
  *   "centered": the car is in the middle of the spot's length.
  *   "spacing": the nose is `gapM` behind the front end of the spot.
  *   "pastSpot": the tail is `gapM` beyond the front end of the spot.
+ *   "gapStart": the driver is level with the rear end of the spot.
  *   "midLane": the middle of the car, going straight, reaches the middle of the lane.
  *   "roll": the car has moved `distanceM`. Nothing that follows depends on that distance.
  *   "geometric": `getDistanceM(pose)`, the exact point that a visible cue is then fitted to.
@@ -95,6 +96,11 @@ const CUE_SOLVERS = {
 	pastSpot: ({ layout, vehicle }, { gapM }, pose, _, error) =>
 		// The driver judges the whole distance from the seat, which is about the middle of the car.
 		getFrontGapM(layout, pose) + vehicle.lengthM / 2 + (vehicle.lengthM / 2 + gapM) * (1 + error),
+	gapStart: ({ layout: { spot }, sights }, _, pose, __, error) => {
+		const eye = toWorldPoint(pose, sights.drive.view.eye);
+		// The further the row is from the driver, the harder it is to tell what is level.
+		return spot.x - spot.lengthM / 2 - eye.x + error * (eye.y - spot.widthM);
+	},
 	midLane: ({ layout, vehicle }, _, pose, __, error) =>
 		(layout.targetPose.y - pose.y) / Math.sin(pose.headingRad) -
 		getCenterOffsetM(vehicle) * (1 - error),

@@ -33,6 +33,7 @@ const widenStages = (template) => ({
 		toleranceM: WIDE_TOLERANCE_FACTOR * stage.toleranceM,
 		fixedOptions: [
 			...(stage.fixedOptions ?? []),
+			...(stage.fallbackOptions ?? []),
 			{
 				cue: { cueType: "geometric", ruleId: stage.ruleId, getDistanceM: stage.getDistanceM },
 				cost: NO_CUE_COST,

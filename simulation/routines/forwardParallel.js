@@ -16,6 +16,7 @@ import {
 	createStop,
 	FULL_LEFT,
 	FULL_RIGHT,
+	JUDGED_CUE_COST,
 	PARALLEL_CUE,
 	RESTART,
 } from "./rules";
@@ -169,6 +170,8 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 				ruleId: "approachGap",
 				featureIds: ["rearNeighbor.frontCorner", "roadsideMarker"],
 				gazes: ["sideWindowR", "windshield"],
+				// In a tall car, the sill can hide the nose of the car behind the gap.
+				fallbackOptions: [{ cue: { cueType: "gapStart" }, cost: JUDGED_CUE_COST }],
 				toleranceM: 0.5,
 				getDistanceM: getTurnDistanceM,
 				measureErrors: (pose) => [getTurnDistanceM(pose)],

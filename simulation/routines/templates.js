@@ -33,6 +33,7 @@ import { PULL_OUT_TEMPLATE } from "./pullOut";
  * @property {number} [featureRankCost] The cost of each position down `featureIds`.
  * @property {string[]} [gazes]
  * @property {{ cue: object, cost: number }[]} [fixedOptions] Further cues to consider.
+ * @property {{ cue: object, cost: number }[]} [fallbackOptions] The same, where no chain is within the tolerances.
  * @property {number} [maxChainCount] Only this many of the best chains up to it are continued.
  * @property {number} [minLengthM] The shortest leg.
  * @property {boolean} [isApproach] A stop before the first turn, which has no effect on the path.
