@@ -1,14 +1,23 @@
+import { DEFAULT_CAR } from "../../../catalog/cars";
+import { createLesson, DEFAULT_SCENARIO, DEFAULT_SEAT } from "../../../simulation";
 import { createAttemptSimulation } from "../../../simulation/attempt";
 import { getRoadTest, listRoadTestManeuvers } from "../../../simulation/roadTests";
-import { createSampleLesson } from "./cases";
 import { driveWithChecks } from "./safetyChecks";
+
+// The dev seeds import this file, so ./cases would add fast-check to the web bundle.
 
 /** Returns the lesson of a road test, by default of its first maneuver, from the local driver's seat. */
 export const createRoadTestLesson = (roadTestId, scenario) => {
 	const roadTest = getRoadTest(roadTestId);
-	return createSampleLesson(
-		{ maneuverId: listRoadTestManeuvers(roadTest)[0].id, roadTestId, ...scenario },
-		{ wheelSide: roadTest.trafficSide === "left" ? "right" : "left" },
+	return createLesson(
+		{
+			...DEFAULT_SCENARIO,
+			maneuverId: listRoadTestManeuvers(roadTest)[0].id,
+			roadTestId,
+			...scenario,
+		},
+		DEFAULT_CAR,
+		{ ...DEFAULT_SEAT, wheelSide: roadTest.trafficSide === "left" ? "right" : "left" },
 	);
 };
 
