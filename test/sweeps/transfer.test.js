@@ -3,6 +3,13 @@ import { createScenario } from "../unit/support/cases";
 
 const SAMPLE = { seed: 11, carCount: 30, streetCount: 10 };
 
+test("an imprecise learner passes the first lesson on at least 90% of 200 streets", () => {
+	const rates = measureRates(createScenario(), { seed: 2027, carCount: 20, streetCount: 10 });
+
+	expect(rates.passed).toBeGreaterThanOrEqual(0.9);
+	expect(rates.collided).toBeLessThanOrEqual(0.01);
+});
+
 describe.each(["parallel-right-three", "parallel-right-two", "pullOut-right"])(
 	"%s",
 	(maneuverId) => {

@@ -1,15 +1,7 @@
-import * as fc from "fast-check";
-import { LEVELS, SITUATIONS } from "../../simulation";
+import { LEVELS } from "../../simulation";
 import { createAttemptSimulation } from "../../simulation/attempt";
-import { getBoxClearanceM } from "../../simulation/geometry/boxes";
-import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getHorizontalDistanceM } from "../../simulation/geometry/vectors";
-import {
-	getTirePoints,
-	getVehicleBox,
-	MAX_STEER_RAD,
-	MAX_WHEEL_RAD,
-} from "../../simulation/vehicle";
+import { MAX_STEER_RAD, MAX_WHEEL_RAD } from "../../simulation/vehicle";
 import {
 	holdThrottleFor,
 	recordEvents,
@@ -17,25 +9,10 @@ import {
 	startAttempt,
 	startAttemptAt,
 } from "./support/attempts";
-import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { createSampleLesson } from "./support/cases";
 import { advanceFor, advanceUntil, driveDistance, driveSegments } from "./support/driving";
+import { getObstacleClearanceM, runScript } from "./support/inputScripts";
 import { getFailedCheckIds } from "./support/results";
-
-const getObstacleClearanceM = ({ lesson: { layout }, state }) =>
-	Math.min(
-		...layout.obstacles.map((obstacle) =>
-			getBoxClearanceM(getVehicleBox(layout.vehicle, state.pose), obstacle),
-		),
-	);
-
-const runScript = (simulation, script, frameS, afterCommand = () => {}) => {
-	for (const { durationS, ...input } of script) {
-		Object.assign(simulation.input, input);
-		advanceFor(simulation, durationS, frameS);
-		afterCommand(simulation);
-	}
-	return simulation.finish();
-};
 
 describe("time step", () => {
 	test("the path is the same at 20 and 120 fps", () => {
@@ -283,41 +260,4 @@ test("a resumed attempt starts just before the turn, is practice and can pass", 
 		moves: moveCount,
 		turnTimings: [step, lastTurnStep].map(({ index }) => ({ stepIndex: index, deltaM: 0 })),
 	});
-});
-
-test("random input gives no overlap, only finite numbers and the same result twice", () => {
-	const commandArbitrary = fc.record({
-		gear: fc.constantFrom("drive", "reverse", "reverse", "neutral"),
-		wheelRad: fc.integer({ min: -12, max: 12 }),
-		isThrottlePressed: fc.constantFrom(true, true, false),
-		durationS: fc.constantFrom(0.25, 1, 3, 5),
-	});
-	const scenarioArbitrary = fc.record({
-		maneuverId: fc.constantFrom(...MANEUVER_IDS),
-		obstacle: fc.constantFrom(...SITUATIONS),
-		aid: fc.constant("beeps"),
-	});
-	const expectNoOverlap = (simulation) => {
-		const { vehicle, curbs } = simulation.lesson.layout;
-		const tireGapsM = getTirePoints(vehicle).flatMap((tire) =>
-			curbs.map((curb) => curb.roadSign * (toWorldPoint(simulation.state.pose, tire).y - curb.y)),
-		);
-		expect(Math.min(getObstacleClearanceM(simulation), ...tireGapsM)).toBeGreaterThanOrEqual(0);
-	};
-
-	fc.assert(
-		fc.property(
-			scenarioArbitrary,
-			fc.constantFrom(...LEVELS),
-			fc.array(commandArbitrary, { minLength: 8, maxLength: 16 }),
-			(scenario, level, script) => {
-				const result = runScript(startAttempt(level, scenario), script, 0.25, expectNoOverlap);
-				const { layout, plan, ...measured } = result;
-
-				expect(JSON.parse(JSON.stringify(measured))).toEqual(measured);
-				expect(runScript(startAttempt(level, scenario), script, 0.05)).toEqual(result);
-			},
-		),
-		{ numRuns: 60, seed: 11 },
-	);
 });

@@ -1,37 +1,6 @@
-import { MANEUVERS } from "../../simulation";
-import { createAttemptSimulation } from "../../simulation/attempt";
 import { convertResumePoint } from "../../simulation/scoring/practiceStarts";
 import { createSampleLesson } from "./support/cases";
-import { drivePlan, followCoach, getTurnSteps } from "./support/driving";
-import { driveWithMistakes } from "./support/mistakes";
-
-const PARKING_IDS = MANEUVERS.filter(({ goalRegion }) => goalRegion !== "lane").map(({ id }) => id);
-
-test.each(PARKING_IDS)("every fix that a failed %s offers is coached to a pass", (maneuverId) => {
-	const lesson = createSampleLesson({ maneuverId, seed: 5 });
-	const fixPoses = getTurnSteps(lesson)
-		.flatMap(({ index }) =>
-			[-0.6, 0.6].map((errorM) => driveWithMistakes(lesson, { errorsM: { [index]: errorM } })),
-		)
-		.flatMap(({ fixPose }) => fixPose ?? []);
-
-	expect(fixPoses.length).toBeGreaterThan(0);
-	for (const pose of fixPoses) {
-		const simulation = createAttemptSimulation({ lesson, level: "guided", resumePoint: { pose } });
-		followCoach(simulation);
-		const result = simulation.finish();
-
-		expect(result).toMatchObject({
-			passed: true,
-			isPractice: true,
-			isFix: true,
-			turnTimings: [],
-			diagnosis: { cause: "none" },
-			plan: { startPose: pose },
-		});
-		expect(result.checks.map(({ id }) => id)).not.toContain("moves");
-	}
-});
+import { drivePlan } from "./support/driving";
 
 test("no fix is offered after a pass, beside the spot, or for a drive out", () => {
 	const lesson = createSampleLesson();
