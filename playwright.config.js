@@ -9,6 +9,23 @@ const appUrl = process.env.APP_URL;
 
 const ACCEPTANCE_PATTERN = /acceptance check/;
 
+const DISABLED_FEATURES = [
+	// Chromium would start a renderer for its address bar in the window of each test.
+	...["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"],
+	// The switch replaces Playwright's own, so these repeat its defaults.
+	...["AimEnabled", "AvoidCorsURLLoaderRestartOnRedirect", "AvoidUnnecessaryBeforeUnloadCheckSync"],
+	...["DestroyProfileOnBrowserClose", "HttpsFirstBalancedModeAutoEnable", "HttpsUpgrades"],
+	...["LensOverlay", "MediaRouter", "NetworkTimeServiceQuerying", "OptimizationHints"],
+	...["PaintHolding", "PreconnectToSearch", "ThirdPartyStoragePartitioning"],
+];
+
+const { executablePath, args } = getChromiumLaunchOptions();
+const launchOptions = {
+	executablePath,
+	// Debian turns GPU rasterization on, which is slower than the CPU's with a software GPU.
+	args: [...args, `--disable-features=${DISABLED_FEATURES}`, "--disable-gpu-rasterization"],
+};
+
 module.exports = defineConfig({
 	testDir: "test/e2e",
 	fullyParallel: true,
@@ -17,7 +34,8 @@ module.exports = defineConfig({
 	expect: { timeout: 30_000 },
 	reporter: "list",
 	projects: [
-		{ name: "acceptance", grep: ACCEPTANCE_PATTERN },
+		// No acceptance check reads pixels, and software rendering dominates their time.
+		{ name: "acceptance", grep: ACCEPTANCE_PATTERN, use: { deviceScaleFactor: 0.5 } },
 		{ name: "sweeps", grepInvert: ACCEPTANCE_PATTERN },
 	],
 	use: {
@@ -25,7 +43,7 @@ module.exports = defineConfig({
 		viewport: { width: 390, height: 844 },
 		hasTouch: true,
 		locale: "en-CA",
-		launchOptions: getChromiumLaunchOptions(),
+		launchOptions,
 	},
 	webServer: appUrl
 		? undefined
