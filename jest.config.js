@@ -2,16 +2,45 @@ const expoPreset = require("jest-expo/jest-preset");
 
 const ES_MODULE_PACKAGES = ["immer", "react-redux", "@reduxjs/toolkit", "three"];
 
-const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
-	pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
-);
+const transformIgnorePatterns = [
+	...expoPreset.transformIgnorePatterns.map((pattern) =>
+		pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+	),
+	// React's renderer is published as plain CommonJS.
+	"/node_modules/react-native/Libraries/Renderer/implementations/",
+];
+
+/** React Native and Expo rely on their Babel preset, as the app does. */
+const BABEL_PACKAGE_PREFIXES = ["react-native/", "@react-native/", "expo", "@expo", "jest-expo/"];
+
+// Other packages need only their modules and JSX converted, which SWC does far faster than Babel.
+const packageTransform = {
+	[`/node_modules/(?!${BABEL_PACKAGE_PREFIXES.join("|")}).*\\.js$`]: [
+		"@swc/jest",
+		{
+			swcrc: false,
+			inputSourceMap: false,
+			jsc: {
+				parser: { syntax: "ecmascript", jsx: true },
+				transform: { react: { runtime: "automatic" } },
+			},
+		},
+	],
+};
+
+// A global lookup passes through the sandbox's interceptor, which dominates numeric code and React.
+// A module cannot declare a class or constant with one of these names, which rules out Symbol.
+const sandboxInjectedGlobals = [
+	...["Math", "Object", "Array", "Number", "String", "Boolean", "Infinity"],
+	...["Map", "Set", "JSON", "Error", "Float32Array", "Float64Array"],
+];
 
 const createNodeProject = (directory) => ({
 	displayName: directory,
 	testEnvironment: "node",
-	// A global lookup passes through the sandbox's interceptor, which dominates numeric code.
-	sandboxInjectedGlobals: ["Math", "Object", "Array", "Number", "Infinity"],
+	sandboxInjectedGlobals,
 	transform: {
+		...packageTransform,
 		"\\.js$": [
 			"babel-jest",
 			{ configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
@@ -26,9 +55,11 @@ const createNativeProject = (platform, testMatch) => ({
 	preset: `jest-expo/${platform}`,
 	resolver: "react-native-worklets/jest/resolver.js",
 	moduleNameMapper: { "^@react-three/fiber$": "@react-three/fiber/native" },
-	setupFiles: ["react-native-gesture-handler/jestSetup"],
-	// With the engine named, Babel leaves the syntax that a phone's bundle also keeps.
+	sandboxInjectedGlobals,
+	setupFiles: ["react-native-gesture-handler/jestSetup", "./test/limitStackTraces.js"],
 	transform: {
+		...packageTransform,
+		// With the engine named, Babel leaves the syntax that a phone's bundle also keeps.
 		"\\.[jt]sx?$": [
 			"babel-jest",
 			{ caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
