@@ -66,7 +66,11 @@ test("acceptance check 11: offline, In-car mode shows a notice and the taps work
 	await openApp(page, { seed: "accepted", profile: { voiceCommandsOn: true } });
 	await getButton(page, "In-car").tap();
 	await page.getByRole("checkbox").tap();
-	await page.evaluate(() => document.fonts.ready);
+	// A phone has its assets in the bundle. With a route, Playwright also drops the favicon request,
+	// which a busy Chromium sends late.
+	await page.route("**/assets/**", async (route) =>
+		route.fulfill({ response: await route.fetch() }),
+	);
 	await context.setOffline(true);
 	await getButton(page, "Start").tap();
 
