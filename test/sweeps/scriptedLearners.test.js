@@ -12,6 +12,7 @@ import {
 	obeyInstruction,
 } from "../unit/support/driving";
 import { driveWithMistakes } from "../unit/support/mistakes";
+import { getMissedIds, performAction } from "../unit/support/safetyChecks";
 
 const REACTION_TIME_S = 0.3;
 const STEERING_TIME_S = 1.2;
@@ -100,3 +101,18 @@ test.each(PARKING_IDS)("every fix that a failed %s offers is coached to a pass",
 		expect(result.checks.map(({ id }) => id)).not.toContain("moves");
 	}
 });
+
+test.each(MANEUVER_IDS.flatMap((id) => ["roomy", "veryTight"].map((size) => [id, size])))(
+	"%s, %s: a learner who does what the Guided coach asks misses no check",
+	(maneuverId, spotSize) => {
+		const simulation = startAttempt("guided", { maneuverId, spotSize });
+		advanceUntil(simulation, () => {
+			const { checkAction, instruction } = simulation.getSnapshot();
+			if (checkAction) performAction(simulation, checkAction, 6);
+			else obeyInstruction(simulation);
+			return instruction === "finish";
+		});
+		expect(simulation.finish().safetyChecks.length).toBeGreaterThan(1);
+		expect(getMissedIds(simulation)).toEqual([]);
+	},
+);

@@ -24,3 +24,8 @@ export const driveWithChecks = (simulation, isOmitted = () => false) => {
 		driveSegments(simulation, step.segments);
 	}
 };
+
+export const getIds = (checks) => checks.map(({ id }) => id);
+
+export const getMissedIds = (simulation) =>
+	getIds(simulation.finish().safetyChecks.filter(({ isMade }) => !isMade));

@@ -4,8 +4,8 @@ import { simulateLearner } from "../../scripts/transfer/simulateLearner";
 import { createLesson, DEFAULT_SEAT } from "../../simulation";
 import { toWorldPoint } from "../../simulation/geometry/frames";
 import { getLayoutDriverView } from "../../simulation/body/driverView";
-import { createCar, createScenario } from "./support/cases";
-import { createFormat } from "./support/format";
+import { createCar, createScenario } from "../unit/support/cases";
+import { createFormat } from "../unit/support/format";
 
 const PICKUP = { ...createCar(5900, 2030), bodyType: "pickup" };
 const LONG_VAN = { ...createCar(5910, 2020), bodyType: "van" };
