@@ -3,4 +3,4 @@ export { getDriverView, getLayoutDriverView, getViewpoint } from "./driverView";
 export { getMirrorRay, MIRROR_GAZES, projectToMirror } from "./mirrors";
 export { getParts } from "./parts";
 export { BODY_STYLES } from "./proportions";
-export { getSillRangeM, isPointVisible } from "./visibility";
+export { getHiddenRangeM, isPointVisible } from "./visibility";

@@ -34,18 +34,6 @@ export const getPanelFraction = (panel, origin, ray, depthM) =>
 	(getPanelOffset(panel, origin.z, depthM) - origin[panel.axis]) /
 	(ray[panel.axis] + panel.outwardSign * panel.rake * ray.z);
 
-/** Returns the range within which the sills of `gaze` hide the road, along a horizontal unit vector. */
-export const getSillRangeM = (view, gaze, direction) => {
-	const eye = view.getEye(gaze);
-	return GAZE_WINDOW_IDS[gaze].reduce((minM, windowId) => {
-		const opening = view.body.windows[windowId];
-		if (!opening) return minM;
-		const { panel, bottom } = opening;
-		const sillM = (getPanelOffset(panel, bottom.z) - eye[panel.axis]) / direction[panel.axis];
-		return sillM > 0 ? Math.min(minM, (sillM * eye.z) / (eye.z - bottom.z)) : minM;
-	}, Infinity);
-};
-
 // The planner calls the following tests thousands of times without a JIT, so they allocate nothing.
 
 const crossesOpening = (opening, origin, ray, depthM, marginM) => {
@@ -102,20 +90,47 @@ const intersectsMirror = (mirror, origin, ray) => {
 	);
 };
 
-const intersectsHood = (body, origin, ray) => {
-	const entry = (body.cowlX - origin.x) / ray.x;
-	const exit = Math.min(
-		1,
+/** Returns the fraction of `ray` at which it leaves the plan outline of the hood. */
+const getHoodExit = (body, origin, ray) =>
+	Math.min(
 		(body.frontX - TOP_INSETS_M.front - origin.x) / ray.x,
 		(body.cabinHalfWidthM - Math.sign(ray.y) * origin.y) / Math.abs(ray.y),
 	);
-	if (exit <= entry || origin.z + ray.z * exit > body.windows.windshield.bottom.z) return false;
-	for (let index = HOOD_SAMPLE_COUNT; index > 0; index--) {
+
+/** Returns the highest slope, in height per fraction of `ray`, from `origin` to the hood below it up to `exit`. */
+const getHoodSlope = (body, origin, ray, exit) => {
+	const entry = (body.cowlX - origin.x) / ray.x;
+	let slope = -Infinity;
+	for (let index = HOOD_SAMPLE_COUNT; exit > entry && index > 0; index--) {
 		const fraction = entry + ((exit - entry) * index) / HOOD_SAMPLE_COUNT;
 		const hoodZ = getHoodZ(body, origin.x + ray.x * fraction, origin.y + ray.y * fraction);
-		if (origin.z + ray.z * fraction < hoodZ) return true;
+		slope = Math.max(slope, (hoodZ - origin.z) / fraction);
 	}
-	return false;
+	return slope;
+};
+
+const intersectsHood = (body, origin, ray) => {
+	const exit = Math.min(1, getHoodExit(body, origin, ray));
+	return (
+		origin.z + ray.z * exit <= body.windows.windshield.bottom.z &&
+		ray.z < getHoodSlope(body, origin, ray, exit)
+	);
+};
+
+/** Returns the range within which a sill of `gaze` or the hood hides the road, along a horizontal unit vector. */
+export const getHiddenRangeM = ({ body, getEye }, gaze, direction) => {
+	const eye = getEye(gaze);
+	const sillSlope = GAZE_WINDOW_IDS[gaze].reduce((minSlope, windowId) => {
+		if (!body.windows[windowId]) return minSlope;
+		const { panel, bottom } = body.windows[windowId];
+		const sillM = (getPanelOffset(panel, bottom.z) - eye[panel.axis]) / direction[panel.axis];
+		return sillM > 0 ? Math.min(minSlope, (bottom.z - eye.z) / sillM) : minSlope;
+	}, 0);
+	const hoodSlope =
+		gaze === "windshield"
+			? getHoodSlope(body, eye, direction, getHoodExit(body, eye, direction))
+			: -Infinity;
+	return -eye.z / Math.max(sillSlope, hoodSlope);
 };
 
 /** Returns a box with the outline that the rounded `headrest` has when it is seen at an angle. */

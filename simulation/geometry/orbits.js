@@ -82,6 +82,13 @@ export const getShapeEntryRad = (orbit, direction, points, shape, marginM, maxRa
 	const turnSin = direction * orbit.sin;
 	const turnSign = direction * orbit.turnSign;
 	const reachX = halfX + marginM + (orbit.maxRadiusM + marginM) * maxRad;
+	// Only an orbit between these radii comes within the margin.
+	const nearX = max(0, abs(centerX) - halfX - marginM);
+	const nearY = max(0, abs(centerY) - halfY - marginM);
+	const farX = abs(centerX) + halfX + marginM;
+	const farY = abs(centerY) + halfY + marginM;
+	const minSquaredRadius = nearX * nearX + nearY * nearY;
+	const maxSquaredRadius = farX * farX + farY * farY;
 	let entryRad = maxRad;
 	for (let index = 0; index < points.length; index++) {
 		const point = points[index];
@@ -92,7 +99,9 @@ export const getShapeEntryRad = (orbit, direction, points, shape, marginM, maxRa
 		const startY = deltaY * cos - deltaX * sin;
 		const fromX = startX - centerX;
 		const fromY = startY - centerY;
-		const radiusM = sqrt(fromX * fromX + fromY * fromY);
+		const squaredRadius = fromX * fromX + fromY * fromY;
+		if (squaredRadius < minSquaredRadius || squaredRadius > maxSquaredRadius) continue;
+		const radiusM = sqrt(squaredRadius);
 		const gapX = startX > halfX ? startX - halfX : -startX > halfX ? startX + halfX : 0;
 		const gapY = startY > halfY ? startY - halfY : -startY > halfY ? startY + halfY : 0;
 		const distanceM = sqrt(gapX * gapX + gapY * gapY);

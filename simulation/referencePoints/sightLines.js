@@ -1,7 +1,7 @@
 // A sight line runs from the eye, or its image in a mirror, through a part of the own car:
 // { partId, offsetM, gaze, point, origin, directionX, directionY, errorRad, groundPoint }, in the car
 // frame. `offsetM` is a distance along the glass from the part, as in "two fingers from the pillar".
-import { getParts, getSillRangeM, getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
+import { getHiddenRangeM, getParts, getViewpoint, isPointVisible, MIRROR_GAZES } from "../body";
 import {
 	addScaled,
 	createPoint,
@@ -79,13 +79,13 @@ export const getSightLines = (view, gazes) => {
 const findMirrorGroundPoint = ({ origin, point, onlyCueType }) =>
 	onlyCueType === "edge" && point.z < origin.z ? getGroundCrossing(origin, point) : null;
 
-/** Returns where the road disappears behind the window sill, or bisects to where the hood or a mirror hides it. */
+/** Returns where the road disappears behind the sill or the hood, or bisects to where another part hides it. */
 const findWindowGroundPoint = (view, { gaze, origin, directionX, directionY }) => {
 	const getPoint = (rangeM) =>
 		createPoint(origin.x + rangeM * directionX, origin.y + rangeM * directionY, 0);
 	let visibleM = MAX_GROUND_RANGE_M;
 	if (!isPointVisible(view, gaze, getPoint(visibleM))) return null;
-	let hiddenM = getSillRangeM(view, gaze, { x: directionX, y: directionY });
+	let hiddenM = getHiddenRangeM(view, gaze, { x: directionX, y: directionY });
 	let rangeM = hiddenM + GROUND_TOLERANCE_M / 2;
 	while (visibleM - hiddenM > GROUND_TOLERANCE_M) {
 		if (isPointVisible(view, gaze, getPoint(rangeM))) visibleM = rangeM;

@@ -186,8 +186,9 @@ function* startTrial(space, parameters) {
 	return { template, drive: driveRoutine(space, routine) };
 }
 
-export const listParameters = (space) =>
-	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space);
+export const listParameters = memoize((space) =>
+	TEMPLATE_TYPES[space.layout.maneuver.templateId].listParameters(space),
+);
 
 /** A task that returns the cost of driving the template of `parameters` exactly. */
 export function* measureTrialCost(space, parameters) {
