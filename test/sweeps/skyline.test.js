@@ -10,7 +10,7 @@ import {
 	isSky,
 	MIRROR_MASK,
 	SEAT_MASK,
-} from "./support/worldMeshes";
+} from "../unit/support/worldMeshes";
 
 const STARTS = [
 	[{ x: 5, y: 3 }, 0.2, SEAT_MASK],

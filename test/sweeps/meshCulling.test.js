@@ -19,7 +19,7 @@ import {
 	getTriangles,
 	MIRROR_MASK,
 	SEAT_MASK,
-} from "./support/worldMeshes";
+} from "../unit/support/worldMeshes";
 
 /** Enough frames for the facing tests of every cluster in a view. */
 const SETTLING_FRAME_COUNT = 20;

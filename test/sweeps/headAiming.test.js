@@ -9,13 +9,13 @@ import { MIRROR_GAZES } from "../../simulation/body";
 import { getWindowMiddle } from "../../simulation/body/parts";
 import { toLocalPoint } from "../../simulation/geometry/frames";
 import { sampleSegments } from "../../simulation/kinematics";
-import { createSampleLesson, MANEUVER_IDS } from "./support/cases";
+import { createSampleLesson, MANEUVER_IDS } from "../unit/support/cases";
 import {
 	getSampleRenderView,
 	getSampleScreenLayout,
 	LANDSCAPE,
 	PORTRAIT,
-} from "./support/screenLayout";
+} from "../unit/support/screenLayout";
 
 const ORIGIN = { x: 0, y: 0, headingRad: 0 };
 

@@ -6,8 +6,8 @@ import { toWorldPoint } from "../../simulation/geometry/frames";
 import { listFixes } from "../../simulation/planner/fixes";
 import { EXACT_DRIVER } from "../../simulation/routines/followRoutine";
 import { solveLayout } from "../../simulation/routines/solveLayout";
-import { createScenario } from "./support/cases";
-import { createFormat } from "./support/format";
+import { createScenario } from "../unit/support/cases";
+import { createFormat } from "../unit/support/format";
 
 const FORMATS = Object.keys(LANGUAGES).map((language) => createFormat(language));
 const UNRESOLVED_TEXT = /\b(routine|lesson)\.\w|[{}]|undefined|null|NaN| [ ,:]/;

@@ -11,7 +11,7 @@ import { createAttemptSimulation } from "../../simulation/attempt";
 import { omitRoadTestRules } from "../../simulation/roadTests";
 import { runTask } from "../../simulation/search";
 import { parseRecord, serializeRecord } from "../../store/storage/records";
-import { CORNER_CARS, createScenario } from "./support/cases";
+import { CORNER_CARS, createScenario } from "../unit/support/cases";
 
 const FAMILY_MANEUVER_IDS = [...new Map(MANEUVERS.map(({ family, id }) => [family, id])).values()];
 

@@ -15,7 +15,7 @@ import { createRange } from "../../simulation/geometry/scalars";
 import { DEFAULT_SCENARIO } from "../../simulation/scenario";
 import { getCornerCenters, getVehicleBox, MAX_STEER_RAD } from "../../simulation/vehicle";
 import { runTask } from "../../simulation/search";
-import { createSampleView, EXTREME_SEATS, SAMPLE_VEHICLES } from "./support/carBodies";
+import { createSampleView, EXTREME_SEATS, SAMPLE_VEHICLES } from "../unit/support/carBodies";
 
 const PAINT_COLOR = 0x3f8f86;
 const STILL_STATE = { timeS: 0, steerRad: 0, speedMps: 0, gear: "neutral", signal: null };
