@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import { LayoutDiagram } from "../../components/diagrams/LayoutDiagram";
+import { ModalPanel } from "../../components/ModalPanel";
 import { renderApp } from "../fakes/renderApp";
 import { pressLabel, reportLayout } from "./support/actions";
 
@@ -71,4 +72,24 @@ test("a bay that is too small names a size in feet and inches that then fits", a
 
 	expect(await screen.findByText(/^Your car fits/)).toBeOnTheScreen();
 	expect(console.error).not.toHaveBeenCalled();
+});
+
+test("a keystroke in My spot renders neither the sheet nor another length", async () => {
+	await renderApp({
+		screen: "ScenarioSetup",
+		params: { maneuverId: "perpendicular-right-reverse", spotSize: "roomy", level: "guided" },
+	});
+	const getUnrelatedProps = () => [
+		screen.UNSAFE_getByType(ModalPanel).props,
+		screen.getByLabelText("Aisle width").props,
+	];
+	pressLabel("Add my spot");
+	typeText("Bay width", "2");
+	const [sheetProps, aisleProps] = getUnrelatedProps();
+
+	typeText("Bay width", "2.5");
+
+	expect(screen.getByText("Read as 2.5 m")).toBeOnTheScreen();
+	expect(getUnrelatedProps()[0]).toBe(sheetProps);
+	expect(getUnrelatedProps()[1]).toBe(aisleProps);
 });
