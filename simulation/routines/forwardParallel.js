@@ -184,7 +184,7 @@ const createTemplate = (space, { gapM, entryRad, clearanceM, driftM }) => {
 				gazes: ["windshield", "sideWindowL"],
 				fixedOptions: [{ cue: createAngleCue(-entryRad), cost: 3 }],
 				toleranceM: radiusM * toRadians(9),
-				maxChainCount: 150,
+				maxChainCount: 250,
 				getDistanceM: ({ headingRad }) => radiusM * (entryRad + headingRad),
 			},
 			{

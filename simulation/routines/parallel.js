@@ -37,8 +37,12 @@ const MARGINS_M = [
 const ARC_CURB_DISTANCES_M = [0.05, 0, -0.03, -0.06, -0.1, -0.14, 0.1, -0.2].map(
 	(offsetM) => ARC_CURB_DISTANCE_M + offsetM,
 );
-/** In two moves the side gap sets the angle of the entry. In three, a cue does, so fewer gaps will do. */
-const SIDE_GAPS_M = { two: createRange(0.55, 0.95, 0.05), three: [0.75, 0.9, 1, 1.1, 1.25] };
+/** Where the side gap sets the angle of the entry, it needs fine steps. Where a cue does, fewer will do. */
+const SIDE_GAPS_M = {
+	two: createRange(0.55, 0.95, 0.05),
+	three: [0.75, 0.9, 1, 1.1, 1.25],
+	threeWide: [0.75, 0.9, 1, ...createRange(1.1, 1.25, 0.05)],
+};
 const MIN_STRAIGHT_M = 0.3;
 /** How far the stop alongside is past the first turn, and the start before that stop. */
 const STOP_OFFSET_M = 1.5;
@@ -197,9 +201,10 @@ const createStages = (space, center, measureErrors) => {
  * while too deep an entry wedges the car in any spot, so there the start is no wider than it has to be.
  */
 const listSideGapsM = (layout, nominalGapM) => {
-	const gapsM = SIDE_GAPS_M[layout.maneuver.moves];
-	if (layout.maneuver.moves === "three" || !isLongSpot(layout)) return gapsM;
-	return gapsM.filter((gapM, index) => index === 0 || gapM <= nominalGapM);
+	if (layout.maneuver.moves === "three")
+		return nominalGapM > NOMINAL_SIDE_GAPS_M.three ? SIDE_GAPS_M.threeWide : SIDE_GAPS_M.three;
+	if (!isLongSpot(layout)) return SIDE_GAPS_M.two;
+	return SIDE_GAPS_M.two.filter((gapM, index) => index === 0 || gapM <= nominalGapM);
 };
 
 const createTemplate = (space, { clearanceM, gapM, curbDistanceM }) => {
