@@ -40,19 +40,17 @@ const isBrakeResolved = (trace, event, lastStep) =>
 	(!isBrakeOverridden(trace, event) &&
 		getLengthM(trace.slice(event.pathIndex + 1)) > MIN_OVERRIDE_M);
 
-/**
- * Returns the first sample at which a wrong control counts. A resolved brake does not explain a drive that
- * was left in `abandonedStep`, and a heeded one does not explain what follows an overridden one.
- */
-const findFirstBlamedIndex = (trace, brakeEvents, abandonedStep) => {
+/** Returns the first sample at which a fault counts. A resolved brake does not explain a drive left in `abandonedStep`. */
+const findFirstOpenIndex = (trace, brakeEvents, abandonedStep) => {
 	const resolved =
 		abandonedStep && brakeEvents.findLast((event) => isBrakeResolved(trace, event, abandonedStep));
-	const firstIndex = resolved ? resolved.pathIndex + 1 : 0;
-	const overridden = brakeEvents.find(
-		(event) => event.pathIndex >= firstIndex && isBrakeOverridden(trace, event),
-	);
-	return overridden?.pathIndex ?? firstIndex;
+	return resolved ? resolved.pathIndex + 1 : 0;
 };
+
+/** Returns the same for a wrong control. A heeded brake does not explain what follows an overridden one. */
+const findFirstBlamedIndex = (trace, brakeEvents, openIndex) =>
+	brakeEvents.find((event) => event.pathIndex >= openIndex && isBrakeOverridden(trace, event))
+		?.pathIndex ?? openIndex;
 
 const findLastDrivenStep = (steps, { setupRuns, legs, laterRuns }) =>
 	laterRuns.length > 0
@@ -83,12 +81,15 @@ export const analyzeDrive = ({ layout, plan }, { trace, events }, steps, coached
 	const brakeEvents = filterEvents("coachBraked");
 	// A wrong gear can match another step's controls, so only the coach knows how far the learner came.
 	const abandonedStep = unfinishedStep && contactIndexes.length === 0 ? coachedStep : undefined;
-	const blamedIndex = findFirstBlamedIndex(trace, brakeEvents, abandonedStep);
+	const openIndex = findFirstOpenIndex(trace, brakeEvents, abandonedStep);
+	const blamedIndex = findFirstBlamedIndex(trace, brakeEvents, openIndex);
 	const controlFaults = findControlFaults(context, steps, match).filter(
 		({ endIndex }) => endIndex >= blamedIndex,
 	);
 	const faults = [
-		...[...legFaults, ...controlFaults].filter(({ startIndex }) => startIndex < replanIndex),
+		...[...legFaults.filter(({ endIndex }) => endIndex >= openIndex), ...controlFaults].filter(
+			({ startIndex }) => startIndex < replanIndex,
+		),
 		...brakeEvents
 			.filter(({ pathIndex }) => pathIndex >= blamedIndex)
 			.map((event) => createBrakeFault(context, steps, legFaults, event)),

@@ -56,3 +56,16 @@ describe.each([
 		expect(simulation.finish().diagnosis).toMatchObject({ cause: "unfinished", stepIndex: 3 });
 	});
 });
+
+test("an early turn that the learner took back does not explain finishing before the turn", () => {
+	const simulation = startAttempt("guided", { maneuverId: "forwardParallel-right" });
+	holdThrottleFor(simulation, "drive", 1.6);
+	releaseThrottle(simulation);
+	simulation.input.wheelRad = -MAX_WHEEL_RAD;
+	advanceFor(simulation, 3);
+	holdThrottleFor(simulation, "drive", 0.6);
+	releaseThrottle(simulation);
+	followCoachUntil(simulation, (step) => step.textKey === "steerIn");
+
+	expect(simulation.finish().diagnosis.cause).toBe("unfinished");
+});
