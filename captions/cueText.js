@@ -100,7 +100,8 @@ const CONDITION_WRITERS = {
 	spacing: writeGap,
 	pastSpot: ({ gapM }, _, { t }) =>
 		t(gapM > 0 ? "lesson.condition.pastSpot" : "lesson.condition.levelWithSpot"),
-	gapStart: (_, __, { t }) => t("lesson.condition.gapStart"),
+	gapStart: ({ obstacleType }, _, { t }) =>
+		t("lesson.condition.gapStart", { context: OBSTACLE_TYPES[obstacleType]?.shape }),
 	midLane: (_, __, { t }) => t("lesson.condition.midLane"),
 	angle: ({ angleDeg }, _, { t }) =>
 		t("lesson.condition.angle", { angle: describeAngle(angleDeg) }),

@@ -6,6 +6,7 @@ import { observeBumperGap } from "../routines/bumperGap";
 import { getCuePoint, getTaughtCue, isCueVisible } from "../routines/cues";
 import {
 	findAlignmentSubject,
+	findGapStartSubject,
 	findGapSubject,
 	findNearestObstacle,
 	FORWARD_GAZES,
@@ -67,6 +68,10 @@ const describeCue = (space, cue, { rule, endPose, segments }) => {
 			gapM,
 		};
 	}
+	if (cueType === "gapStart") {
+		const { obstacle } = space.features.get("rearNeighbor.frontCorner") ?? {};
+		return { cueType, obstacleType: obstacle?.obstacleType };
+	}
 	if (cueType === "angle") {
 		const baseRad = rule.fixId ? 0 : space.layout.targetPose.headingRad;
 		return { cueType, angleDeg: toStatedDegrees(baseRad + cue.angleRad) };
@@ -103,6 +108,7 @@ const findSubject = (space, cue, { rule: { direction }, endPose }, firstGazes) =
 		if (lightSubject) return { ...lightSubject, isLit: true };
 		if (direction < 0 || FORWARD_GAZES.includes(subject.gaze)) return subject;
 	}
+	if (cue.cueType === "gapStart") return findGapStartSubject(space, endPose);
 	if (cue.cueType === "centered")
 		return findGapSubject(
 			space,

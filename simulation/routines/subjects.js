@@ -19,6 +19,8 @@ const OBSTACLE_GAZES = {
 const CURB_OFFSETS_M = [0.4, 0.2, 0.1, 0, 0.8, 1.2, 2, 3, 5, 8, 12, 20];
 const MAX_WALL_SUBJECT_Z = 1.1;
 const FLANK_MARGIN_M = 0.1;
+/** Of the width of a spot, from the curb. */
+const NOSE_FRACTIONS = [0.6, 0.45, 0.3, 0.2];
 const LINE_FRACTIONS = [0.5, 0.75, 0.95, 0.3];
 /** From the nearest point of an obstacle toward its middle: the fraction of the way, and the height. */
 const OBSTACLE_SAMPLES = [
@@ -132,4 +134,15 @@ export const findAlignmentSubject = (space, pose, direction, firstGazes = []) =>
 		direction > 0 ? ["windshield"] : [...firstGazes, ...DOOR_MIRROR_GAZES],
 		getFeatures(),
 	);
+};
+
+/** Returns the nose of the car behind the gap, whose far side shows above the sill where its corner does not. */
+export const findGapStartSubject = (space, pose) => {
+	const { spot } = space.layout;
+	const { obstacle, point } = space.features.get("rearNeighbor.frontCorner") ?? {};
+	const features = (point ? NOSE_FRACTIONS : []).map((fraction) => ({
+		obstacle,
+		point: { ...point, y: fraction * spot.widthM },
+	}));
+	return { ...findSubject(space, pose, 1, ["sideWindowR"], features), gaze: "sideWindowR" };
 };

@@ -21,8 +21,9 @@ describe("where the sill hides the nose of the car behind a gap", () => {
 		const eye = toWorldPoint(turn.startPose, getLayoutDriverView(layout).eye);
 
 		expect(describeStep(approach, layout, createFormat("en")).caption).toContain(
-			"until your shoulder is level with the start of the gap",
+			"until your shoulder is level with the front of the car beside you",
 		);
+		expect(approach.gaze).toBe("sideWindowR");
 		expect(Math.abs(eye.x)).toBeLessThanOrEqual(0.25);
 	});
 
