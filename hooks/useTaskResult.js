@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { startTask } from "../utils/taskSlices";
 
 /** Returns the outcome of `task` instead of throwing from a timer, where no error boundary catches it. */
@@ -20,8 +20,9 @@ export const useTaskResult = (createTask, inputs, isPaused = false) => {
 
 	useEffect(() => {
 		if (!isPending || isPaused) return undefined;
+		// React would render an ordinary update together with the next keystroke.
 		return startTask(settleTask(createTask(...inputs)), (outcome) =>
-			setResult({ inputs, ...outcome }),
+			startTransition(() => setResult({ inputs, ...outcome })),
 		);
 	}, [createTask, inputs, isPending, isPaused]);
 
