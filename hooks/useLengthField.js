@@ -28,15 +28,18 @@ export const useLengthField = ({ limits: { min, max }, initialMm, hint, isMeasur
 		const describeRange = (key) => t(key, { min: formatMm(min), max: formatMm(max) });
 		// The unit of a bare number is inferred, so the hint shows the result.
 		const hasInferredUnit = lengthMm !== null && /^[\d\s.,]+$/.test(text);
+		const isEmpty = text.trim() === "";
+		const validate = () => {
+			setIsErrorVisible(true);
+			return !errorType;
+		};
 
 		return {
 			lengthMm,
 			isDirty,
-			isEmpty: text.trim() === "",
-			validate: () => {
-				setIsErrorVisible(true);
-				return !errorType;
-			},
+			isEmpty,
+			validate,
+			handleBlur: isEmpty ? undefined : validate,
 			inputProps: {
 				value: text,
 				onChangeText: (newText) => {

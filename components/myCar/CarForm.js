@@ -82,7 +82,7 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 			<TileGrid columnCount={isWide ? 2 : 1}>
 				<TextField
 					{...lengthField.inputProps}
-					onBlur={lengthField.isEmpty ? undefined : lengthField.validate}
+					onBlur={lengthField.handleBlur}
 					ref={lengthInputRef}
 					label={t("myCar.length")}
 					placeholder={getPlaceholder("lengthMm")}
@@ -91,7 +91,7 @@ export const CarForm = ({ car, onSave, onDelete, onClose }) => {
 				/>
 				<TextField
 					{...widthField.inputProps}
-					onBlur={widthField.isEmpty ? undefined : widthField.validate}
+					onBlur={widthField.handleBlur}
 					ref={widthInputRef}
 					label={t("myCar.widthField")}
 					placeholder={getPlaceholder("widthMm")}

@@ -41,7 +41,7 @@ const SpotLength = memo(function SpotLength({ fieldKey, field }) {
 		<TextField
 			{...field.inputProps}
 			label={t(`mySpot.field.${fieldKey}`)}
-			onBlur={field.isEmpty ? undefined : field.validate}
+			onBlur={field.handleBlur}
 		/>
 	);
 });
